@@ -1,0 +1,21 @@
+/** Stated limits. Each sits well above real use, so that only a mistake or an abuse meets it. */
+export const LIMITS = Object.freeze({
+  bodyBytes: 256 * 1024,
+  name: 200,
+  address: 500,
+  note: 5000,
+  search: 200,
+  pageSize: 200,
+  defaultPageSize: 50,
+  bulk: 1000,
+  cachedRecords: 500,
+  attachmentBytes: 10 * 1024 * 1024,
+  attachmentsPerCase: 20,
+  importRows: 20_000,
+  importBytes: 20 * 1024 * 1024,
+  importUnpackedBytes: 200 * 1024 * 1024,
+  exportDays: 366,
+});
+
+export const MIN_NOTE_LENGTH = 5;
+export const REFERENCE_LENGTH = Object.freeze({ min: 3, max: 30 });

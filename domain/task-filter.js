@@ -1,0 +1,77 @@
+/** @import { TaskFilter } from './task-inputs.js' */
+/** @import { Task, TaskCounts, TaskStatus } from './task-schemas.js' */
+import { caseSearchText, isCaseActive } from './case-rules.js';
+import { matchesWords, searchWords } from './text.js';
+import { addDays, dateAt, endOfDay, startOfDay } from './time.js';
+
+/** Ranks up to this one belong to open tasks. It lies beyond any due time. */
+export const LAST_OPEN_RANK = 1e14;
+
+/** @param {TaskStatus} status */
+export const isFinished = (status) => status === 'done' || status === 'cancelled';
+
+/** @param {Pick<Task, 'status' | 'caseStatus'>} task */
+export const isOpen = (task) => !isFinished(task.status) && isCaseActive(task.caseStatus);
+
+/** @type {(task: Pick<Task, 'status' | 'caseStatus' | 'dueAt'>, now: number) => boolean} */
+export const isOverdue = (task, now) => isOpen(task) && Date.parse(task.dueAt) < now;
+
+/**
+ * A task's place in every list: open tasks by due time, then the others, latest first.
+ * One index on it serves the order, the due filters and Home's counts.
+ * @param {Pick<Task, 'status' | 'caseStatus' | 'dueAt'>} task
+ */
+export const rankOf = (task) =>
+  isOpen(task) ? Date.parse(task.dueAt) : 2 * LAST_OPEN_RANK - Date.parse(task.dueAt);
+
+/** @type {(a: Task, b: Task) => number} */
+export const compareTasks = (a, b) => rankOf(a) - rankOf(b) || (a.id < b.id ? -1 : 1);
+
+/**
+ * The ranks that a due filter keeps, both ends included.
+ * @type {(due: NonNullable<TaskFilter['due']>, now: number, zone: string) => [number, number]}
+ */
+export function dueRanks(due, now, zone) {
+  if (due === 'open') return [0, LAST_OPEN_RANK];
+  if (due === 'overdue') return [0, now - 1];
+  return [now, endOfDay(addDays(dateAt(now, zone), due === 'week' ? 6 : 0), zone)];
+}
+
+/**
+ * The due times that a date range keeps, both ends included.
+ * @type {(filter: Pick<TaskFilter, 'dueFrom' | 'dueTo'>, zone: string) => [number, number]}
+ */
+export const dueTimes = ({ dueFrom, dueTo }, zone) => [
+  dueFrom ? startOfDay(dueFrom, zone) : 0,
+  dueTo ? endOfDay(dueTo, zone) : LAST_OPEN_RANK,
+];
+
+/** @type {(value: number, range: [number, number]) => boolean} */
+const within = (value, [from, to]) => value >= from && value <= to;
+
+/** @typedef {{ userId: string, now: number, zone: string }} Viewpoint */
+
+/**
+ * The offline twin of the server's list query.
+ * @type {(filter: Partial<TaskFilter>, viewpoint: Viewpoint) => (task: Task) => boolean}
+ */
+export function taskMatcher(filter, { userId, now, zone }) {
+  const words = searchWords(filter.q);
+  const ranks = filter.due && dueRanks(filter.due, now, zone);
+  const times = dueTimes(filter, zone);
+  const exact = /** @type {const} */ (['status', 'type', 'caseId', 'assigneeId']);
+  return (task) =>
+    (filter.scope === 'office' || task.assigneeId === userId) &&
+    exact.every((key) => !filter[key] || filter[key] === task[key]) &&
+    (!ranks || within(rankOf(task), ranks)) &&
+    within(Date.parse(task.dueAt), times) &&
+    (words.length === 0 ||
+      matchesWords(caseSearchText({ ...task, reference: task.caseReference }), words));
+}
+
+/** @type {(tasks: Task[], scope: TaskFilter['scope'], viewpoint: Viewpoint) => TaskCounts} */
+export function countTasks(tasks, scope, viewpoint) {
+  /** @param {TaskFilter['due']} due */
+  const count = (due) => tasks.filter(taskMatcher({ scope, due }, viewpoint)).length;
+  return { open: count('open'), overdue: count('overdue'), today: count('today') };
+}
