@@ -1,0 +1,112 @@
+/** @import { ImportColumns, ImportField, ImportRow, ImportRowError } from '../../domain/import-schemas.js' */
+/** @import { Cell, Row, Sheet } from './sheet.js' */
+import { referenceKey } from '../../domain/case-rules.js';
+import { caseInput } from '../../domain/case-schemas.js';
+import { readImportProblem } from '../../domain/import-problems.js';
+import { IMPORT_FIELDS } from '../../domain/import-schemas.js';
+import { LIMITS } from '../../domain/limits.js';
+import { hasContent, textOf } from './sheet.js';
+
+const SPREADSHEET_ERROR =
+  /^#(?:N\/A|REF!|VALUE!|VALEUR!|DIV\/0!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!|SPILL!|CALC!|#+)$/;
+const SHOWN_ROUNDED = /^\d[.,]\d+E\+\d+$/i;
+
+/**
+ * @param {ImportField | null} field
+ * @param {string} problem
+ * @param {Record<string, string>} [params]
+ * @returns {ImportRowError}
+ */
+export const rowError = (field, problem, params) => ({
+  field,
+  ...readImportProblem(problem, params),
+});
+
+/** Every field is one line of text. Typed and pasted spellings of a name must come out the same. */
+const tidy = (/** @type {string} */ text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/**
+ * @param {ImportField} field
+ * @param {Cell[]} cells
+ */
+function valueOf(field, cells) {
+  const [first] = cells;
+  if (field === 'amountDue' && typeof first === 'object' && first.amount) return first.amount;
+  const parts = cells.map((cell) => tidy(textOf(cell))).filter(Boolean);
+  return parts.join(' ');
+}
+
+/**
+ * Harm that a spreadsheet did to a value which would otherwise pass.
+ * @param {ImportField} field
+ * @param {Cell[]} cells
+ */
+function damageTo(field, cells) {
+  const texts = cells.map((cell) => textOf(cell).trim());
+  if (texts.some((text) => SPREADSHEET_ERROR.test(text))) return 'cell_error';
+  if (texts.some((text) => text.includes('\ufffd'))) return 'unreadable_characters';
+  if (cells.some((cell) => typeof cell === 'object' && cell.isDate)) return 'cell_is_date';
+  return field === 'reference' && SHOWN_ROUNDED.test(texts[0]) ? 'cell_rounded' : null;
+}
+
+/**
+ * @param {Row} row
+ * @param {Map<ImportField, number[]>} positions
+ * @param {string} unverifiedReason
+ * @returns {ImportRow}
+ */
+function checkRow({ line, cells }, positions, unverifiedReason) {
+  /** @param {ImportField} field */
+  const cellsOf = (field) => positions.get(field)?.map((at) => cells[at] ?? '') ?? [];
+  // Cut just past the longest limit: too long stays too long, and the answer stays small.
+  /** @param {ImportField} field */
+  const read = (field) => valueOf(field, cellsOf(field)).slice(0, LIMITS.address + 2);
+  const values = {
+    reference: read('reference'),
+    court: read('court'),
+    creditorName: read('creditorName'),
+    debtorName: read('debtorName'),
+    amountDue: read('amountDue'),
+    address: { text: read('address'), verified: false, unverifiedReason },
+  };
+  const { data, error } = caseInput.safeParse(values);
+  const errors = IMPORT_FIELDS.flatMap((field) => {
+    const problem =
+      damageTo(field, cellsOf(field)) ??
+      error?.issues.find(({ path }) => path[0] === field)?.message;
+    return problem ? [rowError(field, problem)] : [];
+  });
+  return { line, case: { ...values, amountDue: data?.amountDue ?? values.amountDue }, errors };
+}
+
+/**
+ * Checks every row against the rules of the case form, and against the rows above it.
+ * @param {Sheet} sheet
+ * @param {ImportColumns} columns
+ * @param {string} unverifiedReason
+ */
+export function checkRows(sheet, columns, unverifiedReason) {
+  const positions = new Map(
+    IMPORT_FIELDS.map((field) => [field, columns.flatMap((to, at) => (to === field ? [at] : []))]),
+  );
+  // In a CSV, a cell past the last heading means that a stray separator has shifted the values.
+  const width = sheet.name === null ? sheet.header?.cells.length : undefined;
+  /** @type {Map<string, number>} */
+  const firstLines = new Map();
+
+  return sheet.rows.map((row) => {
+    const checked = checkRow(row, positions, unverifiedReason);
+    if (row.hidden) return { ...checked, errors: [rowError(null, 'row_hidden')] };
+    if (width && hasContent(row.cells.slice(width))) {
+      return { ...checked, errors: [rowError(null, 'extra_cells')] };
+    }
+    if (checked.errors.some(({ field }) => field === 'reference')) return checked;
+
+    const key = referenceKey(checked.case.reference);
+    const firstLine = firstLines.get(key);
+    if (firstLine === undefined) firstLines.set(key, row.line);
+    else
+      checked.errors.unshift(rowError('reference', 'duplicate_in_file', { line: `${firstLine}` }));
+    return checked;
+  });
+}

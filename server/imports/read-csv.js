@@ -1,0 +1,72 @@
+/** @import { Row, Sheet } from './sheet.js' */
+import chardet from 'chardet';
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { unescapeFormula } from '../../domain/csv-formula.js';
+import { LIMITS } from '../../domain/limits.js';
+import { UnreadableFile } from './problems.js';
+import {
+  HEADER_SEARCH_ROWS,
+  findHeader,
+  hasContent,
+  splitAtHeader,
+  tooManyRows,
+  withinColumnLimit,
+} from './sheet.js';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** @param {Buffer} bytes */
+function decode(bytes) {
+  const encoding = chardet.detect(bytes) ?? '';
+  if (!iconv.encodingExists(encoding)) throw new UnreadableFile('import_wrong_format');
+  return iconv.decode(bytes, encoding);
+}
+
+/**
+ * Only the headings are shown to the library: titles and decimal commas would mislead it.
+ * @param {string} text
+ */
+function separatorOf(text) {
+  const lines = text.split(/[\r\n]+/, HEADER_SEARCH_ROWS);
+  const headings = lines[findHeader(lines.map((line) => line.split(/[,;\t|]/)))];
+  const sample = headings ?? lines.join('\n');
+  return Papa.parse(sample, { delimitersToGuess: SEPARATORS, skipEmptyLines: true }).meta.delimiter;
+}
+
+/**
+ * Lines are numbered as a spreadsheet shows them: a line break inside a cell does not count.
+ * @param {Buffer} bytes
+ * @returns {Sheet}
+ */
+export function readCsv(bytes) {
+  const text = decode(bytes);
+  /** @type {Row[]} */
+  const rows = [];
+  let records = 0;
+  try {
+    parse(text, {
+      delimiter: separatorOf(text),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      skip_empty_lines: true,
+      ltrim: true,
+      on_record: (cells, { empty_lines: emptyLines }) => {
+        records += 1;
+        if (!hasContent(cells)) return null;
+        if (rows.length > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
+        const line = records + emptyLines;
+        rows.push({ line, cells: withinColumnLimit(cells.map(unescapeFormula)) });
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new UnreadableFile('import_open_quote', {
+      line: records + Number(error.empty_lines) + 1,
+    });
+  }
+  return { name: null, otherSheets: [], ...splitAtHeader(rows) };
+}
