@@ -1,0 +1,73 @@
+/** @import { Author } from '../../../domain/task-change.js' */
+/** @import { Http } from './http.js' */
+/** @import { ServerClock } from './server-clock.js' */
+/** @import { Owner, Storage } from './storage.js' */
+import { LIMITS } from '../../../domain/limits.js';
+import { fetchAhead } from './fetch-records.js';
+import { createOutbox } from './outbox.js';
+import { createRecordCache } from './record-cache.js';
+import { createRecorder } from './recorder.js';
+import { sendRecords } from './send-records.js';
+import { shortenCase, shortenTask } from './shorten.js';
+import { prefixOf } from './storage.js';
+
+/** Together half of Android's default 6 MB, and within a browser's 5 MB. */
+const BUDGET_BYTES = { tasks: 1_800_000, cases: 1_200_000 };
+
+/** @typedef {ReturnType<typeof createFieldKit>} FieldKit */
+
+/**
+ * Everything that one person needs to work without a network in one council. It knows nothing of
+ * React or of the device, so the fault simulation runs this very code.
+ * @param {object} parts
+ * @param {Storage} parts.storage
+ * @param {Http} parts.http tied to the owner's sign-in
+ * @param {ServerClock} parts.clock
+ * @param {Owner} parts.owner
+ * @param {() => Author} parts.author
+ * @param {() => string} parts.newKey
+ * @param {number} [parts.councilCount] the person's councils share the room
+ */
+export function createFieldKit({ storage, http, clock, owner, author, newKey, councilCount = 1 }) {
+  /** @param {keyof typeof BUDGET_BYTES} resource */
+  const cacheOptions = (resource) => ({
+    storage,
+    prefix: `${prefixOf('cache', owner)}${resource}/`,
+    maxRecords: LIMITS.cachedRecords,
+    budgetBytes: BUDGET_BYTES[resource] / councilCount,
+  });
+  const tasks = createRecordCache({ ...cacheOptions('tasks'), shorten: shortenTask });
+  const cases = createRecordCache({ ...cacheOptions('cases'), shorten: shortenCase });
+  const outbox = createOutbox({ storage, owner });
+  let open = true;
+  const isOpen = () => open;
+
+  return {
+    owner,
+    http,
+    clock,
+    outbox,
+    caches: { tasks, cases },
+    record: createRecorder({ outbox, clock, author, newKey }),
+    isOpen,
+
+    /** The outbox comes first, so that no task is ever shown without its waiting changes. */
+    async load() {
+      await Promise.all([outbox.load(), clock.load()]);
+      await tasks.load();
+      await cases.load();
+    },
+
+    sendRecords: () => sendRecords({ outbox, http, tasks, isOpen }),
+
+    async fetchAhead() {
+      await fetchAhead(http, tasks, 'tasks');
+      await fetchAhead(http, cases, 'cases');
+    },
+
+    async close() {
+      open = false;
+      await Promise.all([tasks.close(), cases.close()]);
+    },
+  };
+}

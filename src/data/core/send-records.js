@@ -1,0 +1,67 @@
+/** @import { TaskDetail, TaskEvent } from '../../../domain/task-schemas.js' */
+/** @import { Http, Request } from './http.js' */
+/** @import { Outbox } from './outbox.js' */
+/** @import { RecordEntry } from './outbox-entry.js' */
+/** @import { RecordCache } from './record-cache.js' */
+import { isRefusal } from '../failure.js';
+import { fetchRecord } from './fetch-records.js';
+import { isWaitingRecord } from './outbox-entry.js';
+
+/** @typedef {{outbox: Outbox, http: Http, tasks: RecordCache<TaskDetail>, isOpen: () => boolean}} Parts */
+
+/**
+ * @param {RecordEntry} entry
+ * @returns {Request}
+ */
+function requestOf({ kind, task, body, key }) {
+  const url = {
+    status: `/tasks/${task.id}`,
+    note: `/tasks/${task.id}/notes`,
+    visit: `/tasks/${task.id}/visits`,
+    check_in: '/location-checks',
+  }[kind];
+  return { method: kind === 'status' ? 'patch' : 'post', url, data: body, key };
+}
+
+/**
+ * @param {RecordCache<TaskDetail>} tasks
+ * @param {string} id
+ * @param {TaskEvent | undefined} event
+ */
+async function appendEvent(tasks, id, event) {
+  const task = tasks.records().get(id);
+  if (!task || !event?.kind || task.events.some((known) => known.id === event.id)) return;
+  await tasks.put(id, { ...task, events: [...task.events, event] });
+}
+
+/**
+ * @param {Parts} parts
+ * @param {RecordEntry} entry
+ */
+async function send({ outbox, http, tasks }, entry) {
+  const { id } = entry.task;
+  try {
+    const answer = await http(requestOf(entry));
+    // The cache learns of the change before the outbox forgets it, so the screen never steps back.
+    if (entry.kind === 'status') await tasks.put(id, answer.visible === false ? null : answer);
+    else await appendEvent(tasks, id, entry.kind === 'check_in' ? answer.event : answer);
+    await outbox.remove(entry.key);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    await fetchRecord(http, tasks, 'tasks', id).catch(() => {});
+    await outbox.markRefused(entry.key, { code: error.code, message: error.message });
+  }
+}
+
+/**
+ * Sends waiting records one at a time, oldest first. A refusal is noted and the queue goes on. Any
+ * other failure stops it and is thrown; the entry then goes again, unchanged, under the same key.
+ * @param {Parts} parts
+ */
+export async function sendRecords(parts) {
+  while (parts.isOpen()) {
+    const entry = parts.outbox.entries().find(isWaitingRecord);
+    if (!entry) return;
+    await send(parts, entry);
+  }
+}

@@ -1,0 +1,36 @@
+/** @import { KeptPhoto } from './core/outbox-entry.js' */
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { photoFileUri, removePhotoFile, savePhotoFile } from '../device/photo-files';
+import { ApiFailure } from './failure';
+
+/**
+ * Copies a picked photo to where the system will not delete it. The result is plain data: put it
+ * in the visit's draft, then pass it to `useRecordVisit`.
+ * @param {{uri: string, name?: string, mimeType?: string}} picked
+ * @returns {Promise<KeptPhoto>}
+ */
+export async function keepPhoto({ uri, name = 'photo.jpg', mimeType = 'image/jpeg' }) {
+  const id = randomUUID();
+  try {
+    await savePhotoFile(id, uri);
+  } catch {
+    await removePhotoFile(id).catch(() => {});
+    throw new ApiFailure('storage_full');
+  }
+  return { id, name, mimeType };
+}
+
+/** @param {KeptPhoto} photo one that was taken out of a draft */
+export function discardPhoto(photo) {
+  return removePhotoFile(photo.id);
+}
+
+/**
+ * An address that an image can show, or null while there is none.
+ * @param {KeptPhoto} photo
+ */
+export function usePhotoUri({ id }) {
+  const { data } = useQuery({ queryKey: ['kept-photo', id], queryFn: () => photoFileUri(id) });
+  return data ?? null;
+}

@@ -1,0 +1,66 @@
+/** @import { input as Input } from 'zod' */
+/** @import * as inputs from '../../domain/task-inputs.js' */
+/** @import { TaskDetail } from '../../domain/task-schemas.js' */
+/** @import { Options } from './api' */
+import { api } from './api';
+import { rememberRecord } from './records';
+import { useWrite } from './write';
+
+// A manager's writes need a connection: they are decisions about the office as it stands now.
+
+const invalidates = [['tasks'], ['cases'], ['people']];
+
+/**
+ * @template Body
+ * @param {(input: Body, options: Options) => Promise<TaskDetail>} send
+ */
+function useTaskWrite(send) {
+  return useWrite(send, {
+    invalidates,
+    onSuccess: (task) => task.events && rememberRecord('tasks', task),
+  });
+}
+
+export function useCreateTask() {
+  return useTaskWrite(
+    /** @param {Input<typeof inputs.taskInput>} input */
+    (input, options) => api.post('/tasks', input, options),
+  );
+}
+
+export function useReassignTask() {
+  return useTaskWrite(
+    /** @param {{id: string, version: number, assigneeId: string}} input */
+    ({ id, ...body }, options) => api.patch(`/tasks/${id}`, body, options),
+  );
+}
+
+export function useCorrectPosition() {
+  return useTaskWrite(
+    /** @param {{id: string} & Input<typeof inputs.positionInput>} input */
+    ({ id, ...body }, options) => api.post(`/tasks/${id}/position`, body, options),
+  );
+}
+
+export function useLiftLocation() {
+  return useTaskWrite(
+    /** @param {{id: string} & Input<typeof inputs.liftLocationInput>} input */
+    ({ id, ...body }, options) => api.post(`/tasks/${id}/lift-location`, body, options),
+  );
+}
+
+export function useCreateTasks() {
+  return useWrite(
+    /** @param {Input<typeof inputs.bulkTaskInput>} input */
+    (input, options) => api.post('/tasks/bulk', input, options),
+    { invalidates },
+  );
+}
+
+export function useReassignTasks() {
+  return useWrite(
+    /** @param {Input<typeof inputs.bulkReassignInput>} input */
+    (input, options) => api.post('/tasks/reassign', input, options),
+    { invalidates },
+  );
+}
