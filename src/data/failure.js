@@ -2,12 +2,13 @@
  * Every way in which a call or a save can fail. `offline` also covers a server too slow to wait for.
  * @typedef {'offline' | 'server' | 'throttled' | 'unauthorized' | 'forbidden' | 'not_found'
  *   | 'conflict' | 'refused' | 'storage_full'} FailureKind
+ * @typedef {{code: string, message: string, params?: Record<string, string | undefined>}} Refusal
  */
 
 export class ApiFailure extends Error {
   /**
    * @param {FailureKind} kind
-   * @param {{code?: string, message?: string, field?: string}} [details] the server's error body
+   * @param {Partial<Refusal> & {field?: string}} [details] the server's error body
    */
   constructor(kind, details = {}) {
     super(details.message ?? details.code ?? kind);
@@ -15,6 +16,7 @@ export class ApiFailure extends Error {
     this.kind = kind;
     this.code = details.code ?? kind;
     this.field = details.field;
+    this.params = details.params;
     /** @type {Record<string, unknown>} */
     this.details = details;
   }

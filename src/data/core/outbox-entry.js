@@ -1,6 +1,7 @@
 /** @import { Fix } from '../../../domain/check-in.js' */
 /** @import { VisitInput } from '../../../domain/task-inputs.js' */
 /** @import { TaskStatus, TaskType } from '../../../domain/task-schemas.js' */
+/** @import { Refusal } from '../failure.js' */
 import { parseRow } from './storage.js';
 
 /**
@@ -25,7 +26,7 @@ export const FORMAT = 1;
  * @property {{id: string, caseReference: string, type: TaskType}} task enough to name it without the cache
  *
  * @typedef {Envelope & Content} NewEntry
- * @typedef {NewEntry & {format: number, position: number, refusal?: {code: string, message: string}}} Entry
+ * @typedef {NewEntry & {format: number, position: number, refusal?: Refusal}} Entry
  * @typedef {Extract<Entry, {kind: 'photo'}>} PhotoEntry
  * @typedef {Exclude<Entry, PhotoEntry>} RecordEntry
  */

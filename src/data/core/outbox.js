@@ -1,3 +1,4 @@
+/** @import { Refusal } from '../failure.js' */
 /** @import { Entry, NewEntry } from './outbox-entry.js' */
 /** @import { Owner, Storage } from './storage.js' */
 import { Mutex } from 'async-mutex';
@@ -69,13 +70,13 @@ export function createOutbox({ storage, owner }) {
 
     /**
      * @param {string} key
-     * @param {Entry['refusal']} refusal
+     * @param {Refusal} refusal
      */
-    markRefused: (key, refusal) =>
+    markRefused: (key, { code, message, params }) =>
       mutex.runExclusive(async () => {
         const entry = entries().find((each) => each.key === key);
         if (!entry) return;
-        const refused = { ...entry, refusal };
+        const refused = { ...entry, refusal: { code, message, params } };
         // With no room the row stays as it was, and the server repeats its refusal after a restart.
         await write([refused]).catch(() => {});
         store.setState({ entries: entries().map((each) => (each === entry ? refused : each)) });

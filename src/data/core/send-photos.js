@@ -22,7 +22,7 @@ async function send({ outbox, upload, removeFile }, entry) {
     await upload(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    await outbox.markRefused(entry.key, { code: error.code, message: error.message });
+    await outbox.markRefused(entry.key, error);
     return;
   }
   await outbox.remove(entry.key);

@@ -49,7 +49,7 @@ async function send({ outbox, http, tasks }, entry) {
   } catch (error) {
     if (!isRefusal(error)) throw error;
     await fetchRecord(http, tasks, 'tasks', id).catch(() => {});
-    await outbox.markRefused(entry.key, { code: error.code, message: error.message });
+    await outbox.markRefused(entry.key, error);
   }
 }
 
