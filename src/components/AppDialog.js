@@ -1,0 +1,91 @@
+/** @import { ReactNode } from 'react' */
+/** @import { Action } from './ActionButton' */
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Surface, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../i18n/translate';
+import { ActionButton } from './ActionButton';
+import { radius, space, useAppTheme, widths } from './theme/theme';
+
+/**
+ * @typedef {object} DialogProps
+ * @property {boolean} [visible]
+ * @property {string} title
+ * @property {() => void} onDismiss
+ * @property {string} [dismissLabel]
+ * @property {Action | false} [action]
+ * @property {ReactNode} [header] Stays in view while the content scrolls, such as a search box.
+ * @property {boolean} [rows] The content is Rows, which run from edge to edge.
+ * @property {ReactNode} [children]
+ */
+
+/**
+ * A Material dialog in the platform's modal. Paper's own Dialog neither holds the focus, nor closes
+ * on Escape, nor moves out of the keyboard's way.
+ * @param {DialogProps} props
+ */
+export function AppDialog({ visible = true, title, onDismiss, dismissLabel, action, ...content }) {
+  const t = useT();
+  const { colors } = useAppTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+      <View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onDismiss}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.centre, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+      >
+        <Surface
+          elevation={3}
+          mode="flat"
+          style={styles.dialog}
+          accessibilityViewIsModal
+          testID="dialog"
+        >
+          <Text variant="headlineSmall" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {content.header && <View style={styles.header}>{content.header}</View>}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={content.rows ? styles.rows : styles.content}
+          >
+            {content.children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <ActionButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
+            {action && <ActionButton mode="contained" {...action} />}
+          </View>
+        </Surface>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+  dialog: { width: '100%', maxWidth: widths.dialog, flexShrink: 1, borderRadius: radius.dialog },
+  title: { padding: space.xl, paddingBottom: space.md },
+  header: { paddingHorizontal: space.xl, paddingBottom: space.sm },
+  content: { paddingHorizontal: space.xl, paddingBottom: space.xs, gap: space.lg },
+  rows: { paddingHorizontal: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.lg,
+    paddingRight: space.xl,
+  },
+});

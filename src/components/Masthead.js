@@ -1,0 +1,61 @@
+/** @import { ReactNode } from 'react' */
+/** @import { StyleProp, ViewStyle } from 'react-native' */
+import { mdiArrowLeft } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { Text, ThemeProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../i18n/translate';
+import { IconAction } from './ActionButton';
+import { mastheadTheme, space, useAppTheme } from './theme/theme';
+
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {ReactNode} [props.leading]
+ * @param {() => void} [props.onBack]
+ * @param {StyleProp<ViewStyle>} props.column Lines the title up with the page below.
+ * @param {ReactNode} props.children The actions.
+ */
+export function Masthead({ title, subtitle, leading, onBack, column, children }) {
+  const t = useT();
+  const { colors } = useAppTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const band = {
+    backgroundColor: colors.masthead,
+    borderBottomColor: colors.brass,
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <ThemeProvider theme={mastheadTheme}>
+      <View style={[styles.band, band]}>
+        <View style={[column, styles.row, !onBack && styles.withoutBack]}>
+          {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
+          {leading}
+          <View style={styles.titles}>
+            <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="bodySmall" numberOfLines={1} style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { borderBottomWidth: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: space.xs },
+  withoutBack: { paddingLeft: space.lg },
+  titles: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
+  title: { lineHeight: 25 },
+  subtitle: { color: mastheadTheme.colors.onSurfaceVariant },
+});

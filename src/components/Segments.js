@@ -1,0 +1,56 @@
+/** @import { Option } from './ChoiceDialog' */
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { radius, space, touchTarget, useAppTheme } from './theme/theme';
+
+/**
+ * Two to four choices side by side. Unlike Paper's, they are read out as radio buttons and wrap.
+ * @template {string} Value
+ * @param {{ label: string, options: Option<Value>[], value: Value | undefined, onChange: (value: Value) => unknown }} props
+ */
+export function Segments({ label, options, value, onChange }) {
+  const { colors } = useAppTheme();
+  const chosen = { backgroundColor: colors.surface, borderColor: colors.outline };
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors.surfaceVariant }]}
+    >
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <TouchableRipple
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            borderless
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, checked && chosen]}
+          >
+            <Text
+              variant="labelLarge"
+              style={[styles.label, { color: checked ? colors.primary : colors.onSurfaceVariant }]}
+            >
+              {option.label}
+            </Text>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderRadius: radius.control },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: touchTarget,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+/** @import { Language } from '../../domain/fields.js' */
+import mapValues from 'lodash/mapValues.js';
+import * as admin from './text/admin';
+import * as attachments from './text/attachments';
+import * as cases from './text/cases';
+import * as common from './text/common';
+import * as finance from './text/finance';
+import * as home from './text/home';
+import * as imports from './text/imports';
+import * as notifications from './text/notifications';
+import * as offline from './text/offline';
+import * as profile from './text/profile';
+import * as signIn from './text/signIn';
+import * as tasks from './text/tasks';
+
+const features = {
+  common,
+  signIn,
+  home,
+  tasks,
+  offline,
+  attachments,
+  imports,
+  cases,
+  finance,
+  notifications,
+  admin,
+  profile,
+};
+
+/**
+ * The dotted path of every text in T. A pair of plural forms counts as one text.
+ * @template T
+ * @typedef {{ [K in keyof T & string]: T[K] extends string | { one: string, other: string }
+ *   ? K : `${K}.${Paths<T[K]>}` }[keyof T & string]} Paths
+ */
+
+/** @typedef {Paths<{ [F in keyof typeof features]: (typeof features)[F]['en'] }>} TextKey */
+
+/** @param {Language} language */
+function textIn(language) {
+  const byFeature = mapValues(features, (feature) => feature[language]);
+  const errors = Object.assign({}, ...Object.values(byFeature).map((text) => text.errors));
+  return { ...byFeature, errors };
+}
+
+export const catalogue = { en: textIn('en'), fr: textIn('fr') };

@@ -1,0 +1,78 @@
+/** @import { Language } from '../../domain/fields.js' */
+import moment from 'moment-timezone';
+import 'moment/locale/fr';
+import { createContext, useContext, useMemo } from 'react';
+import { useLanguage } from './language';
+import { wording } from './translate';
+
+// Loading a locale also makes it the default, which the rules in domain must not inherit.
+moment.locale('en');
+
+/** @typedef {{ timeZone: string, currency: string }} Region */
+/** @typedef {string | number | Date} When An instant, or a `YYYY-MM-DD` day of the council. */
+
+/** The council whose clock and money the screens show, wherever the phone is. */
+export const RegionContext = createContext({ timeZone: 'UTC', currency: 'EUR' });
+
+/**
+ * @param {Language} language
+ * @param {Region} region
+ */
+export function formatsFor(language, { timeZone, currency }) {
+  const { t } = wording[language];
+  const money = new Intl.NumberFormat(language, { style: 'currency', currency });
+  const plain = new Intl.NumberFormat(language);
+  /** @param {When} when */
+  const local = (when) => moment.tz(when, timeZone).locale(language);
+  /** @param {string} pattern */
+  const as = (pattern) => (/** @type {When} */ when) => local(when).format(pattern);
+  const date = as('D MMM YYYY');
+  const time = as('HH:mm');
+
+  /** @param {When} when */
+  function day(when) {
+    const now = local(Date.now());
+    const then = local(when);
+    if (then.isSame(now, 'day')) return t('common.today');
+    if (then.isSame(now.clone().add(1, 'day'), 'day')) return t('common.tomorrow');
+    if (then.isSame(now.clone().subtract(1, 'day'), 'day')) return t('common.yesterday');
+    return then.isSame(now, 'year') ? then.format('ddd D MMM') : date(when);
+  }
+
+  return {
+    timeZone,
+    currency,
+    date,
+    time,
+    day,
+    longDate: as('dddd D MMMM'),
+    month: as('MMMM YYYY'),
+    shortMonth: as('MMM'),
+    /** @param {{ from: When, to: When }} range */
+    range: ({ from, to }) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
+    /** @param {When} when */
+    dateTime: (when) => `${date(when)}, ${time(when)}`,
+    /**
+     * "Tomorrow, 09:30". A day's last minute stands for a date that was given without a time.
+     * @param {When} when
+     */
+    due: (when) => (time(when) === '23:59' ? day(when) : `${day(when)}, ${time(when)}`),
+    /**
+     * A phone whose clock is a little behind must not say "in a few seconds".
+     * @param {When} when
+     */
+    ago: (when) => moment.min(local(when), local(Date.now())).fromNow(),
+    /** @param {string} decimal As the API gives it, such as "1250.50". */
+    amount: (decimal) => money.format(Number(decimal)),
+    /** @param {number} value */
+    number: (value) => plain.format(value),
+    /** @param {{ fullName: string | null } | null | undefined} person */
+    person: (person) => person?.fullName ?? t('common.formerMember'),
+  };
+}
+
+export function useFormat() {
+  const language = useLanguage();
+  const region = useContext(RegionContext);
+  return useMemo(() => formatsFor(language, region), [language, region]);
+}

@@ -1,0 +1,22 @@
+export const en = {
+  title: 'Home',
+  whoseTasks: 'Whose tasks',
+  counts: { open: 'Open', overdue: 'Overdue', today: 'Due today' },
+  next: 'Next tasks',
+  seeAllTasks: 'See all tasks',
+  nothingOpen: 'No open tasks',
+  nothingOpenHint: 'New tasks appear here as soon as they are assigned.',
+  errors: {},
+};
+
+/** @type {typeof en} */
+export const fr = {
+  title: 'Accueil',
+  whoseTasks: 'Tâches affichées',
+  counts: { open: 'À faire', overdue: 'En retard', today: 'Pour ce jour' },
+  next: 'Prochaines tâches',
+  seeAllTasks: 'Toutes les tâches',
+  nothingOpen: 'Aucune tâche à faire',
+  nothingOpenHint: 'Les nouvelles tâches apparaissent ici dès leur attribution.',
+  errors: {},
+};

@@ -1,0 +1,8 @@
+export const en = {
+  errors: {},
+};
+
+/** @type {typeof en} */
+export const fr = {
+  errors: {},
+};

@@ -1,0 +1,65 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { MessageHost } from '../components/messages';
+import { Loading } from '../components/States';
+import { fontFiles } from '../components/theme/headingFont';
+import { darkTheme, lightTheme } from '../components/theme/theme';
+import { restoreSession, useSession } from '../data/session';
+import { WorkspaceProvider } from '../data/WorkspaceProvider';
+import { restoreLanguage, useLanguage } from '../i18n/language';
+import { CrashBoundary } from './CrashBoundary';
+import { describePage } from './describePage';
+import { holdLaterLinks, holdOpeningLink } from './links';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+function CurrentNavigator() {
+  const { status } = useSession();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    Promise.allSettled([restoreLanguage(), holdOpeningLink(), restoreSession()]).then(() =>
+      setRestored(true),
+    );
+    return holdLaterLinks();
+  }, []);
+
+  if (!restored || status === 'loading' || !(fontsLoaded || fontError)) return <Loading />;
+  if (status !== 'signedIn') {
+    return <SignedOutNavigator choosingCouncil={status === 'choosingCouncil'} />;
+  }
+  return (
+    <WorkspaceProvider>
+      <SignedInNavigator />
+    </WorkspaceProvider>
+  );
+}
+
+export function App() {
+  const dark = useColorScheme() === 'dark';
+  const theme = dark ? darkTheme : lightTheme;
+  const language = useLanguage();
+  useEffect(() => describePage({ language, dark }), [language, dark]);
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+      <SafeAreaProvider>
+        <PaperProvider theme={theme}>
+          <StatusBar style="light" />
+          <CrashBoundary>
+            <CurrentNavigator />
+          </CrashBoundary>
+          <MessageHost />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

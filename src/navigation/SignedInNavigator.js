@@ -1,0 +1,76 @@
+/** @import { ReactElement } from 'react' */
+import { NavigationContainer, useNavigation } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useState } from 'react';
+import { Portal } from 'react-native-paper';
+import { clearMessage } from '../components/messages';
+import { ScreenChrome } from '../components/ScreenChrome';
+import { useMembership } from '../data/actor';
+import { RegionContext } from '../i18n/format';
+import { CrashBoundary } from './CrashBoundary';
+import { linkingFor, openingState, releaseHeldLinks } from './links';
+import { navigationRef } from './navigationRef';
+import { routesFor } from './routeTable';
+import { LiveRoot } from './slots/live';
+import { OfflineRoot, SyncBanner } from './slots/offline';
+import { Tabs } from './Tabs';
+import { stackOptions, useContainerProps } from './useContainerProps';
+
+const Stack = createStackNavigator();
+
+/** @param {{ children: ReactElement }} props */
+function StackChrome({ children }) {
+  const navigation = useNavigation();
+  const chrome = useMemo(
+    () => ({ onBack: () => navigation.goBack(), banner: <SyncBanner /> }),
+    [navigation],
+  );
+  return (
+    <ScreenChrome value={chrome}>
+      <CrashBoundary>{children}</CrashBoundary>
+    </ScreenChrome>
+  );
+}
+
+export function SignedInNavigator() {
+  const { council, permissions } = useMembership();
+  const routes = useMemo(() => routesFor(permissions), [permissions]);
+  const linking = useMemo(() => linkingFor(routes), [routes]);
+  const [initialState] = useState(() => openingState(linking));
+  const [ready, setReady] = useState(false);
+  // A message may name a record, so it must not outlast the sign-in.
+  useEffect(() => clearMessage, []);
+
+  return (
+    <RegionContext value={council}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        initialState={initialState}
+        onReady={() => {
+          releaseHeldLinks();
+          setReady(true);
+        }}
+        {...useContainerProps()}
+      >
+        <Portal.Host>
+          <Stack.Navigator screenOptions={stackOptions}>
+            <Stack.Screen name="Tabs">{() => <Tabs routes={routes.tabs} />}</Stack.Screen>
+            {routes.stack.map(({ name, component }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                // Another record gets its own screen, and never inherits this one's typed text.
+                getId={({ params }) => Object(params).id}
+                layout={({ children }) => <StackChrome>{children}</StackChrome>}
+              />
+            ))}
+          </Stack.Navigator>
+          {ready && <OfflineRoot />}
+          {ready && <LiveRoot />}
+        </Portal.Host>
+      </NavigationContainer>
+    </RegionContext>
+  );
+}

@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { CouncilPickerScreen } from '../screens/CouncilPickerScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { SIGN_IN_PATH, useHeldLinks } from './links';
+import { stackOptions, useContainerProps } from './useContainerProps';
+
+const Stack = createStackNavigator();
+
+// This only writes the browser's address. Incoming links are held for later, in links.js.
+const linking = {
+  prefixes: [],
+  filter: () => false,
+  config: { screens: { SignIn: SIGN_IN_PATH, CouncilPicker: 'councils' } },
+};
+
+function SignInFromLink() {
+  const mail = useHeldLinks((held) => held.mail);
+  return <SignInScreen key={`${mail?.email} ${mail?.code}`} link={mail} />;
+}
+
+/** @param {{ choosingCouncil: boolean }} props */
+export function SignedOutNavigator({ choosingCouncil }) {
+  const name = choosingCouncil ? 'CouncilPicker' : 'SignIn';
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={{ routes: [{ name }] }}
+      {...useContainerProps()}
+    >
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen
+          name={name}
+          component={choosingCouncil ? CouncilPickerScreen : SignInFromLink}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

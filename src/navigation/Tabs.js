@@ -1,0 +1,69 @@
+/** @import { Routes } from './routeTable' */
+import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { ScreenChrome } from '../components/ScreenChrome';
+import { useAppTheme } from '../components/theme/theme';
+import { useIsWide } from '../components/theme/useIsWide';
+import { useT } from '../i18n/translate';
+import { CrashBoundary } from './CrashBoundary';
+import { ProfileButton } from './ProfileButton';
+import { NotificationBell } from './slots/live';
+import { SyncBanner } from './slots/offline';
+
+const Tab = createMaterialBottomTabNavigator();
+
+const chrome = {
+  aboveTabs: true,
+  banner: <SyncBanner />,
+  actions: (
+    <>
+      <NotificationBell />
+      <ProfileButton />
+    </>
+  ),
+};
+
+/** @param {{ routes: Routes['tabs'] }} props */
+export function Tabs({ routes }) {
+  const t = useT();
+  const { colors } = useAppTheme();
+  const isWide = useIsWide();
+  return (
+    <ScreenChrome value={chrome}>
+      <Tab.Navigator
+        compact={isWide}
+        activeColor={colors.onSurface}
+        inactiveColor={colors.onSurfaceVariant}
+        activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
+        barStyle={[
+          styles.bar,
+          { backgroundColor: colors.surface, borderTopColor: colors.outlineVariant },
+        ]}
+      >
+        {routes.map(({ name, component: Component, tab }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title: t(tab.label),
+              tabBarAccessibilityLabel: t(tab.label),
+              tabBarTestID: `tab-${name}`,
+              tabBarIcon: (
+                /** @type {{ focused: boolean, color: string }} */ { focused, color },
+              ) => <Icon source={focused ? tab.activeIcon : tab.icon} size={24} color={color} />,
+            }}
+          >
+            {(/** @type {object} */ props) => (
+              <CrashBoundary>
+                <Component {...props} />
+              </CrashBoundary>
+            )}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </ScreenChrome>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { borderTopWidth: 1 } });

@@ -1,0 +1,5 @@
+/** @param {{ language: string, dark: boolean }} page */
+export function describePage({ language, dark }) {
+  document.documentElement.lang = language;
+  document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
+}

@@ -1,0 +1,82 @@
+/** @import { LinkingOptions, ParamListBase } from '@react-navigation/native' */
+/** @import { AppRoute, Routes } from './routeTable' */
+import { getStateFromPath } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { create } from 'zustand';
+import { navigationRef } from './navigationRef';
+
+export const SIGN_IN_PATH = 'sign-in';
+
+const appScheme = 'owm://';
+const anyPrefix = /^(?:owm:\/\/|https?:\/\/[^/?#]*)\/?/;
+
+/**
+ * Links that arrived before anyone was signed in: the mail's, and the place to go afterwards.
+ * @typedef {{ mail: { email: string, code: string } | null, path: string | null }} HeldLinks
+ */
+const nothingHeld = /** @type {HeldLinks} */ ({ mail: null, path: null });
+export const useHeldLinks = create(() => nothingHeld);
+export const releaseHeldLinks = () => useHeldLinks.setState(nothingHeld);
+
+/** @param {string} url */
+const pathOf = (url) => url.replace(anyPrefix, '');
+
+/**
+ * The development client starts the app with a link of its own.
+ * @param {string} url
+ */
+const leadsToScreen = (url) => !/^(?:sign-in|expo-development-client)\b/.test(pathOf(url));
+
+/** @param {string | null} url */
+function hold(url) {
+  if (!url || !anyPrefix.test(url)) return;
+  const path = pathOf(url);
+  if (leadsToScreen(url)) return useHeldLinks.setState({ path });
+  const state = getStateFromPath(path, { screens: { SignIn: SIGN_IN_PATH } });
+  const { email, code } = Object(state?.routes[0].params);
+  if (email) useHeldLinks.setState({ mail: { email: String(email), code: String(code ?? '') } });
+}
+
+export async function holdOpeningLink() {
+  releaseHeldLinks();
+  hold(await Linking.getInitialURL());
+}
+
+/** Holds the links that arrive while the signed-in navigator is not there to follow them. */
+export function holdLaterLinks() {
+  const listener = Linking.addEventListener('url', ({ url }) => {
+    if (!navigationRef.isReady()) hold(url);
+  });
+  return () => listener.remove();
+}
+
+/** @param {AppRoute[]} routes */
+const pathsOf = (routes) =>
+  Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
+
+/**
+ * @param {Routes} routes
+ * @returns {LinkingOptions<ParamListBase>}
+ */
+export function linkingFor({ tabs, stack }) {
+  return {
+    prefixes: [appScheme, 'https://*'],
+    filter: leadsToScreen,
+    // The tabs lie under any screen that a link opens, so that Back has somewhere to go.
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) },
+    },
+  };
+}
+
+/**
+ * Where the signed-in app opens: at the held link, or else at Home.
+ * @param {LinkingOptions<ParamListBase>} linking
+ */
+export function openingState({ config }) {
+  const { path } = useHeldLinks.getState();
+  // Whoever has just picked a council does not want the picker again.
+  const wanted = path === 'councils' ? '' : path;
+  return getStateFromPath(wanted ?? '', config) ?? getStateFromPath('', config);
+}

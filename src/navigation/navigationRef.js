@@ -1,0 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+/** The signed-in navigator, for code outside any screen, such as a tap on a push notification. */
+export const navigationRef = createNavigationContainerRef();

@@ -1,0 +1,55 @@
+/** @import { ComponentType } from 'react' */
+/** @import { Flag } from '../../domain/permissions.js' */
+/** @import { TextKey } from '../i18n/catalogue' */
+import { can } from '../../domain/permissions.js';
+import { adminRoutes } from './routes/admin';
+import { attachmentsRoutes } from './routes/attachments';
+import { casesRoutes } from './routes/cases';
+import { financeRoutes } from './routes/finance';
+import { homeRoutes } from './routes/home';
+import { importsRoutes } from './routes/imports';
+import { notificationsRoutes } from './routes/notifications';
+import { offlineRoutes } from './routes/offline';
+import { profileRoutes } from './routes/profile';
+import { tasksRoutes } from './routes/tasks';
+
+/**
+ * A screen of the signed-in app.
+ * @typedef {object} AppRoute
+ * @property {string} name
+ * @property {string} path Such as `tasks/:id`. Other parameters travel in the query string.
+ * @property {ComponentType<any>} component Each screen types its own `route.params`.
+ * @property {Flag[]} [needs] Any one of these flags opens it.
+ * @property {{ label: TextKey, icon: string, activeIcon: string }} [tab]
+ * @property {Record<string, (text: string) => unknown>} [parse] For parameters that are not text.
+ */
+
+/** Tabs stand in this order. */
+const allRoutes = [
+  ...homeRoutes,
+  ...tasksRoutes,
+  ...casesRoutes,
+  ...financeRoutes,
+  ...adminRoutes,
+  ...attachmentsRoutes,
+  ...importsRoutes,
+  ...notificationsRoutes,
+  ...offlineRoutes,
+  ...profileRoutes,
+];
+
+/**
+ * The screens that these flags reach. The others do not exist for this person, even by link.
+ * @param {readonly Flag[]} permissions
+ */
+export function routesFor(permissions) {
+  const reached = allRoutes.filter(
+    ({ needs }) => !needs || needs.some((flag) => can({ permissions }, flag)),
+  );
+  return {
+    tabs: reached.flatMap(({ tab, ...route }) => (tab ? [{ ...route, tab }] : [])),
+    stack: reached.filter(({ tab }) => !tab),
+  };
+}
+
+/** @typedef {ReturnType<typeof routesFor>} Routes */

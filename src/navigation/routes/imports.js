@@ -1,0 +1,4 @@
+/** @import { AppRoute } from '../routeTable' */
+
+/** @type {AppRoute[]} */
+export const importsRoutes = [];

@@ -1,0 +1,36 @@
+// material-bottom-tabs is written for React Navigation 6. For that package alone,
+// module-swaps.cjs resolves '@react-navigation/native' to this file.
+/** @import { TextProps } from 'react-native' */
+import {
+  Link as NavigationLink,
+  useLinkBuilder as useLinkBuilders,
+} from '@react-navigation/native';
+
+export {
+  createNavigatorFactory,
+  TabRouter,
+  useNavigationBuilder,
+  useTheme,
+} from '@react-navigation/native';
+
+export const useLinkBuilder = () => useLinkBuilders().buildHref;
+
+export const CommonActions = {
+  /** @param {{ name: string, merge?: boolean }} payload */
+  navigate: (payload) => ({ type: 'NAVIGATE', payload }),
+};
+
+/**
+ * The tab's own `onPress` navigates, so the link needs no action.
+ * @param {TextProps & { to: string, children: import('react').ReactNode }} props
+ */
+export function Link({ to, accessibilityState, ...props }) {
+  return (
+    <NavigationLink
+      href={to}
+      action={{ type: 'NOOP' }}
+      aria-current={accessibilityState?.selected ? 'page' : undefined}
+      {...props}
+    />
+  );
+}

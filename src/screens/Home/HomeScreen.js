@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { space } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useNow } from '../../components/useNow';
+import { useCan } from '../../data/actor';
+import { invalidate } from '../../data/queries';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { Letterhead } from './Letterhead';
+import { NextTasks } from './NextTasks';
+import { RecentNotifications } from './RecentNotifications';
+import { TaskCounts } from './TaskCounts';
+
+/** @typedef {'mine' | 'office'} Scope */
+
+export function HomeScreen() {
+  const t = useT();
+  const format = useFormat();
+  const now = useNow();
+  const isWide = useIsWide();
+  const seesOffice = useCan('task.view_all');
+  const [chosen, setChosen] = useState(/** @type {Scope} */ ('office'));
+  const scope = seesOffice ? chosen : 'mine';
+
+  return (
+    <Screen
+      title={t('home.title')}
+      subtitle={format.longDate(now)}
+      onRefresh={() => invalidate([['tasks'], ['notifications']])}
+      wide
+    >
+      <View style={[styles.stack, isWide && styles.head]}>
+        <View style={isWide && styles.major}>
+          <Letterhead />
+        </View>
+        {seesOffice && (
+          <View style={isWide && styles.minor}>
+            <Segments
+              label={t('home.whoseTasks')}
+              options={[
+                { value: 'mine', label: t('common.mine') },
+                { value: 'office', label: t('common.office') },
+              ]}
+              value={scope}
+              onChange={setChosen}
+            />
+          </View>
+        )}
+      </View>
+      <TaskCounts scope={scope} />
+      <View style={[styles.stack, isWide && styles.columns]}>
+        <View style={isWide && styles.major}>
+          <NextTasks scope={scope} />
+        </View>
+        <View style={isWide && styles.minor}>
+          <RecentNotifications />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.lg },
+  head: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  columns: { flexDirection: 'row' },
+  major: { flex: 3 },
+  minor: { flex: 2 },
+});

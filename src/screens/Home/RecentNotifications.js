@@ -1,0 +1,4 @@
+/** The last five notifications. */
+export function RecentNotifications() {
+  return null;
+}

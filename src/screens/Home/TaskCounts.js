@@ -1,0 +1,62 @@
+/** @import { Scope } from './HomeScreen' */
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { Muted } from '../../components/Muted';
+import { Section } from '../../components/Section';
+import { space, useAppTheme } from '../../components/theme/theme';
+import { useTaskCounts } from '../../data/tasks';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+const filters = /** @type {const} */ (['open', 'overdue', 'today']);
+
+/**
+ * Each count opens the list that it counts.
+ * @param {{ scope: Scope }} props
+ */
+export function TaskCounts({ scope }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { colors } = useAppTheme();
+  const { data: counts } = useTaskCounts(scope);
+  const rule = { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant };
+
+  return (
+    <Section>
+      <View style={styles.row}>
+        {filters.map((due, index) => {
+          const label = t(`home.counts.${due}`);
+          const figure = counts ? format.number(counts[due]) : '–';
+          const alarming = due === 'overdue' && Boolean(counts?.overdue);
+          return (
+            <TouchableRipple
+              key={due}
+              role="button"
+              aria-label={`${label}: ${figure}`}
+              onPress={() => navigation.navigate('Tasks', { due, scope })}
+              style={[styles.count, index > 0 && rule]}
+            >
+              <View>
+                <Text
+                  variant={figure.length > 4 ? 'titleLarge' : 'displaySmall'}
+                  style={[styles.figure, { color: alarming ? colors.error : colors.primary }]}
+                >
+                  {figure}
+                </Text>
+                <Muted>{label}</Muted>
+              </View>
+            </TouchableRipple>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  count: { flex: 1, paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.xs },
+  figure: { lineHeight: 40 },
+});

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { signInRequest } from '../../../domain/account-schemas.js';
+import { ActionButton } from '../../components/ActionButton';
+import { Callout, ErrorCallout } from '../../components/Callout';
+import { showRefusal } from '../../components/form/showRefusal';
+import { TextField } from '../../components/form/TextField';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { Muted } from '../../components/Muted';
+import { requestCode, useSession } from '../../data/session';
+import { useLanguage } from '../../i18n/language';
+import { useT } from '../../i18n/translate';
+import { SignInPage } from './SignInPage';
+
+/** @param {{ email: string, onContinue: (email: string) => void }} props */
+export function EmailStep({ email, onContinue }) {
+  const t = useT();
+  const language = useLanguage();
+  const { endedBecause } = useSession();
+  const form = useForm({ resolver: zodResolver(signInRequest), defaultValues: { email } });
+  const { errors, isSubmitting, isSubmitted } = form.formState;
+
+  const send = form.handleSubmit(async (values) => {
+    try {
+      await requestCode({ email: values.email, language });
+      onContinue(values.email);
+    } catch (failure) {
+      showRefusal(form, failure);
+    }
+  });
+
+  return (
+    <SignInPage
+      heading={t('signIn.title')}
+      intro={t('signIn.intro')}
+      action={{ label: t('signIn.sendCode'), onPress: send, loading: isSubmitting }}
+      below={
+        <>
+          <ActionButton
+            label={t('signIn.haveCode')}
+            onPress={form.handleSubmit((values) => onContinue(values.email))}
+          />
+          <LanguageSwitch />
+          <Muted style={styles.help}>{t('signIn.noSignUp')}</Muted>
+        </>
+      }
+    >
+      {endedBecause && !isSubmitted && (
+        <Callout tone="warning">{t(`signIn.ended.${endedBecause}`)}</Callout>
+      )}
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('signIn.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => isSubmitting || send()}
+      />
+      <ErrorCallout error={errors.root} />
+    </SignInPage>
+  );
+}
+
+const styles = StyleSheet.create({ help: { textAlign: 'center' } });
