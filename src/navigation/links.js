@@ -1,9 +1,11 @@
-/** @import { LinkingOptions, ParamListBase } from '@react-navigation/native' */
+/** @import { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native' */
 /** @import { AppRoute, Routes } from './routeTable' */
 import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { navigationRef } from './navigationRef';
+
+/** @typedef {LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }>} AppLinking */
 
 export const SIGN_IN_PATH = 'sign-in';
 
@@ -56,7 +58,7 @@ const pathsOf = (routes) =>
 
 /**
  * @param {Routes} routes
- * @returns {LinkingOptions<ParamListBase>}
+ * @returns {AppLinking}
  */
 export function linkingFor({ tabs, stack }) {
   return {
@@ -72,7 +74,7 @@ export function linkingFor({ tabs, stack }) {
 
 /**
  * Where the signed-in app opens: at the held link, or else at Home.
- * @param {LinkingOptions<ParamListBase>} linking
+ * @param {AppLinking} linking
  */
 export function openingState({ config }) {
   const { path } = useHeldLinks.getState();

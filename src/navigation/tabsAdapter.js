@@ -1,5 +1,6 @@
 // material-bottom-tabs is written for React Navigation 6. For that package alone,
 // module-swaps.cjs resolves '@react-navigation/native' to this file.
+/** @import { ReactNode } from 'react' */
 /** @import { TextProps } from 'react-native' */
 import {
   Link as NavigationLink,
@@ -22,7 +23,7 @@ export const CommonActions = {
 
 /**
  * The tab's own `onPress` navigates, so the link needs no action.
- * @param {TextProps & { to: string, children: import('react').ReactNode }} props
+ * @param {Omit<TextProps, 'onPress'> & { to: string, children: ReactNode }} props
  */
 export function Link({ to, accessibilityState, ...props }) {
   return (
