@@ -1,10 +1,10 @@
 /** @import { Entry, PhotoEntry } from './core/outbox-entry.js' */
-import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { isWaiting } from './core/outbox-entry.js';
 import { discardPhoto } from './photos';
 import { useOnline } from './reachability';
 import { useWorkspace } from './WorkspaceProvider';
+import { useWrite } from './write';
 
 /** The signed-in person's waiting and refused work in this council, oldest first. */
 export function useOutboxEntries() {
@@ -22,25 +22,26 @@ export function useSyncStatus() {
   };
 }
 
-/** What a person can do about their unsent work. */
-export function useOutboxActions() {
-  const { outbox, store } = useWorkspace();
-  return {
-    sendNow: () => store.setState(({ sendRequests }) => ({ sendRequests: sendRequests + 1 })),
+/** Tries at once instead of waiting for the next retry. */
+export function useSendNow() {
+  const { store } = useWorkspace();
+  return () => store.setState(({ sendRequests }) => ({ sendRequests: sendRequests + 1 }));
+}
 
-    /** @param {Entry} entry a refused one */
-    async discard(entry) {
-      await outbox.remove(entry.key);
-      if (entry.kind === 'photo') await discardPhoto(entry.photo);
-    },
+/** Forgets a refused entry. */
+export function useDiscardEntry() {
+  const { outbox } = useWorkspace();
+  return useWrite(async (/** @type {Entry} */ entry) => {
+    await outbox.remove(entry.key);
+    if (entry.kind === 'photo') await discardPhoto(entry.photo);
+  });
+}
 
-    /**
-     * The server remembers its answer to a key, so a second try needs a new one.
-     * @param {PhotoEntry} entry a refused one
-     */
-    async retryPhoto({ refusal, key, ...entry }) {
-      await outbox.add([{ ...entry, key: randomUUID() }]);
-      await outbox.remove(key);
-    },
-  };
+/** Queues a refused photo again, under a new key: the server remembers its answer to the old one. */
+export function useRetryPhoto() {
+  const { outbox } = useWorkspace();
+  return useWrite(async (/** @type {PhotoEntry} */ { refusal, ...entry }, { key }) => {
+    await outbox.add([{ ...entry, key }]);
+    await outbox.remove(entry.key);
+  });
 }
