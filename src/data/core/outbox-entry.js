@@ -6,7 +6,7 @@ import { parseRow } from './storage.js';
 
 /**
  * Phones hold entries across upgrades. A release that changes their shape raises this number and
- * converts the older shapes in `readEntry`; tests/offline/samples has one file per format.
+ * converts the older shapes in `readEntry`; tests/faults/samples has one file per format.
  */
 export const FORMAT = 1;
 

@@ -1,8 +1,82 @@
 export const en = {
-  errors: {},
+  banner: {
+    offline: 'Offline',
+    savedCopy: 'Showing the saved copy',
+    waiting: { one: '{{count}} change waiting', other: '{{count}} changes waiting' },
+    sending: { one: 'Sending {{count}} change…', other: 'Sending {{count}} changes…' },
+    refused: { one: '{{count}} change not applied', other: '{{count}} changes not applied' },
+  },
+  title: 'Unsent work',
+  sendNow: 'Send now',
+  allSent: 'Everything is sent',
+  allSentHint: 'What you record without a connection waits here, and goes by itself.',
+  waiting: 'Waiting to be sent',
+  waitingHint: 'Saved on this device. It goes by itself once the server can be reached.',
+  notApplied: 'Not applied',
+  kind: {
+    status: 'Status: {{status}}',
+    note: 'Note',
+    check_in: 'Check-in',
+    visit: 'Visit',
+    photo: 'Photo',
+  },
+  showMore: { one: 'Show {{count}} more', other: 'Show {{count}} more' },
+  openTask: 'Open the task',
+  dismiss: 'Dismiss',
+  delete: 'Delete',
+  confirmDelete: {
+    title: 'Delete this for good?',
+    message: 'The server did not accept it, so this device holds the only copy.',
+  },
+  errors: {
+    photo_missing: 'The photo is no longer on this device.',
+    visit_refused: 'Its visit was not accepted.',
+  },
 };
 
 /** @type {typeof en} */
 export const fr = {
-  errors: {},
+  banner: {
+    offline: 'Hors ligne',
+    savedCopy: 'Copie enregistrée affichée',
+    waiting: {
+      one: '{{count}} modification en attente',
+      other: '{{count}} modifications en attente',
+    },
+    sending: {
+      one: 'Envoi de {{count}} modification…',
+      other: 'Envoi de {{count}} modifications…',
+    },
+    refused: {
+      one: '{{count}} modification non appliquée',
+      other: '{{count}} modifications non appliquées',
+    },
+  },
+  title: 'Travail non envoyé',
+  sendNow: 'Envoyer maintenant',
+  allSent: 'Tout est envoyé',
+  allSentHint: 'Ce que vous saisissez sans connexion attend ici, puis part tout seul.',
+  waiting: 'En attente d’envoi',
+  waitingHint: 'Enregistré sur cet appareil. L’envoi se fera dès que le serveur sera joignable.',
+  notApplied: 'Non appliqué',
+  kind: {
+    status: 'Statut\u00a0: {{status}}',
+    note: 'Note',
+    check_in: 'Pointage',
+    visit: 'Visite',
+    photo: 'Photo',
+  },
+  showMore: { one: 'Afficher {{count}} autre', other: 'Afficher {{count}} autres' },
+  openTask: 'Ouvrir la tâche',
+  dismiss: 'Masquer',
+  delete: 'Supprimer',
+  confirmDelete: {
+    title: 'Supprimer définitivement\u00a0?',
+    message:
+      'Le serveur n’a pas accepté cet élément\u00a0: cet appareil en détient la seule copie.',
+  },
+  errors: {
+    photo_missing: 'La photo n’est plus sur cet appareil.',
+    visit_refused: 'Sa visite n’a pas été acceptée.',
+  },
 };

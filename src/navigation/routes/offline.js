@@ -1,4 +1,5 @@
 /** @import { AppRoute } from '../routeTable' */
+import { UnsentScreen } from '../../screens/Unsent/UnsentScreen';
 
 /** @type {AppRoute[]} */
-export const offlineRoutes = [];
+export const offlineRoutes = [{ name: 'Unsent', path: 'unsent', component: UnsentScreen }];

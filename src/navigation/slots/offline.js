@@ -1,6 +1,38 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { SyncStrip } from '../../components/SyncStrip';
+import { useSyncStatus } from '../../data/sync-status';
+
+/** On a good connection a change is gone long before this, and the page should not jump for it. */
+const QUIET_MS = 1_500;
+
+/** @param {boolean} isBusy */
+function useLingers(isBusy) {
+  const [lingers, setLingers] = useState(false);
+  useEffect(() => {
+    if (!isBusy) return;
+    const timer = setTimeout(() => setLingers(true), QUIET_MS);
+    return () => {
+      clearTimeout(timer);
+      setLingers(false);
+    };
+  }, [isBusy]);
+  return lingers;
+}
+
 /** Stands under the masthead of every signed-in screen. */
 export function SyncBanner() {
-  return null;
+  const navigation = useNavigation();
+  const isOnUnsent = useRoute().name === 'Unsent';
+  const status = useSyncStatus();
+  const lingers = useLingers(status.waiting > 0);
+  return (
+    <SyncStrip
+      {...status}
+      waiting={lingers || !status.online ? status.waiting : 0}
+      onPress={isOnUnsent ? undefined : () => navigation.navigate('Unsent')}
+    />
+  );
 }
 
 /** Mounted once while someone is signed in, after `navigationRef` is ready. */

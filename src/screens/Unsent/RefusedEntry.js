@@ -1,0 +1,65 @@
+/** @import { Entry } from '../../data/core/outbox-entry.js' */
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Callout, ErrorCallout } from '../../components/Callout';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Row } from '../../components/Row';
+import { space } from '../../components/theme/theme';
+import { isOnlyHere } from '../../data/core/outbox-entry.js';
+import { useDiscardEntry, useRetryPhoto } from '../../data/sync-status';
+import { useErrorText, useT } from '../../i18n/translate';
+import { EntrySummary } from './EntrySummary';
+
+/** @param {{entry: Entry, onOpenTask: () => void}} props */
+export function RefusedEntry({ entry, onOpenTask }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const discard = useDiscardEntry();
+  const retry = useRetryPhoto();
+  const [isConfirming, setConfirming] = useState(false);
+  return (
+    <Row>
+      <EntrySummary entry={entry} />
+      <View style={styles.reason}>
+        <Callout tone="danger">{errorText(entry.refusal)}</Callout>
+        <ErrorCallout error={retry.error} />
+      </View>
+      <View style={styles.actions}>
+        <ActionButton label={t('offline.openTask')} onPress={onOpenTask} />
+        {entry.kind === 'photo' && (
+          <ActionButton label={t('common.retry')} onPress={() => retry.mutate(entry)} />
+        )}
+        {isOnlyHere(entry) ? (
+          <ActionButton
+            destructive
+            label={t('offline.delete')}
+            onPress={() => setConfirming(true)}
+          />
+        ) : (
+          <ActionButton label={t('offline.dismiss')} onPress={() => discard.mutate(entry)} />
+        )}
+      </View>
+      <ConfirmDialog
+        visible={isConfirming}
+        title={t('offline.confirmDelete.title')}
+        message={t('offline.confirmDelete.message')}
+        confirmLabel={t('offline.delete')}
+        destructive
+        error={discard.error}
+        onConfirm={() => discard.mutate(entry)}
+        onDismiss={() => setConfirming(false)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { marginTop: space.sm, gap: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginLeft: -space.md,
+    marginBottom: -space.sm,
+  },
+});

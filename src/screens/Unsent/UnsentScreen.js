@@ -1,0 +1,73 @@
+/** @import { Entry } from '../../data/core/outbox-entry.js' */
+import { mdiCloudCheckOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition.js';
+import { useState } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { Muted } from '../../components/Muted';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/States';
+import { isWaiting } from '../../data/core/outbox-entry.js';
+import { useOutboxEntries, useSendNow, useSyncStatus } from '../../data/sync-status';
+import { useT } from '../../i18n/translate';
+import { EntrySummary } from './EntrySummary';
+import { RefusedEntry } from './RefusedEntry';
+
+const ROWS_AT_A_TIME = 50;
+
+export function UnsentScreen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const [waiting, refused] = partition(useOutboxEntries(), isWaiting);
+  const { sending } = useSyncStatus();
+  const sendNow = useSendNow();
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const more = Math.min(waiting.length - shown, ROWS_AT_A_TIME);
+
+  /** @param {Entry} entry */
+  const openTask = (entry) => navigation.navigate('TaskDetail', { id: entry.task.id });
+
+  return (
+    <Screen
+      title={t('offline.title')}
+      mainAction={
+        waiting.length > 0 && { label: t('offline.sendNow'), onPress: sendNow, loading: sending }
+      }
+    >
+      {waiting.length + refused.length === 0 && (
+        <EmptyState
+          icon={mdiCloudCheckOutline}
+          title={t('offline.allSent')}
+          body={t('offline.allSentHint')}
+        />
+      )}
+      {refused.length > 0 && (
+        <Section title={t('offline.notApplied')}>
+          {refused.map((entry) => (
+            <RefusedEntry key={entry.key} entry={entry} onOpenTask={() => openTask(entry)} />
+          ))}
+        </Section>
+      )}
+      {waiting.length > 0 && (
+        <>
+          <Section title={t('offline.waiting')}>
+            {waiting.slice(0, shown).map((entry) => (
+              <Row key={entry.key} onPress={() => openTask(entry)}>
+                <EntrySummary entry={entry} />
+              </Row>
+            ))}
+            {more > 0 && (
+              <ActionButton
+                label={t('offline.showMore', { count: more })}
+                onPress={() => setShown(shown + more)}
+              />
+            )}
+          </Section>
+          <Muted>{t('offline.waitingHint')}</Muted>
+        </>
+      )}
+    </Screen>
+  );
+}
