@@ -12,7 +12,7 @@ exports.swappedModule = (request, importer) => {
     return path.join(__dirname, 'src/navigation/tabsAdapter.js');
   }
   // Paper draws every icon with this component, whose font alone weighs 592 KB.
-  if (request === '@expo/vector-icons/MaterialCommunityIcons') {
+  if (request.endsWith('vector-icons/MaterialCommunityIcons')) {
     return path.join(__dirname, 'src/components/PathIcon.js');
   }
   return undefined;

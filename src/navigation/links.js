@@ -1,11 +1,11 @@
-/** @import { LinkingOptions, NavigatorScreenParams, ParamListBase } from '@react-navigation/native' */
+/** @import { LinkingOptions, ParamListBase } from '@react-navigation/native' */
 /** @import { AppRoute, Routes } from './routeTable' */
 import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { navigationRef } from './navigationRef';
 
-/** @typedef {LinkingOptions<{ Tabs: NavigatorScreenParams<ParamListBase> }>} AppLinking */
+/** @typedef {LinkingOptions<ParamListBase>} AppLinking */
 
 export const SIGN_IN_PATH = 'sign-in';
 
@@ -61,13 +61,14 @@ const pathsOf = (routes) =>
  * @returns {AppLinking}
  */
 export function linkingFor({ tabs, stack }) {
+  const underTabs = { path: '', screens: pathsOf(tabs) };
   return {
     prefixes: [appScheme, 'https://*'],
     filter: leadsToScreen,
     // The tabs lie under any screen that a link opens, so that Back has somewhere to go.
     config: {
       initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) },
+      screens: { Tabs: underTabs, ...pathsOf(stack) },
     },
   };
 }
