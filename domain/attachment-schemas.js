@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, person } from './fields.js';
+import { id, pageOf, person } from './fields.js';
 
 export const PDF = 'application/pdf';
 
@@ -18,4 +18,8 @@ export const attachmentSchema = z.object({
   createdAt: z.string(),
 });
 
+/** `restricted` counts the files that are not for this reader. One page always holds them all. */
+export const attachmentListSchema = pageOf(attachmentSchema).extend({ restricted: z.number() });
+
 /** @typedef {z.infer<typeof attachmentSchema>} Attachment */
+/** @typedef {z.infer<typeof attachmentListSchema>} AttachmentList */

@@ -22,11 +22,13 @@ export const IMPORT_MESSAGES = {
   duplicate_in_file: 'Line {{line}} has the same reference.',
   extra_cells:
     'The line has more cells than the headings. Put quotes around values with a separator.',
+  not_a_case: 'This looks like a total or a note, not a case: most of its cells are empty.',
+  column_missing: 'No column is chosen for this field.',
   row_hidden: 'The row is hidden or filtered out. Show it to import it.',
   cell_error: 'The cell holds a spreadsheet error.',
   cell_is_date:
     'The spreadsheet turned this into a date. Format the cell as text and type it again.',
-  cell_rounded: 'The spreadsheet rounded this number. Format the cell as text and type it again.',
+  cell_rounded: 'The number is in scientific notation and may be rounded. Write it out in full.',
   unreadable_characters: 'Some characters cannot be read. Save the file as “CSV UTF-8” or XLSX.',
 };
 

@@ -35,8 +35,8 @@ export const importColumnsInput = z.object({
     ),
 });
 
-/** Rows with errors are always listed; `goodRows` caps the others. */
-export const importPreviewQuery = z.object({ goodRows: z.coerce.number().int().min(0).optional() });
+/** Lists at most `limit` good rows and as many with errors. The counts always cover all of them. */
+export const importPreviewQuery = z.object({ limit: z.coerce.number().int().min(0).optional() });
 
 const field = z.enum(IMPORT_FIELDS);
 

@@ -2,6 +2,7 @@
 /** @import { Cell, Row, Sheet } from './sheet.js' */
 import { referenceKey } from '../../domain/case-rules.js';
 import { caseInput } from '../../domain/case-schemas.js';
+import { missingFields } from '../../domain/import-headings.js';
 import { readImportProblem } from '../../domain/import-problems.js';
 import { IMPORT_FIELDS } from '../../domain/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
@@ -9,7 +10,8 @@ import { hasContent, textOf } from './sheet.js';
 
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|REF!|VALUE!|VALEUR!|DIV\/0!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!|SPILL!|CALC!|#+)$/;
-const SHOWN_ROUNDED = /^\d[.,]\d+E\+\d+$/i;
+const MOST_FIELDS_OF_A_TOTAL = 2;
+const SHOWN_ROUNDED = /^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 
 /**
  * @param {ImportField | null} field
@@ -31,22 +33,21 @@ const tidy = (/** @type {string} */ text) => text.normalize('NFC').replace(/\s+/
  */
 function valueOf(field, cells) {
   const [first] = cells;
-  if (field === 'amountDue' && typeof first === 'object' && first.amount) return first.amount;
-  const parts = cells.map((cell) => tidy(textOf(cell))).filter(Boolean);
-  return parts.join(' ');
+  if (field !== 'amountDue') return tidy(cells.map(textOf).join(' '));
+  return (typeof first === 'object' && first.amount) || tidy(textOf(first).normalize('NFKC'));
 }
 
 /**
- * Harm that a spreadsheet did to a value which would otherwise pass.
- * @param {ImportField} field
+ * What went wrong before the value reached us, which the form's rules cannot tell.
  * @param {Cell[]} cells
  */
-function damageTo(field, cells) {
+function damageTo(cells) {
+  if (cells.length === 0) return 'column_missing';
   const texts = cells.map((cell) => textOf(cell).trim());
   if (texts.some((text) => SPREADSHEET_ERROR.test(text))) return 'cell_error';
   if (texts.some((text) => text.includes('\ufffd'))) return 'unreadable_characters';
   if (cells.some((cell) => typeof cell === 'object' && cell.isDate)) return 'cell_is_date';
-  return field === 'reference' && SHOWN_ROUNDED.test(texts[0]) ? 'cell_rounded' : null;
+  return texts.some((text) => SHOWN_ROUNDED.test(text)) ? 'cell_rounded' : null;
 }
 
 /**
@@ -72,7 +73,7 @@ function checkRow({ line, cells }, positions, unverifiedReason) {
   const { data, error } = caseInput.safeParse(values);
   const errors = IMPORT_FIELDS.flatMap((field) => {
     const problem =
-      damageTo(field, cellsOf(field)) ??
+      damageTo(cellsOf(field)) ??
       error?.issues.find(({ path }) => path[0] === field)?.message;
     return problem ? [rowError(field, problem)] : [];
   });
@@ -94,9 +95,18 @@ export function checkRows(sheet, columns, unverifiedReason) {
   /** @type {Map<string, number>} */
   const firstLines = new Map();
 
-  return sheet.rows.map((row) => {
+  /** @param {Row} row */
+  const countFilled = ({ cells }) =>
+    [...positions.values()].filter((group) => hasContent(group.map((at) => cells[at]))).length;
+  const complete = missingFields(columns).length === 0;
+  const rows = complete ? sheet.rows.filter(countFilled) : sheet.rows;
+
+  return rows.map((row) => {
     const checked = checkRow(row, positions, unverifiedReason);
     if (row.hidden) return { ...checked, errors: [rowError(null, 'row_hidden')] };
+    if (complete && countFilled(row) <= MOST_FIELDS_OF_A_TOTAL) {
+      return { ...checked, errors: [rowError(null, 'not_a_case')] };
+    }
     if (width && hasContent(row.cells.slice(width))) {
       return { ...checked, errors: [rowError(null, 'extra_cells')] };
     }

@@ -1,0 +1,96 @@
+/** @import { Tile } from './FileTile' */
+import {
+  mdiChevronLeft,
+  mdiChevronRight,
+  mdiClose,
+  mdiMagnifyMinusOutline,
+  mdiMagnifyPlusOutline,
+  mdiTrayArrowDown,
+} from '@mdi/js';
+import { useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { Text, ThemeProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../i18n/translate';
+import { IconAction } from '../ActionButton';
+import { Muted } from '../Muted';
+import { darkTheme, space } from '../theme/theme';
+import { ZoomedPhoto } from './ZoomedPhoto';
+
+/**
+ * @param {object} props
+ * @param {Tile[]} props.photos
+ * @param {number} props.index
+ * @param {(index: number) => void} props.onShow
+ * @param {() => void} props.onClose
+ */
+export function PhotoViewer({ photos, index, onShow, onClose }) {
+  const t = useT();
+  const { top, bottom } = useSafeAreaInsets();
+  const [zoomedKey, setZoomedKey] = useState('');
+  const { key, name, caption, picture, uri, onDownload } = photos[index];
+  const zoomed = zoomedKey === key;
+  return (
+    <Modal statusBarTranslucent aria-label={name} onRequestClose={onClose}>
+      <ThemeProvider theme={darkTheme}>
+        <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]} testID="viewer">
+          <View style={styles.bar}>
+            <IconAction icon={mdiClose} label={t('attachments.viewer.close')} onPress={onClose} />
+            <View style={styles.titles}>
+              <Text variant="titleMedium" role="heading" numberOfLines={1}>
+                {name}
+              </Text>
+              {caption ? <Muted variant="bodySmall">{caption}</Muted> : null}
+            </View>
+            <IconAction
+              icon={zoomed ? mdiMagnifyMinusOutline : mdiMagnifyPlusOutline}
+              label={t(zoomed ? 'attachments.viewer.zoomOut' : 'attachments.viewer.zoomIn')}
+              onPress={() => setZoomedKey(zoomed ? '' : key)}
+            />
+            {onDownload && (
+              <IconAction
+                icon={mdiTrayArrowDown}
+                label={t('attachments.viewer.save')}
+                onPress={onDownload}
+              />
+            )}
+          </View>
+          <ZoomedPhoto key={key} name={name} source={picture ?? { uri: uri ?? '' }} zoomed={zoomed} />
+          {photos.length > 1 && (
+            <View style={styles.bar}>
+              <IconAction
+                icon={mdiChevronLeft}
+                label={t('attachments.viewer.previous')}
+                onPress={() => onShow((index || photos.length) - 1)}
+              />
+              <Text aria-live="polite">
+                {t('attachments.viewer.position', { position: index + 1, total: photos.length })}
+              </Text>
+              <IconAction
+                icon={mdiChevronRight}
+                label={t('attachments.viewer.next')}
+                onPress={() => onShow((index + 1) % photos.length)}
+              />
+            </View>
+          )}
+          <Muted variant="bodySmall" style={styles.notice}>
+            {t('common.notice')}
+          </Muted>
+        </View>
+      </ThemeProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: darkTheme.colors.background },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xs,
+  },
+  titles: { flex: 1 },
+  notice: { textAlign: 'center', padding: space.sm },
+});

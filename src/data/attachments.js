@@ -1,0 +1,56 @@
+/** @import { Attachment, AttachmentList } from '../../domain/attachment-schemas.js' */
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { clearDownloads, handOverDownload } from '../device/downloads';
+import { api, authHeaders } from './api';
+import { ApiFailure } from './failure';
+import { serverUrl } from './server-address';
+import { onSignOut } from './session';
+import { useWrite } from './write';
+
+export const ATTACHMENT_QUERIES = [['attachments'], ['cases']];
+
+onSignOut(clearDownloads);
+onSignOut(() => Image.clearMemoryCache());
+
+/**
+ * @param {'cases' | 'tasks'} resource
+ * @param {string} id
+ */
+export function useAttachments(resource, id) {
+  return useQuery({
+    queryKey: ['attachments', resource, id],
+    /** @returns {Promise<AttachmentList>} */
+    queryFn: ({ signal }) => api.get(`/${resource}/${id}/attachments`, { signal }),
+  });
+}
+
+/**
+ * Where an image or a download finds the file, with the sign-in that the server asks for.
+ * @param {Attachment} attachment
+ * @param {'file' | 'thumbnail'} size
+ */
+export const attachmentSource = ({ id }, size) => ({
+  uri: serverUrl(`/api/attachments/${id}/${size}`),
+  headers: authHeaders(),
+});
+
+export function useDownloadAttachment() {
+  return useMutation({
+    /** @param {Attachment} attachment */
+    async mutationFn(attachment) {
+      const { uri, headers } = attachmentSource(attachment, 'file');
+      const { name, mime } = attachment;
+      await handOverDownload({ url: uri, headers, name, mimeType: mime }).catch(() => {
+        throw new ApiFailure('offline', { code: 'download_failed' });
+      });
+    },
+  });
+}
+
+export function useDeleteAttachment() {
+  return useWrite(
+    (/** @type {Attachment} */ { id }, options) => api.delete(`/attachments/${id}`, options),
+    { invalidates: ATTACHMENT_QUERIES },
+  );
+}

@@ -1,0 +1,109 @@
+/** @import { Attachment } from '../../../domain/attachment-schemas.js' */
+/** @import { Tile } from '../../components/attachments/FileTile' */
+/** @import { Upload } from '../../data/case-uploads' */
+import { useState } from 'react';
+import { canDeleteAttachment } from '../../../domain/attachment-rules.js';
+import { PDF } from '../../../domain/attachment-schemas.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { AddFileButtons } from '../../components/attachments/AddFileButtons';
+import { FileGrid } from '../../components/attachments/FileGrid';
+import { Callout } from '../../components/Callout';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Muted } from '../../components/Muted';
+import { Section } from '../../components/Section';
+import { Loading } from '../../components/States';
+import { useActor } from '../../data/actor';
+import { useAttachments, useDeleteAttachment } from '../../data/attachments';
+import { dismissUpload, sendUpload, startUpload, useCaseUploads } from '../../data/case-uploads';
+import { isOffline, isRefusal } from '../../data/failure';
+import { useErrorText, useT } from '../../i18n/translate';
+import { useAttachmentTile } from './useAttachmentTile';
+import { usePhotoPicker } from './usePhotoPicker';
+
+/**
+ * @param {Upload} upload
+ * @returns {Tile}
+ */
+function uploadTile(upload) {
+  const { key, file, progress, error } = upload;
+  const tile = { key, name: file.name, uri: file.uri, isDocument: file.mimeType === PDF };
+  if (!error) return { ...tile, progress };
+  return { ...tile, state: 'failed', onRemove: () => dismissUpload(upload) };
+}
+
+/**
+ * The titled section of a case's files, with those still being sent.
+ * @param {{ caseId: string, canAdd?: boolean, beforeCamera?: () => unknown }} props
+ */
+export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const actor = useActor();
+  const { data, error, refetch } = useAttachments('cases', caseId);
+  const uploads = useCaseUploads(caseId);
+  const tileOf = useAttachmentTile();
+  const [toDelete, setToDelete] = useState(/** @type {Attachment | null} */ (null));
+
+  const { items = [], restricted = 0 } = data ?? {};
+  const used = items.length + restricted + uploads.length;
+  const room = LIMITS.attachmentsPerCase - used;
+  const picker = usePhotoPicker({
+    owner: `case/${caseId}`,
+    withPdf: true,
+    room,
+    beforeCamera,
+    onPicked: (files) => files.forEach((file) => startUpload(caseId, file)),
+  });
+  const saved = items.map((item) => ({
+    ...tileOf(item),
+    onRemove: canAdd && canDeleteAttachment(actor, item) ? () => setToDelete(item) : undefined,
+  }));
+  const failed = uploads.filter((upload) => upload.error);
+  /** @param {() => unknown} onPress */
+  const retry = (onPress) => ({ label: t('common.retry'), onPress });
+
+  return (
+    <Section title={t('attachments.title')} padded>
+      {!data && !error && <Loading />}
+      {!data && error && (
+        <Callout tone="neutral" action={retry(refetch)}>
+          {isOffline(error) ? t('attachments.offline') : errorText(error)}
+        </Callout>
+      )}
+      {data && used === 0 && <Muted>{t('attachments.none')}</Muted>}
+      <FileGrid tiles={[...saved, ...uploads.map(uploadTile)]} />
+      {restricted > 0 && <Muted>{t('attachments.restricted', { count: restricted })}</Muted>}
+      {failed.map((upload) => (
+        <Callout
+          key={upload.key}
+          tone="danger"
+          title={t('attachments.notAttached', { name: upload.file.name })}
+          action={!isRefusal(upload.error) && retry(() => sendUpload(upload))}
+        >
+          {errorText(upload.error)}
+        </Callout>
+      ))}
+      {canAdd && <AddFileButtons {...picker} disabled={room <= 0} />}
+      {canAdd && <Muted variant="bodySmall">{t('attachments.limits', { used })}</Muted>}
+      {toDelete && <DeleteDialog attachment={toDelete} onDismiss={() => setToDelete(null)} />}
+    </Section>
+  );
+}
+
+/** @param {{ attachment: Attachment, onDismiss: () => void }} props */
+function DeleteDialog({ attachment, onDismiss }) {
+  const t = useT();
+  const deletion = useDeleteAttachment();
+  return (
+    <ConfirmDialog
+      title={t('attachments.delete.title')}
+      message={t('attachments.delete.message', { name: attachment.name })}
+      confirmLabel={t('attachments.delete.confirm')}
+      destructive
+      loading={deletion.isPending}
+      error={deletion.error}
+      onConfirm={() => deletion.mutate(attachment, { onSuccess: onDismiss })}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+/** @import { FileOrigin } from '../../components/attachments/AddFileButtons' */
+/** @import { PickedFile } from '../../device/pick-documents' */
+import { useEffect, useEffectEvent, useState } from 'react';
+import { LIMITS } from '../../../domain/limits.js';
+import { useDraft } from '../../data/drafts';
+import { isFailure } from '../../data/failure';
+import { choosePdfs } from '../../device/pick-documents';
+import { allowCamera, choosePhotos, recoverPhotos, takePhoto } from '../../device/pick-photos';
+
+const PICKERS = { camera: takePhoto, gallery: choosePhotos, pdf: choosePdfs };
+
+/**
+ * The props of AddFileButtons. Android may kill the app behind the camera: the photo then comes
+ * back when the same person opens the same form, and to no other.
+ * @param {object} options
+ * @param {string} options.owner Names the form, such as `visit/${taskId}`.
+ * @param {(files: PickedFile[]) => unknown} options.onPicked
+ * @param {() => unknown} [options.beforeCamera] Saves the form's draft.
+ * @param {boolean} [options.withPdf]
+ * @param {number} [options.room] How many more files may be added.
+ */
+export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room }) {
+  const opener = useDraft('open-picker');
+  const [busy, setBusy] = useState(/** @type {FileOrigin | null} */ (null));
+  const [problem, setProblem] = useState(/** @type {string | null} */ (null));
+
+  /** @param {() => Promise<PickedFile[]>} pick */
+  async function receive(pick) {
+    try {
+      const picked = await pick();
+      const small = picked.filter(({ size = 0 }) => size <= LIMITS.attachmentBytes);
+      const taken = small.slice(0, Math.max(0, room ?? LIMITS.attachmentsPerCase));
+      if (small.length < picked.length) setProblem('file_too_large');
+      else if (taken.length < small.length) setProblem('attachments_full');
+      if (taken.length > 0) await onPicked(taken);
+    } catch (error) {
+      setProblem(isFailure(error, 'storage_full') ? error.code : 'pick_failed');
+    }
+    await opener.discard();
+  }
+
+  const recover = useEffectEvent(() => receive(recoverPhotos));
+  const wasInterrupted = opener.draft === owner;
+  useEffect(() => {
+    if (wasInterrupted) recover();
+  }, [wasInterrupted]);
+
+  /** @param {FileOrigin} origin */
+  async function onPick(origin) {
+    setProblem(null);
+    if (origin === 'camera' && !(await allowCamera())) return setProblem('camera_denied');
+    setBusy(origin);
+    await receive(async () => {
+      await Promise.all([beforeCamera?.(), opener.save(owner)]);
+      return PICKERS[origin]();
+    });
+    setBusy(null);
+  }
+
+  /** @type {FileOrigin[]} */
+  const origins = withPdf ? ['camera', 'gallery', 'pdf'] : ['camera', 'gallery'];
+  return { origins, onPick, busy, problem };
+}
