@@ -1,8 +1,9 @@
+import { LIMITS } from './limits.js';
 import { readProblem } from './refusals.js';
 
 /** The words for what is wrong with an imported file or one of its rows. The app shows the same. */
 export const IMPORT_MESSAGES = {
-  import_too_large: 'The file is larger than {{limit}} MB. Split it into several files.',
+  import_too_large: `The file is larger than ${LIMITS.importBytes / 2 ** 20} MB. Split it into several files.`,
   import_too_many_rows: 'The file has more than {{limit}} rows. Split it into several files.',
   import_too_many_columns:
     'The file has more than {{limit}} columns. Delete those you do not need.',

@@ -73,8 +73,7 @@ function checkRow({ line, cells }, positions, unverifiedReason) {
   const { data, error } = caseInput.safeParse(values);
   const errors = IMPORT_FIELDS.flatMap((field) => {
     const problem =
-      damageTo(cellsOf(field)) ??
-      error?.issues.find(({ path }) => path[0] === field)?.message;
+      damageTo(cellsOf(field)) ?? error?.issues.find(({ path }) => path[0] === field)?.message;
     return problem ? [rowError(field, problem)] : [];
   });
   return { line, case: { ...values, amountDue: data?.amountDue ?? values.amountDue }, errors };

@@ -28,7 +28,9 @@ const setUploads = (change) => useUploads.setState(({ uploads }) => ({ uploads: 
 
 /** @type {(key: string, changes: Partial<Upload>) => void} */
 const update = (key, changes) =>
-  setUploads((all) => all.map((upload) => (upload.key === key ? { ...upload, ...changes } : upload)));
+  setUploads((all) =>
+    all.map((upload) => (upload.key === key ? { ...upload, ...changes } : upload)),
+  );
 
 /** @param {Upload} upload */
 export function dismissUpload({ key, release }) {

@@ -18,7 +18,11 @@ export function usePendingFiles() {
   const { data: uris } = useQuery({
     queryKey: ['kept-files', kept],
     queryFn: async () =>
-      new Map(await Promise.all(kept.map(async ({ id }) => /** @type {const} */ ([id, await photoFileUri(id)])))),
+      new Map(
+        await Promise.all(
+          kept.map(async ({ id }) => /** @type {const} */ ([id, await photoFileUri(id)])),
+        ),
+      ),
     placeholderData: (previous) => previous,
   });
 

@@ -55,7 +55,12 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
               />
             )}
           </View>
-          <ZoomedPhoto key={key} name={name} source={picture ?? { uri: uri ?? '' }} zoomed={zoomed} />
+          <ZoomedPhoto
+            key={key}
+            name={name}
+            source={picture ?? { uri: uri ?? '' }}
+            zoomed={zoomed}
+          />
           {photos.length > 1 && (
             <View style={styles.bar}>
               <IconAction

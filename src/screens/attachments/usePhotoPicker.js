@@ -1,6 +1,6 @@
 /** @import { FileOrigin } from '../../components/attachments/AddFileButtons' */
 /** @import { PickedFile } from '../../device/pick-documents' */
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { LIMITS } from '../../../domain/limits.js';
 import { useDraft } from '../../data/drafts';
 import { isFailure } from '../../data/failure';
@@ -24,6 +24,12 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room })
   const [busy, setBusy] = useState(/** @type {FileOrigin | null} */ (null));
   const [problem, setProblem] = useState(/** @type {string | null} */ (null));
 
+  // The form changes while a picker is open, not least when its draft finishes loading.
+  const deliver = useRef(onPicked);
+  useEffect(() => {
+    deliver.current = onPicked;
+  });
+
   /** @param {() => Promise<PickedFile[]>} pick */
   async function receive(pick) {
     try {
@@ -32,7 +38,7 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room })
       const taken = small.slice(0, Math.max(0, room ?? LIMITS.attachmentsPerCase));
       if (small.length < picked.length) setProblem('file_too_large');
       else if (taken.length < small.length) setProblem('attachments_full');
-      if (taken.length > 0) await onPicked(taken);
+      if (taken.length > 0) await deliver.current(taken);
     } catch (error) {
       setProblem(isFailure(error, 'storage_full') ? error.code : 'pick_failed');
     }

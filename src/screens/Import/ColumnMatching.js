@@ -1,0 +1,82 @@
+/** @import { ImportColumns, ImportField, ImportPreview } from '../../../domain/import-schemas.js' */
+import { useState } from 'react';
+import { IMPORT_FIELDS, takesSeveralColumns } from '../../../domain/import-schemas.js';
+import { ChoiceDialog } from '../../components/ChoiceDialog';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { StatusChip } from '../../components/StatusChip';
+import { useT } from '../../i18n/translate';
+
+/**
+ * Which column fills which field. Folded to one line while there is nothing to decide.
+ * @param {{ preview: ImportPreview, busy: boolean, onChange: (columns: ImportColumns) => void }} props
+ */
+export function ColumnMatching({ preview: { columns, missingFields }, busy, onChange }) {
+  const t = useT();
+  const [open, setOpen] = useState(missingFields.length > 0);
+  const [editing, setEditing] = useState(/** @type {number | null} */ (null));
+
+  /** @param {number} at */
+  const nameOf = (at) => columns[at].heading || t('imports.columns.numbered', { number: at + 1 });
+  /** @param {ImportField | null} field */
+  const labelOf = (field) => (field ? t(`imports.fields.${field}`) : t('imports.columns.ignored'));
+  const filled = [...columns.keys()].filter((at) => columns[at].heading || columns[at].sample);
+  const ignored = filled.filter((at) => !columns[at].field).map(nameOf);
+
+  /** @param {ImportField | null} chosen */
+  function assign(chosen) {
+    const moves = chosen && !takesSeveralColumns(chosen);
+    onChange(
+      columns.map(({ field }, at) => {
+        if (at === editing) return chosen;
+        return moves && field === chosen ? null : field;
+      }),
+    );
+  }
+
+  if (!open) {
+    return (
+      <Section>
+        <Row
+          title={t('imports.columns.review')}
+          description={
+            ignored.length > 0
+              ? t('imports.columns.leftOut', { columns: ignored.join(', ') })
+              : t('imports.columns.allMatched')
+          }
+          onPress={() => setOpen(true)}
+        />
+      </Section>
+    );
+  }
+  const fold = { label: t('imports.columns.hide'), loading: busy, onPress: () => setOpen(false) };
+  return (
+    <>
+      <Section title={t('imports.columns.title')} action={missingFields.length === 0 && fold}>
+        {filled.map((at) => (
+          <Row
+            key={at}
+            title={nameOf(at)}
+            description={columns[at].sample}
+            disabled={busy}
+            onPress={() => setEditing(at)}
+          >
+            <StatusChip
+              tone={columns[at].field ? 'info' : 'neutral'}
+              label={labelOf(columns[at].field)}
+            />
+          </Row>
+        ))}
+      </Section>
+      {editing !== null && (
+        <ChoiceDialog
+          title={t('imports.columns.question', { column: nameOf(editing) })}
+          options={[...IMPORT_FIELDS, null].map((value) => ({ value, label: labelOf(value) }))}
+          value={columns[editing].field}
+          onChoose={assign}
+          onDismiss={() => setEditing(null)}
+        />
+      )}
+    </>
+  );
+}

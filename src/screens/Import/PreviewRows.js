@@ -1,0 +1,94 @@
+/** @import { ImportRow } from '../../../domain/import-schemas.js' */
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { Muted } from '../../components/Muted';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { space, useAppTheme } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useFormat } from '../../i18n/format';
+import { useErrorText, useT } from '../../i18n/translate';
+
+const FIRST_ROWS = 20;
+
+/** @param {{ title: string, rows: ImportRow[], total: number }} props */
+export function PreviewRows({ title, rows, total }) {
+  const t = useT();
+  const format = useFormat();
+  const [expanded, setExpanded] = useState(false);
+  if (total === 0) return null;
+  const shown = expanded ? rows : rows.slice(0, FIRST_ROWS);
+  const folded = rows.length - shown.length;
+  return (
+    <Section title={`${title} · ${format.number(total)}`}>
+      {shown.map((row) => (
+        <PreviewRow key={row.line} row={row} />
+      ))}
+      {folded > 0 && (
+        <ActionButton
+          label={t('imports.showMore', { count: folded })}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+      {folded === 0 && total > rows.length && (
+        <Row description={t('imports.unlisted', { number: format.number(total - rows.length) })} />
+      )}
+    </Section>
+  );
+}
+
+/** @param {{ row: ImportRow }} props */
+function PreviewRow({ row: { line, case: values, errors } }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const format = useFormat();
+  const { colors } = useAppTheme();
+  const isWide = useIsWide();
+  const column = isWide && styles.column;
+  const amount = errors.length > 0 ? values.amountDue : format.amount(values.amountDue);
+  const amountText = <Text style={[styles.amount, isWide && styles.amountColumn]}>{amount}</Text>;
+  return (
+    <Row testID="import-row">
+      <View style={isWide && styles.across}>
+        <View style={[styles.across, isWide && styles.first]}>
+          <Muted style={styles.line}>{t('imports.line', { line })}</Muted>
+          <Text variant="titleSmall" style={styles.column}>
+            {values.reference}
+          </Text>
+          {!isWide && amountText}
+        </View>
+        <View style={column}>
+          <Text>{values.debtorName}</Text>
+          <Muted>{values.address.text}</Muted>
+        </View>
+        <View style={column}>
+          <Muted>
+            {[values.creditorName, values.court].filter(Boolean).join(isWide ? '\n' : ' · ')}
+          </Muted>
+        </View>
+        {isWide && amountText}
+      </View>
+      {errors.map((error) => (
+        <Text key={`${error.field}`} style={{ color: colors.error }}>
+          {error.field
+            ? t('imports.fieldError', {
+                field: t(`imports.fields.${error.field}`),
+                problem: errorText(error),
+              })
+            : errorText(error)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row', gap: space.md },
+  first: { width: 230 },
+  line: { minWidth: 56 },
+  column: { flex: 1 },
+  amount: { flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  amountColumn: { width: 130 },
+});
