@@ -1,13 +1,12 @@
 import moment from 'moment-timezone';
-import {
-  DatePickerModal,
-  en,
-  fr,
-  registerTranslation,
-  TimePickerModal,
-} from 'react-native-paper-dates';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, fr, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { useFormat } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
 import { useT } from '../i18n/translate';
+import { AppDialog } from './AppDialog';
+import { Muted } from './Muted';
 
 registerTranslation('en', en);
 registerTranslation('fr', fr);
@@ -21,60 +20,70 @@ const toDate = (day) => (day ? moment(day).toDate() : undefined);
 /** @param {Date} date */
 const toDay = (date) => moment(date).format('YYYY-MM-DD');
 
-/** @param {{ title: string, onDismiss: () => void } & DayLimits} props */
-function useCalendar({ title, min, max, onDismiss }) {
-  const t = useT();
-  return {
-    visible: true,
+/** @param {DayLimits} limits */
+function useMonthView({ min, max }) {
+  return /** @type {const} */ ({
     locale: useLanguage(),
-    label: title,
-    saveLabel: t('common.apply'),
+    scrollMode: 'horizontal',
     startWeekOnMonday: true,
-    inputEnabled: false,
     validRange: { startDate: toDate(min), endDate: toDate(max) },
-    onDismiss,
-  };
+  });
 }
 
 /**
  * Open while it is mounted, like the two pickers below. One tap picks the day.
  * @param {{ title: string, day?: string, onPick: (day: string) => void, onDismiss: () => void } & DayLimits} props
  */
-export function DatePicker({ day, onPick, ...props }) {
-  /** @param {{ date: Date | undefined }} picked */
-  function finish({ date }) {
-    if (date) onPick(toDay(date));
-    props.onDismiss();
-  }
-  const calendar = useCalendar(props);
+export function DatePicker({ title, day, onPick, onDismiss, ...limits }) {
+  const monthView = useMonthView(limits);
   return (
-    <DatePickerModal
-      mode="single"
-      date={toDate(day)}
-      onChange={finish}
-      onConfirm={finish}
-      {...calendar}
-    />
+    <AppDialog rows title={title} onDismiss={onDismiss}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          date={toDate(day)}
+          onChange={({ date }) => {
+            if (date) onPick(toDay(date));
+            onDismiss();
+          }}
+          {...monthView}
+        />
+      </View>
+    </AppDialog>
   );
 }
 
 /** @param {{ title: string, range?: Partial<DayRange> | null, onPick: (range: DayRange) => void, onDismiss: () => void } & DayLimits} props */
-export function DateRangePicker({ range, onPick, ...props }) {
+export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) {
   const t = useT();
-  const calendar = useCalendar(props);
+  const format = useFormat();
+  const monthView = useMonthView(limits);
+  const [dates, setDates] = useState({
+    startDate: toDate(range?.from),
+    endDate: toDate(range?.to),
+  });
+  const { startDate, endDate } = dates;
+  const picked = startDate && { from: toDay(startDate), to: toDay(endDate ?? startDate) };
+
+  function apply() {
+    if (picked) onPick(picked);
+    onDismiss();
+  }
+
   return (
-    <DatePickerModal
-      mode="range"
-      startDate={toDate(range?.from)}
-      endDate={toDate(range?.to)}
-      startLabel={t('common.from')}
-      endLabel={t('common.to')}
-      onConfirm={({ startDate, endDate }) => {
-        if (startDate) onPick({ from: toDay(startDate), to: toDay(endDate ?? startDate) });
-        props.onDismiss();
-      }}
-      {...calendar}
-    />
+    <AppDialog
+      rows
+      title={title}
+      header={
+        <Muted aria-live="polite">{picked ? format.range(picked) : t('common.pickRange')}</Muted>
+      }
+      action={{ label: t('common.apply'), onPress: apply, disabled: !picked }}
+      onDismiss={onDismiss}
+    >
+      <View style={styles.calendar}>
+        <Calendar mode="range" onChange={setDates} {...dates} {...monthView} />
+      </View>
+    </AppDialog>
   );
 }
 
@@ -100,3 +109,6 @@ export function TimePicker({ time = '09:00', onPick, onDismiss }) {
     />
   );
 }
+
+// The calendar fills its parent: this is room for a month of six weeks.
+const styles = StyleSheet.create({ calendar: { height: 410 } });

@@ -4,6 +4,7 @@ import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiChevronRight } from '@md
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { Muted } from './Muted';
+import { pressOnSpace } from './pressOnSpace';
 import { space, touchTarget, useAppTheme } from './theme/theme';
 
 /**
@@ -52,6 +53,7 @@ export function Row({ icon, leading, title, description, children, trailing, ...
       aria-checked={checked}
       onPress={() => onPress()}
       style={[ground, props.disabled && styles.disabled]}
+      {...(role !== 'button' && !props.disabled && pressOnSpace(onPress))}
       {...touchable}
     >
       {content}

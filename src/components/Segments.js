@@ -1,6 +1,7 @@
 /** @import { Option } from './ChoiceDialog' */
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { pressOnSpace } from './pressOnSpace';
 import { radius, space, touchTarget, useAppTheme } from './theme/theme';
 
 /**
@@ -10,12 +11,15 @@ import { radius, space, touchTarget, useAppTheme } from './theme/theme';
  */
 export function Segments({ label, options, value, onChange }) {
   const { colors } = useAppTheme();
-  const chosen = { backgroundColor: colors.surface, borderColor: colors.outline };
+  const chosen = { backgroundColor: colors.secondaryContainer, borderColor: colors.primary };
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { backgroundColor: colors.surfaceVariant }]}
+      style={[
+        styles.group,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
     >
       {options.map((option) => {
         const checked = option.value === value;
@@ -27,10 +31,14 @@ export function Segments({ label, options, value, onChange }) {
             borderless
             onPress={() => onChange(option.value)}
             style={[styles.segment, checked && chosen]}
+            {...pressOnSpace(() => onChange(option.value))}
           >
             <Text
               variant="labelLarge"
-              style={[styles.label, { color: checked ? colors.primary : colors.onSurfaceVariant }]}
+              style={[
+                styles.label,
+                { color: checked ? colors.onSurface : colors.onSurfaceVariant },
+              ]}
             >
               {option.label}
             </Text>
@@ -42,9 +50,10 @@ export function Segments({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: radius.control },
+  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.control },
   segment: {
     flex: 1,
+    margin: -1,
     justifyContent: 'center',
     minHeight: touchTarget,
     paddingHorizontal: space.sm,

@@ -30,8 +30,9 @@ export function Link({ to, accessibilityState, ...props }) {
     <NavigationLink
       href={to}
       action={{ type: 'NOOP' }}
-      aria-current={accessibilityState?.selected ? 'page' : undefined}
       {...props}
+      role="tab"
+      aria-selected={accessibilityState?.selected}
     />
   );
 }

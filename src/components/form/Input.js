@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   line: { height: touchTarget },
   lines: { minHeight: 2 * touchTarget },
   linesContent: { paddingTop: space.md, paddingBottom: space.md },
-  afterIcon: { paddingLeft: 44 },
+  afterIcon: { marginLeft: 28 },
   icon: {
     position: 'absolute',
     left: space.md,

@@ -26,6 +26,7 @@ export function CodeInput({ code, onChange, onSubmit, autoFocus }) {
         autoComplete="one-time-code"
         autoFocus={autoFocus}
         rootStyle={styles.cells}
+        textInputStyle={styles.unseen}
         renderCell={({ index, symbol, isFocused }) => (
           <View key={index} aria-hidden style={[styles.cell, resting, isFocused && focused]}>
             <Text variant="headlineSmall" maxFontSizeMultiplier={1.5}>
@@ -39,6 +40,7 @@ export function CodeInput({ code, onChange, onSubmit, autoFocus }) {
 }
 
 const styles = StyleSheet.create({
+  unseen: { color: 'transparent' },
   cells: { gap: space.sm },
   cell: {
     flex: 1,
