@@ -16,6 +16,7 @@ import { radius, space, useAppTheme, widths } from './theme/theme';
  * @property {Action | false} [action]
  * @property {ReactNode} [header] Stays in view while the content scrolls, such as a search box.
  * @property {boolean} [rows] The content is Rows, which run from edge to edge.
+ * @property {boolean} [scroll] False when the content scrolls by itself.
  * @property {ReactNode} [children]
  */
 
@@ -29,6 +30,7 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
+  const padding = content.rows ? styles.rows : styles.content;
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <View
@@ -51,12 +53,13 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
             {title}
           </Text>
           {content.header && <View style={styles.header}>{content.header}</View>}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={content.rows ? styles.rows : styles.content}
-          >
-            {content.children}
-          </ScrollView>
+          {content.scroll === false ? (
+            <View style={[padding, styles.shrinks]}>{content.children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+              {content.children}
+            </ScrollView>
+          )}
           <View style={styles.actions}>
             <ActionButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
             {action && <ActionButton mode="contained" {...action} />}
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
   title: { padding: space.xl, paddingBottom: space.md },
   header: { paddingHorizontal: space.xl, paddingBottom: space.sm },
   content: { paddingHorizontal: space.xl, paddingBottom: space.xs, gap: space.lg },
+  shrinks: { flexShrink: 1 },
   rows: { paddingHorizontal: space.sm },
   actions: {
     flexDirection: 'row',

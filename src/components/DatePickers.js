@@ -24,7 +24,6 @@ const toDay = (date) => moment(date).format('YYYY-MM-DD');
 function useMonthView({ min, max }) {
   return /** @type {const} */ ({
     locale: useLanguage(),
-    scrollMode: 'horizontal',
     startWeekOnMonday: true,
     validRange: { startDate: toDate(min), endDate: toDate(max) },
   });
@@ -73,6 +72,7 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
   return (
     <AppDialog
       rows
+      scroll={false}
       title={title}
       header={
         <Muted aria-live="polite">{picked ? format.range(picked) : t('common.pickRange')}</Muted>
@@ -111,4 +111,4 @@ export function TimePicker({ time = '09:00', onPick, onDismiss }) {
 }
 
 // The calendar fills its parent: this is room for a month of six weeks.
-const styles = StyleSheet.create({ calendar: { height: 410 } });
+const styles = StyleSheet.create({ calendar: { height: 410, flexShrink: 1 } });
