@@ -38,13 +38,22 @@ export function dueRanks(due, now, zone) {
 }
 
 /**
- * The due times that a date range keeps, both ends included.
- * @type {(filter: Pick<TaskFilter, 'dueFrom' | 'dueTo'>, zone: string) => [number, number]}
+ * The stretches of the list that a filter's due criteria keep, in order, both ends included.
+ * @type {(filter: Partial<TaskFilter>, now: number, zone: string) => [number, number][]}
  */
-export const dueTimes = ({ dueFrom, dueTo }, zone) => [
-  dueFrom ? startOfDay(dueFrom, zone) : 0,
-  dueTo ? endOfDay(dueTo, zone) : LAST_OPEN_RANK,
-];
+export function rankRanges({ due, dueFrom, dueTo }, now, zone) {
+  const from = dueFrom ? startOfDay(dueFrom, zone) : 0;
+  const to = dueTo ? endOfDay(dueTo, zone) : LAST_OPEN_RANK - 1;
+  if (due) {
+    const [first, last] = dueRanks(due, now, zone);
+    return [[Math.max(first, from), Math.min(last, to)]];
+  }
+  if (!dueFrom && !dueTo) return [[0, 2 * LAST_OPEN_RANK]];
+  return [
+    [from, to],
+    [2 * LAST_OPEN_RANK - to, 2 * LAST_OPEN_RANK - from],
+  ];
+}
 
 /** @type {(value: number, range: [number, number]) => boolean} */
 const within = (value, [from, to]) => value >= from && value <= to;
@@ -57,14 +66,12 @@ const within = (value, [from, to]) => value >= from && value <= to;
  */
 export function taskMatcher(filter, { userId, now, zone }) {
   const words = searchWords(filter.q);
-  const ranks = filter.due && dueRanks(filter.due, now, zone);
-  const times = dueTimes(filter, zone);
+  const ranges = rankRanges(filter, now, zone);
   const exact = /** @type {const} */ (['status', 'type', 'caseId', 'assigneeId']);
   return (task) =>
     (filter.scope === 'office' || task.assigneeId === userId) &&
     exact.every((key) => !filter[key] || filter[key] === task[key]) &&
-    (!ranks || within(rankOf(task), ranks)) &&
-    within(Date.parse(task.dueAt), times) &&
+    ranges.some((range) => within(rankOf(task), range)) &&
     (words.length === 0 ||
       matchesWords(caseSearchText({ ...task, reference: task.caseReference }), words));
 }

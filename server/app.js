@@ -1,0 +1,110 @@
+/** @import { FastifyBaseLogger, FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault, RouteOptions } from 'fastify' */
+/** @import { ZodTypeProvider } from 'fastify-type-provider-zod' */
+/** @import { Context } from './context.js' */
+import fastifyMultipart from '@fastify/multipart';
+import fastifySwagger from '@fastify/swagger';
+import fastifyWebsocket from '@fastify/websocket';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { LIMITS } from '../domain/limits.js';
+import manifest from '../package.json' with { type: 'json' };
+import { adminRoutes } from './admin/routes.js';
+import { attachmentRoutes } from './attachments/routes.js';
+import { guardRoutes } from './auth/guard.js';
+import { authRoutes } from './auth/routes.js';
+import { caseRoutes } from './cases/routes.js';
+import { councilRoutes } from './councils/routes.js';
+import { exportRoutes } from './exports/routes.js';
+import { financeRoutes } from './finance/routes.js';
+import { sendError } from './http/errors.js';
+import { loggerOptions, logRequests } from './http/logging.js';
+import { metaRoutes } from './http/meta-routes.js';
+import { protect } from './http/protection.js';
+import { enforceSchemas } from './http/schemas.js';
+import { serveWebApp } from './http/web-app.js';
+import { importRoutes } from './imports/routes.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { fieldRoutes } from './tasks/field-routes.js';
+import { taskRoutes } from './tasks/routes.js';
+
+/**
+ * @typedef {FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>} Api
+ * @typedef {(api: Api, context: Context) => void | Promise<void>} Routes
+ */
+
+/** @type {Routes[]} */
+const FEATURES = [
+  metaRoutes,
+  authRoutes,
+  councilRoutes,
+  taskRoutes,
+  fieldRoutes,
+  caseRoutes,
+  attachmentRoutes,
+  importRoutes,
+  financeRoutes,
+  exportRoutes,
+  notificationRoutes,
+  adminRoutes,
+];
+
+/**
+ * Closing the app finishes its requests and jobs, and then closes the database.
+ * @param {Context} context
+ * @param {{ logStream?: import('node:stream').Writable }} [options]
+ */
+export async function buildApp(context, { logStream } = {}) {
+  const { settings } = context;
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.bodyBytes,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.addHook('onReady', async () => context.jobs.start(context, app.log));
+  app.addHook('onClose', async () => {
+    await context.jobs.stop();
+    await context.database.close();
+  });
+
+  await protect(app, context);
+  await app.register(fastifyWebsocket, { options: { maxPayload: 4096 } });
+  await app.register(fastifyMultipart);
+  await app.register(fastifySwagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Organization Workflow Management', version: manifest.version },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+  });
+
+  /** @type {RouteOptions[]} */
+  const routes = [];
+  await app.register(
+    async (api) => {
+      enforceSchemas(api, routes);
+      guardRoutes(api, context);
+      logRequests(api);
+      for (const feature of FEATURES) await feature(api.withTypeProvider(), context);
+    },
+    { prefix: '/api' },
+  );
+  await serveWebApp(app, settings.webRoot);
+  return { app, routes };
+}
+
+/**
+ * @param {Context} context
+ * @param {Parameters<typeof buildApp>[1]} [options]
+ */
+export async function startServer(context, options) {
+  const { settings } = context;
+  const built = await buildApp(context, options);
+  const url = await built.app.listen({ host: settings.host, port: settings.port });
+  settings.publicUrl ||= url;
+  return { ...built, url };
+}

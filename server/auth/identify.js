@@ -1,0 +1,87 @@
+/** @import { Language } from '../../domain/fields.js' */
+/** @import { Flag } from '../../domain/permissions.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Db } from '../db/tables.js' */
+import { MINUTE } from '../../domain/time.js';
+import { prepare } from '../db/prepare.js';
+import { transact } from '../db/transact.js';
+import { Refusal, refuse } from '../http/refusal.js';
+import { hashToken, SESSION_IDLE_LIMIT } from './sessions.js';
+
+/**
+ * A person acting in one council.
+ * @typedef {{ id: string, councilId: string, fullName: string, permissions: Flag[],
+ *   timeZone: string, councilLanguage: Language }} Member
+ * @typedef {{ sessionId: string, userId: string, members: Member[] }} SignIn
+ */
+
+/** Spares a write on most requests. */
+const LAST_SEEN_PRECISION = 10 * MINUTE;
+
+const selectSignIn = prepare(
+  /** @param {Db} db @param {{ tokenHash: string }} values */
+  (db, { tokenHash }) =>
+    db
+      .selectFrom('sessions as s')
+      .innerJoin('memberships as m', 'm.userId', 's.userId')
+      .innerJoin('councils as c', 'c.id', 'm.councilId')
+      .leftJoin('roles as r', 'r.id', 'm.roleId')
+      .select(['s.id', 's.userId', 's.ended', 's.lastSeenAt', 'm.councilId', 'm.fullName'])
+      .select([
+        'm.active',
+        'c.active as councilActive',
+        'c.timeZone',
+        'c.language',
+        'r.permissions',
+      ])
+      .where('s.tokenHash', '=', tokenHash),
+);
+
+const signedOut = () => new Refusal(401, 'signed_out');
+export const accessDisabled = () => new Refusal(403, 'access_disabled');
+
+/**
+ * Read afresh on every call, so that a change of rights holds at once on every server process.
+ * @type {(context: Context, token: string | undefined) => Promise<SignIn>}
+ */
+export async function identify(context, token) {
+  if (!token) throw signedOut();
+  const rows = await selectSignIn(context.database.db, { tokenHash: hashToken(token) });
+  const [session] = rows;
+  const idleFor = session && context.now() - session.lastSeenAt;
+  if (!session || idleFor > SESSION_IDLE_LIMIT) throw signedOut();
+
+  const members = rows
+    .filter((row) => row.active && row.councilActive)
+    .map((row) => ({
+      id: row.userId,
+      councilId: row.councilId,
+      fullName: row.fullName ?? '',
+      permissions: JSON.parse(row.permissions ?? '[]'),
+      timeZone: row.timeZone,
+      councilLanguage: row.language,
+    }));
+  if (members.length === 0) throw accessDisabled();
+  if (session.ended) throw signedOut();
+
+  if (idleFor > LAST_SEEN_PRECISION) {
+    await transact(
+      context,
+      ({ db, now }) =>
+        db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', session.id).execute(),
+      // Reading must go on when the disk is full; the next call tries again.
+    ).catch(() => {});
+  }
+  return { sessionId: session.id, userId: session.userId, members };
+}
+
+/** @type {(signIn: SignIn, councilId: unknown) => Member} */
+export function memberOf({ members }, councilId) {
+  if (councilId === undefined) {
+    if (members.length > 1) throw refuse('council_required', 'X-Council-Id');
+    return members[0];
+  }
+  const member = members.find((candidate) => candidate.councilId === councilId);
+  if (!member) throw accessDisabled();
+  return member;
+}

@@ -1,0 +1,67 @@
+/** @import { Language } from '../../domain/fields.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Db } from '../db/tables.js' */
+import { audit } from '../audit/record.js';
+import { transact } from '../db/transact.js';
+import { Refusal, refuse } from '../http/refusal.js';
+import { readAccount } from '../people/account.js';
+import { codeMail } from './code-mail.js';
+import { issueCode, spendCode } from './codes.js';
+import { accessDisabled } from './identify.js';
+import { startSession } from './sessions.js';
+import { checkAllowances, countAttempt } from './throttle.js';
+
+/** @type {(db: Db, email: string) => Promise<string | undefined>} */
+const findUserId = async (db, email) =>
+  (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
+
+// Both steps return their refusal from the transaction, so that the attempt stays counted.
+
+/**
+ * @param {Context} context
+ * @param {{ email: string, language?: Language }} input
+ * @param {string} client
+ */
+export async function prepareCodeMail(context, { email, language }, client) {
+  const outcome = await transact(context, async (transaction) => {
+    const requests = { requestsFromClient: client, requestsForAddress: email };
+    const probing = { unknownAddressesFromClient: client };
+    // Once a client has probed too much, known addresses are refused too, or that would tell.
+    await checkAllowances(transaction, { ...requests, ...probing });
+    const userId = await findUserId(transaction.db, email);
+    const account = userId && (await readAccount(transaction.db, userId));
+    await countAttempt(transaction, account ? requests : { ...requests, ...probing });
+    if (!account) return userId ? accessDisabled() : new Refusal(404, 'no_account');
+
+    const code = await issueCode(transaction, account.id);
+    const spoken = language ?? account.language ?? account.memberships[0].council.language;
+    return codeMail(context.settings.publicUrl, email, code, spoken);
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/**
+ * @param {Context} context
+ * @param {{ email: string, code: string, deviceName?: string | null }} input
+ * @param {string} client
+ */
+export async function signInWithCode(context, { email, code, deviceName }, client) {
+  const outcome = await transact(context, async (transaction) => {
+    const failures = { failuresFromClient: client, failuresForAddress: email };
+    await checkAllowances(transaction, failures);
+    const userId = await findUserId(transaction.db, email);
+    if (!userId || !(await spendCode(transaction, userId, code))) {
+      await countAttempt(transaction, failures);
+      return refuse('code_invalid');
+    }
+    const user = await readAccount(transaction.db, userId);
+    if (!user) return accessDisabled();
+    for (const councilId of user.councilIds) {
+      await audit({ ...transaction, actor: { id: userId, councilId } }, 'auth.signed_in');
+    }
+    return { token: await startSession(transaction, userId, deviceName), user };
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

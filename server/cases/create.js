@@ -1,0 +1,46 @@
+/** @import { CaseInput } from '../../domain/case-schemas.js' */
+/** @import { Work } from '../http/write.js' */
+import { caseSearchText, referenceKey } from '../../domain/case-rules.js';
+import { toCents } from '../../domain/money.js';
+import { isUniqueViolation } from '../db/dialect.js';
+import { insertRows, newId } from '../db/rows.js';
+import { refuse } from '../http/refusal.js';
+import { announceCases } from '../notifications/announce.js';
+import { addressRow } from './addresses.js';
+import { recordCaseEvents } from './history.js';
+
+/** @param {CaseInput} input */
+export const caseColumns = ({ address, amountDue, ...fields }) => ({
+  ...fields,
+  amountDue: toCents(amountDue),
+  referenceKey: referenceKey(fields.reference),
+  searchAll: caseSearchText({ ...fields, address }),
+  searchRestricted: caseSearchText({ reference: fields.reference, address }),
+});
+
+/** @type {(work: Work, inputs: CaseInput[]) => Promise<string[]>} */
+export async function insertCases(work, inputs) {
+  const { db, actor, now } = work;
+  const addresses = inputs.map(({ address }) => addressRow(actor.councilId, address));
+  const cases = inputs.map((input, index) => ({
+    ...caseColumns(input),
+    id: newId(),
+    councilId: actor.councilId,
+    addressId: addresses[index].id,
+    status: /** @type {const} */ ('open'),
+    createdBy: actor.id,
+    createdAt: now,
+    updatedAt: now,
+    version: 1,
+  }));
+  await insertRows(db, 'addresses', addresses);
+  await insertRows(db, 'cases', cases).catch((error) => {
+    throw isUniqueViolation(error) ? refuse('reference_taken', 'reference') : error;
+  });
+  await recordCaseEvents(
+    work,
+    cases.map(({ id }) => ({ caseId: id, kind: 'created', toStatus: 'open' })),
+  );
+  await announceCases(work, 'created', cases);
+  return cases.map(({ id }) => id);
+}

@@ -1,0 +1,35 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import manifest from '../package.json' with { type: 'json' };
+
+// Each command is loaded when it is called, which keeps the server's start short.
+const program = new Command('owm').description(manifest.description).version(manifest.version);
+
+program
+  .command('demo')
+  .description('run two made-up councils on this machine alone')
+  .option('--reset', 'throw the demo data away and start a fresh week')
+  .action(async (options) => (await import('./commands/demo.js')).demo(options));
+
+program
+  .command('init')
+  .description('make a council, its default roles and its first administrator')
+  .requiredOption('--council <name>', "the council's name")
+  .requiredOption('--email <address>', "the administrator's e-mail address")
+  .requiredOption('--name <name>', "the administrator's full name")
+  .requiredOption('--gender <gender>', 'male or female, for titles')
+  .option('--time-zone <zone>', "the council's time zone", 'Europe/Paris')
+  .option('--currency <code>', "the council's currency", 'EUR')
+  .option('--country <code>', "the council's country", 'FR')
+  .option('--language <language>', 'en or fr, for role names and mail', 'en')
+  .action(async (options) => (await import('./commands/init.js')).init(options));
+
+program
+  .command('serve')
+  .description('run the server')
+  .action(async () => (await import('./commands/serve.js')).serve());
+
+await program.parseAsync().catch((error) => {
+  console.error(`owm: ${error.message || error.code}`);
+  process.exit(1);
+});

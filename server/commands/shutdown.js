@@ -1,0 +1,4 @@
+/** @param {import('fastify').FastifyInstance} app */
+export function closeOnSignal(app) {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+}

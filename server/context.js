@@ -1,0 +1,51 @@
+/** @import { Database } from './db/dialect.js' */
+/** @import { Jobs } from './jobs/runner.js' */
+/** @import { FileStore } from './outside/files.js' */
+/** @import { Mailer } from './outside/mail.js' */
+/** @import { Settings } from './settings.js' */
+import { mkdir } from 'node:fs/promises';
+import { loadSecret } from './auth/secret.js';
+import { openDatabase } from './db/dialect.js';
+import { migrate } from './db/migrate.js';
+import { createJobs } from './jobs/runner.js';
+import { openFileStore } from './outside/files.js';
+import { smtpMailer } from './outside/mail.js';
+
+/**
+ * What routes, jobs and commands work with.
+ * @typedef {object} Context
+ * @property {Settings} settings
+ * @property {Database} database
+ * @property {FileStore} files
+ * @property {Mailer} mail
+ * @property {Jobs} jobs
+ * @property {string} secret
+ * @property {() => number} now The only clock that rules may read.
+ * @property {import('node:https').Agent} [pushAgent] Carries the connections to Firebase.
+ */
+
+/**
+ * @param {Settings} settings
+ * @param {Partial<Pick<Context, 'mail' | 'now' | 'pushAgent'>>} [outside]
+ * @returns {Promise<Context>}
+ */
+export async function openContext(settings, outside = {}) {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  const database = openDatabase(settings);
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return {
+    settings,
+    database,
+    files: await openFileStore(settings),
+    mail: smtpMailer(settings),
+    jobs: createJobs(),
+    secret: await loadSecret(settings),
+    now: Date.now,
+    ...outside,
+  };
+}

@@ -1,0 +1,4 @@
+/** @typedef {{}} Tables */
+
+/** @type {import('../tables.js').Statements} */
+export const statements = () => [];

@@ -1,0 +1,17 @@
+// Times are milliseconds since 1970, money is cents, and booleans are 0 or 1, in both databases.
+
+/**
+ * @typedef {import('./migrations/01-people.js').Tables
+ *   & import('./migrations/02-writes.js').Tables
+ *   & import('./migrations/03-cases.js').Tables
+ *   & import('./migrations/04-tasks.js').Tables
+ *   & import('./migrations/05-attachments.js').Tables
+ *   & import('./migrations/06-imports.js').Tables
+ *   & import('./migrations/07-finance.js').Tables
+ *   & import('./migrations/08-notifications.js').Tables
+ *   & import('./migrations/09-privacy.js').Tables} Tables
+ * @typedef {import('kysely').Kysely<Tables>} Db
+ * @typedef {(dialect: { kind: 'sqlite' | 'postgres', uuid: string }) => string[]} Statements
+ */
+
+export {};

@@ -1,0 +1,105 @@
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Member } from '../auth/identify.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
+import { createHash } from 'node:crypto';
+import { id as idField } from '../../domain/fields.js';
+import { prepare } from '../db/prepare.js';
+import { transact } from '../db/transact.js';
+import { Refusal, refuse } from './refusal.js';
+
+/** @typedef {Transaction & { actor: Member, key: string | null }} Work */
+
+const CONFLICTS = ['conflict', 'earlier_change_refused'];
+
+const selectReceipt = prepare(
+  /** @param {Db} db @param {{ userId: string, councilId: string, key: string }} values */
+  (db, { userId, councilId, key }) =>
+    db
+      .selectFrom('receipts')
+      .select(['fingerprint', 'recordId', 'version', 'refusal'])
+      .where('userId', '=', userId)
+      .where('councilId', '=', councilId)
+      .where('key', '=', key),
+);
+
+const insertReceipt = prepare(
+  /** @param {Db} db @param {Tables['receipts']} receipt */
+  (db, receipt) => db.insertInto('receipts').values(receipt),
+);
+
+/** @param {Db} db @param {Member} actor @param {string} key */
+export async function findReceipt(db, actor, key) {
+  return (await selectReceipt(db, { userId: actor.id, councilId: actor.councilId, key })).at(0);
+}
+
+/** @param {FastifyRequest} request */
+function keyOf({ headers }) {
+  if (headers['idempotency-key'] === undefined) return null;
+  const { data } = idField.safeParse(headers['idempotency-key']);
+  if (!data) throw refuse('invalid', 'Idempotency-Key', 'Give a UUID.');
+  return data;
+}
+
+/** @param {string} code */
+const keptRefusal = (code) => new Refusal(CONFLICTS.includes(code) ? 409 : 422, code);
+
+/**
+ * Runs a member's write in one transaction, and only once for each Idempotency-Key.
+ * @template Answer
+ * @param {Context} context
+ * @param {FastifyRequest} request
+ * @param {object} steps
+ * @param {(work: Work) => Promise<{ id: string, version?: number, refusal?: string, answer?: Answer }>} steps.apply
+ *   Gives the record's id. A `refusal` that is returned, not thrown, is committed and then answered.
+ * @param {(id: string) => Answer | Promise<Answer>} steps.answer Reads the record under today's
+ *   rights: for a replay, and when `apply` gives no answer of its own.
+ * @param {Buffer} [steps.upload] A multipart request's file, which stands in for its body.
+ * @returns {Promise<Answer>}
+ */
+export async function write(context, request, { apply, answer, upload }) {
+  const { actor } = request;
+  const key = keyOf(request);
+  const fingerprint = createHash('sha256')
+    .update(`${request.method} ${request.url} `)
+    .update(upload ?? JSON.stringify(request.body ?? null))
+    .digest('base64url')
+    .slice(0, 22);
+
+  async function earlierOutcome() {
+    const receipt = key && (await findReceipt(context.database.db, actor, key));
+    if (!receipt) return undefined;
+    if (receipt.fingerprint !== fingerprint) throw refuse('key_reused', 'Idempotency-Key');
+    return { id: receipt.recordId, refusal: receipt.refusal, answer: undefined };
+  }
+
+  const applyWithReceipt = () =>
+    transact(context, async (transaction) => {
+      const outcome = await apply({ ...transaction, actor, key });
+      if (key) {
+        const { id: recordId, version = null, refusal = null } = outcome;
+        const owner = { councilId: actor.councilId, userId: actor.id };
+        await insertReceipt(transaction.db, {
+          ...owner,
+          key,
+          fingerprint,
+          recordId,
+          version,
+          refusal,
+        });
+      }
+      return outcome;
+    });
+
+  const outcome =
+    (await earlierOutcome()) ??
+    (await applyWithReceipt().catch(async (error) => {
+      // The same request may have been running twice, and its twin won.
+      const twin = await earlierOutcome();
+      if (!twin) throw error;
+      return twin;
+    }));
+  if (outcome.refusal) throw keptRefusal(outcome.refusal);
+  return outcome.answer ?? answer(outcome.id);
+}

@@ -1,0 +1,65 @@
+/** @import { Context } from '../context.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
+import { prepare } from '../db/prepare.js';
+import { newId } from '../db/rows.js';
+import { transact } from '../db/transact.js';
+
+/** A claimed job is pushed this far into the future, so it comes back if its process dies. */
+export const LEASE = 15_000;
+
+const insertJob = prepare(
+  /** @param {Db} db @param {Tables['jobs']} job */
+  (db, job) => db.insertInto('jobs').values(job),
+);
+
+/**
+ * The job is saved with the change that calls for it, and runs at least once after the commit.
+ * @param {Transaction} transaction
+ * @param {string} kind
+ * @param {unknown} payload Ids only: a job outlives a deletion of personal data.
+ * @param {number} [runAt]
+ */
+export async function enqueue({ context, db, now, afterCommit }, kind, payload, runAt = now) {
+  await insertJob(db, { id: newId(), kind, payload: JSON.stringify(payload), runAt, attempts: 0 });
+  afterCommit(() => context.jobs.wake());
+}
+
+/** @type {(context: Context, kind: string, count: number) => Promise<Tables['jobs'][]>} */
+export async function claimJobs(context, kind, count) {
+  /** @param {Db} db */
+  const due = (db) =>
+    db
+      .selectFrom('jobs')
+      .select('id')
+      .where('kind', '=', kind)
+      .where('runAt', '<=', context.now())
+      .orderBy('runAt')
+      .limit(count);
+  // Looking first keeps an idle server from writing.
+  if (!(await due(context.database.db).executeTakeFirst())) return [];
+  return transact(context, async ({ db, now }) => {
+    const ids = (await context.database.forClaim(due(db)).execute()).map(({ id }) => id);
+    if (ids.length === 0) return [];
+    return db
+      .updateTable('jobs')
+      .set((eb) => ({ runAt: now + LEASE, attempts: eb('attempts', '+', 1) }))
+      .where('id', 'in', ids)
+      .returningAll()
+      .execute();
+  });
+}
+
+/** @type {(context: Context, id: string, delay: number) => Promise<unknown>} */
+export const postponeJob = (context, id, delay) =>
+  transact(context, ({ db, now }) =>
+    db
+      .updateTable('jobs')
+      .set({ runAt: now + delay })
+      .where('id', '=', id)
+      .execute(),
+  );
+
+/** @type {(context: Context, id: string) => Promise<unknown>} */
+export const finishJob = (context, id) =>
+  transact(context, ({ db }) => db.deleteFrom('jobs').where('id', '=', id).execute());

@@ -1,0 +1,54 @@
+/** @import { Readable } from 'node:stream' */
+/** @import { Settings } from '../settings.js' */
+import { randomBytes } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+/**
+ * Store a file before the row that names it is committed, and remove it after.
+ * @typedef {object} FileStore
+ * @property {(key: string, content: Buffer | Readable) => Promise<void>} put Resolves once durable.
+ * @property {(key: string) => Promise<Readable | undefined>} read
+ * @property {(key: string) => Promise<void>} remove
+ */
+
+/**
+ * Keys are ours and cannot be guessed; no part of one comes from a user.
+ * @param {'logos' | 'attachments' | 'exports' | 'imports'} folder
+ */
+export const newFileKey = (folder) => `${folder}/${randomBytes(20).toString('hex')}`;
+
+/** @type {(root: string) => FileStore} */
+function diskStore(root) {
+  return {
+    async put(key, content) {
+      const file = path.join(root, key);
+      const partial = `${file}.partial`;
+      await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+      try {
+        const source = Buffer.isBuffer(content) ? [content] : content;
+        await pipeline(source, createWriteStream(partial, { flush: true, mode: 0o600 }));
+        await rename(partial, file);
+      } catch (error) {
+        await rm(partial, { force: true });
+        throw error;
+      }
+      // The new name is durable only once its folder is. Windows cannot flush a folder.
+      if (process.platform === 'win32') return;
+      const folder = await open(path.dirname(file));
+      await folder.sync().finally(() => folder.close());
+    },
+    async read(key) {
+      const file = await open(path.join(root, key)).catch((error) => {
+        if (error.code !== 'ENOENT') throw error;
+      });
+      return file?.createReadStream();
+    },
+    remove: (key) => rm(path.join(root, key), { force: true }),
+  };
+}
+
+/** @type {(settings: Settings) => Promise<FileStore>} */
+export const openFileStore = async ({ dataDir }) => diskStore(path.join(dataDir, 'files'));

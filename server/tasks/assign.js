@@ -1,0 +1,111 @@
+/** @import { AssignmentInput } from '../../domain/task-inputs.js' */
+/** @import { Work } from '../http/write.js' */
+/** @import { StoredTask } from './read.js' */
+import { caseRefusal } from '../../domain/case-rules.js';
+import { isFinished, rankOf } from '../../domain/task-filter.js';
+import { dueTime, toIso } from '../../domain/time.js';
+import { lockCases } from '../cases/access.js';
+import { bit, insertRows, newId } from '../db/rows.js';
+import { conflict, notFound, refuse } from '../http/refusal.js';
+import { lockTasks } from './lock.js';
+import { presentTask, readTasks, selectTasks } from './read.js';
+import { saveOfficeEvents } from './save-events.js';
+
+/** @param {Work} work @param {string} id */
+async function findAssignee({ db, actor }, id) {
+  const assignee = await db
+    .selectFrom('memberships')
+    .select(['userId as id', 'fullName'])
+    .where('councilId', '=', actor.councilId)
+    .where('userId', '=', id)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  if (!assignee) throw refuse('assignee_unknown', 'assigneeId');
+  return assignee;
+}
+
+/**
+ * Locks and reads tasks that a manager is about to change, all or none.
+ * @type {(work: Work, ids: string[]) => Promise<StoredTask[]>}
+ */
+export async function takeTasks(work, ids) {
+  await lockTasks(work, ids);
+  const tasks = await readTasks(work.db, work.actor, 't.id', ids);
+  if (tasks.length < new Set(ids).size) throw notFound();
+  return tasks;
+}
+
+/** @param {StoredTask} task */
+export function assertUnfinished(task) {
+  if (isFinished(task.status)) throw refuse('task_finished');
+  if (task.caseStatus === 'archived') throw refuse('case_archived');
+}
+
+/** @type {(work: Work, caseIds: string[], input: AssignmentInput) => Promise<StoredTask[]>} */
+export async function createTasks(work, caseIds, input) {
+  const { db, actor, now } = work;
+  const dueAt = dueTime(input.dueAt, actor.timeZone);
+  if (dueAt < now) throw refuse('due_in_past', 'dueAt');
+  const cases = await lockCases(work, caseIds);
+  const assignee = await findAssignee(work, input.assigneeId);
+  const status = /** @type {const} */ ('assigned');
+  const rows = cases.map((record) => {
+    const ended = caseRefusal(record.status);
+    if (ended) throw refuse(ended);
+    return {
+      id: newId(),
+      councilId: actor.councilId,
+      caseId: record.id,
+      addressId: record.addressId,
+      assigneeId: assignee.id,
+      type: input.type,
+      dueAt,
+      status,
+      requiresLocation: bit(input.requiresLocation),
+      rank: rankOf({ status, caseStatus: record.status, dueAt: toIso(dueAt) }),
+      version: 1,
+      createdBy: actor.id,
+      createdAt: now,
+      updatedAt: now,
+    };
+  });
+  await insertRows(db, 'tasks', rows);
+
+  const ids = rows.map(({ id }) => id);
+  const saved = await selectTasks(db, actor.councilId).where('t.id', 'in', ids).execute();
+  const tasks = saved.map((row) => presentTask(row, actor));
+  await saveOfficeEvents(
+    work,
+    tasks.map((task) => ({ task, facts: { kind: 'assigned', toStatus: status, assignee } })),
+  );
+  return tasks;
+}
+
+/** @type {(work: Work, seen: { id: string, version?: number }[], assigneeId: string) => Promise<void>} */
+export async function reassignTasks(work, seen, assigneeId) {
+  const versions = new Map(seen.map(({ id, version }) => [id, version]));
+  const tasks = await takeTasks(work, [...versions.keys()]);
+  if (tasks.some((task) => task.version !== versions.get(task.id))) throw conflict();
+  tasks.forEach(assertUnfinished);
+  const assignee = await findAssignee(work, assigneeId);
+  const moving = tasks.filter((task) => task.assigneeId !== assigneeId);
+  if (moving.length === 0) return;
+
+  await work.db
+    .updateTable('tasks')
+    .set((eb) => ({ assigneeId, version: eb('version', '+', 1), updatedAt: work.now }))
+    .where(
+      'id',
+      'in',
+      moving.map(({ id }) => id),
+    )
+    .execute();
+  await saveOfficeEvents(
+    work,
+    moving.map((task) => ({
+      task: { ...task, assigneeId, assignee, version: task.version + 1 },
+      facts: { kind: 'assigned', assignee },
+      previousAssigneeId: task.assigneeId,
+    })),
+  );
+}

@@ -1,0 +1,73 @@
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Captured } from '../../domain/task-inputs.js' */
+import * as z from 'zod';
+import { idParams } from '../../domain/fields.js';
+import { checkInInput, noteInput, visitInput } from '../../domain/task-inputs.js';
+import { checkSchema, taskDetailSchema, taskEventSchema } from '../../domain/task-schemas.js';
+import { found } from '../http/refusal.js';
+import { write } from '../http/write.js';
+import { appendRecord, readClocks } from './field-work.js';
+import { ifVisible, loadTask } from './read.js';
+
+/** Null when the author may no longer see the task. */
+const task = taskDetailSchema.nullable();
+const recorded = { 200: taskEventSchema.extend({ task }) };
+const checked = {
+  200: checkSchema.extend({
+    taskId: z.string(),
+    userId: z.string(),
+    at: z.string(),
+    timeUnconfirmed: z.boolean(),
+    task,
+  }),
+};
+
+/** @type {import('../app.js').Routes} */
+export function fieldRoutes(api, context) {
+  /**
+   * @param {FastifyRequest} request
+   * @param {string} taskId
+   * @param {Parameters<typeof appendRecord>[2] & Captured} change
+   */
+  async function append(request, taskId, change) {
+    const { actor } = request;
+    const clocks = readClocks(request, change, context.now());
+    const kept = await write(context, request, {
+      async apply(work) {
+        const answer = await appendRecord(work, taskId, change, clocks);
+        return { id: answer.event.id, answer };
+      },
+      async answer(id) {
+        const detail = found(await loadTask(context.database.db, actor, taskId));
+        return { task: detail, event: found(detail.events.find((event) => event.id === id)) };
+      },
+    });
+    return { ...kept.event, task: ifVisible(kept.task, actor) ?? null };
+  }
+
+  api.post(
+    '/tasks/:id/notes',
+    { schema: { summary: 'Add a note', params: idParams, body: noteInput, response: recorded } },
+    (request) => append(request, request.params.id, { ...request.body, kind: 'note' }),
+  );
+
+  api.post(
+    '/tasks/:id/visits',
+    {
+      schema: { summary: 'Record a visit', params: idParams, body: visitInput, response: recorded },
+    },
+    (request) => append(request, request.params.id, { ...request.body, kind: 'visit' }),
+  );
+
+  api.post(
+    '/location-checks',
+    { schema: { summary: 'Check in at the address', body: checkInInput, response: checked } },
+    async (request) => {
+      const event = await append(request, request.body.taskId, {
+        ...request.body,
+        kind: 'check_in',
+      });
+      return { ...event, ...found(event.check) };
+    },
+  );
+}

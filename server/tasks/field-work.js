@@ -1,0 +1,122 @@
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Change, StatusChange } from '../../domain/task-change.js' */
+/** @import { Captured } from '../../domain/task-inputs.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Work } from '../http/write.js' */
+/** @import { StoredTaskDetail } from './read.js' */
+import { correctTime } from '../../domain/clock.js';
+import { time as timeField } from '../../domain/fields.js';
+import { canSeeTask } from '../../domain/permissions.js';
+import { applyChange, firstAssignment, makeEvent, managesTask } from '../../domain/task-change.js';
+import { rankOf } from '../../domain/task-filter.js';
+import { markCaseStarted } from '../cases/history.js';
+import { prepare } from '../db/prepare.js';
+import { newId } from '../db/rows.js';
+import { found, notFound, refuse } from '../http/refusal.js';
+import { findReceipt } from '../http/write.js';
+import { lockTasks } from './lock.js';
+import { loadTask } from './read.js';
+import { saveFieldEvent } from './save-events.js';
+
+/** @typedef {ReturnType<typeof readClocks>} Clocks */
+
+/**
+ * Called on arrival, so that waiting for the database does not count as clock drift.
+ * @param {FastifyRequest} request
+ * @param {Captured} body
+ * @param {number} receivedAt
+ */
+export function readClocks({ headers }, { capturedAt, clockOffsetMs }, receivedAt) {
+  const stated = timeField.optional().safeParse(headers['x-device-time']);
+  if (!stated.success) throw refuse('time_invalid', 'X-Device-Time');
+  return {
+    receivedAt,
+    clockOffsetMs,
+    capturedAt: capturedAt === undefined ? undefined : Date.parse(capturedAt),
+    deviceTime: stated.data === undefined ? undefined : Date.parse(stated.data),
+  };
+}
+
+/** @param {Work} work @param {string} id @param {Clocks} clocks */
+async function openTask(work, id, clocks) {
+  await lockTasks(work, [id]);
+  const task = found(await loadTask(work.db, work.actor, id));
+  const held = firstAssignment(task, work.actor.id);
+  if (!held && !canSeeTask(work.actor, task)) throw notFound();
+  const assignedAt = Date.parse((held ?? task.events[0]).at);
+  const time = correctTime({ ...clocks, assignedAt });
+  return {
+    task,
+    held,
+    stamp: { id: newId(), key: work.key, receivedAt: clocks.receivedAt, ...time },
+  };
+}
+
+/**
+ * Notes, check-ins and visits only append: they neither check nor raise the version.
+ * @param {Work} work
+ * @param {string} id
+ * @param {Exclude<Change, StatusChange>} change
+ * @param {Clocks} clocks
+ */
+export async function appendRecord(work, id, change, clocks) {
+  const { task, stamp } = await openTask(work, id, clocks);
+  const result = applyChange(task, change, work.actor, stamp);
+  if ('refusal' in result) throw refuse(result.refusal);
+  await saveFieldEvent(work, task, result.event, clocks.capturedAt);
+  return result;
+}
+
+/** @typedef {{ version?: number, after?: string }} Basis What the author had seen of the task. */
+
+/** @type {(work: Work, task: StoredTaskDetail, basis: Basis) => Promise<string | null>} */
+async function staleness({ db, actor }, task, { version, after }) {
+  if (!after) return version === task.version ? null : 'conflict';
+  const earlier = await findReceipt(db, actor, after);
+  if (earlier?.recordId !== task.id || earlier.version === null) return 'earlier_change_refused';
+  return earlier.version === task.version ? null : 'conflict';
+}
+
+const updateStatus = prepare(
+  /** @param {Db} db @param {Pick<Tables['tasks'], 'id' | 'status' | 'rank' | 'version' | 'updatedAt'>} values */
+  (db, { id, ...columns }) => db.updateTable('tasks').set(columns).where('id', '=', id),
+);
+
+/**
+ * A refused change is kept, with its note, as not applied.
+ * @param {Work} work
+ * @param {string} id
+ * @param {StatusChange & Basis} change
+ * @param {Clocks} clocks
+ * @returns {Promise<{ refusal: string } | { task: StoredTaskDetail }>}
+ */
+export async function changeStatus(work, id, change, clocks) {
+  const { task, held, stamp } = await openTask(work, id, clocks);
+  if (!held && !managesTask(task, work.actor)) throw refuse('not_allowed');
+
+  const stale = await staleness(work, task, change);
+  const result = stale ? { refusal: stale } : applyChange(task, change, work.actor, stamp);
+  if ('refusal' in result) {
+    const event = makeEvent(id, work.actor, stamp, {
+      kind: 'not_applied',
+      toStatus: change.status,
+      note: change.note || null,
+      refusal: result.refusal,
+    });
+    await saveFieldEvent(work, task, event, clocks.capturedAt);
+    return result;
+  }
+
+  const next = { ...task, ...result.task, version: task.version + 1 };
+  const { status, version } = next;
+  await updateStatus(work.db, {
+    id,
+    status,
+    version,
+    rank: rankOf(next),
+    updatedAt: clocks.receivedAt,
+  });
+  if (next.caseStatus !== task.caseStatus) await markCaseStarted(work, task.caseId);
+  await saveFieldEvent(work, next, result.event, clocks.capturedAt);
+  return { task: next };
+}

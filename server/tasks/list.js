@@ -1,0 +1,95 @@
+/** @import { TaskFilter } from '../../domain/task-inputs.js' */
+/** @import { TaskCounts } from '../../domain/task-schemas.js' */
+/** @import { Member } from '../auth/identify.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Db } from '../db/tables.js' */
+import { NIL } from 'uuid';
+import * as z from 'zod';
+import { id as idField } from '../../domain/fields.js';
+import { can } from '../../domain/permissions.js';
+import { dueRanks, LAST_OPEN_RANK, rankOf, rankRanges } from '../../domain/task-filter.js';
+import { searchWords } from '../../domain/text.js';
+import { caseMatches } from '../cases/search.js';
+import { prepare } from '../db/prepare.js';
+import { readCursor, toPage } from '../http/paging.js';
+import { presentTask, selectTasks } from './read.js';
+
+const position = z.tuple([z.int(), idField]);
+
+/**
+ * Whose tasks a scope covers: everyone's only for those who may see them.
+ * @type {(actor: Member, scope: TaskFilter['scope']) => string | undefined}
+ */
+export const holderIn = (actor, scope) =>
+  scope === 'office' && can(actor, 'task.view_all') ? undefined : actor.id;
+
+/**
+ * @param {Db} db
+ * @param {Pick<TaskFilter, 'status' | 'type' | 'caseId' | 'assigneeId'> & { councilId: string,
+ *   holderId?: string, afterRank: number, afterId: string, lastRank: number, limit: number }} values
+ */
+function selectStretch(db, values) {
+  let query = selectTasks(db, values.councilId)
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('t.rank', 't.id'), '>', tuple(values.afterRank, values.afterId)),
+    )
+    .where('t.rank', '<=', values.lastRank);
+  if (values.holderId) query = query.where('t.assigneeId', '=', values.holderId);
+  if (values.assigneeId) query = query.where('t.assigneeId', '=', values.assigneeId);
+  if (values.status) query = query.where('t.status', '=', values.status);
+  if (values.type) query = query.where('t.type', '=', values.type);
+  if (values.caseId) query = query.where('t.caseId', '=', values.caseId);
+  return query.orderBy('t.rank').orderBy('t.id').limit(values.limit);
+}
+
+const readStretch = prepare(selectStretch);
+
+/** @param {Context} context @param {Member} actor @param {TaskFilter & { cursor?: string, limit: number }} filter */
+export async function listTasks({ database, now }, actor, filter) {
+  const after = readCursor(filter.cursor, position);
+  const words = searchWords(filter.q);
+  const { status, type, caseId, assigneeId, limit } = filter;
+  const scope = { councilId: actor.councilId, holderId: holderIn(actor, filter.scope) };
+  const tasks = [];
+  for (const [firstRank, lastRank] of rankRanges(filter, now(), actor.timeZone)) {
+    if (tasks.length > limit) break;
+    const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
+    const stretch = { afterRank, afterId, lastRank, limit: limit + 1 };
+    const values = { ...scope, status, type, caseId, assigneeId, ...stretch };
+    const rows = await (words.length === 0
+      ? readStretch(database.db, values)
+      : selectStretch(database.db, values)
+          .where(caseMatches(database, actor, words))
+          .execute());
+    tasks.push(...rows.map((row) => presentTask(row, actor)));
+  }
+  return toPage(tasks, limit, (task) => [rankOf(task), task.id]);
+}
+
+const selectCounts = prepare(
+  /** @param {Db} db @param {{ councilId: string, holderId?: string, now: number, endOfToday: number }} values */
+  (db, { councilId, holderId, now, endOfToday }) => {
+    const query = db
+      .selectFrom('tasks')
+      .select(({ fn }) => [
+        fn.countAll().as('open'),
+        fn.countAll().filterWhere('rank', '<', now).as('overdue'),
+        fn
+          .countAll()
+          .filterWhere('rank', '>=', now)
+          .filterWhere('rank', '<=', endOfToday)
+          .as('today'),
+      ])
+      .where('councilId', '=', councilId)
+      .where('rank', '<=', LAST_OPEN_RANK);
+    return holderId ? query.where('assigneeId', '=', holderId) : query;
+  },
+);
+
+/** @type {(context: Context, actor: Member, scope: TaskFilter['scope']) => Promise<TaskCounts>} */
+export async function countTasks(context, actor, scope) {
+  const [now, endOfToday] = dueRanks('today', context.now(), actor.timeZone);
+  const values = { councilId: actor.councilId, holderId: holderIn(actor, scope), now, endOfToday };
+  const [{ open, overdue, today }] = await selectCounts(context.database.db, values);
+  return { open: Number(open), overdue: Number(overdue), today: Number(today) };
+}

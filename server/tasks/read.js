@@ -1,0 +1,100 @@
+/** @import { InferResult } from 'kysely' */
+/** @import { Task, TaskDetail } from '../../domain/task-schemas.js' */
+/** @import { Member } from '../auth/identify.js' */
+/** @import { Db } from '../db/tables.js' */
+import { can, canSeeTask } from '../../domain/permissions.js';
+import { toIso } from '../../domain/time.js';
+import { prepare } from '../db/prepare.js';
+import { readEventsOfTask, readEventsOfTasks } from './events.js';
+
+/**
+ * A task as one person may read it, with two columns that answers leave out.
+ * @typedef {Task & { addressId: string, createdBy: string }} StoredTask
+ * @typedef {StoredTask & TaskDetail} StoredTaskDetail
+ */
+
+/**
+ * A council's tasks (`t`) with their cases (`c`), whoever may see them.
+ * @param {Db} db
+ * @param {string} councilId
+ */
+export const selectTasks = (db, councilId) =>
+  db
+    .selectFrom('tasks as t')
+    .innerJoin('cases as c', 'c.id', 't.caseId')
+    .innerJoin('addresses as a', 'a.id', 't.addressId')
+    .innerJoin('memberships as m', (join) =>
+      join.onRef('m.councilId', '=', 't.councilId').onRef('m.userId', '=', 't.assigneeId'),
+    )
+    .select(['t.id', 't.caseId', 't.addressId', 't.assigneeId', 't.type', 't.dueAt', 't.status'])
+    .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
+    .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
+    .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
+    .where('t.councilId', '=', councilId);
+
+/** @type {(row: InferResult<ReturnType<typeof selectTasks>>[number], actor: Member) => StoredTask} */
+export function presentTask(row, actor) {
+  const seesParties = can(actor, 'case.view_parties');
+  return {
+    id: row.id,
+    caseId: row.caseId,
+    caseReference: row.reference,
+    caseStatus: row.caseStatus,
+    creditorName: seesParties ? row.creditorName : null,
+    debtorName: seesParties ? row.debtorName : null,
+    addressId: row.addressId,
+    address: {
+      text: row.text,
+      lat: row.lat,
+      lon: row.lon,
+      verified: Boolean(row.verified),
+      approximate: Boolean(row.approximate),
+    },
+    assigneeId: row.assigneeId,
+    assignee: { id: row.assigneeId, fullName: row.fullName },
+    type: row.type,
+    dueAt: toIso(row.dueAt),
+    status: row.status,
+    requiresLocation: Boolean(row.requiresLocation),
+    createdBy: row.createdBy,
+    updatedAt: toIso(row.updatedAt),
+    version: row.version,
+  };
+}
+
+const selectTask = prepare(
+  /** @param {Db} db @param {{ councilId: string, id: string }} values */
+  (db, { councilId, id }) => selectTasks(db, councilId).where('t.id', '=', id),
+);
+
+/**
+ * Any task of the council: the caller decides whether this person may see it.
+ * @type {(db: Db, actor: Member, id: string) => Promise<StoredTaskDetail | undefined>}
+ */
+export async function loadTask(db, actor, id) {
+  const [row] = await selectTask(db, { councilId: actor.councilId, id });
+  if (!row) return undefined;
+  return { ...presentTask(row, actor), events: await readEventsOfTask(db, actor, row) };
+}
+
+/** @type {<T extends Task>(task: T | undefined, actor: Member) => T | undefined} */
+export const ifVisible = (task, actor) => (task && canSeeTask(actor, task) ? task : undefined);
+
+/**
+ * The tasks among these ids, or on these cases, that this person may see.
+ * @type {(db: Db, actor: Member, column: 't.id' | 't.caseId', ids: string[]) => Promise<StoredTask[]>}
+ */
+export async function readTasks(db, actor, column, ids) {
+  if (ids.length === 0) return [];
+  const rows = await selectTasks(db, actor.councilId)
+    .where(column, 'in', ids)
+    .orderBy('t.id')
+    .execute();
+  return rows.filter((row) => canSeeTask(actor, row)).map((row) => presentTask(row, actor));
+}
+
+/** @type {(db: Db, actor: Member, tasks: StoredTask[]) => Promise<StoredTaskDetail[]>} */
+export async function withEvents(db, actor, tasks) {
+  const eventsOf = await readEventsOfTasks(db, actor, tasks);
+  return tasks.map((task) => ({ ...task, events: eventsOf(task) }));
+}

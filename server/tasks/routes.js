@@ -1,0 +1,210 @@
+/** @import { Member } from '../auth/identify.js' */
+import * as z from 'zod';
+import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
+import { can } from '../../domain/permissions.js';
+import * as input from '../../domain/task-inputs.js';
+import {
+  outOfSightSchema,
+  taskCountsSchema,
+  taskDetailSchema,
+  taskSchema,
+} from '../../domain/task-schemas.js';
+import { forbidden, found } from '../http/refusal.js';
+import { write } from '../http/write.js';
+import { createTasks, reassignTasks } from './assign.js';
+import { changeStatus, readClocks } from './field-work.js';
+import { countTasks, listTasks } from './list.js';
+import { pageOfIds, tasksToCache } from './offline.js';
+import { ifVisible, loadTask, readTasks, withEvents } from './read.js';
+import { correctPosition, liftLocation } from './ways-out.js';
+
+const written = { 200: z.union([taskDetailSchema, outOfSightSchema]) };
+const counted = { 200: z.object({ count: z.number() }) };
+
+/** @type {import('fastify').FastifyContextConfig} */
+const managers = { flags: ['task.assign'] };
+
+/** @type {import('../app.js').Routes} */
+export function taskRoutes(api, context) {
+  const { db } = context.database;
+
+  /** @param {Member} actor */
+  const answerFor = (actor) => async (/** @type {string} */ id) =>
+    ifVisible(await loadTask(db, actor, id), actor) ?? {
+      id,
+      visible: /** @type {const} */ (false),
+    };
+
+  api.get(
+    '/tasks',
+    {
+      schema: {
+        summary: 'Tasks: open ones by due time, then the others, latest first',
+        querystring: input.taskFilter.extend(pageQuery.shape),
+        response: { 200: pageOf(taskSchema) },
+      },
+    },
+    ({ actor, query }) => listTasks(context, actor, query),
+  );
+
+  api.get(
+    '/tasks/counts',
+    {
+      schema: {
+        summary: 'How many tasks are open, overdue and due today',
+        querystring: input.taskScope,
+        response: { 200: taskCountsSchema },
+      },
+    },
+    ({ actor, query }) => countTasks(context, actor, query.scope),
+  );
+
+  api.get(
+    '/tasks/:id',
+    {
+      schema: {
+        summary: 'One task with its events',
+        params: idParams,
+        response: { 200: taskDetailSchema },
+      },
+    },
+    async ({ actor, params }) => found(ifVisible(await loadTask(db, actor, params.id), actor)),
+  );
+
+  api.get(
+    '/offline/tasks',
+    {
+      schema: {
+        summary: 'The tasks that a phone keeps, with their events',
+        querystring: pageQuery,
+        response: { 200: pageOf(taskDetailSchema) },
+      },
+    },
+    async ({ actor, query }) => {
+      const { items, next } = pageOfIds(
+        (await tasksToCache(db, actor)).map(({ id }) => id),
+        query,
+      );
+      return {
+        items: await withEvents(db, actor, await readTasks(db, actor, 't.id', items)),
+        next,
+      };
+    },
+  );
+
+  api.post(
+    '/tasks',
+    {
+      config: managers,
+      schema: { summary: 'Assign a task', body: input.taskInput, response: written },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => (await createTasks(work, [request.body.caseId], request.body))[0],
+        answer: answerFor(request.actor),
+      }),
+  );
+
+  api.post(
+    '/tasks/bulk',
+    {
+      config: managers,
+      schema: {
+        summary: 'Assign a task on each case, all or none',
+        body: input.bulkTaskInput,
+        response: counted,
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => (await createTasks(work, request.body.caseIds, request.body))[0],
+        answer: () => ({ count: new Set(request.body.caseIds).size }),
+      }),
+  );
+
+  api.post(
+    '/tasks/reassign',
+    {
+      config: managers,
+      schema: {
+        summary: 'Reassign tasks, all or none',
+        body: input.bulkReassignInput,
+        response: counted,
+      },
+    },
+    (request) => {
+      const { tasks, assigneeId } = request.body;
+      return write(context, request, {
+        apply: (work) => reassignTasks(work, tasks, assigneeId).then(() => ({ id: assigneeId })),
+        answer: () => ({ count: new Set(tasks.map(({ id }) => id)).size }),
+      });
+    },
+  );
+
+  api.patch(
+    '/tasks/:id',
+    {
+      schema: {
+        summary: "Change a task's status, or its assignee",
+        params: idParams,
+        body: input.taskPatchInput,
+        response: written,
+      },
+    },
+    (request) => {
+      const { actor, body } = request;
+      const { id } = request.params;
+      const { status, assigneeId, version } = body;
+      if (assigneeId && !can(actor, 'task.assign')) throw forbidden();
+      const clocks = readClocks(request, body, context.now());
+      return write(context, request, {
+        async apply(work) {
+          if (assigneeId) await reassignTasks(work, [{ id, version }], assigneeId);
+          if (!status) return { id };
+          const result = await changeStatus(work, id, { ...body, kind: 'status', status }, clocks);
+          if ('refusal' in result) return { id, refusal: result.refusal };
+          return { id, version: result.task.version, answer: result.task };
+        },
+        answer: answerFor(actor),
+      });
+    },
+  );
+
+  api.post(
+    '/tasks/:id/position',
+    {
+      config: managers,
+      schema: {
+        summary: "Correct the address's position",
+        params: idParams,
+        body: input.positionInput,
+        response: written,
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: (work) =>
+          correctPosition(work, request.params.id, request.body).then(() => request.params),
+        answer: answerFor(request.actor),
+      }),
+  );
+
+  api.post(
+    '/tasks/:id/lift-location',
+    {
+      config: managers,
+      schema: {
+        summary: 'Let the task finish without a check-in',
+        params: idParams,
+        body: input.liftLocationInput,
+        response: written,
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: (work) =>
+          liftLocation(work, request.params.id, request.body).then(() => request.params),
+        answer: answerFor(request.actor),
+      }),
+  );
+}

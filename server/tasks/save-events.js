@@ -1,0 +1,66 @@
+/** @import { TaskEvent } from '../../domain/task-schemas.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Work } from '../http/write.js' */
+/** @import { StoredTask } from './read.js' */
+import { makeEvent } from '../../domain/task-change.js';
+import { prepare } from '../db/prepare.js';
+import { bit, insertRows, newId } from '../db/rows.js';
+import { announceTaskEvents } from '../notifications/announce.js';
+
+/** @type {(event: TaskEvent, capturedAt?: number) => Tables['task_events']} */
+const eventRow = (event, capturedAt) => ({
+  id: event.id,
+  taskId: event.taskId,
+  userId: event.userId,
+  kind: event.kind,
+  key: event.key,
+  fromStatus: event.fromStatus,
+  toStatus: event.toStatus,
+  assigneeId: event.assignee?.id ?? null,
+  note: event.note,
+  refusal: event.refusal,
+  at: Date.parse(event.at),
+  capturedAt: capturedAt ?? null,
+  receivedAt: Date.parse(event.receivedAt),
+  timeUnconfirmed: bit(event.timeUnconfirmed),
+});
+
+const insertEvent = prepare(
+  /** @param {Db} db @param {Tables['task_events']} row */
+  (db, row) => db.insertInto('task_events').values(row),
+);
+
+/** @type {(work: Work, task: StoredTask, event: TaskEvent, capturedAt?: number) => Promise<void>} */
+export async function saveFieldEvent(work, task, event, capturedAt) {
+  const { db, actor } = work;
+  const row = eventRow(event, capturedAt);
+  await insertEvent(db, row);
+  const origin = { councilId: actor.councilId, taskId: task.id, userId: actor.id, at: row.at };
+  if (event.check) {
+    const { voided, passed, ...figures } = event.check;
+    await insertRows(db, 'location_checks', [
+      { ...origin, ...figures, addressId: task.addressId, passed: bit(passed) },
+    ]);
+  }
+  if (event.visit) await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);
+  await announceTaskEvents(work, [{ task, event }]);
+}
+
+/**
+ * Records what a manager has just done to these tasks.
+ * @param {Work} work
+ * @param {{ task: StoredTask, facts: Parameters<typeof makeEvent>[3], previousAssigneeId?: string }[]} changes
+ */
+export async function saveOfficeEvents(work, changes) {
+  const { db, actor, key, now } = work;
+  const happenings = changes.map(({ facts, ...change }) => ({
+    ...change,
+    event: makeEvent(change.task.id, actor, { id: newId(), key, at: now }, facts),
+  }));
+  await insertRows(
+    db,
+    'task_events',
+    happenings.map(({ event }) => eventRow(event)),
+  );
+  await announceTaskEvents(work, happenings);
+}
