@@ -1,8 +1,11 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
 /** @import { Author } from '../../../domain/task-change.js' */
 /** @import { Http } from './http.js' */
 /** @import { ServerClock } from './server-clock.js' */
 /** @import { Owner, Storage } from './storage.js' */
+import { isCaseActive } from '../../../domain/case-rules.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { compareTasks } from '../../../domain/task-filter.js';
 import { fetchAhead } from './fetch-records.js';
 import { createOutbox } from './outbox.js';
 import { createRecordCache } from './record-cache.js';
@@ -14,7 +17,8 @@ import { prefixOf } from './storage.js';
 /** Together half of Android's default 6 MB, and within a browser's 5 MB. */
 const BUDGET_BYTES = { tasks: 1_800_000, cases: 1_200_000 };
 
-/** @typedef {ReturnType<typeof createFieldKit>} FieldKit */
+/** @type {(a: Case, b: Case) => number} */
+const activeFirst = (a, b) => Number(isCaseActive(b.status)) - Number(isCaseActive(a.status));
 
 /**
  * Everything that one person needs to work without a network in one council. It knows nothing of
@@ -36,8 +40,16 @@ export function createFieldKit({ storage, http, clock, owner, author, newKey, co
     maxRecords: LIMITS.cachedRecords,
     budgetBytes: BUDGET_BYTES[resource] / councilCount,
   });
-  const tasks = createRecordCache({ ...cacheOptions('tasks'), shorten: shortenTask });
-  const cases = createRecordCache({ ...cacheOptions('cases'), shorten: shortenCase });
+  const tasks = createRecordCache({
+    ...cacheOptions('tasks'),
+    shorten: shortenTask,
+    byNeed: compareTasks,
+  });
+  const cases = createRecordCache({
+    ...cacheOptions('cases'),
+    shorten: shortenCase,
+    byNeed: activeFirst,
+  });
   const outbox = createOutbox({ storage, owner });
   let open = true;
   const isOpen = () => open;

@@ -46,7 +46,7 @@ export function createRecordCache(options) {
   }
 
   /**
-   * @param {T[]} fetched the most needed first
+   * @param {T[]} fetched
    * @param {number} askedAt
    */
   async function replaceAll(fetched, askedAt = mark()) {

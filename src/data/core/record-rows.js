@@ -13,8 +13,10 @@ import { parseRow, removeRows, rowsUnder, tryToWrite } from './storage.js';
  * @param {number} options.maxRecords
  * @param {number} options.budgetBytes
  * @param {(record: T) => T | null} options.shorten
+ * @param {(a: T, b: T) => number} options.byNeed sorts the most needed first
  */
-export function createRecordRows({ storage, prefix, maxRecords, budgetBytes, shorten }) {
+export function createRecordRows(options) {
+  const { storage, prefix, maxRecords, budgetBytes, shorten, byNeed } = options;
   const mutex = new Mutex();
   /** @type {Map<string, number>} */
   let bytesById = new Map();
@@ -54,8 +56,9 @@ export function createRecordRows({ storage, prefix, maxRecords, budgetBytes, sho
       });
     },
 
-    /** @param {T[]} records the most needed first */
-    replace: (records) => inTurn(() => writeWithin(records.slice(0, maxRecords), budgetBytes)),
+    /** @param {T[]} records */
+    replace: (records) =>
+      inTurn(() => writeWithin([...records].sort(byNeed).slice(0, maxRecords), budgetBytes)),
 
     /** @param {T} record */
     write: (record) =>

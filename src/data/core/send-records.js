@@ -1,4 +1,4 @@
-/** @import { TaskDetail, TaskEvent } from '../../../domain/task-schemas.js' */
+/** @import { TaskDetail } from '../../../domain/task-schemas.js' */
 /** @import { Http, Request } from './http.js' */
 /** @import { Outbox } from './outbox.js' */
 /** @import { RecordEntry } from './outbox-entry.js' */
@@ -24,17 +24,6 @@ function requestOf({ kind, task, body, key }) {
 }
 
 /**
- * @param {RecordCache<TaskDetail>} tasks
- * @param {string} id
- * @param {TaskEvent | undefined} event
- */
-async function appendEvent(tasks, id, event) {
-  const task = tasks.records().get(id);
-  if (!task || !event?.kind || task.events.some((known) => known.id === event.id)) return;
-  await tasks.put(id, { ...task, events: [...task.events, event] });
-}
-
-/**
  * @param {Parts} parts
  * @param {RecordEntry} entry
  */
@@ -42,9 +31,9 @@ async function send({ outbox, http, tasks }, entry) {
   const { id } = entry.task;
   try {
     const answer = await http(requestOf(entry));
+    const task = entry.kind === 'status' ? answer : answer.task;
     // The cache learns of the change before the outbox forgets it, so the screen never steps back.
-    if (entry.kind === 'status') await tasks.put(id, answer.visible === false ? null : answer);
-    else await appendEvent(tasks, id, entry.kind === 'check_in' ? answer.event : answer);
+    await tasks.put(id, task?.events ? task : null);
     await outbox.remove(entry.key);
   } catch (error) {
     if (!isRefusal(error)) throw error;
