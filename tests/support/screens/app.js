@@ -1,0 +1,70 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { writeSession } from '../../../src/data/stored-session';
+import { setLanguage } from '../../../src/i18n/language';
+import { App } from '../../../src/navigation/App';
+import { office } from './remote-office';
+
+export { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+export { phone } from './phone';
+export { office };
+
+const linkListeners = new Set();
+Linking.addEventListener.mockImplementation((_type, listener) => {
+  linkListeners.add(listener);
+  return { remove: () => linkListeners.delete(listener) };
+});
+
+const appLink = (path) => `owm:/${path}`;
+
+async function start(path) {
+  Linking.getInitialURL.mockResolvedValue(path ? appLink(path) : null);
+  render(<App />);
+  await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
+}
+
+/**
+ * Starts the whole app: signed in as one of `office.people`, or at Sign in when there is no name.
+ * `path` is a link that opens it, such as `/tasks/${id}`.
+ */
+export async function renderApp(name, { path, council, language = 'en' } = {}) {
+  if (name) {
+    const token = await office.signIn(name);
+    const user = await office.as(name).ok.get('/me');
+    const councilId = office.councils[council]?.id ?? office.people[name].councilId;
+    await writeSession({ token, user, councilId });
+  }
+  await setLanguage(language);
+  await start(path);
+}
+
+/** Closes the app and opens it again, with only what it had saved. */
+export async function restartApp({ path } = {}) {
+  screen.unmount();
+  await start(path);
+}
+
+/** Follows a link while the app is open. */
+export function openLink(path) {
+  return act(async () => linkListeners.forEach((listener) => listener({ url: appLink(path) })));
+}
+
+/** Waits for the control with this name, then presses it. A dialog's control comes first. */
+export async function press(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(controls.at(-1)));
+}
+
+export async function type(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
+}
+
+/** Takes the route's name, such as 'Tasks'. The bar ignores presses until it has been laid out. */
+export async function openTab(name) {
+  const layout = { width: 390, height: 80 };
+  fireEvent(await screen.findByTestId('bottom-navigation-bar'), 'layout', {
+    nativeEvent: { layout },
+  });
+  await act(async () => void fireEvent.press(screen.getByTestId(`tab-${name}`)));
+}

@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { office } from './remote-office';
+
+const sockets = new Set();
+
+// The app reaches the server through this relay, so that losing signal really breaks its calls.
+const relay = createServer((socket) => {
+  if (!phone.online) return socket.destroy();
+  const upstream = connect(new URL(office.url).port, '127.0.0.1');
+  for (const [from, to] of [
+    [socket, upstream],
+    [upstream, socket],
+  ]) {
+    sockets.add(from);
+    from.pipe(to);
+    from.on('error', () => to.destroy());
+    from.on('close', () => sockets.delete(from) && to.end());
+  }
+});
+
+function setOnline(online) {
+  phone.online = online;
+  if (!online) sockets.forEach((socket) => socket.destroy());
+  phone.networkListeners.forEach((listener) => listener(phone.network()));
+}
+
+/** The state behind the stand-ins in device-stand-ins.js. Each test starts with a new phone. */
+export const phone = {
+  async switchOn() {
+    await once(relay.listen(0, '127.0.0.1'), 'listening');
+    phone.serverUrl = `http://127.0.0.1:${relay.address().port}`;
+  },
+  switchOff() {
+    setOnline(false);
+    relay.close();
+  },
+  reset() {
+    sockets.forEach((socket) => socket.destroy());
+    Object.assign(phone, {
+      online: true,
+      language: 'en',
+      keychain: new Map(),
+      networkListeners: new Set(),
+      /** `{lat, lon, accuracyM, mocked}`; while it is null, no fix ever comes. */
+      position: null,
+      /** What the person answers when asked: 'granted', 'approximate' or 'denied'. */
+      locationPermission: 'granted',
+    });
+  },
+  network: () => ({ type: phone.online ? 'cellular' : 'none', isConnected: phone.online }),
+  goOffline: () => setOnline(false),
+  goOnline: () => setOnline(true),
+};
+
+phone.reset();

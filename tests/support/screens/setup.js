@@ -1,0 +1,48 @@
+import './device-stand-ins';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { phone } from './phone';
+import { office, startOfficeProcess, stopOfficeProcess } from './remote-office';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The query cache waits minutes before it tidies up, which would keep jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref?.(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref?.(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// A real server answers when it likes, so updates cannot all be wrapped in act().
+const outsideAct = /\bact\(/;
+const loggedErrors = [];
+console.error = (...parts) => {
+  const message = format(...parts);
+  if (!outsideAct.test(message)) loggedErrors.push(message);
+};
+
+beforeAll(async () => {
+  startOfficeProcess();
+  await phone.switchOn();
+});
+
+beforeEach(async () => {
+  phone.reset();
+  await AsyncStorage.clear();
+  await office.open();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  // Stops whatever the sign-in was still fetching or writing, before the next test's phone exists.
+  await require('../../../src/data/session-store').sessionStore.getState().workspace?.close();
+  if (loggedErrors.length > 0) throw new Error(`Logged:\n${loggedErrors.splice(0).join('\n\n')}`);
+});
+
+afterAll(async () => {
+  phone.switchOff();
+  await stopOfficeProcess();
+});
