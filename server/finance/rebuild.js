@@ -1,0 +1,37 @@
+/** @import { Transaction } from '../db/transact.js' */
+import { lockFinance, refreshOutstanding } from './outstanding.js';
+import { rebuildSums } from './sums.js';
+
+/**
+ * Call it after changing a council's time zone, which moves the days on which cases opened and closed.
+ * @type {(transaction: Transaction, councilId: string) => Promise<void>}
+ */
+export async function refreshCouncilOutstanding(transaction, councilId) {
+  await lockFinance(transaction, councilId);
+  const cases = await transaction.db
+    .selectFrom('cases')
+    .select('id')
+    .where('councilId', '=', councilId)
+    .orderBy('id')
+    .execute();
+  await refreshOutstanding(
+    { ...transaction, actor: { councilId } },
+    cases.map(({ id }) => id),
+  );
+}
+
+/**
+ * Derives a council's roll-ups afresh from its lines, cases and their `status` events.
+ * @type {(transaction: Transaction, councilId: string) => Promise<void>}
+ */
+export async function rebuildFinance(transaction, councilId) {
+  const { db } = transaction;
+  await lockFinance(transaction, councilId);
+  await rebuildSums(db, councilId);
+  await db.deleteFrom('outstanding_changes').where('councilId', '=', councilId).execute();
+  await db
+    .deleteFrom('case_outstanding')
+    .where('caseId', 'in', db.selectFrom('cases').select('id').where('councilId', '=', councilId))
+    .execute();
+  await refreshCouncilOutstanding(transaction, councilId);
+}
