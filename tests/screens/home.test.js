@@ -1,5 +1,13 @@
 import { HOUR } from '../../domain/time.js';
-import { office, phone, press, renderApp, restartApp, screen } from '../support/screens/app';
+import {
+  office,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  savedOnPhone,
+  screen,
+} from '../support/screens/app';
 
 test('Acceptance check 10: a female agent sees the female title on Home', async () => {
   await renderApp('agent');
@@ -23,21 +31,22 @@ test("Home counts the agent's own open and overdue tasks, with or without signal
   await office.advance(await office.newTask(), ['in_progress', 'done']);
 
   await renderApp('agent');
-  await screen.findByLabelText('Open: 2');
-  expect(screen.getByLabelText('Overdue: 1')).toBeOnTheScreen();
+  await screen.findByLabelText('2 Open');
+  expect(screen.getByLabelText('1 Overdue')).toBeOnTheScreen();
   await screen.findByText(`Service · ${late.caseReference}`);
 
+  await savedOnPhone(late.id);
   phone.goOffline();
   await restartApp();
-  await screen.findByLabelText('Open: 2');
+  await screen.findByLabelText('2 Open');
   expect(await screen.findByText(`Service · ${late.caseReference}`)).toBeOnTheScreen();
 });
 
 test("a manager's Home starts with the office's tasks, and can show their own", async () => {
   await office.newTask();
   await renderApp('manager');
-  await screen.findByLabelText('Open: 1');
+  await screen.findByLabelText('1 Open');
   await press('Mine', 'radio');
-  await screen.findByLabelText('Open: 0');
+  await screen.findByLabelText('0 Open');
   expect(await screen.findByText('No open tasks')).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function TaskCounts({ scope }) {
             <TouchableRipple
               key={due}
               role="button"
-              aria-label={`${label}: ${figure}`}
+              aria-label={`${figure} ${label}`}
               onPress={() => navigation.navigate('Tasks', { due, scope })}
               style={[styles.count, index > 0 && rule]}
             >

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { writeSession } from '../../../src/data/stored-session';
@@ -21,6 +22,7 @@ async function start(path) {
   Linking.getInitialURL.mockResolvedValue(path ? appLink(path) : null);
   render(<App />);
   await waitFor(() => expect(screen.getAllByRole('heading')).not.toHaveLength(0));
+  if (screen.queryByText('This screen could not be shown')) throw new Error('The app crashed.');
 }
 
 /**
@@ -67,4 +69,9 @@ export async function openTab(name) {
     nativeEvent: { layout },
   });
   await act(async () => void fireEvent.press(screen.getByTestId(`tab-${name}`)));
+}
+
+/** Waits until this task or case is in the offline copy, which is fetched in the background. */
+export function savedOnPhone(id) {
+  return waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(id));
 }

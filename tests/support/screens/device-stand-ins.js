@@ -1,4 +1,5 @@
 // What only a phone can do. A test file that needs more gives its own `jest.mock` for that module.
+import 'react-native-gesture-handler/jestSetup';
 import { WebSocket } from 'ws';
 import { phone as mockPhone } from './phone';
 

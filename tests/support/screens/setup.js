@@ -24,6 +24,10 @@ console.error = (...parts) => {
   if (!outsideAct.test(message)) loggedErrors.push(message);
 };
 
+// The stack navigator mentions this once per file.
+const { warn } = console;
+console.warn = (...parts) => /^InteractionManager/.test(parts[0]) || warn(...parts);
+
 beforeAll(async () => {
   startOfficeProcess();
   await phone.switchOn();
