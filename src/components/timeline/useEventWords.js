@@ -1,0 +1,85 @@
+/** @import { TaskEvent } from '../../../domain/task-schemas.js' */
+/** @import { Tone } from '../theme/theme' */
+import {
+  mdiAccountArrowRightOutline,
+  mdiAlertCircleOutline,
+  mdiCheck,
+  mdiClose,
+  mdiCrosshairsGps,
+  mdiDoor,
+  mdiMapMarkerCheckOutline,
+  mdiMapMarkerOffOutline,
+  mdiMapMarkerRemoveOutline,
+  mdiNoteTextOutline,
+  mdiPause,
+  mdiPlayOutline,
+} from '@mdi/js';
+import { useFormat } from '../../i18n/format';
+import { useErrorText, useT } from '../../i18n/translate';
+import { taskTones } from '../StatusChip';
+import { useCheckWords } from './useCheckWords';
+
+/** @typedef {{ icon: string, tone: Tone, title: string, lines?: (string | false | null)[] }} Words */
+
+const STATUS_ICONS = {
+  assigned: mdiAccountArrowRightOutline,
+  in_progress: mdiPlayOutline,
+  blocked: mdiPause,
+  done: mdiCheck,
+  cancelled: mdiClose,
+};
+
+const PLAIN_ICONS = {
+  note: mdiNoteTextOutline,
+  position_corrected: mdiCrosshairsGps,
+  location_lifted: mdiMapMarkerOffOutline,
+};
+
+/**
+ * What an event is called and what it says, apart from its author, time and note.
+ * @param {TaskEvent} event
+ * @returns {Words}
+ */
+export function useEventWords({ kind, toStatus, assignee, refusal, check, visit }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const format = useFormat();
+  const { figures } = useCheckWords();
+
+  if (check) {
+    return {
+      icon: check.passed ? mdiMapMarkerCheckOutline : mdiMapMarkerRemoveOutline,
+      tone: check.voided ? 'neutral' : check.passed ? 'success' : 'danger',
+      title: t(check.passed ? 'tasks.check.passed' : 'tasks.check.failed'),
+      lines: [
+        figures(check),
+        check.failure && t(`tasks.check.failure.${check.failure}`),
+        check.voided && check.passed && t('tasks.check.voided'),
+      ],
+    };
+  }
+  if (visit) {
+    return {
+      icon: mdiDoor,
+      tone: 'info',
+      title: t('tasks.event.visit', { outcome: t(`tasks.outcome.${visit.outcome}`) }),
+      lines: [visit.recipientName && `${visit.recipientName}, ${visit.recipientCapacity}`],
+    };
+  }
+  if (kind === 'note' || kind === 'position_corrected' || kind === 'location_lifted') {
+    return { icon: PLAIN_ICONS[kind], tone: 'neutral', title: t(`tasks.event.${kind}`) };
+  }
+  if (kind === 'assigned' || !toStatus) {
+    const name = format.person(assignee);
+    const title = t(toStatus ? 'tasks.event.assigned' : 'tasks.event.reassigned', { name });
+    return { icon: STATUS_ICONS.assigned, tone: 'neutral', title };
+  }
+  const status = t(`common.taskStatus.${toStatus}`);
+  if (kind === 'not_applied') {
+    const title = t('tasks.event.notApplied', { status });
+    const reason = t('tasks.event.because', { reason: errorText(refusal) });
+    return { icon: mdiAlertCircleOutline, tone: 'danger', title, lines: [reason] };
+  }
+  const title = t('tasks.event.status', { status });
+  return { icon: STATUS_ICONS[toStatus], tone: taskTones[toStatus], title };
+}

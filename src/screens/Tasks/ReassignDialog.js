@@ -1,0 +1,75 @@
+/** @import { Task } from '../../../domain/task-schemas.js' */
+import { useState } from 'react';
+import { AppDialog } from '../../components/AppDialog';
+import { ErrorCallout } from '../../components/Callout';
+import { showMessage } from '../../components/messages';
+import { PersonChoices } from '../../components/PersonChoices';
+import { QueryState } from '../../components/States';
+import { isFailure } from '../../data/failure';
+import { usePeople } from '../../data/people';
+import { useReassignTasks } from '../../data/task-management';
+import { useT } from '../../i18n/translate';
+
+/**
+ * Hands tasks to a colleague, all or none. Open while it is mounted. It sends the versions that
+ * were on screen when it opened, and closes on a conflict so that the manager sees what changed.
+ * @param {object} props
+ * @param {Pick<Task, 'id' | 'version' | 'assigneeId'>[]} props.tasks
+ * @param {() => void} props.onDismiss
+ * @param {() => void} [props.onReassigned]
+ * @param {() => void} props.onConflict
+ */
+export function ReassignDialog({ tasks, onDismiss, onReassigned, onConflict }) {
+  const t = useT();
+  const people = usePeople();
+  const reassign = useReassignTasks();
+  const [seen] = useState(tasks);
+  const [chosenId, setChosenId] = useState('');
+  const count = seen.length;
+  const chosen = people.data?.find(({ id }) => id === chosenId);
+
+  function submit() {
+    const versions = seen.map(({ id, version }) => ({ id, version }));
+    reassign.mutate(
+      { assigneeId: chosenId, tasks: versions },
+      {
+        onSuccess() {
+          showMessage(t('tasks.reassign.done', { count, name: chosen?.fullName }));
+          onDismiss();
+          onReassigned?.();
+        },
+        onError(error) {
+          if (!isFailure(error, 'conflict')) return;
+          onDismiss();
+          onConflict();
+        },
+      },
+    );
+  }
+
+  return (
+    <AppDialog
+      rows
+      title={t('tasks.reassign.title', { count })}
+      header={reassign.error && <ErrorCallout error={reassign.error} />}
+      action={{
+        label: t('tasks.step.reassign'),
+        onPress: submit,
+        loading: reassign.isPending,
+        disabled: !chosen,
+      }}
+      onDismiss={onDismiss}
+    >
+      <QueryState query={people}>
+        {(everyone) => (
+          <PersonChoices
+            label={t('tasks.assignee')}
+            people={everyone.filter(({ id }) => seen.some((task) => task.assigneeId !== id))}
+            chosenIds={[chosenId]}
+            onChoose={setChosenId}
+          />
+        )}
+      </QueryState>
+    </AppDialog>
+  );
+}
