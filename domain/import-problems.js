@@ -16,9 +16,7 @@ export const IMPORT_MESSAGES = {
   import_damaged: 'The workbook cannot be read. Open it and save it again as XLSX or CSV.',
   import_open_quote: 'A quotation mark on line {{line}} is never closed. Close it or remove it.',
   import_columns_missing: 'Choose a column for every field.',
-  import_nothing_to_save: 'No row can be imported.',
   import_expired: 'This preview has expired. Choose the file again.',
-  import_done: 'This file has already been imported.',
   column_used_twice: 'The reference and the amount each take one column.',
   duplicate_in_file: 'Line {{line}} has the same reference.',
   extra_cells:

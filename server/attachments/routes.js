@@ -1,2 +1,155 @@
+/** @import { FastifyRequest } from 'fastify' */
+/** @import { Context } from '../context.js' */
+/** @import { Work } from '../http/write.js' */
+/** @import { Place } from './save.js' */
+import * as z from 'zod';
+import {
+  attachmentListSchema,
+  attachmentSchema,
+  visitPhotoQuery,
+} from '../../domain/attachment-schemas.js';
+import { acknowledged, idParams } from '../../domain/fields.js';
+import { LIMITS } from '../../domain/limits.js';
+import { found } from '../http/refusal.js';
+import { fileAnswer, OK } from '../http/schemas.js';
+import { readUpload } from '../http/upload.js';
+import { write } from '../http/write.js';
+import { prepareFile } from './prepare-file.js';
+import { findAttachment, listCaseAttachments, listTaskAttachments, readOwnUpload } from './read.js';
+import { fileTooLarge } from './refusals.js';
+import {
+  deleteAttachment,
+  insertAttachment,
+  lockEditableCase,
+  lockOwnVisit,
+  REMOVE_FILES,
+  removeFiles,
+  withStoredFile,
+} from './save.js';
+
+/**
+ * @param {Context} context
+ * @param {FastifyRequest} request
+ * @param {{ allowPdf: boolean, lockPlace: (work: Work) => Promise<Place> }} options
+ */
+async function attach(context, request, { allowPdf, lockPlace }) {
+  const upload = await readUpload(request, {
+    maxBytes: LIMITS.attachmentBytes,
+    tooLarge: fileTooLarge,
+  });
+  return withStoredFile(context, await prepareFile(upload, { allowPdf }), (stored) =>
+    write(context, request, {
+      upload: upload.bytes,
+      apply: async (work) => insertAttachment(work, await lockPlace(work), stored),
+      answer: (id) => readOwnUpload(context.database.db, request.actor, id),
+    }),
+  );
+}
+
+/**
+ * RFC 8187 also reserves four marks that URLs allow.
+ * @param {string} text
+ */
+const encodeHeaderValue = (text) =>
+  encodeURIComponent(text).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+
+/**
+ * Even opened by its address, a file is saved, and nothing in it runs.
+ * @param {string} name
+ */
+const downloadHeaders = (name) => ({
+  'content-disposition': `attachment; filename*=UTF-8''${encodeHeaderValue(name)}`,
+  'content-security-policy': "default-src 'none'; sandbox",
+  'x-content-type-options': 'nosniff',
+});
+
 /** @type {import('../app.js').Routes} */
-export function attachmentRoutes() {}
+export function attachmentRoutes(api, context) {
+  const { db } = context.database;
+  const uploadSchema = {
+    consumes: ['multipart/form-data'],
+    params: idParams,
+    response: { 200: attachmentSchema },
+  };
+  const listSchema = { params: idParams, response: { 200: attachmentListSchema } };
+
+  context.jobs.handle(REMOVE_FILES, (keys) =>
+    removeFiles(context, z.array(z.string()).parse(keys)),
+  );
+
+  api.post(
+    '/cases/:id/attachments',
+    {
+      config: { flags: ['case.create'] },
+      schema: { summary: 'Attach the photo or PDF in `file` to a case', ...uploadSchema },
+    },
+    (request) =>
+      attach(context, request, {
+        allowPdf: true,
+        lockPlace: (work) => lockEditableCase(work, request.params.id),
+      }),
+  );
+
+  api.post(
+    '/tasks/:id/photos',
+    {
+      schema: {
+        summary: 'Add the photo in `file` to your own visit',
+        querystring: visitPhotoQuery,
+        ...uploadSchema,
+      },
+    },
+    (request) =>
+      attach(context, request, {
+        allowPdf: false,
+        lockPlace: (work) => lockOwnVisit(work, request.params.id, request.query.visitKey),
+      }),
+  );
+
+  api.get(
+    '/cases/:id/attachments',
+    { schema: { summary: 'The files of a case, with its visit photos', ...listSchema } },
+    ({ actor, params }) => listCaseAttachments(db, actor, params.id),
+  );
+
+  api.get(
+    '/tasks/:id/attachments',
+    { schema: { summary: 'The visit photos of a task', ...listSchema } },
+    ({ actor, params }) => listTaskAttachments(db, actor, params.id),
+  );
+
+  for (const size of /** @type {const} */ (['file', 'thumbnail'])) {
+    api.get(
+      `/attachments/:id/${size}`,
+      {
+        schema: {
+          summary: `An attachment’s ${size}`,
+          params: idParams,
+          response: { 200: fileAnswer },
+        },
+      },
+      async ({ actor, params }, reply) => {
+        const attachment = await findAttachment(db, actor, params.id);
+        const content = found(await context.files.read(found(attachment[`${size}Key`])));
+        return reply.type(attachment.mime).headers(downloadHeaders(attachment.name)).send(content);
+      },
+    );
+  }
+
+  api.delete(
+    '/attachments/:id',
+    {
+      config: { flags: ['case.create'] },
+      schema: {
+        summary: 'Delete a file that is not a visit photo',
+        params: idParams,
+        response: { 200: acknowledged },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: (work) => deleteAttachment(work, request.params.id),
+        answer: () => OK,
+      }),
+  );
+}

@@ -4,10 +4,10 @@ import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { unescapeFormula } from '../../domain/csv-formula.js';
-import { LIMITS } from '../../domain/limits.js';
 import { UnreadableFile } from './problems.js';
 import {
   HEADER_SEARCH_ROWS,
+  MAX_FILLED_ROWS,
   findHeader,
   hasContent,
   splitAtHeader,
@@ -56,7 +56,7 @@ export function readCsv(bytes) {
       on_record: (cells, { empty_lines: emptyLines }) => {
         records += 1;
         if (!hasContent(cells)) return null;
-        if (rows.length > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
+        if (rows.length > MAX_FILLED_ROWS) throw tooManyRows();
         const line = records + emptyLines;
         rows.push({ line, cells: withinColumnLimit(cells.map(unescapeFormula)) });
         return null;

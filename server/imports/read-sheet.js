@@ -8,7 +8,7 @@ import { readCsv } from './read-csv.js';
  */
 export async function readSheet(bytes) {
   if (bytes.length === 0) throw new UnreadableFile('import_empty');
-  const { ext, mime = 'text/csv' } = (await fileTypeFromBuffer(bytes)) ?? {};
+  const { ext, mime = 'text/csv' } = (await fileTypeFromBuffer(bytes).catch(() => null)) ?? {};
   if (mime === 'text/csv') return readCsv(bytes);
   if (ext !== 'xlsx' && ext !== 'zip') throw new UnreadableFile('import_wrong_format');
   // Loading the workbook library takes longer than reading a morning's CSV.

@@ -1,20 +1,41 @@
 /** @import { Cell, Row, Sheet } from './sheet.js' */
-import { finished } from 'node:stream/promises';
 import ExcelJS from 'exceljs';
 import { format, getFormatInfo } from 'numfmt';
 import yauzl from 'yauzl';
 import { LIMITS } from '../../domain/limits.js';
 import { UnreadableFile } from './problems.js';
-import { findHeader, hasContent, splitAtHeader, withinColumnLimit } from './sheet.js';
+import {
+  findHeader,
+  hasContent,
+  MAX_FILLED_ROWS,
+  splitAtHeader,
+  tooManyRows,
+  withinColumnLimit,
+} from './sheet.js';
 
 /** Parts that hold no values. A rule on a whole column would be expanded to a million cells. */
 const IGNORED_PARTS = ['dataValidations', 'conditionalFormatting', 'drawing', 'picture', 'extLst'];
+
+const HOLDS_A_VALUE = /[^>]<\/[vt]>/;
+
+/**
+ * Spares loading a sheet that is plainly too long. It may count a few rows short.
+ * @param {AsyncIterable<Buffer>} xml
+ */
+async function checkRowCount(xml) {
+  let count = 0;
+  for await (const chunk of xml) {
+    const rows = chunk.toString('latin1').split('</row>').slice(0, -1);
+    count += rows.filter((row) => HOLDS_A_VALUE.test(row)).length;
+    if (count > MAX_FILLED_ROWS) throw tooManyRows();
+  }
+}
 
 /**
  * Unpacks into nothing first: yauzl stops an entry that outgrows the size it declares.
  * @param {Buffer} bytes
  */
-async function checkUnpackedSize(bytes) {
+async function checkSize(bytes) {
   const zip = await yauzl.fromBufferPromise(bytes);
   let total = 0;
   for await (const entry of zip.eachEntry()) {
@@ -23,7 +44,7 @@ async function checkUnpackedSize(bytes) {
       const limit = LIMITS.importUnpackedBytes / 2 ** 20;
       throw new UnreadableFile('import_unpacks_too_large', { limit });
     }
-    await finished((await zip.openReadStreamPromise(entry)).resume());
+    await checkRowCount(await zip.openReadStreamPromise(entry));
   }
 }
 
@@ -78,7 +99,7 @@ function filledRows(worksheet) {
 /** @param {Buffer} bytes */
 async function open(bytes) {
   try {
-    await checkUnpackedSize(bytes);
+    await checkSize(bytes);
     const copy = new Uint8Array(bytes).buffer;
     return await new ExcelJS.Workbook().xlsx.load(copy, { ignoreNodes: IGNORED_PARTS });
   } catch (error) {

@@ -13,6 +13,7 @@ import { UnreadableFile } from './problems.js';
 
 /** How far down a title and notes may push the headings. */
 export const HEADER_SEARCH_ROWS = 50;
+export const MAX_FILLED_ROWS = LIMITS.importRows + HEADER_SEARCH_ROWS;
 
 /** @param {Cell | undefined} cell */
 export const textOf = (cell) => (typeof cell === 'object' ? cell.text : (cell ?? ''));

@@ -141,9 +141,7 @@ export const fr = {
     import_open_quote:
       'Un guillemet de la ligne {{line}} n’est jamais refermé. Fermez-le ou retirez-le.',
     import_columns_missing: 'Choisissez une colonne pour chaque champ.',
-    import_nothing_to_save: 'Aucune ligne ne peut être importée.',
     import_expired: 'Cet aperçu a expiré. Choisissez à nouveau le fichier.',
-    import_done: 'Ce fichier a déjà été importé.',
     column_used_twice: 'La référence et le montant n’occupent chacun qu’une colonne.',
     duplicate_in_file: 'La ligne {{line}} porte la même référence.',
     extra_cells:

@@ -13,7 +13,7 @@ import { useT } from '../../i18n/translate';
 export function ImportDone({ result: { created, skipped, caseIds }, onChoose }) {
   const t = useT();
   const navigation = useNavigation();
-  const canHandOut = useCan('task.assign') && created <= LIMITS.bulk;
+  const canHandOut = useCan('task.assign') && created > 0 && created <= LIMITS.bulk;
 
   const handOut = {
     label: t('imports.done.handOut', { count: created }),

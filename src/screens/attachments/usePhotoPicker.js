@@ -30,22 +30,23 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room })
     deliver.current = onPicked;
   });
 
-  /** @param {() => Promise<PickedFile[]>} pick */
-  async function receive(pick) {
-    try {
-      const picked = await pick();
-      const small = picked.filter(({ size = 0 }) => size <= LIMITS.attachmentBytes);
-      const taken = small.slice(0, Math.max(0, room ?? LIMITS.attachmentsPerCase));
-      if (small.length < picked.length) setProblem('file_too_large');
-      else if (taken.length < small.length) setProblem('attachments_full');
-      if (taken.length > 0) await deliver.current(taken);
-    } catch (error) {
-      setProblem(isFailure(error, 'storage_full') ? error.code : 'pick_failed');
-    }
-    await opener.discard();
+  /** @param {PickedFile[]} picked */
+  async function accept(picked) {
+    const small = picked.filter(({ size = 0 }) => size <= LIMITS.attachmentBytes);
+    const taken = small.slice(0, Math.max(0, room ?? LIMITS.attachmentsPerCase));
+    if (small.length < picked.length) setProblem('file_too_large');
+    else if (taken.length < small.length) setProblem('attachments_full');
+    if (taken.length > 0) await deliver.current(taken);
   }
 
-  const recover = useEffectEvent(() => receive(recoverPhotos));
+  /** @param {Promise<PickedFile[]>} picking */
+  const receive = (picking) =>
+    picking
+      .then(accept)
+      .catch((error) => setProblem(isFailure(error, 'storage_full') ? error.code : 'pick_failed'))
+      .finally(opener.discard);
+
+  const recover = useEffectEvent(() => receive(recoverPhotos()));
   const wasInterrupted = opener.draft === owner;
   useEffect(() => {
     if (wasInterrupted) recover();
@@ -56,10 +57,7 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room })
     setProblem(null);
     if (origin === 'camera' && !(await allowCamera())) return setProblem('camera_denied');
     setBusy(origin);
-    await receive(async () => {
-      await Promise.all([beforeCamera?.(), opener.save(owner)]);
-      return PICKERS[origin]();
-    });
+    await receive(Promise.all([beforeCamera?.(), opener.save(owner)]).then(PICKERS[origin]));
     setBusy(null);
   }
 

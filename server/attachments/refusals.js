@@ -1,0 +1,20 @@
+import { LIMITS } from '../../domain/limits.js';
+import { refuse } from '../http/refusal.js';
+
+export const fileTooLarge = () =>
+  refuse('file_too_large', 'file', `A file can be at most ${LIMITS.attachmentBytes / 2 ** 20} MB.`);
+
+/** @param {string} wanted */
+export const typeRefused = (wanted) => refuse('file_type_refused', 'file', `Send ${wanted}.`);
+
+export const imageUnreadable = () =>
+  refuse('image_unreadable', 'file', 'The picture is damaged, or has too many pixels.');
+
+export const caseFull = () =>
+  refuse('attachments_full', 'file', `A case holds at most ${LIMITS.attachmentsPerCase} files.`);
+
+export const visitUnknown = () =>
+  refuse('visit_unknown', 'visitKey', 'You recorded no such visit on this task.');
+
+export const isEvidence = () =>
+  refuse('attachment_is_evidence', undefined, 'The photos of a visit cannot be deleted.');
