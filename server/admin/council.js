@@ -1,0 +1,28 @@
+/** @import { Council } from '../../domain/account-schemas.js' */
+/** @import { CouncilPatch } from '../../domain/admin-schemas.js' */
+/** @import { Db } from '../db/tables.js' */
+/** @import { Work } from '../http/write.js' */
+import pickBy from 'lodash/pickBy.js';
+import { audit } from '../audit/record.js';
+import { presentCouncil } from '../councils/councils.js';
+
+/** @type {(db: Db, id: string) => Promise<Council>} */
+export const readCouncil = async (db, id) =>
+  presentCouncil(
+    await db.selectFrom('councils').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+  );
+
+/** @type {(work: Work, patch: CouncilPatch) => Promise<string>} */
+export async function changeCouncil(work, patch) {
+  const { db, actor } = work;
+  /** @type {Record<string, unknown>} */
+  const council = await readCouncil(db, actor.councilId);
+  const wanted = patch.supportContact === '' ? { ...patch, supportContact: null } : patch;
+  const changes = pickBy(wanted, (value, key) => value !== council[key]);
+  const fields = Object.keys(changes);
+  if (fields.length > 0) {
+    await db.updateTable('councils').set(changes).where('id', '=', actor.councilId).execute();
+    await audit(work, 'council.changed', { details: { fields } });
+  }
+  return actor.councilId;
+}

@@ -1,0 +1,5 @@
+import { ADMIN_REFUSALS } from '../../domain/admin-refusals.js';
+import { refuse } from '../http/refusal.js';
+
+/** @type {(code: keyof typeof ADMIN_REFUSALS, field?: string) => Error} */
+export const refuseChange = (code, field) => refuse(code, field, ADMIN_REFUSALS[code]);
