@@ -1,5 +1,3 @@
-import { fileTypeFromBuffer } from 'file-type';
-import sharp from 'sharp';
 import { PDF } from '../../domain/attachment-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { fileTooLarge, imageUnreadable, typeRefused } from './refusals.js';
@@ -17,15 +15,20 @@ const THUMBNAIL_SIDE = 300;
  * @param {Buffer} bytes
  */
 async function reencode(bytes) {
-  // Many cameras write JPEGs that draw a warning and are perfectly good.
-  const content = await sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error' })
-    .autoOrient()
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer();
-  const thumbnail = await sharp(content).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
-  return { content, thumbnail };
+  const { default: sharp } = await import('sharp');
+  try {
+    // Many cameras write JPEGs that draw a warning and are perfectly good.
+    const content = await sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error' })
+      .autoOrient()
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85 })
+      .toBuffer();
+    const thumbnail = await sharp(content).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
+    return { content, thumbnail };
+  } catch {
+    throw imageUnreadable();
+  }
 }
 
 /** @type {(name: string, fallback: string, extension: string) => string} */
@@ -39,6 +42,7 @@ const withExtension = (name, fallback, extension) =>
  * @returns {Promise<PreparedFile>}
  */
 export async function prepareFile({ bytes, name }, { allowPdf }) {
+  const { fileTypeFromBuffer } = await import('file-type');
   const { mime = '' } = (await fileTypeFromBuffer(bytes).catch(() => undefined)) ?? {};
   if (mime === PDF && allowPdf) {
     return { name: withExtension(name, 'document', 'pdf'), mime, content: bytes, thumbnail: null };
@@ -46,9 +50,7 @@ export async function prepareFile({ bytes, name }, { allowPdf }) {
   if (!PHOTO_TYPES.includes(mime)) {
     throw typeRefused(`a JPEG, PNG or WebP photo${allowPdf ? ', or a PDF' : ''}`);
   }
-  const photo = await reencode(bytes).catch(() => {
-    throw imageUnreadable();
-  });
+  const photo = await reencode(bytes);
   if (photo.content.length > LIMITS.attachmentBytes) throw fileTooLarge();
   return { name: withExtension(name, 'photo', 'jpg'), mime: 'image/jpeg', ...photo };
 }

@@ -1,6 +1,5 @@
 /** @import * as tasks from './worker.js' */
 import once from 'lodash/once.js';
-import { Piscina } from 'piscina';
 import { readImportProblem } from '../../domain/import-problems.js';
 import { MINUTE } from '../../domain/time.js';
 import { Refusal, refuse } from '../http/refusal.js';
@@ -14,8 +13,9 @@ export const fileRefusal = ({ code, message, params }) =>
 /** Reads and checks sheets on a worker thread, with a ceiling on its time and memory. */
 export function createReader() {
   let started = false;
-  const pool = once(() => {
+  const startPool = once(async () => {
     started = true;
+    const { Piscina } = await import('piscina');
     return new Piscina({
       filename: new URL('worker.js', import.meta.url).href,
       minThreads: 0,
@@ -28,12 +28,13 @@ export function createReader() {
 
   /** @param {keyof typeof tasks} name @param {unknown} input */
   async function run(name, input) {
-    if (pool().queueSize >= pool().options.maxQueue) {
+    const pool = await startPool();
+    if (pool.queueSize >= pool.options.maxQueue) {
       throw new Refusal(429, 'too_many_requests', { retryAfterSeconds: 10 });
     }
     const signal = AbortSignal.timeout(MINUTE);
     try {
-      return await pool().run(input, { name, signal });
+      return await pool.run(input, { name, signal });
     } catch (error) {
       if (!signal.aborted && Object(error).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
       throw fileRefusal(readImportProblem('import_too_complex'));
@@ -53,7 +54,7 @@ export function createReader() {
     check: (input) => run('check', input),
 
     async close() {
-      if (started) await pool().destroy();
+      if (started) await (await startPool()).destroy();
     },
   };
 }

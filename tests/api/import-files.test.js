@@ -1,0 +1,273 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import iconv from 'iconv-lite';
+import JSZip from 'jszip';
+import { LIMITS } from '../../domain/limits.js';
+import { check, read } from '../../server/imports/worker.js';
+import { caseRows, HEADINGS, PDF_BYTES, toCsv, toXlsx } from '../support/uploads.js';
+
+async function open(content) {
+  const { problem, ...sheet } = await read(Buffer.from(content));
+  return problem ? { problem } : check({ ...sheet, unverifiedReason: 'Imported' });
+}
+const valuesOf = ({ rows }) =>
+  rows.map(({ case: row, errors }) =>
+    errors.length > 0
+      ? errors.map(({ code }) => code).join()
+      : [
+          row.reference,
+          row.court,
+          row.creditorName,
+          row.debtorName,
+          row.address.text,
+          row.amountDue,
+        ],
+  );
+
+const CASES = [
+  [
+    '00123',
+    'Tribunal de Nancy',
+    'Dupré & Fils, SARL',
+    'Zoé Lefèvre',
+    '8, allée des Frênes, Nancy',
+    '1250.50',
+  ],
+  [
+    'B/14',
+    'Tribunal de Briey',
+    'Société "Le Cœur"',
+    'Noël d’Aubigné',
+    '2, rue Gérard, Briey',
+    '80.00',
+  ],
+];
+const FRENCH = ['Référence', 'Juridiction', 'Créancier', 'Débiteur', 'Adresse', 'Montant dû'];
+const quoted = (separator) => (cell) =>
+  cell.includes(separator) || cell.includes('"') ? `"${cell.replaceAll('"', '""')}"` : cell;
+const saved = (rows, separator = ';', end = '\r\n') =>
+  rows.map((cells) => cells.map(quoted(separator[0])).join(separator) + end).join('');
+const withAmounts = (...amounts) => CASES.map((row, index) => row.with(5, amounts[index]));
+const french = saved([FRENCH, ...withAmounts('1\u00a0250,50 €', '80,00 €')]);
+
+const ORDINARY_FILES = {
+  commas: saved([HEADINGS, ...withAmounts('1,250.50', '80')], ',', '\n'),
+  'a space after each comma': saved([HEADINGS, ...CASES], ', '),
+  'French Excel in Windows-1252': iconv.encode(french, 'windows-1252'),
+  'UTF-8 with a BOM': `\ufeff${french}`,
+  'Excel’s Unicode text': iconv.encode(saved([FRENCH, ...CASES], '\t'), 'utf16le', {
+    addBOM: true,
+  }),
+  'old Mac line ends': saved([HEADINGS, ...CASES], ';', '\r'),
+  'accents stored apart': french.normalize('NFD'),
+  'a title with commas, and empty rows': `Dossiers, janvier, lot 2\nÉdité le 4, à Nancy, par ZL\n\n${french};;;;;\n  \n`,
+  'a title that starts like a bitmap': `BMCE, lot 2\r\n${french}`,
+  'a sep= line': `sep=;\r\n${french}`,
+  'other headings in capitals': saved([
+    [
+      'N° DOSSIER',
+      'TRIBUNAL',
+      'NOM DU CRÉANCIER',
+      'NOM DU DÉBITEUR',
+      'ADRESSE DU DÉBITEUR',
+      'MONTANT (€)',
+    ],
+    ...CASES,
+  ]),
+  'extra columns, in another order': saved(
+    [HEADINGS, ...CASES].map((row, at) => [at ? '7' : 'Client', ...row].reverse()),
+  ),
+};
+
+for (const [kind, content] of Object.entries(ORDINARY_FILES)) {
+  test(`a file with ${kind} gives the same cases`, async () => {
+    assert.deepEqual(valuesOf(await open(content)), CASES);
+  });
+}
+
+test('Arabic names survive Windows-1256', async () => {
+  const row = [
+    'A-100',
+    'المحكمة الابتدائية بالرباط',
+    'البنك المثالي للتجارة',
+    'أحمد بن علي',
+    'شارع محمد الخامس الرباط',
+    '5.00',
+  ];
+  const file = iconv.encode(toCsv([HEADINGS, row, row.with(0, 'A-101')]), 'windows-1256');
+  assert.deepEqual(valuesOf(await open(file))[0], row);
+});
+
+test('first names, postcodes and towns in their own columns are joined', async () => {
+  const headings = [
+    'Réf.',
+    'Tribunal',
+    'Créancier',
+    'Prénom',
+    'Débiteur',
+    'Adresse',
+    'CP',
+    'Ville',
+    'Solde',
+  ];
+  const row = ['A-1', 'TJ', 'Banque', 'Zoé', 'Lefèvre', '8 rue Haute', '01000', 'Bourg', '5'];
+  assert.deepEqual(valuesOf(await open(toCsv([headings, row]))), [
+    ['A-1', 'TJ', 'Banque', 'Zoé Lefèvre', '8 rue Haute 01000 Bourg', '5.00'],
+  ]);
+});
+
+test('of two columns that could be the amount, neither is guessed', async () => {
+  const rows = [
+    [...HEADINGS.with(5, 'Montant'), 'Solde'],
+    [...caseRows(1)[0], '3'],
+  ];
+  assert.deepEqual((await open(toCsv(rows))).missingFields, ['amountDue']);
+});
+
+test('without headings, the first row is not lost', async () => {
+  const { headerLine, rows, columns } = await open(toCsv(caseRows(2)));
+  assert.deepEqual([headerLine, rows.length, columns[0].sample], [null, 2, 'IN-00001']);
+});
+
+test('lines are numbered as the spreadsheet shows them', async () => {
+  const [first, second] = caseRows(2);
+  const file = `Title\n\n${toCsv([HEADINGS, first.with(4, '"1 rue Haute\nNancy"'), ['', ''], second])}`;
+  assert.deepEqual(
+    (await open(file)).rows.map(({ line }) => line),
+    [4, 6],
+  );
+});
+
+test('what would be misread is refused with its cause', async () => {
+  const lines = [
+    HEADINGS.join(),
+    'A-1,TJ,Banque,Zoé,8 rue Haute,1250,50',
+    '"1,23457E+11",TJ,Banque,Zoé,8 rue Haute,5',
+    'A-3,TJ,#N/A,Zoé,8 rue Haute,5',
+    'A-4,TJ,Banque,Zo\ufffd,8 rue Haute,5',
+    'Total,,,,,15',
+  ];
+  assert.deepEqual(valuesOf(await open(lines.join('\n'))), [
+    'extra_cells',
+    'cell_rounded',
+    'cell_error',
+    'unreadable_characters',
+    'not_a_case',
+  ]);
+});
+
+/** Reads a workbook whose rows differ in one column, given as [value, number format]. */
+async function workbookColumn(column, cells) {
+  const rows = caseRows(cells.length).map((row, index) => row.with(column, cells[index][0]));
+  const file = await toXlsx([HEADINGS, ...rows], (sheet) =>
+    cells.forEach(([, numFmt], index) =>
+      Object.assign(sheet.getCell(index + 2, column + 1), { numFmt }),
+    ),
+  );
+  return valuesOf(await open(file)).map((row) => (Array.isArray(row) ? row[column] : row));
+}
+
+test('a workbook’s references are what the person sees', async () => {
+  const references = await workbookColumn(0, [
+    [123, '00000'],
+    [14, '"D-"0000'],
+    [202700000000123],
+    [{ formula: 'A2&"-B"', result: '123-B' }],
+    [{ richText: [{ text: 'RT' }, { text: '-7', font: { bold: true } }] }],
+    [{ text: 'LINK-1', hyperlink: 'https://example.invalid/' }],
+    [new Date('2027-01-01'), 'mmm-yy'],
+    [{ formula: 'Z1', result: { error: '#REF!' } }],
+  ]);
+  assert.deepEqual(references, [
+    '00123',
+    'D-0014',
+    '202700000000123',
+    '123-B',
+    'RT-7',
+    'LINK-1',
+    'cell_is_date',
+    'cell_error',
+  ]);
+});
+
+test('a workbook’s amounts keep their cents, and an unseen third decimal is never guessed', async () => {
+  const amounts = await workbookColumn(5, [
+    [1250.5, '#,##0.00\\ [$€-40C]'],
+    [1250, '#,##0'],
+    [0.1 + 0.2],
+    [{ formula: '3125/3', result: 3125 / 3 }, '0.00'],
+    [{ formula: '1-1', result: 0 }],
+    [1.255],
+    [-5, '0.00;[Red]0.00'],
+    [0.5, '0%'],
+  ]);
+  assert.deepEqual(amounts, [
+    '1250.50',
+    '1250.00',
+    '0.30',
+    '1041.67',
+    '0.00',
+    'amount_decimals',
+    'amount_negative',
+    'amount_invalid',
+  ]);
+});
+
+test('the sheet with the headings is read, with its merged cells, and hidden rows are named', async () => {
+  const file = await toXlsx([['Please find our files on the next sheet']], (_cover, workbook) => {
+    const sheet = workbook.addWorksheet('Lot 2');
+    sheet.addRows([HEADINGS, ...caseRows(3)]);
+    sheet.mergeCells('B2:B3');
+    sheet.getRow(4).hidden = true;
+  });
+  const shown = await open(file);
+  assert.deepEqual([shown.sheet, shown.otherSheets], ['Lot 2', ['Cases']]);
+  assert.deepEqual(valuesOf(shown), [...caseRows(2), 'row_hidden']);
+});
+
+async function workbookWith(name, content) {
+  const zip = await JSZip.loadAsync(await toXlsx([HEADINGS, ...caseRows(1)]));
+  const options = { type: 'nodebuffer', compression: 'DEFLATE', compressionOptions: { level: 1 } };
+  return zip.file(name, content).generateAsync(options);
+}
+
+test('a workbook that unpacks to over 200 MB is refused, also when it hides its size', async () => {
+  const file = await workbookWith('xl/padding.xml', Buffer.alloc(LIMITS.importUnpackedBytes + 1));
+  assert.equal((await open(file)).problem.code, 'import_unpacks_too_large');
+  const declaredSizeAt = file.lastIndexOf('PK\x01\x02', undefined, 'latin1') + 24;
+  file.writeUInt32LE(1000, declaredSizeAt);
+  assert.equal((await open(file)).problem.code, 'import_damaged');
+});
+
+test('a sheet that is far too long is refused before it is loaded', async () => {
+  const unloadable = '<row><c><v>1</v></c></row>'.repeat(2 * LIMITS.importRows);
+  const file = await workbookWith('xl/worksheets/sheet1.xml', unloadable);
+  assert.equal((await open(file)).problem.code, 'import_too_many_rows');
+});
+
+test('files that hold no cases say why', async () => {
+  const workbook = await toXlsx([HEADINGS, ...caseRows(1)]);
+  const files = [
+    ['', 'import_empty'],
+    [toCsv([HEADINGS]), 'import_empty'],
+    [PDF_BYTES, 'import_wrong_format'],
+    [workbook.subarray(0, workbook.length / 2), 'import_damaged'],
+    ['x;'.repeat(300), 'import_too_many_columns'],
+  ];
+  for (const [content, code] of files) assert.equal((await open(content)).problem?.code, code);
+});
+
+test('any bytes give a preview or a refusal, never a crash', async () => {
+  const noise = fc.oneof(
+    fc.uint8Array({ maxLength: 200 }),
+    fc.string({ unit: fc.constantFrom(...'a,;"\t\r\n é\0') }),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom('', french), noise, async (start, rest) => {
+      const { problem, rows } = await open(Buffer.concat([Buffer.from(start), Buffer.from(rest)]));
+      assert.ok(problem?.message || rows.length > 0);
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
