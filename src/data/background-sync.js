@@ -7,7 +7,7 @@ import { onNetworkChange } from '../device/network-changes';
 import { onOtherTabWrite } from '../device/other-tabs';
 import { connect } from './connection';
 import { retrying } from './core/retrying.js';
-import { onReachabilityChange } from './reachability';
+import { isOnline, onReachabilityChange } from './reachability';
 import { startSending } from './sending';
 
 const REFRESH_EVERY_MS = 5 * MINUTE;
@@ -26,26 +26,28 @@ function startRefreshing(workspace) {
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
 
+  const size = () => caches.tasks.records().size + caches.cases.records().size;
+
   const refresh = retrying(async () => {
     await workspace.refreshUser();
     await workspace.fetchAhead();
-    const size = caches.tasks.records().size + caches.cases.records().size;
-    restUntil = Date.now() + size * REST_PER_RECORD_MS;
+    restUntil = Date.now() + size() * REST_PER_RECORD_MS;
   });
 
+  function refreshNow() {
+    clearTimeout(timer);
+    timer = undefined;
+    refresh.run();
+  }
+
   function schedule() {
-    const size = caches.tasks.records().size + caches.cases.records().size;
-    const rest = size === 0 ? 0 : Math.min(restUntil - Date.now(), REFRESH_EVERY_MS);
-    timer ??= setTimeout(
-      () => {
-        timer = undefined;
-        refresh.run();
-      },
-      Math.max(REFRESH_DELAY_MS, rest),
-    );
+    const rest = size() === 0 ? 0 : Math.min(restUntil - Date.now(), REFRESH_EVERY_MS);
+    timer ??= setTimeout(refreshNow, Math.max(REFRESH_DELAY_MS, rest));
   }
 
   schedule();
+  // Someone who has just signed in may be about to walk out of reach.
+  workspace.loaded.then(() => size() === 0 && refreshNow());
   const interval = setInterval(schedule, REFRESH_EVERY_MS);
   const unsubscribe = store.subscribe(
     (now, before) => now.outdated > before.outdated && schedule(),
@@ -78,6 +80,7 @@ export function startBackgroundSync(workspace) {
     if (state === 'active') catchUp();
   });
 
+  if (!isOnline()) probe.run();
   const stops = [
     startRefreshing(workspace),
     onReachabilityChange((online) => (online ? catchUp() : probe.run())),

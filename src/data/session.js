@@ -8,6 +8,7 @@ import { Mutex } from 'async-mutex';
 import { useStore } from 'zustand';
 import { deviceName } from '../device/device-name';
 import { onOtherTabWrite } from '../device/other-tabs';
+import { eraseToken } from '../device/token-store';
 import { connect } from './connection';
 import { isOnlyHere, readEntry } from './core/outbox-entry.js';
 import { rowsUnder } from './core/storage.js';
@@ -61,7 +62,8 @@ async function enter({ token, user, councilId }) {
 
 /** @param {StoredSession} session */
 async function saveAndEnter(session) {
-  await writeSession(session);
+  // With a full disk the sign-in still holds until the app closes, which lets the outbox empty.
+  await writeSession(session).catch(() => {});
   await enter(session);
 }
 
@@ -79,10 +81,13 @@ function end(token, endedBecause) {
   return turns.runExclusive(async () => {
     if (!token || getState().token !== token) return;
     await getState().workspace?.close();
-    // Another browser tab may have signed someone else in since.
-    const stored = await readSession();
-    if (!stored || stored.token === token) await eraseSession();
-    setState({ ...NO_SESSION, status: 'signedOut', endedBecause });
+    try {
+      // Another browser tab may have signed someone else in since.
+      const stored = await readSession();
+      if (!stored || stored.token === token) await eraseSession();
+    } finally {
+      setState({ ...NO_SESSION, status: 'signedOut', endedBecause });
+    }
     if (endedBecause !== 'expired') {
       connect({ token })({ method: 'post', url: '/auth/sign-out', data: {} }).catch(() => {});
     }
@@ -98,8 +103,9 @@ export function restoreSession() {
     setState(NO_SESSION);
     await workspace?.close();
     const session = await readSession().catch(() => null);
-    if (session) await enter(session);
-    else setState({ status: 'signedOut' });
+    if (session) return enter(session);
+    setState({ status: 'signedOut' });
+    await eraseToken();
   });
 }
 

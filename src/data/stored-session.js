@@ -1,7 +1,8 @@
 /** @import { Account } from '../../domain/account-schemas.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import isEqual from 'lodash/isEqual.js';
 import { eraseToken, readToken, saveToken } from '../device/token-store';
-import { CACHE_AREA, readRow, removeUnder, saveWork } from './core/storage.js';
+import { CACHE_AREA, prefixOf, readRow, removeUnder, saveWork } from './core/storage.js';
 
 export const SESSION_ROW = 'session';
 
@@ -15,17 +16,29 @@ export async function readSession() {
 }
 
 /**
- * With a full disk the sign-in still holds until the app closes, which lets the outbox empty.
- * @param {StoredSession} session
+ * A copy fetched under other rights may hold names that the person may no longer see. This covers
+ * the councils that are not open too.
+ * @param {Account} before
+ * @param {Account} now
  */
+async function dropOutdatedCaches(before, now) {
+  for (const { council, permissions } of before.memberships) {
+    const current = now.memberships.find((each) => each.council.id === council.id);
+    if (isEqual(current?.permissions, permissions)) continue;
+    await removeUnder(AsyncStorage, prefixOf('cache', { userId: now.id, councilId: council.id }));
+  }
+}
+
+/** @param {StoredSession} session */
 export async function writeSession({ token, user, councilId }) {
-  try {
-    if ((await readToken()) !== token) {
-      await eraseSession();
-      await saveToken(token);
-    }
-    await saveWork(AsyncStorage, [[SESSION_ROW, JSON.stringify({ user, councilId })]]);
-  } catch {}
+  const stored = await readSession();
+  if (stored?.token === token) {
+    await dropOutdatedCaches(stored.user, user);
+  } else {
+    await eraseSession();
+    await saveToken(token);
+  }
+  await saveWork(AsyncStorage, [[SESSION_ROW, JSON.stringify({ user, councilId })]]);
 }
 
 /** Leaves the outbox and drafts, which wait for their author. */
