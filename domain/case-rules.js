@@ -1,4 +1,7 @@
 /** @import { CaseStatus } from './case-schemas.js' */
+/** @import { Actor } from './permissions.js' */
+import { MIN_NOTE_LENGTH } from './limits.js';
+import { can, canSeeAmountDue } from './permissions.js';
 import { searchText } from './text.js';
 
 /** @param {CaseStatus} status */
@@ -21,7 +24,33 @@ export const referenceKey = (reference) => reference.trim().normalize('NFC').toL
 
 /**
  * What a search looks in. Restricted names are null, so they give no hit.
+ * The names come last: the server's index tells them from the rest by that.
  * @param {{ reference: string, address: { text: string }, creditorName?: string | null, debtorName?: string | null }} record
  */
 export const caseSearchText = ({ reference, address, creditorName, debtorName }) =>
   searchText([reference, address.text, creditorName, debtorName]);
+
+/**
+ * A field that someone may not read is also one that they cannot change.
+ * @type {(actor: Pick<Actor, 'permissions'>, field: string) => boolean}
+ */
+export function isRestrictedField(actor, field) {
+  if (field === 'amountDue') return !canSeeAmountDue(actor);
+  const namesParty = ['creditorName', 'debtorName', 'unverifiedReason'].includes(field);
+  return namesParty && !can(actor, 'case.view_parties');
+}
+
+/**
+ * Why a case cannot be closed, archived or reopened, if so. Asking for either active status reopens.
+ * @param {{ status: CaseStatus, unfinishedTasks: number }} record
+ * @param {{ status: CaseStatus, reason?: string | null }} change
+ */
+export function statusRefusal(record, { status, reason }) {
+  if (isCaseActive(status)) return isCaseActive(record.status) ? 'case_already_open' : null;
+  if (!isCaseActive(record.status)) {
+    const archivesClosed = record.status === 'closed' && status === 'archived';
+    return archivesClosed ? null : caseRefusal(record.status);
+  }
+  const isExplained = (reason ?? '').trim().length >= MIN_NOTE_LENGTH;
+  return record.unfinishedTasks > 0 && !isExplained ? 'closing_needs_a_reason' : null;
+}

@@ -1,19 +1,48 @@
 import * as z from 'zod';
 import { addressInput, addressSchema } from './address-schemas.js';
-import { amount, name, text } from './fields.js';
-import { REFERENCE_LENGTH } from './limits.js';
+import * as field from './fields.js';
+import { LIMITS, REFERENCE_LENGTH } from './limits.js';
 
 export const CASE_STATUSES = /** @type {const} */ (['open', 'in_progress', 'closed', 'archived']);
 
 /** @typedef {(typeof CASE_STATUSES)[number]} CaseStatus */
 
 export const caseInput = z.object({
-  reference: text(REFERENCE_LENGTH.max, REFERENCE_LENGTH.min),
-  court: name,
-  creditorName: name,
-  debtorName: name,
-  amountDue: amount,
+  reference: field.text(REFERENCE_LENGTH.max, REFERENCE_LENGTH.min),
+  court: field.name,
+  creditorName: field.name,
+  debtorName: field.name,
+  amountDue: field.amount,
   address: addressInput,
+});
+
+/** What is left out, null or restricted stays as it is. An address is checked only if it moves. */
+export const caseEdits = z.object({
+  reference: caseInput.shape.reference.optional(),
+  court: caseInput.shape.court.optional(),
+  creditorName: caseInput.shape.creditorName.nullish(),
+  debtorName: caseInput.shape.debtorName.nullish(),
+  amountDue: caseInput.shape.amountDue.nullish(),
+  address: z.object(addressInput.shape).optional(),
+});
+
+export const casePatch = caseEdits.extend({
+  version: field.version,
+  status: field.oneOf(CASE_STATUSES).optional(),
+  reason: field.optionalText(LIMITS.note),
+});
+
+const switchedOn = z.union([z.boolean(), z.stringbool()]).optional();
+
+/** `from` and `to` are days of opening, both included. The two switches keep to active cases. */
+export const caseFilter = z.object({
+  q: field.search,
+  status: field.oneOf(CASE_STATUSES).optional(),
+  court: field.name.optional(),
+  from: field.date.optional(),
+  to: field.date.optional(),
+  addressToVerify: switchedOn,
+  withoutTask: switchedOn,
 });
 
 /** Null stands for "Restricted". */
@@ -34,3 +63,6 @@ export const caseSchema = z.object({
 
 /** @typedef {z.output<typeof caseInput>} CaseInput */
 /** @typedef {z.infer<typeof caseSchema>} Case */
+/** @typedef {z.output<typeof caseEdits>} CaseEdits */
+/** @typedef {z.output<typeof casePatch>} CasePatch */
+/** @typedef {z.output<typeof caseFilter>} CaseFilter */

@@ -1,35 +1,34 @@
-/** @import { ExpressionBuilder } from 'kysely' */
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
+import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
 import { notFound } from '../http/refusal.js';
 
-/** @typedef {ExpressionBuilder<Tables & { c: Tables['cases'] }, 'c'>} CaseExpression */
+/**
+ * Whose cases someone is kept to: nobody's in particular for those who may see them all.
+ * @param {Pick<Member, 'id' | 'permissions'>} actor
+ */
+export const caseHolder = (actor) => (can(actor, 'case.view_all') ? undefined : actor.id);
 
 /**
- * The cases (`c`) that a person may see. Every query about cases starts here.
+ * The person created the case (`c`) or has a task on it. The offset makes PostgreSQL look at that
+ * case's tasks, where it would otherwise read every task that the person ever had.
+ * @type {(userId: string) => RawBuilder<boolean>}
+ */
+export const heldBy = (userId) => sql`(c."createdBy" = ${userId} or exists (
+  select 1 from tasks where "caseId" = c.id and "assigneeId" = ${userId} limit 1 offset 0))`;
+
+/**
+ * The cases (`c`) that a person may see.
  * @param {Db} db
  * @param {Pick<Member, 'id' | 'councilId' | 'permissions'>} actor
  */
-export const visibleCases = (db, actor) =>
-  db
-    .selectFrom('cases as c')
-    .where('c.councilId', '=', actor.councilId)
-    .$if(!can(actor, 'case.view_all'), (query) =>
-      query.where((eb) =>
-        eb.or([
-          eb('c.createdBy', '=', actor.id),
-          eb.exists(
-            eb
-              .selectFrom('tasks')
-              .select('tasks.id')
-              .whereRef('tasks.caseId', '=', 'c.id')
-              .where('tasks.assigneeId', '=', actor.id),
-          ),
-        ]),
-      ),
-    );
+export function visibleCases(db, actor) {
+  const query = db.selectFrom('cases as c').where('c.councilId', '=', actor.councilId);
+  return caseHolder(actor) ? query.where(heldBy(actor.id)) : query;
+}
 
 /**
  * The case is the unit of locking: a write to it, or to its tasks, files or money, holds it first.

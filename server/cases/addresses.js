@@ -26,7 +26,11 @@ export async function moveAddress({ db, actor, now }, caseId, address) {
   const row = addressRow(actor.councilId, address);
   const moved = { addressId: row.id, updatedAt: now };
   await insertRows(db, 'addresses', [row]);
-  await db.updateTable('cases').set(moved).where('id', '=', caseId).execute();
+  await db
+    .updateTable('cases')
+    .set({ ...moved, addressVerified: row.verified })
+    .where('id', '=', caseId)
+    .execute();
   await db
     .updateTable('tasks')
     .set(moved)

@@ -3,7 +3,7 @@
 import { caseSearchText, referenceKey } from '../../domain/case-rules.js';
 import { toCents } from '../../domain/money.js';
 import { isUniqueViolation } from '../db/dialect.js';
-import { insertRows, newId } from '../db/rows.js';
+import { bit, insertRows, newId } from '../db/rows.js';
 import { refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { addressRow } from './addresses.js';
@@ -13,10 +13,16 @@ import { recordCaseEvents } from './history.js';
 export const caseColumns = ({ address, amountDue, ...fields }) => ({
   ...fields,
   amountDue: toCents(amountDue),
+  addressVerified: bit(address.verified),
   referenceKey: referenceKey(fields.reference),
   searchAll: caseSearchText({ ...fields, address }),
   searchRestricted: caseSearchText({ reference: fields.reference, address }),
 });
+
+/** @type {(error: unknown) => never} */
+export function refuseTakenReference(error) {
+  throw isUniqueViolation(error) ? refuse('reference_taken', 'reference') : error;
+}
 
 /** @type {(work: Work, inputs: CaseInput[]) => Promise<string[]>} */
 export async function insertCases(work, inputs) {
@@ -34,9 +40,7 @@ export async function insertCases(work, inputs) {
     version: 1,
   }));
   await insertRows(db, 'addresses', addresses);
-  await insertRows(db, 'cases', cases).catch((error) => {
-    throw isUniqueViolation(error) ? refuse('reference_taken', 'reference') : error;
-  });
+  await insertRows(db, 'cases', cases).catch(refuseTakenReference);
   await recordCaseEvents(
     work,
     cases.map(({ id }) => ({ caseId: id, kind: 'created', toStatus: 'open' })),

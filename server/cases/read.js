@@ -1,40 +1,54 @@
+/** @import { InferResult, SelectQueryBuilder } from 'kysely' */
 /** @import { Case } from '../../domain/case-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+import { isRestrictedField } from '../../domain/case-rules.js';
 import { toDecimal } from '../../domain/money.js';
-import { can, canSeeAmountDue } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
-import { found } from '../http/refusal.js';
 import { visibleCases } from './access.js';
 
-/** @param {Db} db @param {Member} actor */
-export const selectCases = (db, actor) =>
-  visibleCases(db, actor)
+/** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases */
+export const withAddresses = (cases) =>
+  cases
     .innerJoin('addresses as a', 'a.id', 'c.addressId')
     .select(['c.id', 'c.reference', 'c.court', 'c.status', 'c.creditorName', 'c.debtorName'])
     .select(['c.amountDue', 'c.createdBy', 'c.createdAt', 'c.updatedAt', 'c.version'])
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
     .select(['a.verifyConfidence', 'a.unverifiedReason']);
 
-/** @type {(row: import('kysely').InferResult<ReturnType<typeof selectCases>>[number], actor: Member) => Case} */
+/** @param {Db} db @param {Member} actor */
+export const selectCases = (db, actor) => withAddresses(visibleCases(db, actor));
+
+/** @typedef {InferResult<ReturnType<typeof selectCases>>[number]} CaseRow */
+
+/** @param {CaseRow} row */
+export const addressOf = (row) => ({
+  text: row.text,
+  lat: row.lat,
+  lon: row.lon,
+  verified: Boolean(row.verified),
+  approximate: Boolean(row.approximate),
+  layer: row.layer,
+  verifyConfidence: row.verifyConfidence,
+  unverifiedReason: row.unverifiedReason,
+});
+
+/** @type {(row: CaseRow, actor: Member) => Case} */
 export function presentCase(row, actor) {
-  const seesParties = can(actor, 'case.view_parties');
+  const address = addressOf(row);
+  if (isRestrictedField(actor, 'unverifiedReason')) address.unverifiedReason = null;
   return {
-    ...row,
-    creditorName: seesParties ? row.creditorName : null,
-    debtorName: seesParties ? row.debtorName : null,
-    amountDue: canSeeAmountDue(actor) ? toDecimal(row.amountDue) : null,
-    address: {
-      ...row,
-      verified: Boolean(row.verified),
-      approximate: Boolean(row.approximate),
-      unverifiedReason: seesParties ? row.unverifiedReason : null,
-    },
+    id: row.id,
+    reference: row.reference,
+    court: row.court,
+    status: row.status,
+    creditorName: isRestrictedField(actor, 'creditorName') ? null : row.creditorName,
+    debtorName: isRestrictedField(actor, 'debtorName') ? null : row.debtorName,
+    amountDue: isRestrictedField(actor, 'amountDue') ? null : toDecimal(row.amountDue),
+    address,
+    createdBy: row.createdBy,
     createdAt: toIso(row.createdAt),
     updatedAt: toIso(row.updatedAt),
+    version: row.version,
   };
 }
-
-/** @type {(db: Db, actor: Member, id: string) => Promise<Case>} */
-export const readCase = async (db, actor, id) =>
-  presentCase(found(await selectCases(db, actor).where('c.id', '=', id).executeTakeFirst()), actor);

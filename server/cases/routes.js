@@ -1,29 +1,115 @@
-import { caseInput, caseSchema } from '../../domain/case-schemas.js';
-import { idParams } from '../../domain/fields.js';
+import * as z from 'zod';
+import { caseDetailSchema } from '../../domain/case-detail.js';
+import { caseFilter, caseInput, casePatch, caseSchema } from '../../domain/case-schemas.js';
+import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
+import { geocoderSchema } from '../../domain/geocoder.js';
 import { write } from '../http/write.js';
+import { pageOfIds } from '../tasks/offline.js';
+import { listCourts } from './courts.js';
 import { insertCases } from './create.js';
-import { readCase } from './read.js';
+import { casesToCache, readCase, readCaseDetails } from './detail.js';
+import { listCases } from './list.js';
+import { updateCase } from './update.js';
+
+const detail = { 200: caseDetailSchema };
 
 /** @type {import('../app.js').Routes} */
 export function caseRoutes(api, context) {
-  const { db } = context.database;
+  const { database, settings } = context;
+  const { db } = database;
+
+  api.get(
+    '/cases',
+    {
+      schema: {
+        summary: 'Cases, newest first',
+        querystring: caseFilter.extend(pageQuery.shape),
+        response: { 200: pageOf(caseSchema) },
+      },
+    },
+    ({ actor, query }) => listCases(database, actor, query),
+  );
+
+  api.get(
+    '/cases/courts',
+    {
+      schema: {
+        summary: 'The courts that the visible cases name',
+        response: { 200: z.object({ items: z.array(z.string()) }) },
+      },
+    },
+    async ({ actor }) => ({ items: await listCourts(db, actor) }),
+  );
 
   api.get(
     '/cases/:id',
-    { schema: { summary: 'One case', params: idParams, response: { 200: caseSchema } } },
+    {
+      schema: {
+        summary: 'One case with its tasks and history',
+        params: idParams,
+        response: detail,
+      },
+    },
     ({ actor, params }) => readCase(db, actor, params.id),
+  );
+
+  api.get(
+    '/offline/cases',
+    {
+      schema: {
+        summary: 'The cases that a phone keeps, with their tasks and history',
+        querystring: pageQuery,
+        response: { 200: pageOf(caseDetailSchema) },
+      },
+    },
+    async ({ actor, query }) => {
+      const { items, next } = pageOfIds(await casesToCache(database, actor), query);
+      return { items: await readCaseDetails(db, actor, items), next };
+    },
   );
 
   api.post(
     '/cases',
     {
       config: { flags: ['case.create'] },
-      schema: { summary: 'Open a case', body: caseInput, response: { 200: caseSchema } },
+      schema: { summary: 'Open a case', body: caseInput, response: detail },
     },
     (request) =>
       write(context, request, {
         apply: async (work) => ({ id: (await insertCases(work, [request.body]))[0] }),
         answer: (id) => readCase(db, request.actor, id),
       }),
+  );
+
+  api.patch(
+    '/cases/:id',
+    {
+      config: { flags: ['case.create', 'task.assign'] },
+      schema: {
+        summary: 'Edit a case, or close, archive or reopen it',
+        description: 'Editing needs `case.create`, and changing `status` needs `task.assign`.',
+        params: idParams,
+        body: casePatch,
+        response: detail,
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: (work) =>
+          updateCase(work, request.params.id, request.body).then(() => request.params),
+        answer: (id) => readCase(db, request.actor, id),
+      }),
+  );
+
+  api.get(
+    '/geocoder',
+    {
+      config: { flags: ['case.create'] },
+      schema: {
+        summary: 'Where the app asks for address suggestions',
+        response: { 200: geocoderSchema },
+      },
+    },
+    () => ({ url: settings.geocoderUrl, apiKey: settings.stadiaApiKey || null }),
   );
 }

@@ -1,18 +1,40 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
 import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
+import { indexQuery, searchIndex } from '../db/search-index.js';
+
+const INDEXED_WORDS = 4;
 
 /**
- * The condition under which a case (`c`) holds every word, in the text that this person may search.
- * @param {Database} _database
- * @param {Member} actor
- * @param {string[]} words From `searchWords`; at least one.
- * @returns {import('kysely').RawBuilder<boolean>}
+ * The condition under which a case (`c`) holds every word.
+ * @type {(kind: Database['kind'], inParties: boolean, words: string[]) => RawBuilder<boolean>}
  */
-export function caseMatches(_database, actor, words) {
-  const column = sql.ref(can(actor, 'case.view_parties') ? 'c.searchAll' : 'c.searchRestricted');
-  const patterns = words.map((word) => `%${word.replace(/[%_!]/g, '!$&')}%`);
-  const conditions = patterns.map((pattern) => sql`${column} like ${pattern} escape '!'`);
+export function holdsWords(kind, inParties, words) {
+  const text = sql.ref(inParties ? 'c.searchAll' : 'c.searchRestricted');
+  const conditions = words.map((word) => searchIndex[kind].contains(text, word));
   return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/**
+ * The same, in the text that this person may search.
+ * @type {(database: Database, actor: Member, words: string[]) => RawBuilder<boolean>}
+ */
+export const caseMatches = ({ kind }, actor, words) =>
+  holdsWords(kind, can(actor, 'case.view_parties'), words);
+
+/**
+ * What to ask the index for. A lone letter narrows little and is dear to look up, so it is left
+ * to `holdsWords` when there are other words.
+ * @type {(database: Database, actor: Member, words: string[]) => string}
+ */
+export function keysFor({ kind }, actor, words) {
+  const telling = words.filter((word) => !/^[\p{L}\p{N}]$/u.test(word));
+  const longest = (telling.length > 0 ? telling : words).toSorted((a, b) => b.length - a.length);
+  return indexQuery(kind, {
+    councilId: actor.councilId,
+    inParties: can(actor, 'case.view_parties'),
+    words: longest.slice(0, INDEXED_WORDS),
+  });
 }

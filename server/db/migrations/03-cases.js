@@ -1,36 +1,47 @@
 /** @import { CaseStatus } from '../../../domain/case-schemas.js' */
+import { searchIndex } from '../search-index.js';
 
 /**
- * An address is never edited. Moving it makes a new row, so finished tasks keep the old one.
+ * Moving an address makes a new row, so finished tasks keep the old one.
  * @typedef {object} Tables
  * @property {{ id: string, councilId: string, text: string, lat: number | null, lon: number | null,
  *   verified: 0 | 1, approximate: 0 | 1, layer: string | null, verifyConfidence: number | null,
  *   unverifiedReason: string | null }} addresses
  * @property {{ id: string, councilId: string, reference: string, referenceKey: string,
  *   court: string, status: CaseStatus, creditorName: string, debtorName: string, addressId: string,
- *   amountDue: number, searchAll: string, searchRestricted: string, createdBy: string,
+ *   addressVerified: 0 | 1, amountDue: number, searchAll: string, searchRestricted: string, createdBy: string,
  *   createdAt: number, updatedAt: number, version: number }} cases
- *   `searchRestricted` is `searchAll` without the parties.
+ *   `searchRestricted` is `searchAll` without the parties. SQLite adds `seq`, the search index's
+ *   key: it is declared because VACUUM renumbers an implicit rowid.
  * @property {{ id: string, caseId: string, userId: string, kind: 'created' | 'edited' | 'status',
  *   fromStatus: CaseStatus | null, toStatus: CaseStatus | null, changes: string | null,
  *   note: string | null, at: number }} case_events
  */
 
 /** @type {import('../tables.js').Statements} */
-export const statements = ({ uuid }) => [
+export const statements = ({ kind, uuid }) => [
   `create table addresses (
     id ${uuid} primary key, "councilId" ${uuid} not null, text text not null,
     lat double precision, lon double precision, verified smallint not null,
     approximate smallint not null, layer text, "verifyConfidence" double precision,
     "unverifiedReason" text)`,
   `create table cases (
+    ${kind === 'sqlite' ? 'seq integer primary key,' : ''}
     id ${uuid} not null unique, "councilId" ${uuid} not null references councils (id),
     reference text not null, "referenceKey" text not null, court text not null,
     status text not null, "creditorName" text not null, "debtorName" text not null,
-    "addressId" ${uuid} not null references addresses (id), "amountDue" bigint not null,
+    "addressId" ${uuid} not null references addresses (id),
+    "addressVerified" smallint not null default 1, "amountDue" bigint not null,
     "searchAll" text not null, "searchRestricted" text not null, "createdBy" ${uuid} not null,
     "createdAt" bigint not null, "updatedAt" bigint not null, version integer not null,
     unique ("councilId", "referenceKey"))`,
+  `create index cases_by_age on cases ("councilId", "createdAt", id)`,
+  `create index cases_by_status on cases ("councilId", status, "createdAt", id)`,
+  `create index cases_by_court on cases ("councilId", court, "createdAt", id)`,
+  `create index cases_by_author on cases ("createdBy")`,
+  `create index cases_to_verify on cases ("councilId", "createdAt", id)
+    where "addressVerified" = 0 and status in ('open', 'in_progress')`,
+  ...searchIndex[kind].statements,
   `create table case_events (
     id ${uuid} not null, "caseId" ${uuid} not null references cases (id), "userId" ${uuid} not null,
     kind text not null, "fromStatus" text, "toStatus" text, changes text, note text,

@@ -1,0 +1,86 @@
+/** @import { Address, AddressInput } from '../../domain/address-schemas.js' */
+/** @import { CaseEdits } from '../../domain/case-schemas.js' */
+/** @import { Tables } from '../db/tables.js' */
+/** @import { Work } from '../http/write.js' */
+/** @import { StoredChange } from './history.js' */
+import { addressInput } from '../../domain/address-schemas.js';
+import { isRestrictedField } from '../../domain/case-rules.js';
+import { toDecimal } from '../../domain/money.js';
+import { refuse } from '../http/refusal.js';
+import { moveAddress } from './addresses.js';
+import { caseColumns, refuseTakenReference } from './create.js';
+import { recordCaseEvents } from './history.js';
+import { addressOf, selectCases } from './read.js';
+
+const PLACE = /** @type {const} */ (['text', 'lat', 'lon', 'verified']);
+const FIELDS = /** @type {const} */ ([
+  'reference',
+  'court',
+  'creditorName',
+  'debtorName',
+  'amountDue',
+]);
+
+/**
+ * Moves the address only if it differs, since moving voids the check-ins that passed there.
+ * @type {(work: Work, record: Tables['cases'], before: Address, after: AddressInput) => Promise<StoredChange[]>}
+ */
+async function editAddress(work, record, before, after) {
+  if (PLACE.some((key) => before[key] !== (after[key] ?? null))) {
+    const issue = addressInput.safeParse(after).error?.issues[0];
+    if (issue) throw refuse(issue.message, ['address', ...issue.path].join('.'));
+    await moveAddress(work, record.id, after);
+    if (before.text === after.text) return [{ field: 'verification' }];
+    return [{ field: 'address', from: before.text, to: after.text }];
+  }
+
+  const reason = after.unverifiedReason;
+  if (before.verified || isRestrictedField(work.actor, 'unverifiedReason')) return [];
+  if (!reason || reason === before.unverifiedReason) return [];
+  await work.db
+    .updateTable('addresses')
+    .set({ unverifiedReason: reason })
+    .where('id', '=', record.addressId)
+    .execute();
+  return [{ field: 'unverifiedReason', from: before.unverifiedReason, to: reason }];
+}
+
+/**
+ * Applies a form's edits to a locked case, and answers whether anything changed. A restricted
+ * field is not even compared, so a right guess looks like a wrong one.
+ * @type {(work: Work, record: Tables['cases'], edits: CaseEdits) => Promise<boolean>}
+ */
+export async function editCase(work, record, edits) {
+  const { db, actor } = work;
+  const { id, reference, court, creditorName, debtorName } = record;
+  const row = await selectCases(db, actor).where('c.id', '=', id).executeTakeFirstOrThrow();
+  const address = addressOf(row);
+  const fields = {
+    reference,
+    court,
+    creditorName,
+    debtorName,
+    amountDue: toDecimal(row.amountDue),
+  };
+
+  /** @type {StoredChange[]} */
+  const changes = [];
+  for (const field of FIELDS) {
+    const to = edits[field];
+    if (!to || isRestrictedField(actor, field) || to === fields[field]) continue;
+    changes.push({ field, from: fields[field], to });
+    fields[field] = to;
+  }
+  if (edits.address) changes.push(...(await editAddress(work, record, address, edits.address)));
+  if (changes.length === 0) return false;
+
+  if (record.status === 'archived') throw refuse('case_archived');
+  await db
+    .updateTable('cases')
+    .set(caseColumns({ ...fields, address: edits.address ?? address }))
+    .where('id', '=', id)
+    .execute()
+    .catch(refuseTakenReference);
+  await recordCaseEvents(work, [{ caseId: id, kind: 'edited', changes: JSON.stringify(changes) }]);
+  return true;
+}

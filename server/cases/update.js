@@ -1,0 +1,29 @@
+/** @import { CasePatch } from '../../domain/case-schemas.js' */
+/** @import { Work } from '../http/write.js' */
+import { can } from '../../domain/permissions.js';
+import { conflict, forbidden } from '../http/refusal.js';
+import { announceCases } from '../notifications/announce.js';
+import { lockCases } from './access.js';
+import { editCase } from './edit.js';
+import { changeCaseStatus } from './status.js';
+
+/** @type {(work: Work, id: string, patch: CasePatch) => Promise<void>} */
+export async function updateCase(work, id, { version, status, reason, ...edits }) {
+  const hasEdits = Object.keys(edits).length > 0;
+  if (hasEdits && !can(work.actor, 'case.create')) throw forbidden();
+  const [record] = await lockCases(work, [id]);
+  if (record.version !== version) throw conflict();
+  const changesStatus = status !== undefined && status !== record.status;
+  if (changesStatus && !can(work.actor, 'task.assign')) throw forbidden();
+
+  const wasEdited = hasEdits && (await editCase(work, record, edits));
+  if (changesStatus) await changeCaseStatus(work, record, { status, reason });
+  if (!wasEdited && !changesStatus) return;
+  const changed = await work.db
+    .updateTable('cases')
+    .set({ version: version + 1, updatedAt: work.now })
+    .where('id', '=', id)
+    .returning(['id', 'reference'])
+    .execute();
+  await announceCases(work, 'changed', changed);
+}

@@ -1,0 +1,86 @@
+// The index that finds any part of any word in a case, and all the SQL of it that differs between
+// the databases. It holds, for each letter of each word, the six letters that start there. Unlike
+// trigrams, these also answer one- and two-letter words (as prefixes), depend on no locale or
+// extension, and cost what the word itself matches, not what its commonest three letters do.
+//
+// A key is the council id's last four characters, `p` in a party's name or `r` in the rest, and
+// the letters as UTF-8 in hex, which needs no escaping. The databases keep it up to date themselves.
+/** @import { RawBuilder } from 'kysely' */
+import { sql } from 'kysely';
+
+/** Stored indexes depend on it: changing it takes a migration that rebuilds them. */
+const KEY_LETTERS = 6;
+
+/**
+ * @typedef {object} SearchIndex
+ * @property {string[]} statements
+ * @property {{ prefix: string, and: string, or: string }} syntax
+ * @property {(query: string) => RawBuilder<unknown>} candidates The rows of `cases` that have the keys.
+ * @property {(text: RawBuilder<unknown>, word: string) => RawBuilder<boolean>} contains
+ */
+
+const SQLITE_KEYS = `(
+  with recursive letters (n, rest) as (
+    select 1, new."searchAll" || ' '
+    union all select n + 1, substr(rest, 2) from letters where length(rest) > 2)
+  select group_concat(
+    substr(new."councilId", -4) || iif(n > length(new."searchRestricted"), 'p', 'r')
+      || hex(substr(rest, 1, min(${KEY_LETTERS}, instr(rest, ' ') - 1))), ' ')
+  from letters where unicode(rest) <> 32)`;
+
+/** @type {Record<'sqlite' | 'postgres', SearchIndex>} */
+export const searchIndex = {
+  sqlite: {
+    statements: [
+      `create virtual table case_search using fts5 (
+        keys, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,
+      `create trigger case_search_insert after insert on cases begin
+        insert into case_search (rowid, keys) values (new.seq, ${SQLITE_KEYS}); end`,
+      `create trigger case_search_update after update of "searchAll", "searchRestricted" on cases
+        begin update case_search set keys = ${SQLITE_KEYS} where rowid = new.seq; end`,
+    ],
+    syntax: { prefix: '*', and: ' AND ', or: ' OR ' },
+    candidates: (query) => sql`(select cases.* from case_search cross join cases
+      where case_search match ${query} and seq = case_search.rowid)`,
+    contains: (text, word) => sql`instr(${text}, ${word}) > 0`,
+  },
+  postgres: {
+    statements: [
+      `create function case_search_keys(council uuid, whole text, restricted text) returns tsvector
+        language sql immutable parallel safe cost 10000 as $$
+        select array_to_tsvector(array(
+          select mark || encode(convert_to(substr(word, n, ${KEY_LETTERS}), 'UTF8'), 'hex')
+          from (values (right(council::text, 4) || 'r', restricted),
+              (right(council::text, 4) || 'p', substr(whole, length(restricted) + 1))
+            ) as parts (mark, part),
+            unnest(string_to_array(part, ' ')) as word, generate_series(1, length(word)) as n)) $$`,
+      // Every search reads the whole pending list, which is 4 MB by default.
+      `create index case_search on cases
+        using gin (case_search_keys("councilId", "searchAll", "searchRestricted"))
+        with (gin_pending_list_limit = 512)`,
+    ],
+    syntax: { prefix: ':*', and: ' & ', or: ' | ' },
+    // The offset keeps the planner from trading this index for another.
+    candidates: (query) => sql`(select * from cases
+      where case_search_keys("councilId", "searchAll", "searchRestricted") @@ ${query}::tsquery
+      offset 0)`,
+    contains: (text, word) => sql`strpos(${text}, ${word}) > 0`,
+  },
+};
+
+/**
+ * The query for `candidates`. It finds every case that holds the words, and a few that do not.
+ * @param {keyof typeof searchIndex} kind
+ * @param {{ councilId: string, inParties: boolean, words: string[] }} search
+ */
+export function indexQuery(kind, { councilId, inParties, words }) {
+  const { prefix, and, or } = searchIndex[kind].syntax;
+  const keys = words.flatMap((word) => {
+    const letters = [...word];
+    const ends = [letters.slice(0, KEY_LETTERS), letters.slice(-KEY_LETTERS)];
+    const suffix = letters.length < KEY_LETTERS ? prefix : '';
+    return ends.map((end) => Buffer.from(end.join('')).toString('hex') + suffix);
+  });
+  const marks = (inParties ? ['r', 'p'] : ['r']).map((part) => councilId.slice(-4) + part);
+  return [...new Set(keys)].map((key) => `(${marks.map((mark) => mark + key).join(or)})`).join(and);
+}
