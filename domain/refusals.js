@@ -12,6 +12,7 @@ const MESSAGES = {
   date_invalid: 'Give a date that exists, as YYYY-MM-DD, between 1900 and 2199.',
   time_invalid: 'Give an ISO 8601 time with its offset, between 1900 and 2199.',
   end_before_start: 'The end is before the start.',
+  period_too_long: 'A period is at most {{limit}} days, both ends included.',
   time_zone_unknown: 'Give a time zone name such as Europe/Paris.',
   currency_invalid: 'Give a three-letter currency code such as EUR.',
   country_invalid: 'Give a two-letter country code such as FR.',

@@ -26,7 +26,10 @@ export const assignmentInput = z.object({
   requiresLocation: z.boolean().default(false),
 });
 export const taskInput = assignmentInput.extend({ caseId: field.id });
-export const bulkTaskInput = assignmentInput.extend({ caseIds: field.ids });
+/** The cases are shared out evenly between the assignees. */
+export const bulkTaskInput = assignmentInput
+  .omit({ assigneeId: true })
+  .extend({ caseIds: field.ids, assigneeIds: field.ids });
 
 export const bulkReassignInput = z.object({
   assigneeId: field.id,
@@ -89,6 +92,6 @@ export const positionInput = liftLocationInput.extend({
 });
 
 /** @typedef {z.output<typeof taskFilter>} TaskFilter */
-/** @typedef {z.output<typeof assignmentInput>} AssignmentInput */
+/** @typedef {z.output<typeof bulkTaskInput>} BulkTaskInput */
 /** @typedef {z.output<typeof captured>} Captured */
 /** @typedef {z.output<typeof visitInput>} VisitInput */

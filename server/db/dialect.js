@@ -17,6 +17,7 @@ import { statementName } from './prepare.js';
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forUpdate
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forClaim
  *   Like `forUpdate`, but passes over rows that another transaction holds.
+ * @property {() => Promise<unknown>} dropOldPages Empties SQLite's log, which holds deleted text.
  * @property {() => Promise<unknown>} close
  */
 
@@ -87,6 +88,7 @@ function openSqlite(file, readOnly) {
     lock: async () => {},
     forUpdate: (query) => query,
     forClaim: (query) => query,
+    dropOldPages: () => sql`pragma wal_checkpoint(truncate)`.execute(writer),
     close: () => db.destroy().then(() => writer.destroy()),
   };
 }
@@ -119,6 +121,7 @@ function openPostgres(connectionString) {
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx),
     forUpdate: (query) => query.forNoKeyUpdate(),
     forClaim: (query) => query.forUpdate().skipLocked(),
+    dropOldPages: async () => {},
     close: () => db.destroy(),
   };
 }

@@ -38,5 +38,5 @@ export function sendError(error, request, reply) {
   reply
     .status(status)
     .type('application/json')
-    .send({ code, message, field, params: params.limit ? params : undefined });
+    .send({ code, message, field, params: Object.keys(params).length > 0 ? params : undefined });
 }

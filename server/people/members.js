@@ -1,7 +1,7 @@
 /** @import { Gender } from '../../domain/fields.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
-import { newId } from '../db/rows.js';
+import { randomUUID } from 'node:crypto';
 
 /**
  * Members (`m`) with their role (`r`) and title. Those whose data was deleted have no role, and drop out.
@@ -29,7 +29,8 @@ export const selectMembers = (db) =>
 export async function addMember({ db, now }, { email, ...membership }) {
   const { id } = await db
     .insertInto('users')
-    .values({ id: newId(), email, createdAt: now })
+    // An id that rises with time would tell a council that the address had an account before.
+    .values({ id: randomUUID(), email, createdAt: now })
     .onConflict((clash) => clash.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();

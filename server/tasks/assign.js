@@ -1,7 +1,8 @@
-/** @import { AssignmentInput } from '../../domain/task-inputs.js' */
+/** @import { BulkTaskInput } from '../../domain/task-inputs.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
 import { caseRefusal } from '../../domain/case-rules.js';
+import { shareOut } from '../../domain/share-out.js';
 import { isFinished, rankOf } from '../../domain/task-filter.js';
 import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
@@ -11,17 +12,17 @@ import { lockTasks } from './lock.js';
 import { presentTask, readTasks, selectTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
-/** @param {Work} work @param {string} id */
-async function findAssignee({ db, actor }, id) {
-  const assignee = await db
+/** @param {Work} work @param {string[]} ids */
+async function findAssignees({ db, actor }, ids) {
+  const assignees = await db
     .selectFrom('memberships')
     .select(['userId as id', 'fullName'])
     .where('councilId', '=', actor.councilId)
-    .where('userId', '=', id)
+    .where('userId', 'in', ids)
     .where('active', '=', 1)
-    .executeTakeFirst();
-  if (!assignee) throw refuse('assignee_unknown', 'assigneeId');
-  return assignee;
+    .execute();
+  if (assignees.length < new Set(ids).size) throw refuse('assignee_unknown', 'assigneeId');
+  return assignees;
 }
 
 /**
@@ -41,13 +42,17 @@ export function assertUnfinished(task) {
   if (task.caseStatus === 'archived') throw refuse('case_archived');
 }
 
-/** @type {(work: Work, caseIds: string[], input: AssignmentInput) => Promise<StoredTask[]>} */
-export async function createTasks(work, caseIds, input) {
+/** @type {(work: Work, input: BulkTaskInput) => Promise<StoredTask[]>} */
+export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   const { db, actor, now } = work;
   const dueAt = dueTime(input.dueAt, actor.timeZone);
   if (dueAt < now) throw refuse('due_in_past', 'dueAt');
   const cases = await lockCases(work, caseIds);
-  const assignee = await findAssignee(work, input.assigneeId);
+  await findAssignees(work, assigneeIds);
+  const shares = shareOut([...new Set(caseIds)], [...new Set(assigneeIds)]);
+  const assigneeOf = Object.fromEntries(
+    shares.flatMap((share) => share.caseIds.map((id) => [id, share.assigneeId])),
+  );
   const status = /** @type {const} */ ('assigned');
   const rows = cases.map((record) => {
     const ended = caseRefusal(record.status);
@@ -57,7 +62,7 @@ export async function createTasks(work, caseIds, input) {
       councilId: actor.councilId,
       caseId: record.id,
       addressId: record.addressId,
-      assigneeId: assignee.id,
+      assigneeId: assigneeOf[record.id],
       type: input.type,
       dueAt,
       status,
@@ -76,7 +81,10 @@ export async function createTasks(work, caseIds, input) {
   const tasks = saved.map((row) => presentTask(row, actor));
   await saveOfficeEvents(
     work,
-    tasks.map((task) => ({ task, facts: { kind: 'assigned', toStatus: status, assignee } })),
+    tasks.map((task) => ({
+      task,
+      facts: { kind: 'assigned', toStatus: status, assignee: task.assignee },
+    })),
   );
   return tasks;
 }
@@ -87,7 +95,7 @@ export async function reassignTasks(work, seen, assigneeId) {
   const tasks = await takeTasks(work, [...versions.keys()]);
   if (tasks.some((task) => task.version !== versions.get(task.id))) throw conflict();
   tasks.forEach(assertUnfinished);
-  const assignee = await findAssignee(work, assigneeId);
+  const [assignee] = await findAssignees(work, [assigneeId]);
   const moving = tasks.filter((task) => task.assigneeId !== assigneeId);
   if (moving.length === 0) return;
 

@@ -98,11 +98,14 @@ export function taskRoutes(api, context) {
       config: managers,
       schema: { summary: 'Assign a task', body: input.taskInput, response: written },
     },
-    (request) =>
-      write(context, request, {
-        apply: async (work) => (await createTasks(work, [request.body.caseId], request.body))[0],
+    (request) => {
+      const { caseId, assigneeId, ...terms } = request.body;
+      const one = { ...terms, caseIds: [caseId], assigneeIds: [assigneeId] };
+      return write(context, request, {
+        apply: async (work) => (await createTasks(work, one))[0],
         answer: answerFor(request.actor),
-      }),
+      });
+    },
   );
 
   api.post(
@@ -117,7 +120,7 @@ export function taskRoutes(api, context) {
     },
     (request) =>
       write(context, request, {
-        apply: async (work) => (await createTasks(work, request.body.caseIds, request.body))[0],
+        apply: async (work) => (await createTasks(work, request.body))[0],
         answer: () => ({ count: new Set(request.body.caseIds).size }),
       }),
   );

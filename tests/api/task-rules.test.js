@@ -129,7 +129,7 @@ test('a task is refused for a past date, a stranger or an unknown case, by field
 test('bulk assignment and reassignment are all or nothing', async () => {
   const caseIds = [(await office.newCase()).id, (await office.newCase()).id];
   const both = office.as('both');
-  const body = { assigneeId: both.id, type: 'report', dueAt: '2199-01-01' };
+  const body = { assigneeIds: [both.id], type: 'report', dueAt: '2199-01-01' };
   const foreign = await office.newCase({}, 'other');
   assertRefused(
     await manager.post('/tasks/bulk', { ...body, caseIds: [...caseIds, foreign.id] }),
