@@ -1,2 +1,93 @@
+import { idParams, pageOf } from '../../domain/fields.js';
+import {
+  balanceSchema,
+  lineInput,
+  lineSchema,
+  linesQuery,
+  reportQuery,
+  reportSchema,
+  reversalInput,
+} from '../../domain/finance-schemas.js';
+import { write } from '../http/write.js';
+import { addLine, reverseLine } from './lines.js';
+import { listLines, readBalance, readLine } from './read-lines.js';
+import { readReport } from './report.js';
+
 /** @type {import('../app.js').Routes} */
-export function financeRoutes() {}
+export function financeRoutes(api, context) {
+  const { db } = context.database;
+
+  api.get(
+    '/finance',
+    {
+      config: { flags: ['finance.view'] },
+      schema: {
+        summary: 'The totals of a period, by month and by agent',
+        querystring: reportQuery,
+        response: { 200: reportSchema },
+      },
+    },
+    ({ actor, query }) => readReport(db, actor, query),
+  );
+
+  api.get(
+    '/finance/lines',
+    {
+      config: { flags: ['finance.view'] },
+      schema: {
+        summary: 'Finance lines, the latest date first',
+        querystring: linesQuery,
+        response: { 200: pageOf(lineSchema) },
+      },
+    },
+    ({ actor, query }) => listLines(db, actor, query),
+  );
+
+  api.get(
+    '/cases/:id/balance',
+    {
+      config: { flags: ['finance.view'] },
+      schema: {
+        summary: 'What a case still owes, or has overpaid',
+        params: idParams,
+        response: { 200: balanceSchema },
+      },
+    },
+    ({ actor, params }) => readBalance(db, actor, params.id),
+  );
+
+  api.post(
+    '/finance/lines',
+    {
+      config: { flags: ['finance.edit'] },
+      schema: {
+        summary: 'Add a fee, a cost or a collection to a case',
+        body: lineInput,
+        response: { 200: lineSchema },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => ({ id: await addLine(work, request.body) }),
+        answer: (id) => readLine(db, request.actor, id),
+      }),
+  );
+
+  api.post(
+    '/finance/lines/:id/reversal',
+    {
+      config: { flags: ['finance.edit'] },
+      schema: {
+        summary: 'Cancel a line with a dated line of the opposite amount',
+        params: idParams,
+        body: reversalInput,
+        response: { 200: lineSchema },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => ({ id: await reverseLine(work, request.params.id, request.body) }),
+        answer: (id) => readLine(db, request.actor, id),
+      }),
+  );
+}

@@ -1,0 +1,86 @@
+/** @import { Context } from '../context.js' */
+/** @import { Tables } from '../db/tables.js' */
+/** @import { Reader } from './sheet.js' */
+import { Readable } from 'node:stream';
+import { SHAPING_FLAGS } from '../../domain/export-rules.js';
+import { can } from '../../domain/permissions.js';
+import { HOUR } from '../../domain/time.js';
+import { isDiskFull } from '../db/dialect.js';
+import { transact } from '../db/transact.js';
+import { enqueue } from '../jobs/queue.js';
+import { entitledOwner } from './owner.js';
+import { pagesOf } from './pages.js';
+import { findExport } from './read.js';
+import { REMOVE_FILE_JOB } from './remove.js';
+
+const ATTEMPTS = 3;
+const LINK_LIFE = HOUR;
+const PROGRESS_EVERY = 500;
+
+/** @type {(context: Context, id: string, progress: { rowsWritten: number, rowCount: number }) => Promise<unknown>} */
+const saveProgress = (context, id, progress) =>
+  transact(context, ({ db }) =>
+    db.updateTable('exports').set(progress).where('id', '=', id).execute(),
+  );
+
+/**
+ * @param {Context} context @param {Tables['exports']} job @param {Reader} actor
+ * @returns {Promise<number>} How many rows the file has.
+ */
+async function writeFile(context, job, actor) {
+  const progress = { rowsWritten: 0, rowCount: 0 };
+  let savedAt = -Infinity;
+  async function* bytes() {
+    for await (const page of pagesOf(context.settings, { ...job, actor })) {
+      yield page.bytes;
+      progress.rowsWritten += page.rows;
+      progress.rowCount = Math.max(page.rowCount ?? progress.rowCount, progress.rowsWritten);
+      if (page.last && performance.now() - savedAt > PROGRESS_EVERY) {
+        await saveProgress(context, job.id, progress);
+        savedAt = performance.now();
+      }
+    }
+  }
+  await context.files.put(job.fileKey, Readable.from(bytes(), { objectMode: false }));
+  return progress.rowsWritten;
+}
+
+/** @type {(context: Context, job: Tables['exports'], outcome: Partial<Tables['exports']>) => Promise<void>} */
+const finish = (context, job, outcome) =>
+  transact(context, async (transaction) => {
+    const { db, now } = transaction;
+    const expiresAt = now + LINK_LIFE;
+    const kept = await db
+      .updateTable('exports')
+      .set({ ...outcome, expiresAt })
+      .where('id', '=', job.id)
+      .returning('status')
+      .executeTakeFirst();
+    // The row is gone if its owner's data was deleted meanwhile.
+    const removeAt = kept?.status === 'ready' ? expiresAt : now;
+    await enqueue(transaction, REMOVE_FILE_JOB, job.fileKey, removeAt);
+  });
+
+/**
+ * After a restart it runs again from the start, and overwrites what it had written.
+ * @type {(context: Context, id: string, attempts: number) => Promise<void>}
+ */
+export async function buildExport(context, id, attempts) {
+  const job = await findExport(context.database.db, id);
+  if (job?.status !== 'queued') return;
+  /** @param {string} failure */
+  const fail = (failure) => finish(context, job, { status: 'failed', failure });
+  if (attempts > ATTEMPTS) return fail('server_error');
+  const actor = await entitledOwner(context.database.db, job);
+  if (!actor) return fail('not_allowed');
+
+  try {
+    const rows = await writeFile(context, job, actor);
+    const permissions = JSON.stringify(SHAPING_FLAGS[job.scope].filter((flag) => can(actor, flag)));
+    await finish(context, job, { status: 'ready', rowsWritten: rows, rowCount: rows, permissions });
+  } catch (error) {
+    if (isDiskFull(error)) await fail('storage_full');
+    else if (attempts === ATTEMPTS) await fail('server_error');
+    throw error;
+  }
+}

@@ -1,0 +1,54 @@
+/** @import { ExportInput } from '../../domain/export-schemas.js' */
+/** @import { Work } from '../http/write.js' */
+import { canExport, DIALECT_OF_LANGUAGE } from '../../domain/export-rules.js';
+import { audit } from '../audit/record.js';
+import { newId } from '../db/rows.js';
+import { forbidden, refuse } from '../http/refusal.js';
+import { enqueue } from '../jobs/queue.js';
+import { newFileKey } from '../outside/files.js';
+import { exportsOf } from './read.js';
+
+export const BUILD_JOB = 'export.build';
+
+/** Exports are built one at a time, so one person must not fill the queue. */
+const MAX_QUEUED = 10;
+
+/** @param {Work} work */
+async function languageOf({ db, actor }) {
+  const user = db.selectFrom('users').select('language').where('id', '=', actor.id);
+  return (await user.executeTakeFirstOrThrow()).language ?? actor.councilLanguage;
+}
+
+/** @type {(work: Work, input: ExportInput) => Promise<string>} */
+export async function requestExport(work, { scope, from, to, ...format }) {
+  const { db, actor, now } = work;
+  if (!canExport(actor, scope)) throw forbidden();
+  const queued = await exportsOf(db, actor).select('id').where('status', '=', 'queued').execute();
+  if (queued.length >= MAX_QUEUED) {
+    throw refuse('exports_waiting', undefined, 'Wait for your earlier exports to finish.');
+  }
+
+  const id = newId();
+  const language = format.language ?? (await languageOf(work));
+  await db
+    .insertInto('exports')
+    .values({
+      id,
+      councilId: actor.councilId,
+      userId: actor.id,
+      scope,
+      from,
+      to,
+      language,
+      dialect: format.dialect ?? DIALECT_OF_LANGUAGE[language],
+      status: 'queued',
+      rowsWritten: 0,
+      permissions: '[]',
+      fileKey: newFileKey('exports'),
+      createdAt: now,
+    })
+    .execute();
+  await audit(work, 'export.requested', { targetId: id, details: { scope, from, to } });
+  await enqueue(work, BUILD_JOB, id);
+  return id;
+}

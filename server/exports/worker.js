@@ -1,0 +1,21 @@
+// Runs in its own thread, so that a large export holds up nobody's requests.
+/** @import { Order, Page, Sheet } from './sheet.js' */
+import { workerData } from 'piscina';
+import { openDatabase } from '../db/dialect.js';
+import { writePage } from './sheet.js';
+
+const { db } = openDatabase(workerData, { readOnly: true });
+
+const SHEETS = {
+  finance: () => import('./sheets/finance.js'),
+  cases: () => import('./sheets/cases.js'),
+  tasks: () => import('./sheets/tasks.js'),
+};
+
+/** @type {(task: { order: Order, last: unknown }) => Promise<Page>} */
+export async function nextPage({ order, last }) {
+  const { openSheet } = await SHEETS[order.scope]();
+  /** @type {Sheet<any>} */
+  const sheet = openSheet(db, order);
+  return writePage(sheet, order.dialect, last);
+}

@@ -1,0 +1,85 @@
+/** @import { LineInput, ReversalInput } from '../../domain/finance-schemas.js' */
+/** @import { Tables } from '../db/tables.js' */
+/** @import { Work } from '../http/write.js' */
+import { defaultReversalDate, lineRefusal, reversalRefusal } from '../../domain/finance-rules.js';
+import { toCents } from '../../domain/money.js';
+import { can } from '../../domain/permissions.js';
+import { dateAt } from '../../domain/time.js';
+import { audit } from '../audit/record.js';
+import { lockCases } from '../cases/access.js';
+import { newId } from '../db/rows.js';
+import { forbidden, refuse } from '../http/refusal.js';
+import { announceCases } from '../notifications/announce.js';
+import { lockFinance, refreshOutstanding } from './outstanding.js';
+import { findLine } from './read-lines.js';
+import { addToSums } from './sums.js';
+
+/** @param {Work} work @param {string} caseId */
+async function lockCaseForMoney(work, caseId) {
+  const [record] = await lockCases(work, [caseId]);
+  const refusal = lineRefusal(record.status);
+  if (refusal) throw refuse(refusal);
+  return record;
+}
+
+/**
+ * @param {Work} work
+ * @param {Tables['cases']} record
+ * @param {Pick<Tables['finance_lines'], 'kind' | 'amount' | 'date' | 'agentId' | 'reversesId' | 'reason'>} entry
+ */
+async function saveLine(work, record, entry) {
+  const { db, actor, now } = work;
+  const { councilId, id: caseId } = record;
+  const line = { ...entry, id: newId(), councilId, caseId, createdBy: actor.id, createdAt: now };
+  await db.insertInto('finance_lines').values(line).execute();
+  await audit(work, line.reversesId ? 'finance.line_reversed' : 'finance.line_added', {
+    targetId: line.id,
+    details: { caseId, kind: line.kind },
+    note: line.reason ?? undefined,
+  });
+  await announceCases(work, 'changed', [record]);
+  await lockFinance(work, councilId);
+  await addToSums(db, line);
+  await refreshOutstanding(work, [caseId]);
+  return line.id;
+}
+
+/** @type {(work: Work, input: LineInput) => Promise<string>} */
+export async function addLine(work, { caseId, kind, amount, date, agentId = null }) {
+  const record = await lockCaseForMoney(work, caseId);
+  // Someone who has left may still be owed the credit for a payment that comes late.
+  const agent = work.db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('councilId', '=', record.councilId)
+    .where('userId', '=', agentId);
+  if (agentId && !(await agent.executeTakeFirst())) {
+    throw refuse('agent_unknown', 'agentId', 'The agent is not a member of this council.');
+  }
+  const entry = { kind, amount: toCents(amount), date, agentId, reversesId: null, reason: null };
+  return saveLine(work, record, entry);
+}
+
+const REVERSAL_MESSAGES = {
+  line_is_a_reversal: 'A reversal cannot be reversed. Add the line again.',
+  line_already_reversed: 'This line has already been reversed.',
+};
+
+/** @type {(work: Work, id: string, input: ReversalInput) => Promise<string>} */
+export async function reverseLine(work, id, input) {
+  const { db, actor, now } = work;
+  // The reversal would tell the line's amount.
+  if (!can(actor, 'finance.view')) throw forbidden();
+  const record = await lockCaseForMoney(work, (await findLine(db, actor, id)).caseId);
+  // Read again under the lock, in case a colleague has just reversed it.
+  const line = await findLine(db, actor, id);
+  const refusal = reversalRefusal(line);
+  if (refusal) throw refuse(refusal, undefined, REVERSAL_MESSAGES[refusal]);
+  const date = input.date ?? defaultReversalDate(line, dateAt(now, actor.timeZone));
+  if (date < line.date) {
+    throw refuse('reversal_before_line', 'date', 'A reversal cannot be dated before its line.');
+  }
+  const { kind, agentId } = line;
+  const entry = { kind, amount: -line.amount, date, agentId, reversesId: id, reason: input.reason };
+  return saveLine(work, record, entry);
+}

@@ -1,0 +1,11 @@
+/** @import { Totals } from '../../domain/finance-schemas.js' */
+import { toDecimal } from '../../domain/money.js';
+
+export const noTotals = () => ({ billed: 0n, costs: 0n, collected: 0n });
+
+/** @type {(cents: Record<keyof Totals, bigint | string>) => Totals} */
+export const presentTotals = ({ billed, costs, collected }) => ({
+  billed: toDecimal(BigInt(billed)),
+  costs: toDecimal(BigInt(costs)),
+  collected: toDecimal(BigInt(collected)),
+});
