@@ -73,7 +73,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   function footer() {
     if (items.length === 0) return null;
     if (list.isLoadingMore) return <Loading />;
-    return list.hasMore ? failure : null;
+    return list.hasMore && error ? <ErrorState error={error} onRetry={list.loadMore} /> : null;
   }
 
   const allChosen = selecting && items.every((item) => selection.ids.includes(item.id));

@@ -20,7 +20,9 @@ export const RegionContext = createContext({ timeZone: 'UTC', currency: 'EUR' })
  */
 export function formatsFor(language, { timeZone, currency }) {
   const { t } = wording[language];
-  const money = new Intl.NumberFormat(language, { style: 'currency', currency });
+  // Amounts have two decimals in every currency, and must not be shown rounded.
+  const cents = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  const money = new Intl.NumberFormat(language, { style: 'currency', currency, ...cents });
   const plain = new Intl.NumberFormat(language);
   /** @param {When} when */
   const local = (when) => moment.tz(when, timeZone).locale(language);
