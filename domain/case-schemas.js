@@ -45,6 +45,15 @@ export const caseFilter = z.object({
   withoutTask: switchedOn,
 });
 
+/** With `ids`, the answer is the visible cases among them, and the filters do not apply. */
+export const caseQuery = caseFilter.extend(field.pageQuery.shape).extend({
+  ids: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(field.ids.max(LIMITS.pageSize, `too_many:${LIMITS.pageSize}`))
+    .optional(),
+});
+
 /** Null stands for "Restricted". */
 export const caseSchema = z.object({
   id: z.string(),

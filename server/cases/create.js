@@ -4,6 +4,7 @@ import { caseSearchText, referenceKey } from '../../domain/case-rules.js';
 import { toCents } from '../../domain/money.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit, insertRows, newId } from '../db/rows.js';
+import { refreshOutstanding } from '../finance/outstanding.js';
 import { refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { addressRow } from './addresses.js';
@@ -45,6 +46,8 @@ export async function insertCases(work, inputs) {
     work,
     cases.map(({ id }) => ({ caseId: id, kind: 'created', toStatus: 'open' })),
   );
+  const ids = cases.map(({ id }) => id);
+  await refreshOutstanding(work, ids);
   await announceCases(work, 'created', cases);
-  return cases.map(({ id }) => id);
+  return ids;
 }

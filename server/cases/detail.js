@@ -10,27 +10,26 @@ import { tasksToCache } from '../tasks/offline.js';
 import { readTasks, withEvents } from '../tasks/read.js';
 import { readHistories } from './history.js';
 import { listCases } from './list.js';
-import { presentCase, selectCases } from './read.js';
+import { readCases } from './read.js';
 
 /**
- * The visible cases among these, in the order of their ids. It takes four queries for any number.
+ * The visible cases among these, with their details. It takes four queries for any number.
  * @type {(db: Db, actor: Member, ids: string[]) => Promise<CaseDetail[]>}
  */
 export async function readCaseDetails(db, actor, ids) {
-  if (ids.length === 0) return [];
-  const rows = await selectCases(db, actor).where('c.id', 'in', ids).orderBy('c.id').execute();
-  if (rows.length === 0) return [];
-  const visibleIds = rows.map(({ id }) => id);
+  const cases = await readCases(db, actor, ids);
+  if (cases.length === 0) return [];
+  const visibleIds = cases.map(({ id }) => id);
   const tasks = await withEvents(db, actor, await readTasks(db, actor, 't.caseId', visibleIds));
   const tasksByCase = groupBy(tasks.sort(compareTasks), 'caseId');
   const histories = await readHistories(db, actor, visibleIds);
-  return rows.map((row) => ({
-    ...presentCase(row, actor),
-    tasks: (tasksByCase[row.id] ?? []).map(({ events, ...task }) => ({
+  return cases.map((record) => ({
+    ...record,
+    tasks: (tasksByCase[record.id] ?? []).map(({ events, ...task }) => ({
       ...task,
       visits: events.filter((event) => event.visit).reverse(),
     })),
-    history: histories[row.id] ?? [],
+    history: histories[record.id] ?? [],
   }));
 }
 

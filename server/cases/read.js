@@ -52,3 +52,13 @@ export function presentCase(row, actor) {
     version: row.version,
   };
 }
+
+/**
+ * The visible cases among these, in the order of their ids.
+ * @type {(db: Db, actor: Member, ids: string[]) => Promise<Case[]>}
+ */
+export async function readCases(db, actor, ids) {
+  if (ids.length === 0) return [];
+  const rows = await selectCases(db, actor).where('c.id', 'in', ids).orderBy('c.id').execute();
+  return rows.map((row) => presentCase(row, actor));
+}

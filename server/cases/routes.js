@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { caseDetailSchema } from '../../domain/case-detail.js';
-import { caseFilter, caseInput, casePatch, caseSchema } from '../../domain/case-schemas.js';
+import { caseInput, casePatch, caseQuery, caseSchema } from '../../domain/case-schemas.js';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
 import { geocoderSchema } from '../../domain/geocoder.js';
 import { write } from '../http/write.js';
@@ -9,6 +9,7 @@ import { listCourts } from './courts.js';
 import { insertCases } from './create.js';
 import { casesToCache, readCase, readCaseDetails } from './detail.js';
 import { listCases } from './list.js';
+import { readCases } from './read.js';
 import { updateCase } from './update.js';
 
 const detail = { 200: caseDetailSchema };
@@ -23,11 +24,14 @@ export function caseRoutes(api, context) {
     {
       schema: {
         summary: 'Cases, newest first',
-        querystring: caseFilter.extend(pageQuery.shape),
+        querystring: caseQuery,
         response: { 200: pageOf(caseSchema) },
       },
     },
-    ({ actor, query }) => listCases(database, actor, query),
+    async ({ actor, query }) =>
+      query.ids
+        ? { items: await readCases(db, actor, query.ids), next: null }
+        : listCases(database, actor, query),
   );
 
   api.get(

@@ -1,6 +1,7 @@
 /** @import { CasePatch } from '../../domain/case-schemas.js' */
 /** @import { Work } from '../http/write.js' */
 import { can } from '../../domain/permissions.js';
+import { refreshOutstanding } from '../finance/outstanding.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { lockCases } from './access.js';
@@ -25,5 +26,6 @@ export async function updateCase(work, id, { version, status, reason, ...edits }
     .where('id', '=', id)
     .returning(['id', 'reference'])
     .execute();
+  await refreshOutstanding(work, [id]);
   await announceCases(work, 'changed', changed);
 }
