@@ -1,18 +1,105 @@
-/** @import { TaskEvent } from '../../domain/task-schemas.js' */
+/** @import { Transaction } from '../db/transact.js' */
 /** @import { Work } from '../http/write.js' */
-/** @import { StoredTask } from '../tasks/read.js' */
+/** @import { Happening } from './concerns.js' */
+/** @import { Notice } from './notify.js' */
+import { audience, hint } from '../live/hints.js';
+import { concernsOf } from './concerns.js';
+import { notify } from './notify.js';
 
 /**
  * Called inside the transaction for every event on a task, with the task as it then stands.
- * @param {Work} _work
- * @param {{ task: StoredTask, event: TaskEvent, previousAssigneeId?: string }[]} _happenings
+ * Like events for the same people make one notification.
+ * @param {Work} work
+ * @param {Happening[]} happenings
  */
-export async function announceTaskEvents(_work, _happenings) {}
+export async function announceTaskEvents(work, happenings) {
+  const { councilId, id: actorId } = work.actor;
+  const watchers = new Set([audience.holders(councilId, 'task.view_all')]);
+  /** @type {Map<string, Notice>} */
+  const notices = new Map();
+
+  for (const happening of happenings) {
+    const { task, event, previousAssigneeId = task.assigneeId } = happening;
+    watchers.add(audience.member(councilId, task.assigneeId));
+    watchers.add(audience.member(councilId, previousAssigneeId));
+    // A case shows whether it has tasks, and starts with the first of them.
+    if (event.kind === 'assigned' || event.fromStatus === 'assigned') {
+      hint(work, [audience.holders(councilId, 'case.view_all')], ['cases']);
+    }
+    for (const concern of concernsOf(happening, work.actor)) {
+      const key = Object.values(concern).join();
+      const like = notices.get(key);
+      const about = { councilId, actorId, targetId: task.id, count: 1 };
+      if (like) like.count += 1;
+      else notices.set(key, { ...concern, ...about, targetType: 'task' });
+    }
+  }
+
+  hint(work, [...watchers], ['tasks', 'cases']);
+  for (const notice of notices.values()) await notify(work, notice);
+}
+
+/**
+ * Those who see these cases without `case.view_all`.
+ * @type {(work: Work, ids: string[]) => Promise<string[]>}
+ */
+async function peopleOnCases({ db }, ids) {
+  const rows = await db
+    .selectFrom('cases')
+    .select('createdBy as userId')
+    .where('id', 'in', ids)
+    .union(db.selectFrom('tasks').select('assigneeId as userId').where('caseId', 'in', ids))
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
 
 /**
  * Called inside the transaction when cases are created, or they or their files or money change.
- * @param {Work} _work
- * @param {'created' | 'changed'} _kind
- * @param {{ id: string, reference: string }[]} _cases
+ * @param {Work} work
+ * @param {'created' | 'changed'} kind
+ * @param {{ id: string, reference: string }[]} cases
  */
-export async function announceCases(_work, _kind, _cases) {}
+export async function announceCases(work, kind, cases) {
+  if (cases.length === 0) return;
+  const { councilId, id: actorId } = work.actor;
+  const ids = cases.map(({ id }) => id);
+  const people = kind === 'created' ? [actorId] : await peopleOnCases(work, ids);
+  const members = people.map((userId) => audience.member(councilId, userId));
+  hint(work, [...members, audience.holders(councilId, 'case.view_all')], ['cases', 'attachments']);
+  hint(work, [audience.holders(councilId, 'finance.view')], ['finance']);
+
+  if (kind === 'changed') {
+    // A task shows its case's reference, parties, address and status.
+    const watchers = [...members, audience.holders(councilId, 'task.view_all')];
+    return hint(work, watchers, ['tasks', 'attachments']);
+  }
+  await notify(work, {
+    councilId,
+    actorId,
+    eventType: 'case_created',
+    detail: null,
+    targetType: 'case',
+    targetId: ids[0],
+    count: ids.length,
+    assigneeId: null,
+    followerId: null,
+    managers: true,
+  });
+}
+
+/**
+ * Called inside the transaction that changes a person's sign-ins, membership or flags, or a whole
+ * council's roles or settings. After the commit every process checks the sockets concerned: it
+ * closes those that may no longer listen, and tells the others to fetch their account again.
+ * @param {Transaction} transaction
+ * @param {{ userId: string } | { councilId: string } | { sessionId: string }} whose
+ */
+export function announceAccess(transaction, whose) {
+  const name =
+    'sessionId' in whose
+      ? audience.signIn(whose.sessionId)
+      : 'userId' in whose
+        ? audience.person(whose.userId)
+        : audience.council(whose.councilId);
+  hint(transaction, [name], ['account']);
+}

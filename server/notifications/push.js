@@ -1,0 +1,111 @@
+/** @import { TokenMessage } from 'firebase-admin/messaging' */
+/** @import { Api } from '../app.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Db } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
+import * as z from 'zod';
+import { channelOf } from '../../domain/notification-schemas.js';
+import { DAY } from '../../domain/time.js';
+import { transact } from '../db/transact.js';
+import { enqueue } from '../jobs/queue.js';
+import { backOff } from '../jobs/runner.js';
+import { openFirebase } from '../outside/push.js';
+import { signedInDevices } from './devices.js';
+import { languageOf, readTargets, selectNotifications } from './read.js';
+import { wordNotification } from './wording.js';
+
+const JOB = 'push';
+const CONCURRENCY = 8;
+/** An older push is no longer news. The notification stays in the list. */
+const LIFETIME = DAY;
+
+const pushJob = z.object({ id: z.string(), councilId: z.string(), sessionId: z.string() });
+
+/**
+ * One job for each device, so that a retry reaches only the phone that was missed.
+ * @type {(transaction: Transaction, notification: { id: string, councilId: string }, userIds: string[]) => Promise<void>}
+ */
+export async function enqueuePushes(transaction, notification, userIds) {
+  if (!transaction.context.settings.firebaseCredentials) return;
+  const devices = await signedInDevices(transaction.db)
+    .select('d.sessionId')
+    .where('s.userId', 'in', userIds)
+    .execute();
+  for (const device of devices) await enqueue(transaction, JOB, { ...notification, ...device });
+}
+
+/** @param {Db} db @param {z.infer<typeof pushJob>} job */
+async function findRecipient(db, { councilId, sessionId }) {
+  const row = await signedInDevices(db)
+    .innerJoin('memberships as m', 'm.userId', 's.userId')
+    .innerJoin('roles as r', 'r.id', 'm.roleId')
+    .innerJoin('councils as c', 'c.id', 'm.councilId')
+    .select(['d.pushToken', 'm.userId as id', 'm.councilId', 'r.permissions'])
+    .select(['c.timeZone', 'c.language as councilLanguage'])
+    .where('d.sessionId', '=', sessionId)
+    .where('m.councilId', '=', councilId)
+    .where('m.active', '=', 1)
+    .where('c.active', '=', 1)
+    .executeTakeFirst();
+  return row && { ...row, fullName: '', permissions: JSON.parse(row.permissions) };
+}
+
+/**
+ * The message as things stand now, if there is still someone to tell and something to say.
+ * @type {(context: Context, job: z.infer<typeof pushJob>) => Promise<TokenMessage | undefined>}
+ */
+async function composePush({ database: { db }, now }, job) {
+  const reader = await findRecipient(db, job);
+  if (!reader) return undefined;
+  const row = await selectNotifications(db, reader).where('n.id', '=', job.id).executeTakeFirst();
+  if (!row || row.read || now() - row.at > LIFETIME) return undefined;
+  const target = (await readTargets(db, reader, [row])).get(row.targetId);
+  if (!target && row.count === 1) return undefined;
+
+  const { id, councilId, eventType, targetType, targetId, count } = row;
+  const channelId = channelOf(eventType);
+  return {
+    token: reader.pushToken,
+    // A message of data alone would show nothing, and could not be tapped.
+    notification: wordNotification(row, target, await languageOf(db, reader)),
+    data: { targetType, targetId, councilId, eventType, notificationId: id, count: String(count) },
+    // With the tag and the collapse id, a push that is sent twice replaces itself.
+    android: { priority: 'high', ttl: LIFETIME, notification: { channelId, tag: id } },
+    apns: {
+      headers: { 'apns-collapse-id': id },
+      payload: { aps: channelId === 'activity' ? { sound: 'default' } : {} },
+    },
+  };
+}
+
+/** @type {(api: Api, context: Context) => void} */
+export function sendPushes(api, context) {
+  const { firebaseCredentials } = context.settings;
+  /** @type {Promise<Awaited<ReturnType<typeof openFirebase>>> | undefined} */
+  let firebase;
+  api.addHook('onClose', async () => void (await firebase)?.close());
+
+  /** @type {import('../jobs/runner.js').Handler} */
+  async function send(payload, { attempts }) {
+    const message = await composePush(context, pushJob.parse(payload));
+    if (!message || !firebaseCredentials) return undefined;
+    firebase ??= openFirebase(context, firebaseCredentials).catch(() => {
+      firebase = undefined;
+      // The cause may quote the file, which holds a private key.
+      throw new Error('FIREBASE_CREDENTIALS does not name a readable service-account file.');
+    });
+
+    const { outcome, code, notBefore = 0 } = await (await firebase).send(message);
+    if (outcome === 'dead_token') {
+      await transact(context, ({ db }) =>
+        db.deleteFrom('devices').where('pushToken', '=', message.token).execute(),
+      );
+    }
+    if (outcome === 'refused') api.log.error({ code }, 'Firebase refused a push: check its set-up');
+    if (outcome !== 'retry') return undefined;
+    if (code) api.log.warn({ code, attempts }, 'a push will be tried again');
+    return { retryIn: Math.max(0, notBefore - context.now()) + backOff(attempts) };
+  }
+
+  context.jobs.handle(JOB, send, CONCURRENCY);
+}

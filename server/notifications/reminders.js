@@ -1,0 +1,94 @@
+/** @import { Context } from '../context.js' */
+/** @import { Db } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
+import { setImmediate } from 'node:timers/promises';
+import groupBy from 'lodash/groupBy.js';
+import { DAY } from '../../domain/time.js';
+import { transact } from '../db/transact.js';
+import { notify } from './notify.js';
+
+const DUE_SOON = DAY;
+/** How long the server may have been stopped without a late task going unannounced. */
+const LOOK_BACK = 30 * DAY;
+const BATCH = 1000;
+
+/** @typedef {{ councilId: string, eventType: 'due_soon' | 'overdue', from: number, to: number }} Stretch */
+
+/**
+ * An open task's rank is its due time, so this reads one stretch of an index.
+ * @param {Db} db
+ * @param {Stretch} stretch
+ */
+const unannounced = (db, { councilId, eventType, from, to }) =>
+  db
+    .selectFrom('tasks as t')
+    .select(['t.id', 't.assigneeId'])
+    .where('t.councilId', '=', councilId)
+    .where('t.rank', '>=', from)
+    .where('t.rank', '<', to)
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('task_reminders as done')
+            .select('done.taskId')
+            .whereRef('done.taskId', '=', 't.id')
+            .where('done.eventType', '=', eventType),
+        ),
+      ),
+    )
+    .orderBy('t.rank')
+    .limit(BATCH);
+
+/** @type {(transaction: Transaction, stretch: Stretch) => Promise<void>} */
+async function remind(transaction, stretch) {
+  const { context, db } = transaction;
+  const { councilId, eventType } = stretch;
+  await context.database.lock(db, `reminders ${councilId}`);
+  const tasks = await unannounced(db, stretch).execute();
+  if (tasks.length === 0) return;
+  await db
+    .insertInto('task_reminders')
+    .values(tasks.map(({ id }) => ({ taskId: id, eventType })))
+    .execute();
+
+  for (const [assigneeId, own] of Object.entries(groupBy(tasks, 'assigneeId'))) {
+    await notify(transaction, {
+      councilId,
+      actorId: null,
+      eventType,
+      detail: null,
+      targetType: 'task',
+      targetId: own[0].id,
+      count: own.length,
+      assigneeId,
+      followerId: null,
+      managers: eventType === 'overdue',
+    });
+  }
+}
+
+/**
+ * Announces each open task once when it is due soon, and once when it is overdue.
+ * @param {Context} context
+ */
+export async function sendReminders(context) {
+  const { db } = context.database;
+  const now = context.now();
+  const councils = await db.selectFrom('councils').select('id').where('active', '=', 1).execute();
+  for (const { id: councilId } of councils) {
+    /** @type {Stretch[]} */
+    const stretches = [
+      { councilId, eventType: 'due_soon', from: now, to: now + DUE_SOON },
+      { councilId, eventType: 'overdue', from: now - LOOK_BACK, to: now },
+    ];
+    for (const stretch of stretches) {
+      // Looking first keeps an idle server from writing.
+      while (await unannounced(db, stretch).executeTakeFirst()) {
+        await transact(context, (transaction) => remind(transaction, stretch));
+        await setImmediate();
+      }
+    }
+    await setImmediate();
+  }
+}

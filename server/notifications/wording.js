@@ -1,0 +1,119 @@
+// Notifications name a case by its reference alone: never a party, an address or a note.
+/** @import { Language } from '../../domain/fields.js' */
+/** @import { EventType } from '../../domain/notification-schemas.js' */
+
+const en = {
+  one: {
+    task_assigned: 'Task assigned to you',
+    taken: 'Your task was reassigned',
+    status_changed: 'Status changed',
+    started: 'Task started',
+    resumed: 'Task resumed',
+    done: 'Task done',
+    cancelled: 'Task cancelled',
+    task_blocked: 'Task blocked',
+    note_added: 'Note added',
+    position_corrected: 'Position corrected',
+    location_lifted: 'Check-in no longer required',
+    visit_recorded: 'Visit recorded',
+    late_check_in: 'Check-in received late',
+    check_in_failed: 'Check-in failed',
+    change_not_applied: 'Change not applied',
+    due_soon: 'Task due soon',
+    overdue: 'Task overdue',
+    case_created: 'New case',
+  },
+  several: {
+    task_assigned: '# tasks assigned to you',
+    taken: '# of your tasks were reassigned',
+    position_corrected: 'Position corrected on # tasks',
+    due_soon: '# tasks due soon',
+    overdue: '# tasks overdue',
+    case_created: '# new cases',
+  },
+  taskType: {
+    service: 'Service',
+    seizure: 'Seizure',
+    inventory: 'Inventory',
+    report: 'Report',
+    other: 'Other',
+  },
+  openList: { task: 'See them in Tasks', case: 'See them in Records' },
+  hidden: {
+    task: 'You no longer have access to this task.',
+    case: 'You no longer have access to this case.',
+  },
+  formerMember: 'Former member',
+};
+
+/** @type {typeof en} */
+const fr = {
+  one: {
+    task_assigned: 'Une tâche vous est attribuée',
+    taken: 'Votre tâche a été réattribuée',
+    status_changed: 'Statut modifié',
+    started: 'Tâche commencée',
+    resumed: 'Tâche reprise',
+    done: 'Tâche terminée',
+    cancelled: 'Tâche annulée',
+    task_blocked: 'Tâche bloquée',
+    note_added: 'Note ajoutée',
+    position_corrected: 'Position corrigée',
+    location_lifted: 'Le pointage n’est plus exigé',
+    visit_recorded: 'Visite enregistrée',
+    late_check_in: 'Pointage reçu tardivement',
+    check_in_failed: 'Pointage échoué',
+    change_not_applied: 'Modification non appliquée',
+    due_soon: 'Échéance proche',
+    overdue: 'Tâche en retard',
+    case_created: 'Nouveau dossier',
+  },
+  several: {
+    task_assigned: '# tâches vous sont attribuées',
+    taken: '# de vos tâches ont été réattribuées',
+    position_corrected: 'Position corrigée sur # tâches',
+    due_soon: '# tâches arrivent à échéance',
+    overdue: '# tâches en retard',
+    case_created: '# nouveaux dossiers',
+  },
+  taskType: {
+    service: 'Signification',
+    seizure: 'Saisie',
+    inventory: 'Inventaire',
+    report: 'Constat',
+    other: 'Autre',
+  },
+  openList: { task: 'À voir dans Tâches', case: 'À voir dans Dossiers' },
+  hidden: {
+    task: 'Vous n’avez plus accès à cette tâche.',
+    case: 'Vous n’avez plus accès à ce dossier.',
+  },
+  formerMember: 'Ancien membre',
+};
+
+/** @typedef {Exclude<keyof typeof en.one, EventType>} Detail Narrows an event type's title. */
+
+/**
+ * @param {{ eventType: EventType, detail: Detail | null, targetType: 'task' | 'case', count: number }} notification
+ * @param {{ reference: string, type?: keyof typeof en.taskType } | undefined} target
+ *   Missing when the reader may not see it.
+ * @param {Language} language
+ * @param {{ fullName: string | null }} [actor] The colleague to name.
+ */
+export function wordNotification({ eventType, detail, targetType, count }, target, language, actor) {
+  const text = { en, fr }[language];
+  const subject = detail ?? eventType;
+  const by = actor && (actor.fullName ?? text.formerMember);
+  /** @param {(string | undefined)[]} parts */
+  const line = (parts) => parts.filter(Boolean).join(' · ');
+
+  if (count > 1) {
+    /** @type {Record<string, string | undefined>} */
+    const several = text.several;
+    const title = several[subject]?.replace('#', count.toLocaleString(language));
+    return { title: title ?? text.one[subject], body: line([text.openList[targetType], by]) };
+  }
+  if (!target) return { title: text.one[eventType], body: text.hidden[targetType] };
+  const type = target.type && text.taskType[target.type];
+  return { title: text.one[subject], body: line([type, target.reference, by]) };
+}
