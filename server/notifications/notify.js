@@ -58,17 +58,18 @@ const insertForConcerned = prepare(
       .insertInto('notifications')
       .columns(['userId', 'read', ...given])
       .expression(recipients)
+      .onConflict((clash) => clash.doNothing())
       .returning('userId');
   },
 );
 
 /**
  * Tells those concerned, never the one who acted: in their list, on their screens and by push.
- * @type {(transaction: Transaction, notice: Notice) => Promise<void>}
+ * Of several notices that share an id, a person gets only the first.
+ * @type {(transaction: Transaction, notice: Notice, id?: string) => Promise<void>}
  */
-export async function notify(transaction, notice) {
+export async function notify(transaction, notice, id = newId()) {
   const { councilId, targetType } = notice;
-  const id = newId();
   const rows = await insertForConcerned(transaction.db, {
     ...notice,
     id,

@@ -4,6 +4,7 @@
 import { setImmediate } from 'node:timers/promises';
 import groupBy from 'lodash/groupBy.js';
 import { DAY } from '../../domain/time.js';
+import { newId } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { notify } from './notify.js';
 
@@ -52,19 +53,28 @@ async function remind(transaction, stretch) {
     .values(tasks.map(({ id }) => ({ taskId: id, eventType })))
     .execute();
 
+  const id = newId();
+  /** @type {(some: typeof tasks, assigneeId: string | null) => Promise<void>} */
+  const tell = (some, assigneeId) =>
+    notify(
+      transaction,
+      {
+        councilId,
+        actorId: null,
+        eventType,
+        detail: null,
+        targetType: 'task',
+        targetId: some[0].id,
+        count: some.length,
+        assigneeId,
+        followerId: null,
+        managers: assigneeId === null,
+      },
+      id,
+    );
+  if (eventType === 'overdue') await tell(tasks, null);
   for (const [assigneeId, own] of Object.entries(groupBy(tasks, 'assigneeId'))) {
-    await notify(transaction, {
-      councilId,
-      actorId: null,
-      eventType,
-      detail: null,
-      targetType: 'task',
-      targetId: own[0].id,
-      count: own.length,
-      assigneeId,
-      followerId: null,
-      managers: eventType === 'overdue',
-    });
+    await tell(own, assigneeId);
   }
 }
 

@@ -100,7 +100,12 @@ const fr = {
  * @param {Language} language
  * @param {{ fullName: string | null }} [actor] The colleague to name.
  */
-export function wordNotification({ eventType, detail, targetType, count }, target, language, actor) {
+export function wordNotification(
+  { eventType, detail, targetType, count },
+  target,
+  language,
+  actor,
+) {
   const text = { en, fr }[language];
   const subject = detail ?? eventType;
   const by = actor && (actor.fullName ?? text.formerMember);

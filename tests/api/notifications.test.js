@@ -67,7 +67,11 @@ test('progress goes to whoever assigned the task, and trouble to every manager',
   await agent.ok.post(`${path}/visits`, { outcome: 'nobody_there' });
   assert.deepEqual(await told(), { manager: ['Task started', 'Note added', 'Visit recorded'] });
 
-  await agent.ok.post('/location-checks', { taskId: task.id, ...metresFromDoor(500), accuracyM: 9 });
+  await agent.ok.post('/location-checks', {
+    taskId: task.id,
+    ...metresFromDoor(500),
+    accuracyM: 9,
+  });
   await office.advance(started, ['blocked']);
   assertRefused(await agent.patch(path, { version: 1, status: 'in_progress' }), 409, 'conflict');
   const trouble = ['Check-in failed', 'Task blocked', 'Change not applied'];
@@ -111,7 +115,7 @@ test('a notification says nothing about a task that its reader no longer sees', 
 test('someone who assigns tasks but may not see them is told nothing', async () => {
   const dispatcher = await office.addPerson('dispatcher', ['task.assign', 'case.view_all']);
   const task = await quietTask({ by: 'dispatcher' });
-  await office.advance(task, ['in_progress', 'blocked']);
+  await office.advance({ ...task, version: 1 }, ['in_progress', 'blocked']);
   assert.deepEqual((await dispatcher.ok.get('/notifications')).items, []);
   await transact(office.context, ({ db }) =>
     db.updateTable('memberships').set({ active: 0 }).where('userId', '=', dispatcher.id).execute(),
@@ -188,6 +192,7 @@ test('due soon and overdue are each said once, however many servers look', async
   await office.newTask({ dueAt });
   await office.newTask({ dueAt });
   await office.newTask({ dueAt, assignee: 'agent2' });
+  await office.newTask({ dueAt, assignee: 'manager' });
   await office.advance(await office.newTask({ dueAt }), ['in_progress', 'done']);
   await clear();
   await look();
@@ -196,12 +201,19 @@ test('due soon and overdue are each said once, however many servers look', async
   office.clock.advance(7 * HOUR);
   await look();
   await look();
-  assert.deepEqual(await told(), { agent: ['2 tasks due soon'], agent2: ['Task due soon'] });
+  assert.deepEqual(await told(), {
+    manager: ['Task due soon'],
+    agent: ['2 tasks due soon'],
+    agent2: ['Task due soon'],
+  });
 
   office.clock.advance(DAY);
   await look();
   await look();
-  const { agent: own, agent2, manager: everyones } = await told();
-  assert.deepEqual([own, agent2], [['2 tasks overdue'], ['Task overdue']]);
-  assert.deepEqual(everyones.sort(), ['2 tasks overdue', 'Task overdue']);
+  assert.deepEqual(await told(), {
+    admin: ['4 tasks overdue'],
+    manager: ['4 tasks overdue'],
+    agent: ['2 tasks overdue'],
+    agent2: ['Task overdue'],
+  });
 });
