@@ -38,14 +38,17 @@ export async function runSchedule(office, seed, tally, sabotage = {}) {
   const { tamper = (request) => request, wrapDisk = (disk) => disk } = sabotage;
   const random = seededRandom(seed);
   const people = await transact(office.context, (work) => foundCouncil(work, seed));
-  const network = createNetwork({ app: office.app, random, tally, tamper });
+  // Days pass here in a minute, so one address for all would meet the server's rate limit.
+  const remoteAddress = `127.1.${(seed >> 8) % 256}.${seed % 256}`;
+  const app = { inject: (request) => office.app.inject({ ...request, remoteAddress }) };
+  const network = createNetwork({ app, random, tally, tamper });
   const newToken = ({ id }) => transact(office.context, (work) => startSession(work, id));
 
   /** A call that bypasses the phones and their network. */
   async function ask(token, url, payload) {
     const headers = { authorization: `Bearer ${token}` };
     const method = payload ? 'POST' : 'GET';
-    const reply = await office.app.inject({ method, url: `/api${url}`, headers, payload });
+    const reply = await app.inject({ method, url: `/api${url}`, headers, payload });
     if (reply.statusCode !== 200) throw new Error(`${url}: ${reply.body}`);
     return reply.json();
   }

@@ -33,6 +33,7 @@ export function EntrySummary({ entry }) {
   const format = useFormat();
   const { task, body } = entry;
   const status = entry.kind === 'status' ? t(`common.taskStatus.${entry.body.status}`) : null;
+  const outcome = entry.kind === 'visit' ? t(`tasks.outcome.${entry.body.outcome}`) : null;
   const recipient =
     entry.kind === 'visit' && entry.body.outcome === 'handed_to_other'
       ? `${entry.body.recipientName}, ${entry.body.recipientCapacity}`
@@ -40,7 +41,7 @@ export function EntrySummary({ entry }) {
   const typed = [recipient, 'note' in body && body.note].filter(Boolean).join('\n');
   return (
     <>
-      <Text variant="titleMedium">{t(`offline.kind.${entry.kind}`, { status })}</Text>
+      <Text variant="titleMedium">{t(`offline.kind.${entry.kind}`, { status, outcome })}</Text>
       <Muted>
         {task.caseReference} · {t(`common.taskType.${task.type}`)} · {format.due(recordedAt(entry))}
       </Muted>

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, openApp, press, see, shown, startOffice } from '../support/browser.js';
+
+const onServer = (office, task) => office.as('manager').ok.get(`/tasks/${task.id}`);
+
+const isCached = (page, task) =>
+  page.waitForFunction(
+    (id) => Object.keys(localStorage).some((key) => key.endsWith(`/tasks/${id}`)),
+    task.id,
+  );
+
+async function block(page, note) {
+  await press(page, 'Mark as blocked');
+  await page.getByLabel('Reason').fill(note);
+  await press(page, 'Mark as blocked');
+}
+
+/** An agent who has a started task open. */
+async function atTheDoor() {
+  const office = await startOffice();
+  const task = await office.advance(await office.newTask(), ['in_progress']);
+  const page = await openApp(office, 'agent', { path: `/tasks/${task.id}` });
+  await isCached(page, task);
+  return { office, task, page, context: page.context() };
+}
+
+const bannerGoes = (page) =>
+  page.getByTestId('sync-banner').filter({ visible: true }).waitFor({ state: 'hidden' });
+
+test('Acceptance check 9: a task blocked offline with a note is blocked on the server after reconnecting', async () => {
+  const { office, task, page, context } = await atTheDoor();
+  await context.setOffline(true);
+  await block(page, 'The gate is locked.');
+  await see(page, 'Offline · 1 change waiting');
+  await see(page, 'Not sent yet');
+  assert.equal((await onServer(office, task)).status, 'in_progress');
+
+  await context.setOffline(false);
+  await shown(page, 'Not sent yet').first().waitFor({ state: 'hidden' });
+  const { status, events } = await onServer(office, task);
+  assert.deepEqual([status, events.at(-1).note], ['blocked', 'The gate is locked.']);
+  await bannerGoes(page);
+});
+
+test('with the server gone, a reload opens the app and a task that was never opened', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  const page = await openApp(office, 'agent');
+  await isCached(page, task);
+  await page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    while (!(await caches.match('/'))) await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+
+  office.app.server.close();
+  office.app.server.closeAllConnections();
+  await page.goto(`/tasks/${task.id}`);
+  await see(page, task.debtorName);
+  await see(page, 'Offline · Showing the saved copy');
+});
+
+test('a server that does not answer counts as offline, though the network is up', async () => {
+  const { page, context } = await atTheDoor();
+  await context.route('**/api/**', () => {});
+  await page.reload();
+  await block(page, 'The gate is locked.');
+  await see(page, 'Offline · 1 change waiting');
+});
+
+test('a second tab shows the first one’s waiting change, and it is stored once', async () => {
+  const { office, task, page, context } = await atTheDoor();
+  const second = await context.newPage();
+  await second.goto('/unsent');
+  await see(second, 'Everything is sent');
+  await context.setOffline(true);
+  await block(page, 'The gate is locked.');
+  await see(second, 'The gate is locked.');
+  await assertAccessible(second);
+
+  await context.setOffline(false);
+  await see(second, 'Everything is sent');
+  const { events } = await onServer(office, task);
+  assert.equal(events.filter(({ note }) => note).length, 1);
+});
+
+test('a change overtaken by a colleague is listed under Unsent work with its reason', async () => {
+  const { office, task, page, context } = await atTheDoor();
+  await context.setOffline(true);
+  await block(page, 'A dog in the yard.');
+  await office.advance(task, ['done'], 'manager');
+  await context.setOffline(false);
+
+  await press(page, '1 change not applied');
+  await see(page, 'Not applied');
+  await see(page, 'Changed by someone else.');
+  await see(page, 'A dog in the yard.');
+  await assertAccessible(page);
+});

@@ -1,0 +1,171 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
+import { chooseCouncil, countUnsentWork, signOut } from '../../src/data/session';
+import {
+  office,
+  openLink,
+  openTab,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  screen,
+  type,
+  waitFor,
+} from '../support/screens/app';
+
+const onServer = (task) => office.as('manager').ok.get(`/tasks/${task.id}`);
+const statusBecomes = (task, status) =>
+  waitFor(async () => expect((await onServer(task)).status).toBe(status));
+
+const rowsOn = async (area) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(area));
+
+const isCached = (task) =>
+  waitFor(async () => expect((await rowsOn('cache/')).join()).toContain(`tasks/${task.id}`));
+
+/** Opens the task only once the signal is gone, so that it can only come from the offline copy. */
+async function openOffline(task, name = 'agent', options = {}) {
+  await renderApp(name, options);
+  await isCached(task);
+  await act(async () => phone.goOffline());
+  await openLink(`/tasks/${task.id}`);
+}
+
+async function signIn(email) {
+  await type('Work e-mail', email);
+  await press('Send me a code');
+  await screen.findByText('Check your e-mail');
+  await type('Sign-in code', (await office.read('mails')).at(-1).signInCode);
+  await waitFor(() => expect(screen.queryByText('Check your e-mail')).toBeNull());
+}
+
+async function block(note) {
+  await press('Mark as blocked');
+  await type('Reason', note);
+  await press('Mark as blocked');
+}
+
+test('Acceptance check 9: a task blocked offline with a note is blocked on the server after reconnecting', async () => {
+  const task = await office.advance(await office.newTask(), ['in_progress']);
+  await openOffline(task);
+  await block('The gate is locked.');
+  await screen.findByText('Offline · 1 change waiting');
+  expect((await onServer(task)).status).toBe('in_progress');
+
+  await act(async () => phone.goOnline());
+  await statusBecomes(task, 'blocked');
+  expect((await onServer(task)).events.at(-1).note).toBe('The gate is locked.');
+  await waitFor(() => expect(screen.queryByTestId('sync-banner')).toBeNull());
+});
+
+test('a waiting change survives a restart, and shows in the list and under Unsent work', async () => {
+  const task = await office.advance(await office.newTask(), ['in_progress']);
+  await openOffline(task);
+  await block('A dog in the yard.');
+  await screen.findByText('Offline · 1 change waiting');
+
+  await restartApp();
+  await openTab('Tasks');
+  expect(await screen.findAllByText('Not sent yet')).not.toHaveLength(0);
+  await press('Offline · 1 change waiting');
+  await screen.findByText('Status: Blocked');
+  expect(screen.getByText('A dog in the yard.')).toBeOnTheScreen();
+
+  await act(async () => phone.goOnline());
+  await screen.findByText('Everything is sent');
+});
+
+test('a change to a task that was reassigned meanwhile is listed with its reason and note', async () => {
+  const task = await office.advance(await office.newTask(), ['in_progress']);
+  await openOffline(task);
+  await block('The gate is locked.');
+  const reassignment = { version: task.version, assigneeId: office.people.agent2.id };
+  await office.as('manager').ok.patch(`/tasks/${task.id}`, reassignment);
+
+  await act(async () => phone.goOnline());
+  await press('1 change not applied');
+  await screen.findByText('Not applied');
+  expect(screen.getByText('Changed by someone else.')).toBeOnTheScreen();
+  expect(screen.getByText('The gate is locked.')).toBeOnTheScreen();
+  await press('Dismiss');
+  await screen.findByText('Everything is sent');
+});
+
+test('with the storage full, Start says so and the task stays as it was', async () => {
+  const task = await office.newTask();
+  await openOffline(task);
+  const write = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockRejectedValue(new Error('database or disk is full'));
+  try {
+    await press('Start');
+    await screen.findByText('Storage is full, so this was not saved.');
+    expect(screen.queryByText('Not sent yet')).toBeNull();
+  } finally {
+    AsyncStorage.multiSet.mockImplementation(write);
+  }
+});
+
+test('after a 403 the cache is gone; the waiting change is hidden from a colleague and goes when its author returns', async () => {
+  const task = await office.newTask();
+  const setActive = (active) =>
+    office.as('admin').ok.patch(`/users/${office.people.agent.id}`, { active });
+  await openOffline(task);
+  await press('Start');
+  await screen.findByText('Offline · 1 change waiting');
+  await setActive(false);
+  await act(async () => phone.goOnline());
+  await screen.findByText('Access disabled.');
+  expect(await rowsOn('cache/')).toEqual([]);
+
+  await signIn('manager@demo.example');
+  await isCached(task);
+  await openLink('/unsent');
+  await screen.findByText('Everything is sent');
+  expect((await onServer(task)).status).toBe('assigned');
+
+  await act(signOut);
+  await setActive(true);
+  await signIn('agent@demo.example');
+  await statusBecomes(task, 'in_progress');
+  expect((await onServer(task)).events.at(-1).userId).toBe(office.people.agent.id);
+});
+
+test('signing out counts the unsent work and keeps it, and clears everything else', async () => {
+  await openOffline(await office.newTask());
+  await press('Start');
+  await screen.findByText('Offline · 1 change waiting');
+  expect(await countUnsentWork()).toBe(1);
+
+  await act(signOut);
+  await screen.findByLabelText('Work e-mail');
+  expect(await rowsOn('outbox/')).toHaveLength(1);
+  expect([...(await rowsOn('cache/')), ...(await rowsOn('session'))]).toEqual([]);
+  expect(phone.keychain.size).toBe(0);
+});
+
+test('work recorded in one council is sent while the other is open', async () => {
+  const task = await office.newTask({ assignee: 'both' });
+  await openOffline(task, 'both', { council: 'first' });
+  await press('Start');
+  await screen.findByText('Offline · 1 change waiting');
+  await act(() => chooseCouncil(office.councils.second.id));
+  await act(async () => phone.goOnline());
+  await statusBecomes(task, 'in_progress');
+});
+
+test('when a role loses the right to see parties, their names leave the screen and the disk', async () => {
+  const task = await office.newTask();
+  await renderApp('agent', { path: `/tasks/${task.id}` });
+  await screen.findAllByText(task.debtorName);
+  await isCached(task);
+
+  const { roleId } = await office.as('agent').ok.get('/me');
+  await office.as('admin').ok.patch(`/roles/${roleId}`, { permissions: [] });
+  await press('Start');
+  await screen.findAllByText('Restricted');
+  await waitFor(async () => {
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(stored)).not.toContain(task.debtorName);
+  });
+});
