@@ -19,7 +19,7 @@ test('500 cases with long notes fit within Android’s limits, and all load afte
   const note = 'لا أحد في المنزل. Personne à l’adresse. '.repeat(200).slice(0, LIMITS.note);
   const caseIds = [];
   for (let made = 0; made < 500; made += 1) caseIds.push((await office.newCase()).id);
-  const assignment = { assigneeId: agent.id, type: 'service', dueAt: toIso(Date.now() + DAY) };
+  const assignment = { assigneeIds: [agent.id], type: 'service', dueAt: toIso(Date.now() + DAY) };
   await office.as('manager').ok.post('/tasks/bulk', { ...assignment, caseIds });
   const phone = await phoneOf(office, 'agent2', { storage: androidStorage() });
   for (const id of phone.caches.tasks.records().keys()) {
