@@ -82,6 +82,7 @@ export default defineConfig([
   globalIgnores(['dist', 'data', '.demo', '.expo', 'android', 'ios', 'screenshots']),
   expo,
   {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
