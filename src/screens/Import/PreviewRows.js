@@ -48,7 +48,11 @@ function PreviewRow({ row: { line, case: values, errors } }) {
   const isWide = useIsWide();
   const column = isWide && styles.column;
   const amount = errors.length > 0 ? values.amountDue : format.amount(values.amountDue);
-  const amountText = <Text style={[styles.amount, isWide && styles.amountColumn]}>{amount}</Text>;
+  const amountText = (
+    <Text variant="bodyMedium" style={[styles.amount, isWide && styles.amountColumn]}>
+      {amount}
+    </Text>
+  );
   return (
     <Row testID="import-row">
       <View style={isWide && styles.across}>
@@ -60,7 +64,7 @@ function PreviewRow({ row: { line, case: values, errors } }) {
           {!isWide && amountText}
         </View>
         <View style={column}>
-          <Text>{values.debtorName}</Text>
+          <Text variant="bodyMedium">{values.debtorName}</Text>
           <Muted>{values.address.text}</Muted>
         </View>
         <View style={column}>
@@ -71,13 +75,13 @@ function PreviewRow({ row: { line, case: values, errors } }) {
         {isWide && amountText}
       </View>
       {errors.map((error) => (
-        <Text key={`${error.field}`} style={{ color: colors.error }}>
+        <Text variant="bodyMedium" key={`${error.field}`} style={{ color: colors.error }}>
           {error.field
             ? t('imports.fieldError', {
                 field: t(`imports.fields.${error.field}`),
-                problem: errorText(error),
+                problem: errorText(error, error.params),
               })
-            : errorText(error)}
+            : errorText(error, error.params)}
         </Text>
       ))}
     </Row>

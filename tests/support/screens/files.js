@@ -23,7 +23,14 @@ export function fileOnPhone(name, content, mimeType) {
 
 /** A real PNG of one pixel. */
 export const photoOnPhone = (name) =>
-  fileOnPhone(name, Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4z8AAAAMBAQCc479ZAAAAAElFTkSuQmCC', 'base64'), 'image/png');
+  fileOnPhone(
+    name,
+    Buffer.from(
+      'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4z8AAAAMBAQCc479ZAAAAAElFTkSuQmCC',
+      'base64',
+    ),
+    'image/png',
+  );
 
 beforeEach(() => {
   mockFiles.disk.clear();
@@ -49,7 +56,12 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: (uri) => ({
       release() {},
-      renderAsync: async () => ({ width: 1, height: 1, release() {}, saveAsync: async () => ({ uri }) }),
+      renderAsync: async () => ({
+        width: 1,
+        height: 1,
+        release() {},
+        saveAsync: async () => ({ uri }),
+      }),
     }),
   },
 }));
@@ -79,7 +91,11 @@ jest.mock('expo-file-system', () => {
       return target;
     }
   }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache', document: 'file:///documents' } };
+  return {
+    File: Entry,
+    Directory: Entry,
+    Paths: { cache: 'file:///cache', document: 'file:///documents' },
+  };
 });
 
 // React Native's networking reads the file behind a form part; Node's needs the bytes.
