@@ -1,3 +1,5 @@
+import { LOGO_MEGABYTES } from './admin-schemas.js';
+
 /** The English words for what administration refuses, in the API and in the app. */
 export const ADMIN_REFUSALS = {
   last_administrator:
@@ -15,6 +17,7 @@ export const ADMIN_REFUSALS = {
   user_active: 'Deactivate this account first.',
   hand_over_unknown: 'Choose another active member of this council.',
   logo_invalid: 'Choose a PNG, JPEG or WebP picture.',
+  logo_too_large: `Choose a picture of at most ${LOGO_MEGABYTES} MB.`,
   request_pending: 'A deletion request is already waiting for an answer.',
   request_answered: 'This request has already been answered.',
 };

@@ -61,7 +61,19 @@ export const roleSchema = z.object({
 
 export const councilPatch = councilInput.partial();
 
-export const LOGO_BYTES = 5 * 1024 * 1024;
+export const LOGO_MEGABYTES = 5;
+
+const choice = z.object({
+  value: z.string(),
+  label: z.string(),
+  description: z.string().optional(),
+});
+const choices = z.array(choice);
+export const regionChoicesSchema = z.object({
+  timeZone: choices,
+  currency: choices,
+  country: choices,
+});
 
 /** @typedef {z.output<typeof userInput>} UserInput */
 /** @typedef {z.output<typeof userPatch>} UserPatch */
@@ -70,3 +82,5 @@ export const LOGO_BYTES = 5 * 1024 * 1024;
 /** @typedef {z.output<typeof roleInput>} RoleInput */
 /** @typedef {z.output<typeof roleSchema>} Role */
 /** @typedef {z.output<typeof councilPatch>} CouncilPatch */
+/** @typedef {z.output<typeof choice>} Choice */
+/** @typedef {z.output<typeof regionChoicesSchema>} RegionChoices */

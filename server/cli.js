@@ -25,6 +25,15 @@ program
   .action(async (options) => (await import('./commands/init.js')).init(options));
 
 program
+  .command('recover')
+  .description('give a council that has lost its administrators a new one')
+  .requiredOption('--council <name>', "the council's name or id")
+  .requiredOption('--email <address>', "the administrator's e-mail address")
+  .option('--name <name>', 'the full name, for someone who is not a member yet')
+  .option('--gender <gender>', 'male or female, for someone who is not a member yet')
+  .action(async (options) => (await import('./commands/recover.js')).recover(options));
+
+program
   .command('serve')
   .description('run the server')
   .action(async () => (await import('./commands/serve.js')).serve());

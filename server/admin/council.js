@@ -5,6 +5,7 @@
 import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit/record.js';
 import { presentCouncil } from '../councils/councils.js';
+import { refreshCouncilOutstanding } from '../finance/rebuild.js';
 
 /** @type {(db: Db, id: string) => Promise<Council>} */
 export const readCouncil = async (db, id) =>
@@ -24,5 +25,6 @@ export async function changeCouncil(work, patch) {
     await db.updateTable('councils').set(changes).where('id', '=', actor.councilId).execute();
     await audit(work, 'council.changed', { details: { fields } });
   }
+  if (changes.timeZone) await refreshCouncilOutstanding(work, actor.councilId);
   return actor.councilId;
 }

@@ -1,6 +1,6 @@
 /** @import { Role, RoleInput } from '../../domain/admin-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
-/** @import { Work } from '../http/write.js' */
+/** @import { Transaction } from '../db/transact.js' */
 import difference from 'lodash/difference.js';
 import sortBy from 'lodash/sortBy.js';
 import { GENDERS } from '../../domain/fields.js';
@@ -9,6 +9,8 @@ import { audit } from '../audit/record.js';
 import { insertRows, newId } from '../db/rows.js';
 import { found } from '../http/refusal.js';
 import { refuseChange } from './refuse.js';
+
+/** @typedef {Transaction & { actor: { id: string | null, councilId: string } }} Work */
 
 /** @type {(db: Db, councilId: string) => Promise<Role[]>} */
 export async function readRoles(db, councilId) {

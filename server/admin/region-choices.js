@@ -1,0 +1,38 @@
+// Phones cannot name countries or currencies by themselves: Hermes has no Intl.DisplayNames.
+/** @import { Choice, RegionChoices } from '../../domain/admin-schemas.js' */
+/** @import { Language } from '../../domain/fields.js' */
+import sortBy from 'lodash/sortBy.js';
+import moment from 'moment-timezone';
+import { fold } from '../../domain/text.js';
+
+/** @param {Choice[]} choices */
+const byLabel = (choices) => sortBy(choices, ({ label }) => fold(label));
+
+/** @type {(language: Language, now: number) => RegionChoices} */
+export function regionChoices(language, now) {
+  const countryNames = new Intl.DisplayNames(language, { type: 'region' });
+  const currencyNames = new Intl.DisplayNames(language, { type: 'currency' });
+  const countries = moment.tz.countries();
+
+  /** @param {string} zone */
+  function zoneChoice(zone) {
+    const offset = `UTC${moment.tz(now, zone).format('Z')}`;
+    const label = zone.replace(/.*\//, '').replaceAll('_', ' ');
+    return { value: zone, label, description: `${zone} · ${offset}` };
+  }
+
+  const zones = new Set(['UTC', ...countries.flatMap((code) => moment.tz.zonesForCountry(code))]);
+  const currencies = Intl.supportedValuesOf('currency').map((code) => ({
+    value: code,
+    label: (currencyNames.of(code) ?? code).replace(/^./, (letter) => letter.toUpperCase()),
+    description: code,
+  }));
+  return {
+    timeZone: byLabel([...zones].map(zoneChoice)),
+    // A name that carries years belongs to a currency that was withdrawn.
+    currency: byLabel(currencies.filter(({ label }) => !/\d{4}/.test(label))),
+    country: byLabel(
+      countries.map((code) => ({ value: code, label: countryNames.of(code) ?? code })),
+    ),
+  };
+}

@@ -1,0 +1,118 @@
+/** @import { AuditEntry, AuditFilter } from '../../domain/audit-schemas.js' */
+/** @import { Member } from '../auth/identify.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+import * as z from 'zod';
+import { AUDIT_ACTIONS } from '../../domain/audit-schemas.js';
+import { id as idField } from '../../domain/fields.js';
+import { can, canReadWorkOf } from '../../domain/permissions.js';
+import { endOfDay, startOfDay, toIso } from '../../domain/time.js';
+import { readCursor, toPage } from '../http/paging.js';
+
+/** @typedef {Tables['audit_log']} Row */
+
+/** The target of these is a person. */
+const ABOUT_A_PERSON = /^(?:user\.|deletion\.|council\.(?:created|recovered))/;
+
+/**
+ * The last entry that each deleted person's name was taken from. Being invited again does not
+ * bring the name back to it, or to any before it.
+ * @param {Db} db @param {string} councilId
+ */
+async function readErasures(db, councilId) {
+  const rows = await db
+    .selectFrom('audit_log')
+    .select(['targetId', 'id'])
+    .where('councilId', '=', councilId)
+    .where('action', '=', 'deletion.completed')
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  return new Map(rows.map((row) => [row.targetId, row.id]));
+}
+
+/** @param {Db} db @param {string} councilId */
+async function readNames(db, councilId) {
+  const members = db.selectFrom('memberships').where('councilId', '=', councilId);
+  const rows = await members.select(['userId', 'fullName']).execute();
+  return new Map(rows.map((row) => [row.userId, row.fullName]));
+}
+
+/** @type {(row: Row) => string | undefined} */
+const caseIdOf = (row) =>
+  row.action.startsWith('attachment.') ? row.targetId : JSON.parse(row.details).caseId;
+
+/** @param {Db} db @param {Row[]} rows */
+async function readReferences(db, rows) {
+  const ids = rows.flatMap((row) => caseIdOf(row) ?? []);
+  const cases = db.selectFrom('cases').select(['id', 'reference']).where('id', 'in', ids);
+  return new Map(ids.length ? (await cases.execute()).map((row) => [row.id, row.reference]) : []);
+}
+
+/**
+ * Everyone who reads the log sees what was done. The particulars follow their other flags.
+ * @type {(row: Row, actor: Member, references: Map<string, string>) => Pick<AuditEntry, 'details' | 'note' | 'restricted'>}
+ */
+function particulars(row, actor, references) {
+  const { reference = references.get(caseIdOf(row) ?? ''), ...details } = JSON.parse(row.details);
+  const aboutMoney = row.action.startsWith('finance.') || details.scope === 'finance';
+  const hidesMoney = aboutMoney && !can(actor, 'finance.view');
+  const readable = !hidesMoney && canReadWorkOf(actor, row.userId);
+  return {
+    details: hidesMoney
+      ? { scope: details.scope, from: details.from, to: details.to }
+      : { ...details, reference: can(actor, 'case.view_all') ? reference : undefined },
+    note: readable ? row.note : null,
+    restricted: !readable && row.note !== null,
+  };
+}
+
+/**
+ * Latest first.
+ * @param {Db} db
+ * @param {Member} actor
+ * @param {AuditFilter & { cursor?: string, limit: number }} query
+ */
+export async function readAuditLog(db, actor, { topic, userId, from, to, cursor, limit }) {
+  const { councilId, timeZone } = actor;
+  const before = readCursor(cursor, z.tuple([z.int(), idField]));
+  const erasures = await readErasures(db, councilId);
+
+  let entries = db.selectFrom('audit_log').selectAll().where('councilId', '=', councilId);
+  if (topic) entries = entries.where('action', 'in', AUDIT_ACTIONS[topic]);
+  if (from) entries = entries.where('at', '>=', startOfDay(from, timeZone));
+  if (to) entries = entries.where('at', '<=', endOfDay(to, timeZone));
+  if (before) {
+    entries = entries.where((eb) => eb(eb.refTuple('at', 'id'), '<', eb.tuple(...before)));
+  }
+  if (userId) {
+    entries = entries.where((eb) => eb('userId', '=', userId).or('targetId', '=', userId));
+    const erasure = erasures.get(userId);
+    if (erasure) entries = entries.where('id', '>', erasure);
+  }
+  const rows = await entries
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, next } = toPage(rows, limit, (row) => [row.at, row.id]);
+
+  const names = await readNames(db, councilId);
+  const references = await readReferences(db, items);
+  /** @type {(row: Row, id: string | null) => AuditEntry['user']} */
+  function person(row, id) {
+    if (id === null) return null;
+    const fullName = row.id > (erasures.get(id) ?? '') && names.get(id);
+    return fullName ? { id, fullName } : { id: null, fullName: null };
+  }
+  return {
+    next,
+    items: items.map((row) => ({
+      id: row.id,
+      action: row.action,
+      at: toIso(row.at),
+      user: person(row, row.userId),
+      subject: ABOUT_A_PERSON.test(row.action) ? person(row, row.targetId) : null,
+      ...particulars(row, actor, references),
+    })),
+  };
+}

@@ -1,0 +1,64 @@
+import { acknowledged, idParams, pageOf } from '../../domain/fields.js';
+import { deviceSchema } from '../../domain/privacy-schemas.js';
+import { toIso } from '../../domain/time.js';
+import { audit } from '../audit/record.js';
+import { SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+import { found } from '../http/refusal.js';
+import { OK } from '../http/schemas.js';
+import { write } from '../http/write.js';
+
+/** @type {import('../app.js').Routes} */
+export function deviceRoutes(api, context) {
+  api.get(
+    '/me/devices',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Where the caller is signed in, last used first',
+        response: { 200: pageOf(deviceSchema) },
+      },
+    },
+    async ({ signIn }) => {
+      const sessions = await context.database.db
+        .selectFrom('sessions')
+        .select(['id', 'deviceName as name', 'createdAt', 'lastSeenAt'])
+        .where('userId', '=', signIn.userId)
+        .where('ended', '=', 0)
+        .where('lastSeenAt', '>=', context.now() - SESSION_IDLE_LIMIT)
+        .orderBy('lastSeenAt', 'desc')
+        .execute();
+      const items = sessions.map((session) => ({
+        ...session,
+        current: session.id === signIn.sessionId,
+        createdAt: toIso(session.createdAt),
+        lastSeenAt: toIso(session.lastSeenAt),
+      }));
+      return { items, next: null };
+    },
+  );
+
+  api.delete(
+    '/me/devices/:id',
+    {
+      schema: {
+        summary: "End the caller's sign-in on one device",
+        params: idParams,
+        response: { 200: acknowledged },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        async apply(work) {
+          const ended = await work.db
+            .deleteFrom('sessions')
+            .where('id', '=', request.params.id)
+            .where('userId', '=', work.actor.id)
+            .returning('id')
+            .executeTakeFirst();
+          await audit(work, 'auth.device_signed_out');
+          return found(ended);
+        },
+        answer: () => OK,
+      }),
+  );
+}
