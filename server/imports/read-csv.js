@@ -16,10 +16,14 @@ import {
 } from './sheet.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_BYTES = 256 * 1024;
 
 /** @param {Buffer} bytes */
 function decode(bytes) {
-  const encoding = chardet.detect(bytes) ?? '';
+  // Reading 20 MB would take the library seconds, and plain ASCII tells it nothing.
+  const firstAccent = bytes.findIndex((byte) => byte > 127);
+  const start = firstAccent < SAMPLE_BYTES / 2 ? 0 : firstAccent;
+  const encoding = chardet.detect(bytes.subarray(start, start + SAMPLE_BYTES)) ?? '';
   if (!iconv.encodingExists(encoding)) throw new UnreadableFile('import_wrong_format');
   return iconv.decode(bytes, encoding);
 }

@@ -86,6 +86,14 @@ for (const [kind, content] of Object.entries(ORDINARY_FILES)) {
   });
 }
 
+test('an accent that first appears on the last of many rows is read', async () => {
+  const plain = caseRows(4000).map((row) => row.with(3, 'Jean Essai'));
+  const file = toCsv([HEADINGS, ...plain, CASES[0]]);
+  for (const encoding of ['utf8', 'windows-1252']) {
+    assert.deepEqual(valuesOf(await open(iconv.encode(file, encoding))).at(-1), CASES[0]);
+  }
+});
+
 test('Arabic names survive Windows-1256', async () => {
   const row = [
     'A-100',
