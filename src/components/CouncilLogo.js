@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useT } from '../i18n/translate';
-import { radius, useAppTheme } from './theme/theme';
+import { useAppTheme } from './theme/theme';
 
 /**
  * A council's logo, kept on disk under its address. Without one, or when it fails to load, the
@@ -18,7 +18,7 @@ export function CouncilLogo({ name, uri, size = 48, besideName }) {
     return besideName ? null : <Text variant="titleLarge">{name}</Text>;
   }
   return (
-    <View style={[styles.tile, { backgroundColor: colors.logoGround }]}>
+    <View style={[styles.tile, { backgroundColor: colors.logoGround, borderRadius: size / 4 }]}>
       <Image
         source={{ uri }}
         cachePolicy="memory-disk"
@@ -32,4 +32,4 @@ export function CouncilLogo({ name, uri, size = 48, besideName }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { borderRadius: radius.control, overflow: 'hidden' } });
+const styles = StyleSheet.create({ tile: { overflow: 'hidden' } });

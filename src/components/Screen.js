@@ -92,11 +92,7 @@ export function Screen({ scroll = true, wide, mainAction, secondaryAction, foote
         <View style={[styles.fill, column, sides]}>{props.children}</View>
       )}
       <View
-        style={[
-          sides,
-          hasBar && [styles.bar, bar],
-          { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom },
-        ]}
+        style={[sides, styles.bar, bar, { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom }]}
       >
         {hasBar && (
           <View style={[column, styles.footer]}>

@@ -1,6 +1,5 @@
 /** @import { Routes } from './routeTable' */
 import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
-import { StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { ScreenChrome } from '../components/ScreenChrome';
 import { useAppTheme } from '../components/theme/theme';
@@ -36,10 +35,7 @@ export function Tabs({ routes }) {
         activeColor={colors.onSurface}
         inactiveColor={colors.onSurfaceVariant}
         activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
-        barStyle={[
-          styles.bar,
-          { backgroundColor: colors.surface, borderTopColor: colors.outlineVariant },
-        ]}
+        barStyle={{ backgroundColor: colors.surface }}
       >
         {routes.map(({ name, component: Component, tab }) => (
           <Tab.Screen
@@ -65,5 +61,3 @@ export function Tabs({ routes }) {
     </ScreenChrome>
   );
 }
-
-const styles = StyleSheet.create({ bar: { borderTopWidth: 1 } });

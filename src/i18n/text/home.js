@@ -13,7 +13,7 @@ export const en = {
 export const fr = {
   title: 'Accueil',
   whoseTasks: 'Tâches affichées',
-  counts: { open: 'À faire', overdue: 'En retard', today: 'Pour ce jour' },
+  counts: { open: 'À faire', overdue: 'En retard', today: 'Aujourd’hui' },
   next: 'Prochaines tâches',
   seeAllTasks: 'Toutes les tâches',
   nothingOpen: 'Aucune tâche à faire',
