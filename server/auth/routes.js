@@ -5,6 +5,7 @@ import { HOUR } from '../../domain/time.js';
 import { transact } from '../db/transact.js';
 import { found, Refusal } from '../http/refusal.js';
 import { OK } from '../http/schemas.js';
+import { announceAccess } from '../notifications/announce.js';
 import { readAccount } from '../people/account.js';
 import { forgetExpired } from './sessions.js';
 import { prepareCodeMail, signInWithCode } from './sign-in.js';
@@ -54,9 +55,10 @@ export function authRoutes(api, context) {
       schema: { summary: "End this device's sign-in", response: { 200: acknowledged } },
     },
     async ({ signIn }) => {
-      await transact(context, ({ db }) =>
-        db.deleteFrom('sessions').where('id', '=', signIn.sessionId).execute(),
-      );
+      await transact(context, async (transaction) => {
+        await transaction.db.deleteFrom('sessions').where('id', '=', signIn.sessionId).execute();
+        announceAccess(transaction, { sessionId: signIn.sessionId });
+      });
       return OK;
     },
   );

@@ -49,7 +49,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   if (dueAt < now) throw refuse('due_in_past', 'dueAt');
   const cases = await lockCases(work, caseIds);
   await findAssignees(work, assigneeIds);
-  const shares = shareOut([...new Set(caseIds)], [...new Set(assigneeIds)]);
+  const shares = shareOut(caseIds, assigneeIds);
   const assigneeOf = Object.fromEntries(
     shares.flatMap((share) => share.caseIds.map((id) => [id, share.assigneeId])),
   );
