@@ -5,6 +5,7 @@ export const en = {
   check: {
     passed: 'Check-in passed',
     failed: 'Check-in failed',
+    lastFailed: 'The last check-in failed',
     distance: '{{distance}} from the address',
     accuracy: 'accurate to {{distance}}',
     voided: 'The address has moved since, so this check-in no longer counts.',
@@ -114,6 +115,7 @@ export const fr = {
   check: {
     passed: 'Pointage réussi',
     failed: 'Pointage échoué',
+    lastFailed: 'Le dernier pointage a échoué',
     distance: 'À {{distance}} de l’adresse',
     accuracy: 'à {{distance}} près',
     voided: 'L’adresse a été déplacée depuis\u00a0: ce pointage ne compte plus.',

@@ -37,6 +37,7 @@ export const en = {
   people: {
     search: 'Search for a colleague',
     nobody: 'Nobody matches.',
+    unlisted: 'Inactive member',
     load: { one: '{{count}} open task', other: '{{count}} open tasks' },
   },
   step: {
@@ -59,8 +60,6 @@ export const en = {
     noMapsApp: 'No maps app could be opened.',
     unverified: 'Not verified',
     approximate: 'Street only',
-    checkIn: 'Check-in',
-    checkInRequired: 'Required before Done',
     timeline: 'Timeline',
     shortened: 'Older entries need a connection.',
     addNote: 'Add note',
@@ -94,7 +93,7 @@ export const en = {
     cases: { one: '{{count}} case', other: '{{count}} cases' },
     more: '{{references}} and {{count}} more',
     assignTo: 'Assign to',
-    shareHint: 'Tick several people to share the cases out evenly.',
+    shareBetween: 'Assign to one person, or share out between several',
     requiresLocation: 'Check-in required',
     requiresLocationHint: `Done needs a check-in within ${MAX_DISTANCE_M} m, accurate to ${MAX_ACCURACY_M} m.`,
     unverified: {
@@ -157,6 +156,7 @@ export const fr = {
   people: {
     search: 'Rechercher un collègue',
     nobody: 'Personne ne correspond.',
+    unlisted: 'Membre inactif',
     load: { one: '{{count}} tâche à faire', other: '{{count}} tâches à faire' },
   },
   step: {
@@ -179,8 +179,6 @@ export const fr = {
     noMapsApp: 'Aucune application de plan n’a pu s’ouvrir.',
     unverified: 'Non vérifiée',
     approximate: 'Rue seulement',
-    checkIn: 'Pointage',
-    checkInRequired: 'Exigé pour terminer',
     timeline: 'Historique',
     shortened: 'Les entrées plus anciennes demandent une connexion.',
     addNote: 'Ajouter une note',
@@ -215,7 +213,7 @@ export const fr = {
     cases: { one: '{{count}} dossier', other: '{{count}} dossiers' },
     more: '{{references}} et {{count}} de plus',
     assignTo: 'Attribuer à',
-    shareHint: 'Cochez plusieurs personnes pour répartir les dossiers à parts égales.',
+    shareBetween: 'Attribuer à une personne, ou répartir entre plusieurs',
     requiresLocation: 'Pointage exigé',
     requiresLocationHint: `Pour terminer, il faut pointer à ${MAX_DISTANCE_M} m au plus, à ${MAX_ACCURACY_M} m près.`,
     unverified: {

@@ -1,14 +1,14 @@
 /** @import { Task } from '../../../domain/task-schemas.js' */
 import { useState } from 'react';
 import { AppDialog } from '../../components/AppDialog';
-import { ErrorCallout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/Callout';
 import { showMessage } from '../../components/messages';
 import { PersonChoices } from '../../components/PersonChoices';
 import { QueryState } from '../../components/States';
 import { isFailure } from '../../data/failure';
 import { usePeople } from '../../data/people';
 import { useReassignTasks } from '../../data/task-management';
-import { useT } from '../../i18n/translate';
+import { useErrorText, useT } from '../../i18n/translate';
 
 /**
  * Hands tasks to a colleague, all or none. Open while it is mounted. It sends the versions that
@@ -71,5 +71,16 @@ export function ReassignDialog({ tasks, onDismiss, onReassigned, onConflict }) {
         )}
       </QueryState>
     </AppDialog>
+  );
+}
+
+/** What the screen behind the dialog says after a conflict. */
+export function ReassignConflict() {
+  const t = useT();
+  const errorText = useErrorText();
+  return (
+    <Callout tone="danger" title={errorText('conflict')}>
+      {t('tasks.reassign.reloaded')}
+    </Callout>
   );
 }

@@ -1,0 +1,45 @@
+/** @import { VisitForm } from './useVisitDraft' */
+import { useController } from 'react-hook-form';
+import { VISIT_OUTCOMES } from '../../../domain/task-schemas.js';
+import { ChoiceList } from '../../components/ChoiceDialog';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { TextField } from '../../components/form/TextField';
+import { Section } from '../../components/Section';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ form: VisitForm }} props */
+export function OutcomeFields({ form: { control } }) {
+  const t = useT();
+  const { field, fieldState } = useController({ control, name: 'outcome' });
+  return (
+    <>
+      <FieldFrame label={t('tasks.visit.outcome')} error={fieldState.error}>
+        <Section>
+          <ChoiceList
+            label={t('tasks.visit.outcome')}
+            options={VISIT_OUTCOMES.map((value) => ({ value, label: t(`tasks.outcome.${value}`) }))}
+            value={field.value}
+            onChoose={field.onChange}
+          />
+        </Section>
+      </FieldFrame>
+      {field.value === 'handed_to_other' && (
+        <>
+          <TextField
+            control={control}
+            name="recipientName"
+            label={t('tasks.visit.recipientName')}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="recipientCapacity"
+            label={t('tasks.visit.recipientCapacity')}
+            hint={t('tasks.visit.capacityHint')}
+          />
+        </>
+      )}
+    </>
+  );
+}

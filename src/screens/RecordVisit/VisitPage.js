@@ -1,0 +1,118 @@
+/** @import { TaskView } from '../../data/core/task-view.js' */
+/** @import { useStoredVisit } from './useVisitDraft' */
+import { mdiCheck } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { awaitsCheckIn, statusesAfterVisit, usualStatusAfter } from '../../../domain/task-steps.js';
+import { Callout, ErrorCallout } from '../../components/Callout';
+import { DiscardDialog } from '../../components/ConfirmDialog';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { showRefusal } from '../../components/form/showRefusal';
+import { TextField } from '../../components/form/TextField';
+import { showMessage } from '../../components/messages';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { useActor } from '../../data/actor';
+import { isFailure } from '../../data/failure';
+import { useRecordVisit } from '../../data/task-changes';
+import { useT } from '../../i18n/translate';
+import { useBackToTask } from '../TaskDetail/useBackToTask';
+import { useOfficeTime } from '../TaskDetail/useOfficeTime';
+import { OutcomeFields } from './OutcomeFields';
+import { PhotosField } from './PhotosField';
+import { useVisitDraft } from './useVisitDraft';
+
+/** @param {{ task: TaskView, stored: ReturnType<typeof useStoredVisit> }} props */
+export function VisitPage({ task, stored }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const backToTask = useBackToTask(task.id);
+  const actor = useActor();
+  const now = useOfficeTime();
+  const record = useRecordVisit();
+  const { form, saveNow, startOver } = useVisitDraft(stored);
+  const { control } = form;
+  const { errors, isSubmitting } = useFormState({ control });
+  const [outcome, chosen] = useWatch({ control, name: ['outcome', 'next'] });
+  const [isDiscarding, setDiscarding] = useState(false);
+
+  const statuses = statusesAfterVisit(task, actor, now);
+  const wanted = chosen ?? usualStatusAfter(task.status, outcome);
+  const nextStatus = statuses.find((status) => status === wanted);
+  const next = nextStatus ?? 'keep';
+  const checkIn = {
+    label: t('tasks.step.check_in'),
+    onPress: () => navigation.navigate('CheckIn', { id: task.id }),
+  };
+
+  const save = form.handleSubmit(async ({ photos, next: _chosen, ...visit }) => {
+    try {
+      await record.mutateAsync({ task, visit, photos, nextStatus });
+    } catch (failure) {
+      const lacksNote = isFailure(failure, 'refused') && failure.code === 'note_required';
+      return showRefusal(form, lacksNote ? { code: failure.code, field: 'note' } : failure);
+    }
+    await stored.discard();
+    showMessage(t('tasks.visit.saved'));
+    backToTask();
+  });
+
+  return (
+    <Screen
+      title={t('tasks.step.visit')}
+      subtitle={[task.caseReference, task.debtorName].filter(Boolean).join(' · ')}
+      mainAction={{
+        label: t(`tasks.visit.save.${next}`),
+        icon: mdiCheck,
+        loading: isSubmitting || record.isSuccess,
+        onPress: save,
+      }}
+      footer={
+        <>
+          <ErrorCallout error={errors.root} />
+          {statuses.length > 0 && (
+            <FieldFrame label={t('tasks.visit.next')}>
+              <Segments
+                label={t('tasks.visit.next')}
+                options={[
+                  { value: 'keep', label: t('tasks.visit.keep') },
+                  ...statuses.map((value) => ({ value, label: t(`common.taskStatus.${value}`) })),
+                ]}
+                value={next}
+                onChange={(value) => form.setValue('next', value)}
+              />
+            </FieldFrame>
+          )}
+        </>
+      }
+    >
+      {stored.failed && <Callout tone="danger">{t('tasks.visit.draftNotKept')}</Callout>}
+      {stored.draft && (
+        <Callout action={{ label: t('tasks.visit.discard'), onPress: () => setDiscarding(true) }}>
+          {t('tasks.visit.restored')}
+        </Callout>
+      )}
+      {awaitsCheckIn(task, actor, now) && (
+        <Callout action={checkIn}>{t('tasks.visit.checkInFirst')}</Callout>
+      )}
+      <OutcomeFields form={form} />
+      <TextField
+        control={control}
+        name="note"
+        label={t('tasks.detail.note')}
+        hint={next === 'blocked' ? t('tasks.detail.blockWhy') : undefined}
+        multiline
+      />
+      <PhotosField form={form} taskId={task.id} saveDraft={saveNow} />
+      <DiscardDialog
+        visible={isDiscarding}
+        onKeep={() => setDiscarding(false)}
+        onDiscard={() => {
+          setDiscarding(false);
+          startOver();
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,131 @@
+/** @import { Point } from '../../../domain/check-in.js' */
+/** @import { TaskView } from '../../data/core/task-view.js' */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { mdiCrosshairsGps, mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
+import { useForm, useWatch } from 'react-hook-form';
+import { ActivityIndicator } from 'react-native-paper';
+import { distanceM, judgeFix, positionOf } from '../../../domain/check-in.js';
+import { coordinates, readCoordinates, writeCoordinates } from '../../../domain/coordinates.js';
+import { liftLocationInput } from '../../../domain/task-inputs.js';
+import { ActionButton } from '../../components/ActionButton';
+import { TextField } from '../../components/form/TextField';
+import { FormDialog } from '../../components/FormDialog';
+import { showMessage } from '../../components/messages';
+import { Muted } from '../../components/Muted';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useCheckWords } from '../../components/timeline/useCheckWords';
+import { useCorrectPosition } from '../../data/task-management';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { LocationProblem, useLocator } from '../CheckIn/useLocator';
+import { useOpenMap } from './useOpenMap';
+
+const SHOWN_CHECKS = 3;
+const positionForm = liftLocationInput.extend({ coordinates });
+
+/**
+ * The latest check-ins that failed only for their distance: the others do not tell where anyone stood.
+ * @param {TaskView} task
+ */
+const usableChecks = (task) =>
+  task.events
+    .flatMap(({ check, ...event }) => {
+      const point = check && !check.passed && !check.voided && positionOf(check);
+      if (!point || check.failure === 'mocked') return [];
+      const isAccurate = judgeFix({ ...point, accuracyM: check.accuracyM }, point).passed;
+      return isAccurate ? [{ ...event, check, point }] : [];
+    })
+    .slice(-SHOWN_CHECKS)
+    .reverse();
+
+/** @param {{ task: TaskView, onDismiss: () => void }} props */
+export function PositionDialog({ task, onDismiss }) {
+  const t = useT();
+  const format = useFormat();
+  const { distance, figures } = useCheckWords();
+  const openMap = useOpenMap();
+  const locator = useLocator();
+  const correct = useCorrectPosition();
+  const form = useForm({
+    resolver: zodResolver(positionForm),
+    defaultValues: { coordinates: '', reason: '' },
+  });
+  const { control } = form;
+  const from = positionOf(task.address);
+  const to = readCoordinates(useWatch({ control, name: 'coordinates' }));
+
+  /** @param {Point} point */
+  const fill = (point) =>
+    form.setValue('coordinates', writeCoordinates(point), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+
+  async function fillFromHere() {
+    const fix = await locator.locate();
+    if (!fix) return;
+    if (judgeFix(fix, fix).passed) fill(fix);
+    else form.setError('coordinates', { message: 'location_inaccurate' });
+  }
+
+  /** @param {{ coordinates: Point, reason: string }} values */
+  async function save({ coordinates: point, reason }) {
+    await correct.mutateAsync({ id: task.id, ...point, reason });
+    showMessage(t('tasks.waysOut.corrected'));
+  }
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('tasks.waysOut.correct')}
+      submitLabel={t('common.save')}
+      onSubmit={save}
+      onDismiss={onDismiss}
+    >
+      <Muted>{t('tasks.waysOut.correctEffect')}</Muted>
+      <Section>
+        {usableChecks(task).map(({ id, user, at, check, point }) => (
+          <Row
+            key={id}
+            icon={mdiMapMarkerRemoveOutline}
+            title={t('tasks.waysOut.fromCheck', { name: format.person(user) })}
+            description={`${format.dateTime(at)} · ${figures(check)}`}
+            trailing={null}
+            onPress={() => fill(point)}
+          />
+        ))}
+        <Row
+          icon={mdiCrosshairsGps}
+          title={t('tasks.waysOut.fromHere')}
+          disabled={locator.isLocating}
+          trailing={
+            locator.isLocating && <ActivityIndicator aria-label={t('tasks.checkIn.locating')} />
+          }
+          onPress={fillFromHere}
+        />
+      </Section>
+      <LocationProblem problem={locator.problem} />
+      <TextField
+        control={control}
+        name="coordinates"
+        label={t('tasks.waysOut.coordinates')}
+        hint={
+          from && to
+            ? t('tasks.waysOut.moves', { distance: distance(distanceM(from, to)) })
+            : t('tasks.waysOut.coordinatesHint')
+        }
+        autoCorrect={false}
+      />
+      {to && (
+        <ActionButton
+          mode="outlined"
+          icon={mdiMapOutline}
+          label={t('tasks.waysOut.showOnMap')}
+          onPress={() => openMap(task.address.text, to)}
+        />
+      )}
+      <TextField control={control} name="reason" label={t('common.reason')} multiline />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,105 @@
+/** @import { Entry } from '../../data/core/outbox-entry.js' */
+/** @import { TaskView } from '../../data/core/task-view.js' */
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/check-in.js';
+import { isOpen } from '../../../domain/task-filter.js';
+import { Callout } from '../../components/Callout';
+import { useCheckWords } from '../../components/timeline/useCheckWords';
+import { useActor } from '../../data/actor';
+import { useFormat } from '../../i18n/format';
+import { useErrorText, useT } from '../../i18n/translate';
+import { useStoredVisit } from '../RecordVisit/useVisitDraft';
+import { useOfficeTime } from './useOfficeTime';
+
+/**
+ * A change that the server did not take. A status change lives on in the timeline, so its notice
+ * can be dismissed; anything else exists only on this device.
+ * @param {{ entry: Entry, onDismiss: () => unknown }} props
+ */
+export function RefusedNotice({ entry, onDismiss }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const navigation = useNavigation();
+  const title = errorText(entry.refusal);
+  if (entry.kind !== 'status') {
+    const action = { label: t('offline.title'), onPress: () => navigation.navigate('Unsent') };
+    return (
+      <Callout tone="danger" title={title} action={action}>
+        {t('tasks.detail.notKept')}
+      </Callout>
+    );
+  }
+  const status = t(`common.taskStatus.${entry.body.status}`);
+  return (
+    <Callout
+      tone="danger"
+      title={title}
+      action={{ label: t('offline.dismiss'), onPress: onDismiss }}
+    >
+      {t('tasks.detail.notApplied', { status })}
+    </Callout>
+  );
+}
+
+/**
+ * Where the check-in stands: held, failed or impossible.
+ * @param {{ task: TaskView }} props
+ */
+export function CheckInNotice({ task }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const format = useFormat();
+  const actor = useActor();
+  const now = useOfficeTime();
+  const { distance, figures } = useCheckWords();
+  if (!task.requiresLocation || !isOpen(task)) return null;
+  if (!positionOf(task.address)) {
+    return (
+      <Callout tone="warning" title={errorText('address_not_verified')}>
+        {t('tasks.check.noPosition')}
+      </Callout>
+    );
+  }
+
+  const checks = task.events.filter(({ check }) => check && !check.voided).reverse();
+  const pass = checks.find((event) => holdsPass([event], actor.id, now));
+  if (pass) {
+    const until = Date.parse(pass.at) + PASS_LIFETIME;
+    const title = t('tasks.check.held', { distance: distance(pass.check?.distanceM ?? 0) });
+    return (
+      <Callout tone="success" title={title}>
+        {t('tasks.check.heldUntil', { time: format.dateTime(until) })}
+      </Callout>
+    );
+  }
+  const latest = checks.at(0)?.check;
+  if (!latest || latest.passed) return null;
+  return (
+    <Callout tone="warning" title={t('tasks.check.lastFailed')}>
+      {figures(latest)}
+    </Callout>
+  );
+}
+
+/** @param {{ taskId: string }} props */
+function StoredDraft({ taskId }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const { draft } = useStoredVisit(taskId);
+  const open = () => navigation.navigate('RecordVisit', { id: taskId });
+  if (!draft) return null;
+  return (
+    <Callout
+      title={t('tasks.visit.draft')}
+      action={{ label: t('tasks.visit.continueDraft'), onPress: open }}
+    />
+  );
+}
+
+/**
+ * Reads the draft anew each time that the screen comes back into view.
+ * @param {{ taskId: string }} props
+ */
+export function DraftNotice({ taskId }) {
+  return useIsFocused() && <StoredDraft taskId={taskId} />;
+}

@@ -1,0 +1,61 @@
+/** @import { Action } from '../../components/ActionButton' */
+/** @import { PhotoEntry } from '../../data/core/outbox-entry.js' */
+/** @import { TaskView } from '../../data/core/task-view.js' */
+import { View } from 'react-native';
+import { FileGrid } from '../../components/attachments/FileGrid';
+import { Muted } from '../../components/Muted';
+import { Section } from '../../components/Section';
+import { LinkedCheck } from '../../components/timeline/LinkedCheck';
+import { TaskEventView } from '../../components/timeline/TaskEventView';
+import { useCan } from '../../data/actor';
+import { useT } from '../../i18n/translate';
+import { VisitPhotos } from '../attachments/VisitPhotos';
+import { useKeptTiles } from '../RecordVisit/useKeptTiles';
+
+/** @param {{ entries: PhotoEntry[] }} props */
+function PhotosOnThisDevice({ entries }) {
+  const tiles = useKeptTiles(entries.map((entry) => entry.photo));
+  return (
+    <FileGrid
+      tiles={tiles.map((tile, index) => ({
+        ...tile,
+        state: entries[index].refusal ? 'failed' : 'waiting',
+      }))}
+    />
+  );
+}
+
+/**
+ * Latest first, in the order in which the server received the entries.
+ * @param {{ task: TaskView, waitingPhotos: PhotoEntry[], action?: Action | false }} props
+ */
+export function Timeline({ task, waitingPhotos, action }) {
+  const t = useT();
+  const isManager = useCan('task.assign');
+  const events = [...task.events].reverse();
+  return (
+    <Section padded title={t('tasks.detail.timeline')} action={action}>
+      <View>
+        {events.map((event, index) => (
+          <TaskEventView
+            key={event.key ?? event.id}
+            event={event}
+            showsClockMark={isManager}
+            continues={index < events.length - 1}
+          >
+            {event.visit && (
+              <>
+                <LinkedCheck event={events.find(({ id }) => id === event.visit?.checkId)} />
+                {!event.unsent && <VisitPhotos taskId={task.id} visitId={event.id} />}
+                <PhotosOnThisDevice
+                  entries={waitingPhotos.filter(({ body }) => body.visitKey === event.key)}
+                />
+              </>
+            )}
+          </TaskEventView>
+        ))}
+      </View>
+      {task.shortened && <Muted>{t('tasks.detail.shortened')}</Muted>}
+    </Section>
+  );
+}

@@ -1,0 +1,11 @@
+/** @import { Point } from '../../../domain/check-in.js' */
+import { showMessage } from '../../components/messages';
+import { openMap } from '../../device/maps';
+import { useT } from '../../i18n/translate';
+
+/** @returns {(label: string, position: Point | null) => Promise<unknown>} */
+export function useOpenMap() {
+  const t = useT();
+  return (label, position) =>
+    openMap(label, position).catch(() => showMessage(t('tasks.detail.noMapsApp')));
+}

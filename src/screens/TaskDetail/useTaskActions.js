@@ -1,0 +1,103 @@
+/** @import { Step } from '../../../domain/task-steps.js' */
+/** @import { Action } from '../../components/ActionButton' */
+/** @import { TaskView } from '../../data/core/task-view.js' */
+import {
+  mdiAccountArrowRightOutline,
+  mdiCheck,
+  mdiClose,
+  mdiDoor,
+  mdiMapMarkerCheckOutline,
+  mdiPause,
+  mdiPlayOutline,
+  mdiPlus,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { recordRefusal } from '../../../domain/task-change.js';
+import { stepsOf } from '../../../domain/task-steps.js';
+import { ErrorCallout } from '../../components/Callout';
+import { useActor } from '../../data/actor';
+import { useChangeStatus } from '../../data/task-changes';
+import { useT } from '../../i18n/translate';
+import { ReassignConflict, ReassignDialog } from '../Tasks/ReassignDialog';
+import { NoteDialog } from './NoteDialog';
+import { useOfficeTime } from './useOfficeTime';
+
+/** @typedef {{ step: 'note' | 'blocked' | 'cancelled' | 'reassign', task: TaskView }} Question */
+
+/** @type {Record<Step, string>} */
+const ICONS = {
+  in_progress: mdiPlayOutline,
+  check_in: mdiMapMarkerCheckOutline,
+  visit: mdiDoor,
+  done: mdiCheck,
+  blocked: mdiPause,
+  cancelled: mdiClose,
+  reassign: mdiAccountArrowRightOutline,
+};
+
+/**
+ * The task's buttons, the dialog that one of them opened, and why the last one failed. A dialog
+ * keeps the task as it was on opening: what changes behind it has not been seen, and what was
+ * typed outlives the task's going out of sight.
+ * @param {TaskView | undefined} task
+ */
+export function useTaskActions(task) {
+  const t = useT();
+  const navigation = useNavigation();
+  const actor = useActor();
+  const now = useOfficeTime();
+  const changeStatus = useChangeStatus();
+  const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
+  const [hadConflict, setHadConflict] = useState(false);
+
+  /** @type {(step: Step | 'note', seen: TaskView) => void} */
+  function take(step, seen) {
+    changeStatus.reset();
+    setHadConflict(false);
+    if (step === 'check_in') navigation.navigate('CheckIn', { id: seen.id });
+    else if (step === 'visit') navigation.navigate('RecordVisit', { id: seen.id });
+    else if (step === 'in_progress' || step === 'done')
+      changeStatus.mutate({ task: seen, status: step });
+    else setQuestion({ step, task: seen });
+  }
+
+  /** @type {(steps: Step[], seen: TaskView) => Action[]} */
+  const actionsFor = (steps, seen) =>
+    steps.map((step) => ({
+      label: t(
+        `tasks.step.${step === 'in_progress' && seen.status === 'blocked' ? 'resume' : step}`,
+      ),
+      icon: ICONS[step],
+      destructive: step === 'cancelled',
+      loading: changeStatus.isPending && changeStatus.variables.status === step,
+      onPress: () => take(step, seen),
+    }));
+
+  const close = () => setQuestion(null);
+  const dialog =
+    question?.step === 'reassign' ? (
+      <ReassignDialog
+        tasks={[question.task]}
+        onDismiss={close}
+        onConflict={() => setHadConflict(true)}
+      />
+    ) : (
+      question && <NoteDialog purpose={question.step} task={question.task} onDismiss={close} />
+    );
+  if (!task) return { next: [], others: [], dialog };
+
+  const { next, others } = stepsOf(task, actor, now);
+  const failure = changeStatus.error && <ErrorCallout error={changeStatus.error} />;
+  return {
+    next: actionsFor(next, task),
+    others: actionsFor(others, task),
+    addNote: !recordRefusal(task, 'note', actor) && {
+      label: t('tasks.detail.addNote'),
+      icon: mdiPlus,
+      onPress: () => take('note', task),
+    },
+    problem: hadConflict ? <ReassignConflict /> : failure,
+    dialog,
+  };
+}

@@ -1,0 +1,127 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import xor from 'lodash/xor.js';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { shareOut } from '../../../domain/share-out.js';
+import { bulkTaskInput } from '../../../domain/task-inputs.js';
+import { TASK_TYPES } from '../../../domain/task-schemas.js';
+import { addDays, dateAt } from '../../../domain/time.js';
+import { Callout, ErrorCallout } from '../../components/Callout';
+import { DateTimeField } from '../../components/form/DateField';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { SelectField } from '../../components/form/SelectField';
+import { showRefusal } from '../../components/form/showRefusal';
+import { SwitchField } from '../../components/form/SwitchField';
+import { showMessage } from '../../components/messages';
+import { PersonChoices } from '../../components/PersonChoices';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { QueryState } from '../../components/States';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useCouncil } from '../../data/actor';
+import { usePeople } from '../../data/people';
+import { useCreateTasks } from '../../data/task-management';
+import { useT } from '../../i18n/translate';
+import { useOfficeTime } from '../TaskDetail/useOfficeTime';
+import { AddressWarnings, ChosenCases } from './ChosenCases';
+
+const USUAL_DAYS = 7;
+const assignmentForm = bulkTaskInput.omit({ caseIds: true });
+
+/** @param {{ cases: Case[], leftOut: number }} props */
+export function AssignmentForm({ cases, leftOut }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const today = dateAt(useOfficeTime(), useCouncil().timeZone);
+  const people = usePeople();
+  const create = useCreateTasks();
+  const form = useForm({
+    resolver: zodResolver(assignmentForm),
+    defaultValues: {
+      assigneeIds: [],
+      type: 'service',
+      dueAt: addDays(today, USUAL_DAYS),
+      requiresLocation: false,
+    },
+  });
+  const { control } = form;
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  const { field: assignees } = useController({ control, name: 'assigneeIds' });
+  const requiresLocation = useWatch({ control, name: 'requiresLocation' });
+  const guard = useLeaveGuard(isDirty);
+
+  const count = cases.length;
+  const several = count > 1;
+  const caseIds = cases.map(({ id }) => id);
+  const shares = shareOut(caseIds, assignees.value);
+
+  /** @param {string} id */
+  function shareOf(id) {
+    const share = shares.find(({ assigneeId }) => assigneeId === id);
+    return share && t('tasks.form.cases', { count: share.caseIds.length });
+  }
+
+  const save = form.handleSubmit(async (values) => {
+    try {
+      await create.mutateAsync({ ...values, caseIds });
+    } catch (failure) {
+      return showRefusal(form, failure);
+    }
+    guard.allowLeaving();
+    showMessage(t('tasks.form.created', { count }));
+    const tasks = { screen: 'Tasks', params: { due: 'open' } };
+    if (several) navigation.dispatch(StackActions.popTo('Tabs', tasks));
+    else navigation.goBack();
+  });
+
+  const lacksAssignee = errors.assigneeIds && assignees.value.length === 0;
+  const error = lacksAssignee ? 'assignee_required' : (errors.assigneeIds ?? errors.root);
+  return (
+    <Screen
+      title={t('tasks.form.title', { count })}
+      mainAction={{
+        label: t('tasks.form.create', { count }),
+        loading: isSubmitting || create.isSuccess,
+        onPress: save,
+      }}
+      footer={error && <ErrorCallout error={error} />}
+    >
+      <ChosenCases cases={cases} />
+      {leftOut > 0 && (
+        <Callout tone="warning">{t('tasks.form.leftOut', { count: leftOut })}</Callout>
+      )}
+      <SelectField
+        control={control}
+        name="type"
+        label={t('tasks.type')}
+        options={TASK_TYPES.map((value) => ({ value, label: t(`common.taskType.${value}`) }))}
+      />
+      <DateTimeField control={control} name="dueAt" label={t('tasks.due')} min={today} />
+      <SwitchField
+        control={control}
+        name="requiresLocation"
+        label={t('tasks.form.requiresLocation')}
+        hint={t('tasks.form.requiresLocationHint')}
+      />
+      {requiresLocation && <AddressWarnings cases={cases} />}
+      <FieldFrame label={t(several ? 'tasks.form.shareBetween' : 'tasks.form.assignTo')}>
+        <Section>
+          <QueryState query={people}>
+            {(everyone) => (
+              <PersonChoices
+                label={t('tasks.form.assignTo')}
+                people={everyone}
+                several={several}
+                chosenIds={assignees.value}
+                onChoose={(id) => assignees.onChange(several ? xor(assignees.value, [id]) : [id])}
+                remark={shareOf}
+              />
+            )}
+          </QueryState>
+        </Section>
+      </FieldFrame>
+      {guard.dialog}
+    </Screen>
+  );
+}

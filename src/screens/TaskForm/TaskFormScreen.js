@@ -1,0 +1,35 @@
+import { mdiFolderSearchOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { isCaseActive } from '../../../domain/case-rules.js';
+import { Screen } from '../../components/Screen';
+import { EmptyState, QueryState } from '../../components/States';
+import { useChosenCases } from '../../data/chosen-cases';
+import { useT } from '../../i18n/translate';
+import { AssignmentForm } from './AssignmentForm';
+
+/** @param {{ route: { params?: { caseId?: string, caseIds?: string[] } } }} props */
+export function TaskFormScreen({ route }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const { caseId, caseIds = caseId ? [caseId] : [] } = route.params ?? {};
+  const ids = [...new Set(caseIds)];
+  const query = useChosenCases(ids);
+  const cases = query.data?.filter(({ status }) => isCaseActive(status)) ?? [];
+  if (cases.length > 0) return <AssignmentForm cases={cases} leftOut={ids.length - cases.length} />;
+
+  const openRecords = () => navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
+  return (
+    <Screen title={t('tasks.form.title', { count: ids.length || 1 })}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon={mdiFolderSearchOutline}
+            title={t('tasks.form.noCase')}
+            body={t('tasks.form.noCaseHint')}
+            action={{ label: t('tasks.form.openRecords'), onPress: openRecords }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

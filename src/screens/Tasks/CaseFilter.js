@@ -1,0 +1,69 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { TaskFilter } from '../../../domain/task-inputs.js' */
+import { mdiChevronDown, mdiMagnify } from '@mdi/js';
+import uniqBy from 'lodash/uniqBy.js';
+import { useState } from 'react';
+import { AppDialog } from '../../components/AppDialog';
+import { FilterChip, RemovableChip } from '../../components/Filters';
+import { Row } from '../../components/Row';
+import { SearchBox } from '../../components/SearchBox';
+import { EmptyState, ErrorState, Loading } from '../../components/States';
+import { useRecord } from '../../data/records';
+import { useTasks } from '../../data/tasks';
+import { useT } from '../../i18n/translate';
+
+/**
+ * Offers the cases that have tasks in this scope, so that no choice leads to an empty list.
+ * @param {{ scope: TaskFilter['scope'], onChoose: (caseId: string) => void, onDismiss: () => void }} props
+ */
+function CaseDialog({ scope, onChoose, onDismiss }) {
+  const t = useT();
+  const [q, setQ] = useState('');
+  const { items, isPending, error, refetch } = useTasks({ scope, q });
+
+  function nothingToShow() {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    return isPending ? <Loading /> : <EmptyState icon={mdiMagnify} title={t('tasks.noCase')} />;
+  }
+
+  return (
+    <AppDialog
+      rows
+      title={t('tasks.case')}
+      header={<SearchBox label={t('tasks.search')} value={q} onChange={setQ} />}
+      onDismiss={onDismiss}
+    >
+      {items.length === 0 && nothingToShow()}
+      {uniqBy(items, 'caseId').map(({ caseId, caseReference, debtorName, address }) => (
+        <Row
+          key={caseId}
+          title={caseReference}
+          description={debtorName ?? address.text}
+          trailing={null}
+          onPress={() => {
+            onDismiss();
+            onChoose(caseId);
+          }}
+        />
+      ))}
+    </AppDialog>
+  );
+}
+
+/** @param {{ filter: TaskFilter, onChange: (caseId: string | undefined) => void }} props */
+export function CaseFilter({ filter: { caseId, scope }, onChange }) {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  /** @type {ReturnType<typeof useRecord<Case>>} */
+  const chosen = useRecord('cases', caseId);
+  if (caseId) {
+    const label = chosen.data?.reference ?? t('tasks.case');
+    return <RemovableChip label={label} onRemove={() => onChange(undefined)} />;
+  }
+  return (
+    <>
+      <FilterChip label={t('tasks.case')} icon={mdiChevronDown} onPress={() => setOpen(true)} />
+      {open && <CaseDialog scope={scope} onChoose={onChange} onDismiss={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+/** @import { TaskFilter } from '../../../domain/task-inputs.js' */
+/** @import { ChangeFilter } from './useTaskFilter' */
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DUE_FILTERS } from '../../../domain/task-inputs.js';
+import { TASK_STATUSES, TASK_TYPES } from '../../../domain/task-schemas.js';
+import { DateRangePicker } from '../../components/DatePickers';
+import { FilterBar, FilterMenu } from '../../components/Filters';
+import { SearchBox } from '../../components/SearchBox';
+import { Segments } from '../../components/Segments';
+import { space } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useCan } from '../../data/actor';
+import { usePeople } from '../../data/people';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { CaseFilter } from './CaseFilter';
+
+/** @typedef {{ filter: TaskFilter, onChange: ChangeFilter }} Props */
+
+/** @param {Props} props */
+function DueFilter({ filter: { due, dueFrom, dueTo }, onChange }) {
+  const t = useT();
+  const format = useFormat();
+  const [picking, setPicking] = useState(false);
+  const from = dueFrom ?? dueTo;
+  const range = from ? { from, to: dueTo ?? from } : null;
+  const presets = DUE_FILTERS.map((value) => ({ value, label: t(`tasks.dueFilter.${value}`) }));
+  const dates = range ? format.range(range) : t('tasks.dueFilter.range');
+  return (
+    <>
+      <FilterMenu
+        label={t('tasks.due')}
+        options={[...presets, { value: 'range', label: dates }]}
+        value={range ? 'range' : due}
+        onChange={(value) =>
+          value === 'range'
+            ? setPicking(true)
+            : onChange({ due: value, dueFrom: undefined, dueTo: undefined })
+        }
+      />
+      {picking && (
+        <DateRangePicker
+          title={t('tasks.due')}
+          range={range}
+          onPick={(picked) => onChange({ due: undefined, dueFrom: picked.from, dueTo: picked.to })}
+          onDismiss={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** @param {Props} props */
+function AssigneeFilter({ filter: { assigneeId }, onChange }) {
+  const t = useT();
+  const people = usePeople().data ?? [];
+  const options = people.map(({ id, fullName, openTasks }) => ({
+    value: id,
+    label: fullName,
+    description: t('tasks.people.load', { count: openTasks }),
+  }));
+  // Someone who was deactivated is no longer listed, but their tasks still are.
+  const isUnlisted = assigneeId && !people.some(({ id }) => id === assigneeId);
+  const unlisted = isUnlisted ? [{ value: assigneeId, label: t('tasks.people.unlisted') }] : [];
+  return (
+    <FilterMenu
+      label={t('tasks.assignee')}
+      options={[...unlisted, ...options]}
+      value={assigneeId}
+      onChange={(value) => onChange({ assigneeId: value })}
+    />
+  );
+}
+
+/** @param {Props} props */
+export function TaskFilters({ filter, onChange }) {
+  const t = useT();
+  const isWide = useIsWide();
+  const seesOffice = useCan('task.view_all');
+
+  const search = (
+    <View style={[styles.search, isWide && styles.sideBySide]}>
+      {seesOffice && (
+        <View style={isWide && styles.scope}>
+          <Segments
+            label={t('tasks.whose')}
+            options={[
+              { value: 'mine', label: t('common.mine') },
+              { value: 'office', label: t('common.office') },
+            ]}
+            value={filter.scope}
+            onChange={(scope) => onChange({ scope, assigneeId: undefined })}
+          />
+        </View>
+      )}
+      <View style={isWide && styles.fill}>
+        <SearchBox
+          label={t('tasks.search')}
+          value={filter.q ?? ''}
+          onChange={(q) => onChange({ q: q || undefined })}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <FilterBar search={search}>
+      <DueFilter filter={filter} onChange={onChange} />
+      <FilterMenu
+        label={t('tasks.status')}
+        options={TASK_STATUSES.map((value) => ({ value, label: t(`common.taskStatus.${value}`) }))}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <FilterMenu
+        label={t('tasks.type')}
+        options={TASK_TYPES.map((value) => ({ value, label: t(`common.taskType.${value}`) }))}
+        value={filter.type}
+        onChange={(type) => onChange({ type })}
+      />
+      <CaseFilter filter={filter} onChange={(caseId) => onChange({ caseId })} />
+      {filter.scope === 'office' && <AssigneeFilter filter={filter} onChange={onChange} />}
+    </FilterBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  scope: { width: 280 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,128 @@
+import {
+  mdiAccountArrowRightOutline,
+  mdiCheckboxMultipleMarkedOutline,
+  mdiClipboardCheckOutline,
+  mdiMagnify,
+  mdiTrayArrowDown,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { isFinished } from '../../../domain/task-filter.js';
+import { IconAction } from '../../components/ActionButton';
+import { Muted } from '../../components/Muted';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { TaskSummary } from '../../components/TaskSummary';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useSelection } from '../../components/useSelection';
+import { useCan } from '../../data/actor';
+import { useTasks } from '../../data/tasks';
+import { useT } from '../../i18n/translate';
+import { ReassignConflict, ReassignDialog } from './ReassignDialog';
+import { TaskFilters } from './TaskFilters';
+import { useTaskFilter } from './useTaskFilter';
+
+// A new page or a tick redraws only the rows whose task changed.
+const TaskLine = memo(TaskSummary);
+
+export function TasksScreen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const assigns = useCan('task.assign');
+  const exports = useCan('data.export');
+  const { filter, isNarrowed, change, clear } = useTaskFilter();
+  const list = useTasks(filter);
+  const selection = useSelection();
+  const [reassigning, setReassigning] = useState(/** @type {'open' | 'conflict' | null} */ (null));
+
+  const isOffice = filter.scope === 'office';
+  const ticked = new Set(selection.ids);
+  const selected = list.items.filter(({ id }) => ticked.has(id));
+  const movable = selected.filter(({ status }) => !isFinished(status));
+  const leftOut = selected.length - movable.length;
+
+  function stopSelecting() {
+    selection.stop();
+    setReassigning(null);
+  }
+
+  const empty = isNarrowed
+    ? {
+        icon: mdiMagnify,
+        title: t('tasks.noMatch'),
+        body: t('tasks.noMatchHint'),
+        action: { label: t('common.clearFilters'), onPress: clear },
+      }
+    : {
+        icon: mdiClipboardCheckOutline,
+        title: t('tasks.empty'),
+        body: t(isOffice && assigns ? 'tasks.emptyOfficeHint' : 'tasks.emptyHint'),
+      };
+
+  const tools = (
+    <>
+      {assigns && (
+        <IconAction
+          icon={mdiCheckboxMultipleMarkedOutline}
+          label={t('tasks.selectTasks')}
+          onPress={selection.start}
+        />
+      )}
+      {exports && (
+        <IconAction
+          icon={mdiTrayArrowDown}
+          label={t('finance.export.title')}
+          onPress={() => navigation.navigate('Export', { scope: 'tasks' })}
+        />
+      )}
+    </>
+  );
+
+  const whileSelecting = selection.active && {
+    title: t('common.selected', { count: selected.length }),
+    actions: null,
+    secondaryAction: { label: t('common.cancel'), onPress: stopSelecting },
+    mainAction: {
+      label: t('tasks.step.reassign'),
+      icon: mdiAccountArrowRightOutline,
+      disabled: movable.length === 0,
+      onPress: () => setReassigning('open'),
+    },
+    footer: (
+      <>
+        {reassigning === 'conflict' && <ReassignConflict />}
+        {leftOut > 0 && <Muted>{t('tasks.finishedLeftOut', { count: leftOut })}</Muted>}
+      </>
+    ),
+  };
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={t('tasks.title')}
+      actions={tools}
+      onRefresh={list.refetch}
+      {...whileSelecting}
+    >
+      <TaskFilters filter={filter} onChange={change} />
+      <PagedList
+        list={list}
+        renderItem={(task) => <TaskLine task={task} showAssignee={isOffice} columns={isWide} />}
+        onOpen={({ id }) => navigation.navigate('TaskDetail', { id })}
+        empty={empty}
+        selection={assigns && selection}
+        rowTestID="task-row"
+      />
+      {reassigning === 'open' && (
+        <ReassignDialog
+          tasks={movable}
+          onDismiss={() => setReassigning(null)}
+          onReassigned={stopSelecting}
+          onConflict={() => setReassigning('conflict')}
+        />
+      )}
+    </Screen>
+  );
+}
