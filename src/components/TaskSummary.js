@@ -12,6 +12,27 @@ import { space } from './theme/theme';
 import { useNow } from './useNow';
 
 /**
+ * The chips that stand beside a task's status.
+ * @param {{ task: Task & { unsent?: unknown } }} props
+ */
+export function TaskMarks({ task }) {
+  const t = useT();
+  const now = useNow();
+  const stranded = !isFinished(task.status) && !isCaseActive(task.caseStatus);
+  return (
+    <>
+      {isOverdue(task, now) && (
+        <StatusChip tone="danger" icon={mdiClockAlertOutline} label={t('common.overdue')} />
+      )}
+      {stranded && <StatusChip tone="neutral" label={t('common.caseClosed')} />}
+      {task.unsent ? (
+        <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
+      ) : null}
+    </>
+  );
+}
+
+/**
  * What a row says about a task, wherever tasks are listed.
  * @param {object} props
  * @param {Task & { unsent?: unknown }} props.task
@@ -21,9 +42,7 @@ import { useNow } from './useNow';
 export function TaskSummary({ task, showAssignee, columns }) {
   const t = useT();
   const format = useFormat();
-  const now = useNow();
   const type = t(`common.taskType.${task.type}`);
-  const stranded = !isFinished(task.status) && !isCaseActive(task.caseStatus);
 
   const what = (
     <Text variant="titleMedium" style={columns ? undefined : styles.fill}>
@@ -35,17 +54,7 @@ export function TaskSummary({ task, showAssignee, columns }) {
   const when = <Text variant="bodyMedium">{format.due(task.dueAt)}</Text>;
   const assignee = showAssignee && <Muted>{format.person(task.assignee)}</Muted>;
   const status = <TaskStatusChip status={task.status} />;
-  const marks = (
-    <>
-      {isOverdue(task, now) && (
-        <StatusChip tone="danger" icon={mdiClockAlertOutline} label={t('common.overdue')} />
-      )}
-      {stranded && <StatusChip tone="neutral" label={t('common.caseClosed')} />}
-      {task.unsent ? (
-        <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
-      ) : null}
-    </>
-  );
+  const marks = <TaskMarks task={task} />;
 
   if (columns) {
     return (

@@ -1,3 +1,4 @@
+/** @import { DefaultValues } from 'react-hook-form' */
 /** @import { TaskStatus } from '../../../domain/task-schemas.js' */
 /** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -17,7 +18,7 @@ const visitForm = visitInput.safeExtend({
   next: /** @type {z.ZodType<NextStatus | null, NextStatus | null>} */ (z.custom()),
 });
 
-/** @typedef {Partial<z.input<typeof visitForm>>} VisitDraft */
+/** @typedef {DefaultValues<z.input<typeof visitForm>>} VisitDraft */
 
 /** @type {VisitDraft} */
 const BLANK = { recipientName: '', recipientCapacity: '', note: '', photos: [], next: null };
