@@ -1,4 +1,3 @@
-/* global caches, self */
 // Lets the web app open without a network. The page fills the cache (src/device/keep-app-files.web.js)
 // with the app's own files only: no answer of the API ever passes through here.
 

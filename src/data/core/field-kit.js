@@ -1,4 +1,4 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { CaseDetail } from '../../../domain/case-detail.js' */
 /** @import { Author } from '../../../domain/task-change.js' */
 /** @import { Http } from './http.js' */
 /** @import { ServerClock } from './server-clock.js' */
@@ -17,7 +17,7 @@ import { prefixOf } from './storage.js';
 /** Together half of Android's default 6 MB, and within a browser's 5 MB. */
 const BUDGET_BYTES = { tasks: 1_800_000, cases: 1_200_000 };
 
-/** @type {(a: Case, b: Case) => number} */
+/** @type {(a: CaseDetail, b: CaseDetail) => number} */
 const activeFirst = (a, b) => Number(isCaseActive(b.status)) - Number(isCaseActive(a.status));
 
 /**

@@ -1,6 +1,5 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { CaseDetail } from '../../../domain/case-detail.js' */
 /** @import { TaskView } from './task-view.js' */
-import maxBy from 'lodash/maxBy.js';
 
 // What a cached record gives up when the cache is short of room, a quarter at a time.
 
@@ -20,16 +19,23 @@ export function shortenTask(task) {
 }
 
 /**
- * Drops the end of whichever of the case's lists takes the most room.
- * @param {Case} record
- * @returns {(Case & {shortened: true}) | null}
+ * @template T
+ * @param {T[]} list
+ */
+const withoutItsEnd = (list) => list.slice(0, list.length - quarterOf(list));
+
+/**
+ * Drops the oldest visits, which the tasks' own timelines also hold, then history, then tasks.
+ * @param {CaseDetail} record
+ * @returns {(CaseDetail & {shortened: true}) | null}
  */
 export function shortenCase(record) {
-  const lists = Object.entries(record).flatMap(([name, list]) =>
-    Array.isArray(list) && list.length > 0 ? [{ name, list }] : [],
-  );
-  const largest = maxBy(lists, ({ list }) => JSON.stringify(list).length);
-  if (!largest) return null;
-  const { name, list } = largest;
-  return { ...record, [name]: list.slice(0, -quarterOf(list)), shortened: true };
+  const { tasks, history } = record;
+  const shorter = { ...record, shortened: /** @type {const} */ (true) };
+  if (tasks.some(({ visits }) => visits.length > 0)) {
+    const withFewerVisits = tasks.map((task) => ({ ...task, visits: withoutItsEnd(task.visits) }));
+    return { ...shorter, tasks: withFewerVisits };
+  }
+  if (history.length > 0) return { ...shorter, history: withoutItsEnd(history) };
+  return tasks.length > 0 ? { ...shorter, tasks: withoutItsEnd(tasks) } : null;
 }
