@@ -56,7 +56,7 @@ const finish = (context, job, outcome) =>
       .where('id', '=', job.id)
       .returning('status')
       .executeTakeFirst();
-    // The row is gone if its owner's data was deleted meanwhile.
+    // The row is gone if someone's data was deleted meanwhile.
     const removeAt = kept?.status === 'ready' ? expiresAt : now;
     await enqueue(transaction, REMOVE_FILE_JOB, job.fileKey, removeAt);
   });

@@ -28,6 +28,6 @@ export async function* pagesOf({ databaseUrl, databaseFile }, order) {
       last = page.last;
     } while (last);
   } finally {
-    await thread.destroy();
+    await thread.run(null, { name: 'close' }).finally(() => thread.destroy());
   }
 }

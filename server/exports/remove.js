@@ -4,13 +4,13 @@ import { enqueue } from '../jobs/queue.js';
 export const REMOVE_FILE_JOB = 'export.remove_file';
 
 /**
- * Removes a person's exports in one council. Their files go right after the commit.
- * @type {(transaction: Transaction, councilId: string, userId: string) => Promise<void>}
+ * Removes all of a council's exports, since any of them may name a person whose data is being
+ * deleted. The files go right after the commit.
+ * @type {(transaction: Transaction, councilId: string) => Promise<void>}
  */
-export async function removeExportsOf(transaction, councilId, userId) {
+export async function removeExportsOf(transaction, councilId) {
   const removed = await transaction.db
     .deleteFrom('exports')
-    .where('userId', '=', userId)
     .where('councilId', '=', councilId)
     .returning('fileKey')
     .execute();

@@ -4,7 +4,9 @@ import { workerData } from 'piscina';
 import { openDatabase } from '../db/dialect.js';
 import { writePage } from './sheet.js';
 
-const { db } = openDatabase(workerData, { readOnly: true });
+const database = openDatabase(workerData, { readOnly: true });
+
+export const close = () => database.close();
 
 const SHEETS = {
   finance: () => import('./sheets/finance.js'),
@@ -16,6 +18,6 @@ const SHEETS = {
 export async function nextPage({ order, last }) {
   const { openSheet } = await SHEETS[order.scope]();
   /** @type {Sheet<any>} */
-  const sheet = openSheet(db, order);
+  const sheet = openSheet(database.db, order);
   return writePage(sheet, order.dialect, last);
 }
