@@ -1,6 +1,7 @@
 /** @import { CaseStatus } from './case-schemas.js' */
 /** @import { LineKind } from './finance-schemas.js' */
 import { isCaseActive } from './case-rules.js';
+import { LINE_KINDS } from './finance-schemas.js';
 
 /** The total that each kind of line adds to. */
 export const TOTAL_OF_KIND = /** @type {const} */ ({
@@ -8,6 +9,14 @@ export const TOTAL_OF_KIND = /** @type {const} */ ({
   cost: 'costs',
   collection: 'collected',
 });
+
+/** The totals in the order that reports show them. */
+export const MEASURES = /** @type {const} */ (['billed', 'collected', 'costs']);
+
+/** @typedef {(typeof MEASURES)[number]} Measure */
+
+/** @param {Measure} measure */
+export const kindOf = (measure) => LINE_KINDS.find((kind) => TOTAL_OF_KIND[kind] === measure);
 
 /**
  * What a line adds to the debt on its case.

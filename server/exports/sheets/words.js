@@ -69,7 +69,7 @@ const fr = {
   billed: 'Facturé',
   costs: 'Frais',
   collected: 'Encaissé',
-  reverses: 'Contre-passe',
+  reverses: 'Extourne de',
   reason: 'Motif',
   yes: 'Oui',
   no: 'Non',

@@ -1,4 +1,23 @@
 /** @import { AppRoute } from '../routeTable' */
+import { mdiChartBox, mdiChartBoxOutline } from '@mdi/js';
+import { ExportScreen } from '../../screens/Export/ExportScreen';
+import { FinanceLinesScreen } from '../../screens/Finance/FinanceLinesScreen';
+import { FinanceScreen } from '../../screens/Finance/FinanceScreen';
 
 /** @type {AppRoute[]} */
-export const financeRoutes = [];
+export const financeRoutes = [
+  {
+    name: 'Finance',
+    path: 'finance',
+    component: FinanceScreen,
+    needs: ['finance.view'],
+    tab: { label: 'finance.title', icon: mdiChartBoxOutline, activeIcon: mdiChartBox },
+  },
+  {
+    name: 'FinanceLines',
+    path: 'finance/lines',
+    component: FinanceLinesScreen,
+    needs: ['finance.view'],
+  },
+  { name: 'Export', path: 'export', component: ExportScreen, needs: ['data.export'] },
+];

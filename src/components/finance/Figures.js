@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { useFormat } from '../../i18n/format';
+import { Muted } from '../Muted';
+import { space, useAppTheme } from '../theme/theme';
+
+/** @typedef {{ label: string, amount: string, onPress?: () => unknown }} Figure */
+
+/**
+ * Amounts under their names, in ruled cells. A cell too narrow for its amount takes the whole line.
+ * @param {{ figures: Figure[], perLine: number, large?: boolean }} props
+ */
+export function Figures({ figures, perLine, large }) {
+  const format = useFormat();
+  const { colors } = useAppTheme();
+  /** @type {import('react-native').ViewStyle} */
+  const cell = { minWidth: `${100 / perLine}%`, borderColor: colors.outlineVariant };
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, amount, onPress }) => {
+        const written = format.amount(amount);
+        const largeVariant = perLine > 2 || written.length < 12 ? 'headlineSmall' : 'titleLarge';
+        const content = (
+          <View style={styles.content}>
+            <Muted>{label}</Muted>
+            <Text
+              variant={large ? largeVariant : 'bodyLarge'}
+              style={large && { color: colors.primary }}
+            >
+              {written}
+            </Text>
+          </View>
+        );
+        return (
+          <View key={label} style={[styles.cell, cell]} testID={`figure-${label}`}>
+            {onPress ? (
+              <TouchableRipple role="button" aria-label={`${label}: ${written}`} onPress={onPress}>
+                {content}
+              </TouchableRipple>
+            ) : (
+              content
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The outer rules slip under the section's own border.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1, marginBottom: -1 },
+  cell: { flexGrow: 1, maxWidth: '100%', borderRightWidth: 1, borderBottomWidth: 1 },
+  content: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
+});

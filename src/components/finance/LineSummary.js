@@ -1,0 +1,41 @@
+/** @import { FinanceLine } from '../../../domain/finance-schemas.js' */
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { Muted } from '../Muted';
+import { Restricted } from '../Restricted';
+import { StatusChip } from '../StatusChip';
+import { space } from '../theme/theme';
+
+/**
+ * What a row says of one finance line.
+ * @param {{ line: FinanceLine, showCase?: boolean }} props
+ */
+export function LineSummary({ line, showCase }) {
+  const t = useT();
+  const format = useFormat();
+  const kind = t(`finance.${line.reversesId ? 'reversalOf' : 'kind'}.${line.kind}`);
+  const facts = [showCase && kind, format.date(line.date), line.agent && format.person(line.agent)];
+  return (
+    <>
+      <View style={styles.top}>
+        <Text variant="titleMedium" style={styles.title}>
+          {showCase ? line.caseReference : kind}
+        </Text>
+        <Text variant="titleMedium" style={styles.amount}>
+          {format.amount(line.amount)}
+        </Text>
+      </View>
+      <Muted>{facts.filter(Boolean).join(' · ')}</Muted>
+      {line.reversesId && (line.reason === null ? <Restricted /> : <Text>{line.reason}</Text>)}
+      {line.reversedById && <StatusChip tone="neutral" label={t('finance.line.reversed')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+  amount: { fontVariant: ['tabular-nums'] },
+});

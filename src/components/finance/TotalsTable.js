@@ -1,0 +1,62 @@
+/** @import { Totals } from '../../../domain/finance-schemas.js' */
+import { StyleSheet, View } from 'react-native';
+import { Divider, Text } from 'react-native-paper';
+import { MEASURES } from '../../../domain/finance-rules.js';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { Muted } from '../Muted';
+import { Row } from '../Row';
+import { space } from '../theme/theme';
+
+/** @typedef {{ key: string, name: string, totals: Totals, onPress?: () => unknown }} TableRow */
+
+/**
+ * A chart's figures. Each name stands above its amounts, so that a phone needs no sideways scrolling.
+ * @param {{ rows: TableRow[], sum: Totals }} props
+ */
+export function TotalsTable({ rows, sum }) {
+  const t = useT();
+  const format = useFormat();
+  /** @type {TableRow[]} */
+  const allRows = [...rows, { key: 'sum', name: t('finance.total'), totals: sum }];
+  return (
+    <View>
+      <View aria-hidden style={[styles.cells, styles.heading]}>
+        {MEASURES.map((measure) => (
+          <Muted key={measure} variant="labelMedium" style={styles.cell}>
+            {t(`finance.${measure}`)}
+          </Muted>
+        ))}
+      </View>
+      {allRows.map(({ key, name, totals, onPress }) => {
+        const spoken = MEASURES.map((it) => `${t(`finance.${it}`)} ${format.amount(totals[it])}`);
+        return (
+          <View key={key}>
+            <Divider />
+            <Row
+              onPress={onPress}
+              trailing={null}
+              highlighted={!onPress}
+              accessibilityLabel={[name, ...spoken].join(', ')}
+            >
+              <Text variant="titleSmall">{name}</Text>
+              <View style={styles.cells}>
+                {MEASURES.map((measure) => (
+                  <Text key={measure} variant="bodyMedium" style={styles.cell}>
+                    {format.amount(totals[measure])}
+                  </Text>
+                ))}
+              </View>
+            </Row>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  cells: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, minWidth: '33%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,78 @@
+/** @import { ExportInput } from '../../../domain/export-schemas.js' */
+import { mdiTrayArrowDown } from '@mdi/js';
+import { useEffect, useState } from 'react';
+import { canExport, DIALECT_OF_LANGUAGE } from '../../../domain/export-rules.js';
+import { EXPORT_SCOPES, exportInput } from '../../../domain/export-schemas.js';
+import { PERIOD_PRESETS } from '../../../domain/periods.js';
+import { Callout, ErrorCallout } from '../../components/Callout';
+import { useToday } from '../../components/finance/useToday';
+import { Screen } from '../../components/Screen';
+import { useActor } from '../../data/actor';
+import { useDownloadExport, useExports, useRequestExport } from '../../data/exports';
+import { useOnline } from '../../data/reachability';
+import { useLanguage } from '../../i18n/language';
+import { useT } from '../../i18n/translate';
+import { ExportChoices } from './ExportChoices';
+import { ExportProgress } from './ExportProgress';
+import { RecentExports } from './RecentExports';
+
+/** @param {{ route: { params?: Partial<Pick<ExportInput, 'scope' | 'from' | 'to'>> } }} props */
+export function ExportScreen({ route: { params } }) {
+  const t = useT();
+  const actor = useActor();
+  const language = useLanguage();
+  const online = useOnline();
+  const scopes = EXPORT_SCOPES.filter((scope) => canExport(actor, scope));
+  const usual = PERIOD_PRESETS.last12Months(useToday());
+  const [choices, setChoices] = useState({
+    scope: scopes.find((scope) => scope === params?.scope) ?? scopes[0],
+    from: params?.from ?? usual.from,
+    to: params?.to ?? usual.to,
+    dialect: DIALECT_OF_LANGUAGE[language],
+  });
+  const problem = exportInput.safeParse(choices).error?.issues[0].message;
+
+  const exports = useExports();
+  const request = useRequestExport();
+  const download = useDownloadExport();
+  const asked = exports.data?.find(({ id }) => id === request.data?.id);
+  const readyId = asked?.status === 'ready' ? asked.id : undefined;
+  const { mutate: handOver } = download;
+  useEffect(() => {
+    if (readyId) handOver(readyId);
+  }, [readyId, handOver]);
+
+  function start() {
+    download.reset();
+    request.mutate({ ...choices, language });
+  }
+
+  const building = asked?.status === 'queued';
+  const failure = request.error ?? download.error ?? asked?.failure;
+  return (
+    <Screen
+      title={t('finance.export.title')}
+      onRefresh={exports.refetch}
+      footer={
+        (building && <ExportProgress job={asked} />) ||
+        (online && failure && <ErrorCallout error={failure} />)
+      }
+      mainAction={{
+        label: t('finance.export.submit'),
+        icon: mdiTrayArrowDown,
+        loading: request.isPending || building || download.isPending,
+        disabled: !online || Boolean(problem),
+        onPress: start,
+      }}
+    >
+      {!online && <Callout tone="warning">{t('common.connectionNeeded')}</Callout>}
+      <ExportChoices
+        scopes={scopes}
+        value={choices}
+        periodProblem={problem}
+        onChange={(change) => setChoices({ ...choices, ...change })}
+      />
+      <RecentExports jobs={exports.data ?? []} onDownload={handOver} />
+    </Screen>
+  );
+}

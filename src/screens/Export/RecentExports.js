@@ -1,0 +1,55 @@
+/** @import { ExportJob } from '../../../domain/export-schemas.js' */
+import { mdiTrayArrowDown } from '@mdi/js';
+import { IconAction } from '../../components/ActionButton';
+import { Muted } from '../../components/Muted';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { StatusChip } from '../../components/StatusChip';
+import { useFormat } from '../../i18n/format';
+import { useErrorText, useT } from '../../i18n/translate';
+import { ExportProgress } from './ExportProgress';
+
+/** @param {{ job: ExportJob }} props */
+function ExportState({ job }) {
+  const t = useT();
+  const format = useFormat();
+  const errorText = useErrorText();
+  if (job.status === 'queued') return <ExportProgress job={job} />;
+  if (!job.expiresAt) {
+    return (
+      <>
+        <StatusChip tone="danger" label={t('finance.export.failed')} />
+        <Muted>{errorText(job.failure)}</Muted>
+      </>
+    );
+  }
+  const count = job.rowsWritten;
+  const until = format.time(job.expiresAt);
+  return <Muted>{t('finance.export.ready', { count, rows: format.number(count), until })}</Muted>;
+}
+
+/** @param {{ jobs: ExportJob[], onDownload: (id: string) => void }} props */
+export function RecentExports({ jobs, onDownload }) {
+  const t = useT();
+  const format = useFormat();
+  if (jobs.length === 0) return null;
+  return (
+    <Section title={t('finance.export.recent')}>
+      {jobs.map((job) => {
+        const name = `${t(`finance.scope.${job.scope}`)}, ${format.range(job)}`;
+        const download = job.fileUrl && (
+          <IconAction
+            icon={mdiTrayArrowDown}
+            label={t('finance.export.download', { name })}
+            onPress={() => onDownload(job.id)}
+          />
+        );
+        return (
+          <Row key={job.id} title={name} trailing={download} testID="export-row">
+            <ExportState job={job} />
+          </Row>
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { AppDialog } from '../../components/AppDialog';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { PickerButton } from '../../components/form/PickerButton';
+import { PersonChoices } from '../../components/PersonChoices';
+import { QueryState } from '../../components/States';
+import { usePeople } from '../../data/people';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ value?: string | null, onChange: (agentId: string | null) => void, error: unknown }} props */
+export function AgentField({ value, onChange, error }) {
+  const t = useT();
+  const people = usePeople();
+  const [open, setOpen] = useState(false);
+  const label = t('finance.line.agent');
+
+  /** @param {string | null} agentId */
+  function choose(agentId) {
+    onChange(agentId);
+    setOpen(false);
+  }
+
+  return (
+    <FieldFrame label={label} error={error}>
+      <PickerButton
+        label={label}
+        value={people.data?.find(({ id }) => id === value)?.fullName}
+        placeholder={t('finance.noAgent')}
+        invalid={Boolean(error)}
+        onPress={() => setOpen(true)}
+      />
+      <AppDialog
+        rows
+        visible={open}
+        title={label}
+        action={Boolean(value) && { label: t('finance.noAgent'), onPress: () => choose(null) }}
+        onDismiss={() => setOpen(false)}
+      >
+        <QueryState query={people}>
+          {(all) => (
+            <PersonChoices
+              label={label}
+              people={all}
+              chosenIds={value ? [value] : []}
+              onChoose={choose}
+            />
+          )}
+        </QueryState>
+      </AppDialog>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,100 @@
+/** @import { CaseBalance, FinanceLine } from '../../../domain/finance-schemas.js' */
+import { mdiUndoVariant } from '@mdi/js';
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { reversalRefusal } from '../../../domain/finance-rules.js';
+import { ActionButton, IconAction } from '../../components/ActionButton';
+import { Figures } from '../../components/finance/Figures';
+import { LineSummary } from '../../components/finance/LineSummary';
+import { Row } from '../../components/Row';
+import { ErrorState, QueryState } from '../../components/States';
+import { space, touchTarget } from '../../components/theme/theme';
+import { useCaseBalance, useFinanceLines } from '../../data/finance';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { ReversalDialog } from './ReversalDialog';
+
+const PAGE = 10;
+
+/** @param {{ balance: CaseBalance }} props */
+function Balance({ balance }) {
+  const t = useT();
+  /** @param {keyof CaseBalance} name */
+  const figure = (name) => ({ label: t(`finance.${name}`), amount: balance[name] });
+  const parts = /** @type {const} */ (['amountDue', 'billed', 'costs', 'collected']);
+  return (
+    <>
+      <Figures
+        large
+        perLine={1}
+        figures={[figure(Number(balance.overpaid) > 0 ? 'overpaid' : 'balance')]}
+      />
+      <Divider />
+      <Figures perLine={2} figures={parts.map(figure)} />
+    </>
+  );
+}
+
+/**
+ * A case's balance, and the lines that make it.
+ * @param {{ caseId: string, canReverse: boolean }} props
+ */
+export function CaseLedger({ caseId, canReverse }) {
+  const t = useT();
+  const format = useFormat();
+  const balance = useCaseBalance(caseId);
+  const lines = useFinanceLines({ caseId, limit: PAGE });
+  const [reversing, setReversing] = useState(/** @type {FinanceLine | null} */ (null));
+  const isEmpty = !lines.isPending && !lines.error && lines.items.length === 0;
+
+  /** @param {FinanceLine} line */
+  function reverseButton(line) {
+    const label = t('finance.reversal.of', {
+      kind: t(`finance.kind.${line.kind}`),
+      amount: format.amount(line.amount),
+    });
+    return (
+      <View style={styles.reverse}>
+        {!reversalRefusal(line) && (
+          <IconAction icon={mdiUndoVariant} label={label} onPress={() => setReversing(line)} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <QueryState query={balance}>
+        {(figures) => (
+          <>
+            <Balance balance={figures} />
+            <Divider />
+            {isEmpty && <Row description={t('finance.line.none')} />}
+            {lines.items.map((line, index) => (
+              <Fragment key={line.id}>
+                {index > 0 && <Divider />}
+                <Row testID="finance-line" trailing={canReverse && reverseButton(line)}>
+                  <LineSummary line={line} />
+                </Row>
+              </Fragment>
+            ))}
+            {lines.error && <ErrorState error={lines.error} onRetry={lines.refetch} />}
+            {lines.hasMore && !lines.error && (
+              <ActionButton
+                label={t('finance.line.earlier')}
+                loading={lines.isLoadingMore}
+                onPress={lines.loadMore}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+      {reversing && <ReversalDialog line={reversing} onDismiss={() => setReversing(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reverse: { width: touchTarget, marginHorizontal: -space.sm },
+});

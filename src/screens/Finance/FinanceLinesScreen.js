@@ -1,0 +1,74 @@
+/** @import { Measure } from '../../../domain/finance-rules.js' */
+/** @import { Period } from '../../../domain/periods.js' */
+import { mdiChartBoxOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { kindOf, MEASURES } from '../../../domain/finance-rules.js';
+import { NO_AGENT } from '../../../domain/finance-schemas.js';
+import { PERIOD_PRESETS } from '../../../domain/periods.js';
+import { Figures } from '../../components/finance/Figures';
+import { LineSummary } from '../../components/finance/LineSummary';
+import { useToday } from '../../components/finance/useToday';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { space } from '../../components/theme/theme';
+import { useFinanceLines, useFinanceReport } from '../../data/finance';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+/** @typedef {Period & { agentId?: string, measure?: Measure }} LinesParams */
+
+/**
+ * The lines behind a total, a bar or a table's row.
+ * @param {{ route: { params?: Partial<LinesParams> } }} props
+ */
+export function FinanceLinesScreen({ route }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const thisMonth = PERIOD_PRESETS.thisMonth(useToday());
+  const { from, to, agentId, measure } = { ...thisMonth, ...route.params };
+  const lines = useFinanceLines({ from, to, agentId, kind: measure && kindOf(measure) });
+  const report = useFinanceReport({ from, to });
+  const ofAgent = report.data?.byAgent.find((row) => (row.agentId ?? NO_AGENT) === agentId);
+  const totals = agentId ? ofAgent : report.data;
+  const agentName = ofAgent?.agent ? format.person(ofAgent.agent) : t('finance.noAgent');
+
+  const header = totals && (
+    <Section style={styles.totals}>
+      <Figures
+        large={Boolean(measure)}
+        perLine={3}
+        figures={MEASURES.filter((it) => it === (measure ?? it)).map((it) => ({
+          label: t(`finance.${it}`),
+          amount: totals[it],
+        }))}
+      />
+    </Section>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title={ofAgent ? agentName : t('finance.lines')}
+      subtitle={format.range({ from, to })}
+      onRefresh={() => Promise.all([lines.refetch(), report.refetch()])}
+    >
+      <PagedList
+        list={lines}
+        header={header}
+        renderItem={(line) => <LineSummary line={line} showCase />}
+        onOpen={(line) => navigation.navigate('CaseDetail', { id: line.caseId })}
+        empty={{
+          icon: mdiChartBoxOutline,
+          title: t('finance.empty.title'),
+          body: t('finance.empty.body'),
+        }}
+        rowTestID="finance-line"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { margin: space.lg } });

@@ -1,0 +1,46 @@
+/** @import { Measure } from '../../../domain/finance-rules.js' */
+/** @import { FinanceReport } from '../../../domain/finance-schemas.js' */
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Figures } from '../../components/finance/Figures';
+import { Muted } from '../../components/Muted';
+import { Section } from '../../components/Section';
+import { space } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useCan } from '../../data/actor';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ report: FinanceReport }} props */
+export function PeriodTotals({ report }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const seesEveryCase = useCan('case.view_all');
+  const { from, to } = report;
+
+  /** @param {Measure} measure */
+  const figure = (measure) => ({
+    label: t(`finance.${measure}`),
+    amount: report[measure],
+    onPress: () => navigation.navigate('FinanceLines', { from, to, measure }),
+  });
+  const outstanding = { label: t('finance.outstanding'), amount: report.outstanding };
+
+  return (
+    <View style={styles.block}>
+      <Section>
+        <Figures
+          large
+          perLine={isWide ? 4 : 2}
+          figures={[figure('billed'), figure('collected'), figure('costs'), outstanding]}
+        />
+      </Section>
+      <Muted variant="bodySmall">{t('finance.outstandingMeans', { day: format.date(to) })}</Muted>
+      {!seesEveryCase && <Muted variant="bodySmall">{t('finance.ownCasesOnly')}</Muted>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ block: { gap: space.sm } });

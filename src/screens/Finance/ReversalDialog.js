@@ -1,0 +1,41 @@
+/** @import { FinanceLine } from '../../../domain/finance-schemas.js' */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { defaultReversalDate } from '../../../domain/finance-rules.js';
+import { reversalInput } from '../../../domain/finance-schemas.js';
+import { LineSummary } from '../../components/finance/LineSummary';
+import { useToday } from '../../components/finance/useToday';
+import { DateField } from '../../components/form/DateField';
+import { TextField } from '../../components/form/TextField';
+import { FormDialog } from '../../components/FormDialog';
+import { Muted } from '../../components/Muted';
+import { useReverseLine } from '../../data/finance';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ line: FinanceLine, onDismiss: () => void }} props */
+export function ReversalDialog({ line, onDismiss }) {
+  const t = useT();
+  const reverse = useReverseLine(line.id);
+  const form = useForm({
+    resolver: zodResolver(reversalInput),
+    defaultValues: { reason: '', date: defaultReversalDate(line, useToday()) },
+  });
+  const { control } = form;
+  return (
+    <FormDialog
+      form={form}
+      title={t('finance.reversal.title')}
+      submitLabel={t('finance.reversal.submit')}
+      onSubmit={(reversal) => reverse.mutateAsync(reversal)}
+      onDismiss={onDismiss}
+    >
+      <View>
+        <LineSummary line={line} />
+      </View>
+      <Muted>{t('finance.reversal.explained')}</Muted>
+      <TextField control={control} name="reason" label={t('common.reason')} multiline autoFocus />
+      <DateField control={control} name="date" label={t('finance.reversal.date')} min={line.date} />
+    </FormDialog>
+  );
+}
