@@ -185,7 +185,7 @@ export const fr = {
   },
   errors: {
     period_too_long: 'Choisissez une période de {{limit}} jours au plus, bornes comprises.',
-    agent_unknown: 'Cette personne n’est pas membre de la chambre.',
+    agent_unknown: 'Cette personne n’est pas membre de ce conseil.',
     line_already_reversed: 'Cette écriture a déjà été extournée.',
     line_is_a_reversal: 'Une extourne ne s’extourne pas. Saisissez de nouveau l’écriture.',
     reversal_before_line: 'Une extourne ne peut pas être antérieure à son écriture.',
