@@ -17,8 +17,16 @@ export const HEARTBEAT = 25_000;
 /** A refused socket closes with this number plus the HTTP status that a call would have got. */
 export const REFUSED = 4000;
 
-/** The client's first and only message. */
-export const greeting = z.object({ token: z.string(), councilId: id.optional() });
+/** The client's first and only message. `fetchedMsAgo` says how old its oldest data is. */
+export const greeting = z.object({
+  token: z.string(),
+  councilId: id.optional(),
+  fetchedMsAgo: z.number().default(0),
+});
 
 /** @typedef {(typeof TOPICS)[number]} Topic */
-/** @typedef {{ type: 'ready' | 'heartbeat' } | { type: 'hint', topics: Topic[] }} LiveMessage */
+/**
+ * @typedef {{ type: 'ready', missed: boolean }
+ *   | { type: 'hint', topics: Topic[] }
+ *   | { type: 'heartbeat' }} LiveMessage
+ */

@@ -1,5 +1,6 @@
 /** @import { Topic } from '../../domain/live-protocol.js' */
 /** @import { Hint } from './hints.js' */
+import { LRUCache } from 'lru-cache';
 
 /**
  * @typedef {{ tell: (topics: Topic[]) => void }} Listener
@@ -12,6 +13,8 @@ export function createHub() {
   const audiences = new Map();
   /** @type {Map<Listener, string[]>} */
   const memberships = new Map();
+  /** @type {LRUCache<string, number>} */
+  const lastHintAt = new LRUCache({ max: 20_000 });
 
   /** @param {Listener} listener */
   function leave(listener) {
@@ -35,6 +38,10 @@ export function createHub() {
       }
     },
 
+    /** @type {(listener: Listener, time: number) => boolean} */
+    hadHintsSince: (listener, time) =>
+      (memberships.get(listener) ?? []).some((name) => (lastHintAt.get(name) ?? -Infinity) >= time),
+
     /** @param {string} name */
     size: (name) => audiences.get(name)?.size ?? 0,
 
@@ -46,6 +53,7 @@ export function createHub() {
       /** @type {Map<Listener, Topic[]>} */
       const due = new Map();
       for (const [name, topics] of hints) {
+        lastHintAt.set(name, performance.now());
         for (const listener of audiences.get(name) ?? []) {
           due.set(listener, [...(due.get(listener) ?? []), ...topics]);
         }

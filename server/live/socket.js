@@ -20,7 +20,7 @@ function readGreeting(text) {
   try {
     return greeting.parse(JSON.parse(text));
   } catch {
-    throw new Refusal(400, 'bad_request');
+    return undefined;
   }
 }
 
@@ -29,7 +29,8 @@ function readGreeting(text) {
  * @type {(context: Context, hub: Hub, socket: WebSocket) => void}
  */
 export function serveSocket(context, hub, socket) {
-  let greeted = '';
+  /** @type {{ token?: string, councilId?: string }} */
+  let credentials = {};
   let isAdmitted = false;
   let hasAnswered = true;
   let turn = Promise.resolve();
@@ -45,9 +46,8 @@ export function serveSocket(context, hub, socket) {
   }
 
   async function joinAudiences() {
-    const { token, councilId: wanted } = readGreeting(greeted);
-    const signIn = await identify(context, token);
-    const { id, councilId, permissions } = memberOf(signIn, wanted);
+    const signIn = await identify(context, credentials.token);
+    const { id, councilId, permissions } = memberOf(signIn, credentials.councilId);
     const device = audience.signIn(signIn.sessionId);
     if (!isAdmitted && hub.size(device) >= SOCKETS_PER_SIGN_IN) {
       throw new Refusal(429, 'too_many_requests');
@@ -66,22 +66,22 @@ export function serveSocket(context, hub, socket) {
 
   /**
    * Checks take turns, so that a slow one cannot bring back older rights.
-   * @param {LiveMessage} [message] Sent if the person may still listen.
+   * @param {() => void} [then] Runs if the person may still listen.
    */
-  function check(message) {
-    turn = turn
-      .then(joinAudiences)
-      .then(() => message && send(message))
-      .catch(close);
+  function check(then) {
+    turn = turn.then(joinAudiences).then(then).catch(close);
   }
 
   /** @type {Listener} */
   const listener = {
-    tell: (topics) => (topics.includes('account') ? check : send)({ type: 'hint', topics }),
+    tell(topics) {
+      if (topics.includes('account')) check(() => send({ type: 'hint', topics }));
+      else send({ type: 'hint', topics });
+    },
   };
 
   const patience = setTimeout(() => close(new Refusal(408, 'signed_out')), GREETING_TIMEOUT);
-  const recheck = setInterval(() => check(), RECHECK);
+  const recheck = setInterval(check, RECHECK);
   const heartbeat = setInterval(() => {
     if (!hasAnswered) return socket.terminate();
     hasAnswered = false;
@@ -91,10 +91,16 @@ export function serveSocket(context, hub, socket) {
 
   socket.once('message', (data) => {
     clearTimeout(patience);
-    greeted = String(data);
-    check();
-    // A change of rights that was announced before the socket had joined is found by looking again.
-    check({ type: 'ready' });
+    const greeted = readGreeting(String(data));
+    if (!greeted) return close(new Refusal(400, 'bad_request'));
+    credentials = greeted;
+    const fetchedAt = performance.now() - greeted.fetchedMsAgo;
+    check(() => {
+      const missed = hub.hadHintsSince(listener, fetchedAt);
+      // What was missed may have been the end of this very sign-in.
+      if (missed) check(() => send({ type: 'ready', missed }));
+      else send({ type: 'ready', missed });
+    });
   });
   socket.on('pong', () => (hasAnswered = true));
   socket.on('close', () => {

@@ -1,8 +1,103 @@
 export const en = {
+  title: 'Notifications',
+  recent: 'Latest notifications',
+  bell: { one: 'Notifications, {{count}} unread', other: 'Notifications, {{count}} unread' },
+  unread: 'Unread',
+  unreadCount: { one: '{{count}} unread', other: '{{count}} unread' },
+  manyUnread: 'More than 999 unread',
+  allRead: 'You have read everything.',
+  markAllRead: 'Mark all read',
+  empty: 'No notifications yet',
+  emptyHint: 'Assignments, updates and deadlines that concern you will appear here.',
+  outOfSight: 'You no longer have access to this record.',
+  push: {
+    why: 'Hear of new tasks and deadlines while the app is closed. Alerts never show a party’s name or an address.',
+    turnOn: 'Turn on alerts',
+    off: 'Alerts are off on this phone. Notifications still appear here.',
+    openSettings: 'Open settings',
+    activity: 'Tasks and cases',
+    reminders: 'Deadlines',
+  },
+  rules: {
+    title: 'Notification rules',
+    intro:
+      'Choose which events notify in this council. Each switch is saved at once. Nobody is told of their own action, or of a record that they may not see.',
+    work: 'Daily work',
+    trouble: 'Needs attention',
+    deadlines: 'Deadlines',
+    notSaved: 'The rule was not changed. {{reason}}',
+  },
+  events: {
+    task_assigned: { name: 'Task assigned or reassigned', who: 'To the assignee' },
+    status_changed: { name: 'Status changed', who: 'To the assignee and the task’s creator' },
+    task_blocked: { name: 'Task blocked', who: 'To the assignee and all managers' },
+    note_added: { name: 'Note added', who: 'To the assignee and the task’s creator' },
+    visit_recorded: { name: 'Visit recorded', who: 'To the assignee and the task’s creator' },
+    check_in_failed: { name: 'Check-in failed', who: 'To all managers' },
+    change_not_applied: { name: 'Change not applied', who: 'To all managers' },
+    due_soon: { name: 'Due soon', who: 'To the assignee, 24 hours ahead' },
+    overdue: { name: 'Overdue', who: 'To the assignee and all managers' },
+    case_created: { name: 'Case created', who: 'To all managers, once for a whole import' },
+  },
   errors: {},
 };
 
 /** @type {typeof en} */
 export const fr = {
+  title: 'Notifications',
+  recent: 'Dernières notifications',
+  bell: { one: 'Notifications, {{count}} non lue', other: 'Notifications, {{count}} non lues' },
+  unread: 'Non lue',
+  unreadCount: { one: '{{count}} non lue', other: '{{count}} non lues' },
+  manyUnread: 'Plus de 999 non lues',
+  allRead: 'Vous avez tout lu.',
+  markAllRead: 'Tout marquer comme lu',
+  empty: 'Aucune notification',
+  emptyHint: 'Les attributions, mises à jour et échéances qui vous concernent apparaîtront ici.',
+  outOfSight: 'Vous n’avez plus accès à cet élément.',
+  push: {
+    why: 'Recevez les nouvelles tâches et les échéances quand l’application est fermée. Les alertes ne montrent jamais le nom d’une partie ni une adresse.',
+    turnOn: 'Activer les alertes',
+    off: 'Les alertes sont désactivées sur ce téléphone. Les notifications restent visibles ici.',
+    openSettings: 'Ouvrir les réglages',
+    activity: 'Tâches et dossiers',
+    reminders: 'Échéances',
+  },
+  rules: {
+    title: 'Règles de notification',
+    intro:
+      'Choisissez les événements qui sont notifiés dans ce conseil. Chaque réglage est enregistré aussitôt. Personne n’est averti de sa propre action, ni d’un élément auquel il n’a pas accès.',
+    work: 'Travail courant',
+    trouble: 'À surveiller',
+    deadlines: 'Échéances',
+    notSaved: 'La règle n’a pas été modifiée. {{reason}}',
+  },
+  events: {
+    task_assigned: {
+      name: 'Tâche attribuée ou réattribuée',
+      who: 'À la personne chargée de la tâche',
+    },
+    status_changed: {
+      name: 'Statut modifié',
+      who: 'À la personne chargée de la tâche et à son auteur',
+    },
+    task_blocked: {
+      name: 'Tâche bloquée',
+      who: 'À la personne chargée de la tâche et aux responsables',
+    },
+    note_added: { name: 'Note ajoutée', who: 'À la personne chargée de la tâche et à son auteur' },
+    visit_recorded: {
+      name: 'Visite enregistrée',
+      who: 'À la personne chargée de la tâche et à son auteur',
+    },
+    check_in_failed: { name: 'Pointage échoué', who: 'Aux responsables' },
+    change_not_applied: { name: 'Modification non appliquée', who: 'Aux responsables' },
+    due_soon: {
+      name: 'Échéance proche',
+      who: 'À la personne chargée de la tâche, 24\u00a0heures avant',
+    },
+    overdue: { name: 'Retard', who: 'À la personne chargée de la tâche et aux responsables' },
+    case_created: { name: 'Dossier créé', who: 'Aux responsables, une seule fois par import' },
+  },
   errors: {},
 };

@@ -1,4 +1,55 @@
-/** The last five notifications. */
+import { mdiBellOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { NotificationSummary } from '../../components/NotificationSummary';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { EmptyState, ErrorState, Loading } from '../../components/States';
+import { space } from '../../components/theme/theme';
+import { useNotifications } from '../../data/notifications';
+import { useLanguage } from '../../i18n/language';
+import { useT } from '../../i18n/translate';
+import { PushInvitation } from '../Notifications/PushInvitation';
+import { useOpenNotification } from '../Notifications/useOpenNotification';
+
+const shown = 5;
+
 export function RecentNotifications() {
-  return null;
+  const t = useT();
+  const navigation = useNavigation();
+  const { items, isPending, error, refetch } = useNotifications(useLanguage());
+  const open = useOpenNotification();
+  const seeAll = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('Notifications'),
+  };
+
+  return (
+    <View style={styles.stack}>
+      <Section title={t('notifications.recent')} action={seeAll}>
+        {items.slice(0, shown).map((notification) => (
+          <Row
+            key={notification.id}
+            onPress={() => open(notification)}
+            trailing={null}
+            testID="recent-notification"
+          >
+            <NotificationSummary notification={notification} />
+          </Row>
+        ))}
+        {items.length === 0 && error && <ErrorState error={error} onRetry={refetch} />}
+        {isPending && <Loading />}
+        {items.length === 0 && !error && !isPending && (
+          <EmptyState
+            icon={mdiBellOutline}
+            title={t('notifications.empty')}
+            body={t('notifications.emptyHint')}
+          />
+        )}
+      </Section>
+      <PushInvitation untilAsked />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ stack: { gap: space.lg } });

@@ -1,0 +1,72 @@
+/** @import { EventType, Notification } from '../../domain/notification-schemas.js' */
+/** @import { Tone } from './theme/theme' */
+import {
+  mdiAlertOctagonOutline,
+  mdiClipboardAccountOutline,
+  mdiClockAlertOutline,
+  mdiClockOutline,
+  mdiDoor,
+  mdiFolderPlusOutline,
+  mdiMapMarkerOffOutline,
+  mdiNoteTextOutline,
+  mdiProgressCheck,
+  mdiSyncAlert,
+} from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useFormat } from '../i18n/format';
+import { useT } from '../i18n/translate';
+import { Muted } from './Muted';
+import { radius, space, useAppTheme } from './theme/theme';
+
+/** @type {Record<EventType, [icon: string, tone: Tone]>} */
+const marks = {
+  task_assigned: [mdiClipboardAccountOutline, 'info'],
+  status_changed: [mdiProgressCheck, 'neutral'],
+  task_blocked: [mdiAlertOctagonOutline, 'warning'],
+  note_added: [mdiNoteTextOutline, 'neutral'],
+  visit_recorded: [mdiDoor, 'neutral'],
+  check_in_failed: [mdiMapMarkerOffOutline, 'danger'],
+  change_not_applied: [mdiSyncAlert, 'danger'],
+  due_soon: [mdiClockOutline, 'warning'],
+  overdue: [mdiClockAlertOutline, 'danger'],
+  case_created: [mdiFolderPlusOutline, 'neutral'],
+};
+
+/**
+ * The content of a notification's row.
+ * @param {{ notification: Notification }} props
+ */
+export function NotificationSummary({ notification: { eventType, title, body, read, at } }) {
+  const t = useT();
+  const format = useFormat();
+  const { colors, tones } = useAppTheme();
+  // A newer server may know events that this app does not.
+  const [icon, tone] = marks[eventType] ?? marks.status_changed;
+  return (
+    <View style={styles.row}>
+      <View style={[styles.mark, { backgroundColor: tones[tone].ground }]}>
+        <Icon source={icon} size={20} color={tones[tone].text} />
+      </View>
+      <View style={styles.text}>
+        <Text variant={read ? 'bodyLarge' : 'titleMedium'}>{title}</Text>
+        <Muted>{body}</Muted>
+        <Muted variant="bodySmall">{`${format.day(at)}, ${format.time(at)}`}</Muted>
+      </View>
+      {!read && (
+        <View
+          role="img"
+          aria-label={t('notifications.unread')}
+          style={[styles.dot, { backgroundColor: colors.primary }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  mark: { padding: space.sm, borderRadius: radius.control, marginTop: 2 },
+  text: { flex: 1, gap: 2 },
+  dot: { width: 10, height: 10, borderRadius: 5, marginTop: space.sm },
+});

@@ -1,0 +1,59 @@
+/** @import { EventType, NotificationRule } from '../../../domain/notification-schemas.js' */
+import { showMessage } from '../../components/messages';
+import { Muted } from '../../components/Muted';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { QueryState } from '../../components/States';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useNotificationRules, useSetNotificationRule } from '../../data/notifications';
+import { useErrorText, useT } from '../../i18n/translate';
+
+/** @type {['work' | 'trouble' | 'deadlines', EventType[]][]} */
+const groups = [
+  ['work', ['case_created', 'task_assigned', 'status_changed', 'note_added', 'visit_recorded']],
+  ['trouble', ['task_blocked', 'check_in_failed', 'change_not_applied']],
+  ['deadlines', ['due_soon', 'overdue']],
+];
+
+/** @param {{ rule: NotificationRule }} props */
+function RuleSwitch({ rule: { eventType, enabled } }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const save = useSetNotificationRule();
+  /** @param {Error} error */
+  const onError = (error) =>
+    showMessage(t('notifications.rules.notSaved', { reason: errorText(error) }));
+  return (
+    <SwitchRow
+      title={t(`notifications.events.${eventType}.name`)}
+      description={t(`notifications.events.${eventType}.who`)}
+      value={save.isPending ? save.variables.enabled : enabled}
+      onChange={(next) => save.isPending || save.mutate({ eventType, enabled: next }, { onError })}
+    />
+  );
+}
+
+export function NotificationRulesScreen() {
+  const t = useT();
+  const rules = useNotificationRules();
+  return (
+    <Screen title={t('notifications.rules.title')} onRefresh={rules.refetch}>
+      <QueryState query={rules}>
+        {({ items }) => (
+          <>
+            <Muted>{t('notifications.rules.intro')}</Muted>
+            {groups.map(([group, types]) => (
+              <Section key={group} title={t(`notifications.rules.${group}`)}>
+                {items
+                  .filter(({ eventType }) => types.includes(eventType))
+                  .map((rule) => (
+                    <RuleSwitch key={rule.eventType} rule={rule} />
+                  ))}
+              </Section>
+            ))}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { mdiBellOutline, mdiCheckAll } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { MAX_UNREAD_COUNT } from '../../../domain/notification-schemas.js';
+import { ActionButton } from '../../components/ActionButton';
+import { ErrorCallout } from '../../components/Callout';
+import { Muted } from '../../components/Muted';
+import { NotificationSummary } from '../../components/NotificationSummary';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { space, touchTarget } from '../../components/theme/theme';
+import { useForgetLaterPages, useMarkRead, useNotifications } from '../../data/notifications';
+import { useLanguage } from '../../i18n/language';
+import { useT } from '../../i18n/translate';
+import { PushInvitation } from './PushInvitation';
+import { useOpenNotification } from './useOpenNotification';
+
+export function NotificationsScreen() {
+  const t = useT();
+  const list = useNotifications(useLanguage());
+  const open = useOpenNotification();
+  const markRead = useMarkRead();
+  useForgetLaterPages();
+  const { items, unread } = list;
+
+  function standing() {
+    if (unread === 0) return t('notifications.allRead');
+    if (unread < MAX_UNREAD_COUNT) return t('notifications.unreadCount', { count: unread });
+    return t('notifications.manyUnread');
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <PushInvitation />
+      <ErrorCallout error={markRead.error} />
+      {items.length > 0 && (
+        <View style={styles.standing}>
+          <Muted>{standing()}</Muted>
+          {unread > 0 && (
+            <ActionButton
+              compact
+              icon={mdiCheckAll}
+              label={t('notifications.markAllRead')}
+              onPress={() => markRead.mutate({ upTo: items[0].id })}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen title={t('notifications.title')} scroll={false} onRefresh={list.refetch}>
+      <PagedList
+        list={list}
+        header={header}
+        renderItem={(notification) => <NotificationSummary notification={notification} />}
+        onOpen={open}
+        rowTestID="notification"
+        empty={{
+          icon: mdiBellOutline,
+          title: t('notifications.empty'),
+          body: t('notifications.emptyHint'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
+  standing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: touchTarget,
+  },
+});

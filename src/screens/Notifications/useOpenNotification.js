@@ -1,0 +1,41 @@
+/** @import { Notification } from '../../../domain/notification-schemas.js' */
+import { useNavigation } from '@react-navigation/native';
+import { showMessage } from '../../components/messages';
+import { useCan } from '../../data/actor';
+import { useMarkRead } from '../../data/notifications';
+import { useT } from '../../i18n/translate';
+
+/**
+ * A notification from the list, or the part of one that a push carries.
+ * @typedef {Pick<Notification, 'targetType' | 'targetId' | 'count'> & Partial<Notification>} Opened
+ */
+
+/** Marks a notification read and opens its record, or the list that holds its several records. */
+export function useOpenNotification() {
+  const t = useT();
+  const navigation = useNavigation();
+  const markRead = useMarkRead();
+  const seesOffice = useCan('task.view_all');
+  const assigns = useCan('task.assign');
+  const sayOutOfSight = () => showMessage(t('notifications.outOfSight'));
+
+  /** @param {Opened} opened */
+  function listOf({ targetType, eventType }) {
+    if (targetType === 'case') return { screen: 'Records', params: { withoutTask: true } };
+    const isOverdue = eventType === 'overdue';
+    const scope = isOverdue && seesOffice && assigns ? 'office' : 'mine';
+    return { screen: 'Tasks', params: { due: isOverdue ? 'overdue' : 'open', scope } };
+  }
+
+  /** @param {Opened} opened */
+  return (opened) => {
+    const { id, read, visible, count, targetType, targetId } = opened;
+    if (id && !read) {
+      // A push cannot know whether its record has since gone out of sight; the answer does.
+      markRead.mutate({ id }, { onSuccess: (now) => now.visible || sayOutOfSight() });
+    }
+    if (visible === false) sayOutOfSight();
+    else if (count > 1) navigation.navigate('Tabs', listOf(opened), { pop: true });
+    else navigation.navigate(targetType === 'task' ? 'TaskDetail' : 'CaseDetail', { id: targetId });
+  };
+}
