@@ -6,6 +6,7 @@ import { AppDialog } from './AppDialog';
 import { ErrorCallout } from './Callout';
 import { DiscardDialog } from './ConfirmDialog';
 import { showRefusal } from './form/showRefusal';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /**
  * A short form, open while it is mounted. It closes once `onSubmit` succeeds, shows the refusal if
@@ -26,6 +27,8 @@ export function FormDialog({ form, submitLabel, onSubmit, onDismiss, children, .
   const { destructive, ...dialog } = props;
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
+  // A browser's Back and Reload stay within reach while a dialog is open.
+  const guard = useLeaveGuard(isDirty && !isSubmitting);
 
   const submit = form.handleSubmit(async (values) => {
     try {
@@ -45,6 +48,7 @@ export function FormDialog({ form, submitLabel, onSubmit, onDismiss, children, .
       {children}
       <ErrorCallout error={errors.root} />
       <DiscardDialog visible={asking} onDiscard={onDismiss} onKeep={() => setAsking(false)} />
+      {guard.dialog}
     </AppDialog>
   );
 }

@@ -14,6 +14,7 @@ import { ApiFailure } from '../../src/data/failure';
 import { RegionContext } from '../../src/i18n/format';
 import { fireEvent, press, screen, type } from '../support/screens/app';
 
+const Stack = createStackNavigator();
 const paris = { timeZone: 'Europe/Paris', currency: 'EUR' };
 
 function Themed({ children }) {
@@ -26,6 +27,19 @@ function Themed({ children }) {
 
 const show = (element) => render(element, { wrapper: Themed });
 
+const List = () => <Text>The list</Text>;
+
+function showOverList(Form) {
+  show(
+    <NavigationContainer initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="List" component={List} />
+        <Stack.Screen name="Form" component={Form} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+}
+
 test("a logo that fails to load gives way to the council's name", () => {
   show(<CouncilLogo name="Val-Exemple" uri="https://office.example/logo.png" />);
   expect(screen.queryByText('Val-Exemple')).toBeNull();
@@ -36,7 +50,9 @@ test("a logo that fails to load gives way to the council's name", () => {
 test('a reason survives a failed save and a stray Cancel', async () => {
   const onSubmit = jest.fn().mockRejectedValueOnce(new ApiFailure('offline'));
   const onDismiss = jest.fn();
-  show(<ReasonDialog title="Why?" submitLabel="Send" onSubmit={onSubmit} onDismiss={onDismiss} />);
+  showOverList(() => (
+    <ReasonDialog title="Why?" submitLabel="Send" onSubmit={onSubmit} onDismiss={onDismiss} />
+  ));
 
   await type('Reason', ' abc  ');
   await press('Send');
@@ -54,9 +70,6 @@ test('a reason survives a failed save and a stray Cancel', async () => {
 });
 
 describe('a screen with unsaved changes', () => {
-  const Stack = createStackNavigator();
-  const List = () => <Text>The list</Text>;
-
   function Form({ navigation }) {
     const guard = useLeaveGuard(true);
     function save() {
@@ -72,16 +85,7 @@ describe('a screen with unsaved changes', () => {
     );
   }
 
-  beforeEach(() => {
-    show(
-      <NavigationContainer initialState={{ routes: [{ name: 'List' }, { name: 'Form' }] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="List" component={List} />
-          <Stack.Screen name="Form" component={Form} />
-        </Stack.Navigator>
-      </NavigationContainer>,
-    );
-  });
+  beforeEach(() => showOverList(Form));
 
   test('is left only once the person agrees', async () => {
     await press('Leave');
