@@ -1,5 +1,5 @@
 /** @import { KeptPhoto } from './core/outbox-entry.js' */
-import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { photoFileUri, removePhotoFile, savePhotoFile } from '../device/photo-files';
 import { ApiFailure } from './failure';
@@ -27,10 +27,18 @@ export function discardPhoto(photo) {
 }
 
 /**
- * An address that an image can show, or null while there is none.
- * @param {KeptPhoto} photo
+ * For each photo, an address that an image can show, or null while there is none.
+ * @param {KeptPhoto[]} photos
  */
-export function usePhotoUri({ id }) {
-  const { data } = useQuery({ queryKey: ['kept-photo', id], queryFn: () => photoFileUri(id) });
-  return data ?? null;
+export function usePhotoUris(photos) {
+  const queries = photos.map(({ id }) => ({
+    queryKey: ['kept-photo', id],
+    queryFn: () => photoFileUri(id),
+  }));
+  return useQueries({ queries }).map(({ data }) => data ?? null);
+}
+
+/** @param {KeptPhoto} photo */
+export function usePhotoUri(photo) {
+  return usePhotoUris([photo])[0];
 }

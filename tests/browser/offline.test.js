@@ -12,8 +12,8 @@ const isCached = (page, task) =>
 
 async function block(page, note) {
   await press(page, 'Mark as blocked');
-  await page.getByLabel('Reason').fill(note);
-  await press(page, 'Mark as blocked');
+  await page.getByLabel('Note', { exact: true }).fill(note);
+  await press(page, 'Save');
 }
 
 /** An agent who has a started task open. */

@@ -42,8 +42,8 @@ async function signIn(email) {
 
 async function block(note) {
   await press('Mark as blocked');
-  await type('Reason', note);
-  await press('Mark as blocked');
+  await type('Note', note);
+  await press('Save');
 }
 
 test('Acceptance check 9: a task blocked offline with a note is blocked on the server after reconnecting', async () => {
