@@ -1,0 +1,13 @@
+// Started by startPushingServer in ./firebase.js.
+import { startServer } from '../../server/app.js';
+import { openContext } from '../../server/context.js';
+import { readSettings } from '../../server/settings.js';
+import { reachingFirebaseAt } from './firebase.js';
+
+const { env, firebasePort, clockAhead = 0, neverSends } = JSON.parse(process.argv[2]);
+const outside = { ...reachingFirebaseAt(firebasePort), now: () => Date.now() + clockAhead };
+if (neverSends) outside.pushCredential.getAccessToken = () => new Promise(() => {});
+
+const { url } = await startServer(await openContext(readSettings(env), outside));
+process.on('disconnect', () => process.exit());
+process.send(url);
