@@ -14,6 +14,7 @@ import { restoreLanguage, useLanguage } from '../i18n/language';
 import { CrashBoundary } from './CrashBoundary';
 import { describePage } from './describePage';
 import { holdLaterLinks, holdOpeningLink } from './links';
+import { usePushTaps } from './pushTaps';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -21,6 +22,7 @@ function CurrentNavigator() {
   const { status } = useSession();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [restored, setRestored] = useState(false);
+  usePushTaps();
 
   useEffect(() => {
     Promise.allSettled([restoreLanguage(), holdOpeningLink(), restoreSession()]).then(() =>
