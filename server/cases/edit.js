@@ -4,6 +4,7 @@
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredChange } from './history.js' */
 import { addressInput } from '../../domain/address-schemas.js';
+import { TEXT_FIELDS } from '../../domain/case-form.js';
 import { isRestrictedField } from '../../domain/case-rules.js';
 import { toDecimal } from '../../domain/money.js';
 import { refuse } from '../http/refusal.js';
@@ -13,13 +14,6 @@ import { recordCaseEvents } from './history.js';
 import { addressOf, selectCases } from './read.js';
 
 const PLACE = /** @type {const} */ (['text', 'lat', 'lon', 'verified']);
-const FIELDS = /** @type {const} */ ([
-  'reference',
-  'court',
-  'creditorName',
-  'debtorName',
-  'amountDue',
-]);
 
 /**
  * Moves the address only if it differs, since moving voids the check-ins that passed there.
@@ -65,7 +59,7 @@ export async function editCase(work, record, edits) {
 
   /** @type {StoredChange[]} */
   const changes = [];
-  for (const field of FIELDS) {
+  for (const field of TEXT_FIELDS) {
     const to = edits[field];
     if (!to || isRestrictedField(actor, field) || to === fields[field]) continue;
     changes.push({ field, from: fields[field], to });

@@ -1,0 +1,56 @@
+/** @import { Address } from './address-schemas.js' */
+/** @import { Case } from './case-schemas.js' */
+import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
+
+export const TEXT_FIELDS = /** @type {const} */ ([
+  'reference',
+  'court',
+  'creditorName',
+  'debtorName',
+  'amountDue',
+]);
+const FIELDS = /** @type {const} */ ([...TEXT_FIELDS, 'address']);
+
+/** @typedef {(typeof FIELDS)[number]} CaseField */
+/** @typedef {Record<(typeof TEXT_FIELDS)[number], string> & { address: Address }} CaseValues */
+
+/**
+ * An address as typed: whatever a suggestion said of an earlier text no longer holds.
+ * @type {(text: string, unverifiedReason?: string | null) => Address}
+ */
+export const typedAddress = (text, unverifiedReason = null) => ({
+  text,
+  lat: null,
+  lon: null,
+  verified: false,
+  approximate: false,
+  layer: null,
+  verifyConfidence: null,
+  unverifiedReason,
+});
+
+/** @type {(record?: Case) => CaseValues} */
+export const valuesOf = (record) => ({
+  reference: record?.reference ?? '',
+  court: record?.court ?? '',
+  creditorName: record?.creditorName ?? '',
+  debtorName: record?.debtorName ?? '',
+  amountDue: record?.amountDue ?? '',
+  address: record?.address ?? typedAddress(''),
+});
+
+/** @type {(before: CaseValues, after: CaseValues) => CaseField[]} */
+export const changedFields = (before, after) =>
+  FIELDS.filter((field) => !isEqual(before[field], after[field]));
+
+/**
+ * Lays what was typed over a colleague's newer version. `clashes` are the fields that both changed.
+ * @param {{ base: CaseValues, typed: CaseValues, latest: CaseValues }} versions
+ */
+export function mergeValues({ base, typed, latest }) {
+  const values = { ...latest, ...pick(typed, changedFields(base, typed)) };
+  const unsaved = changedFields(latest, values);
+  const clashes = changedFields(base, latest).filter((field) => unsaved.includes(field));
+  return { values, unsaved, clashes };
+}

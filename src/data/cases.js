@@ -1,0 +1,75 @@
+/** @import { CaseDetail } from '../../domain/case-detail.js' */
+/** @import { Case, CaseEdits, CaseFilter, CasePatch } from '../../domain/case-schemas.js' */
+/** @import { Page } from './queries' */
+import { useMutation } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import { useCallback, useMemo } from 'react';
+import { caseMatcher, compareCases } from '../../domain/case-filter.js';
+import { isCaseActive } from '../../domain/case-rules.js';
+import { LIMITS } from '../../domain/limits.js';
+import { fold } from '../../domain/text.js';
+import { useCouncil } from './actor';
+import { api } from './api';
+import { useStoredQuery } from './queries';
+import { rememberRecord, useRecord, useRecordList } from './records';
+import { useWrite } from './write';
+
+/** @param {CaseFilter} filter Keep it stable between renders. */
+export function useCases(filter) {
+  const { timeZone } = useCouncil();
+  const select = useCallback(
+    /** @param {CaseDetail[]} cached */
+    (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCases),
+    [filter, timeZone],
+  );
+  /** @type {Omit<ReturnType<typeof useRecordList>, 'items'> & { items: Case[] }} */
+  const list = useRecordList('cases', { params: filter, select });
+  return list;
+}
+
+/** @type {typeof useRecord<CaseDetail & { shortened?: boolean }>} */
+const useCaseRecord = useRecord;
+
+/** @param {string | undefined} id */
+export const useCase = (id) => useCaseRecord('cases', id);
+
+export function useCourts() {
+  /** @type {ReturnType<typeof useStoredQuery<{ items: string[] }>>} */
+  const { data } = useStoredQuery({ queryKey: ['cases', 'courts'], path: '/cases/courts' });
+  return useMemo(() => sortBy(data?.items ?? [], fold), [data]);
+}
+
+/**
+ * The ids of every match that can take a task, loaded or not, up to what one bulk action takes.
+ * @param {CaseFilter} filter
+ */
+async function fetchAssignableIds(filter) {
+  const ids = [];
+  let cursor = null;
+  let read = 0;
+  do {
+    const params = { ...filter, limit: LIMITS.pageSize };
+    /** @type {Page<Case>} */
+    const page = await api.get('/cases', { params: { ...params, cursor } });
+    ids.push(...page.items.filter(({ status }) => isCaseActive(status)).map(({ id }) => id));
+    read += page.items.length;
+    cursor = page.next;
+  } while (cursor && read < LIMITS.bulk);
+  return { ids: uniq(ids), complete: !cursor };
+}
+
+export const useAllMatches = () => useMutation({ mutationFn: fetchAssignableIds });
+
+const afterSaving = {
+  invalidates: [['cases'], ['tasks'], ['finance']],
+  /** @param {CaseDetail} saved */
+  onSuccess: (saved) => rememberRecord('cases', saved),
+};
+
+/** @type {(input: (CaseEdits & { id?: undefined }) | (CasePatch & { id: string }), options: { key: string }) => Promise<CaseDetail>} */
+const saveCase = ({ id, ...body }, options) =>
+  id ? api.patch(`/cases/${id}`, body, options) : api.post('/cases', body, options);
+
+/** Opens a case or, given its `id` and `version`, changes it. */
+export const useSaveCase = () => useWrite(saveCase, afterSaving);

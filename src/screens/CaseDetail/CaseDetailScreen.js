@@ -1,0 +1,93 @@
+/** @import { StaticScreenProps } from '@react-navigation/native' */
+/** @import { Step } from './StatusDialog' */
+import { mdiPencilOutline, mdiPlus } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isCaseActive } from '../../../domain/case-rules.js';
+import { IconAction } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
+import { Screen } from '../../components/Screen';
+import { QueryState } from '../../components/States';
+import { space } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useCan } from '../../data/actor';
+import { useCase } from '../../data/cases';
+import { invalidate } from '../../data/queries';
+import { useT } from '../../i18n/translate';
+import { CaseAttachments } from '../attachments/CaseAttachments';
+import { CaseFinance } from '../Finance/CaseFinance';
+import { CaseFacts } from './CaseFacts';
+import { CaseHistory } from './CaseHistory';
+import { CaseTasks } from './CaseTasks';
+import { StatusDialog } from './StatusDialog';
+
+const refresh = () => invalidate([['cases'], ['attachments'], ['finance']]);
+
+/** @param {StaticScreenProps<{ id: string }>} props */
+export function CaseDetailScreen({ route: { params } }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const query = useCase(params.id);
+  const status = query.data?.status;
+  const canEdit = useCan('case.create') && status !== undefined && status !== 'archived';
+  const canManage = useCan('task.assign');
+  const [step, setStep] = useState(/** @type {Step | null} */ (null));
+
+  /** @param {Step} chosen */
+  const asking = (chosen) => ({ label: t(`cases.status.${chosen}`), onPress: () => setStep(chosen) });
+  const edit = {
+    label: t('cases.edit'),
+    icon: mdiPencilOutline,
+    onPress: () => navigation.navigate('CaseForm', { id: params.id }),
+  };
+  const newTask = {
+    label: t('cases.newTask'),
+    icon: mdiPlus,
+    onPress: () => navigation.navigate('TaskForm', { caseId: params.id }),
+  };
+
+  function buttons() {
+    if (!status || !canManage) return { mainAction: canEdit && edit };
+    if (isCaseActive(status)) return { mainAction: newTask, secondaryAction: asking('close') };
+    return { mainAction: asking('reopen'), secondaryAction: status === 'closed' && asking('archive') };
+  }
+
+  const column = [styles.stack, isWide && styles.half];
+  return (
+    <Screen
+      wide={isWide}
+      title={query.data?.reference ?? t('cases.one')}
+      actions={canEdit && canManage && <IconAction {...edit} />}
+      onRefresh={refresh}
+      {...buttons()}
+    >
+      <QueryState query={query}>
+        {(record) => (
+          <View style={[styles.stack, isWide && styles.sideBySide]}>
+            <View style={column}>
+              {record.status === 'closed' && <Callout>{t('cases.status.closeEffect')}</Callout>}
+              {record.status === 'archived' && <Callout>{t('cases.status.archiveEffect')}</Callout>}
+              {record.shortened && <Callout>{t('cases.shortened')}</Callout>}
+              <CaseFacts record={record} canEdit={canEdit} />
+              <CaseTasks record={record} />
+            </View>
+            <View style={column}>
+              <CaseAttachments caseId={record.id} canAdd={canEdit} />
+              <CaseFinance caseId={record.id} caseStatus={record.status} />
+              <CaseHistory history={record.history} />
+            </View>
+            {step && <StatusDialog record={record} step={step} onDismiss={() => setStep(null)} />}
+          </View>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.lg },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
+  half: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
+import { useNavigation } from '@react-navigation/native';
+import { Text } from 'react-native-paper';
+import { hasAddressToVerify } from '../../../domain/case-filter.js';
+import { Callout } from '../../components/Callout';
+import { AddressChip } from '../../components/cases/AddressChip';
+import { Muted } from '../../components/Muted';
+import { Restricted } from '../../components/Restricted';
+import { DetailRow } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { CaseStatusChip } from '../../components/StatusChip';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ record: Case, canEdit: boolean }} props */
+export function CaseFacts({ record, canEdit }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, address, amountDue, debtorName } = record;
+  const verify = {
+    label: t('cases.address.verify'),
+    onPress: () => navigation.navigate('CaseForm', { id }),
+  };
+
+  return (
+    <>
+      {hasAddressToVerify(record) && (
+        <Callout tone="warning" title={t('cases.address.notVerified')} action={canEdit && verify}>
+          {t('cases.address.consequence')}
+        </Callout>
+      )}
+      <Section>
+        <DetailRow
+          label={t('cases.field.debtorName')}
+          trailing={<CaseStatusChip status={record.status} />}
+        >
+          {debtorName === null ? (
+            <Restricted />
+          ) : (
+            <Text variant="headlineSmall" selectable>
+              {debtorName}
+            </Text>
+          )}
+        </DetailRow>
+        <DetailRow label={t('cases.field.address')}>
+          <Text variant="bodyLarge" selectable>
+            {address.text}
+          </Text>
+          <AddressChip address={address} />
+          {address.unverifiedReason && <Muted>{address.unverifiedReason}</Muted>}
+        </DetailRow>
+        <DetailRow label={t('cases.field.creditorName')}>
+          {record.creditorName ?? <Restricted />}
+        </DetailRow>
+        <DetailRow label={t('cases.field.amountDue')}>
+          {amountDue === null ? <Restricted /> : format.amount(amountDue)}
+        </DetailRow>
+        <DetailRow label={t('cases.field.court')}>{record.court}</DetailRow>
+      </Section>
+    </>
+  );
+}

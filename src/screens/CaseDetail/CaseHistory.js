@@ -1,0 +1,62 @@
+/** @import { CaseHistoryEntry, FieldChange } from '../../../domain/case-detail.js' */
+import { useState } from 'react';
+import { Text } from 'react-native-paper';
+import { isCaseActive } from '../../../domain/case-rules.js';
+import { Muted } from '../../components/Muted';
+import { Restricted } from '../../components/Restricted';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+const SHOWN_AT_FIRST = 5;
+
+/** @param {CaseHistoryEntry} entry */
+function happening({ kind, fromStatus, toStatus }) {
+  if (kind === 'created') return 'created';
+  if (!fromStatus || !toStatus) return 'edited';
+  if (toStatus === 'closed' || toStatus === 'archived') return toStatus;
+  return isCaseActive(fromStatus) ? 'started' : 'reopened';
+}
+
+/** @param {{ history: CaseHistoryEntry[] }} props */
+export function CaseHistory({ history }) {
+  const t = useT();
+  const format = useFormat();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? history : history.slice(0, SHOWN_AT_FIRST);
+  const seeAll = { label: t('common.seeAll'), onPress: () => setShowsAll(true) };
+
+  /** @param {FieldChange} change */
+  function describe({ field, from, to, restricted }) {
+    if (field === 'position' || field === 'verification') return t(`cases.history.${field}`);
+    /** @param {string | null} value */
+    const word = (value) => (value && field === 'amountDue' ? format.amount(value) : value);
+    const values = { field: t(`cases.field.${field}`), from: word(from), to: word(to) };
+    return t(restricted ? 'cases.history.restrictedChange' : 'cases.history.change', values);
+  }
+
+  return (
+    <Section title={t('cases.history.title')} action={shown.length < history.length && seeAll}>
+      {shown.map((entry) => (
+        <Row key={entry.id}>
+          <Text variant="titleSmall">{t(`cases.history.${happening(entry)}`)}</Text>
+          <Muted variant="bodySmall">
+            {`${format.person(entry.user)} · ${format.dateTime(entry.at)}`}
+          </Muted>
+          {entry.changes.map((change) => (
+            <Text key={change.field} variant="bodyMedium" selectable>
+              {describe(change)}
+            </Text>
+          ))}
+          {entry.note && (
+            <Text variant="bodyMedium" selectable>
+              {entry.note}
+            </Text>
+          )}
+          {entry.restricted && <Restricted />}
+        </Row>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+/** @import { Address } from '../../../domain/address-schemas.js' */
+/** @import { CaseForm } from './useCaseForm' */
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { typedAddress } from '../../../domain/case-form.js';
+import { MIN_ADDRESS_QUERY } from '../../../domain/geocoder.js';
+import { Callout } from '../../components/Callout';
+import { AddressChip } from '../../components/cases/AddressChip';
+import { TextField } from '../../components/form/TextField';
+import { Muted } from '../../components/Muted';
+import { useAddressSuggestions } from '../../data/geocoder';
+import { useT } from '../../i18n/translate';
+import { Suggestions } from './Suggestions';
+
+/**
+ * An address is either picked from the suggestions, or kept as typed with a reason.
+ * @param {{ form: CaseForm['form'], suggestsAtOnce?: boolean }} props
+ */
+export function AddressField({ form, suggestsAtOnce = false }) {
+  const t = useT();
+  const { control } = form;
+  const address = useWatch({ control, name: 'address' });
+  const { errors } = useFormState({ control, name: 'address' });
+  const [looking, setLooking] = useState(suggestsAtOnce);
+  const { status, suggestions, retry } = useAddressSuggestions(
+    looking && !address.verified ? address.text : '',
+  );
+
+  /** @param {Address} next */
+  function setAddress(next) {
+    form.clearErrors('address');
+    form.setValue('address', next);
+    setLooking(!next.verified);
+  }
+
+  const isUnverified = !address.verified && address.text.trim() !== '';
+  const hasNothingToPick = status === 'unavailable' || (status === 'ready' && !suggestions.length);
+  const asksWhy = isUnverified && (!looking || hasNothingToPick || errors.address?.unverifiedReason);
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="address.text"
+        label={t('cases.field.address')}
+        hint={address.text ? undefined : t('cases.address.hint', { limit: MIN_ADDRESS_QUERY })}
+        autoCorrect={false}
+        onChangeText={(text) => setAddress(typedAddress(text, address.unverifiedReason))}
+      />
+      {address.verified && <AddressChip address={address} />}
+      {address.approximate && <Muted>{t('cases.address.approximateHint')}</Muted>}
+      {status === 'unavailable' && (
+        <Callout
+          tone="warning"
+          title={t('cases.address.unavailable')}
+          action={retry && { label: t('common.retry'), onPress: retry }}
+        >
+          {t('cases.address.unavailableHint')}
+        </Callout>
+      )}
+      {(status === 'searching' || status === 'ready') && (
+        <Suggestions
+          suggestions={suggestions}
+          searching={status === 'searching'}
+          onPick={setAddress}
+          onKeep={() => setLooking(false)}
+        />
+      )}
+      {isUnverified && !looking && (
+        <Callout
+          tone="warning"
+          title={t('cases.address.notVerified')}
+          action={{ label: t('cases.address.lookUp'), onPress: () => setLooking(true) }}
+        >
+          {t('cases.address.consequence')}
+        </Callout>
+      )}
+      {asksWhy ? (
+        <TextField
+          control={control}
+          name="address.unverifiedReason"
+          label={t('cases.field.unverifiedReason')}
+          hint={t('cases.address.reasonHint')}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { CaseForm } from './useCaseForm' */
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { AmountField, TextField } from '../../components/form/TextField';
+import { Restricted } from '../../components/Restricted';
+import { Section } from '../../components/Section';
+import { useT } from '../../i18n/translate';
+import { AddressField } from './AddressField';
+import { CourtField } from './CourtField';
+
+/** @param {{ form: CaseForm['form'], record?: Case }} props */
+export function CaseFields({ form, record }) {
+  const t = useT();
+  const { control } = form;
+
+  /** @param {'debtorName' | 'creditorName' | 'amountDue'} name */
+  function unlessRestricted(name) {
+    const field = { control, name, label: t(`cases.field.${name}`) };
+    if (record?.[name] === null) {
+      return (
+        <FieldFrame label={field.label}>
+          <Restricted />
+        </FieldFrame>
+      );
+    }
+    if (name === 'amountDue') return <AmountField {...field} />;
+    return <TextField {...field} autoCapitalize="words" autoCorrect={false} />;
+  }
+
+  return (
+    <>
+      <Section padded>
+        <TextField
+          control={control}
+          name="reference"
+          label={t('cases.field.reference')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <CourtField form={form} />
+      </Section>
+      <Section title={t('cases.parties')} padded>
+        {unlessRestricted('creditorName')}
+        {unlessRestricted('debtorName')}
+        {unlessRestricted('amountDue')}
+      </Section>
+      <Section title={t('cases.place')} padded>
+        <AddressField form={form} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+/** @import { StaticScreenProps } from '@react-navigation/native' */
+/** @import { CaseDetail } from '../../../domain/case-detail.js' */
+/** @import { DraftStore } from './useCaseForm' */
+import { mdiArchiveOutline } from '@mdi/js';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { Callout } from '../../components/Callout';
+import { showMessage } from '../../components/messages';
+import { Screen } from '../../components/Screen';
+import { EmptyState, ErrorState, Loading } from '../../components/States';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useCase } from '../../data/cases';
+import { usePendingFiles } from '../../data/pending-files';
+import { useErrorText, useT } from '../../i18n/translate';
+import { CaseAttachments } from '../attachments/CaseAttachments';
+import { PendingFiles } from '../attachments/PendingFiles';
+import { CaseFields } from './CaseFields';
+import { SaveProblems } from './SaveProblems';
+import { useCaseDraft, useCaseForm } from './useCaseForm';
+
+/** @param {StaticScreenProps<{ id?: string } | undefined>} props */
+export function CaseFormScreen({ route }) {
+  const t = useT();
+  const errorText = useErrorText();
+  const id = route.params?.id;
+  const { data: record, error, refetch } = useCase(id);
+  const drafts = useCaseDraft(id);
+  const title = t(id ? 'cases.edit' : 'cases.new');
+
+  if (record?.status === 'archived') {
+    return (
+      <Screen title={title} subtitle={record.reference}>
+        <EmptyState icon={mdiArchiveOutline} title={errorText('case_archived')} />
+      </Screen>
+    );
+  }
+  if (!drafts.ready || (id && !record)) {
+    return (
+      <Screen title={title}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
+      </Screen>
+    );
+  }
+  return <Editor title={title} record={record} drafts={drafts} />;
+}
+
+/** @param {{ title: string, record?: CaseDetail, drafts: DraftStore }} props */
+function Editor({ title, record, drafts }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const pending = usePendingFiles();
+  // Leaving loses nothing while the draft can be stored, so only then is there no question.
+  const guard = useLeaveGuard(drafts.failed);
+
+  /** @param {CaseDetail} saved */
+  async function onSaved({ id, address }) {
+    if (!record) await pending.uploadTo(id);
+    guard.allowLeaving();
+    showMessage(t(address.verified ? 'cases.form.saved' : 'cases.form.savedUnverified'));
+    navigation.dispatch(StackActions.popTo('CaseDetail', { id }));
+  }
+
+  const caseForm = useCaseForm({ record, drafts, onSaved });
+  const { form, submit, keepDraft, startAgain } = caseForm;
+
+  const onLeaving = useEffectEvent(() => {
+    if (caseForm.isUnsaved() && !drafts.failed) showMessage(t('cases.form.draftKept'));
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => onLeaving()), [navigation]);
+
+  const discard = {
+    label: t('cases.form.discardDraft'),
+    onPress: () => Promise.all([startAgain(), !record && pending.discard()]),
+  };
+
+  return (
+    <Screen
+      title={title}
+      subtitle={record?.reference}
+      footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
+      mainAction={{
+        label: t('common.save'),
+        loading: form.formState.isSubmitting,
+        onPress: submit,
+      }}
+    >
+      {drafts.draft && <Callout action={discard}>{t('cases.form.draftRestored')}</Callout>}
+      <CaseFields form={form} record={record} />
+      {record ? (
+        <CaseAttachments caseId={record.id} canAdd beforeCamera={keepDraft} />
+      ) : (
+        <PendingFiles pending={pending} beforeCamera={keepDraft} />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}

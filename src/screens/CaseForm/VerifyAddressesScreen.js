@@ -1,0 +1,101 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { DraftStore } from './useCaseForm' */
+import { mdiCheck } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Restricted } from '../../components/Restricted';
+import { DetailRow } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { EmptyState, ErrorState, Loading } from '../../components/States';
+import { useCase, useCases } from '../../data/cases';
+import { useT } from '../../i18n/translate';
+import { useRecordFilter } from '../Records/useRecordFilter';
+import { AddressField } from './AddressField';
+import { SaveProblems } from './SaveProblems';
+import { useCaseDraft, useCaseForm } from './useCaseForm';
+
+/** Steps through the cases whose address is not verified, one after another. */
+export function VerifyAddressesScreen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const { filter } = useRecordFilter();
+  const list = useCases(useMemo(() => ({ ...filter, addressToVerify: true }), [filter]));
+  const [passed, setPassed] = useState(/** @type {{ id: string, verified: boolean }[]} */ ([]));
+  const waiting = list.items.filter(({ id }) => !passed.some((step) => step.id === id));
+
+  // Held, so that a colleague's new case cannot take the place of the one being typed.
+  const [current, setCurrent] = useState(/** @type {Case | null} */ (null));
+  if (!current && waiting.length > 0) setCurrent(waiting[0]);
+
+  const needsMore = waiting.length < 2 && list.hasMore && !list.error;
+  useEffect(() => {
+    if (needsMore) list.loadMore();
+  });
+
+  const record = useCase(current?.id).data ?? current;
+  const drafts = useCaseDraft(current?.id);
+
+  if (record && drafts.ready) {
+    /** @param {boolean} verified */
+    const next = (verified) => {
+      setPassed([...passed, { id: record.id, verified }]);
+      setCurrent(null);
+    };
+    const count = Math.max(waiting.length, 1);
+    const left = t(list.hasMore ? 'cases.verify.leftAtLeast' : 'cases.verify.left', { count });
+    return <Step key={record.id} record={record} drafts={drafts} left={left} onNext={next} />;
+  }
+
+  const verified = passed.filter((step) => step.verified).length;
+  const finished = (
+    <EmptyState
+      icon={mdiCheck}
+      title={t('cases.verify.finished')}
+      body={t('cases.verify.tally', { verified, skipped: passed.length - verified })}
+      action={{ label: t('cases.verify.back'), onPress: () => navigation.goBack() }}
+    />
+  );
+  const pending = list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : <Loading />;
+  const isFinished = !record && !list.isPending && !list.hasMore && !list.error;
+  return <Screen title={t('cases.verify.title')}>{isFinished ? finished : pending}</Screen>;
+}
+
+/** @param {{ record: Case, drafts: DraftStore, left: string, onNext: (verified: boolean) => void }} props */
+function Step({ record, drafts, left, onNext }) {
+  const t = useT();
+  const caseForm = useCaseForm({
+    record,
+    drafts,
+    onSaved: (saved) => onNext(saved.address.verified),
+  });
+  const { form, submit } = caseForm;
+  useWatch({ control: form.control, name: 'address' });
+
+  return (
+    <Screen
+      title={t('cases.verify.title')}
+      subtitle={left}
+      footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
+      secondaryAction={{
+        label: t('cases.verify.skip'),
+        onPress: () => onNext(record.address.verified),
+      }}
+      mainAction={{
+        label: t('cases.verify.saveAndNext'),
+        disabled: !caseForm.isUnsaved(),
+        loading: form.formState.isSubmitting,
+        onPress: submit,
+      }}
+    >
+      <Section>
+        <DetailRow label={record.reference}>{record.debtorName ?? <Restricted />}</DetailRow>
+        <DetailRow label={t('cases.verify.onFile')}>{record.address.text}</DetailRow>
+      </Section>
+      <Section padded>
+        <AddressField form={form} suggestsAtOnce />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+/** @import { CaseFilter } from '../../../domain/case-schemas.js' */
+import { CASE_STATUSES } from '../../../domain/case-schemas.js';
+import {
+  DateRangeFilter,
+  FilterBar,
+  FilterChip,
+  FilterMenu,
+  RemovableChip,
+} from '../../components/Filters';
+import { SearchBox } from '../../components/SearchBox';
+import { useCan } from '../../data/actor';
+import { useCourts } from '../../data/cases';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ filter: CaseFilter, onChange: (changes: CaseFilter) => void }} props */
+export function RecordFilters({ filter, onChange }) {
+  const t = useT();
+  const courts = useCourts();
+  const searchLabel = t(useCan('case.view_parties') ? 'cases.search' : 'cases.searchNoParties');
+  const { from, to } = filter;
+
+  // A switch that is on comes first, so that a phone shows it without scrolling.
+  const switches = /** @type {const} */ ([
+    { name: 'addressToVerify', offered: useCan('case.create') },
+    { name: 'withoutTask', offered: useCan('task.assign') },
+  ]);
+  const on = switches.filter(({ name }) => filter[name]);
+  const off = switches.filter(({ name, offered }) => offered && !filter[name]);
+
+  return (
+    <FilterBar
+      search={
+        <SearchBox label={searchLabel} value={filter.q ?? ''} onChange={(q) => onChange({ q })} />
+      }
+    >
+      {on.map(({ name }) => (
+        <RemovableChip
+          key={name}
+          label={t(`cases.filter.${name}`)}
+          onRemove={() => onChange({ [name]: undefined })}
+        />
+      ))}
+      <FilterMenu
+        label={t('cases.filter.status')}
+        options={CASE_STATUSES.map((value) => ({ value, label: t(`common.caseStatus.${value}`) }))}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <FilterMenu
+        label={t('cases.field.court')}
+        options={courts.map((value) => ({ value, label: value }))}
+        value={filter.court}
+        onChange={(court) => onChange({ court })}
+      />
+      <DateRangeFilter
+        label={t('cases.opened')}
+        value={from && to ? { from, to } : undefined}
+        onChange={(range) => onChange({ from: range?.from, to: range?.to })}
+      />
+      {off.map(({ name }) => (
+        <FilterChip
+          key={name}
+          label={t(`cases.filter.${name}`)}
+          onPress={() => onChange({ [name]: true })}
+        />
+      ))}
+    </FilterBar>
+  );
+}

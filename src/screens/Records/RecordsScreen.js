@@ -1,0 +1,116 @@
+import {
+  mdiCheckboxMultipleMarkedOutline,
+  mdiFileSearchOutline,
+  mdiFolderOutline,
+  mdiPlus,
+  mdiTrayArrowDown,
+  mdiTrayArrowUp,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { IconAction } from '../../components/ActionButton';
+import { CaseSummary } from '../../components/cases/CaseSummary';
+import { Muted } from '../../components/Muted';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { space } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
+import { useSelection } from '../../components/useSelection';
+import { useCan } from '../../data/actor';
+import { useCases } from '../../data/cases';
+import { useOnline } from '../../data/reachability';
+import { useT } from '../../i18n/translate';
+import { RecordFilters } from './RecordFilters';
+import { useBulkBar } from './useBulkBar';
+import { useRecordFilter } from './useRecordFilter';
+
+export function RecordsScreen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const online = useOnline();
+  const canCreate = useCan('case.create');
+  const canAssign = useCan('task.assign');
+  const canExport = useCan('data.export');
+  const { filter, change, clear, isFiltered } = useRecordFilter();
+  const list = useCases(filter);
+  const selection = useSelection();
+  const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
+
+  const creating = {
+    mainAction: {
+      label: t('cases.new'),
+      icon: mdiPlus,
+      onPress: () => navigation.navigate('CaseForm'),
+    },
+    secondaryAction: {
+      label: t('cases.import'),
+      icon: mdiTrayArrowUp,
+      onPress: () => navigation.navigate('Import'),
+    },
+  };
+  const verifying = {
+    mainAction: {
+      label: t('cases.verify.start'),
+      onPress: () => navigation.navigate('VerifyAddresses', { ...filter, q: undefined }),
+    },
+  };
+  const usualBar = {
+    title: t('cases.title'),
+    onRefresh: list.refetch,
+    actions: (
+      <>
+        {canAssign && (
+          <IconAction
+            icon={mdiCheckboxMultipleMarkedOutline}
+            label={t('common.select')}
+            onPress={selection.start}
+          />
+        )}
+        {canExport && (
+          <IconAction
+            icon={mdiTrayArrowDown}
+            label={t('finance.export.title')}
+            onPress={() => navigation.navigate('Export', { scope: 'cases' })}
+          />
+        )}
+      </>
+    ),
+    ...(canCreate && (filter.addressToVerify && list.items.length > 0 ? verifying : creating)),
+  };
+
+  const noMatch = {
+    icon: mdiFileSearchOutline,
+    title: t('cases.noMatch'),
+    body: t('cases.noMatchHint'),
+    action: { label: t('common.clearFilters'), onPress: clear },
+  };
+  const noCases = {
+    icon: mdiFolderOutline,
+    title: t('cases.none'),
+    body: t(canCreate ? 'cases.noneHint' : 'cases.noneYours'),
+  };
+
+  return (
+    <Screen wide scroll={false} {...(selection.active ? bulkBar : usualBar)}>
+      <RecordFilters filter={filter} onChange={change} />
+      {list.fromCache && !online && isFiltered && (
+        <Muted variant="bodySmall" style={styles.note}>
+          {t('cases.searchingOffline')}
+        </Muted>
+      )}
+      <PagedList
+        list={list}
+        renderItem={(record) => <CaseSummary record={record} columns={isWide} />}
+        onOpen={({ id }) => navigation.navigate('CaseDetail', { id })}
+        empty={isFiltered ? noMatch : noCases}
+        selection={canAssign && selection}
+        rowTestID="case-row"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});
