@@ -10,9 +10,9 @@ export const TEXT_FIELDS = /** @type {const} */ ([
   'debtorName',
   'amountDue',
 ]);
-const FIELDS = /** @type {const} */ ([...TEXT_FIELDS, 'address']);
+export const CASE_FIELDS = /** @type {const} */ ([...TEXT_FIELDS, 'address']);
 
-/** @typedef {(typeof FIELDS)[number]} CaseField */
+/** @typedef {(typeof CASE_FIELDS)[number]} CaseField */
 /** @typedef {Record<(typeof TEXT_FIELDS)[number], string> & { address: Address }} CaseValues */
 
 /**
@@ -42,7 +42,7 @@ export const valuesOf = (record) => ({
 
 /** @type {(before: CaseValues, after: CaseValues) => CaseField[]} */
 export const changedFields = (before, after) =>
-  FIELDS.filter((field) => !isEqual(before[field], after[field]));
+  CASE_FIELDS.filter((field) => !isEqual(before[field], after[field]));
 
 /**
  * Lays what was typed over a colleague's newer version. `clashes` are the fields that both changed.

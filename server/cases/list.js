@@ -41,6 +41,12 @@ import { holdsWords, keysFor } from './search.js';
 const SAMPLE = 300;
 const LONG_WALK = 4000;
 
+/**
+ * Word for word the condition of the index `cases_to_verify`, which is not used otherwise.
+ * @type {RawBuilder<boolean>}
+ */
+const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progress')`;
+
 const position = z.tuple([z.int(), idField]);
 
 /** A bare parameter as a limit makes SQLite compile the statement again on every run. */
@@ -68,9 +74,7 @@ function newestOf(db, source, values) {
   if (values.court) query = query.where('c.court', '=', values.court);
   if (values.withoutTask) query = query.where('c.status', '=', 'open');
   if (values.addressToVerify)
-    query = query
-      .where('c.addressVerified', '=', sql.lit(0))
-      .where('c.status', 'in', [sql.lit('open'), sql.lit('in_progress')]);
+    query = query.where(TO_VERIFY);
   return query.orderBy('c.createdAt', 'desc').orderBy('c.id', 'desc');
 }
 

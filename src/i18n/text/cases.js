@@ -156,9 +156,12 @@ export const fr = {
     draftKept: 'Pas encore enregistré. Votre brouillon reste sur cet appareil.',
     draftRestored: 'Voici votre brouillon, pas encore enregistré.',
     discardDraft: 'Supprimer le brouillon',
-    draftFailed: 'Cet appareil est plein : aucun brouillon n’est gardé. Enregistrez avant de quitter.',
-    keptOffline: 'Votre brouillon reste sur cet appareil. Enregistrez-le au retour de la connexion.',
-    merged: 'Votre saisie est conservée et les autres champs sont à jour. Vérifiez, puis enregistrez.',
+    draftFailed:
+      'Cet appareil est plein : aucun brouillon n’est gardé. Enregistrez avant de quitter.',
+    keptOffline:
+      'Votre brouillon reste sur cet appareil. Enregistrez-le au retour de la connexion.',
+    merged:
+      'Votre saisie est conservée et les autres champs sont à jour. Vérifiez, puis enregistrez.',
     theirs: '{{field}} : l’autre version indique « {{value}} ».',
   },
   address: {
@@ -197,7 +200,8 @@ export const fr = {
     reopen: 'Rouvrir',
     closeEffect: 'Un dossier clos accepte les paiements, mais aucune nouvelle tâche.',
     archiveEffect: 'Un dossier archivé reste en lecture seule jusqu’à sa réouverture.',
-    reopenEffect: 'Les tâches inachevées reviennent dans les listes, et d’autres peuvent être créées.',
+    reopenEffect:
+      'Les tâches inachevées reviennent dans les listes, et d’autres peuvent être créées.',
     unfinished: {
       one: 'Une tâche est inachevée et quittera les listes en cours.',
       other: '{{count}} tâches sont inachevées et quitteront les listes en cours.',

@@ -36,7 +36,10 @@ export function CaseDetailScreen({ route: { params } }) {
   const [step, setStep] = useState(/** @type {Step | null} */ (null));
 
   /** @param {Step} chosen */
-  const asking = (chosen) => ({ label: t(`cases.status.${chosen}`), onPress: () => setStep(chosen) });
+  const asking = (chosen) => ({
+    label: t(`cases.status.${chosen}`),
+    onPress: () => setStep(chosen),
+  });
   const edit = {
     label: t('cases.edit'),
     icon: mdiPencilOutline,
@@ -51,7 +54,10 @@ export function CaseDetailScreen({ route: { params } }) {
   function buttons() {
     if (!status || !canManage) return { mainAction: canEdit && edit };
     if (isCaseActive(status)) return { mainAction: newTask, secondaryAction: asking('close') };
-    return { mainAction: asking('reopen'), secondaryAction: status === 'closed' && asking('archive') };
+    return {
+      mainAction: asking('reopen'),
+      secondaryAction: status === 'closed' && asking('archive'),
+    };
   }
 
   const column = [styles.stack, isWide && styles.half];

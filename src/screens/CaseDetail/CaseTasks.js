@@ -24,7 +24,9 @@ export function CaseTasks({ record: { id: caseId, tasks } }) {
 
   return (
     <Section title={t('cases.tasks')}>
-      {tasks.length === 0 && <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />}
+      {tasks.length === 0 && (
+        <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />
+      )}
       {tasks.map(({ visits, ...task }) => (
         <View key={task.id}>
           <Row

@@ -7,7 +7,11 @@ import { ReasonDialog } from '../../components/ReasonDialog';
 import { useSaveCase } from '../../data/cases';
 import { useT } from '../../i18n/translate';
 
-const STATUS_AFTER = /** @type {const} */ ({ close: 'closed', archive: 'archived', reopen: 'open' });
+const STATUS_AFTER = /** @type {const} */ ({
+  close: 'closed',
+  archive: 'archived',
+  reopen: 'open',
+});
 
 /** @typedef {keyof typeof STATUS_AFTER} Step */
 

@@ -35,7 +35,8 @@ export function AddressField({ form, suggestsAtOnce = false }) {
 
   const isUnverified = !address.verified && address.text.trim() !== '';
   const hasNothingToPick = status === 'unavailable' || (status === 'ready' && !suggestions.length);
-  const asksWhy = isUnverified && (!looking || hasNothingToPick || errors.address?.unverifiedReason);
+  const asksWhy =
+    isUnverified && (!looking || hasNothingToPick || errors.address?.unverifiedReason);
 
   return (
     <>

@@ -57,7 +57,11 @@ export function VerifyAddressesScreen() {
       action={{ label: t('cases.verify.back'), onPress: () => navigation.goBack() }}
     />
   );
-  const pending = list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : <Loading />;
+  const pending = list.error ? (
+    <ErrorState error={list.error} onRetry={list.refetch} />
+  ) : (
+    <Loading />
+  );
   const isFinished = !record && !list.isPending && !list.hasMore && !list.error;
   return <Screen title={t('cases.verify.title')}>{isFinished ? finished : pending}</Screen>;
 }

@@ -1,13 +1,13 @@
 /** @import { Resolver } from 'react-hook-form' */
 /** @import { CaseDetail } from '../../../domain/case-detail.js' */
-/** @import { CaseField, CaseValues } from '../../../domain/case-form.js' */
+/** @import { CaseValues } from '../../../domain/case-form.js' */
 /** @import { Case, CaseEdits } from '../../../domain/case-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import pick from 'lodash/pick.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { changedFields, mergeValues, valuesOf } from '../../../domain/case-form.js';
+import { CASE_FIELDS, changedFields, mergeValues, valuesOf } from '../../../domain/case-form.js';
 import { caseInput } from '../../../domain/case-schemas.js';
 import { showRefusal } from '../../components/form/showRefusal';
 import { useSaveCase } from '../../data/cases';
@@ -25,12 +25,13 @@ export const useCaseDraft = (id) => useDraft(`case/${id ?? 'new'}`);
 
 /**
  * An edit checks and sends only what it changes, so restricted fields and an unchanged address stay out.
- * @type {Resolver<CaseValues, Base, CaseEdits>}
+ * @type {(base: Base) => Resolver<CaseValues, unknown, CaseEdits>}
  */
-const resolver = (values, base, options) => {
-  const changed = base?.version && changedFields(base.values, values);
-  const schema = changed ? z.object(pick(caseInput.shape, changed)) : caseInput;
-  return zodResolver(schema)(values, base, options);
+const resolverFor = (base) => (values, context, options) => {
+  const fields = base.version ? changedFields(base.values, values) : CASE_FIELDS;
+  /** @type {z.ZodType} */
+  const schema = z.object(pick(caseInput.shape, fields));
+  return zodResolver(/** @type {z.ZodType<CaseEdits, CaseValues>} */ (schema))(values, context, options);
 };
 
 /**
@@ -44,10 +45,9 @@ export function useCaseForm({ record, drafts, onSaved }) {
   const save = useSaveCase();
   const latest = { version: record?.version, values: valuesOf(record) };
   const [base, setBase] = useState(drafts.draft?.base ?? latest);
-  const [clashes, setClashes] = useState(/** @type {CaseField[] | null} */ (null));
+  const [merged, setMerged] = useState(/** @type {ReturnType<typeof mergeValues> | null} */ (null));
   const form = useForm({
-    resolver,
-    context: base,
+    resolver: resolverFor(base),
     mode: 'onTouched',
     defaultValues: { ...base.values, ...drafts.draft?.values },
   });
@@ -62,21 +62,20 @@ export function useCaseForm({ record, drafts, onSaved }) {
 
   const onTyping = useEffectEvent(keepDraft);
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ name }) => name && onTyping() }),
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ name }) => name && onTyping() }),
     [form],
   );
 
-  const takeInLatest = useEffectEvent(() => {
-    const merged = mergeValues({ base: base.values, typed: form.getValues(), latest: latest.values });
-    form.reset(merged.values);
-    setBase(latest);
-    setClashes(merged.unsaved.length > 0 ? merged.clashes : null);
-  });
-  const isBehind = Number(latest.version) > Number(base.version);
+  // A newer version comes by a live hint, or after a save met a conflict. Either way it is merged.
   const isOwnSave = save.isPending || save.isSuccess;
+  if (Number(latest.version) > Number(base.version) && !isOwnSave) {
+    setMerged(mergeValues({ base: base.values, typed: form.getValues(), latest: latest.values }));
+    setBase(latest);
+  }
   useEffect(() => {
-    if (isBehind && !isOwnSave) takeInLatest();
-  }, [isBehind, isOwnSave]);
+    if (merged) form.reset(merged.values);
+  }, [form, merged]);
 
   const submit = form.handleSubmit(async (edits) => {
     const { version } = base;
@@ -93,7 +92,7 @@ export function useCaseForm({ record, drafts, onSaved }) {
   async function startAgain() {
     form.reset(latest.values);
     setBase(latest);
-    setClashes(null);
+    setMerged(null);
     await drafts.discard();
   }
 
@@ -105,6 +104,6 @@ export function useCaseForm({ record, drafts, onSaved }) {
     /** Whether leaving now leaves something unsaved. */
     isUnsaved: () => hasChanges() && !save.isSuccess,
     /** Set once a colleague's change has come in under unsaved typing. */
-    conflict: clashes && { clashes, theirs: base.values },
+    conflict: merged?.unsaved.length ? { clashes: merged.clashes, theirs: base.values } : null,
   };
 }
