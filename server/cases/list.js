@@ -73,8 +73,7 @@ function newestOf(db, source, values) {
   if (values.status) query = query.where('c.status', '=', values.status);
   if (values.court) query = query.where('c.court', '=', values.court);
   if (values.withoutTask) query = query.where('c.status', '=', 'open');
-  if (values.addressToVerify)
-    query = query.where(TO_VERIFY);
+  if (values.addressToVerify) query = query.where(TO_VERIFY);
   return query.orderBy('c.createdAt', 'desc').orderBy('c.id', 'desc');
 }
 

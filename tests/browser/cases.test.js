@@ -54,7 +54,10 @@ test('Acceptance check 6: with the geocoder failing, a case is saved unverified,
   await see(page, 'Address not verified.');
   await inspect(page, 'case-unverified');
   const [{ address }] = (await office.as('secretary').ok.get('/cases')).items;
-  assert.deepEqual([address.verified, address.unverifiedReason], [false, 'The map service is down']);
+  assert.deepEqual(
+    [address.verified, address.unverifiedReason],
+    [false, 'The map service is down'],
+  );
   assert.equal(geocoder.requests.length, 1);
   await press(page, 'Back');
   await see(page, 'Nora Petit');

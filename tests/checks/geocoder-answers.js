@@ -14,7 +14,9 @@ const seen = { exact: 0, approximate: 0, dropped: 0 };
 
 for (const name of readdirSync(folder).filter((file) => file.endsWith('.json'))) {
   const answer = JSON.parse(readFileSync(join(folder, name), 'utf8'));
-  const places = answer.features.filter(({ properties }) => properties.layer in APPROXIMATE_BY_LAYER);
+  const places = answer.features.filter(
+    ({ properties }) => properties.layer in APPROXIMATE_BY_LAYER,
+  );
   const suggestions = readSuggestions(answer);
   assert.deepEqual(
     suggestions.map(({ text, lon, lat, approximate }) => [text, lon, lat, approximate]),
@@ -33,5 +35,8 @@ for (const name of readdirSync(folder).filter((file) => file.endsWith('.json')))
   seen.dropped += answer.features.length - suggestions.length;
 }
 
-assert.ok(Object.values(seen).every(Boolean), 'The answers must hold a house, a street and a town.');
+assert.ok(
+  Object.values(seen).every(Boolean),
+  'The answers must hold a house, a street and a town.',
+);
 console.log(`${seen.exact} exact, ${seen.approximate} approximate, ${seen.dropped} areas dropped.`);

@@ -31,7 +31,11 @@ const resolverFor = (base) => (values, context, options) => {
   const fields = base.version ? changedFields(base.values, values) : CASE_FIELDS;
   /** @type {z.ZodType} */
   const schema = z.object(pick(caseInput.shape, fields));
-  return zodResolver(/** @type {z.ZodType<CaseEdits, CaseValues>} */ (schema))(values, context, options);
+  return zodResolver(/** @type {z.ZodType<CaseEdits, CaseValues>} */ (schema))(
+    values,
+    context,
+    options,
+  );
 };
 
 /**
