@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
+import { groupCommits } from './group-commit.js';
 import { statementName } from './prepare.js';
 
 /**
@@ -13,6 +14,7 @@ import { statementName } from './prepare.js';
  * @property {boolean} locksRows Whether transactions run side by side, and so need row locks.
  * @property {Db} db For reading. It sees what is committed and never waits for a transaction.
  * @property {Db} writer For migrations. Everything else writes through `transact`.
+ * @property {<T>(work: (trx: Db) => Promise<T>) => Promise<T>} transaction
  * @property {(trx: Db, name: string) => Promise<unknown>} lock Holds a name until the commit.
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forUpdate
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forClaim
@@ -85,6 +87,7 @@ function openSqlite(file, readOnly) {
     locksRows: false,
     db,
     writer,
+    transaction: groupCommits(writer),
     lock: async () => {},
     forUpdate: (query) => query,
     forClaim: (query) => query,
@@ -117,6 +120,7 @@ function openPostgres(connectionString) {
     locksRows: true,
     db,
     writer: db,
+    transaction: (work) => db.transaction().execute(work),
     lock: (trx, name) =>
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx),
     forUpdate: (query) => query.forNoKeyUpdate(),

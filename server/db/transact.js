@@ -24,11 +24,9 @@ export async function transact(context, work) {
     /** @type {(() => void)[]} */
     const effects = [];
     try {
-      const result = await context.database.writer
-        .transaction()
-        .execute((db) =>
-          work({ context, db, now: context.now(), afterCommit: (effect) => effects.push(effect) }),
-        );
+      const result = await context.database.transaction((db) =>
+        work({ context, db, now: context.now(), afterCommit: (effect) => effects.push(effect) }),
+      );
       for (const effect of effects) effect();
       return result;
     } catch (error) {
