@@ -14,6 +14,19 @@ export const awaitsCheckIn = (task, actor, time) =>
   task.requiresLocation && !holdsPass(task.events, actor.id, time);
 
 /**
+ * The latest check-in at the address as it stands, if that one failed.
+ * @param {TaskDetail} task
+ */
+export function lastFailedCheck({ events }) {
+  const latest = events.filter(({ check }) => check && !check.voided).pop()?.check;
+  return latest?.passed === false ? latest : null;
+}
+
+/** @param {TaskDetail} task */
+export const isStuckAtCheckIn = (task) =>
+  !positionOf(task.address) || lastFailedCheck(task) !== null;
+
+/**
  * Whether this person may still reassign the task, correct its position or lift its check-in.
  * @type {(task: TaskDetail, actor: Actor) => boolean}
  */

@@ -1,8 +1,8 @@
 import { mdiCrosshairsGps, mdiMapMarkerOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { AccessibilityInfo } from 'react-native';
 import { positionOf } from '../../../domain/check-in.js';
 import { ErrorCallout } from '../../components/Callout';
-import { showMessage } from '../../components/messages';
 import { Screen } from '../../components/Screen';
 import { EmptyState, QueryState } from '../../components/States';
 import { useCheckIn } from '../../data/task-changes';
@@ -35,7 +35,7 @@ export function CheckInScreen({ route }) {
       {
         onSuccess({ passed }) {
           if (!passed) return;
-          showMessage(t('tasks.checkIn.saved'));
+          AccessibilityInfo.announceForAccessibility(t('tasks.check.passed'));
           backToTask();
         },
       },

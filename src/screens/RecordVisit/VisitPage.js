@@ -4,7 +4,11 @@ import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { positionOf } from '../../../domain/check-in.js';
+import { isOpen } from '../../../domain/task-filter.js';
 import { awaitsCheckIn, statusesAfterVisit, usualStatusAfter } from '../../../domain/task-steps.js';
+import { AddFileButtons } from '../../components/attachments/AddFileButtons';
+import { FileGrid } from '../../components/attachments/FileGrid';
 import { Callout, ErrorCallout } from '../../components/Callout';
 import { DiscardDialog } from '../../components/ConfirmDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
@@ -17,11 +21,12 @@ import { useActor } from '../../data/actor';
 import { isFailure } from '../../data/failure';
 import { useRecordVisit } from '../../data/task-changes';
 import { useT } from '../../i18n/translate';
+import { CheckInNotice } from '../TaskDetail/TaskNotices';
 import { useBackToTask } from '../TaskDetail/useBackToTask';
 import { useOfficeTime } from '../TaskDetail/useOfficeTime';
 import { OutcomeFields } from './OutcomeFields';
-import { PhotosField } from './PhotosField';
 import { useVisitDraft } from './useVisitDraft';
+import { useVisitPhotos } from './useVisitPhotos';
 
 /** @param {{ task: TaskView, stored: ReturnType<typeof useStoredVisit> }} props */
 export function VisitPage({ task, stored }) {
@@ -32,6 +37,7 @@ export function VisitPage({ task, stored }) {
   const now = useOfficeTime();
   const record = useRecordVisit();
   const { form, saveNow, startOver } = useVisitDraft(stored);
+  const { tiles, picker } = useVisitPhotos(form, task.id, saveNow);
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
   const [outcome, chosen] = useWatch({ control, name: ['outcome', 'next'] });
@@ -66,26 +72,11 @@ export function VisitPage({ task, stored }) {
         label: t(`tasks.visit.save.${next}`),
         icon: mdiCheck,
         loading: isSubmitting || record.isSuccess,
+        // Photos that are still being copied would be left behind.
+        disabled: picker.busy !== null,
         onPress: save,
       }}
-      footer={
-        <>
-          <ErrorCallout error={errors.root} />
-          {statuses.length > 0 && (
-            <FieldFrame label={t('tasks.visit.next')}>
-              <Segments
-                label={t('tasks.visit.next')}
-                options={[
-                  { value: 'keep', label: t('tasks.visit.keep') },
-                  ...statuses.map((value) => ({ value, label: t(`common.taskStatus.${value}`) })),
-                ]}
-                value={next}
-                onChange={(value) => form.setValue('next', value)}
-              />
-            </FieldFrame>
-          )}
-        </>
-      }
+      footer={errors.root && <ErrorCallout error={errors.root} />}
     >
       {stored.failed && <Callout tone="danger">{t('tasks.visit.draftNotKept')}</Callout>}
       {stored.draft && (
@@ -93,10 +84,25 @@ export function VisitPage({ task, stored }) {
           {t('tasks.visit.restored')}
         </Callout>
       )}
-      {awaitsCheckIn(task, actor, now) && (
+      {isOpen(task) && awaitsCheckIn(task, actor, now) && positionOf(task.address) ? (
         <Callout action={checkIn}>{t('tasks.visit.checkInFirst')}</Callout>
+      ) : (
+        <CheckInNotice task={task} />
       )}
       <OutcomeFields form={form} />
+      {statuses.length > 0 && (
+        <FieldFrame label={t('tasks.visit.next')}>
+          <Segments
+            label={t('tasks.visit.next')}
+            options={[
+              { value: 'keep', label: t('tasks.visit.keep') },
+              ...statuses.map((value) => ({ value, label: t(`common.taskStatus.${value}`) })),
+            ]}
+            value={next}
+            onChange={(value) => form.setValue('next', value)}
+          />
+        </FieldFrame>
+      )}
       <TextField
         control={control}
         name="note"
@@ -104,7 +110,10 @@ export function VisitPage({ task, stored }) {
         hint={next === 'blocked' ? t('tasks.detail.blockWhy') : undefined}
         multiline
       />
-      <PhotosField form={form} taskId={task.id} saveDraft={saveNow} />
+      <FieldFrame label={t('tasks.visit.photos')}>
+        <FileGrid tiles={tiles} />
+        <AddFileButtons {...picker} />
+      </FieldFrame>
       <DiscardDialog
         visible={isDiscarding}
         onKeep={() => setDiscarding(false)}

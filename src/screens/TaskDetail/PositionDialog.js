@@ -1,4 +1,4 @@
-/** @import { Point } from '../../../domain/check-in.js' */
+/** @import { Fix, Point } from '../../../domain/check-in.js' */
 /** @import { TaskView } from '../../data/core/task-view.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiCrosshairsGps, mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
@@ -25,16 +25,19 @@ const SHOWN_CHECKS = 3;
 const positionForm = liftLocationInput.extend({ coordinates });
 
 /**
- * The latest check-ins that failed only for their distance: the others do not tell where anyone stood.
- * @param {TaskView} task
+ * Only a fix that would pass at its own spot tells where someone stood.
+ * @param {Fix} fix
  */
+const isReliable = (fix) => judgeFix(fix, fix).passed;
+
+/** @param {TaskView} task */
 const usableChecks = (task) =>
   task.events
     .flatMap(({ check, ...event }) => {
       const point = check && !check.passed && !check.voided && positionOf(check);
-      if (!point || check.failure === 'mocked') return [];
-      const isAccurate = judgeFix({ ...point, accuracyM: check.accuracyM }, point).passed;
-      return isAccurate ? [{ ...event, check, point }] : [];
+      if (!point) return [];
+      const fix = { ...point, accuracyM: check.accuracyM, mocked: check.failure === 'mocked' };
+      return isReliable(fix) ? [{ ...event, check, point }] : [];
     })
     .slice(-SHOWN_CHECKS)
     .reverse();
@@ -65,7 +68,7 @@ export function PositionDialog({ task, onDismiss }) {
   async function fillFromHere() {
     const fix = await locator.locate();
     if (!fix) return;
-    if (judgeFix(fix, fix).passed) fill(fix);
+    if (isReliable(fix)) fill(fix);
     else form.setError('coordinates', { message: 'location_inaccurate' });
   }
 

@@ -1,7 +1,9 @@
+/** @import { Entry } from '../../data/core/outbox-entry.js' */
 import { mdiEyeOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition.js';
 import { StyleSheet, View } from 'react-native';
-import { mayDirect } from '../../../domain/task-steps.js';
+import { isStuckAtCheckIn, mayDirect } from '../../../domain/task-steps.js';
 import { ActionButton } from '../../components/ActionButton';
 import { Screen } from '../../components/Screen';
 import { EmptyState, QueryState } from '../../components/States';
@@ -25,7 +27,19 @@ export function TaskDetailScreen({ route }) {
   const isWide = useIsWide();
   const query = useTask(route.params.id);
   const task = query.data;
-  const { next, others, addNote, problem, dialog } = useTaskActions(task);
+  const { next, others, addNote, take, problem, dialog } = useTaskActions(task);
+
+  // A refused status change answers a tap, so it stands by the buttons, where it cannot scroll away.
+  const [refusedChanges, refusedRecords] = partition(query.refused, { kind: 'status' });
+  /** @param {Entry} entry */
+  const refusal = (entry) => (
+    <RefusedNotice key={entry.key} entry={entry} onDismiss={() => query.dismiss(entry.key)} />
+  );
+
+  const waysOut = task?.requiresLocation && mayDirect(task, actor) && (
+    <WaysOut onChoose={(remedy) => take(remedy, task)} />
+  );
+  const waysOutFirst = isWide || (task && isStuckAtCheckIn(task));
 
   const gone = isFailure(query.error, 'not_found', 'refused') && (
     <EmptyState
@@ -47,11 +61,9 @@ export function TaskDetailScreen({ route }) {
       onRefresh={query.refetch}
       mainAction={next[0]}
       secondaryAction={next[1]}
-      footer={problem}
+      footer={problem ?? refusedChanges.map(refusal).at(0)}
     >
-      {query.refused.map((entry) => (
-        <RefusedNotice key={entry.key} entry={entry} onDismiss={() => query.dismiss(entry.key)} />
-      ))}
+      {refusedRecords.map(refusal)}
       {gone || (
         <QueryState query={query}>
           {(shown) => (
@@ -73,11 +85,12 @@ export function TaskDetailScreen({ route }) {
                     ))}
                   </View>
                 )}
-                {shown.requiresLocation && mayDirect(shown, actor) && <WaysOut task={shown} />}
+                {waysOutFirst && waysOut}
               </View>
               <View style={isWide && styles.column}>
                 <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
               </View>
+              {!waysOutFirst && waysOut}
             </View>
           )}
         </QueryState>

@@ -3,6 +3,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/check-in.js';
 import { isOpen } from '../../../domain/task-filter.js';
+import { lastFailedCheck } from '../../../domain/task-steps.js';
 import { Callout } from '../../components/Callout';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useActor } from '../../data/actor';
@@ -61,8 +62,7 @@ export function CheckInNotice({ task }) {
     );
   }
 
-  const checks = task.events.filter(({ check }) => check && !check.voided).reverse();
-  const pass = checks.find((event) => holdsPass([event], actor.id, now));
+  const pass = task.events.filter((event) => holdsPass([event], actor.id, now)).pop();
   if (pass) {
     const until = Date.parse(pass.at) + PASS_LIFETIME;
     const title = t('tasks.check.held', { distance: distance(pass.check?.distanceM ?? 0) });
@@ -72,11 +72,11 @@ export function CheckInNotice({ task }) {
       </Callout>
     );
   }
-  const latest = checks.at(0)?.check;
-  if (!latest || latest.passed) return null;
+  const failed = lastFailedCheck(task);
+  if (!failed) return null;
   return (
     <Callout tone="warning" title={t('tasks.check.lastFailed')}>
-      {figures(latest)}
+      {figures(failed)}
     </Callout>
   );
 }

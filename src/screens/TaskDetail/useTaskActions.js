@@ -21,9 +21,11 @@ import { useChangeStatus } from '../../data/task-changes';
 import { useT } from '../../i18n/translate';
 import { ReassignConflict, ReassignDialog } from '../Tasks/ReassignDialog';
 import { NoteDialog } from './NoteDialog';
+import { PositionDialog } from './PositionDialog';
 import { useOfficeTime } from './useOfficeTime';
+import { LiftDialog } from './WaysOut';
 
-/** @typedef {{ step: 'note' | 'blocked' | 'cancelled' | 'reassign', task: TaskView }} Question */
+/** @typedef {{ step: 'note' | 'blocked' | 'cancelled' | 'reassign' | 'correct' | 'lift', task: TaskView }} Question */
 
 /** @type {Record<Step, string>} */
 const ICONS = {
@@ -35,6 +37,20 @@ const ICONS = {
   cancelled: mdiClose,
   reassign: mdiAccountArrowRightOutline,
 };
+
+/** @param {Question & { onDismiss: () => void, onConflict: () => void }} props */
+function QuestionDialog({ step, task, onDismiss, onConflict }) {
+  switch (step) {
+    case 'reassign':
+      return <ReassignDialog tasks={[task]} onDismiss={onDismiss} onConflict={onConflict} />;
+    case 'correct':
+      return <PositionDialog task={task} onDismiss={onDismiss} />;
+    case 'lift':
+      return <LiftDialog taskId={task.id} onDismiss={onDismiss} />;
+    default:
+      return <NoteDialog purpose={step} task={task} onDismiss={onDismiss} />;
+  }
+}
 
 /**
  * The task's buttons, the dialog that one of them opened, and why the last one failed. A dialog
@@ -51,7 +67,7 @@ export function useTaskActions(task) {
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
   const [hadConflict, setHadConflict] = useState(false);
 
-  /** @type {(step: Step | 'note', seen: TaskView) => void} */
+  /** @type {(step: Step | Question['step'], seen: TaskView) => void} */
   function take(step, seen) {
     changeStatus.reset();
     setHadConflict(false);
@@ -74,18 +90,14 @@ export function useTaskActions(task) {
       onPress: () => take(step, seen),
     }));
 
-  const close = () => setQuestion(null);
-  const dialog =
-    question?.step === 'reassign' ? (
-      <ReassignDialog
-        tasks={[question.task]}
-        onDismiss={close}
-        onConflict={() => setHadConflict(true)}
-      />
-    ) : (
-      question && <NoteDialog purpose={question.step} task={question.task} onDismiss={close} />
-    );
-  if (!task) return { next: [], others: [], dialog };
+  const dialog = question && (
+    <QuestionDialog
+      {...question}
+      onDismiss={() => setQuestion(null)}
+      onConflict={() => setHadConflict(true)}
+    />
+  );
+  if (!task) return { next: [], others: [], take, dialog };
 
   const { next, others } = stepsOf(task, actor, now);
   const failure = changeStatus.error && <ErrorCallout error={changeStatus.error} />;
@@ -98,6 +110,7 @@ export function useTaskActions(task) {
       onPress: () => take('note', task),
     },
     problem: hadConflict ? <ReassignConflict /> : failure,
+    take,
     dialog,
   };
 }

@@ -2,17 +2,17 @@
 /** @import { VisitForm } from './useVisitDraft' */
 import { useWatch } from 'react-hook-form';
 import { LIMITS } from '../../../domain/limits.js';
-import { AddFileButtons } from '../../components/attachments/AddFileButtons';
-import { FileGrid } from '../../components/attachments/FileGrid';
-import { FieldFrame } from '../../components/form/FieldFrame';
 import { discardPhoto, keepPhoto } from '../../data/photos';
-import { useT } from '../../i18n/translate';
 import { usePhotoPicker } from '../attachments/usePhotoPicker';
 import { useKeptTiles } from './useKeptTiles';
 
-/** @param {{ form: VisitForm, taskId: string, saveDraft: () => unknown }} props */
-export function PhotosField({ form, taskId, saveDraft }) {
-  const t = useT();
+/**
+ * The photos of the visit being written, and the picker that adds to them.
+ * @param {VisitForm} form
+ * @param {string} taskId
+ * @param {() => unknown} saveDraft
+ */
+export function useVisitPhotos(form, taskId, saveDraft) {
   const photos = useWatch({ control: form.control, name: 'photos' });
   const tiles = useKeptTiles(photos);
   const picker = usePhotoPicker({
@@ -36,12 +36,8 @@ export function PhotosField({ form, taskId, saveDraft }) {
     return discardPhoto(photo);
   }
 
-  return (
-    <FieldFrame label={t('tasks.visit.photos')}>
-      <FileGrid
-        tiles={tiles.map((tile, index) => ({ ...tile, onRemove: () => remove(photos[index]) }))}
-      />
-      <AddFileButtons {...picker} />
-    </FieldFrame>
-  );
+  return {
+    picker,
+    tiles: tiles.map((tile, index) => ({ ...tile, onRemove: () => remove(photos[index]) })),
+  };
 }
