@@ -37,7 +37,7 @@ async function signIn(email) {
   await press('Send me a code');
   await screen.findByText('Check your e-mail');
   await type('Sign-in code', (await office.read('mails')).at(-1).signInCode);
-  await waitFor(() => expect(screen.queryByText('Check your e-mail')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Check your e-mail').length).toBe(0));
 }
 
 async function block(note) {
@@ -56,7 +56,7 @@ test('Acceptance check 9: a task blocked offline with a note is blocked on the s
   await act(async () => phone.goOnline());
   await statusBecomes(task, 'blocked');
   expect((await onServer(task)).events.at(-1).note).toBe('The gate is locked.');
-  await waitFor(() => expect(screen.queryByTestId('sync-banner')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByTestId('sync-banner').length).toBe(0));
 });
 
 test('a waiting change survives a restart, and shows in the list and under Unsent work', async () => {
