@@ -20,14 +20,17 @@ const nothingHeld = /** @type {HeldLinks} */ ({ mail: null, path: null });
 export const useHeldLinks = create(() => nothingHeld);
 export const releaseHeldLinks = () => useHeldLinks.setState(nothingHeld);
 
-/** @param {string} url */
-const pathOf = (url) => url.replace(anyPrefix, '');
+/**
+ * Keeps the leading slash, without which a browser takes the path as relative to the current one.
+ * @param {string} url
+ */
+const pathOf = (url) => url.replace(anyPrefix, '/');
 
 /**
  * The development client starts the app with a link of its own.
  * @param {string} url
  */
-const leadsToScreen = (url) => !/^(?:sign-in|expo-development-client)\b/.test(pathOf(url));
+const leadsToScreen = (url) => !/^\/(?:sign-in|expo-development-client)\b/.test(pathOf(url));
 
 /** @param {string | null} url */
 function hold(url) {
@@ -80,6 +83,6 @@ export function linkingFor({ tabs, stack }) {
 export function openingState({ config }) {
   const { path } = useHeldLinks.getState();
   // Whoever has just picked a council does not want the picker again.
-  const wanted = path === 'councils' ? '' : path;
-  return getStateFromPath(wanted ?? '', config) ?? getStateFromPath('', config);
+  const wanted = path === '/councils' ? '/' : path;
+  return getStateFromPath(wanted ?? '/', config) ?? getStateFromPath('/', config);
 }

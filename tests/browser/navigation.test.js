@@ -17,6 +17,7 @@ test("a task's address survives a reload, and the browser's Back returns to the 
   await page.waitForURL(`/tasks/${task.id}`);
   await page.reload();
   await see(page, 'Hélène Lefèvre');
+  assert.equal(page.url(), `${office.url}/tasks/${task.id}`);
   await press(page, 'Back');
   await page.waitForURL('/');
 });
