@@ -30,6 +30,7 @@ export const AUDIT_ACTIONS = /** @type {const} */ ({
     'deletion.rejected',
     'attachment.deleted',
   ],
+  cases: ['case.closed', 'case.archived', 'case.reopened'],
   location: ['task.position_corrected', 'task.location_lifted'],
   finance: ['finance.line_added', 'finance.line_reversed'],
 });

@@ -19,8 +19,10 @@ export function councilSettingsRoutes(api, context) {
   /** @param {string} id */
   const answer = (id) => readCouncil(database.db, id);
 
-  api.get('/council', { config, schema: { summary: "The council's settings", response } }, ({ actor }) =>
-    answer(actor.councilId),
+  api.get(
+    '/council',
+    { config, schema: { summary: "The council's settings", response } },
+    ({ actor }) => answer(actor.councilId),
   );
 
   api.patch(

@@ -6,6 +6,7 @@ import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit/record.js';
 import { presentCouncil } from '../councils/councils.js';
 import { refreshCouncilOutstanding } from '../finance/rebuild.js';
+import { announceAccess } from '../notifications/announce.js';
 
 /** @type {(db: Db, id: string) => Promise<Council>} */
 export const readCouncil = async (db, id) =>
@@ -23,6 +24,7 @@ export async function changeCouncil(work, patch) {
   const fields = Object.keys(changes);
   if (fields.length > 0) {
     await db.updateTable('councils').set(changes).where('id', '=', actor.councilId).execute();
+    announceAccess(work, { councilId: actor.councilId });
     await audit(work, 'council.changed', { details: { fields } });
   }
   if (changes.timeZone) await refreshCouncilOutstanding(work, actor.councilId);

@@ -3,6 +3,7 @@
 import { LOGO_MEGABYTES } from '../../domain/admin-schemas.js';
 import { audit } from '../audit/record.js';
 import { readUpload } from '../http/upload.js';
+import { announceAccess } from '../notifications/announce.js';
 import { refuseChange } from './refuse.js';
 
 const PICTURE_TYPES = ['image/png', 'image/jpeg', 'image/webp'];
@@ -46,6 +47,7 @@ export async function setLogo(work, logoKey) {
     .where('id', '=', councilId)
     .executeTakeFirstOrThrow();
   await db.updateTable('councils').set({ logoKey }).where('id', '=', councilId).execute();
+  announceAccess(work, { councilId });
   await audit(work, logoKey ? 'council.logo_changed' : 'council.logo_removed');
   // A picture that is left behind harms nothing.
   if (previous) work.afterCommit(() => context.files.remove(previous).catch(() => {}));

@@ -8,6 +8,7 @@ import { fold } from '../../domain/text.js';
 import { audit } from '../audit/record.js';
 import { insertRows, newId } from '../db/rows.js';
 import { found } from '../http/refusal.js';
+import { announceAccess } from '../notifications/announce.js';
 import { refuseChange } from './refuse.js';
 
 /** @typedef {Transaction & { actor: { id: string | null, councilId: string } }} Work */
@@ -94,6 +95,7 @@ export async function changeRole(work, id, patch) {
     added: difference(permissions, role.permissions),
     removed: difference(role.permissions, permissions),
   };
+  announceAccess(work, { councilId: actor.councilId });
   await audit(work, 'role.changed', { targetId: id, details });
   return id;
 }

@@ -6,6 +6,7 @@ import { endSignIns } from '../auth/sessions.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit } from '../db/rows.js';
 import { refuse } from '../http/refusal.js';
+import { announceAccess } from '../notifications/announce.js';
 import { addMember } from '../people/members.js';
 import { endSignInsOnLeaving, lockOtherMemberships } from './accounts.js';
 import { handOverTasks } from './hand-over.js';
@@ -36,6 +37,7 @@ export async function createUser(work, input) {
   const role = await findRoleToGive(work, input.roleId);
   const id = await addMember(work, { ...input, councilId }).catch(refuseClash('already_member'));
   await invite(work, id);
+  announceAccess(work, { userId: id });
   await audit(work, 'user.created', { targetId: id, details: { role: role.name } });
   return id;
 }
@@ -97,6 +99,7 @@ export async function changeUser(work, id, { handOverTo, ...patch }) {
     .where('councilId', '=', actor.councilId)
     .where('userId', '=', id)
     .execute();
+  announceAccess(work, { userId: id });
   return id;
 }
 

@@ -6,6 +6,7 @@ import { SESSION_IDLE_LIMIT } from '../auth/sessions.js';
 import { found } from '../http/refusal.js';
 import { OK } from '../http/schemas.js';
 import { write } from '../http/write.js';
+import { announceAccess } from '../notifications/announce.js';
 
 /** @type {import('../app.js').Routes} */
 export function deviceRoutes(api, context) {
@@ -55,6 +56,7 @@ export function deviceRoutes(api, context) {
             .where('userId', '=', work.actor.id)
             .returning('id')
             .executeTakeFirst();
+          announceAccess(work, { sessionId: request.params.id });
           await audit(work, 'auth.device_signed_out');
           return found(ended);
         },

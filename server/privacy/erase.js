@@ -14,6 +14,8 @@ import { insertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { removeExportsOf } from '../exports/remove.js';
 import { enqueue } from '../jobs/queue.js';
+import { announceAccess } from '../notifications/announce.js';
+import { forgetRecipient } from '../notifications/devices.js';
 import { moveHistory } from './move-history.js';
 
 const SWEEP_JOB = 'deletion.sweep';
@@ -23,7 +25,9 @@ const sweepPayload = z.object({ councilId: z.string(), userId: z.string(), forme
 const SWEEP_DELAY = MINUTE;
 
 /** @param {Transaction} transaction @param {string} councilId @param {string} userId */
-async function eraseTraces({ db }, councilId, userId) {
+async function eraseTraces(transaction, councilId, userId) {
+  const { db } = transaction;
+  await forgetRecipient(transaction, { councilId, userId });
   await db
     .updateTable('location_checks')
     .set({ lat: null, lon: null, accuracyM: null, distanceM: null })
@@ -106,6 +110,7 @@ export async function eraseMember(transaction, councilId, userId) {
 
   if (isLast) await eraseAccount(db, userId);
   const formerId = isLast ? userId : await detachAccount(transaction, councilId, userId);
+  announceAccess(transaction, { userId });
   await enqueue(transaction, SWEEP_JOB, { councilId, userId, formerId }, now + SWEEP_DELAY);
 }
 
@@ -120,5 +125,6 @@ export function sweepAfterDeletions(context) {
       await eraseTraces(transaction, councilId, userId);
       if (formerId !== userId) await moveHistory(transaction.db, councilId, userId, formerId);
     });
+    await context.database.dropOldPages();
   });
 }

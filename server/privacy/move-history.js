@@ -13,6 +13,7 @@ const MEMBER_COLUMNS = {
   imports: ['userId'],
   finance_lines: ['agentId', 'createdBy'],
   finance_sums: ['agentId'],
+  notifications: ['actorId'],
   deletion_requests: ['userId'],
 };
 
