@@ -18,8 +18,7 @@ export async function placesHolding(office, texts) {
   ]);
   const folder = office.env.DATA_DIR;
   for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
-    // Closing a file drops this process's locks on it, and SQLite keeps its own on this one.
-    if (!entry.isFile() || entry.name.endsWith('-shm')) continue;
+    if (!entry.isFile()) continue;
     const file = path.join(entry.parentPath, entry.name);
     contents.push([path.relative(folder, file), await readFile(file)]);
   }
