@@ -1,12 +1,15 @@
 /** @import { ReactNode } from 'react' */
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { mdiArrowLeft } from '@mdi/js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
 import { IconAction } from './ActionButton';
 import { mastheadTheme, space, useAppTheme } from './theme/theme';
+
+// With less room than this a word would break, so the actions move to a line of their own.
+const titleRoom = 96;
 
 /**
  * @param {object} props
@@ -21,6 +24,7 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
   const t = useT();
   const { colors } = useAppTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const band = {
     backgroundColor: colors.masthead,
     borderBottomColor: colors.brass,
@@ -34,7 +38,7 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
         <View style={[column, styles.row, !onBack && styles.withoutBack]}>
           {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
           {leading}
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis: titleRoom * fontScale }]}>
             <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
@@ -44,7 +48,7 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
               </Text>
             ) : null}
           </View>
-          {children}
+          <View style={styles.actions}>{children}</View>
         </View>
       </View>
     </ThemeProvider>
@@ -53,9 +57,17 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
 
 const styles = StyleSheet.create({
   band: { borderBottomWidth: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: space.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: space.xs,
+  },
   withoutBack: { paddingLeft: space.lg },
-  titles: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  titles: { flexGrow: 1, paddingVertical: space.xs, paddingRight: space.xs },
   title: { lineHeight: 25 },
   subtitle: { color: mastheadTheme.colors.onSurfaceVariant },
 });

@@ -8,7 +8,7 @@ test("a task's address survives a reload, and the browser's Back returns to the 
   const page = await openApp(office, 'agent');
   await press(page, '1 Open');
   await page.waitForURL('/tasks?due=open&scope=mine');
-  await page.getByRole('button', { name: task.caseReference }).click();
+  await page.getByRole('button', { name: `Service · ${task.caseReference}` }).click();
   await page.waitForURL(`/tasks/${task.id}`);
   await page.goBack();
   await page.getByRole('tab', { name: 'Tasks', selected: true }).waitFor();
@@ -26,7 +26,7 @@ test("the browser's Back asks before it throws typed text away", async () => {
   const office = await startOffice();
   const task = await office.newTask();
   const page = await openApp(office, 'manager');
-  await page.getByRole('button', { name: task.caseReference }).click();
+  await page.getByRole('button', { name: `Service · ${task.caseReference}` }).click();
   await page.waitForURL(`/tasks/${task.id}`);
   await press(page, 'Add note');
   const note = page.getByRole('dialog').getByRole('textbox');
