@@ -1,0 +1,101 @@
+import { fileOnPhone, files, photoOnPhone } from '../support/screens/files';
+import { shareAsync } from 'expo-sharing';
+import { signOut } from '../../src/data/session';
+import {
+  office,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  screen,
+  waitFor,
+} from '../support/screens/app';
+
+const PDF = '%PDF-1.4\n%%EOF\n';
+const pdfOnPhone = (name, content = PDF) => fileOnPhone(name, content, 'application/pdf');
+
+const attached = async ({ id }) =>
+  (await office.as('secretary').ok.get(`/cases/${id}/attachments`)).items.map(({ name }) => name);
+const untilAttached = (record, names) =>
+  waitFor(async () => expect(await attached(record)).toEqual(names));
+const untilSent = () => waitFor(() => expect(screen.queryByLabelText(/^Sending/)).not.toBeOnTheScreen());
+
+async function openCase() {
+  const record = await office.newCase();
+  await renderApp('secretary', { path: `/cases/${record.id}` });
+  await screen.findByText('No photos or documents yet.');
+  return record;
+}
+
+async function add(origin, ...picked) {
+  files.next = picked;
+  await press(origin);
+}
+
+test('a secretary attaches photos, pages through them, and deletes the wrong one', async () => {
+  const record = await openCase();
+  await add('Gallery', photoOnPhone('door.png'), photoOnPhone('letterbox.png'));
+  await untilAttached(record, ['door.jpg', 'letterbox.jpg']);
+  await untilSent();
+
+  await press('Open door.jpg');
+  await press('Next photo');
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  await press('Close');
+
+  await press('Remove door.jpg');
+  await press('Delete');
+  await waitFor(() => expect(screen.queryByText('door.jpg')).not.toBeOnTheScreen());
+  expect(await attached(record)).toEqual(['letterbox.jpg']);
+});
+
+test('a file that could not be sent stays in sight, and goes when tried again', async () => {
+  const record = await openCase();
+  phone.goOffline();
+  await add('PDF', pdfOnPhone('judgment.pdf'));
+  await screen.findByText('judgment.pdf was not attached');
+  phone.goOnline();
+  await press('Try again');
+  await untilAttached(record, ['judgment.pdf']);
+});
+
+test('a refused file says why and holds up no other', async () => {
+  const record = await openCase();
+  await add('PDF', pdfOnPhone('page.pdf', '<html>'), pdfOnPhone('judgment.pdf'));
+  await screen.findByText('Only photos and PDF files can be attached.');
+  await untilAttached(record, ['judgment.pdf']);
+});
+
+test('a PDF opens in the share sheet, and no copy outlives the sign-in', async () => {
+  const record = await openCase();
+  await add('PDF', pdfOnPhone('judgment.pdf'));
+  await untilAttached(record, ['judgment.pdf']);
+  await untilSent();
+  await press('Open judgment.pdf');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(String(files.disk.get(shareAsync.mock.lastCall[0]))).toBe(PDF);
+
+  await signOut();
+  expect([...files.disk.keys()]).toEqual([]);
+});
+
+test('a refused camera leads to the settings', async () => {
+  await openCase();
+  files.cameraAllowed = false;
+  await press('Camera');
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('a photo taken while the app was killed comes back to its own case, not another', async () => {
+  const record = await openCase();
+  const other = await office.newCase();
+  files.cameraHangs = true;
+  await press('Camera');
+  files.recovered = [photoOnPhone('door.png')];
+
+  await restartApp({ path: `/cases/${other.id}` });
+  await screen.findByText('No photos or documents yet.');
+  await restartApp({ path: `/cases/${record.id}` });
+  await untilAttached(record, ['door.jpg']);
+  expect(await attached(other)).toEqual([]);
+});
