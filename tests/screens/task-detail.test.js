@@ -2,6 +2,7 @@ import { Linking, Platform } from 'react-native';
 import { DAY, toIso } from '../../domain/time.js';
 import { office, press, renderApp, screen, type } from '../support/screens/app';
 import {
+  confirmReassignment,
   onServer,
   openTask,
   serverHas,
@@ -46,13 +47,13 @@ test('a manager who reassigns a task that has just changed is told, and can try 
   await press('Reassign');
   await press(new RegExp(fullName), 'radio');
   await office.advance(task, ['in_progress']);
-  await press('Reassign');
+  await confirmReassignment();
   await screen.findByText('Changed by someone else.');
   await statusShown('In progress');
 
   await press('Reassign');
   await press(new RegExp(fullName), 'radio');
-  await press('Reassign');
+  await confirmReassignment();
   await serverHas(task, { assigneeId: id });
   await screen.findByText(`Reassigned to ${fullName}`);
 });

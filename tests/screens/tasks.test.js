@@ -10,7 +10,7 @@ import {
   type,
   waitFor,
 } from '../support/screens/app';
-import { serverHas } from '../support/screens/tasks';
+import { confirmReassignment, serverHas } from '../support/screens/tasks';
 
 const listed = () => screen.getByTestId('paged-list').props.data.map(({ id }) => id);
 const listBecomes = (tasks) =>
@@ -93,8 +93,9 @@ test('a manager switches between Mine and Office, and reassigns the unfinished t
   await screen.findByText('1 selected task is over and stays as it is.');
   await press('Reassign');
   const { id, fullName } = office.people.agent2;
-  await press(new RegExp(`${fullName}.*0 open tasks`), 'radio');
-  await press('Reassign');
+  await press(fullName, 'radio');
+  expect(screen.getByRole('radio', { checked: true, name: fullName })).toHaveTextContent(/0 open tasks/);
+  await confirmReassignment();
   await screen.findByText(`2 tasks reassigned to ${fullName}.`);
   for (const task of open) await serverHas(task, { assigneeId: id });
   await serverHas(done, { assigneeId: office.people.agent.id });

@@ -57,7 +57,7 @@ export function VisitPage({ task, stored }) {
       await record.mutateAsync({ task, visit, photos, nextStatus });
     } catch (failure) {
       const lacksNote = isFailure(failure, 'refused') && failure.code === 'note_required';
-      return showRefusal(form, lacksNote ? { code: failure.code, field: 'note' } : failure);
+      return showRefusal(form, lacksNote ? { message: failure.code, field: 'note' } : failure);
     }
     await stored.discard();
     showMessage(t('tasks.visit.saved'));

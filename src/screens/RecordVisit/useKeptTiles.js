@@ -1,7 +1,6 @@
 /** @import { Tile } from '../../components/attachments/FileTile' */
 /** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
-import { useQueries } from '@tanstack/react-query';
-import { photoFileUri } from '../../device/photo-files';
+import { usePhotoUris } from '../../data/photos';
 
 /**
  * Tiles for photos that are still on this device.
@@ -9,11 +8,6 @@ import { photoFileUri } from '../../device/photo-files';
  * @returns {Tile[]}
  */
 export function useKeptTiles(photos) {
-  const uris = useQueries({
-    queries: photos.map(({ id }) => ({
-      queryKey: ['kept-photo', id],
-      queryFn: () => photoFileUri(id),
-    })),
-  });
-  return photos.map(({ id, name }, index) => ({ key: id, name, uri: uris[index].data }));
+  const uris = usePhotoUris(photos);
+  return photos.map(({ id, name }, index) => ({ key: id, name, uri: uris[index] }));
 }

@@ -1,4 +1,3 @@
-/** @import { DefaultValues } from 'react-hook-form' */
 /** @import { TaskStatus } from '../../../domain/task-schemas.js' */
 /** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -18,9 +17,8 @@ const visitForm = visitInput.safeExtend({
   next: /** @type {z.ZodType<NextStatus | null, NextStatus | null>} */ (z.custom()),
 });
 
-/** @typedef {DefaultValues<z.input<typeof visitForm>>} VisitDraft */
+/** @typedef {z.input<typeof visitForm>} VisitDraft */
 
-/** @type {VisitDraft} */
 const BLANK = { recipientName: '', recipientCapacity: '', note: '', photos: [], next: null };
 
 /**

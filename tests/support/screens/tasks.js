@@ -1,4 +1,5 @@
-import { office, press, renderApp, screen, waitFor, within } from './app';
+import { act } from '@testing-library/react-native';
+import { fireEvent, office, press, renderApp, screen, waitFor, within } from './app';
 
 export const onServer = (task) => office.as('manager').ok.get(`/tasks/${task.id}`);
 
@@ -29,6 +30,12 @@ export const startedTask = async (changes) =>
 
 export const statusShown = (word) =>
   waitFor(() => within(screen.getByTestId('task-status')).getByText(word));
+
+/** The dialog's button has the name of the one that opened it. */
+export function confirmReassignment() {
+  const button = within(screen.getByTestId('dialog')).getByRole('button', { name: 'Reassign' });
+  return act(async () => void fireEvent.press(button));
+}
 
 export async function checkIn() {
   await press('Check in');
