@@ -20,9 +20,10 @@ export async function readUpload(request, { maxBytes, tooLarge }) {
   const missing = refuse('required', 'file', 'Send one file, as the multipart field "file".');
   const part = await request.file({ limits }).catch(() => undefined);
   if (part?.fieldname !== 'file') throw missing;
-  const bytes = await part.toBuffer().catch(() => {
-    throw part.file.truncated ? tooLarge() : missing;
-  });
+  const bytes = await part.toBuffer().catch(() => undefined);
+  // The library does not always throw when it cuts a file short.
+  if (part.file.truncated) throw tooLarge();
+  if (!bytes) throw missing;
   const letters = [...(part.filename ?? '').normalize('NFC').replace(UNPRINTABLE, '').trim()];
   return { bytes, name: letters.slice(0, LIMITS.name).join('') };
 }

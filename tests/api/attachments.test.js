@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import sharp from 'sharp';
 import { LIMITS } from '../../domain/limits.js';
 import { transact } from '../../server/db/transact.js';
@@ -105,6 +106,22 @@ test('10 MB is accepted and one byte more is not', async () => {
   for (const size of [LIMITS.attachmentBytes + 1, 2 * LIMITS.attachmentBytes]) {
     assertRefused(await attach(record, pdfOf(size)), 422, 'file_too_large');
   }
+});
+
+test('a file is not saved cut short when its excess arrives in a later packet', async () => {
+  const head = '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
+  async function* packets() {
+    yield Buffer.concat([Buffer.from(head), PDF_BYTES], head.length + LIMITS.attachmentBytes);
+    await setTimeout(200);
+    yield Buffer.from('x\r\n--b--\r\n');
+  }
+  const answer = await fetch(`${office.url}/api/cases/${(await office.newCase()).id}/attachments`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${office.as('secretary').token}`, 'content-type': 'multipart/form-data; boundary=b' },
+    body: packets(),
+    duplex: 'half',
+  });
+  assert.equal((await answer.json()).code, 'file_too_large');
 });
 
 test('uploads racing for the 20th place leave one winner, clear errors and no stray file', async () => {
