@@ -1,5 +1,9 @@
 import * as z from 'zod';
+import { councilInput } from './account-schemas.js';
+import { EXPORT_SCOPES } from './export-schemas.js';
 import * as field from './fields.js';
+import { LINE_KINDS } from './finance-schemas.js';
+import { EVENT_TYPES } from './notification-schemas.js';
 import { FLAGS } from './permissions.js';
 
 /** Every action that the log records, under the topic by which it is filtered. */
@@ -58,16 +62,16 @@ const details = z
     previousRole: z.string(),
     added: z.array(z.enum(FLAGS)),
     removed: z.array(z.enum(FLAGS)),
-    fields: z.array(z.string()),
+    fields: z.array(councilInput.keyof()),
     tasks: z.number(),
     created: z.number(),
     skipped: z.number(),
-    scope: z.string(),
+    scope: z.enum(EXPORT_SCOPES),
     from: z.string(),
     to: z.string(),
     rows: z.number(),
-    kind: z.string(),
-    eventType: z.string(),
+    kind: z.enum(LINE_KINDS),
+    eventType: z.enum(EVENT_TYPES),
     enabled: z.boolean(),
   })
   .partial();

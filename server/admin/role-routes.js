@@ -29,6 +29,12 @@ export function roleRoutes(api, context) {
     },
   );
 
+  api.get(
+    '/roles/:id',
+    { config, schema: { summary: 'One role', params: idParams, response } },
+    ({ actor, params }) => readRole(db, actor.councilId, params.id),
+  );
+
   api.post(
     '/roles',
     { config, schema: { summary: 'Create a role', body: roleInput, response } },

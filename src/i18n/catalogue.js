@@ -2,6 +2,7 @@
 import mapValues from 'lodash/mapValues.js';
 import * as admin from './text/admin';
 import * as attachments from './text/attachments';
+import * as audit from './text/audit';
 import * as cases from './text/cases';
 import * as common from './text/common';
 import * as finance from './text/finance';
@@ -9,9 +10,11 @@ import * as home from './text/home';
 import * as imports from './text/imports';
 import * as notifications from './text/notifications';
 import * as offline from './text/offline';
+import * as permissions from './text/permissions';
 import * as profile from './text/profile';
 import * as signIn from './text/signIn';
 import * as tasks from './text/tasks';
+import * as users from './text/users';
 
 const features = {
   common,
@@ -25,6 +28,9 @@ const features = {
   finance,
   notifications,
   admin,
+  users,
+  permissions,
+  audit,
   profile,
 };
 

@@ -1,4 +1,9 @@
 /** @import { AppRoute } from '../routeTable' */
+import { ProfileScreen } from '../../screens/Profile/ProfileScreen';
+import { RequestDeletionScreen } from '../../screens/Profile/RequestDeletionScreen';
 
 /** @type {AppRoute[]} */
-export const profileRoutes = [];
+export const profileRoutes = [
+  { name: 'Profile', path: 'profile', component: ProfileScreen },
+  { name: 'RequestDeletion', path: 'profile/deletion', component: RequestDeletionScreen },
+];

@@ -1,0 +1,121 @@
+export const en = {
+  new: 'New user',
+  search: 'Search by name, e-mail or role',
+  nobody: 'Nobody matches',
+  only: { active: 'Active accounts', deactivated: 'Deactivated accounts' },
+  status: {
+    active: { male: 'Active', female: 'Active' },
+    deactivated: { male: 'Deactivated', female: 'Deactivated' },
+  },
+  user: {
+    title: 'User',
+    edit: 'Edit user',
+    create: 'Create and invite',
+    since: 'Member since',
+    fullName: 'Full name',
+    emailHint: 'The invitation and sign-in codes are sent here.',
+    emailChangeHint: 'A new address signs this person out on every device.',
+    gender: 'Gender',
+    genderHint: 'Titles and status labels agree with it.',
+    genders: { male: 'Man', female: 'Woman' },
+    shownAs: 'Title shown: {{title}}',
+    invite: {
+      title: 'Send the invitation again',
+      message: 'It goes to {{email}}, and explains how to sign in.',
+      confirm: 'Send',
+      done: 'An invitation is on its way to {{email}}.',
+    },
+    reactivate: {
+      title: 'Reactivate the account',
+      message: '{{name}} will be able to sign in again, with the same role.',
+      confirm: 'Reactivate',
+      done: '{{name}} can sign in again.',
+    },
+    recordDeletion: {
+      title: 'Record a deletion request',
+      message: 'Use this when {{name}} has asked outside the app. Nothing is deleted yet.',
+      confirm: 'Record',
+      done: 'The request is recorded.',
+    },
+  },
+  deactivate: {
+    title: 'Deactivate the account',
+    effect:
+      'Access ends at once, and each device clears its saved records when it next connects. The history stays, and you can reactivate the account later.',
+    self: 'This is your own account. You will be signed out.',
+    confirm: 'Deactivate',
+    withHandOver: 'Hand over and deactivate',
+    done: { male: '{{name}} is deactivated.', female: '{{name}} is deactivated.' },
+  },
+  handOver: {
+    openTasks: 'Open tasks',
+    to: 'Hand them over to',
+    nobody: 'Nobody',
+    otherwise: 'If you choose nobody, the tasks stay open until a manager reassigns them.',
+    none: 'There are no open tasks to hand over.',
+    askManager: 'Ask a manager to reassign any open tasks: your role does not manage them.',
+  },
+  errors: {},
+};
+
+/** @type {typeof en} */
+export const fr = {
+  new: 'Nouveau compte',
+  search: 'Nom, e-mail ou rôle',
+  nobody: 'Personne ne correspond',
+  only: { active: 'Comptes actifs', deactivated: 'Comptes désactivés' },
+  status: {
+    active: { male: 'Actif', female: 'Active' },
+    deactivated: { male: 'Désactivé', female: 'Désactivée' },
+  },
+  user: {
+    title: 'Compte',
+    edit: 'Modifier le compte',
+    create: 'Créer et inviter',
+    since: 'Membre depuis le',
+    fullName: 'Nom complet',
+    emailHint: 'L’invitation et les codes de connexion y sont envoyés.',
+    emailChangeHint: 'Une nouvelle adresse déconnecte cette personne de tous ses appareils.',
+    gender: 'Genre',
+    genderHint: 'Les titres et les statuts s’accordent avec lui.',
+    genders: { male: 'Homme', female: 'Femme' },
+    shownAs: 'Titre affiché : {{title}}',
+    invite: {
+      title: 'Renvoyer l’invitation',
+      message: 'Elle sera envoyée à {{email}}, et explique comment se connecter.',
+      confirm: 'Envoyer',
+      done: 'Une invitation est en route vers {{email}}.',
+    },
+    reactivate: {
+      title: 'Réactiver le compte',
+      message: '{{name}} pourra de nouveau se connecter, avec le même rôle.',
+      confirm: 'Réactiver',
+      done: '{{name}} peut de nouveau se connecter.',
+    },
+    recordDeletion: {
+      title: 'Enregistrer une demande de suppression',
+      message:
+        'À utiliser si {{name}} en a fait la demande hors de l’application. Rien n’est encore supprimé.',
+      confirm: 'Enregistrer',
+      done: 'La demande est enregistrée.',
+    },
+  },
+  deactivate: {
+    title: 'Désactiver le compte',
+    effect:
+      'L’accès prend fin aussitôt, et chaque appareil efface ses dossiers enregistrés dès qu’il est en ligne. L’historique reste, et vous pourrez réactiver le compte.',
+    self: 'Il s’agit de votre propre compte. Votre session prendra fin.',
+    confirm: 'Désactiver',
+    withHandOver: 'Transmettre et désactiver',
+    done: { male: '{{name}} est désactivé.', female: '{{name}} est désactivée.' },
+  },
+  handOver: {
+    openTasks: 'Tâches à faire',
+    to: 'Les transmettre à',
+    nobody: 'Personne',
+    otherwise: 'Sans choix de votre part, les tâches restent à faire jusqu’à leur réattribution.',
+    none: 'Aucune tâche à transmettre.',
+    askManager: 'Faites réattribuer ses tâches par la direction : votre rôle ne les gère pas.',
+  },
+  errors: {},
+};

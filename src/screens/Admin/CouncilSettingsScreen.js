@@ -1,0 +1,72 @@
+/** @import { Council } from '../../../domain/account-schemas.js' */
+/** @import { RegionChoices } from '../../../domain/admin-schemas.js' */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { councilInput } from '../../../domain/account-schemas.js';
+import { LANGUAGES } from '../../../domain/fields.js';
+import { SearchSelectField } from '../../components/form/SearchSelectField';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { Section } from '../../components/Section';
+import { useChangeCouncil, useCouncilSettings } from '../../data/council';
+import { languageNames, useLanguage } from '../../i18n/language';
+import { useT } from '../../i18n/translate';
+import { FormScreen } from './FormScreen';
+import { LogoSetting } from './LogoSetting';
+import { WhenLoaded } from './WhenLoaded';
+
+const REGION_SETTINGS = /** @type {const} */ (['country', 'timeZone', 'currency']);
+
+/** @param {{ council: Council, choices: RegionChoices }} props */
+function CouncilForm({ council, choices }) {
+  const t = useT();
+  const change = useChangeCouncil();
+  const { id, logoUrl, ...settings } = council;
+  const form = useForm({
+    resolver: zodResolver(councilInput),
+    defaultValues: { ...settings, supportContact: settings.supportContact ?? '' },
+  });
+  /** @param {keyof typeof settings} name */
+  const field = (name) => ({
+    control: form.control,
+    name,
+    label: t(`admin.council.${name}.label`),
+    hint: t(`admin.council.${name}.hint`),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('admin.council.title')}
+      submitLabel={t('common.save')}
+      onSubmit={async (_values, edited) => {
+        await change.mutateAsync(edited);
+        return t('common.saved');
+      }}
+    >
+      <LogoSetting />
+      <Section padded>
+        <TextField {...field('name')} />
+        <TextField {...field('supportContact')} autoCapitalize="none" />
+      </Section>
+      <Section padded title={t('admin.council.region')}>
+        {REGION_SETTINGS.map((name) => (
+          <SearchSelectField key={name} {...field(name)} options={choices[name]} />
+        ))}
+        <SelectField
+          {...field('language')}
+          options={LANGUAGES.map((value) => ({ value, label: languageNames[value] }))}
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function CouncilSettingsScreen() {
+  const t = useT();
+  return (
+    <WhenLoaded title={t('admin.council.title')} query={useCouncilSettings(useLanguage())}>
+      {(settings) => <CouncilForm {...settings} />}
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Callout, ErrorCallout } from '../../components/Callout';
+import { showMessage } from '../../components/messages';
+import { Muted } from '../../components/Muted';
+import { PersonHeading } from '../../components/PersonHeading';
+import { Screen } from '../../components/Screen';
+import { useActor } from '../../data/actor';
+import { useChangeUser, useUser } from '../../data/users';
+import { useT } from '../../i18n/translate';
+import { HandOver } from './HandOver';
+import { WhenLoaded } from './WhenLoaded';
+
+/** @param {{ route: { params: { id: string } } }} props */
+export function DeactivateUserScreen({ route }) {
+  const { id } = route.params;
+  const t = useT();
+  const navigation = useNavigation();
+  const isSelf = useActor().id === id;
+  const query = useUser(id);
+  const change = useChangeUser(id);
+  const [handOverTo, setHandOverTo] = useState(/** @type {string | undefined} */ (undefined));
+  const title = t('users.deactivate.title');
+
+  const deactivate = () =>
+    change.mutate(
+      { active: false, handOverTo },
+      {
+        onSuccess({ fullName: name, gender }) {
+          showMessage(t(`users.deactivate.done.${gender}`, { name }));
+          navigation.goBack();
+        },
+      },
+    );
+
+  return (
+    <WhenLoaded title={title} query={query}>
+      {(user) => (
+        <Screen
+          title={title}
+          footer={change.error && <ErrorCallout error={change.error} />}
+          mainAction={{
+            label: t(handOverTo ? 'users.deactivate.withHandOver' : 'users.deactivate.confirm'),
+            destructive: true,
+            loading: change.isPending,
+            onPress: deactivate,
+          }}
+        >
+          <PersonHeading {...user} />
+          <Muted variant="bodyLarge">{t('users.deactivate.effect')}</Muted>
+          {isSelf && <Callout tone="warning">{t('users.deactivate.self')}</Callout>}
+          <HandOver userId={id} value={handOverTo} onChange={setHandOverTo} />
+        </Screen>
+      )}
+    </WhenLoaded>
+  );
+}

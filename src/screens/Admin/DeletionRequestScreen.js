@@ -1,0 +1,104 @@
+/** @import { DeletionRequest } from '../../../domain/privacy-schemas.js' */
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { canChangeMember } from '../../../domain/admin-rules.js';
+import { Callout } from '../../components/Callout';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DeletionEffects, DeletionStatusChip } from '../../components/DeletionEffects';
+import { showMessage } from '../../components/messages';
+import { ReasonDialog } from '../../components/ReasonDialog';
+import { DetailRow } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { space } from '../../components/theme/theme';
+import { useActor } from '../../data/actor';
+import { useAnswerDeletion, useDeletionRequest } from '../../data/deletion-requests';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { HandOver } from './HandOver';
+import { WhenLoaded } from './WhenLoaded';
+
+/** @param {{ request: DeletionRequest, onRefresh: () => unknown }} props */
+function RequestPage({ request, onRefresh }) {
+  const t = useT();
+  const format = useFormat();
+  const answer = useAnswerDeletion(request.id);
+  const [dialog, setDialog] = useState(/** @type {'complete' | 'reject' | null} */ (null));
+  const [handOverTo, setHandOverTo] = useState(/** @type {string | undefined} */ (undefined));
+  const { status, answeredAt, reason, userId } = request;
+  const name = format.person(request.user);
+  const answerable = canChangeMember(useActor(), userId) && status === 'pending';
+
+  function close() {
+    setDialog(null);
+    answer.reset();
+  }
+  function onSuccess() {
+    showMessage(t('admin.deletions.completed'));
+    setDialog(null);
+  }
+
+  return (
+    <Screen
+      title={t('admin.deletions.one')}
+      onRefresh={onRefresh}
+      secondaryAction={
+        answerable && { label: t('admin.deletions.reject'), onPress: () => setDialog('reject') }
+      }
+      mainAction={
+        answerable && {
+          label: t('admin.deletions.complete'),
+          destructive: true,
+          onPress: () => setDialog('complete'),
+        }
+      }
+    >
+      <View style={{ gap: space.xs }}>
+        <Text variant="headlineSmall">{name}</Text>
+        <DeletionStatusChip status={status} />
+      </View>
+      <Section>
+        <DetailRow label={t('admin.deletions.asked')}>{format.dateTime(request.at)}</DetailRow>
+        {answeredAt && (
+          <DetailRow label={t('admin.deletions.answered')}>{format.dateTime(answeredAt)}</DetailRow>
+        )}
+        {reason && <DetailRow label={t('common.reason')}>{reason}</DetailRow>}
+      </Section>
+      {status === 'pending' && !answerable && <Callout>{t('admin.errors.own_membership')}</Callout>}
+      {status === 'pending' && <DeletionEffects />}
+      {answerable && <HandOver userId={userId} value={handOverTo} onChange={setHandOverTo} />}
+      <ConfirmDialog
+        visible={dialog === 'complete'}
+        title={t('admin.deletions.confirmTitle')}
+        message={t('admin.deletions.confirmMessage', { name })}
+        confirmLabel={t('admin.deletions.confirm')}
+        destructive
+        loading={answer.isPending}
+        error={answer.error}
+        onConfirm={() => answer.mutate({ status: 'done', handOverTo }, { onSuccess })}
+        onDismiss={close}
+      />
+      {dialog === 'reject' && (
+        <ReasonDialog
+          title={t('admin.deletions.rejectTitle')}
+          message={t('admin.deletions.rejectMessage', { name })}
+          submitLabel={t('admin.deletions.reject')}
+          onSubmit={(typed) => answer.mutateAsync({ status: 'rejected', reason: typed })}
+          onDismiss={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** @param {{ route: { params: { id: string } } }} props */
+export function DeletionRequestScreen({ route }) {
+  const t = useT();
+  const query = useDeletionRequest(route.params.id);
+  return (
+    <WhenLoaded title={t('admin.deletions.one')} query={query}>
+      {(request) => <RequestPage request={request} onRefresh={query.refetch} />}
+    </WhenLoaded>
+  );
+}

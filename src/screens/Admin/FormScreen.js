@@ -1,0 +1,53 @@
+/** @import { ReactNode } from 'react' */
+/** @import { FieldValues, UseFormReturn } from 'react-hook-form' */
+import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick.js';
+import { useFormState } from 'react-hook-form';
+import { ErrorCallout } from '../../components/Callout';
+import { showRefusal } from '../../components/form/showRefusal';
+import { showMessage } from '../../components/messages';
+import { Screen } from '../../components/Screen';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+
+/**
+ * A form that goes back once it is saved, and asks before unsaved changes are left.
+ * @template {FieldValues} Values
+ * @template {object} Output
+ * @param {object} props
+ * @param {UseFormReturn<Values, unknown, Output>} props.form
+ * @param {string} props.title
+ * @param {string} props.submitLabel
+ * @param {(values: Output, edited: Partial<Output>) => Promise<string>} props.onSubmit Gives the
+ *   message to show. Sending only what was `edited` leaves a colleague's recent change alone.
+ * @param {ReactNode | ((leave: () => void) => ReactNode)} props.children
+ */
+export function FormScreen({ form, title, submitLabel, onSubmit, children }) {
+  const navigation = useNavigation();
+  const { isDirty, dirtyFields, isSubmitting, errors } = useFormState({ control: form.control });
+  const guard = useLeaveGuard(isDirty);
+
+  function leave() {
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      showMessage(await onSubmit(values, pick(values, Object.keys(dirtyFields))));
+      leave();
+    } catch (failure) {
+      showRefusal(form, failure);
+    }
+  });
+
+  return (
+    <Screen
+      title={title}
+      mainAction={{ label: submitLabel, onPress: submit, loading: isSubmitting }}
+      footer={errors.root && <ErrorCallout error={errors.root} />}
+    >
+      {typeof children === 'function' ? children(leave) : children}
+      {guard.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+/** @import { Task } from '../../../domain/task-schemas.js' */
+import { useNavigation } from '@react-navigation/native';
+import { canHandOver } from '../../../domain/admin-rules.js';
+import { Callout } from '../../components/Callout';
+import { Muted } from '../../components/Muted';
+import { PersonChoices } from '../../components/PersonChoices';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { QueryState } from '../../components/States';
+import { TaskSummary } from '../../components/TaskSummary';
+import { useActor } from '../../data/actor';
+import { usePeople } from '../../data/people';
+import { useOpenTasksOf } from '../../data/users';
+import { useT } from '../../i18n/translate';
+
+const TASKS_SHOWN = 3;
+
+/** @param {string} assigneeId */
+export const openTasksOf = (assigneeId) => ({
+  screen: 'Tasks',
+  params: { scope: 'office', due: 'open', assigneeId },
+});
+
+/** @typedef {{ userId: string, value: string | undefined, onChange: (id: string | undefined) => void }} Props */
+
+/** @param {Props & { tasks: Task[], hasMore: boolean }} props */
+function Successors({ userId, tasks, hasMore, value, onChange }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const people = usePeople();
+  const seeAll = () => navigation.navigate('Tabs', openTasksOf(userId), { pop: true });
+  return (
+    <>
+      <Section
+        title={`${t('users.handOver.openTasks')} (${tasks.length}${hasMore ? '+' : ''})`}
+        action={tasks.length > TASKS_SHOWN && { label: t('common.seeAll'), onPress: seeAll }}
+      >
+        {tasks.slice(0, TASKS_SHOWN).map((task) => (
+          <Row key={task.id}>
+            <TaskSummary task={task} />
+          </Row>
+        ))}
+      </Section>
+      <Section
+        title={t('users.handOver.to')}
+        action={
+          Boolean(value) && {
+            label: t('users.handOver.nobody'),
+            onPress: () => onChange(undefined),
+          }
+        }
+      >
+        <QueryState query={people}>
+          {(colleagues) => (
+            <PersonChoices
+              label={t('users.handOver.to')}
+              people={colleagues.filter(({ id }) => id !== userId)}
+              chosenIds={value ? [value] : []}
+              onChoose={onChange}
+            />
+          )}
+        </QueryState>
+      </Section>
+      {!value && <Muted>{t('users.handOver.otherwise')}</Muted>}
+    </>
+  );
+}
+
+/**
+ * The open tasks of someone who leaves, and the choice of a colleague to take them.
+ * @param {Props} props
+ */
+export function HandOver(props) {
+  const t = useT();
+  const allowed = canHandOver(useActor());
+  const tasks = useOpenTasksOf(props.userId, allowed);
+  if (!allowed) return <Callout>{t('users.handOver.askManager')}</Callout>;
+  return (
+    <QueryState query={tasks}>
+      {({ items, next }) =>
+        items.length > 0 ? (
+          <Successors {...props} tasks={items} hasMore={next !== null} />
+        ) : (
+          <Callout tone="neutral">{t('users.handOver.none')}</Callout>
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,48 @@
+import { mdiPlus } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import uniq from 'lodash/uniq.js';
+import { Text } from 'react-native-paper';
+import { Muted } from '../../components/Muted';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { QueryState } from '../../components/States';
+import { useRoles } from '../../data/roles';
+import { useT } from '../../i18n/translate';
+
+export function RolesScreen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const query = useRoles();
+  return (
+    <Screen
+      title={t('admin.roles.title')}
+      onRefresh={query.refetch}
+      mainAction={{
+        label: t('admin.roles.new'),
+        icon: mdiPlus,
+        onPress: () => navigation.navigate('NewRole'),
+      }}
+    >
+      <QueryState query={query}>
+        {(roles) => (
+          <Section>
+            {roles.map(({ id, name, titles, members, permissions }) => (
+              <Row key={id} onPress={() => navigation.navigate('EditRole', { id })}>
+                <Text variant="titleMedium">{name}</Text>
+                <Text variant="bodyMedium">
+                  {uniq([titles.male ?? name, titles.female ?? name]).join(' / ')}
+                </Text>
+                <Muted>
+                  {t('admin.roles.members', { count: members })}
+                  {' · '}
+                  {t('admin.roles.permissions', { count: permissions.length })}
+                </Muted>
+              </Row>
+            ))}
+          </Section>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

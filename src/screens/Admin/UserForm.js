@@ -1,0 +1,138 @@
+/** @import { User, UserInput } from '../../../domain/admin-schemas.js' */
+import { zodResolver } from '@hookform/resolvers/zod';
+import pick from 'lodash/pick.js';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { canChangeEmail, canGiveRole } from '../../../domain/admin-rules.js';
+import { userInput } from '../../../domain/admin-schemas.js';
+import { GENDERS } from '../../../domain/fields.js';
+import { can } from '../../../domain/permissions.js';
+import { ErrorCallout } from '../../components/Callout';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { Section } from '../../components/Section';
+import { Segments } from '../../components/Segments';
+import { useMembership } from '../../data/actor';
+import { useRoles } from '../../data/roles';
+import { useSession } from '../../data/session';
+import { useCreateUser, useChangeUser, useUser } from '../../data/users';
+import { useT } from '../../i18n/translate';
+import { FormScreen } from './FormScreen';
+import { WhenLoaded } from './WhenLoaded';
+
+/**
+ * @param {object} props
+ * @param {User} [props.user] Left out for a new one.
+ * @param {(values: UserInput, edited: Partial<UserInput>) => Promise<string>} props.onSubmit
+ */
+function UserForm({ user, onSubmit }) {
+  const t = useT();
+  const here = useMembership();
+  const form = useForm({
+    resolver: zodResolver(userInput),
+    defaultValues: user
+      ? pick(user, ['fullName', 'email', 'gender', 'roleId'])
+      : { fullName: '', email: '', roleId: '', councilId: here.council.id },
+  });
+  const { control } = form;
+  const gender = useController({ control, name: 'gender' });
+  const [councilId, roleId] = useWatch({ control, name: ['councilId', 'roleId'] });
+
+  const councils = (useSession().user?.memberships ?? []).filter((it) => can(it, 'admin.users'));
+  const giver = councils.find(({ council }) => council.id === councilId) ?? here;
+  const roles = useRoles(councilId);
+  const offered = (roles.data ?? []).filter(
+    (role) => canGiveRole(giver, role) || role.id === user?.roleId,
+  );
+  const role = offered.find(({ id }) => id === roleId);
+  const title = role && gender.field.value && (role.titles[gender.field.value] ?? role.name);
+  const roleHint = can(giver, 'admin.roles') ? undefined : t('admin.errors.role_beyond_own');
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(user ? 'users.user.edit' : 'users.new')}
+      submitLabel={t(user ? 'common.save' : 'users.user.create')}
+      onSubmit={onSubmit}
+    >
+      <Section padded>
+        <TextField
+          control={control}
+          name="fullName"
+          label={t('users.user.fullName')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <TextField
+          control={control}
+          name="email"
+          label={t('admin.email')}
+          hint={t(user ? 'users.user.emailChangeHint' : 'users.user.emailHint')}
+          disabled={user && !canChangeEmail(here)}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FieldFrame
+          label={t('users.user.gender')}
+          hint={t('users.user.genderHint')}
+          error={gender.fieldState.error}
+        >
+          <Segments
+            label={t('users.user.gender')}
+            options={GENDERS.map((value) => ({ value, label: t(`users.user.genders.${value}`) }))}
+            value={gender.field.value}
+            onChange={gender.field.onChange}
+          />
+        </FieldFrame>
+        {!user && (
+          <SelectField
+            control={control}
+            name="councilId"
+            label={t('admin.councilLabel')}
+            options={councils.map(({ council }) => ({ value: council.id, label: council.name }))}
+            disabled={councils.length < 2}
+          />
+        )}
+        <SelectField
+          control={control}
+          name="roleId"
+          label={t('admin.role')}
+          hint={title ? t('users.user.shownAs', { title }) : roleHint}
+          options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+          disabled={!roles.data}
+        />
+        {!roles.data && <ErrorCallout error={roles.error} />}
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function NewUserScreen() {
+  const t = useT();
+  const create = useCreateUser();
+  /** @param {UserInput} values */
+  async function save(values) {
+    const { email } = await create.mutateAsync(values);
+    return t('users.user.invite.done', { email });
+  }
+  return <UserForm onSubmit={save} />;
+}
+
+/** @param {{ route: { params: { id: string } } }} props */
+export function EditUserScreen({ route }) {
+  const t = useT();
+  const query = useUser(route.params.id);
+  const change = useChangeUser(route.params.id);
+  /** @param {UserInput} _values @param {Partial<UserInput>} edited */
+  async function save(_values, edited) {
+    await change.mutateAsync(edited);
+    return t('common.saved');
+  }
+  return (
+    <WhenLoaded title={t('users.user.edit')} query={query}>
+      {(user) => <UserForm user={user} onSubmit={save} />}
+    </WhenLoaded>
+  );
+}

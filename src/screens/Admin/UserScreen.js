@@ -1,0 +1,152 @@
+/** @import { User } from '../../../domain/admin-schemas.js' */
+import {
+  mdiAccountCheckOutline,
+  mdiAccountOffOutline,
+  mdiAccountRemoveOutline,
+  mdiClipboardTextOutline,
+  mdiEmailOutline,
+  mdiHistory,
+  mdiPencilOutline,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { canChangeMember } from '../../../domain/admin-rules.js';
+import { can } from '../../../domain/permissions.js';
+import { Callout } from '../../components/Callout';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { showMessage } from '../../components/messages';
+import { PersonHeading } from '../../components/PersonHeading';
+import { DetailRow, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useActor } from '../../data/actor';
+import { useRequestDeletion } from '../../data/deletion-requests';
+import { useChangeUser, useInviteAgain, useUser } from '../../data/users';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { openTasksOf } from './HandOver';
+import { WhenLoaded } from './WhenLoaded';
+
+/** @typedef {'invite' | 'reactivate' | 'recordDeletion'} Question */
+
+/** @param {{ user: User, question: Question, onDismiss: () => void }} props */
+function Confirmation({ user, question, onDismiss }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const invite = useInviteAgain(user.id);
+  const change = useChangeUser(user.id);
+  const record = useRequestDeletion(user.id);
+  const words = { name: user.fullName, email: user.email };
+  const { isPending, error } = { invite, reactivate: change, recordDeletion: record }[question];
+
+  function onSuccess() {
+    showMessage(t(`users.user.${question}.done`, words));
+    onDismiss();
+  }
+  const actions = {
+    invite: () => invite.mutate(undefined, { onSuccess }),
+    reactivate: () => change.mutate({ active: true }, { onSuccess }),
+    recordDeletion: () =>
+      record.mutate(undefined, {
+        onSuccess({ id }) {
+          onSuccess();
+          navigation.navigate('DeletionRequest', { id });
+        },
+      }),
+  };
+
+  return (
+    <ConfirmDialog
+      title={t(`users.user.${question}.title`)}
+      message={t(`users.user.${question}.message`, words)}
+      confirmLabel={t(`users.user.${question}.confirm`)}
+      onConfirm={actions[question]}
+      onDismiss={onDismiss}
+      loading={isPending}
+      error={error}
+    />
+  );
+}
+
+/** @param {{ user: User, onRefresh: () => unknown }} props */
+function UserPage({ user, onRefresh }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const actor = useActor();
+  const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
+  const { id, active } = user;
+  const changeable = canChangeMember(actor, id);
+  /** @param {Question} asked */
+  const ask = (asked) => ({
+    title: t(`users.user.${asked}.title`),
+    onPress: () => setQuestion(asked),
+  });
+
+  return (
+    <Screen
+      title={t('users.user.title')}
+      onRefresh={onRefresh}
+      mainAction={
+        changeable && {
+          label: t('common.edit'),
+          icon: mdiPencilOutline,
+          onPress: () => navigation.navigate('EditUser', { id }),
+        }
+      }
+    >
+      <PersonHeading {...user} />
+      {!changeable && <Callout>{t('admin.errors.own_membership')}</Callout>}
+      <Section>
+        <DetailRow label={t('admin.email')}>{user.email}</DetailRow>
+        <DetailRow label={t('admin.role')}>{user.roleName}</DetailRow>
+        <DetailRow label={t('users.user.since')}>{format.date(user.createdAt)}</DetailRow>
+      </Section>
+      {changeable && (
+        <Section>
+          {can(actor, 'task.view_all') && (
+            <Row
+              icon={mdiClipboardTextOutline}
+              title={t('users.handOver.openTasks')}
+              onPress={() => navigation.navigate('Tabs', openTasksOf(id), { pop: true })}
+            />
+          )}
+          {can(actor, 'admin.roles') && (
+            <Row
+              icon={mdiHistory}
+              title={t('admin.audit.title')}
+              onPress={() => navigation.navigate('AuditLog', { userId: id })}
+            />
+          )}
+          {active && <Row icon={mdiEmailOutline} {...ask('invite')} />}
+          {active ? (
+            <Row
+              icon={mdiAccountOffOutline}
+              title={t('users.deactivate.title')}
+              onPress={() => navigation.navigate('DeactivateUser', { id })}
+            />
+          ) : (
+            <Row icon={mdiAccountCheckOutline} {...ask('reactivate')} />
+          )}
+          {!active && can(actor, 'admin.roles') && (
+            <Row icon={mdiAccountRemoveOutline} {...ask('recordDeletion')} />
+          )}
+        </Section>
+      )}
+      {question && (
+        <Confirmation user={user} question={question} onDismiss={() => setQuestion(null)} />
+      )}
+    </Screen>
+  );
+}
+
+/** @param {{ route: { params: { id: string } } }} props */
+export function UserScreen({ route }) {
+  const t = useT();
+  const query = useUser(route.params.id);
+  return (
+    <WhenLoaded title={t('users.user.title')} query={query}>
+      {(user) => <UserPage user={user} onRefresh={query.refetch} />}
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,23 @@
+/** @import { ReactNode } from 'react' */
+import { Screen } from '../../components/Screen';
+import { QueryState } from '../../components/States';
+
+/**
+ * Stands in for a screen until the data that its title and actions depend on has come.
+ * @template Data
+ * @param {object} props
+ * @param {string} props.title
+ * @param {{ data: Data | undefined, error: unknown, refetch: () => unknown }} props.query
+ * @param {(data: Data) => ReactNode} props.children A whole Screen.
+ */
+export function WhenLoaded({ title, query, children }) {
+  const isGone = Object(query.error).kind === 'not_found';
+  if (query.data !== undefined && !isGone) return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryState query={{ data: undefined, error: query.error, refetch: query.refetch }}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}

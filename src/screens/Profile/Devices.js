@@ -1,0 +1,74 @@
+/** @import { Device } from '../../../domain/privacy-schemas.js' */
+import { mdiCellphoneLink } from '@mdi/js';
+import sortBy from 'lodash/sortBy.js';
+import { useState } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { showMessage } from '../../components/messages';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { QueryState } from '../../components/States';
+import { useDevices, useSignOutDevice } from '../../data/devices';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+/** @param {{ device: Device }} props */
+function DeviceRow({ device }) {
+  const t = useT();
+  const format = useFormat();
+  const [asking, setAsking] = useState(false);
+  const signOut = useSignOutDevice(device.id);
+  const name = device.name ?? t('profile.devices.unnamed');
+  if (device.current) {
+    return <Row icon={mdiCellphoneLink} title={name} description={t('profile.devices.current')} />;
+  }
+
+  function onSuccess() {
+    setAsking(false);
+    showMessage(t('profile.devices.done', { name }));
+  }
+  const label = t('profile.devices.signOut');
+  return (
+    <>
+      <Row
+        icon={mdiCellphoneLink}
+        title={name}
+        description={t('profile.devices.lastUsed', { when: format.ago(device.lastSeenAt) })}
+        trailing={
+          <ActionButton
+            compact
+            label={label}
+            accessibilityLabel={`${label}, ${name}`}
+            onPress={() => setAsking(true)}
+          />
+        }
+      />
+      <ConfirmDialog
+        visible={asking}
+        title={t('profile.devices.confirmTitle')}
+        message={t('profile.devices.confirmMessage', { name })}
+        confirmLabel={label}
+        destructive
+        loading={signOut.isPending}
+        error={signOut.error}
+        onConfirm={() => signOut.mutate(undefined, { onSuccess })}
+        onDismiss={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function Devices() {
+  const t = useT();
+  const query = useDevices();
+  const devices = sortBy(query.data, ({ current }) => !current);
+  return (
+    <Section title={t('profile.devices.title')}>
+      {query.data ? (
+        devices.map((device) => <DeviceRow key={device.id} device={device} />)
+      ) : (
+        <QueryState query={query}>{() => null}</QueryState>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { mdiAccountRemoveOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { DeletionStatusChip } from '../../components/DeletionEffects';
+import { Muted } from '../../components/Muted';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { useOwnDeletionRequest } from '../../data/deletion-requests';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+
+export function PersonalData() {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const request = useOwnDeletionRequest().data;
+  return (
+    <Section title={t('profile.yourData')}>
+      <Row description={t('profile.privacyNote')} />
+      {request && (
+        <Row
+          title={t('admin.deletions.one')}
+          description={t('profile.deletion.askedOn', { date: format.date(request.at) })}
+          trailing={<DeletionStatusChip status={request.status} />}
+        >
+          {request.reason && <Muted>{t('audit.reason', { note: request.reason })}</Muted>}
+        </Row>
+      )}
+      {request?.status !== 'pending' && (
+        <Row
+          icon={mdiAccountRemoveOutline}
+          title={t('profile.deletion.request')}
+          onPress={() => navigation.navigate('RequestDeletion')}
+        />
+      )}
+    </Section>
+  );
+}

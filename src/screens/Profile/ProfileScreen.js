@@ -1,0 +1,100 @@
+import { mdiLogout } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { PersonHeading } from '../../components/PersonHeading';
+import { DetailRow, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useMembership } from '../../data/actor';
+import { invalidate } from '../../data/queries';
+import { countUnsentWork, saveLanguage, signOut, useSession } from '../../data/session';
+import { useT } from '../../i18n/translate';
+import { Devices } from './Devices';
+import { PersonalData } from './PersonalData';
+
+function Language() {
+  const t = useT();
+  const [saved, setSaved] = useState(true);
+  return (
+    <Section padded>
+      <FieldFrame
+        label={t('common.language')}
+        hint={t(saved ? 'profile.languageHint' : 'profile.languageNotSaved')}
+      >
+        <LanguageSwitch
+          onChange={(language) =>
+            saveLanguage(language).then(
+              () => setSaved(true),
+              () => setSaved(false),
+            )
+          }
+        />
+      </FieldFrame>
+    </Section>
+  );
+}
+
+export function ProfileScreen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const membership = useMembership();
+  const { council } = membership;
+  const [unsent, setUnsent] = useState(0);
+
+  async function leave() {
+    const count = await countUnsentWork();
+    if (count > 0) setUnsent(count);
+    else await signOut();
+  }
+
+  const switchCouncil = (user?.memberships.length ?? 0) > 1 && (
+    <ActionButton
+      label={t('profile.switch')}
+      accessibilityLabel={t('profile.switchCouncil')}
+      onPress={() => navigation.navigate('CouncilPicker')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('common.profile')}
+      onRefresh={() => invalidate([['devices'], ['deletion-requests']])}
+      mainAction={{ label: t('profile.signOut'), icon: mdiLogout, onPress: leave }}
+    >
+      <PersonHeading {...membership} active />
+      <Section>
+        <DetailRow label={t('admin.email')}>{user?.email}</DetailRow>
+        <DetailRow label={t('admin.role')}>{membership.roleName}</DetailRow>
+        <DetailRow label={t('admin.councilLabel')} trailing={switchCouncil}>
+          {council.name}
+        </DetailRow>
+      </Section>
+      <Language />
+      <Section title={t('profile.help')}>
+        <Row description={t('profile.supportNote')} />
+        {council.supportContact && (
+          <DetailRow label={t('admin.council.supportContact.label')}>
+            {council.supportContact}
+          </DetailRow>
+        )}
+      </Section>
+      <Devices />
+      <PersonalData />
+      <ConfirmDialog
+        visible={unsent > 0}
+        title={t('profile.unsent.title', { count: unsent })}
+        message={t('profile.unsent.message')}
+        confirmLabel={t('profile.unsent.confirm')}
+        dismissLabel={t('profile.unsent.stay')}
+        destructive
+        onConfirm={signOut}
+        onDismiss={() => setUnsent(0)}
+      />
+    </Screen>
+  );
+}
