@@ -37,7 +37,7 @@ async function readNames(db, councilId) {
   return new Map(rows.map((row) => [row.userId, row.fullName]));
 }
 
-/** @type {(row: Row) => string | undefined} */
+/** @type {(row: Row) => string | null | undefined} */
 const caseIdOf = (row) =>
   row.action.startsWith('attachment.') ? row.targetId : JSON.parse(row.details).caseId;
 

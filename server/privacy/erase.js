@@ -41,17 +41,6 @@ async function eraseTraces(transaction, councilId, userId) {
   }
 }
 
-/**
- * Colleagues' files can name the person too, and can be asked for again.
- * @param {Transaction} transaction @param {string} councilId
- */
-async function removeExports(transaction, councilId) {
-  const owners = transaction.db.selectFrom('exports').select('userId').distinct();
-  for (const { userId } of await owners.where('councilId', '=', councilId).execute()) {
-    await removeExportsOf(transaction, councilId, userId);
-  }
-}
-
 /** @param {Db} db @param {string} councilId @param {User} user */
 async function eraseMentions(db, councilId, { id, email, fullName }) {
   const contact = fold((await readCouncil(db, councilId)).supportContact ?? '');
@@ -99,7 +88,8 @@ export async function eraseMember(transaction, councilId, userId) {
   const isLast = (await lockOtherMemberships(transaction, userId, councilId)).length === 0;
   await eraseMentions(db, councilId, await readUser(db, councilId, userId));
   await eraseTraces(transaction, councilId, userId);
-  await removeExports(transaction, councilId);
+  // Colleagues' exports can name the person too.
+  await removeExportsOf(transaction, councilId);
   await endSignInsOnLeaving(transaction, userId, councilId);
   await db
     .updateTable('memberships')

@@ -56,7 +56,10 @@ export const en = {
     },
     attachment: { deleted: 'Attachment deleted' },
     case: { closed: 'Case closed', archived: 'Case archived', reopened: 'Case reopened' },
-    task: { position_corrected: 'Position corrected', location_lifted: 'Check-in waived' },
+    task: {
+      position_corrected: 'Position corrected',
+      location_lifted: 'Check-in requirement lifted',
+    },
     finance: { line_added: 'Finance line added', line_reversed: 'Finance line reversed' },
   },
   errors: {},
@@ -122,7 +125,10 @@ export const fr = {
     },
     attachment: { deleted: 'Pièce jointe supprimée' },
     case: { closed: 'Dossier clos', archived: 'Dossier archivé', reopened: 'Dossier rouvert' },
-    task: { position_corrected: 'Position corrigée', location_lifted: 'Pointage levé' },
+    task: {
+      position_corrected: 'Position corrigée',
+      location_lifted: 'Obligation de pointer levée',
+    },
     finance: { line_added: 'Écriture ajoutée', line_reversed: 'Écriture contre-passée' },
   },
   errors: {},

@@ -11,7 +11,7 @@ import { Section } from '../../components/Section';
 import { useChangeCouncil, useCouncilSettings } from '../../data/council';
 import { languageNames, useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
-import { FormScreen } from './FormScreen';
+import { followSaved, FormScreen } from './FormScreen';
 import { LogoSetting } from './LogoSetting';
 import { WhenLoaded } from './WhenLoaded';
 
@@ -24,7 +24,7 @@ function CouncilForm({ council, choices }) {
   const { id, logoUrl, ...settings } = council;
   const form = useForm({
     resolver: zodResolver(councilInput),
-    defaultValues: { ...settings, supportContact: settings.supportContact ?? '' },
+    ...followSaved({ ...settings, supportContact: settings.supportContact ?? '' }),
   });
   /** @param {keyof typeof settings} name */
   const field = (name) => ({

@@ -10,6 +10,13 @@ import { Screen } from '../../components/Screen';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 
 /**
+ * Options for `useForm`: the fields that have not been edited follow what the server says.
+ * @template Values
+ * @param {Values} values
+ */
+export const followSaved = (values) => ({ values, resetOptions: { keepDirtyValues: true } });
+
+/**
  * A form that goes back once it is saved, and asks before unsaved changes are left.
  * @template {FieldValues} Values
  * @template {object} Output

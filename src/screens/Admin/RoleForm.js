@@ -18,7 +18,7 @@ import { Section } from '../../components/Section';
 import { useMembership } from '../../data/actor';
 import { useDeleteRole, useRole, useSaveRole } from '../../data/roles';
 import { useT } from '../../i18n/translate';
-import { FormScreen } from './FormScreen';
+import { followSaved, FormScreen } from './FormScreen';
 import { WhenLoaded } from './WhenLoaded';
 
 const AREAS = /** @type {const} */ (['task', 'case', 'finance', 'data', 'admin']);
@@ -84,11 +84,11 @@ function RoleForm({ role }) {
   const isOwn = useMembership().roleId === role?.id;
   const form = useForm({
     resolver: zodResolver(roleInput),
-    defaultValues: {
+    ...followSaved({
       name: role?.name ?? '',
       permissions: role?.permissions ?? [],
       titles: { male: role?.titles.male ?? '', female: role?.titles.female ?? '' },
-    },
+    }),
   });
   const { control } = form;
   const { value, onChange } = useController({ control, name: 'permissions' }).field;

@@ -1,6 +1,5 @@
 /** @import { User, UserInput } from '../../../domain/admin-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
-import pick from 'lodash/pick.js';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { canChangeEmail, canGiveRole } from '../../../domain/admin-rules.js';
 import { userInput } from '../../../domain/admin-schemas.js';
@@ -17,8 +16,11 @@ import { useRoles } from '../../data/roles';
 import { useSession } from '../../data/session';
 import { useCreateUser, useChangeUser, useUser } from '../../data/users';
 import { useT } from '../../i18n/translate';
-import { FormScreen } from './FormScreen';
+import { followSaved, FormScreen } from './FormScreen';
 import { WhenLoaded } from './WhenLoaded';
+
+/** @type {(user: User) => UserInput} */
+const editable = ({ fullName, email, gender, roleId }) => ({ fullName, email, gender, roleId });
 
 /**
  * @param {object} props
@@ -30,9 +32,8 @@ function UserForm({ user, onSubmit }) {
   const here = useMembership();
   const form = useForm({
     resolver: zodResolver(userInput),
-    defaultValues: user
-      ? pick(user, ['fullName', 'email', 'gender', 'roleId'])
-      : { fullName: '', email: '', roleId: '', councilId: here.council.id },
+    defaultValues: { fullName: '', email: '', roleId: '', councilId: here.council.id },
+    ...followSaved(user && editable(user)),
   });
   const { control } = form;
   const gender = useController({ control, name: 'gender' });
