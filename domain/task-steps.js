@@ -26,12 +26,14 @@ export function lastFailedCheck({ events }) {
 export const isStuckAtCheckIn = (task) =>
   !positionOf(task.address) || lastFailedCheck(task) !== null;
 
+/** @param {Pick<TaskDetail, 'status' | 'caseStatus'>} task */
+export const isOver = (task) => isFinished(task.status) || task.caseStatus === 'archived';
+
 /**
  * Whether this person may still reassign the task, correct its position or lift its check-in.
  * @type {(task: TaskDetail, actor: Actor) => boolean}
  */
-export const mayDirect = (task, actor) =>
-  managesTask(task, actor) && !isFinished(task.status) && task.caseStatus !== 'archived';
+export const mayDirect = (task, actor) => managesTask(task, actor) && !isOver(task);
 
 /** @type {(task: TaskDetail, actor: Actor, time: number) => Step[]} */
 function likeliestFirst(task, actor, time) {

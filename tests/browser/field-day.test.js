@@ -94,7 +94,7 @@ test('a manager assigns a task; the agent signs in, checks in, records the visit
   await press(agent, 'Send me a code');
   await see(agent, 'Check your e-mail');
   await agent.getByLabel('Sign-in code').fill(office.mails.at(-1).signInCode);
-  await press(agent, 'Open: 1');
+  await press(agent, '1 Open');
   await agent.getByTestId('task-row').click();
   await press(agent, 'Start');
   await see(agent, 'Status: In progress');

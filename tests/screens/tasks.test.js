@@ -58,7 +58,7 @@ test('search and filters narrow the list, and a count on Home replaces them', as
   await screen.findByLabelText('Clear the search');
 
   await openTab('Home');
-  await press('Open: 2');
+  await press('2 Open');
   await listBecomes([seizure, started]);
 });
 
@@ -94,7 +94,9 @@ test('a manager switches between Mine and Office, and reassigns the unfinished t
   await press('Reassign');
   const { id, fullName } = office.people.agent2;
   await press(fullName, 'radio');
-  expect(screen.getByRole('radio', { checked: true, name: fullName })).toHaveTextContent(/0 open tasks/);
+  expect(screen.getByRole('radio', { checked: true, name: fullName })).toHaveTextContent(
+    /0 open tasks/,
+  );
   await confirmReassignment();
   await screen.findByText(`2 tasks reassigned to ${fullName}.`);
   for (const task of open) await serverHas(task, { assigneeId: id });

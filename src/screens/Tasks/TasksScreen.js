@@ -7,7 +7,7 @@ import {
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { isFinished } from '../../../domain/task-filter.js';
+import { isOver } from '../../../domain/task-steps.js';
 import { IconAction } from '../../components/ActionButton';
 import { Muted } from '../../components/Muted';
 import { PagedList } from '../../components/PagedList';
@@ -39,7 +39,7 @@ export function TasksScreen() {
   const isOffice = filter.scope === 'office';
   const ticked = new Set(selection.ids);
   const selected = list.items.filter(({ id }) => ticked.has(id));
-  const movable = selected.filter(({ status }) => !isFinished(status));
+  const movable = selected.filter((task) => !isOver(task));
   const leftOut = selected.length - movable.length;
 
   function stopSelecting() {
