@@ -70,5 +70,12 @@ export async function startPushingServer(firebase, officeEnv, options = {}) {
   const child = fork('tests/support/pushing-server.js', [argument], { execArgv: [] });
   const ended = once(child, 'exit');
   const [url] = await once(child, 'message');
-  return { url, kill: () => (child.kill('SIGKILL'), ended) };
+  return {
+    url,
+    kill: () => (child.kill('SIGKILL'), ended),
+    async pushTokens() {
+      child.send('pushTokens');
+      return (await once(child, 'message'))[0];
+    },
+  };
 }

@@ -8,6 +8,11 @@ const { env, firebasePort, clockAhead = 0, neverSends } = JSON.parse(process.arg
 const outside = { ...reachingFirebaseAt(firebasePort), now: () => Date.now() + clockAhead };
 if (neverSends) outside.pushCredential.getAccessToken = () => new Promise(() => {});
 
-const { url } = await startServer(await openContext(readSettings(env), outside));
+const context = await openContext(readSettings(env), outside);
+const { url } = await startServer(context);
+process.on('message', async () => {
+  const devices = await context.database.db.selectFrom('devices').select('pushToken').execute();
+  process.send(devices.map(({ pushToken }) => pushToken));
+});
 process.on('disconnect', () => process.exit());
 process.send(url);

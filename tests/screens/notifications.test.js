@@ -1,0 +1,110 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  fireEvent,
+  office,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  screen,
+  waitFor,
+  within,
+} from '../support/screens/app';
+
+const rows = () => screen.queryAllByTestId('notification');
+const list = () => screen.getByTestId('paged-list');
+// Without a layout, a list does not draw the rows that it gains.
+const expectRows = (count) => waitFor(() => expect(list().props.data).toHaveLength(count));
+const expectUnreadOnServer = (count) =>
+  waitFor(async () =>
+    expect((await office.as('agent').ok.get('/notifications')).unread).toBe(count),
+  );
+
+async function assign(count) {
+  const { id: caseId } = await office.newCase();
+  for (let made = 0; made < count; made += 1) await office.newTask({ caseId });
+}
+
+test('Home shows the last five, and the bell counts all that are unread', async () => {
+  await assign(7);
+  await renderApp('agent');
+  expect(await screen.findAllByTestId('recent-notification')).toHaveLength(5);
+  await press('Notifications, 7 unread');
+  await expectRows(7);
+  await press('Mark all read');
+  await screen.findByText('You have read everything.');
+  expect(screen.queryAllByLabelText('Unread')).toHaveLength(0);
+  await expectUnreadOnServer(0);
+});
+
+test('a tap opens the task, which then follows a colleague’s change by itself', async () => {
+  const task = await office.newTask();
+  await renderApp('agent', { path: '/notifications' });
+  await press(/Task assigned to you/);
+  await screen.findByRole('button', { name: 'Start' });
+  await expectUnreadOnServer(0);
+  await office.as('manager').ok.post(`/tasks/${task.id}/notes`, { note: 'Ring twice.' });
+  expect(await screen.findByText('Ring twice.')).toBeOnTheScreen();
+});
+
+test('a tap on a new case opens Case detail', async () => {
+  await office.newCase();
+  await renderApp('manager', { path: '/notifications' });
+  await press(/New case/);
+  expect(await screen.findByText('Banque Exemple')).toBeOnTheScreen();
+});
+
+test('the list loads its next page at the end', async () => {
+  await assign(32);
+  await renderApp('agent', { path: '/notifications' });
+  await expectRows(30);
+  fireEvent(list(), 'endReached');
+  await expectRows(32);
+});
+
+test('without signal the list is still there, and catches up when the signal returns', async () => {
+  await assign(2);
+  await renderApp('agent', { path: '/notifications' });
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).toContain('notifications'),
+  );
+  phone.goOffline();
+  await restartApp({ path: '/notifications' });
+  await expectRows(2);
+  await press('Mark all read');
+  await screen.findByText('You have read everything.');
+
+  await assign(1);
+  phone.goOnline();
+  await expectRows(3);
+  await expectUnreadOnServer(1);
+  await screen.findByText('1 unread');
+  expect(within(rows()[0]).getByLabelText('Unread')).toBeOnTheScreen();
+});
+
+test('counts that changed while the socket was down are fetched when it is back', async () => {
+  await renderApp('agent');
+  await assign(1);
+  await screen.findByLabelText('1 Open');
+  phone.goOffline();
+  await assign(1);
+  phone.goOnline();
+  expect(await screen.findByLabelText('2 Open')).toBeOnTheScreen();
+});
+
+test('an administrator switches a rule off, and is told when that fails', async () => {
+  await renderApp('admin', { path: '/admin/notification-rules' });
+  await press('Note added', 'switch');
+  const switchedOff = async () =>
+    (await office.as('admin').ok.get('/notification-rules')).items
+      .filter(({ enabled }) => !enabled)
+      .map(({ eventType }) => eventType);
+  await waitFor(async () => expect(await switchedOff()).toEqual(['note_added']));
+  expect(screen.getAllByRole('switch')).toHaveLength(10);
+
+  phone.goOffline();
+  await press('Overdue', 'switch');
+  await screen.findByText(/^The rule was not changed/);
+  expect(await screen.findByRole('switch', { name: 'Overdue', checked: true })).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'Note added', checked: false })).toBeOnTheScreen();
+});
