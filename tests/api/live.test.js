@@ -21,7 +21,6 @@ const hintTo = (to, topics) => transact(office.context, async (work) => hint(wor
 
 /** Hints keep their order, so once this one has come, every earlier one has. */
 async function topicsHeard(...clients) {
-  await setTimeout(30);
   await hintTo([audience.everyone], ['marker']);
   const heard = await Promise.all(clients.map((client) => client.hears('marker')));
   const topicsOf = (messages) => new Set(messages.flatMap(({ topics = [] }) => topics));

@@ -1,5 +1,8 @@
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { WebSocket } from 'ws';
+
+const PATIENCE = 20_000;
 
 /**
  * Opens the live socket and greets it. `hears(topic)` waits for a hint with that topic and uses up
@@ -16,7 +19,7 @@ export async function openSocket(url, greeting) {
   socket.send(typeof greeting === 'string' ? greeting : JSON.stringify(greeting));
 
   async function until(matches) {
-    const signal = AbortSignal.timeout(20_000);
+    const signal = AbortSignal.timeout(PATIENCE);
     while (!messages.some(matches)) await once(socket, 'message', { signal });
     return messages.splice(0, messages.findIndex(matches) + 1);
   }
@@ -24,7 +27,9 @@ export async function openSocket(url, greeting) {
   return {
     socket,
     messages,
-    closed,
+    get closed() {
+      return Promise.race([closed, setTimeout(PATIENCE, 'still open', { ref: false })]);
+    },
     until,
     hears: (topic) => until(({ topics }) => topics?.includes(topic)),
     close: () => socket.close(),
