@@ -42,11 +42,13 @@ export function SyncStrip({ onPress, ...status }) {
   const opens = hasWork && onPress;
   const line = (
     <View style={[styles.line, opens && styles.target]}>
-      <Icon source={icon} size={18} color={color} />
+      <View>
+        <Icon source={icon} size={18} color={color} />
+      </View>
       <Text variant="labelLarge" style={[styles.text, { color }]}>
         {message.filter(Boolean).join(' · ')}
       </Text>
-      {opens && <Icon source={mdiChevronRight} size={18} color={color} />}
+      <View>{opens && <Icon source={mdiChevronRight} size={18} color={color} />}</View>
     </View>
   );
   return (

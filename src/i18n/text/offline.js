@@ -40,16 +40,16 @@ export const fr = {
     offline: 'Hors ligne',
     savedCopy: 'Copie enregistrée affichée',
     waiting: {
-      one: '{{count}} modification en attente',
-      other: '{{count}} modifications en attente',
+      one: '{{count}}\u00a0modification en attente',
+      other: '{{count}}\u00a0modifications en attente',
     },
     sending: {
-      one: 'Envoi de {{count}} modification…',
-      other: 'Envoi de {{count}} modifications…',
+      one: 'Envoi de {{count}}\u00a0modification…',
+      other: 'Envoi de {{count}}\u00a0modifications…',
     },
     refused: {
-      one: '{{count}} modification non appliquée',
-      other: '{{count}} modifications non appliquées',
+      one: '{{count}}\u00a0modification non appliquée',
+      other: '{{count}}\u00a0modifications non appliquées',
     },
   },
   title: 'Travail non envoyé',
