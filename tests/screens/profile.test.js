@@ -35,7 +35,7 @@ test('someone in two councils switches from the profile', async () => {
 test('another device is signed out from the profile', async () => {
   await renderApp('agent', { path: '/profile' });
   await press('Sign out, Test phone');
-  await press('Sign out');
+  await press('Sign it out');
   await waitFor(() => expect(screen.queryByText(/Last used/)).toBeNull());
   expect((await office.as('agent').ok.get('/me/devices')).items).toMatchObject([{ current: true }]);
 });

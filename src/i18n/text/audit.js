@@ -74,9 +74,9 @@ export const fr = {
   emptyHint:
     'Les connexions, les modifications de comptes et de réglages, les imports et les exports sont enregistrés ici.',
   operator: 'Exploitant du serveur',
-  reason: 'Motif : {{note}}',
-  added: 'Accordé : {{list}}',
-  removed: 'Retiré : {{list}}',
+  reason: 'Motif : {{note}}',
+  added: 'Accordé : {{list}}',
+  removed: 'Retiré : {{list}}',
   on: 'Activée',
   off: 'Désactivée',
   handedOver: { one: '{{count}} tâche transmise', other: '{{count}} tâches transmises' },

@@ -94,7 +94,7 @@ export const fr = {
     },
     roles: {
       name: 'Gérer les rôles et les réglages',
-      hint: 'Confiance totale : permet de s’accorder n’importe quel droit. Comprend le journal d’audit.',
+      hint: 'Confiance totale : permet de s’accorder n’importe quel droit. Comprend le journal d’audit.',
     },
   },
   errors: {},

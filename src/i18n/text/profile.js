@@ -23,6 +23,7 @@ export const en = {
     unnamed: 'Unnamed device',
     lastUsed: 'Last used {{when}}',
     signOut: 'Sign out',
+    confirm: 'Sign it out',
     confirmTitle: 'Sign this device out?',
     confirmMessage:
       '{{name}} loses access now. It clears its saved records the next time it connects.',
@@ -79,10 +80,11 @@ export const fr = {
     unnamed: 'Appareil sans nom',
     lastUsed: 'Utilisé {{when}}',
     signOut: 'Déconnecter',
-    confirmTitle: 'Déconnecter cet appareil ?',
+    confirm: 'Le déconnecter',
+    confirmTitle: 'Déconnecter cet appareil ?',
     confirmMessage:
       '{{name}} perd son accès dès maintenant. Il effacera ses dossiers enregistrés dès qu’il sera en ligne.',
-    done: 'Appareil déconnecté : {{name}}.',
+    done: 'Appareil déconnecté : {{name}}.',
   },
   deletion: {
     title: 'Suppression des données',
@@ -99,7 +101,7 @@ export const fr = {
     devices: 'Appareils, notifications et exports',
     stays: 'Ce qui reste',
     records:
-      'Dossiers, historique, montants, résultat et heure de chaque pointage, sous « Ancien membre »',
+      'Dossiers, historique, montants, résultat et heure de chaque pointage, sous « Ancien membre »',
     notes: 'Notes saisies, pièces jointes et sauvegardes antérieures',
     elsewhere: 'L’appartenance à tout autre conseil, avec le compte qu’elle nécessite',
   },

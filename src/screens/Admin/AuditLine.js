@@ -16,7 +16,7 @@ const WORDED_ACTIONS = Object.values(AUDIT_ACTIONS).flat();
  * What an entry says beyond its action, a line for each matter.
  * @param {AuditEntry} entry
  */
-function useParticulars({ subject, details }) {
+function useParticulars({ user, subject, details }) {
   const t = useT();
   const format = useFormat();
   const { role, previousRole, tasks, created, skipped, scope, from, to, rows } = details;
@@ -26,7 +26,7 @@ function useParticulars({ subject, details }) {
     t(`audit.${change}`, { list: flags.map((flag) => t(`permissions.${flag}.name`)).join(', ') });
 
   const facts = [
-    subject && format.person(subject),
+    subject && (!subject.id || subject.id !== user?.id) && format.person(subject),
     details.reference,
     previousRole ? `${previousRole} → ${role}` : role,
     tasks && t('audit.handedOver', { count: tasks }),

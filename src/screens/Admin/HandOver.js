@@ -2,7 +2,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { canHandOver } from '../../../domain/admin-rules.js';
 import { Callout } from '../../components/Callout';
-import { Muted } from '../../components/Muted';
 import { PersonChoices } from '../../components/PersonChoices';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -31,6 +30,7 @@ function Successors({ userId, tasks, hasMore, value, onChange }) {
   const seeAll = () => navigation.navigate('Tabs', openTasksOf(userId), { pop: true });
   return (
     <>
+      <Callout tone="warning">{t('users.handOver.otherwise')}</Callout>
       <Section
         title={`${t('users.handOver.openTasks')} (${tasks.length}${hasMore ? '+' : ''})`}
         action={tasks.length > TASKS_SHOWN && { label: t('common.seeAll'), onPress: seeAll }}
@@ -61,7 +61,6 @@ function Successors({ userId, tasks, hasMore, value, onChange }) {
           )}
         </QueryState>
       </Section>
-      {!value && <Muted>{t('users.handOver.otherwise')}</Muted>}
     </>
   );
 }

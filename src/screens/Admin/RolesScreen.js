@@ -1,3 +1,4 @@
+/** @import { Role } from '../../../domain/admin-schemas.js' */
 import { mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash/uniq.js';
@@ -9,6 +10,12 @@ import { Section } from '../../components/Section';
 import { QueryState } from '../../components/States';
 import { useRoles } from '../../data/roles';
 import { useT } from '../../i18n/translate';
+
+/** @param {Pick<Role, 'name' | 'titles'>} props */
+function Titles({ name, titles }) {
+  const both = uniq([titles.male ?? name, titles.female ?? name]).join(' / ');
+  return both === name ? null : <Text variant="bodyMedium">{both}</Text>;
+}
 
 export function RolesScreen() {
   const t = useT();
@@ -30,9 +37,7 @@ export function RolesScreen() {
             {roles.map(({ id, name, titles, members, permissions }) => (
               <Row key={id} onPress={() => navigation.navigate('EditRole', { id })}>
                 <Text variant="titleMedium">{name}</Text>
-                <Text variant="bodyMedium">
-                  {uniq([titles.male ?? name, titles.female ?? name]).join(' / ')}
-                </Text>
+                <Titles name={name} titles={titles} />
                 <Muted>
                   {t('admin.roles.members', { count: members })}
                   {' · '}

@@ -47,7 +47,7 @@ function DeviceRow({ device }) {
         visible={asking}
         title={t('profile.devices.confirmTitle')}
         message={t('profile.devices.confirmMessage', { name })}
-        confirmLabel={label}
+        confirmLabel={t('profile.devices.confirm')}
         destructive
         loading={signOut.isPending}
         error={signOut.error}
