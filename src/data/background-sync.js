@@ -47,7 +47,7 @@ function startRefreshing(workspace) {
 
   schedule();
   // Someone who has just signed in may be about to walk out of reach.
-  workspace.loaded.then(() => size() === 0 && refreshNow());
+  workspace.loaded.then(() => size() === 0 && refreshNow(), refreshNow);
   const interval = setInterval(schedule, REFRESH_EVERY_MS);
   const unsubscribe = store.subscribe(
     (now, before) => now.outdated > before.outdated && schedule(),

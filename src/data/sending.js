@@ -58,7 +58,7 @@ export function startSending(workspace) {
   /** @param {() => Promise<void>} send */
   const lane = (send) =>
     retrying(async () => {
-      await workspace.loaded;
+      await workspace.loaded.catch(workspace.load);
       const before = waiting();
       if (before.length === 0) return;
       store.setState({ isSending: ++busyLanes > 0 });

@@ -17,7 +17,8 @@ const JPEG = await sharp({ create }).jpeg().toBuffer();
 async function visitWith(contents) {
   const { id } = await office.advance(await office.newTask(), ['in_progress']);
   const options = { storage: memoryStorage(), now: Date.now, url: office.url };
-  const app = await launchApp(await personIn(office, 'agent'), options);
+  const agent = await personIn(office, 'agent');
+  const app = await launchApp(agent, options);
   await app.fetchAhead();
   const files = new Map(Object.entries(contents));
   const photos = [...files.keys()].map((name) => ({ id: name, name, mimeType: 'image/jpeg' }));
@@ -34,6 +35,7 @@ async function visitWith(contents) {
   return {
     id,
     app,
+    secondTab: () => launchApp(agent, options),
     files,
     upload,
     send: (changes) => sendPhotos({ ...app, upload, removeFile, ...changes }),
@@ -80,4 +82,15 @@ test('a photo whose reply is lost holds no other up, and is stored once', async 
 
   await send();
   assert.equal((await stored()).length, 2);
+});
+
+test('a photo that another tab has uploaded is not reported as missing', async () => {
+  const { app, secondTab, send } = await visitWith({ 'door.jpg': JPEG });
+  await app.sendRecords();
+  const { outbox } = await secondTab();
+  await send();
+  const upload = () => Promise.reject(new ApiFailure('refused', { code: 'photo_missing' }));
+  await send({ outbox, upload });
+  await outbox.load();
+  assert.deepEqual(outbox.entries(), []);
 });

@@ -4,7 +4,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { FORMAT, readEntry } from './outbox-entry.js';
-import { prefixOf, removeRows, rowsUnder, saveWork } from './storage.js';
+import { prefixOf, readRow, removeRows, rowsUnder, saveWork } from './storage.js';
 
 /** @typedef {ReturnType<typeof createOutbox>} Outbox */
 
@@ -31,6 +31,9 @@ export function createOutbox({ storage, owner }) {
       storage,
       written.map((entry) => [prefix + entry.key, JSON.stringify(entry)]),
     );
+
+  /** @param {string} key */
+  const forget = (key) => store.setState({ entries: entries().filter((each) => each.key !== key) });
 
   return {
     prefix,
@@ -74,19 +77,20 @@ export function createOutbox({ storage, owner }) {
      */
     markRefused: (key, { code, message, params }) =>
       mutex.runExclusive(async () => {
-        const entry = entries().find((each) => each.key === key);
-        if (!entry) return;
+        // Another tab may have sent or dismissed it since.
+        const entry = await readRow(storage, prefix + key);
+        if (!entry) return forget(key);
         const refused = { ...entry, refusal: { code, message, params } };
         // With no room the row stays as it was, and the server repeats its refusal after a restart.
         await write([refused]).catch(() => {});
-        store.setState({ entries: entries().map((each) => (each === entry ? refused : each)) });
+        store.setState({ entries: entries().map((each) => (each.key === key ? refused : each)) });
       }),
 
     /** @param {string} key */
     remove: (key) =>
       mutex.runExclusive(async () => {
         await removeRows(storage, [prefix + key]);
-        store.setState({ entries: entries().filter((entry) => entry.key !== key) });
+        forget(key);
       }),
   };
 }

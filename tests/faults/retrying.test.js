@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as settle } from 'node:timers/promises';
+import { retrying } from '../../src/data/core/retrying.js';
+
+test('a failing send is tried less and less often, but at least twice a minute for ever', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  let second = 0;
+  const tries = [];
+  await retrying(async () => {
+    tries.push(second);
+    throw new Error('no signal');
+  }).run();
+  while (second++ < 3600) {
+    t.mock.timers.tick(1000);
+    await settle();
+  }
+  const waits = tries.slice(1).map((at, index) => at - tries[index]);
+  assert.equal(waits[0], 1);
+  assert.ok(waits.slice(5).every((wait) => wait >= 15 && wait <= 30));
+  assert.ok(tries.at(-1) >= 3570);
+});
+
+test('taps made during a send cause one more send after it, and none beside it', async () => {
+  const log = [];
+  const { run } = retrying(async () => {
+    log.push('start');
+    await settle();
+    log.push('end');
+  });
+  await Promise.all([run(), run(), run()]);
+  assert.deepEqual(log, ['start', 'end', 'start', 'end']);
+});
