@@ -18,7 +18,7 @@ export const CASE_HEADINGS = {
   },
   fr: {
     reference: 'Référence',
-    court: 'Juridiction',
+    court: 'Tribunal',
     creditorName: 'Créancier',
     debtorName: 'Débiteur',
     address: 'Adresse',

@@ -1,78 +1,108 @@
-/** @import { PickedFile } from '../device/pick-documents' */
+/** @import { KeptPhoto } from './core/outbox-entry.js' */
+/** @import { Workspace } from './workspace' */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
-import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { LIMITS } from '../../domain/limits.js';
+import { createStore, useStore } from 'zustand';
+import { photoFileUri } from '../device/photo-files';
 import { ATTACHMENT_QUERIES } from './attachments';
+import { parseRow, prefixOf, removeRows, rowsUnder, saveWork } from './core/storage.js';
 import { ApiFailure } from './failure';
-import { onSignOut } from './session';
-import { currentWorkspace } from './session-store';
+import { discardPhoto } from './photos';
 import { uploadFile } from './upload';
+import { useWorkspace } from './WorkspaceProvider';
 
 /**
- * @typedef {object} Upload
- * @property {string} key Its Idempotency-Key, so that trying again cannot attach it twice.
- * @property {string} caseId
- * @property {PickedFile} file
- * @property {number} progress From 0 to 1.
- * @property {unknown} [error]
- * @property {() => unknown} [release] Called once the local file is no longer needed.
+ * The kept file's id is also its Idempotency-Key, so trying again cannot attach it twice.
+ * @typedef {KeptPhoto & { caseId: string, progress?: number, error?: unknown }} Upload
  */
 
-// Outside React, so that uploads go on when their screen is left.
-const useUploads = create(() => ({ uploads: /** @type {Upload[]} */ ([]) }));
-const oneAtATime = new Mutex();
+/**
+ * Files on their way to a case. They go on when their screen is left, and stay on the device,
+ * like a draft, until they have arrived or are removed.
+ * @param {Workspace} workspace
+ */
+function createUploads(workspace) {
+  const prefix = `${prefixOf('draft', workspace.owner)}case-uploads/`;
+  const store = createStore(() => /** @type {Record<string, Upload>} */ ({}));
+  const oneAtATime = new Mutex();
+  /** @param {Upload} upload */
+  const show = (upload) => store.setState({ [upload.id]: upload });
 
-/** @param {(uploads: Upload[]) => Upload[]} change */
-const setUploads = (change) => useUploads.setState(({ uploads }) => ({ uploads: change(uploads) }));
-
-/** @type {(key: string, changes: Partial<Upload>) => void} */
-const update = (key, changes) =>
-  setUploads((all) =>
-    all.map((upload) => (upload.key === key ? { ...upload, ...changes } : upload)),
+  // These wait for a tap: sent by themselves after a change of role, they would sign their author out.
+  const restored = rowsUnder(AsyncStorage, prefix).then(
+    (rows) => {
+      const error = new ApiFailure('offline', { code: 'upload_interrupted' });
+      for (const upload of rows.map(([, text]) => parseRow(text))) {
+        if (upload) show({ ...upload, error });
+      }
+    },
+    () => {},
   );
 
-/** @param {Upload} upload */
-export function dismissUpload({ key, release }) {
-  setUploads((all) => all.filter((upload) => upload.key !== key));
-  release?.();
-}
-
-onSignOut(() => useUploads.getState().uploads.forEach(dismissUpload));
-
-/** @param {Upload} upload */
-export async function sendUpload(upload) {
-  const { key, caseId, file } = upload;
-  const workspace = currentWorkspace();
-  update(key, { error: undefined, progress: 0 });
-  try {
-    if ((file.size ?? 0) > LIMITS.attachmentBytes) {
-      throw new ApiFailure('refused', { code: 'file_too_large' });
-    }
-    await oneAtATime.runExclusive(() =>
-      uploadFile(workspace.http, `/cases/${caseId}/attachments`, file, {
-        key,
-        onProgress: (progress) => update(key, { progress }),
-      }),
-    );
-    await workspace.invalidate(ATTACHMENT_QUERIES);
-    dismissUpload(upload);
-  } catch (error) {
-    update(key, { error });
+  /** @param {Upload} upload */
+  async function remove(upload) {
+    store.setState(({ [upload.id]: removed, ...others }) => others, true);
+    await removeRows(AsyncStorage, [prefix + upload.id]);
+    await discardPhoto(upload);
   }
+
+  /** @param {Upload} upload */
+  async function transfer(upload) {
+    const uri = await photoFileUri(upload.id);
+    if (!uri) throw new ApiFailure('refused', { code: 'pick_failed' });
+    await uploadFile(
+      workspace.http,
+      `/cases/${upload.caseId}/attachments`,
+      { ...upload, uri },
+      {
+        key: upload.id,
+        onProgress: (progress) => show({ ...upload, progress }),
+      },
+    );
+  }
+
+  /** @param {Upload} upload */
+  async function send({ error: earlierError, ...upload }) {
+    show({ ...upload, progress: 0 });
+    try {
+      await oneAtATime.runExclusive(() => transfer(upload));
+      await workspace.invalidate(ATTACHMENT_QUERIES);
+      await remove(upload);
+    } catch (error) {
+      show({ ...upload, error });
+    }
+  }
+
+  /**
+   * Resolves once the files are recorded, before they are sent.
+   * @type {(caseId: string, files: KeptPhoto[]) => Promise<void>}
+   */
+  async function start(caseId, files) {
+    await restored;
+    const uploads = files.map((file) => ({ ...file, caseId }));
+    // A full device is no reason not to send them.
+    await saveWork(
+      AsyncStorage,
+      uploads.map((upload) => [prefix + upload.id, JSON.stringify(upload)]),
+    ).catch(() => {});
+    uploads.forEach(send);
+  }
+
+  return { store, start, send, remove };
 }
 
-/**
- * @param {string} caseId
- * @param {PickedFile} file
- * @param {Upload['release']} [release]
- */
-export function startUpload(caseId, file, release) {
-  const upload = { key: randomUUID(), caseId, file, progress: 0, release };
-  setUploads((all) => [...all, upload]);
-  sendUpload(upload);
+/** @type {WeakMap<Workspace, ReturnType<typeof createUploads>>} */
+const byWorkspace = new WeakMap();
+
+/** @param {Workspace} workspace */
+function uploadsOf(workspace) {
+  const uploads = byWorkspace.get(workspace) ?? createUploads(workspace);
+  byWorkspace.set(workspace, uploads);
+  return uploads;
 }
+
+export const useUploader = () => uploadsOf(useWorkspace());
 
 /** @param {string} caseId */
 export const useCaseUploads = (caseId) =>
-  useUploads().uploads.filter((upload) => upload.caseId === caseId);
+  Object.values(useStore(useUploader().store)).filter((upload) => upload.caseId === caseId);

@@ -1,11 +1,9 @@
 /** @import { PickedFile } from '../device/pick-documents' */
 /** @import { KeptPhoto } from './core/outbox-entry.js' */
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { photoFileUri } from '../device/photo-files';
-import { startUpload } from './case-uploads';
+import { useUploader } from './case-uploads';
 import { useDraft } from './drafts';
-import { discardPhoto, keepPhoto } from './photos';
+import { discardPhoto, keepPhoto, usePhotoUris } from './photos';
 
 /** @typedef {ReturnType<typeof usePendingFiles>} PendingFiles */
 
@@ -15,16 +13,8 @@ export function usePendingFiles() {
   const stored = useDraft('new-case-files');
   const [changed, setChanged] = useState(/** @type {KeptPhoto[] | null} */ (null));
   const kept = changed ?? stored.draft ?? [];
-  const { data: uris } = useQuery({
-    queryKey: ['kept-files', kept],
-    queryFn: async () =>
-      new Map(
-        await Promise.all(
-          kept.map(async ({ id }) => /** @type {const} */ ([id, await photoFileUri(id)])),
-        ),
-      ),
-    placeholderData: (previous) => previous,
-  });
+  const uris = usePhotoUris(kept);
+  const uploader = useUploader();
 
   /** @param {KeptPhoto[]} files */
   function replace(files) {
@@ -34,7 +24,7 @@ export function usePendingFiles() {
 
   return {
     ready: stored.ready,
-    files: kept.map((file) => ({ ...file, uri: uris?.get(file.id) })),
+    files: kept.map((file, index) => ({ ...file, uri: uris[index] })),
 
     /** @param {PickedFile[]} picked */
     add: async (picked) => replace([...kept, ...(await Promise.all(picked.map(keepPhoto)))]),
@@ -52,10 +42,7 @@ export function usePendingFiles() {
 
     /** @param {string} caseId The uploads go on in the background and show on that case. */
     async uploadTo(caseId) {
-      for (const file of kept) {
-        const uri = await photoFileUri(file.id);
-        if (uri) startUpload(caseId, { ...file, uri }, () => discardPhoto(file));
-      }
+      await uploader.start(caseId, kept);
       await replace([]);
     },
   };

@@ -117,7 +117,10 @@ test('a file is not saved cut short when its excess arrives in a later packet', 
   }
   const answer = await fetch(`${office.url}/api/cases/${(await office.newCase()).id}/attachments`, {
     method: 'POST',
-    headers: { authorization: `Bearer ${office.as('secretary').token}`, 'content-type': 'multipart/form-data; boundary=b' },
+    headers: {
+      authorization: `Bearer ${office.as('secretary').token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
     body: packets(),
     duplex: 'half',
   });

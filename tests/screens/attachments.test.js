@@ -18,7 +18,8 @@ const attached = async ({ id }) =>
   (await office.as('secretary').ok.get(`/cases/${id}/attachments`)).items.map(({ name }) => name);
 const untilAttached = (record, names) =>
   waitFor(async () => expect(await attached(record)).toEqual(names));
-const untilSent = () => waitFor(() => expect(screen.queryByLabelText(/^Sending/)).not.toBeOnTheScreen());
+const untilSent = () =>
+  waitFor(() => expect(screen.queryByLabelText(/^Sending/)).not.toBeOnTheScreen());
 
 async function openCase() {
   const record = await office.newCase();
@@ -49,12 +50,14 @@ test('a secretary attaches photos, pages through them, and deletes the wrong one
   expect(await attached(record)).toEqual(['letterbox.jpg']);
 });
 
-test('a file that could not be sent stays in sight, and goes when tried again', async () => {
+test('a file that could not be sent outlasts a restart, and goes when tried again', async () => {
   const record = await openCase();
   phone.goOffline();
   await add('PDF', pdfOnPhone('judgment.pdf'));
   await screen.findByText('judgment.pdf was not attached');
   phone.goOnline();
+  await restartApp({ path: `/cases/${record.id}` });
+  await screen.findByText('It is still on this device.');
   await press('Try again');
   await untilAttached(record, ['judgment.pdf']);
 });

@@ -79,7 +79,7 @@ export const fr = {
       'Choisissez un fichier CSV ou Excel (XLSX) avec un dossier par ligne. Vous vérifiez les lignes avant tout enregistrement.',
     columns: 'Colonnes nécessaires',
     reference: 'Pas encore utilisée dans ce conseil, par exemple 00123',
-    court: 'Le nom de la juridiction',
+    court: 'Le nom du tribunal ou de la cour',
     creditorName: 'Une personne ou une société',
     debtorName: 'Nom et prénom peuvent occuper deux colonnes',
     address: 'Code postal et ville peuvent avoir leur colonne',

@@ -1,6 +1,5 @@
 /** @import { Attachment } from '../../../domain/attachment-schemas.js' */
 /** @import { Tile } from '../../components/attachments/FileTile' */
-/** @import { Upload } from '../../data/case-uploads' */
 import { useState } from 'react';
 import { canDeleteAttachment } from '../../../domain/attachment-rules.js';
 import { PDF } from '../../../domain/attachment-schemas.js';
@@ -14,22 +13,12 @@ import { Section } from '../../components/Section';
 import { Loading } from '../../components/States';
 import { useActor } from '../../data/actor';
 import { useAttachments, useDeleteAttachment } from '../../data/attachments';
-import { dismissUpload, sendUpload, startUpload, useCaseUploads } from '../../data/case-uploads';
+import { useCaseUploads, useUploader } from '../../data/case-uploads';
 import { isOffline, isRefusal } from '../../data/failure';
+import { keepPhoto, usePhotoUris } from '../../data/photos';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useAttachmentTile } from './useAttachmentTile';
 import { usePhotoPicker } from './usePhotoPicker';
-
-/**
- * @param {Upload} upload
- * @returns {Tile}
- */
-function uploadTile(upload) {
-  const { key, file, progress, error } = upload;
-  const tile = { key, name: file.name, uri: file.uri, isDocument: file.mimeType === PDF };
-  if (!error) return { ...tile, progress };
-  return { ...tile, state: 'failed', onRemove: () => dismissUpload(upload) };
-}
 
 /**
  * The titled section of a case's files, with those still being sent.
@@ -41,6 +30,8 @@ export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
   const actor = useActor();
   const { data, error, refetch } = useAttachments('cases', caseId);
   const uploads = useCaseUploads(caseId);
+  const uploader = useUploader();
+  const uris = usePhotoUris(uploads);
   const tileOf = useAttachmentTile();
   const [toDelete, setToDelete] = useState(/** @type {Attachment | null} */ (null));
 
@@ -52,11 +43,21 @@ export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
     withPdf: true,
     room,
     beforeCamera,
-    onPicked: (files) => files.forEach((file) => startUpload(caseId, file)),
+    onPicked: async (files) => uploader.start(caseId, await Promise.all(files.map(keepPhoto))),
   });
   const saved = items.map((item) => ({
     ...tileOf(item),
     onRemove: canAdd && canDeleteAttachment(actor, item) ? () => setToDelete(item) : undefined,
+  }));
+  /** @type {Tile[]} */
+  const unsent = uploads.map((upload, index) => ({
+    key: upload.id,
+    name: upload.name,
+    uri: uris[index],
+    isDocument: upload.mimeType === PDF,
+    ...(upload.error
+      ? { state: 'failed', onRemove: () => uploader.remove(upload) }
+      : { progress: upload.progress }),
   }));
   const failed = uploads.filter((upload) => upload.error);
   /** @param {() => unknown} onPress */
@@ -71,14 +72,14 @@ export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
         </Callout>
       )}
       {data && used === 0 && <Muted>{t('attachments.none')}</Muted>}
-      <FileGrid tiles={[...saved, ...uploads.map(uploadTile)]} />
+      <FileGrid tiles={[...saved, ...unsent]} />
       {restricted > 0 && <Muted>{t('attachments.restricted', { count: restricted })}</Muted>}
       {failed.map((upload) => (
         <Callout
-          key={upload.key}
+          key={upload.id}
           tone="danger"
-          title={t('attachments.notAttached', { name: upload.file.name })}
-          action={!isRefusal(upload.error) && retry(() => sendUpload(upload))}
+          title={t('attachments.notAttached', { name: upload.name })}
+          action={canAdd && !isRefusal(upload.error) && retry(() => uploader.send(upload))}
         >
           {errorText(upload.error)}
         </Callout>
