@@ -21,6 +21,15 @@ export const heldBy = (userId) => sql`(c."createdBy" = ${userId} or exists (
   select 1 from tasks where "caseId" = c.id and "assigneeId" = ${userId} limit 1 offset 0))`;
 
 /**
+ * The same cases as rows, found from the person's side: for reading all of them.
+ * @type {(userId: string, councilId: string) => RawBuilder<Tables['cases']>}
+ */
+export const casesOf = (userId, councilId) => sql`(select cases.* from (
+    select "caseId" as id from tasks where "assigneeId" = ${userId} and "councilId" = ${councilId}
+    union select id from cases where "createdBy" = ${userId}
+  ) as held cross join cases where cases.id = held.id)`;
+
+/**
  * The cases (`c`) that a person may see.
  * @param {Db} db
  * @param {Pick<Member, 'id' | 'councilId' | 'permissions'>} actor

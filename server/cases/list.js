@@ -10,12 +10,12 @@ import { openingRange } from '../../domain/case-filter.js';
 import { id as idField } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
 import { searchWords } from '../../domain/text.js';
-import { prepare } from '../db/prepare.js';
+import { prepare, rowCount } from '../db/prepare.js';
 import { searchIndex } from '../db/search-index.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { caseHolder, heldBy } from './access.js';
+import { caseHolder, casesOf, heldBy } from './access.js';
 import { presentCase, withAddresses } from './read.js';
-import { holdsWords, keysFor } from './search.js';
+import { findsMany, holdsWords, keysFor } from './search.js';
 
 /**
  * @typedef {object} Values
@@ -27,6 +27,7 @@ import { holdsWords, keysFor } from './search.js';
  * @property {string} [court]
  * @property {boolean} addressToVerify
  * @property {boolean} withoutTask
+ * @property {boolean} isNarrowed By anything but the words.
  * @property {number} since
  * @property {number} beforeTime
  * @property {string} beforeId
@@ -49,23 +50,13 @@ const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progr
 
 const position = z.tuple([z.int(), idField]);
 
-/** A bare parameter as a limit makes SQLite compile the statement again on every run. */
-const count = (/** @type {number} */ rows) => sql`cast(${rows} as integer)`.$castTo();
-
-/** @type {(userId: string, councilId: string) => RawBuilder<unknown>} */
-const casesOf = (userId, councilId) => sql`(select cases.* from (
-    select "caseId" as id from tasks where "assigneeId" = ${userId} and "councilId" = ${councilId}
-    union select id from cases where "createdBy" = ${userId}
-  ) as held cross join cases where cases.id = held.id)`;
-
 /**
  * The cases (`c`) that pass the filters which an ordered index serves, newest first.
- * @param {Db} db @param {RawBuilder<unknown>} source @param {Values} values
+ * @param {Db} db @param {RawBuilder<Tables['cases']>} source @param {Values} values
  */
 function newestOf(db, source, values) {
-  const rows = /** @type {RawBuilder<Tables['cases']>} */ (source);
   let query = db
-    .selectFrom(rows.as('c'))
+    .selectFrom(source.as('c'))
     .where('c.councilId', '=', values.councilId)
     .where(({ eb, refTuple, tuple }) =>
       eb(refTuple('c.createdAt', 'c.id'), '<', tuple(values.beforeTime, values.beforeId)),
@@ -81,6 +72,7 @@ function newestOf(db, source, values) {
 function selectPage(db, values, moreWords = []) {
   const { holderId, depth, keys, since } = values;
   const kind = values.onSqlite ? 'sqlite' : 'postgres';
+  /** @type {RawBuilder<Tables['cases']>} */
   let source = sql`cases`;
   if (keys) source = searchIndex[kind].candidates(keys);
   else if (holderId && !depth) source = casesOf(holderId, values.councilId);
@@ -91,7 +83,7 @@ function selectPage(db, values, moreWords = []) {
       .select('c.createdAt')
       .where('c.createdAt', '>=', since)
       .limit(sql.lit(1))
-      .offset(count(depth));
+      .offset(rowCount(depth));
     page = page.where('c.createdAt', '>=', sql`coalesce(${deepest}, ${since})`.$castTo());
   } else page = page.where('c.createdAt', '>=', since);
 
@@ -102,7 +94,7 @@ function selectPage(db, values, moreWords = []) {
   if (holderId) page = page.where(heldBy(holderId));
   if (values.withoutTask)
     page = page.where(sql`not exists (select 1 from tasks where "caseId" = c.id)`.$castTo());
-  return withAddresses(db.selectFrom(page.selectAll('c').limit(count(values.limit)).as('c')))
+  return withAddresses(db.selectFrom(page.selectAll('c').limit(rowCount(values.limit)).as('c')))
     .orderBy('c.createdAt', 'desc')
     .orderBy('c.id', 'desc');
 }
@@ -129,11 +121,16 @@ async function findRows(database, actor, values, words) {
   if (rows.length < values.limit && expected > 2 * values.limit)
     rows = await read({ depth: LONG_WALK });
   if (rows.length === values.limit) return rows;
-  return read(firstWord ? { keys: keysFor(database, actor, words) } : {});
+  if (!firstWord) return read({});
+
+  // Under a narrow filter a common word also has few matches, and the index is the long way to them.
+  const keys = keysFor(database, actor, words);
+  return read(values.isNarrowed && (await findsMany(database, keys)) ? {} : { keys });
 }
 
 /** @param {Database} database @param {Member} actor @param {CaseFilter & { cursor?: string, limit: number }} filter */
 export async function listCases(database, actor, filter) {
+  const { q, limit, ...narrowing } = filter;
   const [since, until] = openingRange(filter, actor.timeZone);
   const after = readCursor(filter.cursor, position);
   const [beforeTime, beforeId] = after && after[0] <= until ? after : [until + 1, NIL];
@@ -146,12 +143,13 @@ export async function listCases(database, actor, filter) {
     court: filter.court,
     addressToVerify: Boolean(filter.addressToVerify),
     withoutTask: Boolean(filter.withoutTask),
+    isNarrowed: Boolean(caseHolder(actor)) || Object.values(narrowing).some(Boolean),
     since,
     beforeTime,
     beforeId,
-    limit: filter.limit + 1,
+    limit: limit + 1,
   };
-  const rows = await findRows(database, actor, values, searchWords(filter.q));
-  const { items, next } = toPage(rows, filter.limit, (row) => [row.createdAt, row.id]);
+  const rows = await findRows(database, actor, values, searchWords(q));
+  const { items, next } = toPage(rows, limit, (row) => [row.createdAt, row.id]);
   return { items: items.map((row) => presentCase(row, actor)), next };
 }

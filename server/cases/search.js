@@ -1,11 +1,16 @@
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
+/** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
+import { prepare } from '../db/prepare.js';
 import { indexQuery, searchIndex } from '../db/search-index.js';
 
 const INDEXED_WORDS = 4;
+
+/** From this many cases on, walking an ordered list fills a page sooner than sorting them does. */
+const MANY = 1000;
 
 /**
  * The condition under which a case (`c`) holds every word.
@@ -16,13 +21,6 @@ export function holdsWords(kind, inParties, words) {
   const conditions = words.map((word) => searchIndex[kind].contains(text, word));
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
-
-/**
- * The same, in the text that this person may search.
- * @type {(database: Database, actor: Member, words: string[]) => RawBuilder<boolean>}
- */
-export const caseMatches = ({ kind }, actor, words) =>
-  holdsWords(kind, can(actor, 'case.view_parties'), words);
 
 /**
  * What to ask the index for. A lone letter narrows little and is dear to look up, so it is left
@@ -38,3 +36,17 @@ export function keysFor({ kind }, actor, words) {
     words: longest.slice(0, INDEXED_WORDS),
   });
 }
+
+const readPastMany = prepare(
+  /** @param {Db} db @param {{ onSqlite: boolean, keys: string }} values */
+  (db, { onSqlite, keys }) =>
+    db
+      .selectFrom(searchIndex[onSqlite ? 'sqlite' : 'postgres'].candidates(keys).as('c'))
+      .select('c.id')
+      .limit(sql.lit(1))
+      .offset(sql.lit(MANY)),
+);
+
+/** @type {(database: Database, keys: string) => Promise<boolean>} */
+export const findsMany = async ({ db, kind }, keys) =>
+  (await readPastMany(db, { onSqlite: kind === 'sqlite', keys })).length > 0;

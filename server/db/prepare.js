@@ -1,5 +1,6 @@
-/** @import { Compilable, CompiledQuery } from 'kysely' */
+/** @import { Compilable, CompiledQuery, RawBuilder } from 'kysely' */
 /** @import { Db } from './tables.js' */
+import { sql } from 'kysely';
 
 /** @type {Map<string, string>} */
 const statementNames = new Map();
@@ -50,3 +51,9 @@ export function prepare(build) {
     return (await db.executeQuery({ ...compiled, parameters })).rows;
   };
 }
+
+/**
+ * A limit or an offset. As a bare parameter it makes SQLite compile the statement again on every run.
+ * @type {(rows: number) => RawBuilder<number>}
+ */
+export const rowCount = (rows) => sql`cast(${rows} as integer)`;

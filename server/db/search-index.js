@@ -6,6 +6,7 @@
 // A key is the council id's last four characters, `p` in a party's name or `r` in the rest, and
 // the letters as UTF-8 in hex, which needs no escaping. The databases keep it up to date themselves.
 /** @import { RawBuilder } from 'kysely' */
+/** @import { Tables } from './tables.js' */
 import { sql } from 'kysely';
 
 /** Stored indexes depend on it: changing it takes a migration that rebuilds them. */
@@ -15,7 +16,8 @@ const KEY_LETTERS = 6;
  * @typedef {object} SearchIndex
  * @property {string[]} statements
  * @property {{ prefix: string, and: string, or: string }} syntax
- * @property {(query: string) => RawBuilder<unknown>} candidates The rows of `cases` that have the keys.
+ * @property {(query: string) => RawBuilder<Tables['cases']>} candidates The cases that have the keys.
+ * @property {RawBuilder<unknown>} withTasks Follows them (`c`) with their tasks (`t`), in that order.
  * @property {(text: RawBuilder<unknown>, word: string) => RawBuilder<boolean>} contains
  */
 
@@ -42,6 +44,7 @@ export const searchIndex = {
     syntax: { prefix: '*', and: ' AND ', or: ' OR ' },
     candidates: (query) => sql`(select cases.* from case_search cross join cases
       where case_search match ${query} and seq = case_search.rowid)`,
+    withTasks: sql`cross join tasks as t indexed by tasks_by_case on t."caseId" = c.id`,
     contains: (text, word) => sql`instr(${text}, ${word}) > 0`,
   },
   postgres: {
@@ -64,6 +67,7 @@ export const searchIndex = {
     candidates: (query) => sql`(select * from cases
       where case_search_keys("councilId", "searchAll", "searchRestricted") @@ ${query}::tsquery
       offset 0)`,
+    withTasks: sql`cross join lateral (select * from tasks where "caseId" = c.id offset 0) as t`,
     contains: (text, word) => sql`strpos(${text}, ${word}) > 0`,
   },
 };

@@ -3,16 +3,18 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
+/** @import { Stretch } from './stretch.js' */
 import { NIL } from 'uuid';
 import * as z from 'zod';
 import { id as idField } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
 import { dueRanks, LAST_OPEN_RANK, rankOf, rankRanges } from '../../domain/task-filter.js';
 import { searchWords } from '../../domain/text.js';
-import { caseMatches } from '../cases/search.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { presentTask, selectTasks } from './read.js';
+import { searchTasks } from './search.js';
+import { inStretch } from './stretch.js';
 
 const position = z.tuple([z.int(), idField]);
 
@@ -23,26 +25,10 @@ const position = z.tuple([z.int(), idField]);
 export const holderIn = (actor, scope) =>
   scope === 'office' && can(actor, 'task.view_all') ? undefined : actor.id;
 
-/**
- * @param {Db} db
- * @param {Pick<TaskFilter, 'status' | 'type' | 'caseId' | 'assigneeId'> & { councilId: string,
- *   holderId?: string, afterRank: number, afterId: string, lastRank: number, limit: number }} values
- */
-function selectStretch(db, values) {
-  let query = selectTasks(db, values.councilId)
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('t.rank', 't.id'), '>', tuple(values.afterRank, values.afterId)),
-    )
-    .where('t.rank', '<=', values.lastRank);
-  if (values.holderId) query = query.where('t.assigneeId', '=', values.holderId);
-  if (values.assigneeId) query = query.where('t.assigneeId', '=', values.assigneeId);
-  if (values.status) query = query.where('t.status', '=', values.status);
-  if (values.type) query = query.where('t.type', '=', values.type);
-  if (values.caseId) query = query.where('t.caseId', '=', values.caseId);
-  return query.orderBy('t.rank').orderBy('t.id').limit(values.limit);
-}
-
-const readStretch = prepare(selectStretch);
+const readStretch = prepare(
+  /** @param {Db} db @param {Stretch} values */
+  (db, values) => inStretch(selectTasks(db, values.councilId), values),
+);
 
 /** @param {Context} context @param {Member} actor @param {TaskFilter & { cursor?: string, limit: number }} filter */
 export async function listTasks({ database, now }, actor, filter) {
@@ -56,12 +42,8 @@ export async function listTasks({ database, now }, actor, filter) {
     const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
     const stretch = { afterRank, afterId, lastRank, limit: limit + 1 };
     const values = { ...scope, status, type, caseId, assigneeId, ...stretch };
-    const rows = await (words.length === 0
-      ? readStretch(database.db, values)
-      : selectStretch(database.db, values)
-          .where(caseMatches(database, actor, words))
-          .execute());
-    tasks.push(...rows.map((row) => presentTask(row, actor)));
+    if (words.length > 0) tasks.push(...(await searchTasks(database, actor, words, values)));
+    else for (const row of await readStretch(database.db, values)) tasks.push(presentTask(row, actor));
   }
   return toPage(tasks, limit, (task) => [rankOf(task), task.id]);
 }

@@ -20,7 +20,7 @@ export function CaseFacts({ record, canEdit }) {
   const { id, address, amountDue, debtorName } = record;
   const verify = {
     label: t('cases.address.verify'),
-    onPress: () => navigation.navigate('CaseForm', { id }),
+    onPress: () => navigation.navigate('CaseForm', { id, at: 'address' }),
   };
 
   return (

@@ -1,5 +1,7 @@
+/** @import { LayoutChangeEvent } from 'react-native' */
 /** @import { Case } from '../../../domain/case-schemas.js' */
 /** @import { CaseForm } from './useCaseForm' */
+import { View } from 'react-native';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { AmountField, TextField } from '../../components/form/TextField';
 import { Restricted } from '../../components/Restricted';
@@ -8,8 +10,14 @@ import { useT } from '../../i18n/translate';
 import { AddressField } from './AddressField';
 import { CourtField } from './CourtField';
 
-/** @param {{ form: CaseForm['form'], record?: Case }} props */
-export function CaseFields({ form, record }) {
+/**
+ * @param {object} props
+ * @param {CaseForm['form']} props.form
+ * @param {Case} [props.record]
+ * @param {boolean} props.opensAtAddress
+ * @param {(event: LayoutChangeEvent) => void} props.onAddressLayout
+ */
+export function CaseFields({ form, record, opensAtAddress, onAddressLayout }) {
   const t = useT();
   const { control } = form;
 
@@ -44,9 +52,9 @@ export function CaseFields({ form, record }) {
         {unlessRestricted('debtorName')}
         {unlessRestricted('amountDue')}
       </Section>
-      <Section title={t('cases.place')} padded>
-        <AddressField form={form} />
-      </Section>
+<View onLayout={onAddressLayout}><Section title={t('cases.place')} padded>
+        <AddressField form={form} suggestsAtOnce={opensAtAddress} />
+      </Section></View>
     </>
   );
 }

@@ -16,9 +16,10 @@ import { CaseAttachments } from '../attachments/CaseAttachments';
 import { PendingFiles } from '../attachments/PendingFiles';
 import { CaseFields } from './CaseFields';
 import { SaveProblems } from './SaveProblems';
+import { useAddressInView } from './useAddressInView';
 import { useCaseDraft, useCaseForm } from './useCaseForm';
 
-/** @param {StaticScreenProps<{ id?: string } | undefined>} props */
+/** @param {StaticScreenProps<{ id?: string, at?: 'address' } | undefined>} props */
 export function CaseFormScreen({ route }) {
   const t = useT();
   const errorText = useErrorText();
@@ -41,11 +42,11 @@ export function CaseFormScreen({ route }) {
       </Screen>
     );
   }
-  return <Editor title={title} record={record} drafts={drafts} />;
+  return <Editor title={title} record={record} drafts={drafts} opensAtAddress={route.params?.at === 'address'} />;
 }
 
-/** @param {{ title: string, record?: CaseDetail, drafts: DraftStore }} props */
-function Editor({ title, record, drafts }) {
+/** @param {{ title: string, record?: CaseDetail, drafts: DraftStore, opensAtAddress: boolean }} props */
+function Editor({ title, record, drafts, opensAtAddress }) {
   const t = useT();
   const navigation = useNavigation();
   const pending = usePendingFiles();
@@ -62,6 +63,7 @@ function Editor({ title, record, drafts }) {
 
   const caseForm = useCaseForm({ record, drafts, onSaved });
   const { form, submit, keepDraft, startAgain } = caseForm;
+  const { page, onAddressLayout } = useAddressInView(form, opensAtAddress);
 
   const onLeaving = useEffectEvent(() => {
     if (caseForm.isUnsaved() && !drafts.failed) showMessage(t('cases.form.draftKept'));
@@ -77,6 +79,7 @@ function Editor({ title, record, drafts }) {
     <Screen
       title={title}
       subtitle={record?.reference}
+      scrollRef={page}
       footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
       mainAction={{
         label: t('common.save'),
@@ -85,7 +88,7 @@ function Editor({ title, record, drafts }) {
       }}
     >
       {drafts.draft && <Callout action={discard}>{t('cases.form.draftRestored')}</Callout>}
-      <CaseFields form={form} record={record} />
+      <CaseFields form={form} record={record} opensAtAddress={opensAtAddress} onAddressLayout={onAddressLayout} />
       {record ? (
         <CaseAttachments caseId={record.id} canAdd beforeCamera={keepDraft} />
       ) : (

@@ -88,7 +88,7 @@ function Step({ record, drafts, left, onNext }) {
       }}
       mainAction={{
         label: t('cases.verify.saveAndNext'),
-        disabled: !caseForm.isUnsaved(),
+        disabled: !caseForm.hasChanges(),
         loading: form.formState.isSubmitting,
         onPress: submit,
       }}

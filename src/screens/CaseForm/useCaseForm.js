@@ -4,7 +4,7 @@
 /** @import { Case, CaseEdits } from '../../../domain/case-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import pick from 'lodash/pick.js';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { CASE_FIELDS, changedFields, mergeValues, valuesOf } from '../../../domain/case-form.js';
@@ -81,17 +81,22 @@ export function useCaseForm({ record, drafts, onSaved }) {
     if (merged) form.reset(merged.values);
   }, [form, merged]);
 
-  const submit = form.handleSubmit(async (edits) => {
+  const isSaved = useRef(false);
+  const submit = () => form.handleSubmit(send)();
+
+  /** @param {CaseEdits} edits */
+  async function send(edits) {
     const { version } = base;
     try {
       const input = record && version ? { ...edits, id: record.id, version } : edits;
       const saved = await save.mutateAsync(input);
+      isSaved.current = true;
       await drafts.discard();
       await onSaved(saved);
     } catch (failure) {
       showRefusal(form, failure);
     }
-  });
+  }
 
   async function startAgain() {
     form.reset(latest.values);
@@ -106,7 +111,8 @@ export function useCaseForm({ record, drafts, onSaved }) {
     keepDraft,
     startAgain,
     /** Whether leaving now leaves something unsaved. */
-    isUnsaved: () => hasChanges() && !save.isSuccess,
+    isUnsaved: () => hasChanges() && !isSaved.current,
+    hasChanges,
     /** Set once a colleague's change has come in under unsaved typing. */
     conflict: merged?.unsaved.length ? { clashes: merged.clashes, theirs: base.values } : null,
   };

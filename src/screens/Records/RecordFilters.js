@@ -19,13 +19,11 @@ export function RecordFilters({ filter, onChange }) {
   const searchLabel = t(useCan('case.view_parties') ? 'cases.search' : 'cases.searchNoParties');
   const { from, to } = filter;
 
-  // A switch that is on comes first, so that a phone shows it without scrolling.
+  // These come first, so that a phone shows one that a link has switched on.
   const switches = /** @type {const} */ ([
     { name: 'addressToVerify', offered: useCan('case.create') },
     { name: 'withoutTask', offered: useCan('task.assign') },
-  ]);
-  const on = switches.filter(({ name }) => filter[name]);
-  const off = switches.filter(({ name, offered }) => offered && !filter[name]);
+  ]).filter(({ name, offered }) => offered || filter[name]);
 
   return (
     <FilterBar
@@ -33,13 +31,12 @@ export function RecordFilters({ filter, onChange }) {
         <SearchBox label={searchLabel} value={filter.q ?? ''} onChange={(q) => onChange({ q })} />
       }
     >
-      {on.map(({ name }) => (
-        <RemovableChip
-          key={name}
-          label={t(`cases.filter.${name}`)}
-          onRemove={() => onChange({ [name]: undefined })}
-        />
-      ))}
+      {switches.map(({ name }) => {
+        const label = t(`cases.filter.${name}`);
+        const set = (/** @type {true | undefined} */ value) => () => onChange({ [name]: value });
+        if (filter[name]) return <RemovableChip key={name} label={label} onRemove={set(undefined)} />;
+        return <FilterChip key={name} label={label} onPress={set(true)} />;
+      })}
       <FilterMenu
         label={t('cases.filter.status')}
         options={CASE_STATUSES.map((value) => ({ value, label: t(`common.caseStatus.${value}`) }))}
@@ -57,13 +54,6 @@ export function RecordFilters({ filter, onChange }) {
         value={from && to ? { from, to } : undefined}
         onChange={(range) => onChange({ from: range?.from, to: range?.to })}
       />
-      {off.map(({ name }) => (
-        <FilterChip
-          key={name}
-          label={t(`cases.filter.${name}`)}
-          onPress={() => onChange({ [name]: true })}
-        />
-      ))}
     </FilterBar>
   );
 }
