@@ -15,7 +15,7 @@ import { searchIndex } from '../db/search-index.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { caseHolder, casesOf, heldBy } from './access.js';
 import { presentCase, withAddresses } from './read.js';
-import { findsMany, holdsWords, keysFor } from './search.js';
+import { holdsWords, keysIfRare, MANY } from './search.js';
 
 /**
  * @typedef {object} Values
@@ -27,20 +27,15 @@ import { findsMany, holdsWords, keysFor } from './search.js';
  * @property {string} [court]
  * @property {boolean} addressToVerify
  * @property {boolean} withoutTask
- * @property {boolean} isNarrowed By anything but the words.
  * @property {number} since
  * @property {number} beforeTime
  * @property {string} beforeId
  * @property {string} [firstWord]
  * @property {string} [secondWord]
  * @property {number} limit
- * @property {number} [depth] Look only among this many of the newest cases.
- * @property {string} [keys] Look only among the search index's answers.
+ * @property {boolean} [fromHolder] Start from the holder's own cases.
+ * @property {string} [keys] Start from the search index's answers.
  */
-
-/** How many of the newest cases show whether matches are common, and how far to walk if they are. */
-const SAMPLE = 300;
-const LONG_WALK = 4000;
 
 /**
  * Word for word the condition of the index `cases_to_verify`, which is not used otherwise.
@@ -48,89 +43,75 @@ const LONG_WALK = 4000;
  */
 const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progress')`;
 
+/** @type {RawBuilder<boolean>} */
+const WITHOUT_TASK = sql`c.status = 'open' and not exists (select 1 from tasks where "caseId" = c.id)`;
+
 const position = z.tuple([z.int(), idField]);
 
-/**
- * The cases (`c`) that pass the filters which an ordered index serves, newest first.
- * @param {Db} db @param {RawBuilder<Tables['cases']>} source @param {Values} values
- */
-function newestOf(db, source, values) {
-  let query = db
-    .selectFrom(source.as('c'))
-    .where('c.councilId', '=', values.councilId)
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('c.createdAt', 'c.id'), '<', tuple(values.beforeTime, values.beforeId)),
-    );
-  if (values.status) query = query.where('c.status', '=', values.status);
-  if (values.court) query = query.where('c.court', '=', values.court);
-  if (values.withoutTask) query = query.where('c.status', '=', 'open');
-  if (values.addressToVerify) query = query.where(TO_VERIFY);
-  return query.orderBy('c.createdAt', 'desc').orderBy('c.id', 'desc');
+/** @type {(values: Values) => RawBuilder<Tables['cases']>} */
+function sourceOf({ onSqlite, keys, fromHolder, holderId, councilId }) {
+  if (keys) return searchIndex[onSqlite ? 'sqlite' : 'postgres'].candidates(keys);
+  return fromHolder && holderId ? casesOf(holderId, councilId) : sql`cases`;
 }
 
 /** @param {Db} db @param {Values} values @param {string[]} [moreWords] */
 function selectPage(db, values, moreWords = []) {
-  const { holderId, depth, keys, since } = values;
-  const kind = values.onSqlite ? 'sqlite' : 'postgres';
-  /** @type {RawBuilder<Tables['cases']>} */
-  let source = sql`cases`;
-  if (keys) source = searchIndex[kind].candidates(keys);
-  else if (holderId && !depth) source = casesOf(holderId, values.councilId);
-
-  let page = newestOf(db, source, values);
-  if (depth) {
-    const deepest = newestOf(db, source, values)
-      .select('c.createdAt')
-      .where('c.createdAt', '>=', since)
-      .limit(sql.lit(1))
-      .offset(rowCount(depth));
-    page = page.where('c.createdAt', '>=', sql`coalesce(${deepest}, ${since})`.$castTo());
-  } else page = page.where('c.createdAt', '>=', since);
-
-  const words = [values.firstWord, values.secondWord, ...moreWords].filter(
-    (word) => word !== undefined,
-  );
-  if (words.length > 0) page = page.where(holdsWords(kind, values.inParties, words));
-  if (holderId) page = page.where(heldBy(holderId));
-  if (values.withoutTask)
-    page = page.where(sql`not exists (select 1 from tasks where "caseId" = c.id)`.$castTo());
-  return withAddresses(db.selectFrom(page.selectAll('c').limit(rowCount(values.limit)).as('c')))
+  const { firstWord, secondWord, onSqlite } = values;
+  const words = [firstWord, secondWord, ...moreWords].filter((word) => word !== undefined);
+  let page = db
+    .selectFrom(sourceOf(values).as('c'))
+    .selectAll('c')
+    .where('c.councilId', '=', values.councilId)
+    .where('c.createdAt', '>=', values.since)
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('c.createdAt', 'c.id'), '<', tuple(values.beforeTime, values.beforeId)),
+    );
+  if (values.status) page = page.where('c.status', '=', values.status);
+  if (values.court) page = page.where('c.court', '=', values.court);
+  if (values.addressToVerify) page = page.where(TO_VERIFY);
+  if (values.withoutTask) page = page.where(WITHOUT_TASK);
+  if (words.length > 0)
+    page = page.where(holdsWords(onSqlite ? 'sqlite' : 'postgres', values.inParties, words));
+  if (values.holderId) page = page.where(heldBy(values.holderId));
+  page = page.orderBy('c.createdAt', 'desc').orderBy('c.id', 'desc').limit(rowCount(values.limit));
+  return withAddresses(db.selectFrom(page.as('c')))
     .orderBy('c.createdAt', 'desc')
     .orderBy('c.id', 'desc');
 }
 
 const readPage = prepare(selectPage);
 
+const readTaskPastMany = prepare(
+  /** @param {Db} db @param {{ councilId: string, holderId: string }} values */
+  (db, { councilId, holderId }) =>
+    db
+      .selectFrom('tasks')
+      .select('rank')
+      .where('assigneeId', '=', holderId)
+      .where('councilId', '=', councilId)
+      .limit(sql.lit(1))
+      .offset(sql.lit(MANY)),
+);
+
 /**
- * Common matches are found soonest by walking back from the newest case, and rare ones through the
- * search index or the person's own tasks. A sample tells which these are; the answer is the same.
+ * Starts from whatever is few: the cases that hold the words, or else the person's own. When
+ * both are many, walking back from the newest case soon fills a page.
  * @param {Database} database @param {Member} actor @param {Values} values @param {string[]} words
  */
 async function findRows(database, actor, values, words) {
+  const { db } = database;
+  const { councilId, holderId } = values;
   const [firstWord, secondWord, ...moreWords] = words;
-  /** @param {Pick<Values, 'depth' | 'keys'>} plan */
-  function read(plan) {
-    const all = { ...values, firstWord, secondWord, ...plan };
-    if (moreWords.length === 0) return readPage(database.db, all);
-    return selectPage(database.db, all, moreWords).execute();
-  }
-
-  if (!firstWord && !values.holderId) return read({});
-  let rows = await read({ depth: SAMPLE });
-  const expected = (rows.length * LONG_WALK) / SAMPLE;
-  if (rows.length < values.limit && expected > 2 * values.limit)
-    rows = await read({ depth: LONG_WALK });
-  if (rows.length === values.limit) return rows;
-  if (!firstWord) return read({});
-
-  // Under a narrow filter a common word also has few matches, and the index is the long way to them.
-  const keys = keysFor(database, actor, words);
-  return read(values.isNarrowed && (await findsMany(database, keys)) ? {} : { keys });
+  const keys = firstWord && (await keysIfRare(database, actor, words));
+  const fromHolder =
+    !keys && !!holderId && (await readTaskPastMany(db, { councilId, holderId })).length === 0;
+  const plan = { ...values, firstWord, secondWord, keys, fromHolder };
+  return moreWords.length === 0 ? readPage(db, plan) : selectPage(db, plan, moreWords).execute();
 }
 
 /** @param {Database} database @param {Member} actor @param {CaseFilter & { cursor?: string, limit: number }} filter */
 export async function listCases(database, actor, filter) {
-  const { q, limit, ...narrowing } = filter;
+  const { q, limit } = filter;
   const [since, until] = openingRange(filter, actor.timeZone);
   const after = readCursor(filter.cursor, position);
   const [beforeTime, beforeId] = after && after[0] <= until ? after : [until + 1, NIL];
@@ -143,7 +124,6 @@ export async function listCases(database, actor, filter) {
     court: filter.court,
     addressToVerify: Boolean(filter.addressToVerify),
     withoutTask: Boolean(filter.withoutTask),
-    isNarrowed: Boolean(caseHolder(actor)) || Object.values(narrowing).some(Boolean),
     since,
     beforeTime,
     beforeId,

@@ -8,9 +8,11 @@ import { prepare } from '../db/prepare.js';
 import { indexQuery, searchIndex } from '../db/search-index.js';
 
 const INDEXED_WORDS = 4;
+const SHORT_WORD = 3;
+const SAMPLE = 300;
 
 /** From this many cases on, walking an ordered list fills a page sooner than sorting them does. */
-const MANY = 1000;
+export const MANY = 1000;
 
 /**
  * The condition under which a case (`c`) holds every word.
@@ -23,30 +25,55 @@ export function holdsWords(kind, inParties, words) {
 }
 
 /**
- * What to ask the index for. A lone letter narrows little and is dear to look up, so it is left
- * to `holdsWords` when there are other words.
- * @type {(database: Database, actor: Member, words: string[]) => string}
+ * The words worth looking up. A lone letter narrows little, and is left to `holdsWords`.
+ * @param {string[]} words
  */
-export function keysFor({ kind }, actor, words) {
+function tellingWords(words) {
   const telling = words.filter((word) => !/^[\p{L}\p{N}]$/u.test(word));
-  const longest = (telling.length > 0 ? telling : words).toSorted((a, b) => b.length - a.length);
-  return indexQuery(kind, {
-    councilId: actor.councilId,
-    inParties: can(actor, 'case.view_parties'),
-    words: longest.slice(0, INDEXED_WORDS),
-  });
+  if (telling.length === 0) return words.slice(-1);
+  return telling.sort((a, b) => b.length - a.length).slice(0, INDEXED_WORDS);
 }
+
+const countInSample = prepare(
+  /** @param {Db} db @param {{ onSqlite: boolean, inParties: boolean, councilId: string, word: string }} values */
+  (db, { onSqlite, inParties, councilId, word }) => {
+    const newest = db
+      .selectFrom('cases')
+      .select(['searchAll', 'searchRestricted'])
+      .where('councilId', '=', councilId)
+      .orderBy('createdAt', 'desc')
+      .limit(sql.lit(SAMPLE));
+    return db
+      .selectFrom(newest.as('c'))
+      .select(({ fn }) => fn.countAll().as('hits'))
+      .where(holdsWords(onSqlite ? 'sqlite' : 'postgres', inParties, [word]));
+  },
+);
 
 const readPastMany = prepare(
   /** @param {Db} db @param {{ onSqlite: boolean, keys: string }} values */
   (db, { onSqlite, keys }) =>
     db
       .selectFrom(searchIndex[onSqlite ? 'sqlite' : 'postgres'].candidates(keys).as('c'))
-      .select('c.id')
+      .select(sql.lit(1).as('found'))
       .limit(sql.lit(1))
       .offset(sql.lit(MANY)),
 );
 
-/** @type {(database: Database, keys: string) => Promise<boolean>} */
-export const findsMany = async ({ db, kind }, keys) =>
-  (await readPastMany(db, { onSqlite: kind === 'sqlite', keys })).length > 0;
+/**
+ * What to ask the index for, or nothing when the words are so common that walking an ordered list
+ * fills a page sooner. The answer to a search is the same either way.
+ * @type {(database: Database, actor: Member, words: string[]) => Promise<string | undefined>}
+ */
+export async function keysIfRare({ db, kind }, actor, words) {
+  const onSqlite = kind === 'sqlite';
+  const scope = { councilId: actor.councilId, inParties: can(actor, 'case.view_parties') };
+  const telling = tellingWords(words);
+  // A short word can stand for most of the index, so the newest cases are asked first.
+  if (telling.length === 1 && telling[0].length <= SHORT_WORD) {
+    const [{ hits }] = await countInSample(db, { ...scope, onSqlite, word: telling[0] });
+    if (Number(hits) > SAMPLE / 10) return undefined;
+  }
+  const keys = indexQuery(kind, { ...scope, words: telling });
+  return (await readPastMany(db, { onSqlite, keys })).length > 0 ? undefined : keys;
+}

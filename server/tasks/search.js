@@ -7,7 +7,7 @@
 import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/task-filter.js';
-import { findsMany, holdsWords, keysFor } from '../cases/search.js';
+import { holdsWords, keysIfRare } from '../cases/search.js';
 import { searchIndex } from '../db/search-index.js';
 import { readTasks } from './read.js';
 import { inStretch } from './stretch.js';
@@ -21,12 +21,12 @@ export async function searchTasks(database, actor, words, stretch) {
   const { db, kind } = database;
   const { candidates, withTasks } = searchIndex[kind];
   const matches = holdsWords(kind, can(actor, 'case.view_parties'), words);
-  const keys = keysFor(database, actor, words);
+  const keys = await keysIfRare(database, actor, words);
 
   /** @type {RawBuilder<Tables['tasks']>} */
-  const matching = (await findsMany(database, keys))
-    ? sql`(select * from tasks where (select ${matches} from cases as c where c.id = "caseId"))`
-    : sql`(select t.* from ${candidates(keys)} as c ${withTasks} where ${matches})`;
+  const matching = keys
+    ? sql`(select t.* from ${candidates(keys)} as c ${withTasks} where ${matches})`
+    : sql`(select * from tasks where (select ${matches} from cases as c where c.id = "caseId"))`;
   const tasks = db
     .selectFrom(matching.as('t'))
     .select('t.id')
