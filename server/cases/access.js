@@ -4,6 +4,7 @@
 /** @import { Work } from '../http/write.js' */
 import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
+import { inCouncil } from '../db/in-council.js';
 import { notFound } from '../http/refusal.js';
 
 /**
@@ -33,9 +34,13 @@ export const casesOf = (userId, councilId) => sql`(select cases.* from (
  * The cases (`c`) that a person may see.
  * @param {Db} db
  * @param {Pick<Member, 'id' | 'councilId' | 'permissions'>} actor
+ * @param {string[]} [ids] Only among these, of which there is at least one.
  */
-export function visibleCases(db, actor) {
-  const query = db.selectFrom('cases as c').where('c.councilId', '=', actor.councilId);
+export function visibleCases(db, actor, ids) {
+  const cases = db.selectFrom('cases as c');
+  const query = ids
+    ? cases.where('c.id', 'in', ids).where(inCouncil('c.councilId', actor.councilId))
+    : cases.where('c.councilId', '=', actor.councilId);
   return caseHolder(actor) ? query.where(heldBy(actor.id)) : query;
 }
 
@@ -44,7 +49,7 @@ export function visibleCases(db, actor) {
  * @type {(work: Work, ids: string[]) => Promise<Tables['cases'][]>}
  */
 export async function lockCases({ context, db, actor }, ids) {
-  const query = visibleCases(db, actor).selectAll('c').where('c.id', 'in', ids).orderBy('c.id');
+  const query = visibleCases(db, actor, ids).selectAll('c').orderBy('c.id');
   const rows = await context.database.forUpdate(query).execute();
   if (rows.length < new Set(ids).size) throw notFound();
   return rows;

@@ -18,9 +18,18 @@ import { readCases } from './read.js';
 async function readVisits(db, actor, tasks) {
   const ids = tasks.map(({ id }) => id);
   const visits = db.selectFrom('visits').select('taskId').where('taskId', 'in', ids);
-  const visited = new Set(ids.length > 0 ? (await visits.execute()).map(({ taskId }) => taskId) : []);
-  const eventsOf = await readEventsOfTasks(db, actor, tasks.filter(({ id }) => visited.has(id)));
-  return (/** @type {StoredTask} */ task) => eventsOf(task).filter(({ visit }) => visit).reverse();
+  const visited = new Set(
+    ids.length > 0 ? (await visits.execute()).map(({ taskId }) => taskId) : [],
+  );
+  const eventsOf = await readEventsOfTasks(
+    db,
+    actor,
+    tasks.filter(({ id }) => visited.has(id)),
+  );
+  return (/** @type {StoredTask} */ task) =>
+    eventsOf(task)
+      .filter(({ visit }) => visit)
+      .reverse();
 }
 
 /**

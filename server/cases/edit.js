@@ -47,7 +47,7 @@ async function editAddress(work, record, before, after) {
 export async function editCase(work, record, edits) {
   const { db, actor } = work;
   const { id, reference, court, creditorName, debtorName } = record;
-  const row = await selectCases(db, actor).where('c.id', '=', id).executeTakeFirstOrThrow();
+  const row = await selectCases(db, actor, [id]).executeTakeFirstOrThrow();
   const address = addressOf(row);
   const fields = {
     reference,

@@ -16,8 +16,8 @@ export const withAddresses = (cases) =>
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
     .select(['a.verifyConfidence', 'a.unverifiedReason']);
 
-/** @param {Db} db @param {Member} actor */
-export const selectCases = (db, actor) => withAddresses(visibleCases(db, actor));
+/** @param {Db} db @param {Member} actor @param {string[]} [ids] */
+export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids));
 
 /** @typedef {InferResult<ReturnType<typeof selectCases>>[number]} CaseRow */
 
@@ -59,6 +59,6 @@ export function presentCase(row, actor) {
  */
 export async function readCases(db, actor, ids) {
   if (ids.length === 0) return [];
-  const rows = await selectCases(db, actor).where('c.id', 'in', ids).orderBy('c.id').execute();
+  const rows = await selectCases(db, actor, ids).orderBy('c.id').execute();
   return rows.map((row) => presentCase(row, actor));
 }

@@ -43,7 +43,8 @@ export async function listTasks({ database, now }, actor, filter) {
     const stretch = { afterRank, afterId, lastRank, limit: limit + 1 };
     const values = { ...scope, status, type, caseId, assigneeId, ...stretch };
     if (words.length > 0) tasks.push(...(await searchTasks(database, actor, words, values)));
-    else for (const row of await readStretch(database.db, values)) tasks.push(presentTask(row, actor));
+    else
+      for (const row of await readStretch(database.db, values)) tasks.push(presentTask(row, actor));
   }
   return toPage(tasks, limit, (task) => [rankOf(task), task.id]);
 }

@@ -4,6 +4,7 @@
 /** @import { Db } from '../db/tables.js' */
 import { can, canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
+import { inCouncil } from '../db/in-council.js';
 import { prepare } from '../db/prepare.js';
 import { readEventsOfTask, readEventsOfTasks } from './events.js';
 
@@ -87,6 +88,8 @@ export const ifVisible = (task, actor) => (task && canSeeTask(actor, task) ? tas
 export async function readTasks(db, actor, column, ids) {
   if (ids.length === 0) return [];
   const rows = await selectTasks(db, actor.councilId)
+    .clearWhere()
+    .where(inCouncil('t.councilId', actor.councilId))
     .where(column, 'in', ids)
     .orderBy('t.id')
     .execute();

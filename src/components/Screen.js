@@ -1,4 +1,4 @@
-/** @import { ReactNode } from 'react' */
+/** @import { ReactNode, Ref } from 'react' */
 /** @import { Action } from './ActionButton' */
 import { mdiRefresh } from '@mdi/js';
 import { useContext } from 'react';
@@ -33,13 +33,22 @@ const refreshesByButton = Platform.OS === 'web';
  * @param {() => void} [props.onBack] Replaces going back, such as to leave a step or a selection.
  * @param {() => unknown} [props.onRefresh]
  * @param {boolean} [props.scroll] False when the child scrolls by itself, as PagedList does.
+ * @param {Ref<ScrollView>} [props.scrollRef] To bring a part of the page into view.
  * @param {boolean} [props.wide] For lists and reports, which use the room of a large screen.
  * @param {Action | false | null} [props.mainAction]
  * @param {Action | false | null} [props.secondaryAction]
  * @param {ReactNode} [props.footer] Stays in view, above the main action.
  * @param {ReactNode} props.children
  */
-export function Screen({ scroll = true, wide, mainAction, secondaryAction, footer, ...props }) {
+export function Screen({
+  scroll = true,
+  scrollRef,
+  wide,
+  mainAction,
+  secondaryAction,
+  footer,
+  ...props
+}) {
   const t = useT();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -79,6 +88,7 @@ export function Screen({ scroll = true, wide, mainAction, secondaryAction, foote
       {chrome.banner}
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           style={sides}
           contentContainerStyle={[column, styles.page]}
           keyboardShouldPersistTaps="handled"

@@ -52,6 +52,7 @@ test('Acceptance check 6: with the geocoder failing, a case is saved unverified,
 
   await see(page, 'History');
   await see(page, 'Address not verified.');
+  await see(page, 'Case saved. Its address is not verified.');
   await inspect(page, 'case-unverified');
   const [{ address }] = (await office.as('secretary').ok.get('/cases')).items;
   assert.deepEqual(
@@ -79,6 +80,18 @@ test('A secretary verifies imported addresses one after another, in French', asy
   await press(page, '3 Place du Marché, Val-Exemple, France');
   await press(page, 'Enregistrer et continuer');
   await see(page, 'Vérifiées : 2. Laissées non vérifiées : 0.');
+});
+
+test('Suggestions open in view, also at the foot of a small screen', async (context) => {
+  const { office } = await officeWithGeocoder(context);
+  const viewport = { width: 360, height: 640 };
+  const page = await openApp(office, 'secretary', { path: '/case-form', viewport });
+  await fill(page, { Address: 'rue des lilas' });
+  const suggestion = await page.getByRole('button', { name: HOUSE }).elementHandle();
+  await page.waitForFunction((row) => row.getBoundingClientRect().bottom < 320, suggestion);
+  await inspect(page, 'case-suggestions');
+  await press(page, 'Back');
+  await see(page, 'Not saved yet. Your draft is kept on this device.');
 });
 
 test("A save that meets a colleague's change keeps what was typed", async () => {

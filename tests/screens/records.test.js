@@ -1,4 +1,6 @@
+import { act } from '@testing-library/react-native';
 import {
+  fireEvent,
   office,
   phone,
   press,
@@ -8,6 +10,7 @@ import {
   screen,
   type,
   waitFor,
+  within,
 } from '../support/screens/app';
 
 const SEARCH = 'Reference, name or address';
@@ -56,6 +59,12 @@ test('a manager selects every case without a task, beyond the first page', async
   expect(await screen.findByText(/^Create 55 tasks/)).toBeOnTheScreen();
 });
 
+/** Presses the dialog's button, which has the same name as the one that opened it. */
+async function confirm(name) {
+  const button = await within(screen.getByTestId('dialog')).findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 test('a manager closes a case over an unfinished task, archives it and reopens it', async () => {
   const task = await office.advance(await office.newTask(), ['in_progress']);
   await office.as('agent').ok.post(`/tasks/${task.id}/visits`, { outcome: 'nobody_there' });
@@ -64,18 +73,18 @@ test('a manager closes a case over an unfinished task, archives it and reopens i
 
   await press('Close case');
   await screen.findByText(/One task is unfinished/);
-  await press('Close case');
+  await confirm('Close case');
   await screen.findByText('Use at least 5 characters.');
   await type('Reason', 'Paid in full');
-  await press('Close case');
+  await confirm('Close case');
   await screen.findByText('Paid in full');
   expect(screen.queryByText('New task')).toBeNull();
 
   await press('Archive');
-  await press('Archive');
+  await confirm('Archive');
   await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
   expect(screen.queryByLabelText('Edit case')).toBeNull();
   await press('Reopen');
-  await press('Reopen');
+  await confirm('Reopen');
   await screen.findByText('New task');
 });

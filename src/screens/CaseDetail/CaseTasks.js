@@ -34,7 +34,10 @@ export function CaseTasks({ record: { id: caseId, tasks } }) {
             trailing={null}
             onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
           >
-            <TaskSummary task={{ ...(unsent.find(({ id }) => id === task.id) ?? task), debtorName: null }} showAssignee />
+            <TaskSummary
+              task={{ ...(unsent.find(({ id }) => id === task.id) ?? task), debtorName: null }}
+              showAssignee
+            />
           </Row>
           {visits.map((visit) => (
             <View key={visit.id} style={styles.visit}>

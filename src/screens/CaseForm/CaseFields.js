@@ -52,9 +52,11 @@ export function CaseFields({ form, record, opensAtAddress, onAddressLayout }) {
         {unlessRestricted('debtorName')}
         {unlessRestricted('amountDue')}
       </Section>
-<View onLayout={onAddressLayout}><Section title={t('cases.place')} padded>
-        <AddressField form={form} suggestsAtOnce={opensAtAddress} />
-      </Section></View>
+      <View onLayout={onAddressLayout}>
+        <Section title={t('cases.place')} padded>
+          <AddressField form={form} suggestsAtOnce={opensAtAddress} />
+        </Section>
+      </View>
     </>
   );
 }

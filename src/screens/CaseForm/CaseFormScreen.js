@@ -42,7 +42,14 @@ export function CaseFormScreen({ route }) {
       </Screen>
     );
   }
-  return <Editor title={title} record={record} drafts={drafts} opensAtAddress={route.params?.at === 'address'} />;
+  return (
+    <Editor
+      title={title}
+      record={record}
+      drafts={drafts}
+      opensAtAddress={route.params?.at === 'address'}
+    />
+  );
 }
 
 /** @param {{ title: string, record?: CaseDetail, drafts: DraftStore, opensAtAddress: boolean }} props */
@@ -88,7 +95,12 @@ function Editor({ title, record, drafts, opensAtAddress }) {
       }}
     >
       {drafts.draft && <Callout action={discard}>{t('cases.form.draftRestored')}</Callout>}
-      <CaseFields form={form} record={record} opensAtAddress={opensAtAddress} onAddressLayout={onAddressLayout} />
+      <CaseFields
+        form={form}
+        record={record}
+        opensAtAddress={opensAtAddress}
+        onAddressLayout={onAddressLayout}
+      />
       {record ? (
         <CaseAttachments caseId={record.id} canAdd beforeCamera={keepDraft} />
       ) : (

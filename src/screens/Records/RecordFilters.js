@@ -34,7 +34,8 @@ export function RecordFilters({ filter, onChange }) {
       {switches.map(({ name }) => {
         const label = t(`cases.filter.${name}`);
         const set = (/** @type {true | undefined} */ value) => () => onChange({ [name]: value });
-        if (filter[name]) return <RemovableChip key={name} label={label} onRemove={set(undefined)} />;
+        if (filter[name])
+          return <RemovableChip key={name} label={label} onRemove={set(undefined)} />;
         return <FilterChip key={name} label={label} onPress={set(true)} />;
       })}
       <FilterMenu
