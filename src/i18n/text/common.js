@@ -1,4 +1,6 @@
 /** @import { RefusalCode } from '../../../domain/refusals.js' */
+/** @import { en as finance } from './finance' */
+/** @import { en as signIn } from './signIn' */
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
 
 export const en = {
@@ -95,7 +97,9 @@ export const en = {
   },
 };
 
-/** @type {typeof en & { errors: Record<RefusalCode, string> }} */
+/** @typedef {keyof (typeof signIn.errors & typeof finance.errors)} WordedElsewhere */
+
+/** @type {typeof en & { errors: Record<Exclude<RefusalCode, WordedElsewhere>, string> }} */
 export const fr = {
   productName: en.productName,
   notice: 'Produit privé. Ce n’est pas un service de l’État.',
@@ -220,6 +224,8 @@ export const fr = {
     case_archived: 'Le dossier est archivé et ne peut plus être modifié.',
     due_in_past: 'L’échéance ne peut pas être dans le passé.',
     assignee_unknown: 'Cette personne n’est pas un membre actif de ce conseil.',
+    council_required: 'Choisissez d’abord un conseil.',
+    cursor_invalid: 'La suite de la liste n’a pas pu être chargée. Actualisez-la.',
     reference_taken: 'Un autre dossier porte déjà cette référence.',
   },
 };
