@@ -1,6 +1,8 @@
 /** @import { AuditEntry, AuditFilter } from '../../domain/audit-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
+import orderBy from 'lodash/orderBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 import { AUDIT_ACTIONS } from '../../domain/audit-schemas.js';
 import { id as idField } from '../../domain/fields.js';
@@ -9,6 +11,7 @@ import { endOfDay, startOfDay, toIso } from '../../domain/time.js';
 import { readCursor, toPage } from '../http/paging.js';
 
 /** @typedef {Tables['audit_log']} Row */
+/** @typedef {AuditFilter & { cursor?: string, limit: number }} Query */
 
 /** The target of these is a person. */
 const ABOUT_A_PERSON = /^(?:user\.|deletion\.|council\.(?:created|recovered))/;
@@ -67,34 +70,52 @@ function particulars(row, actor, references) {
 }
 
 /**
- * Latest first.
+ * Each alternative is read from its own index, and they are merged here. Given an OR, SQLite walks
+ * the whole log to keep the order.
  * @param {Db} db
  * @param {Member} actor
- * @param {AuditFilter & { cursor?: string, limit: number }} query
+ * @param {Query} query
+ * @param {string} [afterId] Leaves out the entries up to this one.
  */
-export async function readAuditLog(db, actor, { topic, userId, from, to, cursor, limit }) {
-  const { councilId, timeZone } = actor;
+async function findEntries(db, { councilId, timeZone }, query, afterId) {
+  const { topic, userId, from, to, cursor, limit } = query;
   const before = readCursor(cursor, z.tuple([z.int(), idField]));
-  const erasures = await readErasures(db, councilId);
-
-  let entries = db.selectFrom('audit_log').selectAll().where('councilId', '=', councilId);
-  if (topic) entries = entries.where('action', 'in', AUDIT_ACTIONS[topic]);
+  let entries = db
+    .selectFrom('audit_log')
+    .selectAll()
+    .where('councilId', '=', councilId)
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
   if (from) entries = entries.where('at', '>=', startOfDay(from, timeZone));
   if (to) entries = entries.where('at', '<=', endOfDay(to, timeZone));
+  if (afterId) entries = entries.where('id', '>', afterId);
   if (before) {
     entries = entries.where((eb) => eb(eb.refTuple('at', 'id'), '<', eb.tuple(...before)));
   }
+
+  let alternatives = [entries];
   if (userId) {
-    entries = entries.where((eb) => eb('userId', '=', userId).or('targetId', '=', userId));
-    const erasure = erasures.get(userId);
-    if (erasure) entries = entries.where('id', '>', erasure);
+    const scope = topic ? entries.where('action', 'in', AUDIT_ACTIONS[topic]) : entries;
+    alternatives = [scope.where('userId', '=', userId), scope.where('targetId', '=', userId)];
+  } else if (topic) {
+    alternatives = AUDIT_ACTIONS[topic].map((action) => entries.where('action', '=', action));
   }
-  const rows = await entries
-    .orderBy('at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, next } = toPage(rows, limit, (row) => [row.at, row.id]);
+  const rows = await Promise.all(alternatives.map((alternative) => alternative.execute()));
+  return orderBy(uniqBy(rows.flat(), 'id'), ['at', 'id'], ['desc', 'desc']);
+}
+
+/**
+ * Latest first.
+ * @param {Db} db
+ * @param {Member} actor
+ * @param {Query} query
+ */
+export async function readAuditLog(db, actor, query) {
+  const { councilId } = actor;
+  const erasures = await readErasures(db, councilId);
+  const rows = await findEntries(db, actor, query, query.userId && erasures.get(query.userId));
+  const { items, next } = toPage(rows, query.limit, (row) => [row.at, row.id]);
 
   const names = await readNames(db, councilId);
   const references = await readReferences(db, items);

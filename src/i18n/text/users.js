@@ -51,7 +51,8 @@ export const en = {
     openTasks: 'Open tasks',
     to: 'Hand them over to',
     nobody: 'Nobody',
-    otherwise: 'Choose a colleague below to take the open tasks, or they wait for a manager to reassign them.',
+    otherwise:
+      'Choose a colleague below to take the open tasks, or they wait for a manager to reassign them.',
     none: 'There are no open tasks to hand over.',
     askManager: 'Ask a manager to reassign any open tasks: your role does not manage them.',
   },
@@ -113,7 +114,8 @@ export const fr = {
     openTasks: 'Tâches à faire',
     to: 'Les transmettre à',
     nobody: 'Personne',
-    otherwise: 'Choisissez ci-dessous qui reprend les tâches ; sinon, elles attendront d’être réattribuées.',
+    otherwise:
+      'Choisissez ci-dessous qui reprend les tâches ; sinon, elles attendront d’être réattribuées.',
     none: 'Aucune tâche à transmettre.',
     askManager: 'Faites réattribuer ses tâches par la direction : votre rôle ne les gère pas.',
   },

@@ -49,6 +49,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: async () => (mockFiles.cameraHangs ? new Promise(() => {}) : mockPick()),
   launchImageLibraryAsync: async () => mockPick(),
   getPendingResultAsync: async () => mockPick('recovered'),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
 }));
 
 jest.mock('expo-image-manipulator', () => ({
