@@ -30,9 +30,9 @@ const saveProgress = (context, id, progress) =>
 async function writeFile(context, job, actor) {
   const progress = { rowsWritten: 0, rowCount: 0 };
   let savedAt = -Infinity;
-  async function* bytes() {
+  async function* text() {
     for await (const page of pagesOf(context.settings, { ...job, actor })) {
-      yield page.bytes;
+      yield page.csv;
       progress.rowsWritten += page.rows;
       progress.rowCount = Math.max(page.rowCount ?? progress.rowCount, progress.rowsWritten);
       if (page.last && performance.now() - savedAt > PROGRESS_EVERY) {
@@ -41,7 +41,7 @@ async function writeFile(context, job, actor) {
       }
     }
   }
-  await context.files.put(job.fileKey, Readable.from(bytes(), { objectMode: false }));
+  await context.files.put(job.fileKey, Readable.from(text(), { objectMode: false }));
   return progress.rowsWritten;
 }
 

@@ -2,7 +2,7 @@
 /** @import { Order, Page } from './sheet.js' */
 
 /**
- * An export's bytes, a page at a time, from a thread that lives only as long as the export.
+ * An export's text, a page at a time, from a thread that lives only as long as the export.
  * @param {Settings} settings
  * @param {Order} order
  * @returns {AsyncGenerator<Page>}
@@ -16,8 +16,8 @@ export async function* pagesOf({ databaseUrl, databaseFile }, order) {
     minThreads: 1,
     maxThreads: 1,
     recordTiming: false,
-    // Each page is garbage at once, and a larger nursery would only hold more of it.
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+    // Each page is garbage at once, and a larger heap would only hold more of it.
+    resourceLimits: { maxYoungGenerationSizeMb: 3, maxOldGenerationSizeMb: 96 },
   });
   try {
     let last;

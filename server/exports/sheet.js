@@ -10,7 +10,7 @@ import { toDecimal } from '../../domain/money.js';
  * @typedef {Pick<Member, 'id' | 'councilId' | 'permissions' | 'timeZone'>} Reader
  * @typedef {Pick<Tables['exports'], 'scope' | 'from' | 'to' | 'language' | 'dialect'> & { actor: Reader }} Order
  * @typedef {string | number | null} Cell A number is an amount in cents.
- * @typedef {{ bytes: Uint8Array, rows: number, rowCount?: number, last: unknown }} Page
+ * @typedef {{ csv: string, rows: number, rowCount?: number, last: unknown }} Page
  */
 
 /**
@@ -22,7 +22,7 @@ import { toDecimal } from '../../domain/money.js';
  * }} Sheet A column that the person may not read is `false`.
  */
 
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 500;
 
 const MARKS = {
   comma: { delimiter: ',', decimal: '.' },
@@ -56,11 +56,11 @@ export async function writePage(sheet, dialect, last) {
   let rowCount;
   if (!last) {
     records.unshift(columns.map(([heading]) => heading));
-    const counting = sheet.everyRow.clearSelect().select((eb) => eb.fn.countAll().as('count'));
+    const counting = sheet.everyRow.select((eb) => eb.fn.countAll().as('count'));
     rowCount = Number((await counting.executeTakeFirstOrThrow()).count);
   }
   return {
-    bytes: new TextEncoder().encode(toCsv(records, dialect, !last)),
+    csv: toCsv(records, dialect, !last),
     rows: rows.length,
     rowCount,
     last: rows.length === PAGE_ROWS ? rows.at(-1) : undefined,

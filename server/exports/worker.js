@@ -1,10 +1,13 @@
 // Runs in its own thread, so that a large export holds up nobody's requests.
 /** @import { Order, Page, Sheet } from './sheet.js' */
+import { sql } from 'kysely';
 import { workerData } from 'piscina';
 import { openDatabase } from '../db/dialect.js';
 import { writePage } from './sheet.js';
 
 const database = openDatabase(workerData, { readOnly: true });
+// An export reads most pages once, so SQLite's usual cache would only take memory.
+if (database.kind === 'sqlite') await sql`pragma cache_size = -2000`.execute(database.db);
 
 export const close = () => database.close();
 

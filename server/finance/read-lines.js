@@ -48,7 +48,8 @@ export async function listLines(db, actor, { caseId, agentId, kind, from, to, cu
   if (agentId === NO_AGENT) query = query.where('l.agentId', 'is', null);
   else if (agentId) query = query.where('l.agentId', '=', agentId);
   if (kind) query = query.where('l.kind', '=', kind);
-  if (from) query = query.where('l.date', '>=', from);
+  // Given both ends, SQLite would pass over the agent's index. The start is applied below instead.
+  if (from && !agentId) query = query.where('l.date', '>=', from);
   if (before) {
     query = query.where(({ eb, refTuple, tuple }) =>
       eb(refTuple('l.date', 'l.id'), '<', tuple(...before)),
@@ -59,7 +60,9 @@ export async function listLines(db, actor, { caseId, agentId, kind, from, to, cu
     .orderBy('l.id', 'desc')
     .limit(limit + 1)
     .execute();
-  const lines = rows.map((row) => presentLine(row, actor));
+  const lines = rows
+    .filter((row) => !from || row.date >= from)
+    .map((row) => presentLine(row, actor));
   return toPage(lines, limit, (line) => [line.date, line.id]);
 }
 

@@ -6,9 +6,8 @@ import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import { addMonths, monthOf } from '../../domain/periods.js';
 import { addDays } from '../../domain/time.js';
-import { visibleCases } from '../cases/access.js';
 import { prepare } from '../db/prepare.js';
-import { visibleLines } from './access.js';
+import { everyVisibleCase } from './access.js';
 import { readChanges } from './outstanding.js';
 import { lineAsTotals } from './sums.js';
 
@@ -92,7 +91,8 @@ export async function councilRows(db, { councilId }, period) {
  * @type {(db: Db, actor: Member, period: Period) => Promise<ReportRows>}
  */
 export async function ownRows(db, actor, { from, to }) {
-  const lines = visibleLines(db, actor)
+  const lines = everyVisibleCase(db, actor)
+    .innerJoin('finance_lines as l', 'l.caseId', 'c.id')
     .select(['l.date', 'l.agentId', 'l.kind', 'l.amount'])
     .where('l.date', '>=', from)
     .where('l.date', '<=', to);
@@ -100,7 +100,7 @@ export async function ownRows(db, actor, { from, to }) {
     select substr(date, 1, 7) as month, coalesce("agentId", ${NIL}) as "agentId", ${lineAsTotals}
     from ${lines.as('l')}`;
   const { rows } = await byMonthAndAgent(figures, actor.councilId).execute(db);
-  const cases = await visibleCases(db, actor)
+  const cases = await everyVisibleCase(db, actor)
     .innerJoin('case_outstanding as o', 'o.caseId', 'c.id')
     .select('o.changes')
     .execute();

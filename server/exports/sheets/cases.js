@@ -13,19 +13,24 @@ export function openSheet(db, { actor, from, to, language }) {
   const headings = CASE_HEADINGS[language];
   const localTime = localTimeIn(actor.timeZone);
   const seesParties = can(actor, 'case.view_parties');
-  const cases = visibleCases(db, actor)
-    .where('c.createdAt', '>=', startOfDay(from, actor.timeZone))
-    .where('c.createdAt', '<=', endOfDay(to, actor.timeZone));
+  const start = startOfDay(from, actor.timeZone);
+  const cases = visibleCases(db, actor).where('c.createdAt', '<=', endOfDay(to, actor.timeZone));
   const rows = cases
     .innerJoin('addresses as a', 'a.id', 'c.addressId')
-    .select(['c.reference', 'c.referenceKey', 'c.court', 'c.creditorName', 'c.debtorName'])
+    .select(['c.id', 'c.reference', 'c.court', 'c.creditorName', 'c.debtorName'])
     .select(['c.amountDue', 'c.status', 'c.createdAt', 'a.text', 'a.verified'])
-    .orderBy('c.referenceKey');
+    .orderBy('c.createdAt')
+    .orderBy('c.id');
 
   /** @type {Sheet<import('kysely').InferResult<typeof rows>[number]>} */
   const sheet = {
-    everyRow: cases,
-    rowsAfter: (last) => (last ? rows.where('c.referenceKey', '>', last.referenceKey) : rows),
+    everyRow: cases.where('c.createdAt', '>=', start),
+    rowsAfter: (last) =>
+      last
+        ? rows.where(({ eb, refTuple, tuple }) =>
+            eb(refTuple('c.createdAt', 'c.id'), '>', tuple(last.createdAt, last.id)),
+          )
+        : rows.where('c.createdAt', '>=', start),
     columns: [
       [headings.reference, (record) => record.reference],
       [headings.court, (record) => record.court],

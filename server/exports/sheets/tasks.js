@@ -2,7 +2,6 @@
 /** @import { Order, Sheet } from '../sheet.js' */
 import { can } from '../../../domain/permissions.js';
 import { endOfDay, startOfDay } from '../../../domain/time.js';
-import { selectTasks } from '../../tasks/read.js';
 import { localTimeIn } from './local-time.js';
 import { WORDS } from './words.js';
 
@@ -11,23 +10,34 @@ export function openSheet(db, { actor, from, to, language }) {
   const words = WORDS[language];
   const localTime = localTimeIn(actor.timeZone);
   const seesParties = can(actor, 'case.view_parties');
-  const tasks = selectTasks(db, actor.councilId)
+  // Walking the cases by reference follows an index, so no page has to sort the whole period.
+  const tasks = db
+    .selectFrom('cases as c')
+    .innerJoin('tasks as t', 't.caseId', 'c.id')
+    .where('c.councilId', '=', actor.councilId)
     .where('t.dueAt', '>=', startOfDay(from, actor.timeZone))
     .where('t.dueAt', '<=', endOfDay(to, actor.timeZone))
     .$if(!can(actor, 'task.view_all'), (own) => own.where('t.assigneeId', '=', actor.id));
-  // An index keeps the cases in this order, so no page has to sort the whole period.
-  const rows = tasks.select('c.referenceKey').orderBy('c.referenceKey').orderBy('t.id');
+  const rows = tasks
+    .innerJoin('addresses as a', 'a.id', 't.addressId')
+    .leftJoin('memberships as m', (join) =>
+      join.onRef('m.councilId', '=', 'c.councilId').onRef('m.userId', '=', 't.assigneeId'),
+    )
+    .select(['t.id', 't.type', 't.dueAt', 't.status', 't.requiresLocation', 't.updatedAt'])
+    .select(['c.reference', 'c.referenceKey', 'c.creditorName', 'c.debtorName'])
+    .select(['a.text', 'm.fullName'])
+    .orderBy('c.referenceKey')
+    .orderBy('t.id');
 
   /** @type {Sheet<import('kysely').InferResult<typeof rows>[number]>} */
   const sheet = {
     everyRow: tasks,
     rowsAfter: (last) =>
-      rows
-        .where('c.councilId', '=', actor.councilId)
-        .where('c.referenceKey', '>=', last?.referenceKey ?? '')
-        .where((eb) =>
-          last ? eb('c.referenceKey', '>', last.referenceKey).or('t.id', '>', last.id) : eb.and([]),
-        ),
+      last
+        ? rows
+            .where('c.referenceKey', '>=', last.referenceKey)
+            .where((eb) => eb('c.referenceKey', '>', last.referenceKey).or('t.id', '>', last.id))
+        : rows,
     columns: [
       [words.reference, (task) => task.reference],
       seesParties && [words.creditorName, (task) => task.creditorName],

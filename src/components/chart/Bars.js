@@ -2,24 +2,22 @@
 import { BarChart } from 'react-native-gifted-charts';
 import { useAppTheme } from '../theme/theme';
 
-const MAX_BAR_WIDTH = 36;
-
 /**
  * @typedef {object} BarsProps
  * @property {number[]} values
  * @property {Scale} scale
  * @property {number} slot The width that each bar has to itself.
+ * @property {number} barWidth
  * @property {number} stepHeight
+ * @property {boolean} [ruled]
  */
 
 /**
- * The drawing alone. Its own labels and touch targets cannot be read out or reached by keyboard.
+ * The drawing alone, each bar at the start of its slot. The library's own labels and touch targets cannot be read out or reached by keyboard.
  * @param {BarsProps} props
  */
-export function Bars({ values, scale, slot, stepHeight }) {
+export function Bars({ values, scale, slot, barWidth, stepHeight, ruled }) {
   const { colors } = useAppTheme();
-  const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.62);
-  const spacing = slot - barWidth;
   return (
     <BarChart
       data={values.map((value) => ({ value }))}
@@ -34,12 +32,14 @@ export function Bars({ values, scale, slot, stepHeight }) {
       mostNegativeValue={-scale.step * scale.below}
       noOfSectionsBelowXAxis={scale.below}
       barWidth={barWidth}
-      spacing={spacing}
-      initialSpacing={spacing / 2}
+      spacing={slot - barWidth}
+      initialSpacing={0}
       endSpacing={0}
       barBorderTopLeftRadius={2}
       barBorderTopRightRadius={2}
       frontColor={colors.primary}
+      hideRules={!ruled}
+      xAxisThickness={ruled ? 1 : 0}
       rulesType="solid"
       rulesColor={colors.outlineVariant}
       xAxisColor={colors.outline}

@@ -1,3 +1,4 @@
+/** @import { Bar } from './RowChart' */
 import range from 'lodash/range.js';
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -5,43 +6,32 @@ import { useFormat } from '../../i18n/format';
 import { Muted } from '../Muted';
 import { space, useAppTheme } from '../theme/theme';
 import { LazyBars } from './LazyBars';
-import { scaleFor, shortNumber } from './scale';
+import { HEADROOM, scaleFor, shortNumber } from './scale';
 
 const PLOT_HEIGHT = 168;
-/** The library draws its top rule this far down. */
-const HEADROOM = 10;
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 34;
+const MIN_SLOT = 24;
+const MAX_BAR_WIDTH = 36;
 const NARROW_SLOT = 40;
 
-/**
- * @typedef {object} Column
- * @property {string} key
- * @property {number} value
- * @property {string} label
- * @property {string} [narrowLabel] For when the columns are packed tight.
- * @property {string} [footnote] Under the label; it may be wider than the column.
- * @property {string} description What a screen reader says.
- * @property {() => unknown} onPress
- */
+/** @typedef {Bar & { narrowLabel?: string, footnote?: string }} Column The footnote goes under the label. */
 
 /**
- * Bars beside a fixed axis. Those that do not fit scroll sideways, and each whole column is a
+ * Upright bars beside a fixed axis. Those that do not fit scroll sideways, and each whole column is a
  * button, so an empty one can be opened too.
- * @param {{ columns: Column[], minSlot: number, testID?: string }} props
+ * @param {{ bars: Column[], testID?: string }} props
  */
-export function ColumnChart({ columns, minSlot, testID }) {
+export function ColumnChart({ bars, testID }) {
   const format = useFormat();
   const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
-  const values = columns.map(({ value }) => value);
+  const values = bars.map(({ value }) => value);
   const scale = scaleFor(values);
   const stepHeight = PLOT_HEIGHT / (scale.above + scale.below);
   const room = width - AXIS_WIDTH;
-  const scrolls = minSlot * columns.length > room;
-  // Half a column at the edge shows that there is more.
-  const slot = scrolls
-    ? Math.max(minSlot, room / (Math.max(1, Math.floor(room / minSlot - 0.5)) + 0.5))
-    : room / columns.length;
+  const slot = Math.max(MIN_SLOT, room / bars.length);
+  const barWidth = Math.min(MAX_BAR_WIDTH, slot * 0.62);
+  const plot = { left: (slot - barWidth) / 2, width: slot * bars.length - (slot - barWidth) };
 
   return (
     <View
@@ -56,17 +46,24 @@ export function ColumnChart({ columns, minSlot, testID }) {
             variant="bodySmall"
             numberOfLines={1}
             maxFontSizeMultiplier={1}
-            style={[styles.tick, { top: HEADROOM + index * stepHeight - 8 }]}
+            style={[styles.tick, { top: HEADROOM + index * stepHeight - 10 }]}
           >
             {shortNumber(steps * scale.step, format.number)}
           </Muted>
         ))}
       </View>
-      <ScrollView horizontal scrollEnabled={scrolls} persistentScrollbar>
-        <View aria-hidden style={[styles.drawing, { width: slot * columns.length }]}>
-          <LazyBars values={values} scale={scale} slot={slot} stepHeight={stepHeight} />
+      <ScrollView horizontal persistentScrollbar>
+        <View aria-hidden style={[styles.drawing, plot]}>
+          <LazyBars
+            values={values}
+            scale={scale}
+            slot={slot}
+            barWidth={barWidth}
+            stepHeight={stepHeight}
+            ruled
+          />
         </View>
-        {columns.map(({ key, label, narrowLabel = label, footnote, description, onPress }) => (
+        {bars.map(({ key, label, narrowLabel = label, footnote, description, onPress }) => (
           <Pressable
             key={key}
             role="button"
@@ -78,7 +75,7 @@ export function ColumnChart({ columns, minSlot, testID }) {
               pressed && { backgroundColor: colors.secondaryContainer, opacity: 0.6 },
             ]}
           >
-            <Muted variant="bodySmall" numberOfLines={3} style={styles.label}>
+            <Muted variant="bodySmall" numberOfLines={1} style={styles.label}>
               {slot < NARROW_SLOT ? narrowLabel : label}
             </Muted>
             {footnote ? (
@@ -94,9 +91,9 @@ export function ColumnChart({ columns, minSlot, testID }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginTop: space.md, marginBottom: space.sm, marginRight: space.xs },
   axis: { width: AXIS_WIDTH },
-  tick: { position: 'absolute', right: 6 },
+  tick: { position: 'absolute', right: 2 },
   drawing: {
     position: 'absolute',
     height: HEADROOM + PLOT_HEIGHT + 2,
@@ -105,5 +102,5 @@ const styles = StyleSheet.create({
   },
   column: { paddingTop: HEADROOM + PLOT_HEIGHT + space.sm, paddingBottom: space.xs },
   label: { textAlign: 'center', paddingHorizontal: 2 },
-  footnote: { textAlign: 'center', marginHorizontal: -space.sm },
+  footnote: { textAlign: 'center', marginHorizontal: -space.sm, fontSize: 10, letterSpacing: 0 },
 });

@@ -1,5 +1,8 @@
 const SECTIONS = 4;
 
+/** The library leaves this much room above its top rule. */
+export const HEADROOM = 10;
+
 /**
  * Round steps that cover every value and zero.
  * @param {number[]} values

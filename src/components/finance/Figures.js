@@ -15,11 +15,12 @@ export function Figures({ figures, perLine, large }) {
   const { colors } = useAppTheme();
   /** @type {import('react-native').ViewStyle} */
   const cell = { minWidth: `${100 / perLine}%`, borderColor: colors.outlineVariant };
+  const isTight = perLine === 2 && figures.some(({ amount }) => format.amount(amount).length > 11);
+  const largeVariant = isTight ? 'titleLarge' : 'headlineSmall';
   return (
     <View style={styles.grid}>
       {figures.map(({ label, amount, onPress }) => {
         const written = format.amount(amount);
-        const largeVariant = perLine > 2 || written.length < 12 ? 'headlineSmall' : 'titleLarge';
         const content = (
           <View style={styles.content}>
             <Muted>{label}</Muted>

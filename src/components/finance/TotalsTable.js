@@ -7,26 +7,31 @@ import { useT } from '../../i18n/translate';
 import { Muted } from '../Muted';
 import { Row } from '../Row';
 import { space } from '../theme/theme';
+import { useIsWide } from '../theme/useIsWide';
 
 /** @typedef {{ key: string, name: string, totals: Totals, onPress?: () => unknown }} TableRow */
 
 /**
- * A chart's figures. Each name stands above its amounts, so that a phone needs no sideways scrolling.
+ * A chart's figures. On a phone each name stands above its amounts, so nothing scrolls sideways.
  * @param {{ rows: TableRow[], sum: Totals }} props
  */
 export function TotalsTable({ rows, sum }) {
   const t = useT();
   const format = useFormat();
+  const isWide = useIsWide();
+  const cells = [styles.cells, isWide && styles.beside];
   /** @type {TableRow[]} */
   const allRows = [...rows, { key: 'sum', name: t('finance.total'), totals: sum }];
   return (
     <View>
-      <View aria-hidden style={[styles.cells, styles.heading]}>
-        {MEASURES.map((measure) => (
-          <Muted key={measure} variant="labelMedium" style={styles.cell}>
-            {t(`finance.${measure}`)}
-          </Muted>
-        ))}
+      <View aria-hidden style={styles.heading}>
+        <View style={cells}>
+          {MEASURES.map((measure) => (
+            <Muted key={measure} variant="labelMedium" style={styles.cell}>
+              {t(`finance.${measure}`)}
+            </Muted>
+          ))}
+        </View>
       </View>
       {allRows.map(({ key, name, totals, onPress }) => {
         const spoken = MEASURES.map((it) => `${t(`finance.${it}`)} ${format.amount(totals[it])}`);
@@ -39,13 +44,17 @@ export function TotalsTable({ rows, sum }) {
               highlighted={!onPress}
               accessibilityLabel={[name, ...spoken].join(', ')}
             >
-              <Text variant="titleSmall">{name}</Text>
-              <View style={styles.cells}>
-                {MEASURES.map((measure) => (
-                  <Text key={measure} variant="bodyMedium" style={styles.cell}>
-                    {format.amount(totals[measure])}
-                  </Text>
-                ))}
+              <View style={isWide && styles.line}>
+                <Text variant="titleSmall" style={isWide && styles.name}>
+                  {name}
+                </Text>
+                <View style={cells}>
+                  {MEASURES.map((measure) => (
+                    <Text key={measure} variant="bodyMedium" style={styles.cell}>
+                      {format.amount(totals[measure])}
+                    </Text>
+                  ))}
+                </View>
               </View>
             </Row>
           </View>
@@ -57,6 +66,9 @@ export function TotalsTable({ rows, sum }) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  cells: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, minWidth: '33%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  line: { flexDirection: 'row' },
+  name: { flex: 1 },
+  beside: { width: '60%', alignSelf: 'flex-end' },
+  cell: { minWidth: '33%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -5,11 +5,10 @@
 import { mdiChartBar, mdiTable } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ColumnChart } from '../../components/chart/ColumnChart';
+import { RowChart } from '../../components/chart/RowChart';
 import { TotalsTable } from '../../components/finance/TotalsTable';
 import { Section } from '../../components/Section';
-import { space } from '../../components/theme/theme';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
@@ -24,9 +23,9 @@ import { useT } from '../../i18n/translate';
 
 /**
  * A chart that turns into its table. A bar or a row opens the lines behind it.
- * @param {{ by: 'month' | 'agent', groups: Group[], measure: Measure, sum: Totals, minSlot: number }} props
+ * @param {{ by: 'month' | 'agent', groups: Group[], measure: Measure, sum: Totals }} props
  */
-export function Breakdown({ by, groups, measure, sum, minSlot }) {
+export function Breakdown({ by, groups, measure, sum }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -35,10 +34,12 @@ export function Breakdown({ by, groups, measure, sum, minSlot }) {
   const open = (lines) => () => navigation.navigate('FinanceLines', lines);
 
   const rows = groups.map((group) => ({ ...group, onPress: open(group.lines) }));
-  const columns = groups.map(({ key, name, caption, totals, lines }) => ({
+  const Chart = by === 'month' ? ColumnChart : RowChart;
+  const bars = groups.map(({ key, name, caption, totals, lines }) => ({
     key,
     ...caption,
     value: Number(totals[measure]),
+    figure: format.amount(totals[measure]),
     description: `${name}, ${t(`finance.${measure}`)} ${format.amount(totals[measure])}`,
     onPress: open({ ...lines, measure }),
   }));
@@ -55,14 +56,8 @@ export function Breakdown({ by, groups, measure, sum, minSlot }) {
       {asTable ? (
         <TotalsTable rows={rows} sum={sum} />
       ) : (
-        <View style={styles.chart}>
-          <ColumnChart columns={columns} minSlot={minSlot} testID={`chart-by-${by}`} />
-        </View>
+        <Chart bars={bars} testID={`chart-by-${by}`} />
       )}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { paddingTop: space.md, paddingBottom: space.sm, paddingRight: space.md },
-});

@@ -14,9 +14,6 @@ import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Breakdown } from './Breakdown';
 
-/** Twelve months fit a small phone; a name needs more. */
-const MIN_SLOT = { month: 24, agent: 76 };
-
 /**
  * One total at a time, by month and by agent.
  * @param {{ report: FinanceReport }} props
@@ -36,8 +33,7 @@ export function Breakdowns({ report }) {
   const months = report.byMonth.map(({ month, ...totals }, index) => {
     const label = format.shortMonth(`${month}-01`);
     const [year, number] = month.split('-');
-    // Two years side by side would overlap.
-    const showsYear = number === '01' || (index === 0 && (number !== '12' || to < `${month}-32`));
+    const showsYear = number === '01' || index === 0;
     return {
       key: month,
       name: format.month(`${month}-01`),
@@ -65,8 +61,8 @@ export function Breakdowns({ report }) {
           onChange={setMeasure}
         />
       </View>
-      <Breakdown by="month" groups={months} minSlot={MIN_SLOT.month} {...shared} />
-      <Breakdown by="agent" groups={agents} minSlot={MIN_SLOT.agent} {...shared} />
+      <Breakdown by="month" groups={months} {...shared} />
+      <Breakdown by="agent" groups={agents} {...shared} />
     </View>
   );
 }

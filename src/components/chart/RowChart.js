@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useT } from '../../i18n/translate';
+import { ActionButton } from '../ActionButton';
+import { space, useAppTheme } from '../theme/theme';
+import { LazyBars } from './LazyBars';
+import { HEADROOM, scaleFor } from './scale';
+
+const FIRST_SHOWN = 10;
+const BAR_WIDTH = 10;
+const LINE_HEIGHT = 20;
+
+/**
+ * @typedef {object} Bar
+ * @property {string} key
+ * @property {number} value
+ * @property {string} label
+ * @property {string} figure The value as it is written.
+ * @property {string} description What a screen reader says.
+ * @property {() => unknown} onPress
+ */
+
+/**
+ * Bars that lie under their names, which keeps fifty long names readable on a phone.
+ * @param {{ bars: Bar[], testID?: string }} props
+ */
+export function RowChart({ bars, testID }) {
+  const t = useT();
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? bars : bars.slice(0, FIRST_SHOWN);
+  const scale = scaleFor(bars.map(({ value }) => value));
+  const barTop = space.sm + Math.ceil(LINE_HEIGHT * fontScale) + space.xs;
+  const slot = barTop + BAR_WIDTH + space.sm;
+  const length = Math.max(0, width - 2 * space.lg);
+
+  // The library draws upright bars. A quarter turn about the top left corner lays them down.
+  const drawing = {
+    top: barTop,
+    left: space.lg + length + HEADROOM,
+    width: slot * shown.length - barTop,
+    height: length + HEADROOM,
+  };
+
+  return (
+    <View
+      testID={testID}
+      style={styles.chart}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View>
+        {width > 0 && (
+          <View aria-hidden style={[styles.drawing, drawing]}>
+            <LazyBars
+              values={shown.map(({ value }) => value)}
+              scale={scale}
+              slot={slot}
+              barWidth={BAR_WIDTH}
+              stepHeight={length / (scale.above + scale.below)}
+            />
+          </View>
+        )}
+        {shown.map(({ key, label, figure, description, onPress }) => (
+          <Pressable
+            key={key}
+            role="button"
+            aria-label={description}
+            onPress={() => onPress()}
+            style={({ pressed }) => [
+              styles.row,
+              { height: slot },
+              pressed && { backgroundColor: colors.secondaryContainer, opacity: 0.6 },
+            ]}
+          >
+            <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
+              {label}
+            </Text>
+            <Text variant="titleSmall">{figure}</Text>
+          </Pressable>
+        ))}
+      </View>
+      {shown.length < bars.length && (
+        <ActionButton
+          label={t('finance.showAll', { all: bars.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingVertical: space.sm },
+  drawing: {
+    position: 'absolute',
+    transformOrigin: 'top left',
+    transform: [{ rotate: '90deg' }],
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+  },
+  label: { flexShrink: 1 },
+});

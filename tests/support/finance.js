@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { parse } from 'csv-parse/sync';
+
+export const lineBody = (record, changes = {}) => ({
+  caseId: record.id,
+  kind: 'fee',
+  amount: '100.00',
+  date: '2027-03-10',
+  ...changes,
+});
+
+/** An export's rows by heading. */
+export const readCsv = (bytes, delimiter = ',') =>
+  parse(Buffer.from(bytes), { bom: true, columns: true, delimiter });
+
+export const cents = (amount) => BigInt(amount.replace(/[.,]/, ''));
+
+export const sumOf = (rows, column) => rows.reduce((sum, row) => sum + cents(row[column]), 0n);
+
+/** Asks for an export and waits until it has been built. */
+export async function builtExport(office, client, body) {
+  const { id } = await client.ok.post('/exports', body);
+  await office.context.jobs.catchUp();
+  return client.ok.get(`/exports/${id}`);
+}
+
+/** The bytes of an export, fetched from its link without any sign-in. */
+export async function exportedFile(office, client, body) {
+  const response = await fetch((await builtExport(office, client, body)).fileUrl);
+  assert.equal(response.status, 200);
+  return Buffer.from(await response.arrayBuffer());
+}
