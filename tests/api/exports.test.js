@@ -20,7 +20,8 @@ beforeEach(async () => {
 afterEach(() => office.close());
 
 const MARCH = { scope: 'finance', from: '2027-03-01', to: '2027-03-31' };
-const statusOf = async (url) => (await fetch(url)).status;
+const follow = (url) => office.nobody.get(url.slice(`${office.url}/api`.length));
+const statusOf = async (url) => (await follow(url)).status;
 const exportsFolder = () => path.join(office.env.DATA_DIR, 'files/exports');
 const storedFiles = () => readdir(exportsFolder()).catch(() => []);
 const setFlags = (name, permissions) =>
@@ -42,7 +43,7 @@ test('an export is queued, then ready, and its link is a plain download', async 
   await office.context.jobs.catchUp();
   const [job] = (await manager.ok.get('/exports')).items;
   assert.deepEqual([job.id, job.status, job.rowsWritten, job.rowCount], [asked.id, 'ready', 1, 1]);
-  const { headers } = await fetch(job.fileUrl);
+  const { headers } = await follow(job.fileUrl);
   assert.equal(headers.get('content-type'), 'text/csv; charset=utf-8');
   assert.match(headers.get('content-disposition'), /finance_2027-03-01_2027-03-31\.csv/);
   assert.equal(headers.get('cache-control'), 'no-store');
@@ -149,7 +150,7 @@ test('one person cannot fill the queue', async () => {
 
 test('asking and downloading are both in the audit log', async () => {
   const job = await builtExport(office, manager, MARCH);
-  await fetch(job.fileUrl);
+  await follow(job.fileUrl);
   const entries = await office.db
     .selectFrom('audit_log')
     .selectAll()

@@ -47,12 +47,13 @@ const typed = (value) => `${value / 100n},${String(value % 100n).padStart(2, '0'
 
 /** Does each day's steps through the API, and notes them in plain lists. */
 async function live(office, days) {
-  const manager = office.as('manager').ok;
   const cases = [];
   const lines = [];
   for (const [index, steps] of days.entries()) {
     const today = DAYS[index];
     office.clock.set(`${today}T00:10:00+01:00`);
+    for (const name of ['manager', 'secretary', 'clerk']) await office.signIn(name);
+    const manager = office.as('manager').ok;
     for (const action of index === 0 ? [{ newCase: 20_000n, ownCase: true }, ...steps] : steps) {
       office.clock.advance(1000);
       const record = cases[action.on % cases.length];
@@ -159,7 +160,7 @@ test('totals, both charts, the lines behind them and the CSV agree with a plain 
     const office = await openOffice({ startAt: DAYS[0] });
     try {
       const flags = ['case.create', 'case.view_parties', 'finance.view', 'data.export'];
-      const clerk = await office.addPerson('clerk', flags);
+      await office.addPerson('clerk', flags);
       const books = await live(office, days);
       const cases = books.cases.filter(({ by }) => by === 'clerk');
       const lines = books.lines.filter(({ caseId }) => cases.some(({ id }) => id === caseId));
@@ -168,7 +169,7 @@ test('totals, both charts, the lines behind them and the CSV agree with a plain 
 
       for (const [client, seen] of [
         [manager, books],
-        [clerk, { cases, lines }],
+        [office.as('clerk'), { cases, lines }],
       ]) {
         for (const period of [wholeYear, ...asked]) await checkReport(client, seen, period);
         const report = await checkReport(client, seen, ['2027-01-02', '2027-03-01']);

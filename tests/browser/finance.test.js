@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { dateAt } from '../../domain/time.js';
+import { assertAccessible, DESK, openApp, press, see, startOffice } from '../support/browser.js';
+import { cents, lineBody, readCsv, sumOf } from '../support/finance.js';
+
+async function officeWithLines() {
+  const office = await startOffice();
+  const record = await office.newCase({ reference: 'PAY-1', amountDue: '1000.00' });
+  const date = dateAt(Date.now(), 'Europe/Paris');
+  for (const line of [
+    { amount: '1120.50', agentId: office.as('agent').id },
+    { amount: '79.60' },
+    { kind: 'cost', amount: '15.05' },
+    { kind: 'collection', amount: '300.00' },
+    { kind: 'cost', amount: '7.00', date: '2020-01-01' },
+  ]) {
+    await office.as('accountant').ok.post('/finance/lines', lineBody(record, { date, ...line }));
+  }
+  return { office, record };
+}
+
+const figureOf = async (page, label) =>
+  (await page.getByTestId(`figure-${label}`).innerText()).replace(/\D/g, '');
+
+async function downloadAfter(page, button) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+  return readFile(await download.path());
+}
+
+test('Acceptance check 7: without data.export, Finance shows the totals and no Export button', async () => {
+  const { office } = await officeWithLines();
+  await office.addPerson('auditor', ['finance.view', 'case.view_all']);
+  const page = await openApp(office, 'auditor');
+  await press(page, 'Finance', 'tab');
+
+  await see(page, '€1,200.10');
+  await see(page, '€1,922.15');
+  assert.equal(await page.getByRole('button', { name: /Export/ }).count(), 0);
+  await assertAccessible(page);
+});
+
+test('Acceptance check 8: an accountant exports a month, and the file has the same totals', async () => {
+  const { office } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: '/finance', viewport: DESK });
+  await page.getByRole('button', { name: /^Period,/ }).click();
+  await page.getByRole('radio', { name: /This month/ }).click();
+  const shown = {};
+  for (const label of ['Billed', 'Costs', 'Collected']) shown[label] = await figureOf(page, label);
+  assert.deepEqual(shown, { Billed: '120010', Costs: '1505', Collected: '30000' });
+
+  await press(page, 'Export');
+  const rows = readCsv(await downloadAfter(page, 'Export CSV'));
+
+  assert.equal(rows.length, 4);
+  for (const label in shown) assert.equal(sumOf(rows, label), cents(shown[label]));
+  await assertAccessible(page);
+});
+
+test('a French reader gets semicolons and decimal commas, and can switch', async () => {
+  const { office } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: '/export', language: 'fr' });
+  assert.match(String(await downloadAfter(page, 'Exporter en CSV')), /;1120,50;/);
+
+  await page.getByRole('radio', { name: /en anglais/ }).click();
+  assert.match(String(await downloadAfter(page, 'Exporter en CSV')), /,1120\.50,/);
+});
+
+test('the charts library is fetched only for Finance, where a bar opens its lines', async () => {
+  const { office } = await officeWithLines();
+  const page = await openApp(office, 'accountant');
+  const isFetched = () =>
+    page.evaluate(() => performance.getEntries().some(({ name }) => name.includes('/Bars-')));
+  assert.equal(await isFetched(), false);
+
+  await Promise.all([page.waitForResponse(/\/Bars-/), press(page, 'Finance', 'tab')]);
+  await page.getByTestId('chart-by-month').getByRole('button').last().click();
+
+  await see(page, '€79.60');
+  await page.getByTestId('finance-line').nth(1).waitFor();
+  assert.equal(await page.getByTestId('finance-line').count(), 2);
+  await assertAccessible(page);
+});
+
+test('a double click on Save makes one line', async () => {
+  const { office, record } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: `/cases/${record.id}` });
+  await press(page, 'Add a line');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('77,85');
+  await assertAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).dblclick();
+
+  await see(page, '€2,000.00');
+  const { items } = await office.as('accountant').ok.get(`/finance/lines?caseId=${record.id}`);
+  assert.equal(items.filter(({ amount }) => amount === '77.85').length, 1);
+});
