@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import { addMonths, monthOf } from '../../domain/periods.js';
 import { addDays } from '../../domain/time.js';
+import { casesOf } from '../cases/access.js';
 import { prepare } from '../db/prepare.js';
-import { everyVisibleCase } from './access.js';
 import { readChanges } from './outstanding.js';
 import { lineAsTotals } from './sums.js';
 
@@ -91,7 +91,10 @@ export async function councilRows(db, { councilId }, period) {
  * @type {(db: Db, actor: Member, period: Period) => Promise<ReportRows>}
  */
 export async function ownRows(db, actor, { from, to }) {
-  const lines = everyVisibleCase(db, actor)
+  const held = db
+    .selectFrom(casesOf(actor.id, actor.councilId).as('c'))
+    .where('c.councilId', '=', actor.councilId);
+  const lines = held
     .innerJoin('finance_lines as l', 'l.caseId', 'c.id')
     .select(['l.date', 'l.agentId', 'l.kind', 'l.amount'])
     .where('l.date', '>=', from)
@@ -100,7 +103,7 @@ export async function ownRows(db, actor, { from, to }) {
     select substr(date, 1, 7) as month, coalesce("agentId", ${NIL}) as "agentId", ${lineAsTotals}
     from ${lines.as('l')}`;
   const { rows } = await byMonthAndAgent(figures, actor.councilId).execute(db);
-  const cases = await everyVisibleCase(db, actor)
+  const cases = await held
     .innerJoin('case_outstanding as o', 'o.caseId', 'c.id')
     .select('o.changes')
     .execute();

@@ -12,6 +12,9 @@ import {
   within,
 } from '../support/screens/app';
 
+// The charts library starts a half-second animation that it never cancels.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 700)));
+
 const today = () => new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/Paris' });
 const figure = async (label) => within(await screen.findByTestId(`figure-${label}`));
 

@@ -46,6 +46,7 @@ export function Bars({ values, scale, slot, barWidth, stepHeight, ruled }) {
       yAxisThickness={0}
       yAxisLabelWidth={0}
       hideYAxisText
+      animationDuration={0}
       disablePress
       disableScroll
     />
