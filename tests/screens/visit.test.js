@@ -128,16 +128,36 @@ test('leaving keeps the draft, and discarding it asks first', async () => {
   expect(screen.queryByDisplayValue('Shutters closed.')).toBeNull();
 });
 
-test('a visit that is being written when the task is reassigned is still kept', async () => {
+const reassign = ({ id, version }) =>
+  office.as('manager').ok.patch(`/tasks/${id}`, { version, assigneeId: office.people.agent2.id });
+
+test('a visit saved offline on a task that was reassigned is kept, and its Done is not applied', async () => {
+  const task = await openTask(await startedTask());
+  await act(async () => phone.goOffline());
+  await reassign(task);
+  await press('Record visit');
+  await press('Handed to the person', 'radio');
+  await press('Save and finish');
+  await statusShown('Done');
+  await act(async () => phone.goOnline());
+
+  await screen.findByText('This task is no longer visible');
+  await screen.findByText('Changed by someone else.');
+  await serverRecords(task, 'visit');
+  expect((await onServer(task)).status).toBe('in_progress');
+});
+
+test('a draft can still be saved after its task was reassigned, and holds no party’s name', async () => {
   const task = await openTask(await startedTask());
   await press('Record visit');
   await press('Handed to the person', 'radio');
-  const reassignment = { version: task.version, assigneeId: office.people.agent2.id };
-  await office.as('manager').ok.patch(`/tasks/${task.id}`, reassignment);
-  await press('Save and finish');
+  await waitFor(async () => expect(await drafts()).toHaveLength(1));
+  expect(await AsyncStorage.getItem((await drafts())[0])).not.toContain(task.debtorName);
+  await reassign(task);
 
-  await serverRecords(task, 'visit');
+  await restartApp({ path: `/tasks/${task.id}` });
   await screen.findByText('This task is no longer visible');
-  await screen.findByText('Changed by someone else.');
-  expect((await onServer(task)).status).toBe('in_progress');
+  await press('Continue it');
+  await press('Save visit');
+  expect((await serverRecords(task, 'visit')).visit.outcome).toBe('handed_to_person');
 });

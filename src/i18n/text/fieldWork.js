@@ -66,6 +66,8 @@ export const en = {
       blocked: 'Save and block',
     },
     saved: 'Visit saved.',
+    outOfSight:
+      'This task is no longer visible to you. Save your visit all the same: it will be kept.',
     draft: 'You have an unfinished visit record',
     continueDraft: 'Continue it',
     restored: 'Restored from your draft.',
@@ -176,6 +178,8 @@ export const fr = {
       blocked: 'Enregistrer et bloquer',
     },
     saved: 'Visite enregistrée.',
+    outOfSight:
+      'Cette tâche ne vous est plus visible. Enregistrez quand même votre visite\u00a0: elle sera conservée.',
     draft: 'Vous avez une visite en cours de saisie',
     continueDraft: 'La reprendre',
     restored: 'Repris de votre brouillon.',

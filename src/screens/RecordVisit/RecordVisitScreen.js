@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { ErrorState, Loading } from '../../components/States';
 import { useT } from '../../i18n/translate';
@@ -8,9 +9,14 @@ import { VisitPage } from './VisitPage';
 /** @param {{ route: { params: { id: string } } }} props */
 export function RecordVisitScreen({ route }) {
   const t = useT();
-  const { data: task, error, refetch } = useTaskInHand(route.params.id);
+  const { data, error, refetch } = useTaskInHand(route.params.id);
   const stored = useStoredVisit(route.params.id);
-  if (task && stored.ready) return <VisitPage task={task} stored={stored} />;
+  const [drafted, setDrafted] = useState(stored.draft?.task);
+  // The draft goes once the visit is saved, while this page is still on screen.
+  if (stored.draft && !drafted) setDrafted(stored.draft.task);
+  const task = data ?? (error ? drafted : undefined);
+  if (task && stored.ready)
+    return <VisitPage task={task} isOutOfSight={error !== null} stored={stored} />;
   return (
     <Screen title={t('tasks.step.visit')}>
       {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}

@@ -28,29 +28,38 @@ import { OutcomeFields } from './OutcomeFields';
 import { useVisitDraft } from './useVisitDraft';
 import { useVisitPhotos } from './useVisitPhotos';
 
-/** @param {{ task: TaskView, stored: ReturnType<typeof useStoredVisit> }} props */
-export function VisitPage({ task, stored }) {
+/** @param {{ task: TaskView }} props */
+function CheckInReminder({ task }) {
   const t = useT();
   const navigation = useNavigation();
+  const awaited = awaitsCheckIn(task, useActor(), useOfficeTime());
+  if (!awaited || !isOpen(task) || !positionOf(task.address)) return <CheckInNotice task={task} />;
+  const onPress = () => navigation.navigate('CheckIn', { id: task.id });
+  return (
+    <Callout action={{ label: t('tasks.step.check_in'), onPress }}>
+      {t('tasks.visit.checkInFirst')}
+    </Callout>
+  );
+}
+
+/** @param {{ task: TaskView, isOutOfSight: boolean, stored: ReturnType<typeof useStoredVisit> }} props */
+export function VisitPage({ task, isOutOfSight, stored }) {
+  const t = useT();
   const backToTask = useBackToTask(task.id);
   const actor = useActor();
   const now = useOfficeTime();
   const record = useRecordVisit();
-  const { form, saveNow, startOver } = useVisitDraft(stored);
+  const { form, saveNow, startOver } = useVisitDraft(stored, task);
   const { tiles, picker } = useVisitPhotos(form, task.id, saveNow);
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
   const [outcome, chosen] = useWatch({ control, name: ['outcome', 'next'] });
   const [isDiscarding, setDiscarding] = useState(false);
 
-  const statuses = statusesAfterVisit(task, actor, now);
+  const statuses = isOutOfSight ? [] : statusesAfterVisit(task, actor, now);
   const wanted = chosen ?? usualStatusAfter(task.status, outcome);
   const nextStatus = statuses.find((status) => status === wanted);
   const next = nextStatus ?? 'keep';
-  const checkIn = {
-    label: t('tasks.step.check_in'),
-    onPress: () => navigation.navigate('CheckIn', { id: task.id }),
-  };
 
   const save = form.handleSubmit(async ({ photos, next: _chosen, ...visit }) => {
     try {
@@ -84,10 +93,10 @@ export function VisitPage({ task, stored }) {
           {t('tasks.visit.restored')}
         </Callout>
       )}
-      {isOpen(task) && awaitsCheckIn(task, actor, now) && positionOf(task.address) ? (
-        <Callout action={checkIn}>{t('tasks.visit.checkInFirst')}</Callout>
+      {isOutOfSight ? (
+        <Callout tone="warning">{t('tasks.visit.outOfSight')}</Callout>
       ) : (
-        <CheckInNotice task={task} />
+        <CheckInReminder task={task} />
       )}
       <OutcomeFields form={form} />
       {statuses.length > 0 && (

@@ -1,8 +1,8 @@
-/** @import { TaskStatus } from '../../../domain/task-schemas.js' */
+/** @import { TaskDetail, TaskStatus } from '../../../domain/task-schemas.js' */
 /** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'lodash/isEqual.js';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { visitInput } from '../../../domain/task-inputs.js';
@@ -17,9 +17,24 @@ const visitForm = visitInput.safeExtend({
   next: /** @type {z.ZodType<NextStatus | null, NextStatus | null>} */ (z.custom()),
 });
 
-/** @typedef {z.input<typeof visitForm>} VisitDraft */
+/** @typedef {z.input<typeof visitForm>} Values */
+/** @typedef {{ values: Values, task: TaskDetail }} VisitDraft */
 
 const BLANK = { recipientName: '', recipientCapacity: '', note: '', photos: [], next: null };
+
+/**
+ * Enough of a task to send its visit if it is reassigned meanwhile. A draft outlasts sign-out, so
+ * the parties, the address and the history stay out of it.
+ * @param {TaskDetail} task
+ * @returns {TaskDetail}
+ */
+const outlineOf = (task) => ({
+  ...task,
+  creditorName: null,
+  debtorName: null,
+  address: { text: '', lat: null, lon: null, verified: false, approximate: false },
+  events: [],
+});
 
 /**
  * @param {string} taskId
@@ -31,24 +46,27 @@ export const useStoredVisit = (taskId) => useDraft(`visit/${taskId}`);
  * The visit's form. Every change goes to disk, so it outlives leaving the screen and the app's
  * being killed.
  * @param {ReturnType<typeof useStoredVisit>} stored Once it is ready.
+ * @param {TaskDetail} task
  */
-export function useVisitDraft({ draft, save, discard }) {
-  const form = useForm({ resolver: zodResolver(visitForm), defaultValues: draft ?? BLANK });
+export function useVisitDraft({ draft, save, discard }, task) {
+  const form = useForm({ resolver: zodResolver(visitForm), defaultValues: draft?.values ?? BLANK });
   const { subscribe } = form;
 
+  function saveNow() {
+    const values = form.getValues();
+    const { outcome, ...rest } = values;
+    return !outcome && isEqual(rest, BLANK) ? discard() : save({ values, task: outlineOf(task) });
+  }
+
+  const onChange = useEffectEvent(saveNow);
   useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values: { outcome, ...rest } }) =>
-          !outcome && isEqual(rest, BLANK) ? discard() : save({ outcome, ...rest }),
-      }),
-    [subscribe, save, discard],
+    () => subscribe({ formState: { values: true }, callback: () => onChange() }),
+    [subscribe],
   );
 
   return {
     form,
-    saveNow: () => save(form.getValues()),
+    saveNow,
     /** Empties the form and deletes its photos. */
     async startOver() {
       const photos = form.getValues('photos');

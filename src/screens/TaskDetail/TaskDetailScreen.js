@@ -64,12 +64,12 @@ export function TaskDetailScreen({ route }) {
       footer={problem ?? refusedChanges.map(refusal).at(0)}
     >
       {refusedRecords.map(refusal)}
+      <DraftNotice taskId={route.params.id} />
       {gone || (
         <QueryState query={query}>
           {(shown) => (
             <View style={[styles.stack, isWide && styles.columns]}>
               <View style={[styles.stack, isWide && styles.column]}>
-                <DraftNotice taskId={shown.id} />
                 <CheckInNotice task={shown} />
                 <TaskFacts task={shown} />
                 {others.length > 0 && (
