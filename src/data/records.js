@@ -4,6 +4,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useStoreInBackground } from './background-store';
 import { fetchRecord } from './core/fetch-records.js';
 import { isFailure, isRefusal } from './failure';
 import { usePagedQuery } from './queries';
@@ -39,7 +40,7 @@ export function rememberRecord(resource, detail) {
 export function useCachedRecords(resource) {
   /** @type {RecordCache<T>} */
   const cache = cacheOf(useWorkspace(), resource);
-  return useStore(cache.store);
+  return useStoreInBackground(cache.store);
 }
 
 /**

@@ -6,6 +6,7 @@ import pickBy from 'lodash/pickBy.js';
 import { useCallback, useMemo } from 'react';
 import { compareTasks, countTasks, taskMatcher } from '../../domain/task-filter.js';
 import { useActor, useCouncil } from './actor';
+import { useStoreInBackground } from './background-store';
 import { isWaitingRecord } from './core/outbox-entry.js';
 import { viewOf } from './core/task-view.js';
 import { useOnline } from './reachability';
@@ -30,7 +31,7 @@ function useViewpoint() {
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
 function useLocalChanges() {
   const { records } = useCachedTasks();
-  const entries = useOutboxEntries();
+  const { entries } = useStoreInBackground(useWorkspace().outbox.store);
   const author = useActor();
   return useMemo(() => {
     const touched = new Set(entries.filter(isWaitingRecord).map((entry) => entry.task.id));

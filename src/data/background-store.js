@@ -1,0 +1,18 @@
+/** @import { StoreApi } from 'zustand' */
+import { startTransition, useEffect, useState } from 'react';
+
+/**
+ * Like zustand's `useStore`, but React redraws for it only once more urgent work is on screen.
+ * Lists use it: they stay mounted under an open task, and must not slow a tap on that task.
+ * @template State
+ * @param {StoreApi<State>} store
+ */
+export function useStoreInBackground(store) {
+  const [state, setState] = useState(store.getState);
+  useEffect(() => {
+    const follow = () => startTransition(() => setState(store.getState()));
+    follow();
+    return store.subscribe(follow);
+  }, [store]);
+  return state;
+}
