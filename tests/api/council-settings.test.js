@@ -30,6 +30,17 @@ test('new settings reach the council’s own people, and no others', async () =>
   assertRefused(await admin.patch('/council', { timeZone: 'Mars' }), 422, 'time_zone_unknown');
 });
 
+test('a new time zone moves the day on which a case starts to be outstanding', async (t) => {
+  const late = await openOffice({ startAt: '2031-03-10T23:30:00Z' });
+  t.after(late.close);
+  await late.newCase({ amountDue: '100.00' });
+  const outstanding = async () =>
+    (await late.as('manager').ok.get('/finance?from=2031-03-10&to=2031-03-10')).outstanding;
+  assert.equal(await outstanding(), '0.00');
+  await late.as('admin').ok.patch('/council', { timeZone: 'UTC' });
+  assert.equal(await outstanding(), '100.00');
+});
+
 test('every time zone, currency and country on offer is named, and is accepted', async () => {
   const choices = await admin.ok.get('/council/choices?language=fr');
   const label = (setting, code) => choices[setting].find(({ value }) => value === code).label;
