@@ -1,7 +1,8 @@
 /** @import { Language } from '../../domain/fields.js' */
+import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 import 'moment/locale/fr';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useLanguage } from './language';
 import { wording } from './translate';
 
@@ -73,8 +74,14 @@ export function formatsFor(language, { timeZone, currency }) {
   };
 }
 
+// Every row of a list asks for the formats, and Hermes is slow to build an Intl.NumberFormat.
+const sharedFormats = memoize(
+  formatsFor,
+  (language, { timeZone, currency }) => `${language} ${timeZone} ${currency}`,
+);
+
 export function useFormat() {
   const language = useLanguage();
   const region = useContext(RegionContext);
-  return useMemo(() => formatsFor(language, region), [language, region]);
+  return sharedFormats(language, region);
 }
