@@ -9,7 +9,7 @@ import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { conflict, notFound, refuse } from '../http/refusal.js';
 import { lockTasks } from './lock.js';
-import { presentTask, readTasks, selectTasks } from './read.js';
+import { loadTasks, readTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /** @param {Work} work @param {string[]} ids */
@@ -77,8 +77,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   await insertRows(db, 'tasks', rows);
 
   const ids = rows.map(({ id }) => id);
-  const saved = await selectTasks(db, actor.councilId).where('t.id', 'in', ids).execute();
-  const tasks = saved.map((row) => presentTask(row, actor));
+  const tasks = await loadTasks(db, actor, 't.id', ids);
   await saveOfficeEvents(
     work,
     tasks.map((task) => ({

@@ -82,10 +82,10 @@ export async function loadTask(db, actor, id) {
 export const ifVisible = (task, actor) => (task && canSeeTask(actor, task) ? task : undefined);
 
 /**
- * The tasks among these ids, or on these cases, that this person may see.
+ * The council's tasks among these ids, or on these cases, whether or not this person may see them.
  * @type {(db: Db, actor: Member, column: 't.id' | 't.caseId', ids: string[]) => Promise<StoredTask[]>}
  */
-export async function readTasks(db, actor, column, ids) {
+export async function loadTasks(db, actor, column, ids) {
   if (ids.length === 0) return [];
   const rows = await selectTasks(db, actor.councilId)
     .clearWhere()
@@ -93,8 +93,12 @@ export async function readTasks(db, actor, column, ids) {
     .where(column, 'in', ids)
     .orderBy('t.id')
     .execute();
-  return rows.filter((row) => canSeeTask(actor, row)).map((row) => presentTask(row, actor));
+  return rows.map((row) => presentTask(row, actor));
 }
+
+/** @type {typeof loadTasks} */
+export const readTasks = async (db, actor, column, ids) =>
+  (await loadTasks(db, actor, column, ids)).filter((task) => canSeeTask(actor, task));
 
 /** @type {(db: Db, actor: Member, tasks: StoredTask[]) => Promise<StoredTaskDetail[]>} */
 export async function withEvents(db, actor, tasks) {

@@ -7,7 +7,7 @@ import { audit } from '../audit/record.js';
 import { moveAddress } from '../cases/addresses.js';
 import { markPositionCorrected } from '../cases/history.js';
 import { assertUnfinished, takeTasks } from './assign.js';
-import { presentTask, selectTasks } from './read.js';
+import { loadTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /** @type {(work: Work, id: string, correction: Point & { reason: string }) => Promise<void>} */
@@ -24,13 +24,13 @@ export async function correctPosition(work, id, { reason, ...point }) {
   });
   await markPositionCorrected(work, caseId, reason);
 
-  const rows = await selectTasks(db, actor.councilId).where('t.caseId', '=', caseId).execute();
+  const onCase = await loadTasks(db, actor, 't.caseId', [caseId]);
   await saveOfficeEvents(
     work,
-    rows
-      .filter((row) => !isFinished(row.status))
-      .map((row) => ({
-        task: presentTask(row, actor),
+    onCase
+      .filter(({ status }) => !isFinished(status))
+      .map((moved) => ({
+        task: moved,
         facts: { kind: 'position_corrected', note: reason },
       })),
   );
