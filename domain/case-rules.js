@@ -46,7 +46,7 @@ export function isRestrictedField(actor, field) {
  * @param {{ status: CaseStatus, reason?: string | null }} change
  */
 export function statusRefusal(record, { status, reason }) {
-  if (isCaseActive(status)) return isCaseActive(record.status) ? 'case_already_open' : null;
+  if (isCaseActive(status)) return null;
   if (!isCaseActive(record.status)) {
     const archivesClosed = record.status === 'closed' && status === 'archived';
     return archivesClosed ? null : caseRefusal(record.status);

@@ -1,5 +1,6 @@
 /** @import { CasePatch } from '../../domain/case-schemas.js' */
 /** @import { Work } from '../http/write.js' */
+import { isCaseActive } from '../../domain/case-rules.js';
 import { can } from '../../domain/permissions.js';
 import { refreshOutstanding } from '../finance/outstanding.js';
 import { conflict, forbidden } from '../http/refusal.js';
@@ -9,12 +10,15 @@ import { editCase } from './edit.js';
 import { changeCaseStatus } from './status.js';
 
 /** @type {(work: Work, id: string, patch: CasePatch) => Promise<void>} */
-export async function updateCase(work, id, { version, status, reason, ...edits }) {
+export async function updateCase(work, id, { version, status: asked, reason, ...edits }) {
   const hasEdits = Object.keys(edits).length > 0;
   if (hasEdits && !can(work.actor, 'case.create')) throw forbidden();
   const [record] = await lockCases(work, [id]);
   if (record.version !== version) throw conflict();
-  const changesStatus = status !== undefined && status !== record.status;
+  const status = asked ?? record.status;
+  // Only a task's start moves a case from one active status to the other.
+  const staysActive = isCaseActive(status) && isCaseActive(record.status);
+  const changesStatus = status !== record.status && !staysActive;
   if (changesStatus && !can(work.actor, 'task.assign')) throw forbidden();
 
   const wasEdited = hasEdits && (await editCase(work, record, edits));

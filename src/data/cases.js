@@ -12,7 +12,7 @@ import { fold } from '../../domain/text.js';
 import { useCouncil } from './actor';
 import { api } from './api';
 import { useStoredQuery } from './queries';
-import { rememberRecord, useRecord, useRecordList } from './records';
+import { rememberRecord, useCachedRecords, useRecord, useRecordList } from './records';
 import { useWrite } from './write';
 
 /** @param {CaseFilter} filter Keep it stable between renders. */
@@ -37,7 +37,12 @@ export const useCase = (id) => useCaseRecord('cases', id);
 export function useCourts() {
   /** @type {ReturnType<typeof useStoredQuery<{ items: string[] }>>} */
   const { data } = useStoredQuery({ queryKey: ['cases', 'courts'], path: '/cases/courts' });
-  return useMemo(() => sortBy(data?.items ?? [], fold), [data]);
+  /** @type {ReturnType<typeof useCachedRecords<Case>>} */
+  const { records } = useCachedRecords('cases');
+  return useMemo(
+    () => sortBy(data?.items ?? uniq([...records.values()].map(({ court }) => court)), fold),
+    [data, records],
+  );
 }
 
 /**

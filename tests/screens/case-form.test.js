@@ -1,4 +1,5 @@
 import { startGeocoder } from '../support/geocoder';
+import { files, photoOnPhone } from '../support/screens/files';
 import {
   office,
   phone,
@@ -132,6 +133,17 @@ test('mistakes show at their fields, and a draft survives a lost connection and 
 
   await restartApp({ path: '/case-form' });
   expect(await screen.findByLabelText('Reference')).toHaveDisplayValue('');
+});
+
+test('a photo taken for a new case is sent once the case is saved', async () => {
+  await fillNewCase();
+  files.next = [photoOnPhone('order.png')];
+  await press('Camera');
+  await type('Address', '12 rue des lilas');
+  await press(HOUSE);
+  const { id } = await save();
+  const attachments = () => office.as('secretary').ok.get(`/cases/${id}/attachments`);
+  await waitFor(async () => expect((await attachments()).items).toHaveLength(1));
 });
 
 test("a colleague's change is merged in, and what was typed is kept", async () => {

@@ -35,7 +35,9 @@ export const statements = ({ kind, uuid }) => [
     "searchAll" text not null, "searchRestricted" text not null, "createdBy" ${uuid} not null,
     "createdAt" bigint not null, "updatedAt" bigint not null, version integer not null,
     unique ("councilId", "referenceKey"))`,
-  `create index cases_by_age on cases ("councilId", "createdAt", id)`,
+  // SQLite tests these last columns without visiting the row, and prefers the narrower indexes below.
+  `create index cases_by_age on cases ("councilId", "createdAt", id
+    ${kind === 'sqlite' ? ', "searchAll", "searchRestricted", "createdBy"' : ''})`,
   `create index cases_by_status on cases ("councilId", status, "createdAt", id)`,
   `create index cases_by_court on cases ("councilId", court, "createdAt", id)`,
   `create index cases_by_author on cases ("createdBy")`,

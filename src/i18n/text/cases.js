@@ -107,7 +107,6 @@ export const en = {
     verification: 'The verification of the address changed.',
   },
   errors: {
-    case_already_open: 'The case is already open.',
     closing_needs_a_reason: `Some tasks are unfinished: give a reason of at least ${MIN_NOTE_LENGTH} characters.`,
   },
 };
@@ -222,7 +221,6 @@ export const fr = {
     verification: 'La vérification de l’adresse a changé.',
   },
   errors: {
-    case_already_open: 'Le dossier est déjà ouvert.',
     closing_needs_a_reason: `Des tâches sont inachevées : donnez un motif d’au moins ${MIN_NOTE_LENGTH} caractères.`,
   },
 };

@@ -8,6 +8,7 @@ import { Callout } from '../../components/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
 import { TextField } from '../../components/form/TextField';
 import { Muted } from '../../components/Muted';
+import { useCan } from '../../data/actor';
 import { useAddressSuggestions } from '../../data/geocoder';
 import { useT } from '../../i18n/translate';
 import { Suggestions } from './Suggestions';
@@ -22,6 +23,8 @@ export function AddressField({ form, suggestsAtOnce = false }) {
   const address = useWatch({ control, name: 'address' });
   const { errors } = useFormState({ control, name: 'address' });
   const [looking, setLooking] = useState(suggestsAtOnce);
+  // A reason that is on file but restricted stays as it is, until the address changes.
+  const [mayExplain, setMayExplain] = useState(useCan('case.view_parties'));
   const { status, suggestions, retry } = useAddressSuggestions(
     looking && !address.verified ? address.text : '',
   );
@@ -31,12 +34,14 @@ export function AddressField({ form, suggestsAtOnce = false }) {
     form.clearErrors('address');
     form.setValue('address', next);
     setLooking(!next.verified);
+    setMayExplain(true);
   }
 
   const isUnverified = !address.verified && address.text.trim() !== '';
   const hasNothingToPick = status === 'unavailable' || (status === 'ready' && !suggestions.length);
   const asksWhy =
-    isUnverified && (!looking || hasNothingToPick || errors.address?.unverifiedReason);
+    isUnverified &&
+    (errors.address?.unverifiedReason || (mayExplain && (!looking || hasNothingToPick)));
 
   return (
     <>
