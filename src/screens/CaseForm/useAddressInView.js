@@ -15,15 +15,19 @@ export function useAddressInView(form, opensAtAddress) {
   useEffect(
     () =>
       form.subscribe({
-        formState: { values: true, isSubmitting: true },
-        callback({ name, isSubmitting }) {
-          // A refused save shows its first mistake instead.
-          if (isSubmitting) follows.current = false;
-          else if (name) follows.current = name.startsWith('address');
+        formState: { values: true },
+        callback({ name }) {
+          if (name) follows.current = name.startsWith('address');
         },
       }),
     [form],
   );
+
+  // A refused save shows its first mistake instead.
+  const { submitCount } = form.formState;
+  useEffect(() => {
+    if (submitCount > 0) follows.current = false;
+  }, [submitCount]);
 
   /** @param {LayoutChangeEvent} event */
   function onAddressLayout({ nativeEvent }) {
