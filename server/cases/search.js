@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
 import { prepare } from '../db/prepare.js';
 import { indexQuery, searchIndex } from '../db/search-index.js';
+import { caseHolder } from './access.js';
 
 const INDEXED_WORDS = 4;
 const SHORT_WORD = 3;
@@ -13,6 +14,9 @@ const SAMPLE = 300;
 
 /** From this many cases on, walking an ordered list fills a page sooner than sorting them does. */
 export const MANY = 1000;
+
+/** Someone who sees only their own cases passes over most matches, and so walks much further. */
+const MANY_WHEN_FEW_ARE_SEEN = 4 * MANY;
 
 /**
  * The condition under which a case (`c`) holds every word.
@@ -51,13 +55,13 @@ const countInSample = prepare(
 );
 
 const readPastMany = prepare(
-  /** @param {Db} db @param {{ onSqlite: boolean, keys: string }} values */
-  (db, { onSqlite, keys }) =>
+  /** @param {Db} db @param {{ onSqlite: boolean, keys: string, seesFew: boolean }} values */
+  (db, { onSqlite, keys, seesFew }) =>
     db
       .selectFrom(searchIndex[onSqlite ? 'sqlite' : 'postgres'].candidates(keys).as('c'))
       .select(sql.lit(1).as('found'))
       .limit(sql.lit(1))
-      .offset(sql.lit(MANY)),
+      .offset(sql.lit(seesFew ? MANY_WHEN_FEW_ARE_SEEN : MANY)),
 );
 
 /**
@@ -74,6 +78,7 @@ export async function keysIfRare({ db, kind }, actor, words) {
     const [{ hits }] = await countInSample(db, { ...scope, onSqlite, word: telling[0] });
     if (Number(hits) > SAMPLE / 10) return undefined;
   }
+  const seesFew = Boolean(caseHolder(actor));
   const keys = indexQuery(kind, { ...scope, words: telling });
-  return (await readPastMany(db, { onSqlite, keys })).length > 0 ? undefined : keys;
+  return (await readPastMany(db, { onSqlite, keys, seesFew })).length > 0 ? undefined : keys;
 }

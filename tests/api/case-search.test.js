@@ -108,6 +108,14 @@ test('Pages of a common name neither repeat nor skip a case', async () => {
   assertRefused(await office.as('manager').get('/cases?cursor=nope'), 422, 'cursor_invalid');
 });
 
+test('The longest and strangest queries are answered', async () => {
+  const manyWords = Array.from({ length: 66 }, (_, n) => (n + 36).toString(36)).join(' ');
+  for (const q of [manyWords, 'ﷺ'.repeat(200), '😀'.repeat(7), 'x'.repeat(200)])
+    assert.deepEqual(await found('agent', { q }), []);
+  const tooLong = await office.as('agent').get(`/cases?q=${'x'.repeat(201)}`);
+  assertRefused(tooLong, 422, 'too_long');
+});
+
 test('A corrected name is found under its new spelling only', async () => {
   const { id, version } = cases.underscore;
   await office.as('secretary').ok.patch(`/cases/${id}`, { version, creditorName: 'Okonkwo' });
