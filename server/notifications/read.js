@@ -38,8 +38,8 @@ export async function readTargets(db, reader, rows) {
   /** @param {Row['targetType']} type */
   const idsOf = (type) => rows.filter((row) => row.targetType === type).map((row) => row.targetId);
   const caseIds = idsOf('case');
-  const visible = visibleCases(db, reader).select(['c.id', 'c.reference']);
-  const cases = caseIds.length > 0 ? await visible.where('c.id', 'in', caseIds).execute() : [];
+  const visible = visibleCases(db, reader, caseIds).select(['c.id', 'c.reference']);
+  const cases = caseIds.length > 0 ? await visible.execute() : [];
   const tasks = await readTasks(db, reader, 't.id', idsOf('task'));
   const targets = [...cases, ...tasks.map((task) => ({ ...task, reference: task.caseReference }))];
   return new Map(targets.map((target) => [target.id, target]));
