@@ -40,11 +40,18 @@ export function taskRoutes(api, context) {
     {
       schema: {
         summary: 'Tasks: open ones by due time, then the others, latest first',
-        querystring: input.taskFilter.extend(pageQuery.shape),
-        response: { 200: pageOf(taskSchema) },
+        querystring: input.taskFilter.extend({
+          ...pageQuery.shape,
+          counts: z.stringbool().optional().describe("Adds the scope's counts to the first page"),
+        }),
+        response: { 200: pageOf(taskSchema).extend({ counts: taskCountsSchema.optional() }) },
       },
     },
-    ({ actor, query }) => listTasks(context, actor, query),
+    async ({ actor, query }) => {
+      const page = await listTasks(context, actor, query);
+      if (!query.counts || query.cursor) return page;
+      return { ...page, counts: await countTasks(context, actor, query.scope) };
+    },
   );
 
   api.get(

@@ -83,9 +83,8 @@ export function useRecord(resource, id = '') {
  * @param {object} options
  * @param {Record<string, unknown>} options.params
  * @param {(cached: T[]) => T[]} options.select filters and sorts; keep it stable with useCallback
- * @param {boolean} [options.enabled]
  */
-export function useRecordList(resource, { params, select, enabled }) {
+export function useRecordList(resource, { params, select }) {
   const workspace = useWorkspace();
   const online = useOnline();
   /** @type {ReturnType<typeof useCachedRecords<T>>} */
@@ -95,7 +94,6 @@ export function useRecordList(resource, { params, select, enabled }) {
     queryKey: [resource, 'list'],
     path: `/${resource}`,
     params,
-    enabled,
   });
 
   const serverFailed = !online || list.error !== null;

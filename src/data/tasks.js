@@ -1,7 +1,7 @@
 /** @import { TaskFilter } from '../../domain/task-inputs.js' */
 /** @import { Task, TaskCounts, TaskDetail } from '../../domain/task-schemas.js' */
 /** @import { TaskView } from './core/task-view.js' */
-import { hashKey, useQuery } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
 import { useCallback, useMemo } from 'react';
 import { compareTasks, countTasks, taskMatcher } from '../../domain/task-filter.js';
@@ -9,15 +9,11 @@ import { useActor, useCouncil } from './actor';
 import { useStoreInBackground } from './background-store';
 import { isWaitingRecord } from './core/outbox-entry.js';
 import { viewOf } from './core/task-view.js';
-import { useOnline } from './reachability';
-import { useCachedRecords, useRecord, useRecordList } from './records';
+import { useRecord, useRecordList } from './records';
 import { useOutboxEntries } from './sync-status';
 import { useWorkspace } from './WorkspaceProvider';
 
 /** @typedef {Task & {unsent?: boolean}} ListedTask */
-
-/** @returns {ReturnType<typeof useCachedRecords<TaskDetail>>} */
-const useCachedTasks = () => useCachedRecords('tasks');
 
 function useViewpoint() {
   const { clock, owner } = useWorkspace();
@@ -30,8 +26,9 @@ function useViewpoint() {
 
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
 function useLocalChanges() {
-  const { records } = useCachedTasks();
-  const { entries } = useStoreInBackground(useWorkspace().outbox.store);
+  const { caches, outbox } = useWorkspace();
+  const { records } = useStoreInBackground(caches.tasks.store);
+  const { entries } = useStoreInBackground(outbox.store);
   const author = useActor();
   return useMemo(() => {
     const touched = new Set(entries.filter(isWaitingRecord).map((entry) => entry.task.id));
@@ -46,11 +43,8 @@ function useLocalChanges() {
   }, [records, entries, author]);
 }
 
-/**
- * @param {Partial<TaskFilter>} filter empty values are ignored
- * @param {{enabled?: boolean}} [options]
- */
-export function useTasks(filter, { enabled } = {}) {
+/** @param {Partial<TaskFilter> & {counts?: true}} filter empty values are ignored */
+export function useTasks(filter) {
   const filterHash = hashKey([pickBy(filter)]);
   /** @type {Partial<TaskFilter>} */
   const params = useMemo(() => JSON.parse(filterHash)[0], [filterHash]);
@@ -63,7 +57,7 @@ export function useTasks(filter, { enabled } = {}) {
       cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())).sort(compareTasks),
     [withLocalChanges, params, viewpoint],
   );
-  const list = useRecordList('tasks', { params, select, enabled });
+  const list = useRecordList('tasks', { params, select });
   const items = useMemo(
     () => (list.fromCache ? list.items : list.items.map(withLocalChanges)),
     [list.fromCache, list.items, withLocalChanges],
@@ -72,30 +66,20 @@ export function useTasks(filter, { enabled } = {}) {
 }
 
 /**
- * Home's counts. They come from the offline copy whenever the lists that they open do.
- * @param {TaskFilter['scope']} [scope]
+ * The open tasks and their counts, from one answer or else from the offline copy, so that the two
+ * always agree.
+ * @param {TaskFilter['scope']} scope
  */
-export function useTaskCounts(scope = 'mine') {
-  const { http } = useWorkspace();
-  const online = useOnline();
-  const { records, isLoaded } = useCachedTasks();
+export function useOpenTasks(scope) {
+  const list = useTasks({ scope, due: 'open', counts: true });
   const viewpoint = useViewpoint();
-  const withLocalChanges = useLocalChanges();
-  const query = useQuery({
-    queryKey: ['tasks', 'counts', scope],
-    /** @returns {Promise<TaskCounts>} */
-    queryFn: ({ signal }) => http({ url: '/tasks/counts', params: { scope }, signal }),
-  });
-
-  const fromCache = records.size > 0 && !(online && query.isSuccess);
-  const data = useMemo(() => {
-    if (!fromCache) return query.data;
-    return countTasks([...records.values()].map(withLocalChanges), scope, viewpoint());
-  }, [fromCache, query.data, records, withLocalChanges, scope, viewpoint]);
-
-  const error = data || !isLoaded ? null : query.error;
-  const { refetch, isRefetching } = query;
-  return { data, error, isPending: !data && !error, fromCache, refetch, isRefetching };
+  const { fromCache, items, isPending } = list;
+  const served = /** @type {{counts?: TaskCounts} | undefined} */ (list.firstPage)?.counts;
+  const counts = useMemo(
+    () => (fromCache && !isPending ? countTasks(items, scope, viewpoint()) : served),
+    [fromCache, isPending, items, scope, viewpoint, served],
+  );
+  return { ...list, counts };
 }
 
 /**

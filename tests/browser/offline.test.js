@@ -97,3 +97,31 @@ test('a change overtaken by a colleague is listed under Unsent work with its rea
   await see(page, 'A dog in the yard.');
   await assertAccessible(page);
 });
+
+test('Home needs two requests and Tasks one more; the offline copy comes behind them', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  const page = await openApp(office, 'agent');
+  await isCached(page, task);
+
+  /** Waits for the offline copy's refresh, which comes last, and names the requests besides it. */
+  async function screensAsked() {
+    const paths = await page.waitForFunction(() => {
+      const all = performance
+        .getEntriesByType('resource')
+        .map(({ name }) => new URL(name).pathname);
+      return all.includes('/api/offline/cases') && all;
+    });
+    return (await paths.jsonValue())
+      .filter((path) => /^\/api\/(?!me$|offline\/)/.test(path))
+      .sort();
+  }
+
+  await page.reload();
+  assert.deepEqual(await screensAsked(), ['/api/notifications', '/api/tasks']);
+  const listed = page.context().waitForEvent('requestfinished');
+  await page.getByTestId('tab-Tasks').click();
+  await listed;
+  await page.getByTestId('task-row').waitFor();
+  assert.deepEqual(await screensAsked(), ['/api/notifications', '/api/tasks', '/api/tasks']);
+});

@@ -5,7 +5,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { EmptyState, ErrorState, Loading } from '../../components/States';
 import { TaskSummary } from '../../components/TaskSummary';
-import { useTasks } from '../../data/tasks';
+import { useOpenTasks } from '../../data/tasks';
 import { useT } from '../../i18n/translate';
 
 const shown = 3;
@@ -14,7 +14,7 @@ const shown = 3;
 export function NextTasks({ scope }) {
   const t = useT();
   const navigation = useNavigation();
-  const { items, isPending, error, refetch } = useTasks({ scope, due: 'open' });
+  const { items, isPending, error, refetch } = useOpenTasks(scope);
   const seeAll = () => navigation.navigate('Tasks', { due: 'open', scope });
 
   function nothingToShow() {

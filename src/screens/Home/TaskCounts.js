@@ -5,7 +5,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Muted } from '../../components/Muted';
 import { Section } from '../../components/Section';
 import { space, useAppTheme } from '../../components/theme/theme';
-import { useTaskCounts } from '../../data/tasks';
+import { useOpenTasks } from '../../data/tasks';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
@@ -20,7 +20,7 @@ export function TaskCounts({ scope }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { colors } = useAppTheme();
-  const { data: counts } = useTaskCounts(scope);
+  const { counts } = useOpenTasks(scope);
   const rule = { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant };
 
   return (
