@@ -3,16 +3,24 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
+/** @import { StoredTask } from './read.js' */
 /** @import { Stretch } from './stretch.js' */
 import { NIL } from 'uuid';
 import * as z from 'zod';
 import { id as idField } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
-import { dueRanks, LAST_OPEN_RANK, rankOf, rankRanges } from '../../domain/task-filter.js';
+import {
+  compareTasks,
+  dueRanks,
+  LAST_OPEN_RANK,
+  rankOf,
+  rankRanges,
+  taskMatcher,
+} from '../../domain/task-filter.js';
 import { searchWords } from '../../domain/text.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { presentTask, selectTasks } from './read.js';
+import { presentTask, readTasks, selectTasks } from './read.js';
 import { searchTasks } from './search.js';
 import { inStretch } from './stretch.js';
 
@@ -30,23 +38,53 @@ const readStretch = prepare(
   (db, values) => inStretch(selectTasks(db, values.councilId), values),
 );
 
-/** @param {Context} context @param {Member} actor @param {TaskFilter & { cursor?: string, limit: number }} filter */
-export async function listTasks({ database, now }, actor, filter) {
-  const after = readCursor(filter.cursor, position);
-  const words = searchWords(filter.q);
-  const { status, type, caseId, assigneeId, limit } = filter;
-  const scope = { councilId: actor.councilId, holderId: holderIn(actor, filter.scope) };
+/**
+ * @typedef {TaskFilter & { limit: number, after?: z.infer<typeof position> }} Query
+ * @typedef {(context: Context, actor: Member, query: Query) => Promise<StoredTask[]>} Finder
+ */
+
+/** @type {Finder} */
+async function walkList({ database, now }, actor, query) {
+  const words = searchWords(query.q);
+  const { status, type, assigneeId, limit, after } = query;
+  const scope = { councilId: actor.councilId, holderId: holderIn(actor, query.scope) };
   const tasks = [];
-  for (const [firstRank, lastRank] of rankRanges(filter, now(), actor.timeZone)) {
+  for (const [firstRank, lastRank] of rankRanges(query, now(), actor.timeZone)) {
     if (tasks.length > limit) break;
     const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
     const stretch = { afterRank, afterId, lastRank, limit: limit + 1 };
-    const values = { ...scope, status, type, caseId, assigneeId, ...stretch };
+    const values = { ...scope, status, type, assigneeId, ...stretch };
     if (words.length > 0) tasks.push(...(await searchTasks(database, actor, words, values)));
     else
       for (const row of await readStretch(database.db, values)) tasks.push(presentTask(row, actor));
   }
-  return toPage(tasks, limit, (task) => [rankOf(task), task.id]);
+  return tasks;
+}
+
+/**
+ * A case has few tasks, and a planner that is asked for them in order walks the council's instead.
+ * @type {(caseId: string) => Finder}
+ */
+const siftCase =
+  (caseId) =>
+  async ({ database, now }, actor, query) => {
+    const [afterRank, afterId] = query.after ?? [0, NIL];
+    return (await readTasks(database.db, actor, 't.caseId', [caseId]))
+      .filter(taskMatcher(query, { userId: actor.id, now: now(), zone: actor.timeZone }))
+      .filter(
+        (task) => rankOf(task) > afterRank || (rankOf(task) === afterRank && task.id > afterId),
+      )
+      .sort(compareTasks);
+  };
+
+/** @param {Context} context @param {Member} actor @param {TaskFilter & { cursor?: string, limit: number }} filter */
+export async function listTasks(context, actor, filter) {
+  const find = filter.caseId ? siftCase(filter.caseId) : walkList;
+  const tasks = await find(context, actor, {
+    ...filter,
+    after: readCursor(filter.cursor, position),
+  });
+  return toPage(tasks, filter.limit, (task) => [rankOf(task), task.id]);
 }
 
 const selectCounts = prepare(

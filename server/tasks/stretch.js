@@ -5,7 +5,7 @@ import { rowCount } from '../db/prepare.js';
 
 /**
  * A part of the task list, between two ranks.
- * @typedef {Pick<TaskFilter, 'status' | 'type' | 'caseId' | 'assigneeId'> & { councilId: string,
+ * @typedef {Pick<TaskFilter, 'status' | 'type' | 'assigneeId'> & { councilId: string,
  *   holderId?: string, afterRank: number, afterId: string, lastRank: number, limit: number }} Stretch
  */
 
@@ -25,6 +25,5 @@ export function inStretch(tasks, values) {
   if (values.assigneeId) query = query.where('t.assigneeId', '=', values.assigneeId);
   if (values.status) query = query.where('t.status', '=', values.status);
   if (values.type) query = query.where('t.type', '=', values.type);
-  if (values.caseId) query = query.where('t.caseId', '=', values.caseId);
   return query.orderBy('t.rank').orderBy('t.id').limit(rowCount(values.limit));
 }
