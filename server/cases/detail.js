@@ -1,17 +1,13 @@
 /** @import { CaseDetail } from '../../domain/case-detail.js' */
 /** @import { Member } from '../auth/identify.js' */
-/** @import { Database } from '../db/dialect.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { StoredTask } from '../tasks/read.js' */
 import groupBy from 'lodash/groupBy.js';
-import { LIMITS } from '../../domain/limits.js';
 import { compareTasks } from '../../domain/task-filter.js';
 import { found } from '../http/refusal.js';
 import { readEventsOfTasks } from '../tasks/events.js';
-import { tasksToCache } from '../tasks/offline.js';
 import { readTasks } from '../tasks/read.js';
 import { readHistories } from './history.js';
-import { listCases } from './list.js';
 import { readCases } from './read.js';
 
 /** @param {Db} db @param {Member} actor @param {StoredTask[]} tasks */
@@ -53,14 +49,3 @@ export async function readCaseDetails(db, actor, ids) {
 
 /** @type {(db: Db, actor: Member, id: string) => Promise<CaseDetail>} */
 export const readCase = async (db, actor, id) => found((await readCaseDetails(db, actor, [id]))[0]);
-
-/**
- * The cases that a phone keeps, by priority: those of the tasks that it keeps, then the newest.
- * @type {(database: Database, actor: Member) => Promise<string[]>}
- */
-export async function casesToCache(database, actor) {
-  const ids = new Set((await tasksToCache(database.db, actor)).map(({ caseId }) => caseId));
-  const newest = await listCases(database, actor, { limit: LIMITS.cachedRecords });
-  for (const { id } of newest.items) ids.add(id);
-  return [...ids].slice(0, LIMITS.cachedRecords);
-}

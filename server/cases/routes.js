@@ -7,7 +7,8 @@ import { write } from '../http/write.js';
 import { pageOfIds } from '../tasks/offline.js';
 import { listCourts } from './courts.js';
 import { insertCases } from './create.js';
-import { casesToCache, readCase, readCaseDetails } from './detail.js';
+import { casesToCache } from './offline.js';
+import { readCase, readCaseDetails } from './detail.js';
 import { listCases } from './list.js';
 import { readCases } from './read.js';
 import { updateCase } from './update.js';
@@ -67,7 +68,7 @@ export function caseRoutes(api, context) {
       },
     },
     async ({ actor, query }) => {
-      const { items, next } = pageOfIds(await casesToCache(database, actor), query);
+      const { items, next } = pageOfIds(await casesToCache(db, actor), query);
       return { items: await readCaseDetails(db, actor, items), next };
     },
   );

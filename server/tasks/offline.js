@@ -9,20 +9,20 @@ import { holderIn } from './list.js';
 
 /**
  * The tasks that a phone keeps, by priority: the person's own open ones, then the head of their list.
- * @type {(db: Db, actor: Member) => Promise<{ id: string, caseId: string }[]>}
+ * @type {(db: Db, actor: Member, most?: number) => Promise<{ id: string, caseId: string }[]>}
  */
-export async function tasksToCache(db, actor) {
+export async function tasksToCache(db, actor, most = LIMITS.cachedRecords) {
   const head = db
     .selectFrom('tasks')
     .select(['id', 'caseId'])
     .where('councilId', '=', actor.councilId)
     .orderBy('rank')
     .orderBy('id')
-    .limit(LIMITS.cachedRecords);
+    .limit(most);
   const own = head.where('assigneeId', '=', actor.id);
   if (holderIn(actor, 'office')) return own.execute();
   const ownOpen = await own.where('rank', '<=', LAST_OPEN_RANK).execute();
-  return uniqBy([...ownOpen, ...(await head.execute())], 'id').slice(0, LIMITS.cachedRecords);
+  return uniqBy([...ownOpen, ...(await head.execute())], 'id').slice(0, most);
 }
 
 /**
