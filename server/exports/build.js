@@ -1,7 +1,6 @@
 /** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Reader } from './sheet.js' */
-import { Readable } from 'node:stream';
 import { SHAPING_FLAGS } from '../../domain/export-rules.js';
 import { can } from '../../domain/permissions.js';
 import { HOUR } from '../../domain/time.js';
@@ -9,40 +8,27 @@ import { isDiskFull } from '../db/dialect.js';
 import { transact } from '../db/transact.js';
 import { enqueue } from '../jobs/queue.js';
 import { entitledOwner } from './owner.js';
-import { pagesOf } from './pages.js';
 import { findExport } from './read.js';
 import { REMOVE_FILE_JOB } from './remove.js';
+import { writeInThread } from './thread.js';
 
 const ATTEMPTS = 3;
 const LINK_LIFE = HOUR;
-const PROGRESS_EVERY = 500;
-
-/** @type {(context: Context, id: string, progress: { rowsWritten: number, rowCount: number }) => Promise<unknown>} */
-const saveProgress = (context, id, progress) =>
-  transact(context, ({ db }) =>
-    db.updateTable('exports').set(progress).where('id', '=', id).execute(),
-  );
 
 /**
  * @param {Context} context @param {Tables['exports']} job @param {Reader} actor
  * @returns {Promise<number>} How many rows the file has.
  */
 async function writeFile(context, job, actor) {
-  const progress = { rowsWritten: 0, rowCount: 0 };
-  let savedAt = -Infinity;
-  async function* text() {
-    for await (const page of pagesOf(context.settings, { ...job, actor })) {
-      yield page.csv;
-      progress.rowsWritten += page.rows;
-      progress.rowCount = Math.max(page.rowCount ?? progress.rowCount, progress.rowsWritten);
-      if (page.last && performance.now() - savedAt > PROGRESS_EVERY) {
-        await saveProgress(context, job.id, progress);
-        savedAt = performance.now();
-      }
-    }
+  const commission = { settings: context.settings, order: { ...job, actor }, fileKey: job.fileKey };
+  let rows = 0;
+  for await (const progress of writeInThread(commission)) {
+    rows = progress.rowsWritten;
+    await transact(context, ({ db }) =>
+      db.updateTable('exports').set(progress).where('id', '=', job.id).execute(),
+    );
   }
-  await context.files.put(job.fileKey, Readable.from(text(), { objectMode: false }));
-  return progress.rowsWritten;
+  return rows;
 }
 
 /** @type {(context: Context, job: Tables['exports'], outcome: Partial<Tables['exports']>) => Promise<void>} */

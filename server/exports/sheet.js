@@ -2,7 +2,7 @@
 /** @import { CsvDialect } from '../../domain/export-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Tables } from '../db/tables.js' */
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { escapeFormula } from '../../domain/csv-formula.js';
 import { toDecimal } from '../../domain/money.js';
 
@@ -10,7 +10,7 @@ import { toDecimal } from '../../domain/money.js';
  * @typedef {Pick<Member, 'id' | 'councilId' | 'permissions' | 'timeZone'>} Reader
  * @typedef {Pick<Tables['exports'], 'scope' | 'from' | 'to' | 'language' | 'dialect'> & { actor: Reader }} Order
  * @typedef {string | number | null} Cell A number is an amount in cents.
- * @typedef {{ csv: string, rows: number, rowCount?: number, last: unknown }} Page
+ * @typedef {{ rowsWritten: number, rowCount: number }} Progress
  */
 
 /**
@@ -29,40 +29,40 @@ const MARKS = {
   semicolon: { delimiter: ';', decimal: ',' },
 };
 
-/** @type {(records: Cell[][], dialect: CsvDialect, bom: boolean) => string} */
-function toCsv(records, dialect, bom) {
+const AMOUNT = /^-?\d+[.,]\d\d$/;
+
+/** @type {(records: Cell[][], dialect: CsvDialect) => string} */
+function toCsv(records, dialect) {
   const { delimiter, decimal } = MARKS[dialect];
-  return stringify(records, {
-    bom,
-    delimiter,
-    record_delimiter: 'windows',
-    quoted_string: true,
-    cast: { string: escapeFormula, number: (cents) => toDecimal(cents).replace('.', decimal) },
-  });
+  /** @param {Cell} cell */
+  const written = (cell) =>
+    typeof cell === 'number' ? toDecimal(cell).replace('.', decimal) : cell && escapeFormula(cell);
+  const rows = records.map((cells) => cells.map(written));
+  // Text is always quoted, so it stays in its cell when the file is opened with the other delimiter.
+  return `${Papa.unparse(rows, { delimiter, quotes: (cell) => !AMOUNT.test(cell) })}\r\n`;
+}
+
+/** @param {Pick<Sheet<unknown>, 'everyRow'>} sheet */
+export async function countRows({ everyRow }) {
+  const counting = everyRow.select((eb) => eb.fn.countAll().as('count'));
+  return Number((await counting.executeTakeFirstOrThrow()).count);
 }
 
 /**
- * The rows that follow `last`. The first page also has the headings, and counts the rows.
+ * The headings, then the rows a page at a time.
  * @template Row
  * @param {Sheet<Row>} sheet
  * @param {CsvDialect} dialect
- * @param {Row | undefined} last
- * @returns {Promise<Page>}
  */
-export async function writePage(sheet, dialect, last) {
+export async function* csvPages(sheet, dialect) {
   const columns = sheet.columns.filter((column) => column !== false);
-  const rows = await sheet.rowsAfter(last).limit(PAGE_ROWS).execute();
-  const records = rows.map((row) => columns.map(([, cell]) => cell(row)));
-  let rowCount;
-  if (!last) {
-    records.unshift(columns.map(([heading]) => heading));
-    const counting = sheet.everyRow.select((eb) => eb.fn.countAll().as('count'));
-    rowCount = Number((await counting.executeTakeFirstOrThrow()).count);
+  const headings = columns.map(([heading]) => heading);
+  yield { csv: Papa.BYTE_ORDER_MARK + toCsv([headings], dialect), rows: 0 };
+
+  /** @param {Row} [last] */
+  const pageAfter = (last) => sheet.rowsAfter(last).limit(PAGE_ROWS).execute();
+  for (let rows = await pageAfter(); rows.length > 0; rows = await pageAfter(rows.at(-1))) {
+    const records = rows.map((row) => columns.map(([, cell]) => cell(row)));
+    yield { csv: toCsv(records, dialect), rows: rows.length };
   }
-  return {
-    csv: toCsv(records, dialect, !last),
-    rows: rows.length,
-    rowCount,
-    last: rows.length === PAGE_ROWS ? rows.at(-1) : undefined,
-  };
 }

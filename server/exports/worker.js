@@ -1,15 +1,14 @@
 // Runs in its own thread, so that a large export holds up nobody's requests.
-/** @import { Order, Page, Sheet } from './sheet.js' */
+/** @import { Progress, Sheet } from './sheet.js' */
+/** @import { Commission } from './thread.js' */
+import { Readable } from 'node:stream';
+import { parentPort, workerData } from 'node:worker_threads';
 import { sql } from 'kysely';
-import { workerData } from 'piscina';
 import { openDatabase } from '../db/dialect.js';
-import { writePage } from './sheet.js';
+import { openFileStore } from '../outside/files.js';
+import { countRows, csvPages } from './sheet.js';
 
-const database = openDatabase(workerData, { readOnly: true });
-// An export reads most pages once, so SQLite's usual cache would only take memory.
-if (database.kind === 'sqlite') await sql`pragma cache_size = -2000`.execute(database.db);
-
-export const close = () => database.close();
+const PROGRESS_EVERY = 500;
 
 const SHEETS = {
   finance: () => import('./sheets/finance.js'),
@@ -17,10 +16,32 @@ const SHEETS = {
   tasks: () => import('./sheets/tasks.js'),
 };
 
-/** @type {(task: { order: Order, last: unknown }) => Promise<Page>} */
-export async function nextPage({ order, last }) {
+/** @type {Commission} */
+const { settings, order, fileKey } = workerData;
+const { kind, db, close } = openDatabase(settings, { readOnly: true });
+
+/** @param {Sheet<any>} sheet @param {Progress} progress */
+async function* reportedPages(sheet, progress) {
+  let reportedAt = performance.now();
+  for await (const { csv, rows } of csvPages(sheet, order.dialect)) {
+    yield csv;
+    progress.rowsWritten += rows;
+    progress.rowCount = Math.max(progress.rowCount, progress.rowsWritten);
+    if (performance.now() - reportedAt < PROGRESS_EVERY) continue;
+    parentPort?.postMessage(progress);
+    reportedAt = performance.now();
+  }
+}
+
+try {
+  // An export reads most pages once, so SQLite's usual cache would only take memory.
+  if (kind === 'sqlite') await sql`pragma cache_size = -4000`.execute(db);
   const { openSheet } = await SHEETS[order.scope]();
-  /** @type {Sheet<any>} */
-  const sheet = openSheet(database.db, order);
-  return writePage(sheet, order.dialect, last);
+  const sheet = openSheet(db, order);
+  const progress = { rowsWritten: 0, rowCount: await countRows(sheet) };
+  const files = await openFileStore(settings);
+  await files.put(fileKey, Readable.from(reportedPages(sheet, progress), { objectMode: false }));
+  parentPort?.postMessage(progress);
+} finally {
+  await close();
 }

@@ -9,6 +9,12 @@ export function openSheet(db, { actor, from, to, language }) {
   const words = WORDS[language];
   const seesParties = can(actor, 'case.view_parties');
   const lines = visibleLines(db, actor).where('l.date', '<=', to);
+  // Counting these needs no look at their cases.
+  const councilLines = db
+    .selectFrom('finance_lines')
+    .where('councilId', '=', actor.councilId)
+    .where('date', '>=', from)
+    .where('date', '<=', to);
   const rows = withAgent(lines)
     .select(['l.id', 'l.date', 'l.kind', 'l.amount', 'l.agentId', 'l.reversesId', 'l.reason'])
     .select(['l.createdBy', 'c.reference', 'c.creditorName', 'c.debtorName'])
@@ -17,7 +23,7 @@ export function openSheet(db, { actor, from, to, language }) {
 
   /** @type {Sheet<import('kysely').InferResult<typeof rows>[number]>} */
   const sheet = {
-    everyRow: lines.where('l.date', '>=', from),
+    everyRow: can(actor, 'case.view_all') ? councilLines : lines.where('l.date', '>=', from),
     rowsAfter: (last) =>
       last
         ? rows.where(({ eb, refTuple, tuple }) =>
