@@ -5,8 +5,8 @@
 /** @import { Settings } from './settings.js' */
 import { mkdir } from 'node:fs/promises';
 import { loadSecret } from './auth/secret.js';
-import { openDatabase } from './db/dialect.js';
 import { migrate } from './db/migrate.js';
+import { reachDatabase } from './db/reach.js';
 import { createJobs } from './jobs/runner.js';
 import { openFileStore } from './outside/files.js';
 import { smtpMailer } from './outside/mail.js';
@@ -31,21 +31,22 @@ import { smtpMailer } from './outside/mail.js';
  */
 export async function openContext(settings, outside = {}) {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const database = openDatabase(settings);
+  const database = await reachDatabase(settings);
   try {
-    await migrate(database);
+    await migrate(database, settings);
+    const files = await openFileStore(settings);
+    return {
+      settings,
+      database,
+      files,
+      mail: smtpMailer(settings),
+      jobs: createJobs(),
+      secret: await loadSecret(database, files),
+      now: Date.now,
+      ...outside,
+    };
   } catch (error) {
     await database.close();
     throw error;
   }
-  return {
-    settings,
-    database,
-    files: await openFileStore(settings),
-    mail: smtpMailer(settings),
-    jobs: createJobs(),
-    secret: await loadSecret(settings),
-    now: Date.now,
-    ...outside,
-  };
 }

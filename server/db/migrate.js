@@ -1,6 +1,7 @@
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
-import { Migrator, sql } from 'kysely';
+import { rm } from 'node:fs/promises';
+import { sql } from 'kysely';
 import { statements as people } from './migrations/01-people.js';
 import { statements as writes } from './migrations/02-writes.js';
 import { statements as cases } from './migrations/03-cases.js';
@@ -10,6 +11,8 @@ import { statements as imports } from './migrations/06-imports.js';
 import { statements as finance } from './migrations/07-finance.js';
 import { statements as notifications } from './migrations/08-notifications.js';
 import { statements as privacy } from './migrations/09-privacy.js';
+import { statements as installation } from './migrations/10-installation.js';
+import { snapshotSqlite } from './sqlite-file.js';
 
 /** A released migration is never edited: add the next one. */
 const MIGRATIONS = {
@@ -22,21 +25,65 @@ const MIGRATIONS = {
   '07-finance': finance,
   '08-notifications': notifications,
   '09-privacy': privacy,
+  '10-installation': installation,
 };
 
-/** @param {Database} database */
-export async function migrate({ kind, writer }) {
+/** A database's format is the name of the last migration that it has had. */
+export const FORMATS = Object.keys(MIGRATIONS);
+
+/**
+ * @param {Db} db
+ * @param {Database['kind']} kind
+ * @returns {Promise<string | undefined>} Nothing for an empty database.
+ */
+export async function readFormat(db, kind) {
+  const table = await (
+    kind === 'sqlite'
+      ? sql`select 1 from sqlite_schema where name = 'migrations'`
+      : sql`select 1 from pg_tables where tablename = 'migrations' and schemaname = current_schema`
+  ).execute(db);
+  if (table.rows.length === 0) return undefined;
+  const { rows } = await sql`select name from migrations order by name`.execute(db);
+  const names = rows.map((row) => String(Object(row).name));
+  const unknown = names.find((name) => !FORMATS.includes(name));
+  if (unknown) {
+    throw new Error(
+      `This data comes from a newer release: its format is ${unknown}, and this program reads up ` +
+        `to ${FORMATS.at(-1)}. Nothing was changed. Install the newer release.`,
+    );
+  }
+  return names.at(-1);
+}
+
+/**
+ * Brings the tables to a format, inside the caller's transaction.
+ * @type {(db: Db, database: Database, format?: string) => Promise<void>}
+ */
+export async function applyMigrations(db, { kind, lock }, format = FORMATS.at(-1)) {
+  // Processes that start together take turns, and the later ones find nothing left to do.
+  await lock(db, 'migrations');
+  /** @param {string | undefined} name */
+  const countUpTo = (name) => FORMATS.indexOf(name ?? '') + 1;
+  const done = countUpTo(await readFormat(db, kind));
+  if (done === 0) await sql`create table migrations (name text primary key)`.execute(db);
   const dialect = { kind, uuid: kind === 'postgres' ? 'uuid' : 'text' };
-  const migrations = Object.entries(MIGRATIONS).map(([name, statements]) => [
-    name,
-    {
-      /** @param {Db} db */
-      async up(db) {
-        for (const statement of statements(dialect)) await sql.raw(statement).execute(db);
-      },
-    },
-  ]);
-  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db: writer, provider }).migrateToLatest();
-  if (error) throw error;
+  for (const [name, statements] of Object.entries(MIGRATIONS).slice(done, countUpTo(format))) {
+    for (const statement of statements(dialect)) await sql.raw(statement).execute(db);
+    await sql`insert into migrations (name) values (${name})`.execute(db);
+  }
+}
+
+/**
+ * Applies all that is missing or nothing, and first leaves a copy of a SQLite database beside it.
+ * @type {(database: Database, place: { databaseFile: string }) => Promise<void>}
+ */
+export async function migrate(database, { databaseFile }) {
+  const format = await readFormat(database.db, database.kind);
+  if (format === FORMATS.at(-1)) return;
+  if (format && database.kind === 'sqlite') {
+    const copy = databaseFile.replace(/\.sqlite$/, `.format-${format}.sqlite`);
+    await rm(copy, { force: true });
+    await snapshotSqlite(databaseFile, copy);
+  }
+  await database.transaction((db) => applyMigrations(db, database));
 }

@@ -9,7 +9,8 @@
  *   & import('./migrations/06-imports.js').Tables
  *   & import('./migrations/07-finance.js').Tables
  *   & import('./migrations/08-notifications.js').Tables
- *   & import('./migrations/09-privacy.js').Tables} Tables
+ *   & import('./migrations/09-privacy.js').Tables
+ *   & import('./migrations/10-installation.js').Tables} Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {(dialect: { kind: 'sqlite' | 'postgres', uuid: string }) => string[]} Statements
  */

@@ -5,10 +5,12 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { flush } from './flush.js';
 
 /**
  * Store a file before the row that names it is committed, and remove it after.
  * @typedef {object} FileStore
+ * @property {string} place For messages to the operator.
  * @property {(key: string, content: Buffer | Readable) => Promise<void>} put Resolves once durable.
  * @property {(key: string) => Promise<Readable | undefined>} read
  * @property {(key: string) => Promise<void>} remove
@@ -16,17 +18,18 @@ import { pipeline } from 'node:stream/promises';
 
 /**
  * Keys are ours and cannot be guessed; no part of one comes from a user.
- * @param {'logos' | 'attachments' | 'exports' | 'imports'} folder
+ * @param {'logos' | 'attachments' | 'exports' | 'imports' | 'secrets'} folder
  */
 export const newFileKey = (folder) => `${folder}/${randomBytes(20).toString('hex')}`;
 
 /** @type {(root: string) => FileStore} */
-function diskStore(root) {
+export function diskStore(root) {
   return {
+    place: root,
     async put(key, content) {
       const file = path.join(root, key);
       const partial = `${file}.partial`;
-      await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+      const madeFolder = await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
       try {
         const source = Buffer.isBuffer(content) ? [content] : content;
         await pipeline(source, createWriteStream(partial, { flush: true, mode: 0o600 }));
@@ -35,10 +38,8 @@ function diskStore(root) {
         await rm(partial, { force: true });
         throw error;
       }
-      // The new name is durable only once its folder is. Windows cannot flush a folder.
-      if (process.platform === 'win32') return;
-      const folder = await open(path.dirname(file));
-      await folder.sync().finally(() => folder.close());
+      await flush(path.dirname(file));
+      if (madeFolder) await flush(path.dirname(madeFolder));
     },
     async read(key) {
       const file = await open(path.join(root, key)).catch((error) => {
@@ -51,4 +52,8 @@ function diskStore(root) {
 }
 
 /** @type {(settings: Settings) => Promise<FileStore>} */
-export const openFileStore = async ({ dataDir }) => diskStore(path.join(dataDir, 'files'));
+export async function openFileStore({ s3, dataDir }) {
+  return s3
+    ? (await import('./s3.js')).s3Store(s3, dataDir)
+    : diskStore(path.join(dataDir, 'files'));
+}

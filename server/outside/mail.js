@@ -1,5 +1,6 @@
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { Settings } from '../settings.js' */
+import { isLoopback } from '../loopback.js';
 
 /**
  * Mail is plain text, so a name in it can never be markup.
@@ -20,6 +21,8 @@ export function smtpMailer(settings) {
     const { createTransport } = await import('nodemailer');
     return createTransport({
       url: settings.smtpUrl,
+      // A code opens an account, so it never crosses a network in clear.
+      requireTLS: !isLoopback(new URL(settings.smtpUrl).hostname),
       connectionTimeout: 10_000,
       greetingTimeout: 10_000,
       socketTimeout: 20_000,

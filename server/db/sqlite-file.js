@@ -1,0 +1,48 @@
+// What is done to a SQLite database as a file, beside the server's own connections.
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { flush } from '../outside/flush.js';
+
+/**
+ * @template T
+ * @param {string} file
+ * @param {Sqlite.Options} options
+ * @param {(connection: Sqlite.Database) => T} use
+ */
+export function withSqlite(file, options, use) {
+  const connection = new Sqlite(file, { fileMustExist: true, ...options });
+  try {
+    return use(connection);
+  } finally {
+    connection.close();
+  }
+}
+
+/**
+ * Makes a closed database one durable file, which can be read from a read-only disk.
+ * @param {string} file
+ */
+export async function sealSqlite(file) {
+  withSqlite(file, {}, (connection) => connection.pragma('journal_mode = DELETE'));
+  await flush(file);
+  await flush(path.dirname(file));
+}
+
+/**
+ * Copies the database as of one instant, without its free pages, while others write to it.
+ * @type {(file: string, copy: string) => Promise<void>}
+ */
+export async function snapshotSqlite(file, copy) {
+  withSqlite(file, {}, (connection) => connection.prepare('vacuum into ?').run(copy));
+  await sealSqlite(copy);
+}
+
+/** @param {string} file */
+export function checkSqlite(file) {
+  withSqlite(file, { readonly: true }, (connection) => {
+    const verdict = connection.pragma('integrity_check(1)', { simple: true });
+    if (verdict !== 'ok') throw new Error(`The database is damaged: ${verdict}`);
+    const orphanIn = connection.pragma('foreign_key_check', { simple: true });
+    if (orphanIn) throw new Error(`The database is damaged: ${orphanIn} refers to a missing row.`);
+  });
+}
