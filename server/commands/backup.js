@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { verifyBackup } from '../backup/manifest.js';
+import { describeTally } from '../backup/tables.js';
+import { takeBackup } from '../backup/take.js';
+import { readFormat } from '../db/migrate.js';
+import { reachDatabase } from '../db/reach.js';
+import { openFileStore } from '../outside/files.js';
+import { readSettings } from '../settings.js';
+
+/** @type {(manifest: import('../backup/manifest.js').Manifest) => string} */
+export const describeBackup = ({ createdAt, tables, files }) =>
+  `the office as of ${createdAt} (${describeTally(tables)}, files: ${Object.keys(files).length})`;
+
+/** @type {(keys: string[]) => string} */
+export const describeLostFiles = (keys) =>
+  `Files that records name, but that were not in the file store: ${keys.length}, such as ${keys[0]}.`;
+
+/** @param {string} folder */
+export async function backup(folder) {
+  const settings = readSettings(process.env);
+  if (!settings.databaseUrl && !existsSync(settings.databaseFile)) {
+    throw new Error(`DATA_DIR: there is no office in ${settings.dataDir} to back up.`);
+  }
+  if (existsSync(folder) && (await readdir(folder)).length > 0) {
+    throw new Error(`${folder} is not empty. Give each backup a folder of its own.`);
+  }
+
+  // Not migrated: a backup taken before an upgrade must suit the release that is running.
+  const database = await reachDatabase(settings);
+  if (!(await readFormat(database.db, database.kind))) {
+    throw new Error('The database is empty: there is no office to back up.');
+  }
+  const files = await openFileStore(settings);
+  // Nobody else may read what follows, whichever library writes it.
+  process.umask(0o077);
+  await mkdir(folder, { recursive: true });
+  try {
+    await takeBackup({ settings, database, files }, folder);
+  } catch (error) {
+    for (const name of await readdir(folder))
+      await rm(path.join(folder, name), { recursive: true });
+    throw new Error(`No backup was made: ${Object(error).message}`, { cause: error });
+  } finally {
+    await database.close();
+  }
+
+  const manifest = await verifyBackup(folder);
+  console.log(`Saved and verified ${describeBackup(manifest)} in ${folder}.`);
+  if (manifest.lostFiles.length > 0) {
+    throw new Error(`${describeLostFiles(manifest.lostFiles)} manifest.json lists them all.`);
+  }
+}
