@@ -16,6 +16,7 @@ import { caseRoutes } from './cases/routes.js';
 import { councilRoutes } from './councils/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { financeRoutes } from './finance/routes.js';
+import { endConnections } from './http/end-connections.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
 import { metaRoutes } from './http/meta-routes.js';
@@ -59,6 +60,7 @@ export async function buildApp(context, { logStream } = {}) {
     logger: loggerOptions(settings.logLevel, logStream),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
+    trustProxy: settings.trustedProxies ?? false,
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
   });
@@ -70,7 +72,10 @@ export async function buildApp(context, { logStream } = {}) {
   });
 
   await protect(app, context);
-  await app.register(fastifyWebsocket, { options: { maxPayload: 4096 } });
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: 4096 },
+    preClose: async () => endConnections(app),
+  });
   await app.register(fastifyMultipart);
   await app.register(fastifySwagger, {
     transform: jsonSchemaTransform,
@@ -97,14 +102,27 @@ export async function buildApp(context, { logStream } = {}) {
   return { app, routes };
 }
 
+/** @type {(app: FastifyInstance, settings: Context['settings']) => Promise<string>} */
+export async function listen(app, settings) {
+  const { host, port } = settings;
+  const url = await app.listen({ host, port }).catch(async (error) => {
+    await app.close();
+    const problem = {
+      EADDRINUSE: `PORT: ${port} is in use on ${host}. Stop what listens there, or choose another.`,
+      EACCES: `PORT: this user may not listen on ${port}. Choose one above 1023.`,
+      EADDRNOTAVAIL: `HOST: ${host} is not an address of this machine.`,
+    }[String(error.code)];
+    throw problem ? new Error(problem) : error;
+  });
+  settings.publicUrl ||= url;
+  return url;
+}
+
 /**
  * @param {Context} context
  * @param {Parameters<typeof buildApp>[1]} [options]
  */
 export async function startServer(context, options) {
-  const { settings } = context;
   const built = await buildApp(context, options);
-  const url = await built.app.listen({ host: settings.host, port: settings.port });
-  settings.publicUrl ||= url;
-  return { ...built, url };
+  return { ...built, url: await listen(built.app, context.settings) };
 }

@@ -6,6 +6,11 @@ import manifest from '../package.json' with { type: 'json' };
 const program = new Command('owm').description(manifest.description).version(manifest.version);
 
 program
+  .option('--settings <file>', 'read settings from a file of NAME=value lines')
+  .configureHelp({ showGlobalOptions: true })
+  .on('option:settings', (file) => process.loadEnvFile(file));
+
+program
   .command('demo')
   .description('run two made-up councils on this machine alone')
   .option('--reset', 'throw the demo data away and start a fresh week')
@@ -37,6 +42,27 @@ program
   .command('serve')
   .description('run the server')
   .action(async () => (await import('./commands/serve.js')).serve());
+
+program
+  .command('backup')
+  .description('save the database and the files in a new folder, even while the server runs')
+  .argument('<folder>', 'a folder that does not exist yet, or is empty')
+  .action(async (folder) => (await import('./commands/backup.js')).backup(folder));
+
+program
+  .command('restore')
+  .description('verify a backup, and put it in the database and file store of the settings')
+  .argument('<folder>', 'a folder made by `owm backup`')
+  .option('--check', 'only verify the backup')
+  .option('--force', 'set the present data aside, if there is any')
+  .action(async (folder, options) =>
+    (await import('./commands/restore.js')).restore(folder, options),
+  );
+
+program
+  .command('copy-to-postgres')
+  .description('copy the SQLite database in DATA_DIR to the empty database at DATABASE_URL')
+  .action(async () => (await import('./commands/copy-to-postgres.js')).copyToPostgres());
 
 await program.parseAsync().catch((error) => {
   console.error(`owm: ${error.message || error.code}`);

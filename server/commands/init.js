@@ -1,32 +1,29 @@
-import kebabCase from 'lodash/kebabCase.js';
 import { councilInput } from '../../domain/account-schemas.js';
 import { email, gender, name } from '../../domain/fields.js';
-import { readProblem } from '../../domain/refusals.js';
 import { audit } from '../audit/record.js';
 import { openContext } from '../context.js';
 import { createCouncil } from '../councils/councils.js';
 import { transact } from '../db/transact.js';
 import { addMember } from '../people/members.js';
 import { readSettings } from '../settings.js';
+import { refuseDemoFolder } from './data-folder.js';
+import { readOptions } from './options.js';
 
 const initOptions = councilInput.extend({ council: name, email, gender });
 
 /** @param {Record<string, string>} options */
 export async function init(options) {
-  const { data, error } = initOptions.safeParse(options);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    throw new Error(`--${kebabCase(String(path))}: ${readProblem(message).message}`);
-  }
-  const { council, name: fullName, email, gender, ...settings } = data;
-  const context = await openContext(readSettings(process.env));
+  const { council, name: fullName, email, gender, ...region } = readOptions(initOptions, options);
+  const settings = readSettings(process.env);
+  refuseDemoFolder(settings);
+  const context = await openContext(settings);
   await transact(context, async (transaction) => {
     const councils = transaction.db.selectFrom('councils').select('id');
     if (await councils.where('name', '=', council).executeTakeFirst()) {
       throw new Error(`There is already a council named "${council}".`);
     }
     const { id: councilId, roleIds } = await createCouncil(transaction, {
-      ...settings,
+      ...region,
       name: council,
     });
     const administrator = { councilId, email, fullName, gender, roleId: roleIds.administrator };

@@ -1,9 +1,28 @@
-import { startServer } from '../app.js';
+import { buildApp, listen } from '../app.js';
 import { openContext } from '../context.js';
 import { readSettings } from '../settings.js';
+import { checkSettings, hasWebApp, NO_WEB_APP, refuseProxies } from './checks.js';
+import { holdDataFolder, refuseDemoFolder } from './data-folder.js';
 import { closeOnSignal } from './shutdown.js';
 
 export async function serve() {
-  const { app } = await startServer(await openContext(readSettings(process.env)));
-  closeOnSignal(app);
+  const settings = readSettings(process.env);
+  refuseDemoFolder(settings);
+  await checkSettings(settings);
+  // Live hints cross processes only through PostgreSQL.
+  if (!settings.databaseUrl) holdDataFolder(settings);
+
+  const context = await openContext(settings);
+  const { app } = await buildApp(context);
+  if (!settings.trustedProxies) refuseProxies(app);
+
+  if (!(await context.database.db.selectFrom('councils').select('id').executeTakeFirst())) {
+    const place = settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir;
+    app.log.warn(`There is no council in ${place} yet. Run \`owm init\` with the same settings.`);
+  }
+  if (!settings.smtpUrl) app.log.warn('SMTP_URL is not set, so nobody can get a sign-in code.');
+  if (!hasWebApp(settings)) app.log.warn(NO_WEB_APP);
+
+  closeOnSignal(app, context);
+  await listen(app, settings);
 }
