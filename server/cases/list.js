@@ -102,7 +102,9 @@ async function findRows(database, actor, values, words) {
   const { db } = database;
   const { councilId, holderId } = values;
   const [firstWord, secondWord, ...moreWords] = words;
-  const keys = firstWord && (await keysIfRare(database, actor, words));
+  // A holder passes over most matches, and PostgreSQL visits each row that it passes.
+  const walkIsDear = Boolean(holderId) && !values.onSqlite;
+  const keys = firstWord && (await keysIfRare(database, actor, words, walkIsDear));
   const fromHolder =
     !keys && !!holderId && (await readTaskPastMany(db, { councilId, holderId })).length === 0;
   const plan = { ...values, firstWord, secondWord, keys, fromHolder };

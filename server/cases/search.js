@@ -6,7 +6,6 @@ import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
 import { prepare } from '../db/prepare.js';
 import { indexQuery, searchIndex } from '../db/search-index.js';
-import { caseHolder } from './access.js';
 
 const INDEXED_WORDS = 4;
 const SHORT_WORD = 3;
@@ -14,9 +13,7 @@ const SAMPLE = 300;
 
 /** From this many cases on, walking an ordered list fills a page sooner than sorting them does. */
 export const MANY = 1000;
-
-/** Someone who sees only their own cases passes over most matches, and so walks much further. */
-const MANY_WHEN_FEW_ARE_SEEN = 4 * MANY;
+const MANY_FOR_A_DEAR_WALK = 4 * MANY;
 
 /**
  * The condition under which a case (`c`) holds every word.
@@ -55,21 +52,21 @@ const countInSample = prepare(
 );
 
 const readPastMany = prepare(
-  /** @param {Db} db @param {{ onSqlite: boolean, keys: string, seesFew: boolean }} values */
-  (db, { onSqlite, keys, seesFew }) =>
+  /** @param {Db} db @param {{ onSqlite: boolean, keys: string, walkIsDear: boolean }} values */
+  (db, { onSqlite, keys, walkIsDear }) =>
     db
       .selectFrom(searchIndex[onSqlite ? 'sqlite' : 'postgres'].candidates(keys).as('c'))
       .select(sql.lit(1).as('found'))
       .limit(sql.lit(1))
-      .offset(sql.lit(seesFew ? MANY_WHEN_FEW_ARE_SEEN : MANY)),
+      .offset(sql.lit(walkIsDear ? MANY_FOR_A_DEAR_WALK : MANY)),
 );
 
 /**
  * What to ask the index for, or nothing when the words are so common that walking an ordered list
  * fills a page sooner. The answer to a search is the same either way.
- * @type {(database: Database, actor: Member, words: string[]) => Promise<string | undefined>}
+ * @type {(database: Database, actor: Member, words: string[], walkIsDear?: boolean) => Promise<string | undefined>}
  */
-export async function keysIfRare({ db, kind }, actor, words) {
+export async function keysIfRare({ db, kind }, actor, words, walkIsDear = false) {
   const onSqlite = kind === 'sqlite';
   const scope = { councilId: actor.councilId, inParties: can(actor, 'case.view_parties') };
   const telling = tellingWords(words);
@@ -78,7 +75,6 @@ export async function keysIfRare({ db, kind }, actor, words) {
     const [{ hits }] = await countInSample(db, { ...scope, onSqlite, word: telling[0] });
     if (Number(hits) > SAMPLE / 10) return undefined;
   }
-  const seesFew = Boolean(caseHolder(actor));
   const keys = indexQuery(kind, { ...scope, words: telling });
-  return (await readPastMany(db, { onSqlite, keys, seesFew })).length > 0 ? undefined : keys;
+  return (await readPastMany(db, { onSqlite, keys, walkIsDear })).length > 0 ? undefined : keys;
 }

@@ -19,7 +19,9 @@ i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
 function problemOf(error) {
   if (typeof error === 'string') return readProblem(error);
   const { code, message = '', details } = Object(error);
-  if (code) return { code: String(code), message, params: details?.params };
+  // The API starts a message with its field's name, which means nothing to people.
+  const cause = message.replace(`${details?.field}: `, '');
+  if (code) return { code: String(code), message: cause, params: details?.params };
   // A thrown error without a code is a fault of ours, and its message was not written for people.
   return readProblem(error instanceof Error ? 'unexpected' : message);
 }

@@ -120,7 +120,7 @@ test('mistakes show at their fields, and a draft survives a lost connection and 
   await screen.findByText(/at most two decimals/);
   await type('Amount due', '1250');
   await press('Save');
-  await screen.findByText(/Another case already has this reference/);
+  await screen.findByText('Another case already has this reference.');
 
   await type('Reference', '2027/0043');
   phone.goOffline();
