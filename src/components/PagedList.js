@@ -2,13 +2,17 @@
 /** @import { Empty } from './States' */
 /** @import { Selection } from './useSelection' */
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { useT } from '../i18n/translate';
-import { CheckboxRow, Row } from './Row';
+import { ListRow } from './ListRow';
+import { CheckboxRow } from './Row';
 import { EmptyState, ErrorState, Loading } from './States';
-import { space, useAppTheme } from './theme/theme';
+import { space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 import { useRefresh } from './useRefresh';
+
+/** One screenful comes first. The rest is drawn in short bursts, two screens ahead and behind. */
+const drawing = { initialNumToRender: 7, maxToRenderPerBatch: 3, updateCellsBatchingPeriod: 16, windowSize: 5 };
 
 /**
  * @template Item
@@ -36,39 +40,14 @@ import { useRefresh } from './useRefresh';
  */
 export function PagedList({ list, renderItem, onOpen, empty, header, selection, rowTestID }) {
   const t = useT();
-  const { colors } = useAppTheme();
   const isWide = useIsWide();
   const refresh = useRefresh(list.refetch);
   const { items, error } = list;
   const selecting = selection && selection.active;
   const failure = error ? <ErrorState error={error} onRetry={list.refetch} /> : null;
-  const sheet = [
-    { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-    isWide && styles.inset,
-  ];
-
-  /** @param {Item} item */
-  function row(item) {
-    if (selecting) {
-      const checked = selection.ids.includes(item.id);
-      const toggle = () => selection.toggle(item.id);
-      return (
-        <CheckboxRow checked={checked} highlighted={checked} onChange={toggle} testID={rowTestID}>
-          {renderItem(item)}
-        </CheckboxRow>
-      );
-    }
-    return (
-      <Row
-        onPress={onOpen && (() => onOpen(item))}
-        onLongPress={selection ? () => selection.toggle(item.id) : undefined}
-        trailing={null}
-        testID={rowTestID}
-      >
-        {renderItem(item)}
-      </Row>
-    );
-  }
+  const ticked = new Set(selecting ? selection.ids : []);
+  const open = useLatestCallback((/** @type {Item} */ item) => onOpen?.(item));
+  const toggle = useLatestCallback((/** @type {Item} */ { id }) => selection && selection.toggle(id));
 
   function footer() {
     if (items.length === 0) return null;
@@ -76,18 +55,23 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
     return list.hasMore && error ? <ErrorState error={error} onRetry={list.loadMore} /> : null;
   }
 
-  const allChosen = selecting && items.every((item) => selection.ids.includes(item.id));
+  const allChosen = selecting && items.every((item) => ticked.has(item.id));
   return (
     <FlatList
       testID="paged-list"
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={sheet}>
-          {index === 0 && <Divider />}
-          {row(item)}
-          <Divider />
-        </View>
+        <ListRow
+          item={item}
+          isFirst={index === 0}
+          checked={selecting ? ticked.has(item.id) : undefined}
+          onOpen={onOpen && open}
+          onToggle={selection ? toggle : undefined}
+          testID={rowTestID}
+        >
+          {renderItem(item)}
+        </ListRow>
       )}
       ListHeaderComponent={
         <>
@@ -106,8 +90,8 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
       ListEmptyComponent={failure ?? (list.isPending ? <Loading /> : <EmptyState {...empty} />)}
       ListFooterComponent={footer()}
       onEndReached={() => list.hasMore && !list.isLoadingMore && !error && list.loadMore?.()}
-      onEndReachedThreshold={1}
-      initialNumToRender={15}
+      onEndReachedThreshold={2}
+      {...drawing}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...refresh}
@@ -118,5 +102,4 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: space.lg },
   margins: { marginHorizontal: space.lg },
-  inset: { marginHorizontal: space.lg, borderLeftWidth: 1, borderRightWidth: 1 },
 });

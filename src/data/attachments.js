@@ -1,17 +1,12 @@
 /** @import { Attachment, AttachmentList } from '../../domain/attachment-schemas.js' */
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import { clearDownloads, handOverDownload } from '../device/downloads';
+import { handOverDownload } from '../device/downloads';
 import { api, authHeaders } from './api';
 import { ApiFailure } from './failure';
 import { serverUrl } from './server-address';
-import { onSignOut } from './session';
 import { useWrite } from './write';
 
 export const ATTACHMENT_QUERIES = [['attachments'], ['cases']];
-
-onSignOut(clearDownloads);
-onSignOut(() => Image.clearMemoryCache());
 
 /**
  * @param {'cases' | 'tasks'} resource

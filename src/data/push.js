@@ -4,20 +4,16 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   askPushPermission,
-  forgetPush,
   onPushTokenChange,
   pushPermission,
   pushToken,
 } from '../device/push';
 import { retrying } from './core/retrying.js';
-import { onSignOut, saveLanguage } from './session';
+import { saveLanguage } from './session';
 import { useWorkspace } from './WorkspaceProvider';
 
 const PERMISSION = ['push-permission'];
 const ASKED_ROW = 'push-asked';
-
-// Not awaited: without a network, Firebase would keep the next person from signing in.
-onSignOut(() => void forgetPush().catch(() => {}));
 
 /** Read again whenever the app comes to the front, since it can be changed in the settings. */
 export function usePushPermission() {

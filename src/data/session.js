@@ -5,9 +5,12 @@
 /** @import { StoredSession } from './stored-session' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
+import { Image } from 'expo-image';
 import { useStore } from 'zustand';
 import { deviceName } from '../device/device-name';
+import { clearDownloads } from '../device/downloads';
 import { onOtherTabWrite } from '../device/other-tabs';
+import { forgetPush } from '../device/push';
 import { eraseToken } from '../device/token-store';
 import { connect } from './connection';
 import { isOnlyHere, readEntry } from './core/outbox-entry.js';
@@ -22,20 +25,16 @@ const { getState, setState } = sessionStore;
 /** Signing in, switching and signing out each finish before the next begins. */
 const turns = new Mutex();
 
-/** @type {Set<() => unknown>} */
-const cleanUps = new Set();
+/** What must be cleared besides the cache when a sign-in ends, for whatever reason. */
+const cleanUps = [
+  // Not awaited: without a network, Firebase would keep the next person from signing in.
+  () => void forgetPush().catch(() => {}),
+  () => clearDownloads(),
+  () => Image.clearMemoryCache(),
+];
 
 export function useSession() {
   return useStore(sessionStore);
-}
-
-/**
- * Registers what a feature must clear when a sign-in ends, for whatever reason.
- * @param {() => unknown} cleanUp
- */
-export function onSignOut(cleanUp) {
-  cleanUps.add(cleanUp);
-  return () => void cleanUps.delete(cleanUp);
 }
 
 /** @param {StoredSession} session */
@@ -91,7 +90,7 @@ function end(token, endedBecause) {
     if (endedBecause !== 'expired') {
       connect({ token })({ method: 'post', url: '/auth/sign-out', data: {} }).catch(() => {});
     }
-    await Promise.allSettled([...cleanUps].map(async (cleanUp) => cleanUp()));
+    await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
   });
 }
 

@@ -1,13 +1,18 @@
+/** @import { Moment } from 'moment-timezone' */
 /** @import { Language } from '../../domain/fields.js' */
 import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 import 'moment/locale/fr';
 import { createContext, useContext } from 'react';
+import { addDays, dateAt } from '../../domain/time.js';
 import { useLanguage } from './language';
 import { wording } from './translate';
 
 // Loading a locale also makes it the default, which the rules in domain must not inherit.
 moment.locale('en');
+
+const DATE = 'D MMM YYYY';
+const TIME = 'HH:mm';
 
 /** @typedef {{ timeZone: string, currency: string }} Region */
 /** @typedef {string | number | Date} When An instant, or a `YYYY-MM-DD` day of the council. */
@@ -29,17 +34,27 @@ export function formatsFor(language, { timeZone, currency }) {
   const local = (when) => moment.tz(when, timeZone).locale(language);
   /** @param {string} pattern */
   const as = (pattern) => (/** @type {When} */ when) => local(when).format(pattern);
-  const date = as('D MMM YYYY');
-  const time = as('HH:mm');
+  const date = as(DATE);
+  const time = as(TIME);
 
-  /** @param {When} when */
-  function day(when) {
-    const now = local(Date.now());
+  /** @param {Moment} then */
+  function dayOf(then) {
+    const today = dateAt(Date.now(), timeZone);
+    const thatDay = then.format('YYYY-MM-DD');
+    if (thatDay === today) return t('common.today');
+    if (thatDay === addDays(today, 1)) return t('common.tomorrow');
+    if (thatDay === addDays(today, -1)) return t('common.yesterday');
+    return then.format(today.startsWith(String(then.year())) ? 'ddd D MMM' : DATE);
+  }
+
+  /**
+   * "Tomorrow, 09:30". A day's last minute stands for a date that was given without a time.
+   * @param {When} when
+   */
+  function due(when) {
     const then = local(when);
-    if (then.isSame(now, 'day')) return t('common.today');
-    if (then.isSame(now.clone().add(1, 'day'), 'day')) return t('common.tomorrow');
-    if (then.isSame(now.clone().subtract(1, 'day'), 'day')) return t('common.yesterday');
-    return then.isSame(now, 'year') ? then.format('ddd D MMM') : date(when);
+    const clock = then.format(TIME);
+    return clock === '23:59' ? dayOf(then) : `${dayOf(then)}, ${clock}`;
   }
 
   return {
@@ -47,7 +62,8 @@ export function formatsFor(language, { timeZone, currency }) {
     currency,
     date,
     time,
-    day,
+    /** @param {When} when */
+    day: (when) => dayOf(local(when)),
     longDate: as('dddd D MMMM'),
     month: as('MMMM YYYY'),
     shortMonth: as('MMM'),
@@ -55,11 +71,7 @@ export function formatsFor(language, { timeZone, currency }) {
     range: ({ from, to }) => (from === to ? date(from) : `${date(from)} – ${date(to)}`),
     /** @param {When} when */
     dateTime: (when) => `${date(when)}, ${time(when)}`,
-    /**
-     * "Tomorrow, 09:30". A day's last minute stands for a date that was given without a time.
-     * @param {When} when
-     */
-    due: (when) => (time(when) === '23:59' ? day(when) : `${day(when)}, ${time(when)}`),
+    due,
     /**
      * A phone whose clock is a little behind must not say "in a few seconds".
      * @param {When} when

@@ -56,11 +56,11 @@ export function SignedInNavigator() {
         <Portal.Host>
           <Stack.Navigator screenOptions={stackOptions}>
             <Stack.Screen name="Tabs">{() => <Tabs routes={routes.tabs} />}</Stack.Screen>
-            {routes.stack.map(({ name, component }) => (
+            {routes.stack.map(({ name, screen }) => (
               <Stack.Screen
                 key={name}
                 name={name}
-                component={component}
+                getComponent={screen}
                 // Another record gets its own screen, and never inherits this one's typed text.
                 getId={({ params }) => Object(params).id}
                 layout={({ children }) => <StackChrome>{children}</StackChrome>}

@@ -1,5 +1,6 @@
 /** @import { Routes } from './routeTable' */
 import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
+import { createElement } from 'react';
 import { Icon } from 'react-native-paper';
 import { ScreenChrome } from '../components/ScreenChrome';
 import { useAppTheme } from '../components/theme/theme';
@@ -37,7 +38,7 @@ export function Tabs({ routes }) {
         activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
         barStyle={{ backgroundColor: colors.surface }}
       >
-        {routes.map(({ name, component: Component, tab }) => (
+        {routes.map(({ name, screen, tab }) => (
           <Tab.Screen
             key={name}
             name={name}
@@ -51,9 +52,7 @@ export function Tabs({ routes }) {
             }}
           >
             {(/** @type {object} */ props) => (
-              <CrashBoundary>
-                <Component {...props} />
-              </CrashBoundary>
+              <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
             )}
           </Tab.Screen>
         ))}

@@ -10,15 +10,15 @@ export const casesRoutes = [
   {
     name: 'Records',
     path: 'records',
-    component: RecordsScreen,
+    screen: () => RecordsScreen,
     tab: { label: 'cases.title', icon: mdiFolderOutline, activeIcon: mdiFolder },
   },
-  { name: 'CaseDetail', path: 'cases/:id', component: CaseDetailScreen },
-  { name: 'CaseForm', path: 'case-form/:id?', component: CaseFormScreen, needs: ['case.create'] },
+  { name: 'CaseDetail', path: 'cases/:id', screen: () => CaseDetailScreen },
+  { name: 'CaseForm', path: 'case-form/:id?', screen: () => CaseFormScreen, needs: ['case.create'] },
   {
     name: 'VerifyAddresses',
     path: 'verify-addresses',
-    component: VerifyAddressesScreen,
+    screen: () => VerifyAddressesScreen,
     needs: ['case.create'],
   },
 ];

@@ -9,15 +9,15 @@ export const financeRoutes = [
   {
     name: 'Finance',
     path: 'finance',
-    component: FinanceScreen,
+    screen: () => FinanceScreen,
     needs: ['finance.view'],
     tab: { label: 'finance.title', icon: mdiChartBoxOutline, activeIcon: mdiChartBox },
   },
   {
     name: 'FinanceLines',
     path: 'finance/lines',
-    component: FinanceLinesScreen,
+    screen: () => FinanceLinesScreen,
     needs: ['finance.view'],
   },
-  { name: 'Export', path: 'export', component: ExportScreen, needs: ['data.export'] },
+  { name: 'Export', path: 'export', screen: () => ExportScreen, needs: ['data.export'] },
 ];

@@ -9,9 +9,9 @@ export const homeRoutes = [
   {
     name: 'Home',
     path: '',
-    component: HomeScreen,
+    screen: () => HomeScreen,
     tab: { label: 'home.title', icon: mdiHomeOutline, activeIcon: mdiHome },
   },
-  { name: 'CouncilPicker', path: 'councils', component: CouncilPickerScreen },
-  { name: 'NotFound', path: '*', component: NotFoundScreen },
+  { name: 'CouncilPicker', path: 'councils', screen: () => CouncilPickerScreen },
+  { name: 'NotFound', path: '*', screen: () => NotFoundScreen },
 ];

@@ -3,5 +3,5 @@ import { ImportScreen } from '../../screens/Import/ImportScreen';
 
 /** @type {AppRoute[]} */
 export const importsRoutes = [
-  { name: 'Import', path: 'import', component: ImportScreen, needs: ['case.create'] },
+  { name: 'Import', path: 'import', screen: () => ImportScreen, needs: ['case.create'] },
 ];

@@ -4,11 +4,11 @@ import { NotificationsScreen } from '../../screens/Notifications/NotificationsSc
 
 /** @type {AppRoute[]} */
 export const notificationsRoutes = [
-  { name: 'Notifications', path: 'notifications', component: NotificationsScreen },
+  { name: 'Notifications', path: 'notifications', screen: () => NotificationsScreen },
   {
     name: 'NotificationRules',
     path: 'admin/notification-rules',
-    component: NotificationRulesScreen,
+    screen: () => NotificationRulesScreen,
     needs: ['admin.roles'],
   },
 ];

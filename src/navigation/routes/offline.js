@@ -2,4 +2,4 @@
 import { UnsentScreen } from '../../screens/Unsent/UnsentScreen';
 
 /** @type {AppRoute[]} */
-export const offlineRoutes = [{ name: 'Unsent', path: 'unsent', component: UnsentScreen }];
+export const offlineRoutes = [{ name: 'Unsent', path: 'unsent', screen: () => UnsentScreen }];

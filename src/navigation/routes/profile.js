@@ -4,6 +4,6 @@ import { RequestDeletionScreen } from '../../screens/Profile/RequestDeletionScre
 
 /** @type {AppRoute[]} */
 export const profileRoutes = [
-  { name: 'Profile', path: 'profile', component: ProfileScreen },
-  { name: 'RequestDeletion', path: 'profile/deletion', component: RequestDeletionScreen },
+  { name: 'Profile', path: 'profile', screen: () => ProfileScreen },
+  { name: 'RequestDeletion', path: 'profile/deletion', screen: () => RequestDeletionScreen },
 ];

@@ -11,17 +11,17 @@ export const tasksRoutes = [
   {
     name: 'Tasks',
     path: 'tasks',
-    component: TasksScreen,
+    screen: () => TasksScreen,
     tab: { label: 'tasks.title', icon: mdiClipboardCheckOutline, activeIcon: mdiClipboardCheck },
   },
   {
     name: 'TaskForm',
     path: 'tasks/new',
-    component: TaskFormScreen,
+    screen: () => TaskFormScreen,
     needs: ['task.assign'],
     parse: { caseIds: (text) => text.split(',') },
   },
-  { name: 'TaskDetail', path: 'tasks/:id', component: TaskDetailScreen },
-  { name: 'CheckIn', path: 'tasks/:id/check-in', component: CheckInScreen },
-  { name: 'RecordVisit', path: 'tasks/:id/visit', component: RecordVisitScreen },
+  { name: 'TaskDetail', path: 'tasks/:id', screen: () => TaskDetailScreen },
+  { name: 'CheckIn', path: 'tasks/:id/check-in', screen: () => CheckInScreen },
+  { name: 'RecordVisit', path: 'tasks/:id/visit', screen: () => RecordVisitScreen },
 ];

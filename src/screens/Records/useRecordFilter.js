@@ -22,7 +22,8 @@ export function useRecordFilter() {
   function change(changes) {
     const { q, ...others } = changes;
     if ('q' in changes) setTyped(q ?? '');
-    navigation.setParams(others);
+    // Setting no parameter would still redraw every navigator.
+    if (Object.keys(others).length > 0) navigation.setParams(others);
   }
 
   return {

@@ -6,7 +6,7 @@ import {
   mdiTrayArrowDown,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { isOver } from '../../../domain/task-steps.js';
 import { IconAction } from '../../components/ActionButton';
 import { Muted } from '../../components/Muted';
@@ -21,9 +21,6 @@ import { useT } from '../../i18n/translate';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
 import { TaskFilters } from './TaskFilters';
 import { useTaskFilter } from './useTaskFilter';
-
-// A new page or a tick redraws only the rows whose task changed.
-const TaskLine = memo(TaskSummary);
 
 export function TasksScreen() {
   const t = useT();
@@ -109,7 +106,7 @@ export function TasksScreen() {
       <TaskFilters filter={filter} onChange={change} />
       <PagedList
         list={list}
-        renderItem={(task) => <TaskLine task={task} showAssignee={isOffice} columns={isWide} />}
+        renderItem={(task) => <TaskSummary task={task} showAssignee={isOffice} columns={isWide} />}
         onOpen={({ id }) => navigation.navigate('TaskDetail', { id })}
         empty={empty}
         selection={assigns && selection}
