@@ -13,10 +13,7 @@ import {
   type,
   waitFor,
 } from '../support/screens/app';
-
-const onServer = (task) => office.as('manager').ok.get(`/tasks/${task.id}`);
-const statusBecomes = (task, status) =>
-  waitFor(async () => expect((await onServer(task)).status).toBe(status));
+import { onServer, serverHas, startedTask } from '../support/screens/tasks';
 
 const rowsOn = async (area) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(area));
@@ -47,20 +44,20 @@ async function block(note) {
 }
 
 test('Acceptance check 9: a task blocked offline with a note is blocked on the server after reconnecting', async () => {
-  const task = await office.advance(await office.newTask(), ['in_progress']);
+  const task = await startedTask();
   await openOffline(task);
   await block('The gate is locked.');
   await screen.findByText('Offline · 1 change waiting');
   expect((await onServer(task)).status).toBe('in_progress');
 
   await act(async () => phone.goOnline());
-  await statusBecomes(task, 'blocked');
+  await serverHas(task, { status: 'blocked' });
   expect((await onServer(task)).events.at(-1).note).toBe('The gate is locked.');
   await waitFor(() => expect(screen.queryAllByTestId('sync-banner').length).toBe(0));
 });
 
 test('a waiting change survives a restart, and shows in the list and under Unsent work', async () => {
-  const task = await office.advance(await office.newTask(), ['in_progress']);
+  const task = await startedTask();
   await openOffline(task);
   await block('A dog in the yard.');
   await screen.findByText('Offline · 1 change waiting');
@@ -77,7 +74,7 @@ test('a waiting change survives a restart, and shows in the list and under Unsen
 });
 
 test('a change to a task that was reassigned meanwhile is listed with its reason and note', async () => {
-  const task = await office.advance(await office.newTask(), ['in_progress']);
+  const task = await startedTask();
   await openOffline(task);
   await block('The gate is locked.');
   const reassignment = { version: task.version, assigneeId: office.people.agent2.id };
@@ -127,7 +124,7 @@ test('after a 403 the cache is gone; the waiting change is hidden from a colleag
   await act(signOut);
   await setActive(true);
   await signIn('agent@demo.example');
-  await statusBecomes(task, 'in_progress');
+  await serverHas(task, { status: 'in_progress' });
   expect((await onServer(task)).events.at(-1).userId).toBe(office.people.agent.id);
 });
 
@@ -151,7 +148,7 @@ test('work recorded in one council is sent while the other is open', async () =>
   await screen.findByText('Offline · 1 change waiting');
   await act(() => chooseCouncil(office.councils.second.id));
   await act(async () => phone.goOnline());
-  await statusBecomes(task, 'in_progress');
+  await serverHas(task, { status: 'in_progress' });
 });
 
 test('when a role loses the right to see parties, their names leave the screen and the disk', async () => {
