@@ -102,7 +102,14 @@ function openPostgres(connectionString) {
   // Times and cents stay below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    // Large tables tempt PostgreSQL to spend 100 ms compiling a query that runs in one.
+    onConnect: async (client) => void (await client.query('set jit = off')),
+  });
   // A lost connection fails its own query, and the pool replaces it.
   pool.on('error', () => {});
   pool.on('connect', (client) => {

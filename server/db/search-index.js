@@ -49,8 +49,9 @@ export const searchIndex = {
   },
   postgres: {
     statements: [
+      // The cost rules out every plan but the index, and starting workers takes longer than a search.
       `create function case_search_keys(council uuid, whole text, restricted text) returns tsvector
-        language sql immutable parallel safe cost 10000 as $$
+        language sql immutable parallel restricted cost 10000 as $$
         select array_to_tsvector(array(
           select mark || encode(convert_to(substr(word, n, ${KEY_LETTERS}), 'UTF8'), 'hex')
           from (values (right(council::text, 4) || 'r', restricted),
