@@ -1,6 +1,7 @@
 /** @import { Scale } from './scale' */
 import { BarChart } from 'react-native-gifted-charts';
 import { useAppTheme } from '../theme/theme';
+import { HEADROOM } from './scale';
 
 /**
  * @typedef {object} BarsProps
@@ -9,14 +10,13 @@ import { useAppTheme } from '../theme/theme';
  * @property {number} slot The width that each bar has to itself.
  * @property {number} barWidth
  * @property {number} stepHeight
- * @property {boolean} [ruled]
  */
 
 /**
  * The drawing alone, each bar at the start of its slot. The library's own labels and touch targets cannot be read out or reached by keyboard.
  * @param {BarsProps} props
  */
-export function Bars({ values, scale, slot, barWidth, stepHeight, ruled }) {
+export function Bars({ values, scale, slot, barWidth, stepHeight }) {
   const { colors } = useAppTheme();
   return (
     <BarChart
@@ -38,11 +38,9 @@ export function Bars({ values, scale, slot, barWidth, stepHeight, ruled }) {
       barBorderTopLeftRadius={2}
       barBorderTopRightRadius={2}
       frontColor={colors.primary}
-      hideRules={!ruled}
-      xAxisThickness={ruled ? 1 : 0}
-      rulesType="solid"
-      rulesColor={colors.outlineVariant}
-      xAxisColor={colors.outline}
+      yAxisExtraHeight={HEADROOM}
+      hideRules
+      xAxisThickness={0}
       yAxisThickness={0}
       yAxisLabelWidth={0}
       hideYAxisText

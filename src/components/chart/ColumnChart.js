@@ -1,6 +1,6 @@
 /** @import { Bar } from './RowChart' */
 import range from 'lodash/range.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Muted } from '../Muted';
@@ -10,6 +10,7 @@ import { HEADROOM, scaleFor, shortNumber } from './scale';
 
 const PLOT_HEIGHT = 168;
 const AXIS_WIDTH = 34;
+const TICK_HEIGHT = 16;
 const MIN_SLOT = 24;
 const MAX_BAR_WIDTH = 36;
 const NARROW_SLOT = 40;
@@ -17,7 +18,7 @@ const NARROW_SLOT = 40;
 /** @typedef {Bar & { narrowLabel?: string, footnote?: string }} Column The footnote goes under the label. */
 
 /**
- * Upright bars beside a fixed axis. Those that do not fit scroll sideways, and each whole column is a
+ * Upright bars beside a fixed axis. Those that do not fit scroll sideways, from the last, and each whole column is a
  * button, so an empty one can be opened too.
  * @param {{ bars: Column[], testID?: string }} props
  */
@@ -25,6 +26,7 @@ export function ColumnChart({ bars, testID }) {
   const format = useFormat();
   const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const values = bars.map(({ value }) => value);
   const scale = scaleFor(values);
   const stepHeight = PLOT_HEIGHT / (scale.above + scale.below);
@@ -39,20 +41,35 @@ export function ColumnChart({ bars, testID }) {
       style={styles.row}
       onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
     >
-      <View aria-hidden style={styles.axis}>
-        {range(scale.above, -scale.below - 1).map((steps, index) => (
+      {range(scale.above, -scale.below - 1).map((steps, index) => (
+        <View
+          key={steps}
+          aria-hidden
+          style={[styles.tick, { top: HEADROOM + index * stepHeight - TICK_HEIGHT / 2 }]}
+        >
           <Muted
-            key={steps}
             variant="bodySmall"
             numberOfLines={1}
             maxFontSizeMultiplier={1}
-            style={[styles.tick, { top: HEADROOM + index * stepHeight - 10 }]}
+            style={styles.number}
           >
             {shortNumber(steps * scale.step, format.number)}
           </Muted>
-        ))}
-      </View>
-      <ScrollView horizontal persistentScrollbar>
+          <View
+            style={[
+              styles.rule,
+              { backgroundColor: steps === 0 ? colors.outline : colors.outlineVariant },
+            ]}
+          />
+        </View>
+      ))}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        persistentScrollbar
+        style={styles.columns}
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      >
         <View aria-hidden style={[styles.drawing, plot]}>
           <LazyBars
             values={values}
@@ -60,7 +77,6 @@ export function ColumnChart({ bars, testID }) {
             slot={slot}
             barWidth={barWidth}
             stepHeight={stepHeight}
-            ruled
           />
         </View>
         {bars.map(({ key, label, narrowLabel = label, footnote, description, onPress }) => (
@@ -79,7 +95,7 @@ export function ColumnChart({ bars, testID }) {
               {slot < NARROW_SLOT ? narrowLabel : label}
             </Muted>
             {footnote ? (
-              <Muted variant="labelMedium" maxFontSizeMultiplier={1.3} style={styles.footnote}>
+              <Muted variant="labelMedium" maxFontSizeMultiplier={1} style={styles.footnote}>
                 {footnote}
               </Muted>
             ) : null}
@@ -92,8 +108,17 @@ export function ColumnChart({ bars, testID }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginTop: space.md, marginBottom: space.sm, marginRight: space.xs },
-  axis: { width: AXIS_WIDTH },
-  tick: { position: 'absolute', right: 2 },
+  tick: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: TICK_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  number: { width: AXIS_WIDTH, paddingRight: 2, textAlign: 'right' },
+  rule: { flex: 1, height: 1 },
+  columns: { marginLeft: AXIS_WIDTH },
   drawing: {
     position: 'absolute',
     height: HEADROOM + PLOT_HEIGHT + 2,
@@ -102,5 +127,5 @@ const styles = StyleSheet.create({
   },
   column: { paddingTop: HEADROOM + PLOT_HEIGHT + space.sm, paddingBottom: space.xs },
   label: { textAlign: 'center', paddingHorizontal: 2 },
-  footnote: { textAlign: 'center', marginHorizontal: -space.sm, fontSize: 10, letterSpacing: 0 },
+  footnote: { textAlign: 'center', fontSize: 10, letterSpacing: 0 },
 });

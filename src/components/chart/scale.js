@@ -1,6 +1,6 @@
 const SECTIONS = 4;
 
-/** The library leaves this much room above its top rule. */
+/** The room between the top of a drawing and the top of its scale. */
 export const HEADROOM = 10;
 
 /**
