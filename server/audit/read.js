@@ -59,7 +59,9 @@ function particulars(row, actor, references) {
   const { reference = references.get(caseIdOf(row) ?? ''), ...details } = JSON.parse(row.details);
   const aboutMoney = row.action.startsWith('finance.') || details.scope === 'finance';
   const hidesMoney = aboutMoney && !can(actor, 'finance.view');
-  const readable = !hidesMoney && canReadWorkOf(actor, row.userId);
+  const seesAll = can(actor, row.action.startsWith('task.') ? 'task.view_all' : 'case.view_all');
+  const seesRecord = seesAll || row.userId === actor.id;
+  const readable = !hidesMoney && seesRecord && canReadWorkOf(actor, row.userId);
   return {
     details: hidesMoney
       ? { scope: details.scope, from: details.from, to: details.to }
