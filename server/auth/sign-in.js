@@ -1,6 +1,6 @@
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
 import { audit } from '../audit/record.js';
 import { transact } from '../db/transact.js';
 import { Refusal, refuse } from '../http/refusal.js';
@@ -11,9 +11,15 @@ import { accessDisabled } from './identify.js';
 import { startSession } from './sessions.js';
 import { checkAllowances, countAttempt } from './throttle.js';
 
-/** @type {(db: Db, email: string) => Promise<string | undefined>} */
-const findUserId = async (db, email) =>
-  (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())?.id;
+/**
+ * Holds the account, so that a change of address or a deactivation made at the same moment also
+ * ends the code or sign-in that this transaction makes.
+ * @type {(transaction: Transaction, email: string) => Promise<string | undefined>}
+ */
+async function lockAccount({ context, db }, email) {
+  const account = db.selectFrom('users').select('id').where('email', '=', email);
+  return (await context.database.forUpdate(account).executeTakeFirst())?.id;
+}
 
 // Both steps return their refusal from the transaction, so that the attempt stays counted.
 
@@ -28,7 +34,7 @@ export async function prepareCodeMail(context, { email, language }, client) {
     const probing = { unknownAddressesFromClient: client };
     // Once a client has probed too much, known addresses are refused too, or that would tell.
     await checkAllowances(transaction, { ...requests, ...probing });
-    const userId = await findUserId(transaction.db, email);
+    const userId = await lockAccount(transaction, email);
     const account = userId && (await readAccount(transaction.db, userId));
     await countAttempt(transaction, account ? requests : { ...requests, ...probing });
     if (!account) return userId ? accessDisabled() : new Refusal(404, 'no_account');
@@ -50,7 +56,7 @@ export async function signInWithCode(context, { email, code, deviceName }, clien
   const outcome = await transact(context, async (transaction) => {
     const failures = { failuresFromClient: client, failuresForAddress: email };
     await checkAllowances(transaction, failures);
-    const userId = await findUserId(transaction.db, email);
+    const userId = await lockAccount(transaction, email);
     if (!userId || !(await spendCode(transaction, userId, code))) {
       await countAttempt(transaction, failures);
       return refuse('code_invalid');

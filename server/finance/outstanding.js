@@ -36,6 +36,8 @@ async function findStale(db, caseIds, timeZone) {
     .select((eb) => ['caseId', 'at', eb.ref('toStatus').$notNull().as('status')])
     .where('caseId', 'in', caseIds)
     .where('kind', '=', 'status')
+    // A start changes nothing here, and its time can be later than that of the closing after it.
+    .where((eb) => eb('toStatus', '!=', 'in_progress').or('fromStatus', '!=', 'open'))
     .orderBy('at')
     .orderBy('id')
     .execute();

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { MINUTE } from '../../domain/time.js';
+import { changeUser } from '../../server/admin/users.js';
+import { transact } from '../../server/db/transact.js';
+import { assertRefused } from '../support/client.js';
+import { openOffice } from '../support/office.js';
+
+const office = await openOffice({ startAt: '2031-03-10T09:00:00Z' });
+after(office.close);
+const onPostgres = { skip: !process.env.TEST_DATABASE_URL && 'SQLite has one writer' };
+
+async function someoneWaitsForALock() {
+  const waiting = sql`select 1 from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await waiting.execute(office.db)).rows.length > 0;
+}
+
+test(
+  'a code asked for while the address changes does not reach the old one',
+  onPostgres,
+  async () => {
+    const { id, email, councilId } = office.people.agent;
+    const actor = { id: office.people.admin.id, councilId, permissions: ['admin.roles'] };
+    let asking;
+    await transact(office.context, async (work) => {
+      await changeUser({ ...work, actor, key: null }, id, { email: 'new@test.example' });
+      let isAnswered = false;
+      asking = office.nobody.post('/auth/request', { email }).finally(() => (isAnswered = true));
+      while (!isAnswered && !(await someoneWaitsForALock())) await setTimeout(5);
+    });
+    assertRefused(await asking, 404, 'no_account');
+    assert.deepEqual(
+      office.mails.filter(({ to }) => to === email),
+      [],
+    );
+  },
+);
+
+test('a case closed as its first task starts owes nothing, whichever read the clock first', async () => {
+  const manager = office.as('manager');
+  const task = await office.newTask({ assignee: 'agent2' });
+  office.clock.advance(2 * MINUTE);
+  await office.advance(task, ['in_progress'], 'agent2');
+  // The closing began earlier and waited for the case, or ran on a server whose clock is behind.
+  office.clock.advance(-MINUTE);
+  await manager.ok.patch(`/cases/${task.caseId}`, {
+    version: 1,
+    status: 'closed',
+    reason: 'Paid up.',
+  });
+  const report = await manager.ok.get('/finance?from=2031-03-01&to=2031-03-31');
+  assert.equal(report.outstanding, '0.00');
+});
