@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { Refusal } from '../http/refusal.js';
 import { gatherHints } from './hints.js';
 import { createHub } from './hub.js';
 import { openRelay } from './relay.js';
@@ -23,14 +24,15 @@ export function liveRoutes(api, context) {
     await relay?.close();
   });
 
-  api.get(
-    '/live',
-    {
-      websocket: true,
-      // A browser's WebSocket cannot send headers, so the token comes in the first message.
-      config: { access: 'public' },
-      schema: { summary: 'A WebSocket of hints to refetch', response: { 101: z.null() } },
+  api.route({
+    method: 'GET',
+    url: '/live',
+    // A browser's WebSocket cannot send headers, so the token comes in the first message.
+    config: { access: 'public' },
+    schema: { summary: 'A WebSocket of hints to refetch', response: { 101: z.null() } },
+    wsHandler: (socket) => serveSocket(context, hub, socket),
+    handler() {
+      throw new Refusal(426, 'upgrade_required', { message: 'Open this address as a WebSocket.' });
     },
-    (socket) => serveSocket(context, hub, socket),
-  );
+  });
 }

@@ -88,8 +88,8 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   return tasks;
 }
 
-/** @type {(work: Work, seen: { id: string, version?: number }[], assigneeId: string) => Promise<void>} */
-export async function reassignTasks(work, seen, assigneeId) {
+/** @type {(work: Work, seen: { id: string, version?: number }[], assigneeId: string, note?: string | null) => Promise<void>} */
+export async function reassignTasks(work, seen, assigneeId, note) {
   const versions = new Map(seen.map(({ id, version }) => [id, version]));
   const tasks = await takeTasks(work, [...versions.keys()]);
   if (tasks.some((task) => task.version !== versions.get(task.id))) throw conflict();
@@ -111,7 +111,7 @@ export async function reassignTasks(work, seen, assigneeId) {
     work,
     moving.map((task) => ({
       task: { ...task, assigneeId, assignee, version: task.version + 1 },
-      facts: { kind: 'assigned', assignee },
+      facts: { kind: 'assigned', assignee, note: note || null },
       previousAssigneeId: task.assigneeId,
     })),
   );

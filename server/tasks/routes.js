@@ -169,7 +169,7 @@ export function taskRoutes(api, context) {
       const clocks = readClocks(request, body, context.now());
       return write(context, request, {
         async apply(work) {
-          if (assigneeId) await reassignTasks(work, [{ id, version }], assigneeId);
+          if (assigneeId) await reassignTasks(work, [{ id, version }], assigneeId, body.note);
           if (!status) return { id };
           const result = await changeStatus(work, id, { ...body, kind: 'status', status }, clocks);
           if ('refusal' in result) return { id, refusal: result.refusal };

@@ -6,6 +6,7 @@ import { isFinished } from '../../domain/task-filter.js';
 import { audit } from '../audit/record.js';
 import { moveAddress } from '../cases/addresses.js';
 import { markPositionCorrected } from '../cases/history.js';
+import { announceCases } from '../notifications/announce.js';
 import { assertUnfinished, takeTasks } from './assign.js';
 import { loadTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
@@ -23,6 +24,7 @@ export async function correctPosition(work, id, { reason, ...point }) {
     approximate: false,
   });
   await markPositionCorrected(work, caseId, reason);
+  await announceCases(work, 'changed', [{ id: caseId, reference }]);
 
   const onCase = await loadTasks(db, actor, 't.caseId', [caseId]);
   await saveOfficeEvents(

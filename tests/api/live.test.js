@@ -176,3 +176,17 @@ test('after losing PostgreSQL, servers listen again and tell everyone to refetch
     await client.hears('notifications');
   }),
 );
+
+test('a plain request to the socket’s address is told what it needs', async () => {
+  const { status, body } = await manager.get('/live');
+  assert.deepEqual([status, body.code], [426, 'upgrade_required']);
+});
+
+test('a corrected position reaches the secretary who has the case open', async () => {
+  const task = await office.newTask();
+  const secretary = await listenAs(office.url, office.as('secretary'));
+  opened.push(secretary);
+  await topicsHeard(secretary);
+  await manager.ok.post(`/tasks/${task.id}/position`, { lat: 48, lon: 6, reason: 'At the back.' });
+  await secretary.hears('cases');
+});

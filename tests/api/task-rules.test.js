@@ -182,3 +182,10 @@ test('a visit handed to someone else needs their name and capacity', async () =>
   });
   assert.deepEqual([answer.status, answer.body.field], [422, 'recipientCapacity']);
 });
+
+test('a note sent with a reassignment stands on the timeline', async () => {
+  const { id, version } = await office.newTask();
+  const change = { version, assigneeId: office.people.agent2.id, note: 'Amina is away.' };
+  const { events } = await office.as('manager').ok.patch(`/tasks/${id}`, change);
+  assert.equal(events.at(-1).note, 'Amina is away.');
+});
