@@ -1,6 +1,6 @@
 /** @import { CaseStatus } from './case-schemas.js' */
 /** @import { Actor } from './permissions.js' */
-import { MIN_NOTE_LENGTH } from './limits.js';
+import { isLongEnough } from './limits.js';
 import { can, canSeeAmountDue } from './permissions.js';
 import { searchText } from './text.js';
 
@@ -51,6 +51,5 @@ export function statusRefusal(record, { status, reason }) {
     const archivesClosed = record.status === 'closed' && status === 'archived';
     return archivesClosed ? null : caseRefusal(record.status);
   }
-  const isExplained = (reason ?? '').trim().length >= MIN_NOTE_LENGTH;
-  return record.unfinishedTasks > 0 && !isExplained ? 'closing_needs_a_reason' : null;
+  return record.unfinishedTasks > 0 && !isLongEnough(reason) ? 'closing_needs_a_reason' : null;
 }

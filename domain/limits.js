@@ -18,4 +18,8 @@ export const LIMITS = Object.freeze({
 });
 
 export const MIN_NOTE_LENGTH = 5;
+
+/** @param {string | null | undefined} note */
+export const isLongEnough = (note) => [...(note ?? '').trim()].length >= MIN_NOTE_LENGTH;
+
 export const REFERENCE_LENGTH = Object.freeze({ min: 3, max: 30 });

@@ -5,7 +5,7 @@
 /** @import { TaskDetail, TaskEvent, TaskStatus } from './task-schemas.js' */
 import { caseRefusal } from './case-rules.js';
 import { holdsPass, judgeFix, PASS_LIFETIME } from './check-in.js';
-import { MIN_NOTE_LENGTH } from './limits.js';
+import { isLongEnough } from './limits.js';
 import { can, canSeeTask } from './permissions.js';
 import { toIso } from './time.js';
 
@@ -49,9 +49,7 @@ function statusRefusal(task, { status, note }, actor, time) {
   if (!TRANSITIONS[task.status].includes(status)) return 'transition_not_allowed';
   const ended = caseRefusal(task.caseStatus);
   if (ended) return ended;
-  if (needsNote(status) && [...(note ?? '').trim()].length < MIN_NOTE_LENGTH) {
-    return 'note_required';
-  }
+  if (needsNote(status) && !isLongEnough(note)) return 'note_required';
   if (status === 'done' && task.requiresLocation && !holdsPass(task.events, actor.id, time)) {
     return 'check_in_required';
   }

@@ -10,21 +10,19 @@ import { can } from '../../domain/permissions.js';
 import { accessDisabled } from '../auth/identify.js';
 import { forbidden } from '../http/refusal.js';
 import { write } from '../http/write.js';
+import { findActiveMember } from '../people/active-member.js';
 import { refuseChange } from './refuse.js';
 
 /** @param {Db} db @param {string} councilId */
-const selectActiveRights = (db, councilId) =>
-  db
+async function hasAdministrator(db, councilId) {
+  const rows = await db
     .selectFrom('memberships as m')
     .innerJoin('roles as r', 'r.id', 'm.roleId')
     .select('r.permissions')
     .distinct()
     .where('m.councilId', '=', councilId)
-    .where('m.active', '=', 1);
-
-/** @param {Db} db @param {string} councilId */
-async function hasAdministrator(db, councilId) {
-  const rows = await selectActiveRights(db, councilId).execute();
+    .where('m.active', '=', 1)
+    .execute();
   return rows.some((row) => administersFully({ permissions: JSON.parse(row.permissions) }));
 }
 
@@ -40,11 +38,8 @@ export const lockCouncil = ({ context, db }, councilId) =>
  * @type {(work: Work, flags: Flag[] | undefined) => Promise<Member>}
  */
 async function rereadActor({ db, actor }, flags) {
-  const row = await selectActiveRights(db, actor.councilId)
-    .where('m.userId', '=', actor.id)
-    .executeTakeFirst();
-  if (!row) throw accessDisabled();
-  const current = { ...actor, permissions: JSON.parse(row.permissions) };
+  const current = await findActiveMember(db, actor.councilId, actor.id);
+  if (!current) throw accessDisabled();
   if (flags && !flags.some((flag) => can(current, flag))) throw forbidden();
   return current;
 }

@@ -6,18 +6,13 @@ import { newId } from '../db/rows.js';
 import { forbidden, refuse } from '../http/refusal.js';
 import { enqueue } from '../jobs/queue.js';
 import { newFileKey } from '../outside/files.js';
+import { languageOf } from '../people/active-member.js';
 import { exportsOf } from './read.js';
 
 export const BUILD_JOB = 'export.build';
 
 /** Exports are built one at a time, so one person must not fill the queue. */
 const MAX_QUEUED = 10;
-
-/** @param {Work} work */
-async function languageOf({ db, actor }) {
-  const user = db.selectFrom('users').select('language').where('id', '=', actor.id);
-  return (await user.executeTakeFirstOrThrow()).language ?? actor.councilLanguage;
-}
 
 /** @type {(work: Work, input: ExportInput) => Promise<string>} */
 export async function requestExport(work, { scope, from, to, ...format }) {
@@ -29,7 +24,7 @@ export async function requestExport(work, { scope, from, to, ...format }) {
   }
 
   const id = newId();
-  const language = format.language ?? (await languageOf(work));
+  const language = format.language ?? (await languageOf(db, actor));
   await db
     .insertInto('exports')
     .values({

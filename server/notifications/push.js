@@ -10,8 +10,9 @@ import { transact } from '../db/transact.js';
 import { enqueue } from '../jobs/queue.js';
 import { backOff } from '../jobs/runner.js';
 import { openFirebase } from '../outside/push.js';
+import { findActiveMember, languageOf } from '../people/active-member.js';
 import { signedInDevices } from './devices.js';
-import { languageOf, readTargets, selectNotifications } from './read.js';
+import { readTargets, selectNotifications } from './read.js';
 import { wordNotification } from './wording.js';
 
 const JOB = 'push';
@@ -36,18 +37,12 @@ export async function enqueuePushes(transaction, notification, userIds) {
 
 /** @param {Db} db @param {z.infer<typeof pushJob>} job */
 async function findRecipient(db, { councilId, sessionId }) {
-  const row = await signedInDevices(db)
-    .innerJoin('memberships as m', 'm.userId', 's.userId')
-    .innerJoin('roles as r', 'r.id', 'm.roleId')
-    .innerJoin('councils as c', 'c.id', 'm.councilId')
-    .select(['d.pushToken', 'm.userId as id', 'm.councilId', 'r.permissions'])
-    .select(['c.timeZone', 'c.language as councilLanguage'])
+  const device = await signedInDevices(db)
+    .select(['d.pushToken', 's.userId'])
     .where('d.sessionId', '=', sessionId)
-    .where('m.councilId', '=', councilId)
-    .where('m.active', '=', 1)
-    .where('c.active', '=', 1)
     .executeTakeFirst();
-  return row && { ...row, fullName: '', permissions: JSON.parse(row.permissions) };
+  const member = device && (await findActiveMember(db, councilId, device.userId));
+  return device && member && { ...member, pushToken: device.pushToken };
 }
 
 /**

@@ -9,6 +9,7 @@ import { MAX_UNREAD_COUNT } from '../../domain/notification-schemas.js';
 import { toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';
 import { readCursor, toPage } from '../http/paging.js';
+import { languageOf } from '../people/active-member.js';
 import { readTasks } from '../tasks/read.js';
 import { wordNotification } from './wording.js';
 
@@ -43,12 +44,6 @@ export async function readTargets(db, reader, rows) {
   const tasks = await readTasks(db, reader, 't.id', idsOf('task'));
   const targets = [...cases, ...tasks.map((task) => ({ ...task, reference: task.caseReference }))];
   return new Map(targets.map((target) => [target.id, target]));
-}
-
-/** @type {(db: Db, reader: Member) => Promise<Language>} */
-export async function languageOf(db, reader) {
-  const user = db.selectFrom('users').select('language').where('id', '=', reader.id);
-  return (await user.executeTakeFirst())?.language ?? reader.councilLanguage;
 }
 
 /** @type {(db: Db, reader: Member, rows: (Row & { fullName: string | null })[], language?: Language) => Promise<Notification[]>} */
