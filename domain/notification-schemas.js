@@ -52,7 +52,9 @@ export const ruleParams = z.object({ eventType });
 export const ruleInput = z.object({ enabled: z.boolean() });
 export const ruleSchema = ruleParams.extend(ruleInput.shape);
 
-export const deviceInput = z.object({ pushToken: text(1024) });
+export const deviceInput = z.object({
+  pushToken: text(1024).regex(/^[!-~]*$/, 'not_a_push_token'),
+});
 
 /** The data of a push. Firebase carries strings only. */
 export const pushData = z.object({

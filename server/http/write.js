@@ -61,9 +61,11 @@ const keptRefusal = (code) => new Refusal(CONFLICTS.includes(code) ? 409 : 422, 
 export async function write(context, request, { apply, answer, upload }) {
   const { actor } = request;
   const key = keyOf(request);
+  // A route without a schema for its body ignores it, however it is made.
+  const body = request.routeOptions.schema?.body ? request.body : null;
   const fingerprint = createHash('sha256')
     .update(`${request.method} ${request.url} `)
-    .update(upload ?? JSON.stringify(request.body ?? null))
+    .update(upload ?? JSON.stringify(body))
     .digest('base64url')
     .slice(0, 22);
 
