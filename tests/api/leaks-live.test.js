@@ -1,16 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FLAG_SETS, FLAGS, markersIn } from '../support/every-route/markers.js';
-import { addCast, plantSide, sceneMakers, TODAY } from '../support/every-route/scene.js';
+import { openStage, plantSide, sceneMakers } from '../support/every-route/scene.js';
 import { startFirebase } from '../support/firebase.js';
 import { listenAs } from '../support/live-client.js';
-import { openOffice } from '../support/office.js';
 
 test('while an office works, pushes and sockets tell each person only what is theirs', async (t) => {
   const firebase = await startFirebase();
-  const office = await openOffice({ ...firebase, startAt: TODAY });
+  const office = await openStage(firebase);
   t.after(() => office.close().then(firebase.close));
-  await addCast(office);
 
   const bystanders = Object.values(FLAG_SETS).map((flags, index) => [`member${index}`, flags]);
   for (const [name, flags] of [...bystanders, ['leaver', FLAGS]])

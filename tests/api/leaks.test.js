@@ -3,19 +3,11 @@ import { after, test } from 'node:test';
 import { callsTo } from '../support/every-route/calls.js';
 import { FLAG_SETS, FLAGS, MARKERS, markersIn, markersOf } from '../support/every-route/markers.js';
 import { openRounds } from '../support/every-route/rounds.js';
-import {
-  addCast,
-  plantScene,
-  plantSide,
-  sceneMakers,
-  TODAY,
-} from '../support/every-route/scene.js';
+import { openStage, plantScene, plantSide, sceneMakers } from '../support/every-route/scene.js';
 import { send } from '../support/every-route/send.js';
-import { openOffice } from '../support/office.js';
 
-const office = await openOffice({ startAt: TODAY });
+const office = await openStage();
 after(() => office.close());
-await addCast(office);
 await plantScene(office, 'second');
 const scene = await plantScene(office, 'first');
 const rounds = await openRounds(office, scene);

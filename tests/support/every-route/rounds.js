@@ -76,11 +76,13 @@ export async function openRounds(office, scene) {
       if (!isOwnAccount && text.match(ID)?.some(isForeign)) fault("shows another council's id");
     }
 
+    let state;
     async function refuse(attempts, options) {
       if (attempts.length === 0) return;
-      const before = await readState(options);
+      const before = state ?? (await readState());
       for (const attempt of attempts) await make(attempt);
-      const changed = changedBetween(before, await readState(options));
+      state = await readState();
+      const changed = changedBetween(before, state, options);
       faults.push(...changed.map((name) => `refused calls changed ${name}`));
     }
 
@@ -95,7 +97,7 @@ export async function openRounds(office, scene) {
     const refused = attempts.filter(({ expected }) => !expected.includes(200));
     const isKept = ({ call }) => call.keepsRefusal && caller.person === 'reader';
     await refuse(refused.filter((attempt) => !isKept(attempt)));
-    await refuse(refused.filter(isKept), { withKeptRefusals: false });
+    await refuse(refused.filter(isKept), { keepsRefusal: true });
     for (const attempt of attempts) {
       if (!refused.includes(attempt) && !isRepeat(attempt.call, caller)) await make(attempt);
     }

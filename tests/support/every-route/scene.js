@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { transact } from '../../../server/db/transact.js';
 import { addMember } from '../../../server/people/members.js';
 import { lineBody } from '../finance.js';
+import { openOffice } from '../office.js';
 import { caseBody, DOOR } from '../records.js';
 import { caseRows, fileForm, HEADINGS, PDF_BYTES, picture, toCsv } from '../uploads.js';
 import { FLAGS, markersOf } from './markers.js';
@@ -12,8 +14,14 @@ export const PHOTO = await picture().png().toBuffer();
 export const unique = () => randomUUID().slice(0, 8);
 export const newSheet = () => toCsv([HEADINGS, ...caseRows(2, unique())]);
 
-/** Adds `reader`, who is in both councils, and in each a colleague who holds every flag. */
-export async function addCast(office) {
+/** An office with `reader`, who is in both councils, and in each a colleague. All hold every flag. */
+export async function openStage(options) {
+  // Nothing here crashes, and waiting for the disk would be most of the time.
+  process.env.PGOPTIONS = '-c synchronous_commit=off';
+  const office = await openOffice({ ...options, startAt: TODAY });
+  const { kind, writer } = office.context.database;
+  if (kind === 'sqlite') await sql`pragma synchronous = off`.execute(writer);
+
   await office.addPerson('reader', FLAGS);
   for (const council of ['first', 'second']) {
     await office.addPerson(`${council}-colleague`, FLAGS, { council });
@@ -23,6 +31,7 @@ export async function addCast(office) {
   await transact(office.context, (work) =>
     addMember(work, { councilId, roleId, email, fullName, gender: 'female' }),
   );
+  return office;
 }
 
 /** Makes marked records in a council. It needs the reader to hold every flag meanwhile. */

@@ -1,29 +1,29 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-/** What a refused status change leaves on purpose: its entry, receipt and notification. */
-const isKeptRefusal = (row) => Boolean(row.refusal) || row.eventType === 'change_not_applied';
-
-/** Answers a function that reads every table, and the list of stored files, as text by name. */
+/** Answers a function that reads the rows of every table, and the keys of the stored files. */
 export async function stateReader({ db, env }) {
   const tables = (await db.introspection.getTables())
     .map(({ name }) => name)
     // SQLite's search index follows `cases`.
     .filter((name) => !name.startsWith('case_search'));
 
-  return async function readState({ withKeptRefusals = true } = {}) {
-    const contents = tables.map(async (name) => {
-      const rows = await db.selectFrom(name).selectAll().execute();
-      return [name, withKeptRefusals ? rows : rows.filter((row) => !isKeptRefusal(row))];
-    });
+  return async function readState() {
+    const rows = tables.map(async (name) => [
+      name,
+      await db.selectFrom(name).selectAll().execute(),
+    ]);
     const stored = await readdir(path.join(env.DATA_DIR, 'files'), { recursive: true });
-    const entries = [
-      ...(await Promise.all(contents)),
-      ['files', stored.filter((key) => /\w{40}/.test(key))],
-    ];
-    return Object.fromEntries(entries.map(([name, rows]) => [name, JSON.stringify(rows)]));
+    const files = stored.filter((key) => /[0-9a-f]{40}/.test(key));
+    return { ...Object.fromEntries(await Promise.all(rows)), files };
   };
 }
 
-export const changedBetween = (before, after) =>
-  Object.keys(before).filter((name) => before[name] !== after[name]);
+/** What a refused status change leaves on purpose: its entry, receipt and notification. */
+const isKeptRefusal = (row) => Boolean(row.refusal) || row.eventType === 'change_not_applied';
+
+export function changedBetween(before, after, { keepsRefusal } = {}) {
+  const textOf = (rows) =>
+    JSON.stringify(keepsRefusal ? rows.filter((row) => !isKeptRefusal(row)) : rows);
+  return Object.keys(before).filter((name) => textOf(before[name]) !== textOf(after[name]));
+}
