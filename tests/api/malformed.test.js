@@ -43,17 +43,11 @@ for (const [index, call] of calls.entries()) {
 
     await renew();
     const mutations = mutationsOf(call, request, queryKeysOf(call));
+    const drawn = fc.sample(mutations, { seed: SEED * 1000 + index, numRuns: RUNS });
     const faults = [];
-    for (const { what, apply } of fc.sample(mutations, {
-      seed: SEED * 1000 + index,
-      numRuns: RUNS,
-    })) {
-      const { status, json, body } = await send(
-        office,
-        call,
-        { ...request, ...apply(request) },
-        READER,
-      );
+    for (const { what, apply } of drawn) {
+      const spoilt = { ...request, ...apply(request) };
+      const { status, json, body } = await send(office, call, spoilt, READER);
       if (status === 200) {
         if (isWrite) await renew();
         continue;
@@ -70,15 +64,10 @@ for (const [index, call] of calls.entries()) {
 }
 
 test('a body that its route ignores, and a token too long for an index, give no 500', async () => {
-  const answerTo = async (route, request) =>
-    (
-      await send(
-        office,
-        calls.find((call) => call.route === route),
-        request,
-        READER,
-      )
-    ).status;
+  async function answerTo(route, request) {
+    const call = calls.find((candidate) => candidate.route === route);
+    return (await send(office, call, request, READER)).status;
+  }
   const nested = { payload: DEEP_JSON, headers: { 'content-type': 'application/json' } };
   assert.equal(await answerTo('DELETE /council/logo', nested), 200);
   assert.equal(await answerTo('PUT /me/device', { body: { pushToken: dense(1024) } }), 422);

@@ -5,7 +5,7 @@
 //   colleagues          the record is the colleague's alone
 //   inBothCouncils      the record is the reader, whom the other council has too
 //   keepsRefusal        a status change by a present or former assignee: refused, it is still kept
-//   variesWith          for a slow call, the only flags that its success is repeated for
+//   variesWith          for a slow call, the flags that shape its answer
 //   download            fetches the file that the call leads to
 import { CASE_CALLS } from './case-calls.js';
 import { always } from './markers.js';
