@@ -1,6 +1,7 @@
 // Runs in its own thread, so that a large export holds up nobody's requests.
 /** @import { Progress, Sheet } from './sheet.js' */
 /** @import { Commission } from './thread.js' */
+import { constants, getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { parentPort, workerData } from 'node:worker_threads';
 import { sql } from 'kysely';
@@ -15,6 +16,11 @@ const SHEETS = {
   cases: () => import('./sheets/cases.js'),
   tasks: () => import('./sheets/tasks.js'),
 };
+
+// When cores are short, requests come first. Only Linux gives a thread a priority of its own.
+if (process.platform === 'linux') {
+  setPriority(Math.min(getPriority() + 7, constants.priority.PRIORITY_LOW));
+}
 
 /** @type {Commission} */
 const { settings, order, fileKey } = workerData;
