@@ -6,8 +6,8 @@ import { rm, writeFile } from 'node:fs/promises';
 import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
 import packageJson from '../../package.json' with { type: 'json' };
-import { openDatabase } from '../db/dialect.js';
 import { applyMigrations, readFormat } from '../db/migrate.js';
+import { reachDatabase } from '../db/reach.js';
 import { checkSqlite, sealSqlite, snapshotSqlite } from '../db/sqlite-file.js';
 import { flush } from '../outside/flush.js';
 import { copyFiles, forEachFile, listFileKeys } from './copy-files.js';
@@ -19,7 +19,7 @@ import { listTables, tally } from './tables.js';
 
 /** @type {(postgres: Database, databaseFile: string) => Promise<void>} */
 async function snapshotPostgres(postgres, databaseFile) {
-  const copy = openDatabase({ databaseFile });
+  const copy = await reachDatabase({ databaseFile });
   await postgres.db
     .transaction()
     .setIsolationLevel('repeatable read')

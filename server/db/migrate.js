@@ -29,7 +29,7 @@ const MIGRATIONS = {
 };
 
 /** A database's format is the name of the last migration that it has had. */
-export const FORMATS = Object.keys(MIGRATIONS);
+const FORMATS = Object.keys(MIGRATIONS);
 
 /**
  * @param {Db} db
