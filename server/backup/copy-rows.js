@@ -12,9 +12,9 @@ const BATCH = 500;
 async function* readBatches({ db, kind }, { name, columns }) {
   // Integers travel as text, since sums of cents can pass 2^53.
   const values = columns.map(({ name: column, type }) =>
-    type === 'integer' ? sql`cast(${sql.id(column)} as text) as ${sql.id(column)}` : sql.id(column),
+    (type === 'integer' ? sql`cast(${sql.id(column)} as text)` : sql.id(column)).as(column),
   );
-  const query = sql`select ${sql.join(values)} from ${sql.id(name)}`;
+  const query = db.selectFrom(sql.id(name).as('source')).select(values);
 
   if (kind === 'postgres') {
     await sql`declare copied cursor for ${query}`.execute(db);
@@ -24,8 +24,8 @@ async function* readBatches({ db, kind }, { name, columns }) {
     return;
   }
   const batch = [];
-  for await (const { rows } of db.getExecutor().stream(query.compile(db), BATCH)) {
-    if (batch.push(...rows) >= BATCH) yield batch.splice(0);
+  for await (const row of query.stream()) {
+    if (batch.push(row) === BATCH) yield batch.splice(0);
   }
   if (batch.length > 0) yield batch;
 }

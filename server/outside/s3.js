@@ -12,6 +12,9 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 
+// The warning is about the SDK's later versions, and this one is pinned.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
+
 /**
  * @param {NonNullable<Settings['s3']>} s3
  * @param {string} scratchFolder S3 wants a length first, so a stream waits here until it has one.
