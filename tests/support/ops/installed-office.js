@@ -1,0 +1,40 @@
+import { after } from 'node:test';
+import { startSession } from '../../../server/auth/sessions.js';
+import { openContext } from '../../../server/context.js';
+import { transact } from '../../../server/db/transact.js';
+import { createDemoPeople } from '../../../server/demo/people.js';
+import { readSettings } from '../../../server/settings.js';
+import { apiClient } from '../client.js';
+import { makeScratch } from '../scratch.js';
+
+/** The settings of an empty folder, and of an empty database if a PostgreSQL server is named. */
+export function emptyPlaces(whenDone = after) {
+  const places = [];
+  whenDone(async () => {
+    for (const place of places) await place.remove();
+  });
+  return async (postgres = '') => {
+    const place = await makeScratch(postgres);
+    places.push(place);
+    return place.env;
+  };
+}
+
+/** Opens the stored office of these settings, beside any server, for the length of `use`. */
+export async function inspect(env, use) {
+  const context = await openContext(readSettings(env));
+  return use({ ...context, db: context.database.db }).finally(context.database.close);
+}
+
+/** Stores the demo's people, signed in. `as(url, name)` is their client of the server at `url`. */
+export async function installOffice(env) {
+  const people = await inspect(env, (context) =>
+    transact(context, async (work) => {
+      const { people } = await createDemoPeople(work);
+      for (const person of Object.values(people))
+        person.token = await startSession(work, person.id);
+      return people;
+    }),
+  );
+  return { people, as: (url, name) => ({ id: people[name].id, ...apiClient(url, people[name]) }) };
+}
