@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const tabsPackage = path.join('@react-navigation', 'material-bottom-tabs');
+const webAnimation = /react-native-web.*(?:Timing|Spring|Decay)Animation\.js$/;
 
 /**
  * The file of ours that stands in for a library's import, if any. Metro and jest both ask here.
@@ -14,6 +15,9 @@ exports.swappedModule = (request, importer) => {
   // Paper draws every icon with this component, whose font alone weighs 592 KB.
   if (request.endsWith('vector-icons/MaterialCommunityIcons')) {
     return path.join(__dirname, 'src/components/PathIcon.js');
+  }
+  if (request.endsWith('/NativeAnimatedHelper') && webAnimation.test(importer)) {
+    return path.join(__dirname, 'src/components/animationDriver.js');
   }
   return undefined;
 };

@@ -9,6 +9,7 @@ import {
   shown,
   startOffice,
 } from '../support/browser.js';
+import { startFirebase } from '../support/firebase.js';
 
 test('a manager’s assignment in one window appears on the agent’s open list in another', async () => {
   const office = await startOffice();
@@ -25,6 +26,27 @@ test('a manager’s assignment in one window appears on the agent’s open list 
   await press(agent, 'Notifications, 1 unread');
   await see(agent, '1 unread');
   await assertAccessible(agent);
+});
+
+// A browser gets no push, so the tap is on the notification that the push stands for.
+test('Acceptance check 12: an administrator assigns a task, its push is sent, and a tap on the notification opens Task detail', async (context) => {
+  const firebase = await startFirebase();
+  context.after(() => firebase.close());
+  const office = await startOffice({ env: firebase.env, outside: firebase.outside });
+  await office.as('agent').ok.put('/me/device', { pushToken: 'phone-token' });
+  const { id, reference } = await office.newCase();
+  const agent = await openApp(office, 'agent');
+  const admin = await openApp(office, 'admin', { path: `/cases/${id}`, viewport: DESK });
+  await press(admin, 'New task');
+  await admin.getByRole('radio', { name: /Amina Démo/ }).click();
+  await press(admin, 'Create task');
+
+  const { token, notification, data } = await firebase.nextMessage();
+  assert.equal(token, 'phone-token');
+  await agent.getByRole('button', { name: notification.title }).click();
+  await agent.waitForURL(`/tasks/${data.targetId}`);
+  await see(agent, reference);
+  await see(agent, 'Start');
 });
 
 test('a burst of forty changes costs a watching manager a few requests', async () => {

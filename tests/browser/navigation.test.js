@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openApp, press, see, startOffice } from '../support/browser.js';
+import { DESK, openApp, press, see, startOffice } from '../support/browser.js';
 
 test("a task's address survives a reload, and the browser's Back returns to the list", async () => {
   const office = await startOffice();
@@ -35,4 +35,56 @@ test("the browser's Back asks before it throws typed text away", async () => {
   await press(page, 'Keep editing');
   assert.equal(await note.inputValue(), 'The caretaker has the key.');
   await page.waitForURL(`/tasks/${task.id}`);
+});
+
+test('at a desk the tabs keep their filters, work by keyboard, and leave a search out of the address', async () => {
+  const office = await startOffice();
+  await office.newTask();
+  const page = await openApp(office, 'manager', { path: '/tasks?type=service', viewport: DESK });
+  await page.getByRole('searchbox').fill('lefevre absent');
+  await see(page, 'No task matches');
+  await page.getByRole('tab', { name: 'Records' }).press('Enter');
+  await page.waitForURL('/records');
+  await page.getByRole('tab', { name: 'Records', selected: true }).waitFor();
+  await page.getByRole('tab', { name: 'Tasks' }).press('Space');
+  await page.waitForURL('/tasks?type=service');
+  await see(page, 'No task matches');
+});
+
+test('a link opened before sign-in is still followed after a reload', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  const page = await openApp(office, null, { path: `/tasks/${task.id}` });
+  await page.waitForURL('/sign-in');
+  await page.reload();
+  await page.getByLabel('Work e-mail').fill(office.people.agent.email);
+  await press(page, 'Send me a code');
+  await see(page, 'Check your e-mail');
+  await page.getByLabel('Sign-in code').fill(/\b\d{6}\b/.exec(office.mails[0].text)[0]);
+  await page.waitForURL(`/tasks/${task.id}`);
+  await see(page, 'Hélène Lefèvre');
+});
+
+test('sixty cases are shared out after a reload, and every one of their tasks is reassigned', async () => {
+  const office = await startOffice();
+  await Promise.all(Array.from({ length: 60 }, () => office.newCase()));
+  const page = await openApp(office, 'manager', { path: '/records', viewport: DESK });
+  await press(page, 'Select');
+  await press(page, 'Select every match');
+  await see(page, '60 selected');
+  await press(page, 'Create tasks');
+  await see(page, '60 new tasks');
+  await page.waitForURL('/tasks/new?caseIds=kept');
+  await page.reload();
+  await page.getByRole('checkbox', { name: /Amina Démo/ }).click();
+  await press(page, 'Create 60 tasks');
+
+  await press(page, 'Select tasks to reassign');
+  await press(page, 'Select every match');
+  await see(page, '60 selected');
+  await press(page, 'Reassign');
+  await page.getByRole('radio', { name: /Bruno Fictif/ }).click();
+  await press(page, 'Reassign');
+  await see(page, '60 tasks reassigned to Bruno Fictif.');
+  assert.equal((await office.as('agent2').ok.get('/tasks?limit=200')).items.length, 60);
 });

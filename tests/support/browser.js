@@ -26,7 +26,7 @@ before(async () => {
 afterEach(async () => {
   await Promise.all(browser.contexts().map((context) => context.close()));
   await Promise.all(offices.splice(0).map((office) => office.close()));
-  assert.deepEqual(loggedErrors.splice(0), [], 'The page logged errors.');
+  assert.deepEqual(loggedErrors.splice(0), [], 'The page logged errors or warnings.');
 });
 
 after(() => browser?.close());
@@ -52,7 +52,7 @@ async function signedInStorage(office, name, council) {
 /**
  * Opens the app in a browser of its own: signed in as one of `office.people`, or signed out when
  * there is no name. Other options are Playwright's for a context, such as `colorScheme`.
- * The test fails if the page logs an error.
+ * The test fails if the page logs an error or a warning.
  */
 export async function openApp(office, name, { path = '/', council, language, ...options } = {}) {
   const context = await browser.newContext({
@@ -66,7 +66,8 @@ export async function openApp(office, name, { path = '/', council, language, ...
   context.on('weberror', (thrown) => loggedErrors.push(thrown.error().stack));
   context.on('console', (message) => {
     const text = message.text();
-    if (message.type() === 'error' && !networkNoise.test(text)) loggedErrors.push(text);
+    const complains = ['error', 'warning'].includes(message.type());
+    if (complains && !networkNoise.test(text)) loggedErrors.push(text);
   });
   const page = await context.newPage();
   await page.goto(path);
