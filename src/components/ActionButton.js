@@ -1,7 +1,7 @@
-/** @import { ButtonProps } from 'react-native-paper' */
-import { StyleSheet } from 'react-native';
-import { Button, IconButton } from 'react-native-paper';
-import { touchTarget, useAppTheme } from './theme/theme';
+/** @import { StyleProp, ViewStyle } from 'react-native' */
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { radius, space, touchTarget, useAppTheme } from './theme/theme';
 
 /**
  * @typedef {object} Action
@@ -13,28 +13,55 @@ import { touchTarget, useAppTheme } from './theme/theme';
  * @property {boolean} [destructive]
  */
 
-/**
- * Paper's button at a thumb's size.
- * @param {Action & Pick<ButtonProps, 'mode' | 'style' | 'compact' | 'accessibilityLabel' | 'testID'>} props
- */
-export function ActionButton({ label, onPress, loading, destructive, mode = 'text', ...rest }) {
+/** @typedef {'text' | 'outlined' | 'contained' | 'contained-tonal'} Mode */
+
+/** @param {{ mode: Mode, destructive?: boolean, disabled?: boolean }} button */
+function useButtonColours({ mode, destructive, disabled }) {
   const { colors } = useAppTheme();
-  const danger =
-    mode === 'contained'
-      ? { buttonColor: colors.error, textColor: colors.onError }
-      : { textColor: colors.error };
+  const accent = destructive ? colors.error : colors.primary;
+  const onAccent = destructive ? colors.onError : colors.onPrimary;
+  const [ink, ground = 'transparent', edge = 'transparent'] = {
+    text: [accent],
+    outlined: [accent, undefined, colors.outline],
+    contained: [onAccent, accent],
+    'contained-tonal': [colors.onSecondaryContainer, colors.secondaryContainer],
+  }[mode];
+  if (!disabled) return { ink, ground, edge };
+  /** @param {string} colour */
+  const faded = (colour) => (colour === 'transparent' ? colour : colors.surfaceDisabled);
+  return { ink: colors.onSurfaceDisabled, ground: faded(ground), edge: faded(edge) };
+}
+
+/**
+ * A Material button at a thumb's size. Paper's own cuts its label to one line, which loses French
+ * and large text.
+ * @param {Action & { mode?: Mode, compact?: boolean, style?: StyleProp<ViewStyle>, accessibilityLabel?: string }} props
+ */
+export function ActionButton({ label, onPress, icon, loading, mode = 'text', ...props }) {
+  const { ink, ground, edge } = useButtonColours({ mode, ...props });
+  const paddingHorizontal = props.compact || mode === 'text' ? space.md : space.lg;
   return (
-    <Button
-      mode={mode}
-      loading={loading}
+    <TouchableRipple
+      role="button"
+      aria-label={props.accessibilityLabel ?? label}
+      aria-disabled={props.disabled}
+      aria-busy={loading}
+      disabled={props.disabled}
+      borderless
       onPress={() => loading || onPress()}
-      contentStyle={styles.content}
-      accessibilityLabel={label}
-      {...(destructive && danger)}
-      {...rest}
+      style={[styles.button, { backgroundColor: ground, borderColor: edge }, props.style]}
     >
-      {label}
-    </Button>
+      <View style={[styles.content, { paddingHorizontal }]}>
+        {loading ? (
+          <ActivityIndicator aria-hidden size={18} color={ink} />
+        ) : (
+          icon && <Icon source={icon} size={18} color={ink} />
+        )}
+        <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
@@ -54,6 +81,21 @@ export function IconAction({ label, onPress, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: touchTarget },
+  button: {
+    minWidth: 64,
+    maxWidth: '100%',
+    minHeight: touchTarget,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
   icon: { width: touchTarget, height: touchTarget, borderRadius: touchTarget / 2, margin: 0 },
 });

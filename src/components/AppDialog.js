@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Action } from './ActionButton' */
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Surface, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
@@ -17,6 +18,7 @@ import { radius, space, useAppTheme, widths } from './theme/theme';
  * @property {ReactNode} [header] Stays in view while the content scrolls, such as a search box.
  * @property {boolean} [rows] The content is Rows, which run from edge to edge.
  * @property {boolean} [scroll] False when the content scrolls by itself.
+ * @property {boolean} [overAnyScreen] Shows even while its own screen lies under another.
  * @property {ReactNode} [children]
  */
 
@@ -29,10 +31,19 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
   const t = useT();
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
-  if (!visible) return null;
+  // A push or a link can open another screen. The dialog then waits, with its typed text, for Back.
+  const isOnTop = useIsFocused();
+  if (!visible || !(isOnTop || content.overAnyScreen)) return null;
   const padding = content.rows ? styles.rows : styles.content;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
       <View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         onStartShouldSetResponder={() => true}
@@ -69,6 +80,12 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
     </Modal>
   );
 }
+
+/**
+ * iOS drops a modal that is presented while another is being dismissed.
+ * @param {() => void} open
+ */
+export const openAfterDialog = (open) => (Platform.OS === 'ios' ? setTimeout(open, 100) : open());
 
 const styles = StyleSheet.create({
   centre: {

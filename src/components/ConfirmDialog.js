@@ -15,6 +15,7 @@ import { Muted } from './Muted';
  * @param {boolean} [props.destructive]
  * @param {boolean} [props.loading]
  * @param {unknown} [props.error]
+ * @param {boolean} [props.overAnyScreen]
  */
 export function ConfirmDialog({ message, confirmLabel, onConfirm, error, ...props }) {
   const { destructive, loading, ...dialog } = props;
@@ -38,6 +39,7 @@ export function DiscardDialog({ visible, onDiscard, onKeep }) {
   return (
     <ConfirmDialog
       visible={visible}
+      overAnyScreen
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}

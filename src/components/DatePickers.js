@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import moment from 'moment-timezone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -93,7 +94,7 @@ export function TimePicker({ time = '09:00', onPick, onDismiss }) {
   const [hours, minutes] = time.split(':').map(Number);
   return (
     <TimePickerModal
-      visible
+      visible={useIsFocused()}
       use24HourClock
       locale={useLanguage()}
       label={t('common.time')}

@@ -52,7 +52,9 @@ export function FilterChip({ label, onPress, active, icon, accessibilityLabel })
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.chip, look]}>
-        <Text variant="labelLarge">{label}</Text>
+        <Text variant="labelLarge" style={styles.label}>
+          {label}
+        </Text>
         {icon && <Icon source={icon} size={18} color={colors.onSurfaceVariant} />}
       </View>
     </Pressable>
@@ -134,7 +136,13 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, gap: space.sm },
   chips: { flexDirection: 'row', paddingHorizontal: space.lg, columnGap: space.sm },
   wrapped: { flexWrap: 'wrap' },
-  target: { minHeight: touchTarget, justifyContent: 'center', borderRadius: radius.control },
+  target: {
+    maxWidth: '100%',
+    minHeight: touchTarget,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  label: { flexShrink: 1, paddingVertical: space.xs },
   pressed: { opacity: 0.6 },
   chip: {
     flexDirection: 'row',

@@ -43,6 +43,7 @@ export function FormDialog({ form, submitLabel, onSubmit, onDismiss, children, .
     <AppDialog
       action={{ label: submitLabel, onPress: submit, loading: isSubmitting, destructive }}
       onDismiss={isDirty ? () => setAsking(true) : onDismiss}
+      overAnyScreen={guard.isAsking}
       {...dialog}
     >
       {children}

@@ -10,6 +10,7 @@ import { mastheadTheme, space, useAppTheme } from './theme/theme';
 
 // With less room than this a word would break, so the actions move to a line of their own.
 const titleRoom = 96;
+const LONG_TITLE = 24;
 
 /**
  * @param {object} props
@@ -39,7 +40,12 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
           {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
           {leading}
           <View style={[styles.titles, { flexBasis: titleRoom * fontScale }]}>
-            <Text variant="titleLarge" role="heading" numberOfLines={2} style={styles.title}>
+            <Text
+              variant="titleLarge"
+              role="heading"
+              numberOfLines={2}
+              style={[styles.title, title.length > LONG_TITLE && styles.longTitle]}
+            >
               {title}
             </Text>
             {subtitle ? (
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   titles: { flexGrow: 1, paddingVertical: space.xs, paddingRight: space.xs },
   title: { lineHeight: 25 },
+  longTitle: { fontSize: 17, lineHeight: 21 },
   subtitle: { color: mastheadTheme.colors.onSurfaceVariant },
 });

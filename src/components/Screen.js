@@ -8,20 +8,23 @@ import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
-import { ActionButton, IconAction } from './ActionButton';
+import { ActionBar } from './ActionBar';
+import { IconAction } from './ActionButton';
+import { HardwareBack } from './HardwareBack';
 import { Masthead } from './Masthead';
-import { Muted } from './Muted';
 import { ScreenChrome } from './ScreenChrome';
 import { space, useAppTheme, widths } from './theme/theme';
-import { useIsWide } from './theme/useIsWide';
 import { useRefresh } from './useRefresh';
 
 // A browser has no pull gesture.
 const refreshesByButton = Platform.OS === 'web';
+// Any narrower, Refresh gives way to the screen's own actions: the browser can still reload.
+const ROOM_FOR_EVERY_ICON = 360;
 
 /**
  * The frame of every screen: masthead, page, main action and the private-product notice.
@@ -52,15 +55,14 @@ export function Screen({
   const t = useT();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const { width } = useWindowDimensions();
   const chrome = useContext(ScreenChrome);
   const refresh = useRefresh(props.onRefresh);
   const column = [styles.column, { maxWidth: wide ? widths.wide : widths.readable }];
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-  const hasBar = Boolean(mainAction || secondaryAction || footer);
   const bar = { backgroundColor: colors.surface, borderTopColor: colors.outlineVariant };
-  const button = isWide ? styles.wideButton : styles.button;
   const pulls = props.onRefresh && !refreshesByButton;
+  const isCrowded = Boolean(props.actions) && width < ROOM_FOR_EVERY_ICON;
 
   return (
     <KeyboardAvoidingView
@@ -75,7 +77,7 @@ export function Screen({
         column={column}
       >
         {props.actions}
-        {props.onRefresh && refreshesByButton && (
+        {props.onRefresh && refreshesByButton && !isCrowded && (
           <IconAction
             icon={mdiRefresh}
             label={t('common.refresh')}
@@ -85,6 +87,7 @@ export function Screen({
         )}
         {chrome.actions}
       </Masthead>
+      {props.onBack && <HardwareBack onPress={props.onBack} />}
       {chrome.banner}
       {scroll ? (
         <ScrollView
@@ -92,6 +95,8 @@ export function Screen({
           style={sides}
           contentContainerStyle={[column, styles.page]}
           keyboardShouldPersistTaps="handled"
+          // An iPhone's number pads have no key that closes them.
+          keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
           refreshControl={pulls ? <RefreshControl {...refresh} /> : undefined}
           // Lets a keyboard scroll a page that has nothing to focus.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
@@ -104,20 +109,9 @@ export function Screen({
       <View
         style={[sides, styles.bar, bar, { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom }]}
       >
-        {hasBar && (
-          <View style={[column, styles.footer]}>
-            {footer}
-            <View style={styles.buttons}>
-              {secondaryAction && (
-                <ActionButton mode="outlined" style={button} {...secondaryAction} />
-              )}
-              {mainAction && <ActionButton mode="contained" style={button} {...mainAction} />}
-            </View>
-          </View>
-        )}
-        <Muted variant="bodySmall" style={styles.notice} maxFontSizeMultiplier={1.5}>
-          {t('common.notice')}
-        </Muted>
+        <View style={column}>
+          <ActionBar mainAction={mainAction} secondaryAction={secondaryAction} footer={footer} />
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -128,9 +122,4 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   page: { flexGrow: 1, padding: space.lg, gap: space.lg },
   bar: { borderTopWidth: 1 },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
-  button: { flexGrow: 1 },
-  wideButton: { minWidth: 180 },
-  notice: { textAlign: 'center', paddingVertical: 6, paddingHorizontal: space.lg },
 });

@@ -26,7 +26,7 @@ export function Section({ title, action, padded, style, children }) {
           <Text variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
-          {action && <ActionButton compact {...action} />}
+          {action && <ActionButton style={styles.action} {...action} />}
         </View>
       ) : null}
       <View style={[styles.sheet, sheet, padded && styles.padded]}>
@@ -47,8 +47,10 @@ function ruled(rows) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1, paddingVertical: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  // Its words line up with the edge of the sheet.
+  action: { marginLeft: 'auto', marginRight: -space.md },
   sheet: { borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.lg },
 });

@@ -30,7 +30,7 @@ export function Segments({ label, options, value, onChange }) {
             aria-checked={checked}
             borderless
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && chosen]}
+            style={[styles.segment, options.length === 2 && styles.half, checked && chosen]}
             {...pressOnSpace(() => onChange(option.value))}
           >
             <Text
@@ -50,9 +50,11 @@ export function Segments({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.control },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: radius.control },
   segment: {
-    flex: 1,
+    // A long word takes the room that it needs instead of breaking.
+    flexGrow: 1,
+    maxWidth: '100%',
     margin: -1,
     justifyContent: 'center',
     minHeight: touchTarget,
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  half: { flexBasis: 0 },
   label: { textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { pictureOnly } from './pictureOnly';
 import { Row } from './Row';
 
 /**
@@ -11,8 +12,6 @@ import { Row } from './Row';
  * @param {boolean} [props.disabled]
  */
 export function SwitchRow({ title, description, value, onChange, disabled }) {
-  // The whole row is the control; `inert` keeps the browser's own input out of the tab order.
-  const picture = Platform.OS === 'web' ? { inert: true } : {};
   return (
     <Row
       role="switch"
@@ -23,7 +22,7 @@ export function SwitchRow({ title, description, value, onChange, disabled }) {
       disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden style={styles.picture} {...picture}>
+        <View {...pictureOnly} style={styles.picture}>
           <Switch value={value} />
         </View>
       }

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
     marginTop: space.xs,
   },
-  end: { marginLeft: 'auto' },
+  end: { marginLeft: 'auto', maxWidth: '100%' },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   major: { flex: 4 },
   minor: { flex: 3 },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -19,6 +19,8 @@ const useMessage = create(() => ({
  * @param {MessageAction} [action]
  */
 export function showMessage(text, action) {
+  // A phone's keyboard would cover the message.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   useMessage.setState(({ id }) => ({ id: id + 1, text, action }));
 }
 

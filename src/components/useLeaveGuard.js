@@ -28,6 +28,7 @@ export function useLeaveGuard(unsaved, onDiscard) {
   }
 
   return {
+    isAsking: held !== null,
     dialog: (
       <DiscardDialog visible={held !== null} onDiscard={discard} onKeep={() => setHeld(null)} />
     ),

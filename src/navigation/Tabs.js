@@ -1,6 +1,7 @@
 /** @import { Routes } from './routeTable' */
 import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
 import { createElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { ScreenChrome } from '../components/ScreenChrome';
 import { useAppTheme } from '../components/theme/theme';
@@ -10,11 +11,11 @@ import { CrashBoundary } from './CrashBoundary';
 import { ProfileButton } from './ProfileButton';
 import { NotificationBell } from './slots/live';
 import { SyncBanner } from './slots/offline';
+import { TabRail } from './TabRail';
 
 const Tab = createMaterialBottomTabNavigator();
 
-const chrome = {
-  aboveTabs: true,
+const besideRail = {
   banner: <SyncBanner />,
   actions: (
     <>
@@ -24,39 +25,48 @@ const chrome = {
   ),
 };
 
+const aboveBar = { ...besideRail, aboveTabs: true };
+
 /** @param {{ routes: Routes['tabs'] }} props */
 export function Tabs({ routes }) {
   const t = useT();
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   return (
-    <ScreenChrome value={chrome}>
-      <Tab.Navigator
-        compact={isWide}
-        activeColor={colors.onSurface}
-        inactiveColor={colors.onSurfaceVariant}
-        activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
-        barStyle={{ backgroundColor: colors.surface }}
-      >
-        {routes.map(({ name, screen, tab }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            options={{
-              title: t(tab.label),
-              tabBarAccessibilityLabel: t(tab.label),
-              tabBarTestID: `tab-${name}`,
-              tabBarIcon: (
-                /** @type {{ focused: boolean, color: string }} */ { focused, color },
-              ) => <Icon source={focused ? tab.activeIcon : tab.icon} size={24} color={color} />,
-            }}
-          >
-            {(/** @type {object} */ props) => (
-              <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
-            )}
-          </Tab.Screen>
-        ))}
-      </Tab.Navigator>
+    <ScreenChrome value={isWide ? besideRail : aboveBar}>
+      <View style={styles.row}>
+        {isWide && <TabRail routes={routes} />}
+        <Tab.Navigator
+          activeColor={colors.onSurface}
+          inactiveColor={colors.onSurfaceVariant}
+          activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
+          barStyle={isWide ? styles.hidden : { backgroundColor: colors.surface }}
+        >
+          {routes.map(({ name, screen, tab }) => (
+            <Tab.Screen
+              key={name}
+              name={name}
+              options={{
+                title: t(tab.label),
+                tabBarAccessibilityLabel: t(tab.label),
+                tabBarTestID: `tab-${name}`,
+                tabBarIcon: (
+                  /** @type {{ focused: boolean, color: string }} */ { focused, color },
+                ) => <Icon source={focused ? tab.activeIcon : tab.icon} size={24} color={color} />,
+              }}
+            >
+              {(/** @type {object} */ props) => (
+                <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
+              )}
+            </Tab.Screen>
+          ))}
+        </Tab.Navigator>
+      </View>
     </ScreenChrome>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  hidden: { display: 'none' },
+});

@@ -7,6 +7,7 @@ import {
   mdiMagnifyPlusOutline,
   mdiTrayArrowDown,
 } from '@mdi/js';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
@@ -30,8 +31,15 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
   const [zoomedKey, setZoomedKey] = useState('');
   const { key, name, caption, picture, uri, onDownload } = photos[index];
   const zoomed = zoomedKey === key;
+  if (!useIsFocused()) return null;
   return (
-    <Modal statusBarTranslucent aria-label={name} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={name}
+      onRequestClose={onClose}
+    >
       <ThemeProvider theme={darkTheme}>
         <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]} testID="viewer">
           <View style={styles.bar}>

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Muted } from '../Muted';
+import { pictureOnly } from '../pictureOnly';
 import { space, useAppTheme } from '../theme/theme';
 import { LazyBars } from './LazyBars';
 import { HEADROOM, scaleFor, shortNumber } from './scale';
@@ -70,7 +71,7 @@ export function ColumnChart({ bars, testID }) {
         style={styles.columns}
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
-        <View aria-hidden style={[styles.drawing, plot]}>
+        <View {...pictureOnly} style={[styles.drawing, plot]}>
           <LazyBars
             values={values}
             scale={scale}

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
 import { ActionButton } from '../ActionButton';
+import { pictureOnly } from '../pictureOnly';
 import { space, useAppTheme } from '../theme/theme';
 import { LazyBars } from './LazyBars';
 import { HEADROOM, scaleFor } from './scale';
@@ -53,7 +54,7 @@ export function RowChart({ bars, testID }) {
     >
       <View>
         {width > 0 && (
-          <View aria-hidden style={[styles.drawing, drawing]}>
+          <View {...pictureOnly} style={[styles.drawing, drawing]}>
             <LazyBars
               values={shown.map(({ value }) => value)}
               scale={scale}

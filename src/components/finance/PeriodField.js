@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { PERIOD_PRESETS } from '../../../domain/periods.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { openAfterDialog } from '../AppDialog';
 import { ChoiceDialog } from '../ChoiceDialog';
 import { DateRangePicker } from '../DatePickers';
 import { FieldFrame } from '../form/FieldFrame';
@@ -45,7 +46,9 @@ export function PeriodField({ value, onChange, error, hint }) {
         options={[...choices, { value: null, label: t('finance.period.custom') }]}
         value={chosen?.value ?? null}
         onChoose={(preset) =>
-          preset ? onChange(PERIOD_PRESETS[preset](today)) : setOpen('calendar')
+          preset
+            ? onChange(PERIOD_PRESETS[preset](today))
+            : openAfterDialog(() => setOpen('calendar'))
         }
         onDismiss={close}
       />

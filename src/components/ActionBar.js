@@ -1,0 +1,63 @@
+/** @import { ReactNode } from 'react' */
+/** @import { Action } from './ActionButton' */
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../i18n/translate';
+import { ActionButton } from './ActionButton';
+import { Muted } from './Muted';
+import { space } from './theme/theme';
+import { useIsWide } from './theme/useIsWide';
+
+/**
+ * The foot of a screen: its buttons and the private-product notice, on one line where there is room.
+ * @param {object} props
+ * @param {Action | false | null} [props.mainAction]
+ * @param {Action | false | null} [props.secondaryAction]
+ * @param {ReactNode} [props.footer]
+ */
+export function ActionBar({ mainAction, secondaryAction, footer }) {
+  const t = useT();
+  const isWide = useIsWide();
+  const hasButtons = Boolean(mainAction || secondaryAction);
+  const inLine = isWide && hasButtons;
+  const button = isWide ? styles.wideButton : styles.button;
+  return (
+    <View style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
+      {footer}
+      <View style={inLine && styles.line}>
+        {hasButtons && (
+          <View style={styles.buttons}>
+            {secondaryAction && (
+              <ActionButton mode="outlined" compact={!isWide} style={button} {...secondaryAction} />
+            )}
+            {mainAction && (
+              <ActionButton mode="contained" compact={!isWide} style={button} {...mainAction} />
+            )}
+          </View>
+        )}
+        <Muted
+          variant="bodySmall"
+          style={inLine ? styles.noticeBeside : styles.notice}
+          maxFontSizeMultiplier={1.5}
+        >
+          {t('common.notice')}
+        </Muted>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, gap: space.sm },
+  filled: { paddingTop: space.sm },
+  line: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingBottom: space.sm,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  button: { flexGrow: 1 },
+  wideButton: { minWidth: 160 },
+  notice: { textAlign: 'center', paddingVertical: 6 },
+  noticeBeside: { flex: 1 },
+});

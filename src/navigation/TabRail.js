@@ -1,0 +1,83 @@
+/** @import { Routes } from './routeTable' */
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  useNavigationState,
+} from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pressOnSpace } from '../components/pressOnSpace';
+import { ProductMark } from '../components/ProductMark';
+import { mastheadTheme, radius, space, useAppTheme } from '../components/theme/theme';
+import { useT } from '../i18n/translate';
+import { navigationRef } from './navigationRef';
+
+const { onSurface, onSurfaceVariant, brass } = mastheadTheme.colors;
+
+/**
+ * Merging keeps the filters that the tab was left with.
+ * @param {string} name
+ */
+const openTab = (name) => navigationRef.dispatch(CommonActions.navigate(name, {}, { merge: true }));
+
+/**
+ * The tabs of a wide screen, where width is plentiful and height is not.
+ * @param {{ routes: Routes['tabs'] }} props
+ */
+export function TabRail({ routes }) {
+  const t = useT();
+  const { masthead } = useAppTheme().colors;
+  const { top, left } = useSafeAreaInsets();
+  const current =
+    useNavigationState((stack) => getFocusedRouteNameFromRoute(stack.routes[0])) ?? routes[0].name;
+
+  return (
+    <View style={{ backgroundColor: masthead, paddingTop: top, paddingLeft: left }}>
+      <View style={styles.mark}>
+        <ProductMark size={40} />
+      </View>
+      <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
+        {routes.map(({ name, tab }) => {
+          const selected = name === current;
+          return (
+            <TouchableRipple
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              theme={mastheadTheme}
+              borderless
+              onPress={() => openTab(name)}
+              style={styles.tab}
+              {...pressOnSpace(() => openTab(name))}
+            >
+              <View style={styles.content}>
+                <View style={[styles.pill, selected && { backgroundColor: brass }]}>
+                  <Icon
+                    source={selected ? tab.activeIcon : tab.icon}
+                    size={24}
+                    color={selected ? masthead : onSurfaceVariant}
+                  />
+                </View>
+                <Text
+                  variant="labelMedium"
+                  style={{ color: selected ? onSurface : onSurfaceVariant }}
+                >
+                  {t(tab.label)}
+                </Text>
+              </View>
+            </TouchableRipple>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { height: 60, alignItems: 'center', justifyContent: 'center' },
+  tabs: { padding: space.sm, gap: space.xs },
+  tab: { borderRadius: radius.control },
+  content: { alignItems: 'center', padding: space.sm, gap: space.xs },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: space.lg },
+});
