@@ -1,13 +1,9 @@
 /** @import { CaseDetail } from '../../domain/case-detail.js' */
 /** @import { Case, CaseEdits, CaseFilter, CasePatch } from '../../domain/case-schemas.js' */
-/** @import { Page } from './queries' */
-import { useMutation } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { useCallback, useMemo } from 'react';
 import { caseMatcher, compareCases } from '../../domain/case-filter.js';
-import { isCaseActive } from '../../domain/case-rules.js';
-import { LIMITS } from '../../domain/limits.js';
 import { fold } from '../../domain/text.js';
 import { useCouncil } from './actor';
 import { api } from './api';
@@ -44,27 +40,6 @@ export function useCourts() {
     [data, records],
   );
 }
-
-/**
- * The ids of every match that can take a task, loaded or not, up to what one bulk action takes.
- * @param {CaseFilter} filter
- */
-async function fetchAssignableIds(filter) {
-  const ids = [];
-  let cursor = null;
-  let read = 0;
-  do {
-    const params = { ...filter, limit: LIMITS.pageSize };
-    /** @type {Page<Case>} */
-    const page = await api.get('/cases', { params: { ...params, cursor } });
-    ids.push(...page.items.filter(({ status }) => isCaseActive(status)).map(({ id }) => id));
-    read += page.items.length;
-    cursor = page.next;
-  } while (cursor && read < LIMITS.bulk);
-  return { ids: uniq(ids), complete: !cursor };
-}
-
-export const useAllMatches = () => useMutation({ mutationFn: fetchAssignableIds });
 
 const afterSaving = {
   invalidates: [['cases'], ['tasks'], ['finance']],

@@ -1,4 +1,5 @@
 /** @import { Language } from '../../domain/fields.js' */
+import cloneDeepWith from 'lodash/cloneDeepWith.js';
 import mapValues from 'lodash/mapValues.js';
 import * as admin from './text/admin';
 import * as attachments from './text/attachments';
@@ -50,4 +51,12 @@ function textIn(language) {
   return { ...byFeature, errors };
 }
 
-export const catalogue = { en: textIn('en'), fr: textIn('fr') };
+/**
+ * French sets a space before some marks and inside its quotes, and a line must not break there.
+ * @param {unknown} text
+ */
+const withFixedSpaces = (text) =>
+  typeof text === 'string' ? text.replace(/ ([:;?!»])|(«) /g, '$2\u00a0$1') : undefined;
+
+/** @type {Record<Language, ReturnType<typeof textIn>>} */
+export const catalogue = { en: textIn('en'), fr: cloneDeepWith(textIn('fr'), withFixedSpaces) };

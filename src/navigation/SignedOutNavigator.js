@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect } from 'react';
 import { CouncilPickerScreen } from '../screens/CouncilPickerScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
-import { SIGN_IN_PATH, useHeldLinks } from './links';
+import { keepUntilSignIn, SIGN_IN_PATH, useHeldLinks } from './links';
 import { stackOptions, useContainerProps } from './useContainerProps';
 
 const Stack = createStackNavigator();
@@ -22,6 +23,11 @@ function SignInFromLink() {
 /** @param {{ choosingCouncil: boolean }} props */
 export function SignedOutNavigator({ choosingCouncil }) {
   const name = choosingCouncil ? 'CouncilPicker' : 'SignIn';
+  const path = useHeldLinks((held) => held.path);
+  useEffect(() => {
+    if (path) keepUntilSignIn(path);
+  }, [path]);
+
   return (
     <NavigationContainer
       linking={linking}

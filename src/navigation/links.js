@@ -1,8 +1,11 @@
 /** @import { LinkingOptions, ParamListBase } from '@react-navigation/native' */
 /** @import { AppRoute, Routes } from './routeTable' */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
+import { MINUTE } from '../../domain/time.js';
+import { readRow, removeRows, tryToWrite } from '../data/core/storage.js';
 import { navigationRef } from './navigationRef';
 
 /** @typedef {LinkingOptions<ParamListBase>} AppLinking */
@@ -18,7 +21,21 @@ const anyPrefix = /^(?:owm:\/\/|https?:\/\/[^/?#]*)\/?/;
  */
 const nothingHeld = /** @type {HeldLinks} */ ({ mail: null, path: null });
 export const useHeldLinks = create(() => nothingHeld);
-export const releaseHeldLinks = () => useHeldLinks.setState(nothingHeld);
+
+// Someone who waits for a code may reload the page, or open the mail's link in another tab.
+const WAITING_ROW = 'link-awaiting-sign-in';
+const WAITS_FOR = 15 * MINUTE;
+
+/** @param {string} path */
+export function keepUntilSignIn(path) {
+  const row = JSON.stringify({ path, until: Date.now() + WAITS_FOR });
+  return tryToWrite(AsyncStorage, [[WAITING_ROW, row]]);
+}
+
+export function releaseHeldLinks() {
+  useHeldLinks.setState(nothingHeld);
+  return removeRows(AsyncStorage, [WAITING_ROW]);
+}
 
 /**
  * Keeps the leading slash, without which a browser takes the path as relative to the current one.
@@ -43,8 +60,13 @@ function hold(url) {
 }
 
 export async function holdOpeningLink() {
-  releaseHeldLinks();
+  useHeldLinks.setState(nothingHeld);
   hold(await Linking.getInitialURL());
+  const { path } = useHeldLinks.getState();
+  // Whoever is about to pick a council does not want the picker again afterwards.
+  if (path && path !== '/councils') return;
+  const kept = await readRow(AsyncStorage, WAITING_ROW);
+  useHeldLinks.setState({ path: kept?.until > Date.now() ? kept.path : null });
 }
 
 /** Holds the links that arrive while the signed-in navigator is not there to follow them. */
@@ -57,7 +79,9 @@ export function holdLaterLinks() {
 
 /** @param {AppRoute[]} routes */
 const pathsOf = (routes) =>
-  Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
+  Object.fromEntries(
+    routes.map(({ name, path, parse, stringify }) => [name, { path, parse, stringify }]),
+  );
 
 /**
  * @param {Routes} routes
@@ -82,7 +106,5 @@ export function linkingFor({ tabs, stack }) {
  */
 export function openingState({ config }) {
   const { path } = useHeldLinks.getState();
-  // Whoever has just picked a council does not want the picker again.
-  const wanted = path === '/councils' ? '/' : path;
-  return getStateFromPath(wanted ?? '/', config) ?? getStateFromPath('/', config);
+  return getStateFromPath(path ?? '/', config) ?? getStateFromPath('/', config);
 }

@@ -3,7 +3,6 @@
 /** @import { TextKey } from '../i18n/catalogue' */
 import { can } from '../../domain/permissions.js';
 import { adminRoutes } from './routes/admin';
-import { attachmentsRoutes } from './routes/attachments';
 import { casesRoutes } from './routes/cases';
 import { financeRoutes } from './routes/finance';
 import { homeRoutes } from './routes/home';
@@ -23,6 +22,7 @@ import { tasksRoutes } from './routes/tasks';
  * @property {Flag[]} [needs] Any one of these flags opens it.
  * @property {{ label: TextKey, icon: string, activeIcon: string }} [tab]
  * @property {Record<string, (text: string) => unknown>} [parse] For parameters that are not text.
+ * @property {Record<string, () => string>} [stringify] For those that do not belong in an address.
  */
 
 /** Tabs stand in this order. */
@@ -32,7 +32,6 @@ const allRoutes = [
   ...casesRoutes,
   ...financeRoutes,
   ...adminRoutes,
-  ...attachmentsRoutes,
   ...importsRoutes,
   ...notificationsRoutes,
   ...offlineRoutes,

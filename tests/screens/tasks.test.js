@@ -53,7 +53,7 @@ test('search and filters narrow the list, and a count on Home replaces them', as
   await press(new RegExp(`^${reference}`));
   await listBecomes([seizure]);
   await press(`Remove the filter: ${reference}`);
-  await type('Search reference, name or address', 'benali zoe');
+  await type('Reference, name or address', 'benali zoe');
   await waitFor(() => expect(screen.getByTestId('paged-list').props.data).toHaveLength(1));
   await screen.findByLabelText('Clear the search');
 

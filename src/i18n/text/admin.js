@@ -3,7 +3,6 @@ import { LOGO_MEGABYTES } from '../../../domain/admin-schemas.js';
 
 export const en = {
   tab: 'Admin',
-  title: 'Administration',
   people: 'People',
   councilLabel: 'Council',
   role: 'Role',
@@ -83,7 +82,6 @@ export const en = {
 /** @type {typeof en} */
 export const fr = {
   tab: 'Admin',
-  title: 'Administration',
   people: 'Personnes',
   councilLabel: 'Conseil',
   role: 'Rôle',

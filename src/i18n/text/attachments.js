@@ -62,7 +62,7 @@ export const fr = {
   open: 'Ouvrir {{name}}',
   removeNamed: 'Retirer {{name}}',
   sending: 'Envoi de {{name}}',
-  waiting: 'En attente',
+  waiting: 'Pas encore envoyé',
   failed: 'Non envoyé',
   notAttached: '{{name}} n’a pas été joint',
   delete: {

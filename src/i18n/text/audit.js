@@ -129,7 +129,7 @@ export const fr = {
       position_corrected: 'Position corrigée',
       location_lifted: 'Obligation de pointer levée',
     },
-    finance: { line_added: 'Écriture ajoutée', line_reversed: 'Écriture contre-passée' },
+    finance: { line_added: 'Écriture ajoutée', line_reversed: 'Écriture extournée' },
   },
   errors: {},
 };

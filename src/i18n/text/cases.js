@@ -27,8 +27,6 @@ export const en = {
   filter: { status: 'Status', addressToVerify: 'Address to verify', withoutTask: 'No task yet' },
   bulk: {
     createTasks: 'Create tasks',
-    selectAll: 'Select every match',
-    newestOnly: 'Only the newest {{limit}} matches were considered.',
   },
   field: {
     reference: 'Reference',
@@ -137,8 +135,6 @@ export const fr = {
   filter: { status: 'Statut', addressToVerify: 'Adresse à vérifier', withoutTask: 'Sans tâche' },
   bulk: {
     createTasks: 'Créer les tâches',
-    selectAll: 'Tous les résultats',
-    newestOnly: 'Seuls les {{limit}} résultats les plus récents ont été pris en compte.',
   },
   field: {
     reference: 'Référence',

@@ -81,9 +81,8 @@ export const en = {
     correctEffect:
       'This moves the address for every unfinished task of the case. Their agents must check in again.',
     fromCheck: 'Failed check-in by {{name}}',
-    fromHere: 'Where I am now',
     coordinates: 'Coordinates',
-    coordinatesHint: 'Choose above, or paste latitude and longitude: 48.6921, 6.1844',
+    coordinatesHint: 'Latitude, then longitude, as a maps app copies them: 48.6921, 6.1844',
     moves: 'Moves the address by {{distance}}.',
     showOnMap: 'Show on a map',
     corrected: 'Position corrected.',
@@ -105,7 +104,6 @@ export const en = {
     location_timeout:
       'No position after 20 seconds. Step outside or near a window, then try again.',
     location_unavailable: 'This device could not find its position. Try again.',
-    location_inaccurate: `Your position is simulated, or not accurate to ${MAX_ACCURACY_M} m. Try again, or paste coordinates.`,
     coordinates_invalid:
       'Give latitude then longitude in decimal degrees, such as 48.6921, 6.1844.',
   },
@@ -119,9 +117,9 @@ export const fr = {
     lastFailed: 'Le dernier pointage a échoué',
     distance: 'À {{distance}} de l’adresse',
     accuracy: 'à {{distance}} près',
-    voided: 'L’adresse a été déplacée depuis\u00a0: ce pointage ne compte plus.',
+    voided: 'L’adresse a été déplacée depuis : ce pointage ne compte plus.',
     held: 'Pointé à {{distance}} de l’adresse',
-    heldUntil: 'Fin de validité\u00a0: {{time}}.',
+    heldUntil: 'Fin de validité : {{time}}.',
     noPosition:
       'Le pointage demande la position de l’adresse. Un responsable peut la fixer, ou lever l’obligation.',
     failure: {
@@ -169,8 +167,8 @@ export const fr = {
     next: 'Statut après la visite',
     keep: 'Inchangé',
     checkInFirst: 'Pointez pour pouvoir terminer la tâche.',
-    linked: 'Liée au pointage\u00a0: {{time}}',
-    linkedFailed: 'Liée au pointage échoué\u00a0: {{time}}',
+    linked: 'Liée au pointage : {{time}}',
+    linkedFailed: 'Liée au pointage échoué : {{time}}',
     save: {
       keep: 'Enregistrer la visite',
       in_progress: 'Enregistrer et commencer',
@@ -179,12 +177,12 @@ export const fr = {
     },
     saved: 'Visite enregistrée.',
     outOfSight:
-      'Cette tâche ne vous est plus visible. Enregistrez quand même votre visite\u00a0: elle sera conservée.',
+      'Cette tâche ne vous est plus visible. Enregistrez quand même votre visite : elle sera conservée.',
     draft: 'Vous avez une visite en cours de saisie',
     continueDraft: 'La reprendre',
     restored: 'Repris de votre brouillon.',
-    discard: 'Abandonner le brouillon',
-    draftNotKept: 'Le stockage est plein\u00a0: ce brouillon sera perdu si l’application se ferme.',
+    discard: 'Supprimer le brouillon',
+    draftNotKept: 'Le stockage est plein : ce brouillon sera perdu si l’application se ferme.',
   },
   waysOut: {
     title: 'Si le pointage est impossible',
@@ -193,10 +191,8 @@ export const fr = {
     correctEffect:
       'L’adresse est déplacée pour toutes les tâches non achevées du dossier. Il faudra y pointer de nouveau.',
     fromCheck: 'Pointage échoué de {{name}}',
-    fromHere: 'Là où je suis',
     coordinates: 'Coordonnées',
-    coordinatesHint:
-      'Choisissez ci-dessus, ou collez la latitude et la longitude\u00a0: 48.6921, 6.1844',
+    coordinatesHint: 'La latitude puis la longitude, copiées depuis un plan : 48.6921, 6.1844',
     moves: 'Déplace l’adresse de {{distance}}.',
     showOnMap: 'Voir sur un plan',
     corrected: 'Position corrigée.',
@@ -218,7 +214,6 @@ export const fr = {
     location_timeout:
       'Aucune position après 20 secondes. Sortez ou approchez-vous d’une fenêtre, puis réessayez.',
     location_unavailable: 'Cet appareil n’a pas trouvé sa position. Réessayez.',
-    location_inaccurate: `Votre position est simulée, ou n’est pas connue à ${MAX_ACCURACY_M} m près. Réessayez, ou collez des coordonnées.`,
     coordinates_invalid:
       'Indiquez la latitude puis la longitude en degrés décimaux, par exemple 48.6921, 6.1844.',
   },

@@ -1,6 +1,5 @@
 export const en = {
   title: 'Home',
-  whoseTasks: 'Whose tasks',
   counts: { open: 'Open', overdue: 'Overdue', today: 'Due today' },
   next: 'Next tasks',
   seeAllTasks: 'See all tasks',
@@ -12,7 +11,6 @@ export const en = {
 /** @type {typeof en} */
 export const fr = {
   title: 'Accueil',
-  whoseTasks: 'Tâches affichées',
   counts: { open: 'À faire', overdue: 'En retard', today: 'Aujourd’hui' },
   next: 'Prochaines tâches',
   seeAllTasks: 'Toutes les tâches',

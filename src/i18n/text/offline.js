@@ -60,10 +60,10 @@ export const fr = {
   waitingHint: 'Enregistré sur cet appareil. L’envoi se fera dès que le serveur sera joignable.',
   notApplied: 'Non appliqué',
   kind: {
-    status: 'Statut\u00a0: {{status}}',
+    status: 'Statut : {{status}}',
     note: 'Note',
     check_in: 'Pointage',
-    visit: 'Visite\u00a0: {{outcome}}',
+    visit: 'Visite : {{outcome}}',
     photo: 'Photo',
   },
   showMore: { one: 'Afficher {{count}} autre', other: 'Afficher {{count}} autres' },
@@ -71,9 +71,8 @@ export const fr = {
   dismiss: 'Masquer',
   delete: 'Supprimer',
   confirmDelete: {
-    title: 'Supprimer définitivement\u00a0?',
-    message:
-      'Le serveur n’a pas accepté cet élément\u00a0: cet appareil en détient la seule copie.',
+    title: 'Supprimer définitivement ?',
+    message: 'Le serveur n’a pas accepté cet élément : cet appareil en détient la seule copie.',
   },
   errors: {
     photo_missing: 'La photo n’est plus sur cet appareil.',

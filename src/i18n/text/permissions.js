@@ -68,7 +68,7 @@ export const fr = {
       name: 'Voir tous les dossiers',
       hint: 'Sans ce droit, seulement ceux que l’on a créés ou sur lesquels on a une tâche.',
     },
-    create: { name: 'Créer et modifier des dossiers', hint: 'Y compris importer un tableur.' },
+    create: { name: 'Créer et modifier des dossiers', hint: 'Y compris importer un tableau.' },
     view_parties: {
       name: 'Voir l’identité des parties',
       hint: 'Noms des créanciers et des débiteurs, montant dû, notes et fichiers des collègues.',
@@ -81,7 +81,7 @@ export const fr = {
     },
     edit: {
       name: 'Saisir des écritures',
-      hint: 'Ajouter et contre-passer des honoraires, des frais et des encaissements.',
+      hint: 'Ajouter et extourner des honoraires, des frais et des encaissements.',
     },
   },
   data: {

@@ -6,7 +6,7 @@ export const en = {
   ...fieldWork.en,
   title: 'Tasks',
   task: 'Task',
-  search: 'Search reference, name or address',
+  search: 'Reference, name or address',
   whose: 'Whose tasks',
   status: 'Status',
   type: 'Type',
@@ -58,8 +58,6 @@ export const en = {
   detail: {
     openMap: 'Open in maps: {{address}}',
     noMapsApp: 'No maps app could be opened.',
-    unverified: 'Not verified',
-    approximate: 'Street only',
     timeline: 'Timeline',
     shortened: 'Older entries need a connection.',
     addNote: 'Add note',
@@ -172,13 +170,11 @@ export const fr = {
   reassign: {
     title: { one: 'Réattribuer la tâche', other: 'Réattribuer {{count}} tâches' },
     done: { one: 'Réattribuée à {{name}}.', other: '{{count}} tâches réattribuées à {{name}}.' },
-    reloaded: 'Rien n’a été réattribué. L’affichage est à jour\u00a0: vérifiez-le, puis réessayez.',
+    reloaded: 'Rien n’a été réattribué. L’affichage est à jour : vérifiez-le, puis réessayez.',
   },
   detail: {
-    openMap: 'Ouvrir dans le plan\u00a0: {{address}}',
+    openMap: 'Ouvrir dans le plan : {{address}}',
     noMapsApp: 'Aucune application de plan n’a pu s’ouvrir.',
-    unverified: 'Non vérifiée',
-    approximate: 'Rue seulement',
     timeline: 'Historique',
     shortened: 'Les entrées plus anciennes demandent une connexion.',
     addNote: 'Ajouter une note',
@@ -186,8 +182,7 @@ export const fr = {
     blockWhy: `Indiquez ce qui fait obstacle, en ${MIN_NOTE_LENGTH} caractères au moins.`,
     cancelWhy: 'Une tâche annulée ne peut pas être rouverte. Indiquez le motif.',
     keepTask: 'Garder la tâche',
-    notApplied:
-      'Votre passage à «\u00a0{{status}}\u00a0» n’a pas été appliqué. La tâche a été rechargée.',
+    notApplied: 'Votre passage à « {{status}} » n’a pas été appliqué. La tâche a été rechargée.',
     notKept: 'Une de vos saisies n’a pas été acceptée. Elle reste sur cet appareil.',
     gone: 'Cette tâche n’est plus visible',
     goneHint: 'Elle a peut-être été réattribuée. Ce que vous y avez saisi est conservé.',
@@ -196,11 +191,11 @@ export const fr = {
   event: {
     assigned: 'Attribuée à {{name}}',
     reassigned: 'Réattribuée à {{name}}',
-    status: 'Statut\u00a0: {{status}}',
-    notApplied: 'Non appliqué\u00a0: {{status}}',
-    because: 'Motif\u00a0: {{reason}}',
+    status: 'Statut : {{status}}',
+    notApplied: 'Non appliqué : {{status}}',
+    because: 'Motif : {{reason}}',
     note: 'Note',
-    visit: 'Visite\u00a0: {{outcome}}',
+    visit: 'Visite : {{outcome}}',
     position_corrected: 'Position de l’adresse corrigée',
     location_lifted: 'Obligation de pointer levée',
     timeUnconfirmed: 'Heure non confirmée',
@@ -222,9 +217,9 @@ export const fr = {
         '{{count}} adresses ne sont pas vérifiées. Personne ne peut y pointer tant qu’elles n’ont pas de position.',
     },
     approximate: {
-      one: 'Une adresse est approximative\u00a0: sa position est celle de la rue. Un pointage à la porte peut échouer.',
+      one: 'Une adresse est approximative : sa position est celle de la rue. Un pointage à la porte peut échouer.',
       other:
-        '{{count}} adresses sont approximatives\u00a0: leur position est celle de la rue. Un pointage à la porte peut échouer.',
+        '{{count}} adresses sont approximatives : leur position est celle de la rue. Un pointage à la porte peut échouer.',
     },
     leftOut: {
       one: '{{count}} dossier est clos ou inaccessible, et ne reçoit pas de tâche.',

@@ -1,6 +1,6 @@
 export const en = {
   new: 'New user',
-  search: 'Search by name, e-mail or role',
+  search: 'Name, e-mail or role',
   nobody: 'Nobody matches',
   only: { active: 'Active accounts', deactivated: 'Deactivated accounts' },
   status: {

@@ -12,6 +12,9 @@ export const tasksRoutes = [
     name: 'Tasks',
     path: 'tasks',
     screen: () => TasksScreen,
+    // The search may be a party's name, which has no place in a browser's history. React Navigation
+    // leaves out a parameter that reads "undefined".
+    stringify: { q: () => 'undefined' },
     tab: { label: 'tasks.title', icon: mdiClipboardCheckOutline, activeIcon: mdiClipboardCheck },
   },
   {
@@ -19,7 +22,9 @@ export const tasksRoutes = [
     path: 'tasks/new',
     screen: () => TaskFormScreen,
     needs: ['task.assign'],
-    parse: { caseIds: (text) => text.split(',') },
+    // Hundreds of ids are more than an address can carry, so the screen keeps them on the device.
+    stringify: { caseIds: () => 'kept' },
+    parse: { caseIds: (text) => (text === 'kept' ? [] : text.split(',')) },
   },
   { name: 'TaskDetail', path: 'tasks/:id', screen: () => TaskDetailScreen },
   { name: 'CheckIn', path: 'tasks/:id/check-in', screen: () => CheckInScreen },

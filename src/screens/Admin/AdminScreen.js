@@ -39,7 +39,7 @@ export function AdminScreen() {
 
   return (
     <Screen
-      title={t('admin.title')}
+      title={t('admin.tab')}
       subtitle={council.name}
       onRefresh={() => invalidate([['deletion-requests']])}
     >

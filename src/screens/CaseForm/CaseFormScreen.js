@@ -3,8 +3,9 @@
 /** @import { DraftStore } from './useCaseForm' */
 import { mdiArchiveOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Callout } from '../../components/Callout';
+import { DiscardDialog } from '../../components/ConfirmDialog';
 import { showMessage } from '../../components/messages';
 import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, Loading } from '../../components/States';
@@ -77,10 +78,13 @@ function Editor({ title, record, drafts, opensAtAddress }) {
   });
   useEffect(() => navigation.addListener('beforeRemove', () => onLeaving()), [navigation]);
 
-  const discard = {
-    label: t('cases.form.discardDraft'),
-    onPress: () => Promise.all([startAgain(), !record && pending.discard()]),
-  };
+  const [isDiscarding, setDiscarding] = useState(false);
+  const discard = { label: t('cases.form.discardDraft'), onPress: () => setDiscarding(true) };
+
+  function discardDraft() {
+    setDiscarding(false);
+    return Promise.all([startAgain(), !record && pending.discard()]);
+  }
 
   return (
     <Screen
@@ -106,6 +110,11 @@ function Editor({ title, record, drafts, opensAtAddress }) {
       ) : (
         <PendingFiles pending={pending} beforeCamera={keepDraft} />
       )}
+      <DiscardDialog
+        visible={isDiscarding}
+        onDiscard={discardDraft}
+        onKeep={() => setDiscarding(false)}
+      />
       {guard.dialog}
     </Screen>
   );

@@ -1,7 +1,8 @@
+/** @import { Scope } from '../../components/ScopeSwitch' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScopeSwitch } from '../../components/ScopeSwitch';
 import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useNow } from '../../components/useNow';
@@ -13,8 +14,6 @@ import { Letterhead } from './Letterhead';
 import { NextTasks } from './NextTasks';
 import { RecentNotifications } from './RecentNotifications';
 import { TaskCounts } from './TaskCounts';
-
-/** @typedef {'mine' | 'office'} Scope */
 
 export function HomeScreen() {
   const t = useT();
@@ -38,15 +37,7 @@ export function HomeScreen() {
         </View>
         {seesOffice && (
           <View style={isWide && styles.minor}>
-            <Segments
-              label={t('home.whoseTasks')}
-              options={[
-                { value: 'mine', label: t('common.mine') },
-                { value: 'office', label: t('common.office') },
-              ]}
-              value={scope}
-              onChange={setChosen}
-            />
+            <ScopeSwitch value={scope} onChange={setChosen} />
           </View>
         )}
       </View>

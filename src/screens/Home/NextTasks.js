@@ -1,4 +1,4 @@
-/** @import { Scope } from './HomeScreen' */
+/** @import { Scope } from '../../components/ScopeSwitch' */
 import { mdiCheckAll } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';

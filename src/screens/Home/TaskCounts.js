@@ -1,4 +1,4 @@
-/** @import { Scope } from './HomeScreen' */
+/** @import { Scope } from '../../components/ScopeSwitch' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
@@ -57,6 +57,12 @@ export function TaskCounts({ scope }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  count: { flex: 1, paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.xs },
+  count: {
+    flexGrow: 1,
+    minWidth: '30%',
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
   figure: { lineHeight: 40 },
 });

@@ -1,9 +1,8 @@
 /** @import { Fix, Point } from '../../../domain/check-in.js' */
 /** @import { TaskView } from '../../data/core/task-view.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
-import { mdiCrosshairsGps, mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
+import { mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
 import { useForm, useWatch } from 'react-hook-form';
-import { ActivityIndicator } from 'react-native-paper';
 import { distanceM, judgeFix, positionOf } from '../../../domain/check-in.js';
 import { coordinates, readCoordinates, writeCoordinates } from '../../../domain/coordinates.js';
 import { liftLocationInput } from '../../../domain/task-inputs.js';
@@ -18,7 +17,6 @@ import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useCorrectPosition } from '../../data/task-management';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { LocationProblem, useLocator } from '../CheckIn/useLocator';
 import { useOpenMap } from './useOpenMap';
 
 const SHOWN_CHECKS = 3;
@@ -48,13 +46,14 @@ export function PositionDialog({ task, onDismiss }) {
   const format = useFormat();
   const { distance, figures } = useCheckWords();
   const openMap = useOpenMap();
-  const locator = useLocator();
+
   const correct = useCorrectPosition();
   const form = useForm({
     resolver: zodResolver(positionForm),
     defaultValues: { coordinates: '', reason: '' },
   });
   const { control } = form;
+  const checks = usableChecks(task);
   const from = positionOf(task.address);
   const to = readCoordinates(useWatch({ control, name: 'coordinates' }));
 
@@ -64,13 +63,6 @@ export function PositionDialog({ task, onDismiss }) {
       shouldDirty: true,
       shouldValidate: true,
     });
-
-  async function fillFromHere() {
-    const fix = await locator.locate();
-    if (!fix) return;
-    if (isReliable(fix)) fill(fix);
-    else form.setError('coordinates', { message: 'location_inaccurate' });
-  }
 
   /** @param {{ coordinates: Point, reason: string }} values */
   async function save({ coordinates: point, reason }) {
@@ -87,28 +79,20 @@ export function PositionDialog({ task, onDismiss }) {
       onDismiss={onDismiss}
     >
       <Muted>{t('tasks.waysOut.correctEffect')}</Muted>
-      <Section>
-        {usableChecks(task).map(({ id, user, at, check, point }) => (
-          <Row
-            key={id}
-            icon={mdiMapMarkerRemoveOutline}
-            title={t('tasks.waysOut.fromCheck', { name: format.person(user) })}
-            description={`${format.dateTime(at)} · ${figures(check)}`}
-            trailing={null}
-            onPress={() => fill(point)}
-          />
-        ))}
-        <Row
-          icon={mdiCrosshairsGps}
-          title={t('tasks.waysOut.fromHere')}
-          disabled={locator.isLocating}
-          trailing={
-            locator.isLocating && <ActivityIndicator aria-label={t('tasks.checkIn.locating')} />
-          }
-          onPress={fillFromHere}
-        />
-      </Section>
-      <LocationProblem problem={locator.problem} />
+      {checks.length > 0 && (
+        <Section>
+          {checks.map(({ id, user, at, check, point }) => (
+            <Row
+              key={id}
+              icon={mdiMapMarkerRemoveOutline}
+              title={t('tasks.waysOut.fromCheck', { name: format.person(user) })}
+              description={`${format.dateTime(at)} · ${figures(check)}`}
+              trailing={null}
+              onPress={() => fill(point)}
+            />
+          ))}
+        </Section>
+      )}
       <TextField
         control={control}
         name="coordinates"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { positionOf } from '../../../domain/check-in.js';
 import { isFinished } from '../../../domain/task-filter.js';
+import { AddressChip } from '../../components/cases/AddressChip';
 import { Muted } from '../../components/Muted';
 import { Restricted } from '../../components/Restricted';
 import { DetailRow, Row } from '../../components/Row';
@@ -36,8 +37,7 @@ function AddressRow({ task: { address, requiresLocation, status } }) {
         {requiresLocation && !isFinished(status) && (
           <StatusChip tone="neutral" label={t('tasks.form.requiresLocation')} />
         )}
-        {!address.verified && <StatusChip tone="warning" label={t('tasks.detail.unverified')} />}
-        {address.approximate && <StatusChip tone="warning" label={t('tasks.detail.approximate')} />}
+        {(!address.verified || address.approximate) && <AddressChip address={address} />}
       </View>
     </DetailRow>
   );

@@ -6,13 +6,15 @@ import { EmptyState, QueryState } from '../../components/States';
 import { useChosenCases } from '../../data/chosen-cases';
 import { useT } from '../../i18n/translate';
 import { AssignmentForm } from './AssignmentForm';
+import { useKeptCaseIds } from './useKeptCaseIds';
 
 /** @param {{ route: { params?: { caseId?: string, caseIds?: string[] } } }} props */
 export function TaskFormScreen({ route }) {
   const t = useT();
   const navigation = useNavigation();
-  const { caseId, caseIds = caseId ? [caseId] : [] } = route.params ?? {};
-  const ids = [...new Set(caseIds)];
+  const { caseId, caseIds } = route.params ?? {};
+  const kept = useKeptCaseIds(caseIds);
+  const ids = caseId ? [caseId] : [...new Set(kept)];
   const query = useChosenCases(ids);
   const cases = query.data?.filter(({ status }) => isCaseActive(status)) ?? [];
   if (cases.length > 0) return <AssignmentForm cases={cases} leftOut={ids.length - cases.length} />;
@@ -20,7 +22,7 @@ export function TaskFormScreen({ route }) {
   const openRecords = () => navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
   return (
     <Screen title={t('tasks.form.title', { count: ids.length || 1 })}>
-      <QueryState query={query}>
+      <QueryState query={{ ...query, data: kept ? query.data : undefined }}>
         {() => (
           <EmptyState
             icon={mdiFolderSearchOutline}

@@ -4,10 +4,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DUE_FILTERS } from '../../../domain/task-inputs.js';
 import { TASK_STATUSES, TASK_TYPES } from '../../../domain/task-schemas.js';
+import { openAfterDialog } from '../../components/AppDialog';
 import { DateRangePicker } from '../../components/DatePickers';
 import { FilterBar, FilterMenu } from '../../components/Filters';
+import { ScopeSwitch } from '../../components/ScopeSwitch';
 import { SearchBox } from '../../components/SearchBox';
-import { Segments } from '../../components/Segments';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useCan } from '../../data/actor';
@@ -35,7 +36,7 @@ function DueFilter({ filter: { due, dueFrom, dueTo }, onChange }) {
         value={range ? 'range' : due}
         onChange={(value) =>
           value === 'range'
-            ? setPicking(true)
+            ? openAfterDialog(() => setPicking(true))
             : onChange({ due: value, dueFrom: undefined, dueTo: undefined })
         }
       />
@@ -83,12 +84,7 @@ export function TaskFilters({ filter, onChange }) {
     <View style={[styles.search, isWide && styles.sideBySide]}>
       {seesOffice && (
         <View style={isWide && styles.scope}>
-          <Segments
-            label={t('tasks.whose')}
-            options={[
-              { value: 'mine', label: t('common.mine') },
-              { value: 'office', label: t('common.office') },
-            ]}
+          <ScopeSwitch
             value={filter.scope}
             onChange={(scope) => onChange({ scope, assigneeId: undefined })}
           />

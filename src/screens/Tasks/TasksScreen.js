@@ -1,3 +1,4 @@
+/** @import { Task } from '../../../domain/task-schemas.js' */
 import {
   mdiAccountArrowRightOutline,
   mdiCheckboxMultipleMarkedOutline,
@@ -6,6 +7,7 @@ import {
   mdiTrayArrowDown,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
 import { isOver } from '../../../domain/task-steps.js';
 import { IconAction } from '../../components/ActionButton';
@@ -18,6 +20,7 @@ import { useSelection } from '../../components/useSelection';
 import { useCan } from '../../data/actor';
 import { useTasks } from '../../data/tasks';
 import { useT } from '../../i18n/translate';
+import { useSelectionBar } from '../useSelectionBar';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
 import { TaskFilters } from './TaskFilters';
 import { useTaskFilter } from './useTaskFilter';
@@ -33,9 +36,19 @@ export function TasksScreen() {
   const selection = useSelection();
   const [reassigning, setReassigning] = useState(/** @type {'open' | 'conflict' | null} */ (null));
 
+  const { bar, matches, reloadMatches } = useSelectionBar(selection, {
+    path: '/tasks',
+    filter,
+    hasMore: list.hasMore,
+    qualifies: (/** @type {Task} */ task) => !isOver(task),
+  });
+
   const isOffice = filter.scope === 'office';
   const ticked = new Set(selection.ids);
-  const selected = list.items.filter(({ id }) => ticked.has(id));
+  const selected = uniqBy(
+    [...list.items, ...matches].filter(({ id }) => ticked.has(id)),
+    'id',
+  );
   const movable = selected.filter((task) => !isOver(task));
   const leftOut = selected.length - movable.length;
 
@@ -77,16 +90,17 @@ export function TasksScreen() {
   );
 
   const whileSelecting = selection.active && {
+    ...bar,
     title: t('common.selected', { count: selected.length }),
     actions: null,
-    secondaryAction: { label: t('common.cancel'), onPress: stopSelecting },
+    onBack: stopSelecting,
     mainAction: {
       label: t('tasks.step.reassign'),
       icon: mdiAccountArrowRightOutline,
       disabled: movable.length === 0,
       onPress: () => setReassigning('open'),
     },
-    footer: (
+    footer: (reassigning === 'conflict' || leftOut > 0) && (
       <>
         {reassigning === 'conflict' && <ReassignConflict />}
         {leftOut > 0 && <Muted>{t('tasks.finishedLeftOut', { count: leftOut })}</Muted>}
@@ -117,7 +131,10 @@ export function TasksScreen() {
           tasks={movable}
           onDismiss={() => setReassigning(null)}
           onReassigned={stopSelecting}
-          onConflict={() => setReassigning('conflict')}
+          onConflict={() => {
+            setReassigning('conflict');
+            reloadMatches();
+          }}
         />
       )}
     </Screen>

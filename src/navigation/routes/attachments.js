@@ -1,4 +1,0 @@
-/** @import { AppRoute } from '../routeTable' */
-
-/** @type {AppRoute[]} */
-export const attachmentsRoutes = [];
