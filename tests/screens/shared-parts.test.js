@@ -113,7 +113,7 @@ test("a time picked for a summer day is the council's summer time", async () => 
       </>
     );
   }
-  show(<Form />);
+  showOverList(Form);
   await press('Time, End of day');
   await press('Apply');
   await press('Save');
