@@ -22,6 +22,7 @@ import { loggerOptions, logRequests } from './http/logging.js';
 import { metaRoutes } from './http/meta-routes.js';
 import { protect } from './http/protection.js';
 import { enforceSchemas } from './http/schemas.js';
+import { refuseUnreadable } from './http/unreadable-request.js';
 import { serveWebApp } from './http/web-app.js';
 import { importRoutes } from './imports/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
@@ -63,6 +64,9 @@ export async function buildApp(context, { logStream } = {}) {
     trustProxy: settings.trustedProxies ?? false,
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
+    // A request that a proxy has already sent here is served, not refused, while the server stops.
+    return503OnClosing: false,
   });
   app.setErrorHandler(sendError);
   app.addHook('onReady', async () => context.jobs.start(context, app.log));
@@ -74,6 +78,8 @@ export async function buildApp(context, { logStream } = {}) {
   await protect(app, context);
   await app.register(fastifyWebsocket, {
     options: { maxPayload: 4096 },
+    // Anyone can send a bad frame, so it is no error of ours to log.
+    errorHandler: (_error, socket) => socket.terminate(),
     preClose: async () => endConnections(app),
   });
   await app.register(fastifyMultipart);

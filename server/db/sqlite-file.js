@@ -7,12 +7,12 @@ import { flush } from '../outside/flush.js';
  * @template T
  * @param {string} file
  * @param {Sqlite.Options} options
- * @param {(connection: Sqlite.Database) => T} use
+ * @param {(connection: Sqlite.Database) => T} work
  */
-export function withSqlite(file, options, use) {
+export function withSqlite(file, options, work) {
   const connection = new Sqlite(file, { fileMustExist: true, ...options });
   try {
-    return use(connection);
+    return work(connection);
   } finally {
     connection.close();
   }

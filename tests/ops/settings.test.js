@@ -76,6 +76,7 @@ test('a trial server says what it lacks, and keeps its port, its folder and prox
   assert.deepEqual(await nobody.ok.get('/health'), { ok: true });
   const headers = { 'x-forwarded-for': '203.0.113.7' };
   assertRefused(await nobody.get('/health', { headers }), 503, 'proxy_not_set');
+  assertRefused(await nobody.get(`/health?${'a'.repeat(20_000)}`), 431, 'too_large');
 
   const PORT = new URL(server.url).port;
   await owmRefuses(['serve'], { ...(await emptyPlace()), PORT }, /PORT: \d+ is in use/);

@@ -20,10 +20,10 @@ export function emptyPlaces(whenDone = after) {
   };
 }
 
-/** Opens the stored office of these settings, beside any server, for the length of `use`. */
-export async function inspect(env, use) {
+/** Opens the stored office of these settings, beside any server, for the length of `work`. */
+export async function inspect(env, work) {
   const context = await openContext(readSettings(env));
-  return use({ ...context, db: context.database.db }).finally(context.database.close);
+  return work({ ...context, db: context.database.db }).finally(context.database.close);
 }
 
 /** Stores the demo's people, signed in. `as(url, name)` is their client of the server at `url`. */
