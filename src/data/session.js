@@ -15,6 +15,7 @@ import { eraseToken } from '../device/token-store';
 import { connect } from './connection';
 import { isOnlyHere, readEntry } from './core/outbox-entry.js';
 import { rowsUnder } from './core/storage.js';
+import { endOnServer } from './ended-sign-ins';
 import { isFailure } from './failure';
 import { NO_SESSION, sessionStore } from './session-store';
 import { SESSION_ROW, eraseSession, readSession, writeSession } from './stored-session';
@@ -87,9 +88,7 @@ function end(token, endedBecause) {
     } finally {
       setState({ ...NO_SESSION, status: 'signedOut', endedBecause });
     }
-    if (endedBecause !== 'expired') {
-      connect({ token })({ method: 'post', url: '/auth/sign-out', data: {} }).catch(() => {});
-    }
+    if (endedBecause !== 'expired') await endOnServer(token);
     await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
   });
 }

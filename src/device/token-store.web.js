@@ -13,3 +13,13 @@ export async function saveToken(token) {
 export async function eraseToken() {
   window.localStorage.removeItem(KEY);
 }
+
+// In memory only: the next person at this browser could read a stored one and use it.
+let endedTokens = /** @type {string[]} */ ([]);
+
+export const readEndedTokens = async () => endedTokens;
+
+/** @param {string[]} tokens */
+export async function saveEndedTokens(tokens) {
+  endedTokens = tokens;
+}

@@ -8,6 +8,7 @@ import { MessageHost } from '../components/messages';
 import { Loading } from '../components/States';
 import { fontFiles } from '../components/theme/headingFont';
 import { darkTheme, lightTheme } from '../components/theme/theme';
+import { startEndingOnServer } from '../data/ended-sign-ins';
 import { restoreSession, useSession } from '../data/session';
 import { WorkspaceProvider } from '../data/WorkspaceProvider';
 import { restoreLanguage, useLanguage } from '../i18n/language';
@@ -23,6 +24,7 @@ function CurrentNavigator() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [restored, setRestored] = useState(false);
   usePushTaps();
+  useEffect(() => startEndingOnServer(), []);
 
   useEffect(() => {
     Promise.allSettled([restoreLanguage(), holdOpeningLink(), restoreSession()]).then(() =>

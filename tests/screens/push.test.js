@@ -2,7 +2,16 @@ import { push } from '../support/screens/push-stand-ins';
 import { act } from '@testing-library/react-native';
 import { signOut } from '../../src/data/session';
 import { startFirebase, startPushingServer } from '../support/firebase';
-import { office, press, renderApp, screen, type, waitFor } from '../support/screens/app';
+import {
+  office,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  screen,
+  type,
+  waitFor,
+} from '../support/screens/app';
 
 let firebase;
 let sender;
@@ -101,6 +110,20 @@ test('the phone registers once alerts are turned on, follows a new token, and le
   await act(signOut);
   await registered(null);
   expect(push.token).toBeNull();
+});
+
+test('a sign-out without signal ends the sign-in and its pushes once the signal is back, even after a restart', async () => {
+  await renderApp('agent');
+  await registered('phone-token');
+  await act(async () => phone.goOffline());
+  await act(signOut);
+  await restartApp();
+  await screen.findByLabelText('Work e-mail');
+  await registered('phone-token');
+
+  await act(async () => phone.goOnline());
+  await registered(null);
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
 });
 
 test('with permission refused the list still loads, and offers the settings', async () => {
