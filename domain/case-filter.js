@@ -22,6 +22,19 @@ export const hasAddressToVerify = ({ address, status }) =>
 /** @type {(a: Case, b: Case) => number} */
 export const compareCases = (a, b) => (a.createdAt + a.id > b.createdAt + b.id ? -1 : 1);
 
+/** @type {WeakMap<Case, string>} */
+const searchTexts = new WeakMap();
+
+/**
+ * Folding is the slow part of a search, so it is done once for each cached record.
+ * @param {Case} record
+ */
+export function keptSearchText(record) {
+  const text = searchTexts.get(record) ?? caseSearchText(record);
+  searchTexts.set(record, text);
+  return text;
+}
+
 /**
  * The offline twin of the server's list query.
  * @type {(filter: CaseFilter, zone: string) => (record: CaseDetail) => boolean}
@@ -36,5 +49,5 @@ export function caseMatcher(filter, zone) {
     (!filter.withoutTask || (record.status === 'open' && record.tasks.length === 0)) &&
     Date.parse(record.createdAt) >= since &&
     Date.parse(record.createdAt) <= until &&
-    (words.length === 0 || matchesWords(caseSearchText(record), words));
+    (words.length === 0 || matchesWords(keptSearchText(record), words));
 }

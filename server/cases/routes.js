@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { caseDetailSchema } from '../../domain/case-detail.js';
 import { caseInput, casePatch, caseQuery, caseSchema } from '../../domain/case-schemas.js';
-import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
+import { idParams, pageOf } from '../../domain/fields.js';
 import { geocoderSchema } from '../../domain/geocoder.js';
+import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
+import { unheldOnly } from '../http/unheld.js';
 import { write } from '../http/write.js';
 import { pageOfIds } from '../tasks/offline.js';
 import { listCourts } from './courts.js';
@@ -14,6 +16,7 @@ import { readCases } from './read.js';
 import { updateCase } from './update.js';
 
 const detail = { 200: caseDetailSchema };
+const unheld = unheldOnly(caseDetailSchema);
 
 /** @type {import('../app.js').Routes} */
 export function caseRoutes(api, context) {
@@ -63,13 +66,13 @@ export function caseRoutes(api, context) {
     {
       schema: {
         summary: 'The cases that a phone keeps, with their tasks and history',
-        querystring: pageQuery,
-        response: { 200: pageOf(caseDetailSchema) },
+        querystring: copyQuery,
+        response: { 200: copyPageOf(caseDetailSchema) },
       },
     },
     async ({ actor, query }) => {
       const { items, next } = pageOfIds(await casesToCache(db, actor), query);
-      return { items: await readCaseDetails(db, actor, items), next };
+      return { ...unheld(await readCaseDetails(db, actor, items), query.have), next };
     },
   );
 

@@ -1,6 +1,7 @@
 /** @import { Member } from '../auth/identify.js' */
 import * as z from 'zod';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
+import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
 import * as input from '../../domain/task-inputs.js';
 import {
@@ -10,6 +11,7 @@ import {
   taskSchema,
 } from '../../domain/task-schemas.js';
 import { forbidden, found } from '../http/refusal.js';
+import { unheldOnly } from '../http/unheld.js';
 import { write } from '../http/write.js';
 import { createTasks, reassignTasks } from './assign.js';
 import { changeStatus, readClocks } from './field-work.js';
@@ -19,6 +21,7 @@ import { ifVisible, loadTask, readTasks, withEvents } from './read.js';
 import { correctPosition, liftLocation } from './ways-out.js';
 
 const written = { 200: z.union([taskDetailSchema, outOfSightSchema]) };
+const unheld = unheldOnly(taskDetailSchema);
 const counted = { 200: z.object({ count: z.number() }) };
 
 /** @type {import('fastify').FastifyContextConfig} */
@@ -83,8 +86,8 @@ export function taskRoutes(api, context) {
     {
       schema: {
         summary: 'The tasks that a phone keeps, with their events',
-        querystring: pageQuery,
-        response: { 200: pageOf(taskDetailSchema) },
+        querystring: copyQuery,
+        response: { 200: copyPageOf(taskDetailSchema) },
       },
     },
     async ({ actor, query }) => {
@@ -92,10 +95,8 @@ export function taskRoutes(api, context) {
         (await tasksToCache(db, actor)).map(({ id }) => id),
         query,
       );
-      return {
-        items: await withEvents(db, actor, await readTasks(db, actor, 't.id', items)),
-        next,
-      };
+      const tasks = await withEvents(db, actor, await readTasks(db, actor, 't.id', items));
+      return { ...unheld(tasks, query.have), next };
     },
   );
 

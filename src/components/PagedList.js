@@ -12,7 +12,12 @@ import { useIsWide } from './theme/useIsWide';
 import { useRefresh } from './useRefresh';
 
 /** One screenful comes first. The rest is drawn in short bursts, two screens ahead and behind. */
-const drawing = { initialNumToRender: 7, maxToRenderPerBatch: 3, updateCellsBatchingPeriod: 16, windowSize: 5 };
+const drawing = {
+  initialNumToRender: 7,
+  maxToRenderPerBatch: 3,
+  updateCellsBatchingPeriod: 16,
+  windowSize: 5,
+};
 
 /**
  * @template Item
@@ -47,7 +52,9 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const failure = error ? <ErrorState error={error} onRetry={list.refetch} /> : null;
   const ticked = new Set(selecting ? selection.ids : []);
   const open = useLatestCallback((/** @type {Item} */ item) => onOpen?.(item));
-  const toggle = useLatestCallback((/** @type {Item} */ { id }) => selection && selection.toggle(id));
+  const toggle = useLatestCallback(
+    (/** @type {Item} */ { id }) => selection && selection.toggle(id),
+  );
 
   function footer() {
     if (items.length === 0) return null;

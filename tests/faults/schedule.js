@@ -121,7 +121,8 @@ export async function runSchedule(office, seed, tally, sabotage = {}) {
     for (const [resource, cache] of Object.entries(phone.app.caches)) {
       const { items } = await ask(phone.person.token, `/offline/${resource}`);
       const served = new Map(items.map((item) => [item.id, item]));
-      if (!isDeepStrictEqual(cache.records(), served)) faults.push(`stale: cached ${resource}`);
+      const kept = new Map([...cache.records()].map(([id, { digest, ...record }]) => [id, record]));
+      if (!isDeepStrictEqual(kept, served)) faults.push(`stale: cached ${resource}`);
     }
   }
   return faults;

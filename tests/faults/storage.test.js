@@ -66,6 +66,35 @@ test('a visit whose status change finds no room leaves no row behind', async () 
   assert.deepEqual(await outboxRows(phone.storage), []);
 });
 
+test('a refresh of the offline copy, even after a restart, carries only what has changed', async () => {
+  const [changed, lost, untouched] = [
+    await office.newTask(),
+    await office.newTask(),
+    await office.newTask(),
+  ];
+  const phone = await phoneOf(office, 'agent');
+  await phone.restart();
+  const carried = [];
+  phone.intercept = async (request, pass) => {
+    const reply = await pass();
+    carried.push(...JSON.parse(reply.data).items.map(({ id }) => id));
+    return reply;
+  };
+  await phone.fetchAhead();
+  assert.deepEqual(carried, []);
+
+  const manager = office.as('manager').ok;
+  await manager.post(`/tasks/${changed.id}/notes`, { note: 'Ring twice.' });
+  await manager.patch(`/tasks/${lost.id}`, { version: 1, assigneeId: office.people.agent2.id });
+  await phone.fetchAhead();
+  await phone.restart();
+  assert.ok(carried.includes(changed.id));
+  assert.ok(!carried.includes(untouched.id) && !carried.includes(untouched.caseId));
+  assert.equal(phone.view(changed.id).events.at(-1).note, 'Ring twice.');
+  assert.equal(phone.view(lost.id), undefined);
+  assert.deepEqual(phone.view(untouched.id).events, untouched.events);
+});
+
 test('a slow answer does not replace a change that was confirmed after it was asked for', async () => {
   const { id } = await office.newTask();
   const phone = await phoneOf(office, 'agent');

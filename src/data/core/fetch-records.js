@@ -30,26 +30,36 @@ export async function fetchRecord(http, cache, resource, id) {
 }
 
 /**
- * Replaces the cache with the records that the server says are most needed offline.
- * @template {{id: string}} T
+ * Replaces the cache with the records that the server says are most needed offline. Only those
+ * that differ travel: each kept record bears the digest that the server gave it.
+ * @template {{id: string, digest?: string}} T
  * @param {Http} http
  * @param {RecordCache<T>} cache
  * @param {Resource} resource
  */
 export async function fetchAhead(http, cache, resource) {
   const askedAt = cache.mark();
+  const held = new Map(
+    [...cache.records().values()]
+      .flatMap((record) => (record.digest ? [[record.digest, record]] : []))
+      .slice(0, LIMITS.cachedRecords),
+  );
   /** @type {T[]} */
   const records = [];
   /** @type {string | null} */
   let cursor = null;
   do {
-    /** @type {{items: T[], next: string | null}} */
+    /** @type {{items: T[], digests: string[], next: string | null}} */
     const page = await http({
       url: `/offline/${resource}`,
-      params: { limit: LIMITS.pageSize, cursor },
+      params: { limit: LIMITS.pageSize, cursor, have: [...held.keys()].join('') },
       timeout: PAGE_TIMEOUT_MS,
     });
-    records.push(...page.items);
+    const sent = page.items.values();
+    for (const digest of page.digests) {
+      records.push(held.get(digest) ?? /** @type {T} */ ({ ...sent.next().value, digest }));
+      held.delete(digest);
+    }
     cursor = page.next;
   } while (cursor && records.length < LIMITS.cachedRecords);
   await cache.replaceAll(records.slice(0, LIMITS.cachedRecords), askedAt);

@@ -1,20 +1,36 @@
 /** Far below the 2 MB past which Android writes a row and then cannot read it. */
 export const MAX_ROW_BYTES = 256_000;
 
-/** @param {string} text */
-export const bytesOf = (text) => new TextEncoder().encode(text).length;
+const encoder = new TextEncoder();
+
+/** @type {WeakMap<object, {text: string, bytes: number}>} */
+const rowsOfRecords = new WeakMap();
+
+/**
+ * Records are never changed in place, so each is written out and measured once.
+ * @param {object} record
+ * @param {string} [known] its text, when it was read from a row
+ */
+export function rowOf(record, known) {
+  let row = rowsOfRecords.get(record);
+  if (!row) {
+    const text = known ?? JSON.stringify(record);
+    row = { text, bytes: encoder.encode(text).length };
+    rowsOfRecords.set(record, row);
+  }
+  return row;
+}
 
 /**
  * A record as text of at most `maxBytes`, if `shorten` can get it there.
- * @template T
+ * @template {object} T
  * @param {T} record
  * @param {number} maxBytes
  * @param {(record: T) => T | null} shorten drops some old history; null when none is left to drop
  */
 export function fitRow(record, maxBytes, shorten) {
   for (let current = record; ;) {
-    const text = JSON.stringify(current);
-    const bytes = bytesOf(text);
+    const { text, bytes } = rowOf(current);
     const shorter = bytes > maxBytes ? shorten(current) : null;
     if (!shorter) return { text, bytes };
     current = shorter;

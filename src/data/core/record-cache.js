@@ -1,11 +1,15 @@
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createRecordRows } from './record-rows.js';
 
 /**
  * @template {{id: string}} T
  * @typedef {ReturnType<typeof createRecordCache<T>>} RecordCache
  */
+
+/** @param {object | null | undefined} record */
+const contentOf = (record) => (record ? { ...record, digest: undefined } : null);
 
 /**
  * The records kept for reading offline, in memory and on disk.
@@ -37,7 +41,7 @@ export function createRecordCache(options) {
   async function put(id, record, askedAt = mark()) {
     if (askedAt < (markById.get(id) ?? 0) || askedAt < wholeCacheMark) return;
     markById.set(id, askedAt);
-    if (isEqual(records().get(id) ?? null, record)) return;
+    if (isEqual(contentOf(records().get(id)), contentOf(record))) return;
     const next = new Map(records());
     if (record) next.set(id, record);
     else next.delete(id);
@@ -59,7 +63,7 @@ export function createRecordCache(options) {
       else if (newer) next.set(id, newer);
       else next.delete(id);
     }
-    store.setState({ records: next });
+    if (!shallow(records(), next)) store.setState({ records: next });
     await rows.replace([...next.values()]);
   }
 

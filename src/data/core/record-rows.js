@@ -1,6 +1,6 @@
 /** @import { Storage } from './storage.js' */
 import { Mutex } from 'async-mutex';
-import { MAX_ROW_BYTES, bytesOf, fitRow, fitRows } from './fit-rows.js';
+import { MAX_ROW_BYTES, fitRow, fitRows, rowOf } from './fit-rows.js';
 import { parseRow, removeRows, rowsUnder, tryToWrite } from './storage.js';
 
 /**
@@ -51,7 +51,7 @@ export function createRecordRows(options) {
       const rows = await mutex.runExclusive(() => rowsUnder(storage, prefix)).catch(() => []);
       return rows.flatMap(([, text]) => {
         const record = parseRow(text);
-        if (record) bytesById.set(record.id, bytesOf(text ?? ''));
+        if (record) bytesById.set(record.id, rowOf(record, text ?? undefined).bytes);
         return record ?? [];
       });
     },

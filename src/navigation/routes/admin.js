@@ -30,7 +30,11 @@ export const adminRoutes = [
     { name: 'NewUser', path: 'admin/users/new', screen: () => NewUserScreen },
     { name: 'User', path: 'admin/users/:id', screen: () => UserScreen },
     { name: 'EditUser', path: 'admin/users/:id/edit', screen: () => EditUserScreen },
-    { name: 'DeactivateUser', path: 'admin/users/:id/deactivate', screen: () => DeactivateUserScreen },
+    {
+      name: 'DeactivateUser',
+      path: 'admin/users/:id/deactivate',
+      screen: () => DeactivateUserScreen,
+    },
     { name: 'DeletionRequests', path: 'admin/deletions', screen: () => DeletionRequestsScreen },
     { name: 'DeletionRequest', path: 'admin/deletions/:id', screen: () => DeletionRequestScreen },
   ]),

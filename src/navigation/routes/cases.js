@@ -14,7 +14,12 @@ export const casesRoutes = [
     tab: { label: 'cases.title', icon: mdiFolderOutline, activeIcon: mdiFolder },
   },
   { name: 'CaseDetail', path: 'cases/:id', screen: () => CaseDetailScreen },
-  { name: 'CaseForm', path: 'case-form/:id?', screen: () => CaseFormScreen, needs: ['case.create'] },
+  {
+    name: 'CaseForm',
+    path: 'case-form/:id?',
+    screen: () => CaseFormScreen,
+    needs: ['case.create'],
+  },
   {
     name: 'VerifyAddresses',
     path: 'verify-addresses',
