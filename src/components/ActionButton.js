@@ -1,6 +1,7 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { steady } from './steady';
 import { radius, space, touchTarget, useAppTheme } from './theme/theme';
 
 /**
@@ -37,7 +38,7 @@ function useButtonColours({ mode, destructive, disabled }) {
  * and large text.
  * @param {Action & { mode?: Mode, compact?: boolean, style?: StyleProp<ViewStyle>, accessibilityLabel?: string }} props
  */
-export function ActionButton({ label, onPress, icon, loading, mode = 'text', ...props }) {
+function PlainActionButton({ label, onPress, icon, loading, mode = 'text', ...props }) {
   const { ink, ground, edge } = useButtonColours({ mode, ...props });
   const paddingHorizontal = props.compact || mode === 'text' ? space.md : space.lg;
   return (
@@ -65,11 +66,13 @@ export function ActionButton({ label, onPress, icon, loading, mode = 'text', ...
   );
 }
 
+export const ActionButton = steady(PlainActionButton);
+
 /**
  * A button that shows only its icon; the label is for screen readers.
  * @param {Omit<Action, 'destructive'> & { icon: string }} props
  */
-export function IconAction({ label, onPress, ...rest }) {
+function PlainIconAction({ label, onPress, ...rest }) {
   return (
     <IconButton
       accessibilityLabel={label}
@@ -79,6 +82,8 @@ export function IconAction({ label, onPress, ...rest }) {
     />
   );
 }
+
+export const IconAction = steady(PlainIconAction);
 
 const styles = StyleSheet.create({
   button: {

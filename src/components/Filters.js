@@ -9,6 +9,7 @@ import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
 import { ChoiceDialog } from './ChoiceDialog';
 import { DateRangePicker } from './DatePickers';
+import { steady } from './steady';
 import { radius, space, touchTarget, useAppTheme } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 
@@ -39,7 +40,7 @@ export function FilterBar({ search, children }) {
  * A chip that looks slim but is as tall as a thumb needs.
  * @param {{ label: string, onPress: () => void, active?: boolean, icon?: string, accessibilityLabel?: string }} props
  */
-export function FilterChip({ label, onPress, active, icon, accessibilityLabel }) {
+function PlainFilterChip({ label, onPress, active, icon, accessibilityLabel }) {
   const { colors } = useAppTheme();
   const look = active
     ? { backgroundColor: colors.secondaryContainer, borderColor: colors.primary }
@@ -60,6 +61,8 @@ export function FilterChip({ label, onPress, active, icon, accessibilityLabel })
     </Pressable>
   );
 }
+
+export const FilterChip = steady(PlainFilterChip);
 
 /**
  * A filter that is on. A tap takes it off.

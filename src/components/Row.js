@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Role } from 'react-native' */
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiChevronRight } from '@mdi/js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { Muted } from './Muted';
@@ -82,7 +83,7 @@ export function CheckboxRow({ checked, onChange, ...props }) {
  * A label over its value. Text is styled here; anything else, such as Restricted, is shown as is.
  * @param {Omit<RowProps, 'title' | 'description'> & { label: string }} props
  */
-export function DetailRow({ label, children, ...props }) {
+function PlainDetailRow({ label, children, ...props }) {
   return (
     <Row {...props}>
       <Muted variant="bodySmall">{label}</Muted>
@@ -96,6 +97,8 @@ export function DetailRow({ label, children, ...props }) {
     </Row>
   );
 }
+
+export const DetailRow = memo(PlainDetailRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,5 @@
 /** @import { Tone } from './theme/theme' */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useT } from '../i18n/translate';
@@ -20,7 +21,7 @@ const caseTones = /** @type {const} */ ({
 });
 
 /** @param {{ tone: Tone, label: string, icon?: string }} props */
-export function StatusChip({ tone, label, icon }) {
+function PlainStatusChip({ tone, label, icon }) {
   const { text: color, ground } = useAppTheme().tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: ground }]}>
@@ -31,6 +32,8 @@ export function StatusChip({ tone, label, icon }) {
     </View>
   );
 }
+
+export const StatusChip = memo(PlainStatusChip);
 
 /** @param {{ status: keyof typeof taskTones }} props */
 export function TaskStatusChip({ status }) {

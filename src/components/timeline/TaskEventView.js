@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
 /** @import { TaskEvent } from '../../../domain/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
@@ -19,7 +20,7 @@ import { useEventWords } from './useEventWords';
  * @param {boolean} [props.continues] Draws the line down to the next entry.
  * @param {ReactNode} [props.children] Such as a visit's photos.
  */
-export function TaskEventView({ event, showsClockMark, continues, children }) {
+function PlainTaskEventView({ event, showsClockMark, continues, children }) {
   const t = useT();
   const format = useFormat();
   const { colors, tones } = useAppTheme();
@@ -68,6 +69,8 @@ export function TaskEventView({ event, showsClockMark, continues, children }) {
     </View>
   );
 }
+
+export const TaskEventView = memo(PlainTaskEventView);
 
 const DISC = 32;
 

@@ -39,11 +39,8 @@ export async function fetchRecord(http, cache, resource, id) {
  */
 export async function fetchAhead(http, cache, resource) {
   const askedAt = cache.mark();
-  const held = new Map(
-    [...cache.records().values()]
-      .flatMap((record) => (record.digest ? [[record.digest, record]] : []))
-      .slice(0, LIMITS.cachedRecords),
-  );
+  const digested = [...cache.records().values()].filter(({ digest }) => digest);
+  const held = new Map(digested.slice(0, LIMITS.cachedRecords).map((each) => [each.digest, each]));
   /** @type {T[]} */
   const records = [];
   /** @type {string | null} */

@@ -1,6 +1,7 @@
 /** @import { TaskView } from '../../data/core/task-view.js' */
 import { mdiDirections } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { positionOf } from '../../../domain/check-in.js';
@@ -17,8 +18,8 @@ import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useOpenMap } from './useOpenMap';
 
-/** @param {{ task: TaskView }} props */
-function AddressRow({ task: { address, requiresLocation, status } }) {
+/** @param {{ address: TaskView['address'], needsCheckIn: boolean }} props */
+function PlainAddressRow({ address, needsCheckIn }) {
   const t = useT();
   const { colors } = useAppTheme();
   const openMap = useOpenMap();
@@ -34,17 +35,17 @@ function AddressRow({ task: { address, requiresLocation, status } }) {
     >
       <Text variant="bodyLarge">{address.text}</Text>
       <View style={styles.chips}>
-        {requiresLocation && !isFinished(status) && (
-          <StatusChip tone="neutral" label={t('tasks.form.requiresLocation')} />
-        )}
+        {needsCheckIn && <StatusChip tone="neutral" label={t('tasks.form.requiresLocation')} />}
         {(!address.verified || address.approximate) && <AddressChip address={address} />}
       </View>
     </DetailRow>
   );
 }
 
+const AddressRow = memo(PlainAddressRow);
+
 /** @param {{ task: TaskView }} props */
-export function TaskFacts({ task }) {
+function PlainTaskFacts({ task }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -64,7 +65,10 @@ export function TaskFacts({ task }) {
           </Text>
         )}
       </Row>
-      <AddressRow task={task} />
+      <AddressRow
+        address={task.address}
+        needsCheckIn={task.requiresLocation && !isFinished(task.status)}
+      />
       <View style={styles.pair}>
         <View style={styles.half}>
           <DetailRow label={t('tasks.due')}>{format.due(task.dueAt)}</DetailRow>
@@ -89,6 +93,8 @@ export function TaskFacts({ task }) {
     </Section>
   );
 }
+
+export const TaskFacts = memo(PlainTaskFacts);
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
