@@ -2,6 +2,9 @@
 import { Command } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
 
+// Databases and backups are for this user alone, whichever library writes them.
+process.umask(0o077);
+
 // Each command is loaded when it is called, which keeps the server's start short.
 const program = new Command('owm').description(manifest.description).version(manifest.version);
 

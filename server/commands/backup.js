@@ -33,8 +33,6 @@ export async function backup(folder) {
     throw new Error('The database is empty: there is no office to back up.');
   }
   const files = await openFileStore(settings);
-  // Nobody else may read what follows, whichever library writes it.
-  process.umask(0o077);
   await mkdir(folder, { recursive: true });
   try {
     await takeBackup({ settings, database, files }, folder);
