@@ -17,6 +17,7 @@ import { ActionBar } from './ActionBar';
 import { IconAction } from './ActionButton';
 import { HardwareBack } from './HardwareBack';
 import { Masthead } from './Masthead';
+import { ClearOfMessages } from './messages';
 import { ScreenChrome } from './ScreenChrome';
 import { space, useAppTheme, widths } from './theme/theme';
 import { useRefresh } from './useRefresh';
@@ -25,6 +26,7 @@ import { useRefresh } from './useRefresh';
 const refreshesByButton = Platform.OS === 'web';
 // Any narrower, Refresh gives way to the screen's own actions: the browser can still reload.
 const ROOM_FOR_EVERY_ICON = 360;
+const TAB_BAR_HEIGHT = 80;
 
 /**
  * The frame of every screen: masthead, page, main action and the private-product notice.
@@ -106,13 +108,14 @@ export function Screen({
       ) : (
         <View style={[styles.fill, column, sides]}>{props.children}</View>
       )}
-      <View
+      <ClearOfMessages
+        below={chrome.aboveTabs ? TAB_BAR_HEIGHT + insets.bottom : 0}
         style={[sides, styles.bar, bar, { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom }]}
       >
         <View style={column}>
           <ActionBar mainAction={mainAction} secondaryAction={secondaryAction} footer={footer} />
         </View>
-      </View>
+      </ClearOfMessages>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,8 @@
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+/** @import { ViewProps } from 'react-native' */
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, widths } from './theme/theme';
 
@@ -28,12 +30,28 @@ export function clearMessage() {
   useMessage.setState({ text: '', action: undefined });
 }
 
-// Clear of the tab bar, or of the main action's bar, and of the notice.
-const lift = 100;
+/** How much of the window's bottom the current screen's buttons and tabs take. */
+const useTakenHeight = create(() => 0);
+
+/**
+ * The foot of a screen, which messages then stay above.
+ * @param {ViewProps & { below: number }} props `below` is the height of what lies under it.
+ */
+export function ClearOfMessages({ below, ...view }) {
+  // The crash screen can stand outside any navigator.
+  const navigation = useContext(NavigationContext);
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const report = () => useTakenHeight.setState(height + below, true);
+    if (navigation?.isFocused()) report();
+    return navigation?.addListener('focus', report);
+  }, [navigation, height, below]);
+  return <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} {...view} />;
+}
 
 export function MessageHost() {
   const { id, text, action } = useMessage();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useTakenHeight();
   if (!text) return null;
   return (
     <Snackbar
@@ -42,7 +60,7 @@ export function MessageHost() {
       action={action}
       duration={action ? 8000 : 5000}
       onDismiss={clearMessage}
-      wrapperStyle={[styles.wrapper, { paddingBottom: bottom + lift }]}
+      wrapperStyle={[styles.wrapper, { paddingBottom }]}
       style={styles.snackbar}
     >
       {text}

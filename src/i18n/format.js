@@ -5,6 +5,7 @@ import moment from 'moment-timezone';
 import 'moment/locale/fr';
 import { createContext, useContext } from 'react';
 import { addDays, dateAt } from '../../domain/time.js';
+import { isolate } from './isolate';
 import { useLanguage } from './language';
 import { wording } from './translate';
 
@@ -82,7 +83,7 @@ export function formatsFor(language, { timeZone, currency }) {
     /** @param {number} value */
     number: (value) => plain.format(value),
     /** @param {{ fullName: string | null } | null | undefined} person */
-    person: (person) => person?.fullName ?? t('common.formerMember'),
+    person: (person) => isolate(person?.fullName ?? t('common.formerMember')),
   };
 }
 

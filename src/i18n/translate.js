@@ -1,8 +1,10 @@
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { TextKey } from './catalogue' */
 import { I18n } from 'i18n-js';
+import mapValues from 'lodash/mapValues.js';
 import { readProblem } from '../../domain/refusals.js';
 import { catalogue } from './catalogue';
+import { isolate } from './isolate';
 import { useLanguage } from './language';
 
 /** @typedef {Record<string, string | number | null | undefined>} TextParams */
@@ -26,6 +28,9 @@ function problemOf(error) {
   return readProblem(error instanceof Error ? 'unexpected' : message);
 }
 
+/** @param {TextParams[string]} value */
+const isolateText = (value) => (typeof value === 'string' ? isolate(value) : value);
+
 /**
  * Text and error wording in one language. Values go in under i18n-js's options, where `scope`,
  * `locale` and `defaults` have a meaning of their own: give parameters other names.
@@ -33,7 +38,7 @@ function problemOf(error) {
  */
 function wordingIn(locale) {
   /** @type {Translate} */
-  const t = (key, params) => i18n.t(key, { ...params, locale });
+  const t = (key, params) => i18n.t(key, { ...mapValues(params, isolateText), locale });
 
   /**
    * Words a refusal code, a field's error (whose message is a code) or a failed call.

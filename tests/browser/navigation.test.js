@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DESK, openApp, press, see, startOffice } from '../support/browser.js';
+import { DESK, openApp, press, see, shown, startOffice } from '../support/browser.js';
+import { chooseFiles } from '../support/file-chooser.js';
 
 test("a task's address survives a reload, and the browser's Back returns to the list", async () => {
   const office = await startOffice();
@@ -87,4 +88,30 @@ test('sixty cases are shared out after a reload, and every one of their tasks is
   await press(page, 'Reassign');
   await see(page, '60 tasks reassigned to Bruno Fictif.');
   assert.equal((await office.as('agent2').ok.get('/tasks?limit=200')).items.length, 60);
+});
+
+test('a message never covers the main action of a tab', async () => {
+  const page = await openApp(await startOffice(), 'secretary', { path: '/records' });
+  await press(page, 'New case');
+  await page.getByLabel('Reference', { exact: true }).fill('A-100');
+  await press(page, 'Back');
+  const message = shown(page, 'Not saved yet. Your draft is kept on this device.');
+  await page.getByRole('button', { name: 'New case' }).click({ trial: true, timeout: 3000 });
+  const { y, height } = await message.boundingBox();
+  const button = await page.getByRole('button', { name: 'New case' }).boundingBox();
+  assert.ok(y + height < button.y);
+});
+
+test('the end of an import leads straight to its first address, and from there to Records', async () => {
+  const page = await openApp(await startOffice(), 'secretary', { path: '/import' });
+  await chooseFiles(page, 'Choose a file', {
+    'one.csv':
+      'reference,court,creditor,debtor,address,amount due\nA-100,Nancy,Bank,Zoé,1 rue Neuve,10',
+  });
+  await press(page, 'Import 1 case');
+  await press(page, 'Verify addresses');
+  await see(page, 'The last one');
+  await press(page, 'Skip');
+  await press(page, 'Back to Records');
+  await page.waitForURL('/records?addressToVerify=true');
 });

@@ -30,6 +30,13 @@ test('a name that looks like a template is shown as it was typed', () => {
   expect(en.t('common.logoOf', { name: '$& <b> {{x}}' })).toBe('Logo of $& <b> {{x}}');
 });
 
+test('an Arabic name is fenced off from its sentence, and French punctuation keeps to its word', () => {
+  expect(en.t('common.logoOf', { name: 'أحمد' })).toBe('Logo of \u2068أحمد\u2069');
+  expect(fr.t('imports.columns.question', { column: 'a : b' })).toBe(
+    'Que contient «\u00a0a : b\u00a0»\u00a0?',
+  );
+});
+
 test("a field's error and the server's refusal are worded alike, with their limit", () => {
   const refusal = new ApiFailure('refused', { code: 'too_long', params: { limit: '200' } });
   expect(fr.errorText(refusal)).toBe('Saisissez au plus 200 caractères.');

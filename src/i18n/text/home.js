@@ -5,6 +5,11 @@ export const en = {
   seeAllTasks: 'See all tasks',
   nothingOpen: 'No open tasks',
   nothingOpenHint: 'New tasks appear here as soon as they are assigned.',
+  otherWork: {
+    CaseForm: 'Open a case',
+    Finance: 'See the finances',
+    NewUser: 'Invite a colleague',
+  },
   errors: {},
 };
 
@@ -16,5 +21,10 @@ export const fr = {
   seeAllTasks: 'Toutes les tâches',
   nothingOpen: 'Aucune tâche à faire',
   nothingOpenHint: 'Les nouvelles tâches apparaissent ici dès leur attribution.',
+  otherWork: {
+    CaseForm: 'Ouvrir un dossier',
+    Finance: 'Voir les finances',
+    NewUser: 'Inviter un collègue',
+  },
   errors: {},
 };

@@ -8,7 +8,7 @@ import {
   mdiHistory,
   mdiPencilOutline,
 } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { canChangeMember } from '../../../domain/admin-rules.js';
 import { can } from '../../../domain/permissions.js';
@@ -50,7 +50,8 @@ function Confirmation({ user, question, onDismiss }) {
       record.mutate(undefined, {
         onSuccess({ id }) {
           onSuccess();
-          navigation.navigate('DeletionRequest', { id });
+          // Once the data is deleted, this person's page would be gone from under Back.
+          navigation.dispatch(StackActions.replace('DeletionRequest', { id }));
         },
       }),
   };

@@ -22,7 +22,8 @@ export function Breakdowns({ report }) {
   const t = useT();
   const format = useFormat();
   const isWide = useIsWide();
-  const [measure, setMeasure] = useState(/** @type {Measure} */ ('billed'));
+  const [chosen, setChosen] = useState(/** @type {Measure | null} */ (null));
+  const measure = chosen ?? MEASURES.find((name) => Number(report[name]) !== 0) ?? 'billed';
   const { from, to } = report;
 
   if (report.byAgent.length === 0) {
@@ -58,7 +59,7 @@ export function Breakdowns({ report }) {
           label={t('finance.chartsShow')}
           options={MEASURES.map((value) => ({ value, label: t(`finance.${value}`) }))}
           value={measure}
-          onChange={setMeasure}
+          onChange={setChosen}
         />
       </View>
       <Breakdown by="month" groups={months} {...shared} />

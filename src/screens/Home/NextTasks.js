@@ -1,14 +1,43 @@
 /** @import { Scope } from '../../components/ScopeSwitch' */
 import { mdiCheckAll } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { can } from '../../../domain/permissions.js';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { EmptyState, ErrorState, Loading } from '../../components/States';
 import { TaskSummary } from '../../components/TaskSummary';
+import { useActor } from '../../data/actor';
 import { useOpenTasks } from '../../data/tasks';
 import { useT } from '../../i18n/translate';
 
 const shown = 3;
+
+/** Where someone with no tasks most likely has their work. The first that their flags open wins. */
+const OTHER_WORK = /** @type {const} */ ([
+  { flag: 'case.create', screen: 'CaseForm' },
+  { flag: 'finance.view', screen: 'Finance' },
+  { flag: 'admin.users', screen: 'NewUser' },
+]);
+
+function NothingOpen() {
+  const t = useT();
+  const navigation = useNavigation();
+  const actor = useActor();
+  const screen = OTHER_WORK.find(({ flag }) => can(actor, flag))?.screen;
+  return (
+    <EmptyState
+      icon={mdiCheckAll}
+      title={t('home.nothingOpen')}
+      body={t('home.nothingOpenHint')}
+      action={
+        screen && {
+          label: t(`home.otherWork.${screen}`),
+          onPress: () => navigation.navigate(screen),
+        }
+      }
+    />
+  );
+}
 
 /** @param {{ scope: Scope }} props */
 export function NextTasks({ scope }) {
@@ -19,9 +48,7 @@ export function NextTasks({ scope }) {
 
   function nothingToShow() {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (isPending) return <Loading />;
-    const title = t('home.nothingOpen');
-    return <EmptyState icon={mdiCheckAll} title={title} body={t('home.nothingOpenHint')} />;
+    return isPending ? <Loading /> : <NothingOpen />;
   }
 
   return (

@@ -24,7 +24,10 @@ export function ImportDone({ result: { created, skipped, caseIds }, onChoose }) 
     navigation.navigate('Tabs', { screen: 'Records', params }, { pop: true });
   const verify = {
     label: t('imports.done.verify'),
-    onPress: () => openRecords({ addressToVerify: true }),
+    onPress() {
+      openRecords({ addressToVerify: true });
+      navigation.navigate('VerifyAddresses');
+    },
   };
 
   return (

@@ -11,12 +11,13 @@ import { SearchBox } from '../../components/SearchBox';
 import { useCan } from '../../data/actor';
 import { useCourts } from '../../data/cases';
 import { useT } from '../../i18n/translate';
+import { useSearchLabel } from '../useSearchLabel';
 
 /** @param {{ filter: CaseFilter, onChange: (changes: CaseFilter) => void }} props */
 export function RecordFilters({ filter, onChange }) {
   const t = useT();
   const courts = useCourts();
-  const searchLabel = t(useCan('case.view_parties') ? 'cases.search' : 'cases.searchNoParties');
+  const searchLabel = useSearchLabel();
   const { from, to } = filter;
 
   // These come first, so that a phone shows one that a link has switched on.

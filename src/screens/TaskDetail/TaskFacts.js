@@ -2,7 +2,7 @@
 import { mdiDirections } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { positionOf } from '../../../domain/check-in.js';
 import { isFinished } from '../../../domain/task-filter.js';
@@ -49,6 +49,7 @@ function PlainTaskFacts({ task }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
+  const half = { flexGrow: 1, flexBasis: 170 * useWindowDimensions().fontScale };
   return (
     <Section>
       <Row>
@@ -70,18 +71,18 @@ function PlainTaskFacts({ task }) {
         needsCheckIn={task.requiresLocation && !isFinished(task.status)}
       />
       <View style={styles.pair}>
-        <View style={styles.half}>
+        <View style={half}>
           <DetailRow label={t('tasks.due')}>{format.due(task.dueAt)}</DetailRow>
         </View>
-        <View style={styles.half}>
+        <View style={half}>
           <DetailRow label={t('tasks.assignee')}>{format.person(task.assignee)}</DetailRow>
         </View>
       </View>
       <View style={styles.pair}>
-        <View style={styles.half}>
+        <View style={half}>
           <DetailRow label={t('tasks.creditor')}>{task.creditorName ?? <Restricted />}</DetailRow>
         </View>
-        <View style={styles.half}>
+        <View style={half}>
           <DetailRow
             label={t('tasks.case')}
             onPress={() => navigation.navigate('CaseDetail', { id: task.caseId }, { pop: true })}
@@ -100,5 +101,4 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   status: { marginVertical: space.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap' },
-  half: { flexGrow: 1, flexBasis: 170 },
 });

@@ -11,6 +11,7 @@ import { EmptyState, ErrorState, Loading } from '../../components/States';
 import { useRecord } from '../../data/records';
 import { useTasks } from '../../data/tasks';
 import { useT } from '../../i18n/translate';
+import { useSearchLabel } from '../useSearchLabel';
 
 /**
  * Offers the cases that have tasks in this scope, so that no choice leads to an empty list.
@@ -18,6 +19,7 @@ import { useT } from '../../i18n/translate';
  */
 function CaseDialog({ scope, onChoose, onDismiss }) {
   const t = useT();
+  const searchLabel = useSearchLabel();
   const [q, setQ] = useState('');
   const { items, isPending, error, refetch } = useTasks({ scope, q });
 
@@ -30,7 +32,7 @@ function CaseDialog({ scope, onChoose, onDismiss }) {
     <AppDialog
       rows
       title={t('tasks.case')}
-      header={<SearchBox label={t('tasks.search')} value={q} onChange={setQ} />}
+      header={<SearchBox label={searchLabel} value={q} onChange={setQ} />}
       onDismiss={onDismiss}
     >
       {items.length === 0 && nothingToShow()}

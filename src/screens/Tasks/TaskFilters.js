@@ -15,6 +15,7 @@ import { useCan } from '../../data/actor';
 import { usePeople } from '../../data/people';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { useSearchLabel } from '../useSearchLabel';
 import { CaseFilter } from './CaseFilter';
 
 /** @typedef {{ filter: TaskFilter, onChange: ChangeFilter }} Props */
@@ -78,6 +79,7 @@ function AssigneeFilter({ filter: { assigneeId }, onChange }) {
 export function TaskFilters({ filter, onChange }) {
   const t = useT();
   const isWide = useIsWide();
+  const searchLabel = useSearchLabel();
   const seesOffice = useCan('task.view_all');
 
   const search = (
@@ -92,7 +94,7 @@ export function TaskFilters({ filter, onChange }) {
       )}
       <View style={isWide && styles.fill}>
         <SearchBox
-          label={t('tasks.search')}
+          label={searchLabel}
           value={filter.q ?? ''}
           onChange={(q) => onChange({ q: q || undefined })}
         />
