@@ -78,6 +78,7 @@ function PlainIconAction({ label, onPress, ...rest }) {
       accessibilityLabel={label}
       onPress={() => onPress()}
       style={styles.icon}
+      contentStyle={styles.round}
       {...rest}
     />
   );
@@ -102,5 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   label: { flexShrink: 1, textAlign: 'center' },
+  // Without it, the circle cuts the corners off a square focus ring.
+  round: { borderRadius: touchTarget / 2 },
   icon: { width: touchTarget, height: touchTarget, borderRadius: touchTarget / 2, margin: 0 },
 });
