@@ -1,4 +1,5 @@
 /** @import { ReactElement, ReactNode } from 'react' */
+/** @import { CellRendererProps } from 'react-native' */
 /** @import { Empty } from './States' */
 /** @import { Selection } from './useSelection' */
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -11,8 +12,26 @@ import { space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 import { useRefresh } from './useRefresh';
 
+/**
+ * In a browser the rows of a covered screen measure nothing, and the list would go on drawing
+ * more of them to fill its window.
+ * @param {CellRendererProps<unknown>} props
+ */
+function Cell({ onLayout, style, children, onFocusCapture }) {
+  return (
+    <View
+      style={style}
+      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+      {...{ onFocusCapture }}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** One screenful comes first. The rest is drawn in short bursts, two screens ahead and behind. */
 const drawing = {
+  CellRendererComponent: Cell,
   initialNumToRender: 7,
   maxToRenderPerBatch: 3,
   updateCellsBatchingPeriod: 16,

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, toIso } from '../../domain/time.js';
+import { openApp, press, see, startOffice } from '../support/browser.js';
+
+const TASKS = 120;
+
+test('a long list keeps its place under a task and under another tab, and scrolls to its end', async () => {
+  const office = await startOffice();
+  const caseIds = [];
+  for (let made = 0; made < TASKS; made += 1) caseIds.push((await office.newCase()).id);
+  const terms = { type: 'service', dueAt: toIso(Date.now() + DAY) };
+  const assigneeIds = [office.people.agent.id];
+  await office.as('manager').ok.post('/tasks/bulk', { ...terms, assigneeIds, caseIds });
+  const { items } = await office.as('agent').ok.get(`/tasks?limit=${TASKS}`);
+
+  const page = await openApp(office, 'agent', { path: '/tasks' });
+  const rowOf = (task) => page.getByTestId('task-row').filter({ hasText: task.caseReference });
+  async function scrollTo(task) {
+    await page.getByTestId('paged-list').hover();
+    for (let turn = 0; turn < 10 * TASKS && (await rowOf(task).count()) === 0; turn += 1) {
+      await page.mouse.wheel(0, 300);
+      await page.waitForTimeout(50);
+    }
+    await rowOf(task).hover();
+  }
+  async function placeOf(task) {
+    await page.waitForTimeout(1000);
+    return Math.round((await rowOf(task).boundingBox()).y);
+  }
+
+  const middle = items[60];
+  await scrollTo(middle);
+  const place = await placeOf(middle);
+
+  await rowOf(middle).click();
+  await see(page, 'Start');
+  await page.waitForTimeout(1000);
+  await press(page, 'Back');
+  assert.equal(await placeOf(middle), place);
+
+  await page.getByTestId('tab-Home').click();
+  await page.waitForTimeout(1000);
+  await page.getByTestId('tab-Tasks').click();
+  assert.equal(await placeOf(middle), place);
+
+  await scrollTo(items.at(-1));
+});
