@@ -2,6 +2,7 @@
 /** @import { CellRendererProps } from 'react-native' */
 /** @import { Empty } from './States' */
 /** @import { Selection } from './useSelection' */
+import { useDeferredValue } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useT } from '../i18n/translate';
@@ -42,6 +43,7 @@ const drawing = {
  * @template Item
  * @typedef {object} Pages
  * @property {Item[]} items
+ * @property {string} [asked] Changes with the search and the filters.
  * @property {boolean} isPending
  * @property {unknown} error
  * @property {() => unknown} refetch
@@ -67,6 +69,8 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const isWide = useIsWide();
   const refresh = useRefresh(list.refetch);
   const { items, error } = list;
+  // A new search would otherwise draw as many rows at once as the last one had come to.
+  const isNewList = useDeferredValue(list.asked) !== list.asked;
   const selecting = selection && selection.active;
   const failure = error ? <ErrorState error={error} onRetry={list.refetch} /> : null;
   const ticked = new Set(selecting ? selection.ids : []);
@@ -81,11 +85,12 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
     return list.hasMore && error ? <ErrorState error={error} onRetry={list.loadMore} /> : null;
   }
 
+  const wantsMore = list.hasMore && !list.isLoadingMore && !error && !isNewList;
   const allChosen = selecting && items.every((item) => ticked.has(item.id));
   return (
     <FlatList
       testID="paged-list"
-      data={items}
+      data={isNewList ? items.slice(0, drawing.initialNumToRender) : items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <ListRow
@@ -115,7 +120,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
       }
       ListEmptyComponent={failure ?? (list.isPending ? <Loading /> : <EmptyState {...empty} />)}
       ListFooterComponent={footer()}
-      onEndReached={() => list.hasMore && !list.isLoadingMore && !error && list.loadMore?.()}
+      onEndReached={() => wantsMore && list.loadMore?.()}
       onEndReachedThreshold={2}
       {...drawing}
       keyboardShouldPersistTaps="handled"

@@ -104,6 +104,7 @@ export function usePagedQuery({ queryKey, path, params = {}, enabled = true, per
 
   return {
     items,
+    asked: hashKey(fullKey),
     /** The first page whole, for lists that answer with more than `items`. */
     firstPage,
     isPending: query.isPending,

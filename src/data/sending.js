@@ -81,7 +81,8 @@ export function startSending(workspace) {
 
   const unsubscribe = outbox.store.subscribe(({ entries }, before) => {
     const known = new Set(before.entries.map(({ key }) => key));
-    if (entries.some(({ key }) => !known.has(key))) records.run();
+    // The screen shows the tap first.
+    if (entries.some(({ key }) => !known.has(key))) setTimeout(records.run);
   });
 
   function run() {

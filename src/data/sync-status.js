@@ -1,5 +1,6 @@
 /** @import { Entry, PhotoEntry } from './core/outbox-entry.js' */
 import { useStore } from 'zustand';
+import { useStoreInBackground } from './background-store';
 import { isWaiting } from './core/outbox-entry.js';
 import { discardPhoto } from './photos';
 import { useOnline } from './reachability';
@@ -12,7 +13,7 @@ export function useOutboxEntries() {
 }
 
 export function useSyncStatus() {
-  const entries = useOutboxEntries();
+  const { entries } = useStoreInBackground(useWorkspace().outbox.store);
   const waiting = entries.filter(isWaiting).length;
   return {
     online: useOnline(),
