@@ -67,12 +67,12 @@ test('filters stand in the address, and outlast a reload and a look at another t
   await press(page, 'Type');
   await press(page, 'Seizure', 'radio');
   await page.getByRole('searchbox').pressSequentially('helene ');
-  await page.waitForURL(/q=helene/);
+  await page.waitForResponse(/q=helene/);
   await page.getByRole('searchbox').pressSequentially('lefevre');
-  await page.waitForURL(/q=helene(%20|\+)lefevre/);
+  await page.waitForResponse(/q=helene(%20|\+)lefevre/);
   await page.reload();
-  await page.getByTestId('tab-Home').click();
-  await page.getByTestId('tab-Tasks').click();
+  await press(page, 'Home', 'tab');
+  await press(page, 'Tasks', 'tab');
   await page.waitForURL(/type=seizure/);
   await see(page, `Seizure · ${seizure.caseReference}`);
   assert.equal(await rows(page).count(), 1);
