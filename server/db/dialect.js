@@ -2,7 +2,7 @@
 /** @import { SelectQueryBuilder } from 'kysely' */
 /** @import { Db, Tables } from './tables.js' */
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { groupCommits } from './group-commit.js';
@@ -13,7 +13,7 @@ import { statementName } from './prepare.js';
  * @property {'sqlite' | 'postgres'} kind
  * @property {boolean} locksRows Whether transactions run side by side, and so need row locks.
  * @property {Db} db For reading. It sees what is committed and never waits for a transaction.
- * @property {Db} writer For migrations. Everything else writes through `transact`.
+ * @property {Db} writer For upkeep outside a transaction. Changes go through `transact`.
  * @property {<T>(work: (trx: Db) => Promise<T>) => Promise<T>} transaction
  * @property {(trx: Db, name: string) => Promise<unknown>} lock Holds a name until the commit.
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forUpdate
@@ -42,12 +42,6 @@ export const isUnavailable = (error) =>
   (error instanceof Error &&
     /Connection terminated|not queryable|trying to connect/.test(error.message));
 
-class TransactionalDdlAdapter extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
 /** @type {(file: string, readonly: boolean) => Db} */
 function connectSqlite(file, readonly) {
   const connection = new Sqlite(file, { readonly });
@@ -73,7 +67,6 @@ function connectSqlite(file, readonly) {
       },
     },
   });
-  dialect.createAdapter = () => new TransactionalDdlAdapter();
   return new Kysely({ dialect });
 }
 
