@@ -34,7 +34,7 @@ export const councilSchema = z.object({
   supportContact: z.string().nullable(),
 });
 
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   council: councilSchema,
   fullName: z.string(),
   gender,

@@ -17,7 +17,7 @@ export const caseInput = z.object({
 });
 
 /** What is left out, null or restricted stays as it is. An address is checked only if it moves. */
-export const caseEdits = z.object({
+const caseEdits = z.object({
   reference: caseInput.shape.reference.optional(),
   court: caseInput.shape.court.optional(),
   creditorName: caseInput.shape.creditorName.nullish(),

@@ -5,7 +5,7 @@ import { periodInput } from './periods.js';
 export const LINE_KINDS = /** @type {const} */ (['fee', 'cost', 'collection']);
 
 /** Ten years. */
-export const REPORT_DAYS = 3653;
+const REPORT_DAYS = 3653;
 
 /** Asks for the lines that have no agent. */
 export const NO_AGENT = 'none';

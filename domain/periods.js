@@ -6,7 +6,7 @@ import { DAY } from './time.js';
 /** @typedef {{ from: string, to: string }} Period Both days belong to it. */
 
 /** @param {Period} period */
-export const daysIn = ({ from, to }) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
+const daysIn = ({ from, to }) => (Date.parse(to) - Date.parse(from)) / DAY + 1;
 
 /** @param {number} maxDays */
 export const periodInput = (maxDays) =>

@@ -30,7 +30,7 @@ const TRANSITIONS = {
  */
 
 /** @param {TaskStatus} status */
-export const needsNote = (status) => status === 'blocked' || status === 'cancelled';
+const needsNote = (status) => status === 'blocked' || status === 'cancelled';
 
 /**
  * The event by which the task first came to this person, if it ever did.

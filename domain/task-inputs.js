@@ -19,7 +19,7 @@ export const taskFilter = taskScope.extend({
   dueTo: field.date.optional(),
 });
 
-export const assignmentInput = z.object({
+const assignmentInput = z.object({
   assigneeId: field.id,
   type: field.oneOf(TASK_TYPES),
   dueAt: field.dateOrTime,

@@ -26,7 +26,7 @@ export const VISIT_OUTCOMES = /** @type {const} */ ([
   'not_at_address',
   'other',
 ]);
-export const EVENT_KINDS = /** @type {const} */ ([
+const EVENT_KINDS = /** @type {const} */ ([
   'assigned',
   'status',
   'not_applied',
@@ -52,7 +52,7 @@ export const checkSchema = z.object({
   voided: z.boolean(),
 });
 
-export const visitSchema = z.object({
+const visitSchema = z.object({
   id: z.string(),
   outcome: z.enum(VISIT_OUTCOMES),
   recipientName: z.string().nullable(),

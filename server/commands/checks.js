@@ -16,7 +16,7 @@ export const NO_WEB_APP =
 export const hasWebApp = ({ webRoot }) => existsSync(path.join(webRoot, 'index.html'));
 
 /** @param {Settings} settings */
-export const facesNetwork = ({ host, trustedProxies, publicUrl }) =>
+const facesNetwork = ({ host, trustedProxies, publicUrl }) =>
   !isLoopback(host) ||
   trustedProxies !== undefined ||
   (publicUrl !== '' && !isLoopback(new URL(publicUrl).hostname));

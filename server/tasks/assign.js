@@ -12,15 +12,19 @@ import { lockTasks } from './lock.js';
 import { loadTasks, readTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
-/** @param {Work} work @param {string[]} ids */
-async function findAssignees({ db, actor }, ids) {
-  const assignees = await db
+/**
+ * Holds their memberships, so that a deactivation at the same moment hands these tasks over too.
+ * @param {Work} work @param {string[]} ids
+ */
+async function findAssignees({ context, db, actor }, ids) {
+  const members = db
     .selectFrom('memberships')
     .select(['userId as id', 'fullName'])
     .where('councilId', '=', actor.councilId)
     .where('userId', 'in', ids)
     .where('active', '=', 1)
-    .execute();
+    .orderBy('userId');
+  const assignees = await context.database.forUpdate(members).execute();
   if (assignees.length < new Set(ids).size) throw refuse('assignee_unknown', 'assigneeId');
   return assignees;
 }

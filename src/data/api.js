@@ -42,7 +42,7 @@ export const api = {
   upload: async (url, file, options) => uploadFile(currentWorkspace().http, url, file, options),
 };
 
-export function currentCredentials() {
+function currentCredentials() {
   return currentWorkspace().credentials;
 }
 

@@ -21,20 +21,6 @@ function useTaskWrite(send) {
   });
 }
 
-export function useCreateTask() {
-  return useTaskWrite(
-    /** @param {Input<typeof inputs.taskInput>} input */
-    (input, options) => api.post('/tasks', input, options),
-  );
-}
-
-export function useReassignTask() {
-  return useTaskWrite(
-    /** @param {{id: string, version: number, assigneeId: string}} input */
-    ({ id, ...body }, options) => api.patch(`/tasks/${id}`, body, options),
-  );
-}
-
 export function useCorrectPosition() {
   return useTaskWrite(
     /** @param {{id: string} & Input<typeof inputs.positionInput>} input */

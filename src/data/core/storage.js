@@ -26,7 +26,7 @@ export function prefixOf(area, { userId, councilId }) {
  * @param {Storage} storage
  * @param {string} prefix
  */
-export async function keysUnder(storage, prefix) {
+async function keysUnder(storage, prefix) {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
