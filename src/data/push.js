@@ -2,12 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import {
-  askPushPermission,
-  onPushTokenChange,
-  pushPermission,
-  pushToken,
-} from '../device/push';
+import { askPushPermission, onPushTokenChange, pushPermission, pushToken } from '../device/push';
 import { retrying } from './core/retrying.js';
 import { saveLanguage } from './session';
 import { useWorkspace } from './WorkspaceProvider';
