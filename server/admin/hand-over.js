@@ -13,12 +13,19 @@ import { refuseChange } from './refuse.js';
  * @type {(work: Work, fromId: string, toId: string | undefined) => Promise<number>}
  */
 export async function handOverTasks(work, fromId, toId) {
-  const { db, actor } = work;
+  const { context, db, actor } = work;
   if (!toId) return 0;
   if (!canHandOver(actor)) throw refuse('not_allowed', 'handOverTo');
   const [successor] = await readUsers(db, actor.councilId, toId);
   if (!successor?.active || toId === fromId) throw refuseChange('hand_over_unknown', 'handOverTo');
 
+  // Waits for any task that is being given to them at this moment.
+  const leaver = db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('councilId', '=', actor.councilId)
+    .where('userId', '=', fromId);
+  await context.database.forUpdate(leaver).execute();
   const tasks = await db
     .selectFrom('tasks')
     .select(['id', 'version'])
