@@ -89,14 +89,13 @@ export function RemovableChip({ label, onRemove }) {
  * @param {Option<Value>[]} props.options
  * @param {Value | undefined} props.value
  * @param {(value: Value | undefined) => void} props.onChange
- * @param {string} [props.anyLabel]
  */
-export function FilterMenu({ label, options, value, onChange, anyLabel }) {
+export function FilterMenu({ label, options, value, onChange }) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   /** @type {Option<Value | undefined>[]} */
-  const choices = [{ value: undefined, label: anyLabel ?? t('common.all') }, ...options];
+  const choices = [{ value: undefined, label: t('common.all') }, ...options];
   return (
     <>
       <FilterChip

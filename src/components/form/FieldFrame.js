@@ -1,6 +1,5 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Control, FieldPath, FieldValues } from 'react-hook-form' */
-/** @import { TextParams } from '../../i18n/translate' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useErrorText } from '../../i18n/translate';
@@ -21,9 +20,9 @@ import { space, useAppTheme } from '../theme/theme';
 
 /**
  * A label above a control, and its error or hint below.
- * @param {{ label: string, hint?: string, error?: unknown, errorParams?: TextParams, children: ReactNode }} props
+ * @param {{ label: string, hint?: string, error?: unknown, children: ReactNode }} props
  */
-export function FieldFrame({ label, hint, error, errorParams, children }) {
+export function FieldFrame({ label, hint, error, children }) {
   const { colors } = useAppTheme();
   const errorText = useErrorText();
   return (
@@ -32,7 +31,7 @@ export function FieldFrame({ label, hint, error, errorParams, children }) {
       {children}
       {error ? (
         <Text variant="bodyMedium" role="alert" style={{ color: colors.error }}>
-          {errorText(error, errorParams)}
+          {errorText(error)}
         </Text>
       ) : null}
       {hint && !error ? <Muted variant="bodySmall">{hint}</Muted> : null}

@@ -1,5 +1,4 @@
 /** @import { FieldValues } from 'react-hook-form' */
-/** @import { TextParams } from '../../i18n/translate' */
 /** @import { FieldProps } from './FieldFrame' */
 /** @import { InputProps } from './Input' */
 import { useController } from 'react-hook-form';
@@ -11,15 +10,15 @@ import { Input } from './Input';
 /**
  * @template {FieldValues} Values
  * @template Output
- * @param {FieldProps<Values, Output> & InputProps & { errorParams?: TextParams }} props
+ * @param {FieldProps<Values, Output> & InputProps} props
  */
-export function TextField({ control, name, label, hint, errorParams, ...input }) {
+export function TextField({ control, name, label, hint, ...input }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <FieldFrame label={label} hint={hint} error={error} errorParams={errorParams}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Input
         ref={ref}
         aria-label={label}
