@@ -26,7 +26,7 @@ export const startOfDay = (date, zone) => moment.tz(date, DATE, zone).valueOf();
 export const endOfDay = (date, zone) => startOfDay(addDays(date, 1), zone) - 1;
 
 /**
- * A date without a time means the end of that day.
+ * A bare date falls due when that day ends.
  * @type {(dateOrTime: string, zone: string) => number}
  */
 export const dueTime = (dateOrTime, zone) =>

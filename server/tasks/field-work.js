@@ -53,7 +53,7 @@ async function openTask(work, id, clocks) {
 }
 
 /**
- * Notes, check-ins and visits only append: they neither check nor raise the version.
+ * Adds a note, check-in or visit. It ignores the task's version, so it can never conflict.
  * @param {Work} work
  * @param {string} id
  * @param {Exclude<Change, StatusChange>} change

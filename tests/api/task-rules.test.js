@@ -12,7 +12,7 @@ const [agent, agent2, manager, admin] = ['agent', 'agent2', 'manager', 'admin'].
 const patch = (who, task, body) =>
   who.patch(`/tasks/${task.id}`, { version: task.version, ...body });
 
-test('exactly the five transitions of the specification are accepted', async () => {
+test('five changes of status are accepted, and no other', async () => {
   const ways = {
     assigned: [],
     in_progress: ['in_progress'],

@@ -159,7 +159,7 @@ test("a colleague's change is merged in, and what was typed is kept", async () =
   expect(await save()).toMatchObject({ debtorName: 'Hélène Lefebvre', court: 'Tribunal de Metz' });
 });
 
-test('saving a form that showed "Restricted" leaves the names alone', async () => {
+test('an editor who reads "Restricted" saves without touching the names', async () => {
   const address = { text: '2 rue Neuve', verified: false, unverifiedReason: 'Ask the caretaker' };
   const { id } = await office.newCase({ address });
   await office.addPerson('typist', ['case.create', 'case.view_all']);
