@@ -27,6 +27,8 @@ function createUploads(workspace) {
   const oneAtATime = new Mutex();
   /** @param {Upload} upload */
   const show = (upload) => store.setState({ [upload.id]: upload });
+  /** @param {Upload} upload */
+  const isSending = ({ id }) => store.getState()[id]?.progress !== undefined;
 
   // These wait for a tap: sent by themselves after a change of role, they would sign their author out.
   const restored = rowsUnder(AsyncStorage, prefix).then(
@@ -56,7 +58,8 @@ function createUploads(workspace) {
       { ...upload, uri },
       {
         key: upload.id,
-        onProgress: (progress) => show({ ...upload, progress }),
+        // axios spaces its reports out, so the last can come after the upload has ended.
+        onProgress: (progress) => isSending(upload) && show({ ...upload, progress }),
       },
     );
   }

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy.js';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { MAX_ROW_BYTES } from './core/fit-rows.js';
 import { prefixOf, readRow, tryToWrite } from './core/storage.js';
 import { sessionStore } from './session-store';
@@ -102,9 +102,20 @@ export function usePagedQuery({ queryKey, path, params = {}, enabled = true, per
   // A record that moved between two page requests comes twice.
   const items = useMemo(() => uniqBy(pages?.flatMap((page) => page.items) ?? [], 'id'), [pages]);
 
+  // A live hint's refetch displaces a request for the next page, so the wish outlasts it.
+  const asked = hashKey(fullKey);
+  const [wish, setWish] = useState({ asked, pages: 0 });
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const loaded = pages?.length ?? 0;
+  const isOwed =
+    wish.asked === asked && wish.pages > loaded && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (isOwed) fetchNextPage({ cancelRefetch: false });
+  }, [isOwed, fetchNextPage]);
+
   return {
     items,
-    asked: hashKey(fullKey),
+    asked,
     /** The first page whole, for lists that answer with more than `items`. */
     firstPage,
     isPending: query.isPending,
@@ -114,7 +125,8 @@ export function usePagedQuery({ queryKey, path, params = {}, enabled = true, per
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
-      if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+      setWish({ asked, pages: loaded + 1 });
+      if (hasNextPage && !isFetching) fetchNextPage();
     },
   };
 }
