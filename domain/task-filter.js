@@ -7,8 +7,11 @@ import { addDays, dateAt, endOfDay, startOfDay } from './time.js';
 /** Ranks up to this one belong to open tasks. It lies beyond any due time. */
 export const LAST_OPEN_RANK = 1e14;
 
+/** @type {readonly TaskStatus[]} */
+export const FINISHED_STATUSES = ['done', 'cancelled'];
+
 /** @param {TaskStatus} status */
-export const isFinished = (status) => status === 'done' || status === 'cancelled';
+export const isFinished = (status) => FINISHED_STATUSES.includes(status);
 
 /** @param {Pick<Task, 'status' | 'caseStatus'>} task */
 export const isOpen = (task) => !isFinished(task.status) && isCaseActive(task.caseStatus);

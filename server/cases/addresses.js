@@ -1,6 +1,7 @@
 /** @import { AddressInput } from '../../domain/address-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
+import { FINISHED_STATUSES } from '../../domain/task-filter.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 
 /** @type {(councilId: string, address: AddressInput) => Tables['addresses']} */
@@ -35,6 +36,6 @@ export async function moveAddress({ db, actor, now }, caseId, address) {
     .updateTable('tasks')
     .set(moved)
     .where('caseId', '=', caseId)
-    .where('status', 'not in', ['done', 'cancelled'])
+    .where('status', 'not in', FINISHED_STATUSES)
     .execute();
 }
