@@ -1,11 +1,12 @@
 /** @import { Bar } from './RowChart' */
 import range from 'lodash/range.js';
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Muted } from '../Muted';
 import { pictureOnly } from '../pictureOnly';
 import { space, useAppTheme } from '../theme/theme';
+import { BarButton } from './BarButton';
 import { LazyBars } from './LazyBars';
 import { HEADROOM, scaleFor, shortNumber } from './scale';
 
@@ -80,27 +81,17 @@ export function ColumnChart({ bars, testID }) {
             stepHeight={stepHeight}
           />
         </View>
-        {bars.map(({ key, label, narrowLabel = label, footnote, description, onPress }) => (
-          <Pressable
-            key={key}
-            role="button"
-            aria-label={description}
-            onPress={() => onPress()}
-            style={({ pressed }) => [
-              styles.column,
-              { width: slot },
-              pressed && { backgroundColor: colors.secondaryContainer, opacity: 0.6 },
-            ]}
-          >
+        {bars.map((bar) => (
+          <BarButton key={bar.key} bar={bar} style={[styles.column, { width: slot }]}>
             <Muted variant="bodySmall" numberOfLines={1} style={styles.label}>
-              {slot < NARROW_SLOT ? narrowLabel : label}
+              {slot < NARROW_SLOT ? (bar.narrowLabel ?? bar.label) : bar.label}
             </Muted>
-            {footnote ? (
+            {bar.footnote ? (
               <Muted variant="labelMedium" maxFontSizeMultiplier={1} style={styles.footnote}>
-                {footnote}
+                {bar.footnote}
               </Muted>
             ) : null}
-          </Pressable>
+          </BarButton>
         ))}
       </ScrollView>
     </View>

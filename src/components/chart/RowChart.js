@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
 import { ActionButton } from '../ActionButton';
 import { pictureOnly } from '../pictureOnly';
-import { space, useAppTheme } from '../theme/theme';
+import { space } from '../theme/theme';
+import { BarButton } from './BarButton';
 import { LazyBars } from './LazyBars';
 import { HEADROOM, scaleFor } from './scale';
 
@@ -28,7 +29,6 @@ const LINE_HEIGHT = 20;
  */
 export function RowChart({ bars, testID }) {
   const t = useT();
-  const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [showsAll, setShowsAll] = useState(false);
@@ -64,23 +64,13 @@ export function RowChart({ bars, testID }) {
             />
           </View>
         )}
-        {shown.map(({ key, label, figure, description, onPress }) => (
-          <Pressable
-            key={key}
-            role="button"
-            aria-label={description}
-            onPress={() => onPress()}
-            style={({ pressed }) => [
-              styles.row,
-              { height: slot },
-              pressed && { backgroundColor: colors.secondaryContainer, opacity: 0.6 },
-            ]}
-          >
+        {shown.map((bar) => (
+          <BarButton key={bar.key} bar={bar} style={[styles.row, { height: slot }]}>
             <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
-              {label}
+              {bar.label}
             </Text>
-            <Text variant="titleSmall">{figure}</Text>
-          </Pressable>
+            <Text variant="titleSmall">{bar.figure}</Text>
+          </BarButton>
         ))}
       </View>
       {shown.length < bars.length && (
