@@ -1,12 +1,14 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Action } from './ActionButton' */
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Surface, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
 import { ActionButton } from './ActionButton';
-import { radius, space, useAppTheme, widths } from './theme/theme';
+import { keepFocus } from './keepFocus';
+import { limitedGrowth, radius, space, useAppTheme, widths } from './theme/theme';
 
 /**
  * @typedef {object} DialogProps
@@ -23,6 +25,12 @@ import { radius, space, useAppTheme, widths } from './theme/theme';
  */
 
 /**
+ * react-native-web takes the role from a modal that lies under another, and leaves it `aria-modal`.
+ * @type {object}
+ */
+const staysDialog = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
+
+/**
  * A Material dialog in the platform's modal. Paper's own Dialog neither holds the focus, nor closes
  * on Escape, nor moves out of the keyboard's way.
  * @param {DialogProps} props
@@ -33,7 +41,9 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
   const { top, bottom } = useSafeAreaInsets();
   // A push or a link can open another screen. The dialog then waits, with its typed text, for Back.
   const isOnTop = useIsFocused();
-  if (!visible || !(isOnTop || content.overAnyScreen)) return null;
+  const isOpen = visible && (isOnTop || content.overAnyScreen);
+  useEffect(() => (isOpen ? keepFocus : undefined), [isOpen]);
+  if (!isOpen) return null;
   const padding = content.rows ? styles.rows : styles.content;
   return (
     <Modal
@@ -42,6 +52,7 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      {...staysDialog}
       onRequestClose={onDismiss}
     >
       <View
@@ -60,7 +71,7 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
           accessibilityViewIsModal
           testID="dialog"
         >
-          <Text variant="headlineSmall" role="heading" style={styles.title}>
+          <Text variant="headlineSmall" role="heading" {...limitedGrowth} style={styles.title}>
             {title}
           </Text>
           {content.header && <View style={styles.header}>{content.header}</View>}

@@ -6,6 +6,7 @@ import { AppDialog } from './AppDialog';
 import { ErrorCallout } from './Callout';
 import { DiscardDialog } from './ConfirmDialog';
 import { showRefusal } from './form/showRefusal';
+import { SubmitOnEnter } from './form/SubmitOnEnter';
 import { useLeaveGuard } from './useLeaveGuard';
 
 /**
@@ -46,7 +47,7 @@ export function FormDialog({ form, submitLabel, onSubmit, onDismiss, children, .
       overAnyScreen={guard.isAsking}
       {...dialog}
     >
-      {children}
+      <SubmitOnEnter value={() => isSubmitting || submit()}>{children}</SubmitOnEnter>
       <ErrorCallout error={errors.root} />
       <DiscardDialog visible={asking} onDiscard={onDismiss} onKeep={() => setAsking(false)} />
       {guard.dialog}

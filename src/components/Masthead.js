@@ -1,16 +1,19 @@
 /** @import { ReactNode } from 'react' */
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { mdiArrowLeft } from '@mdi/js';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
 import { IconAction } from './ActionButton';
-import { mastheadTheme, space, useAppTheme } from './theme/theme';
+import { keepFocus } from './keepFocus';
+import { limitedGrowth, mastheadTheme, space, useAppTheme } from './theme/theme';
 
 // With less room than this a word would break, so the actions move to a line of their own.
 const titleRoom = 96;
 const LONG_TITLE = 24;
+const inBrowser = Platform.OS === 'web';
 
 /**
  * @param {object} props
@@ -26,6 +29,8 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
   const { colors } = useAppTheme();
   const { top, left, right } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const growth = Math.min(fontScale, limitedGrowth.maxFontSizeMultiplier);
+  useEffect(() => keepFocus(), []);
   const band = {
     backgroundColor: colors.masthead,
     borderBottomColor: colors.brass,
@@ -39,17 +44,31 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
         <View style={[column, styles.row, !onBack && styles.withoutBack]}>
           {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
           {leading}
-          <View style={[styles.titles, { flexBasis: titleRoom * fontScale }]}>
+          <View
+            style={[
+              styles.titles,
+              inBrowser && styles.wholeWords,
+              { flexBasis: titleRoom * growth },
+            ]}
+          >
             <Text
               variant="titleLarge"
               role="heading"
               numberOfLines={2}
+              testID="screen-title"
+              {...limitedGrowth}
+              {...(inBrowser && { tabIndex: -1 })}
               style={[styles.title, title.length > LONG_TITLE && styles.longTitle]}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="bodySmall" numberOfLines={1} style={styles.subtitle}>
+              <Text
+                variant="bodySmall"
+                numberOfLines={1}
+                {...limitedGrowth}
+                style={styles.subtitle}
+              >
                 {subtitle}
               </Text>
             ) : null}
@@ -74,7 +93,11 @@ const styles = StyleSheet.create({
   withoutBack: { paddingLeft: space.lg },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   titles: { flexGrow: 1, paddingVertical: space.xs, paddingRight: space.xs },
-  title: { lineHeight: 25 },
+  // A browser that enlarges text alone does not say so, but it can measure the longest word.
+  wholeWords: { minWidth: 'auto', maxWidth: '100%' },
+  // The title takes the focus only to mark where the screen starts.
+  title: { lineHeight: 25, outlineWidth: 0, outlineStyle: 'solid' },
   longTitle: { fontSize: 17, lineHeight: 21 },
-  subtitle: { color: mastheadTheme.colors.onSurfaceVariant },
+  // It is cut short rather than ask for room.
+  subtitle: { width: 0, minWidth: '100%', color: mastheadTheme.colors.onSurfaceVariant },
 });

@@ -1,9 +1,10 @@
 import { DefaultTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { keepFocus } from '../components/keepFocus';
 import { useAppTheme } from '../components/theme/theme';
 import { useT } from '../i18n/translate';
 
-/** What both navigation containers share: our colours, and the title of the browser's tab. */
+/** What both navigation containers share: our colours, and a browser's title and focus. */
 export function useContainerProps() {
   const t = useT();
   const { dark, colors } = useAppTheme();
@@ -25,7 +26,7 @@ export function useContainerProps() {
   /** @param {{ title?: string } | undefined} options */
   const formatter = (options) =>
     [options?.title, t('common.productName')].filter(Boolean).join(' · ');
-  return { theme, documentTitle: { formatter } };
+  return { theme, documentTitle: { formatter }, onStateChange: keepFocus };
 }
 
 /** Screens draw their own masthead. Without `flex`, a browser scrolls the whole page. */

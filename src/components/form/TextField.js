@@ -6,6 +6,7 @@ import { TextInput } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { FieldFrame } from './FieldFrame';
 import { Input } from './Input';
+import { useSubmitOnEnter } from './SubmitOnEnter';
 
 /**
  * @template {FieldValues} Values
@@ -17,6 +18,7 @@ export function TextField({ control, name, label, hint, ...input }) {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const onKeyPress = useSubmitOnEnter(input.multiline);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Input
@@ -27,6 +29,7 @@ export function TextField({ control, name, label, hint, ...input }) {
         value={value ?? ''}
         onChangeText={onChange}
         onBlur={onBlur}
+        onKeyPress={onKeyPress}
         {...input}
       />
     </FieldFrame>

@@ -10,6 +10,9 @@ export const radius = { chip: 4, control: 8, dialog: 12 };
 export const widths = { dialog: 480, readable: 720, columnsFrom: 840, wide: 1080 };
 export const touchTarget = 48;
 
+/** Headings start large, and what never scrolls away must leave room for the page. */
+export const limitedGrowth = { maxFontSizeMultiplier: 1.5 };
+
 const light = {
   masthead: '#12264A',
   page: '#F2F4F8',
