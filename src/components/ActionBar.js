@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../i18n/translate';
 import { ActionButton } from './ActionButton';
 import { Muted } from './Muted';
-import { space } from './theme/theme';
+import { limitedGrowth, space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 
 /**
@@ -37,7 +37,7 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
         <Muted
           variant="bodySmall"
           style={inLine ? styles.noticeBeside : styles.notice}
-          maxFontSizeMultiplier={1.5}
+          {...limitedGrowth}
         >
           {t('common.notice')}
         </Muted>

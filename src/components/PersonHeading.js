@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useT } from '../i18n/translate';
 import { Avatar } from './Avatar';
 import { StatusChip } from './StatusChip';
-import { space, useAppTheme } from './theme/theme';
+import { limitedGrowth, space, useAppTheme } from './theme/theme';
 
 /**
  * The word agrees with the person's gender.
@@ -26,7 +26,9 @@ export function PersonHeading({ fullName, title, gender, active }) {
         <Text variant="labelLarge" style={{ color: colors.tertiary }}>
           {title}
         </Text>
-        <Text variant="headlineSmall">{fullName}</Text>
+        <Text variant="headlineSmall" {...limitedGrowth}>
+          {fullName}
+        </Text>
         <PersonStatusChip gender={gender} active={active} />
       </View>
     </View>

@@ -7,7 +7,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useT } from '../i18n/translate';
-import { space, touchTarget, useAppTheme, widths } from './theme/theme';
+import { limitedGrowth, space, touchTarget, useAppTheme, widths } from './theme/theme';
 
 /** @typedef {{online: boolean, sending: boolean, waiting: number, refused: number}} SyncStatus */
 
@@ -22,9 +22,9 @@ function lookOf({ online, waiting, refused }) {
 
 /**
  * One quiet line about the connection and unsent work. With nothing to say it takes no room.
- * @param {SyncStatus & {onPress?: () => void}} props
+ * @param {SyncStatus & {showsCopy: boolean, onPress?: () => void}} props
  */
-export function SyncStrip({ onPress, ...status }) {
+export function SyncStrip({ showsCopy, onPress, ...status }) {
   const t = useT();
   const { online, sending, waiting, refused } = status;
   const { tone, icon } = lookOf(status);
@@ -35,7 +35,7 @@ export function SyncStrip({ onPress, ...status }) {
   const progress = online && sending ? 'offline.banner.sending' : 'offline.banner.waiting';
   const message = [
     !online && t('offline.banner.offline'),
-    !hasWork && t('offline.banner.savedCopy'),
+    !hasWork && showsCopy && t('offline.banner.savedCopy'),
     waiting > 0 && t(progress, { count: waiting }),
     refused > 0 && t('offline.banner.refused', { count: refused }),
   ];
@@ -45,7 +45,7 @@ export function SyncStrip({ onPress, ...status }) {
       <View>
         <Icon source={icon} size={18} color={color} />
       </View>
-      <Text variant="labelLarge" style={[styles.text, { color }]}>
+      <Text variant="labelLarge" {...limitedGrowth} style={[styles.text, { color }]}>
         {message.filter(Boolean).join(' · ')}
       </Text>
       <View>{opens && <Icon source={mdiChevronRight} size={18} color={color} />}</View>

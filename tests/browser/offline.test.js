@@ -125,3 +125,17 @@ test('Home needs two requests and Tasks one more; the offline copy comes behind 
   await page.getByTestId('task-row').waitFor();
   assert.deepEqual(await screensAsked(), ['/api/notifications', '/api/tasks', '/api/tasks']);
 });
+
+test('offline, Send now says why nothing went, and only screens with a saved copy speak of one', async () => {
+  const { page, context } = await atTheDoor();
+  await press(page, 'Back');
+  await context.setOffline(true);
+  await press(page, 'Profile');
+  await see(page, 'Offline');
+  await press(page, 'Back');
+  await press(page, /^Service · /);
+  await block(page, 'The gate is locked.');
+  await press(page, 'Offline · 1 change waiting');
+  await press(page, 'Send now');
+  await see(page, 'Connection needed.');
+});

@@ -58,7 +58,7 @@ test('a visit needs its outcome, a recipient’s name and capacity, and a note t
   const task = await openTask(await startedTask());
   await press('Record visit');
   await press('Save visit');
-  await screen.findByText('This field is required.');
+  await screen.findByText('Choose the outcome of the visit.');
   await press('Handed to someone else', 'radio');
   await press('Save and finish');
   await waitFor(() => expect(screen.getAllByText('This field is required.')).toHaveLength(2));

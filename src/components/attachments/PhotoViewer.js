@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../ActionButton';
 import { Muted } from '../Muted';
-import { darkTheme, space } from '../theme/theme';
+import { darkTheme, limitedGrowth, space } from '../theme/theme';
 import { ZoomedPhoto } from './ZoomedPhoto';
 
 /**
@@ -76,7 +76,7 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
                 label={t('attachments.viewer.previous')}
                 onPress={() => onShow((index || photos.length) - 1)}
               />
-              <Text aria-live="polite">
+              <Text variant="bodyMedium" aria-live="polite">
                 {t('attachments.viewer.position', { position: index + 1, total: photos.length })}
               </Text>
               <IconAction
@@ -86,7 +86,7 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
               />
             </View>
           )}
-          <Muted variant="bodySmall" style={styles.notice}>
+          <Muted variant="bodySmall" style={styles.notice} {...limitedGrowth}>
             {t('common.notice')}
           </Muted>
         </View>

@@ -1,7 +1,7 @@
 /** @import { Source } from './PrivateImage' */
 import { mdiImageOffOutline } from '@mdi/js';
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n/translate';
 import { EmptyState, Loading } from '../States';
 import { PrivateImage } from './PrivateImage';
@@ -17,6 +17,8 @@ export function ZoomedPhoto({ name, source, zoomed }) {
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [shape, setShape] = useState(/** @type {number | null} */ (null));
   const [failed, setFailed] = useState(false);
+  const down = useRef(/** @type {ScrollView | null} */ (null));
+  const across = useRef(/** @type {ScrollView | null} */ (null));
 
   if (failed) {
     const retry = { label: t('common.retry'), onPress: () => setFailed(false) };
@@ -25,6 +27,15 @@ export function ZoomedPhoto({ name, source, zoomed }) {
     );
   }
   const width = Math.min(room.width, room.height * (shape ?? 1)) * (zoomed ? ZOOM : 1);
+  // Lets the arrow keys move the photo.
+  const tabIndex = zoomed && Platform.OS === 'web' ? 0 : undefined;
+
+  /** @type {(contentWidth: number, contentHeight: number) => void} */
+  function centre(contentWidth, contentHeight) {
+    across.current?.scrollTo({ x: (contentWidth - room.width) / 2, animated: false });
+    down.current?.scrollTo({ y: (contentHeight - room.height) / 2, animated: false });
+  }
+
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       {shape === null && (
@@ -32,8 +43,14 @@ export function ZoomedPhoto({ name, source, zoomed }) {
           <Loading />
         </View>
       )}
-      <ScrollView contentContainerStyle={styles.down}>
-        <ScrollView horizontal contentContainerStyle={styles.across}>
+      <ScrollView ref={down} tabIndex={tabIndex} contentContainerStyle={styles.down}>
+        <ScrollView
+          ref={across}
+          horizontal
+          tabIndex={tabIndex}
+          onContentSizeChange={centre}
+          contentContainerStyle={styles.across}
+        >
           <PrivateImage
             source={source}
             alt={name}

@@ -94,6 +94,7 @@ export const en = {
     lifted: 'Requirement lifted.',
   },
   errors: {
+    outcome_required: 'Choose the outcome of the visit.',
     location_denied:
       'Location is not allowed for this app. Allow it in your settings, then try again.',
     location_blocked:
@@ -204,6 +205,7 @@ export const fr = {
     lifted: 'Obligation levée.',
   },
   errors: {
+    outcome_required: 'Choisissez le résultat de la visite.',
     location_denied:
       'La localisation n’est pas autorisée pour cette application. Autorisez-la dans les réglages, puis réessayez.',
     location_blocked:

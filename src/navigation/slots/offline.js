@@ -7,6 +7,17 @@ import { keepAppFiles } from '../../device/keep-app-files';
 /** On a good connection a change is gone long before this, and the page should not jump for it. */
 const QUIET_MS = 1_500;
 
+/** The screens that show the device's copy of the records. The others need a connection. */
+const WORK_OFFLINE = [
+  'Home',
+  'Tasks',
+  'TaskDetail',
+  'CheckIn',
+  'RecordVisit',
+  'Records',
+  'CaseDetail',
+];
+
 /** @param {boolean} isBusy */
 function useLingers(isBusy) {
   const [lingers, setLingers] = useState(false);
@@ -24,14 +35,15 @@ function useLingers(isBusy) {
 /** Stands under the masthead of every signed-in screen. */
 export function SyncBanner() {
   const navigation = useNavigation();
-  const isOnUnsent = useRoute().name === 'Unsent';
+  const { name } = useRoute();
   const status = useSyncStatus();
   const lingers = useLingers(status.waiting > 0);
   return (
     <SyncStrip
       {...status}
+      showsCopy={WORK_OFFLINE.includes(name)}
       waiting={lingers || !status.online ? status.waiting : 0}
-      onPress={isOnUnsent ? undefined : () => navigation.navigate('Unsent')}
+      onPress={name === 'Unsent' ? undefined : () => navigation.navigate('Unsent')}
     />
   );
 }

@@ -15,7 +15,7 @@ import { Icon, Text } from 'react-native-paper';
 import { Muted } from '../../components/Muted';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { space, useAppTheme } from '../../components/theme/theme';
+import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useT } from '../../i18n/translate';
 
@@ -27,7 +27,13 @@ function Headline({ icon, tone, title, children }) {
       <View style={[styles.disc, { backgroundColor: ground }]}>
         <Icon source={icon} size={40} color={text} />
       </View>
-      <Text variant="headlineSmall" role="heading" aria-level={2} style={styles.centred}>
+      <Text
+        variant="headlineSmall"
+        role="heading"
+        aria-level={2}
+        {...limitedGrowth}
+        style={styles.centred}
+      >
         {title}
       </Text>
       {children}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { CouncilLogo } from '../../components/CouncilLogo';
 import { Muted } from '../../components/Muted';
-import { space, useAppTheme } from '../../components/theme/theme';
+import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme';
 import { useMembership } from '../../data/actor';
 import { serverUrl } from '../../data/server-address';
 
@@ -22,7 +22,9 @@ export function Letterhead() {
         <Text variant="labelLarge" style={{ color: colors.tertiary }}>
           {title}
         </Text>
-        <Text variant="headlineSmall">{fullName}</Text>
+        <Text variant="headlineSmall" {...limitedGrowth}>
+          {fullName}
+        </Text>
         <Muted>{council.name}</Muted>
       </View>
     </View>

@@ -1,8 +1,8 @@
 /** @import { Device } from '../../../domain/privacy-schemas.js' */
-import { mdiCellphoneLink } from '@mdi/js';
+import { mdiCellphoneLink, mdiLogout } from '@mdi/js';
 import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
-import { ActionButton } from '../../components/ActionButton';
+import { IconAction } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { showMessage } from '../../components/messages';
 import { Row } from '../../components/Row';
@@ -27,7 +27,6 @@ function DeviceRow({ device }) {
     setAsking(false);
     showMessage(t('profile.devices.done', { name }));
   }
-  const label = t('profile.devices.signOut');
   return (
     <>
       <Row
@@ -35,10 +34,9 @@ function DeviceRow({ device }) {
         title={name}
         description={t('profile.devices.lastUsed', { when: format.ago(device.lastSeenAt) })}
         trailing={
-          <ActionButton
-            compact
-            label={label}
-            accessibilityLabel={`${label}, ${name}`}
+          <IconAction
+            icon={mdiLogout}
+            label={`${t('profile.devices.signOut')}, ${name}`}
             onPress={() => setAsking(true)}
           />
         }

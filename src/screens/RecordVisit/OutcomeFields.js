@@ -10,10 +10,10 @@ import { useT } from '../../i18n/translate';
 /** @param {{ form: VisitForm }} props */
 export function OutcomeFields({ form: { control } }) {
   const t = useT();
-  const { field, fieldState } = useController({ control, name: 'outcome' });
+  const { field } = useController({ control, name: 'outcome' });
   return (
     <>
-      <FieldFrame label={t('tasks.visit.outcome')} error={fieldState.error}>
+      <FieldFrame label={t('tasks.visit.outcome')}>
         <Section>
           <ChoiceList
             label={t('tasks.visit.outcome')}

@@ -60,6 +60,8 @@ export function VisitPage({ task, isOutOfSight, stored }) {
   const wanted = chosen ?? usualStatusAfter(task.status, outcome);
   const nextStatus = statuses.find((status) => status === wanted);
   const next = nextStatus ?? 'keep';
+  // The outcomes may have scrolled out of sight, so their error stands by the button.
+  const problem = errors.outcome ? 'outcome_required' : errors.root;
 
   const save = form.handleSubmit(async ({ photos, next: _chosen, ...visit }) => {
     try {
@@ -85,7 +87,7 @@ export function VisitPage({ task, isOutOfSight, stored }) {
         disabled: picker.busy !== null,
         onPress: save,
       }}
-      footer={errors.root && <ErrorCallout error={errors.root} />}
+      footer={problem && <ErrorCallout error={problem} />}
     >
       {stored.failed && <Callout tone="danger">{t('tasks.visit.draftNotKept')}</Callout>}
       {stored.draft && (

@@ -3,7 +3,7 @@ import { CodeField } from 'react-native-confirmation-code-field';
 import { Text } from 'react-native-paper';
 import { CODE_LENGTH } from '../../../domain/account-schemas.js';
 import { FieldFrame } from '../../components/form/FieldFrame';
-import { radius, space, useAppTheme } from '../../components/theme/theme';
+import { limitedGrowth, radius, space, useAppTheme } from '../../components/theme/theme';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ code: string, onChange: (code: string) => void, onSubmit: () => void, autoFocus: boolean }} props */
@@ -29,7 +29,7 @@ export function CodeInput({ code, onChange, onSubmit, autoFocus }) {
         textInputStyle={styles.unseen}
         renderCell={({ index, symbol, isFocused }) => (
           <View key={index} aria-hidden style={[styles.cell, resting, isFocused && focused]}>
-            <Text variant="headlineSmall" maxFontSizeMultiplier={1.5}>
+            <Text variant="headlineSmall" {...limitedGrowth}>
               {symbol}
             </Text>
           </View>

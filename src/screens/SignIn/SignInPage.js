@@ -6,7 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Muted } from '../../components/Muted';
 import { ProductMark } from '../../components/ProductMark';
 import { Screen } from '../../components/Screen';
-import { space } from '../../components/theme/theme';
+import { limitedGrowth, space } from '../../components/theme/theme';
 import { useT } from '../../i18n/translate';
 
 /**
@@ -26,7 +26,7 @@ export function SignInPage({ heading, intro, action, below, onBack, children }) 
       <View style={styles.form}>
         <ProductMark size={56} />
         <View style={styles.heading}>
-          <Text variant="headlineLarge" role="heading" aria-level={2}>
+          <Text variant="headlineLarge" role="heading" aria-level={2} {...limitedGrowth}>
             {heading}
           </Text>
           <Muted variant="bodyLarge">{intro}</Muted>

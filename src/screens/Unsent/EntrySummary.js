@@ -43,7 +43,7 @@ export function EntrySummary({ entry }) {
     <>
       <Text variant="titleMedium">{t(`offline.kind.${entry.kind}`, { status, outcome })}</Text>
       <Muted>
-        {task.caseReference} · {t(`common.taskType.${task.type}`)} · {format.due(recordedAt(entry))}
+        {t(`common.taskType.${task.type}`)} · {task.caseReference} · {format.due(recordedAt(entry))}
       </Muted>
       {typed ? (
         <Text variant="bodyLarge" selectable={Boolean(entry.refusal)}>

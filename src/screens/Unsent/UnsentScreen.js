@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
+import { ErrorCallout } from '../../components/Callout';
 import { Muted } from '../../components/Muted';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -21,19 +22,26 @@ export function UnsentScreen() {
   const t = useT();
   const navigation = useNavigation();
   const [waiting, refused] = partition(useOutboxEntries(), isWaiting);
-  const { sending } = useSyncStatus();
+  const { online, sending } = useSyncStatus();
   const sendNow = useSendNow();
+  const [hasTried, setTried] = useState(false);
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const more = Math.min(waiting.length - shown, ROWS_AT_A_TIME);
 
   /** @param {Entry} entry */
   const openTask = (entry) => navigation.navigate('TaskDetail', { id: entry.task.id });
 
+  function tryNow() {
+    setTried(true);
+    sendNow();
+  }
+
   return (
     <Screen
+      footer={hasTried && !online && !sending && <ErrorCallout error="offline" />}
       title={t('offline.title')}
       mainAction={
-        waiting.length > 0 && { label: t('offline.sendNow'), onPress: sendNow, loading: sending }
+        waiting.length > 0 && { label: t('offline.sendNow'), onPress: tryNow, loading: sending }
       }
     >
       {waiting.length + refused.length === 0 && (
