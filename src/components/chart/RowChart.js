@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
 import { ActionButton } from '../ActionButton';
@@ -11,7 +11,6 @@ import { HEADROOM, scaleFor } from './scale';
 
 const FIRST_SHOWN = 10;
 const BAR_WIDTH = 10;
-const LINE_HEIGHT = 20;
 
 /**
  * @typedef {object} Bar
@@ -29,12 +28,14 @@ const LINE_HEIGHT = 20;
  */
 export function RowChart({ bars, testID }) {
   const t = useT();
-  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
+  // The drawing spaces its bars evenly, so every row is as tall as the one with the longest name.
+  const [captionHeights, setCaptionHeights] = useState(/** @type {Record<string, number>} */ ({}));
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? bars : bars.slice(0, FIRST_SHOWN);
   const scale = scaleFor(bars.map(({ value }) => value));
-  const barTop = space.sm + Math.ceil(LINE_HEIGHT * fontScale) + space.xs;
+  const barTop =
+    space.sm + Math.ceil(Math.max(...shown.map(({ key }) => captionHeights[key] ?? 0))) + space.xs;
   const slot = barTop + BAR_WIDTH + space.sm;
   const length = Math.max(0, width - 2 * space.lg);
 
@@ -66,10 +67,19 @@ export function RowChart({ bars, testID }) {
         )}
         {shown.map((bar) => (
           <BarButton key={bar.key} bar={bar} style={[styles.row, { height: slot }]}>
-            <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
-              {bar.label}
-            </Text>
-            <Text variant="titleSmall">{bar.figure}</Text>
+            <View
+              style={styles.caption}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setCaptionHeights((known) => ({ ...known, [bar.key]: layout.height }))
+              }
+            >
+              <Text variant="bodyMedium" style={styles.label}>
+                {bar.label}
+              </Text>
+              <Text variant="titleSmall" style={styles.figure}>
+                {bar.figure}
+              </Text>
+            </View>
           </BarButton>
         ))}
       </View>
@@ -93,11 +103,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   row: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.md,
-    paddingTop: space.sm,
+    justifyContent: 'flex-end',
+    paddingBottom: space.xs + BAR_WIDTH + space.sm,
     paddingHorizontal: space.lg,
   },
-  label: { flexShrink: 1 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.md },
+  label: { flexGrow: 1, flexBasis: '55%' },
+  figure: { marginLeft: 'auto' },
 });

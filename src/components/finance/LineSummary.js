@@ -35,7 +35,7 @@ export function LineSummary({ line, showCase }) {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', columnGap: space.md },
-  title: { flex: 1 },
-  amount: { maxWidth: '70%', fontVariant: ['tabular-nums'] },
+  top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  title: { maxWidth: '100%' },
+  amount: { marginLeft: 'auto', maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

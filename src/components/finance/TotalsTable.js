@@ -70,5 +70,10 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   name: { flex: 1 },
   beside: { width: '60%', alignSelf: 'flex-end' },
-  cell: { minWidth: '33%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  cell: {
+    minWidth: '33%',
+    paddingLeft: space.sm,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
 });

@@ -1,12 +1,13 @@
 /** @import { Case } from '../../../domain/case-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/case-filter.js';
 import { Callout } from '../../components/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
 import { Muted } from '../../components/Muted';
 import { Restricted } from '../../components/Restricted';
-import { DetailRow } from '../../components/Row';
+import { DetailRow, Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { CaseStatusChip } from '../../components/StatusChip';
 import { useFormat } from '../../i18n/format';
@@ -31,10 +32,11 @@ export function CaseFacts({ record, canEdit }) {
         </Callout>
       )}
       <Section>
-        <DetailRow
-          label={t('cases.field.debtorName')}
-          trailing={<CaseStatusChip status={record.status} />}
-        >
+        <Row>
+          <View style={styles.heading}>
+            <Muted variant="bodySmall">{t('cases.field.debtorName')}</Muted>
+            <CaseStatusChip status={record.status} />
+          </View>
           {debtorName === null ? (
             <Restricted />
           ) : (
@@ -42,7 +44,7 @@ export function CaseFacts({ record, canEdit }) {
               {debtorName}
             </Text>
           )}
-        </DetailRow>
+        </Row>
         <DetailRow label={t('cases.field.address')}>
           <Text variant="bodyLarge" selectable>
             {address.text}
@@ -61,3 +63,7 @@ export function CaseFacts({ record, canEdit }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -24,7 +24,7 @@ export function CourtField({ form }) {
   return (
     <View>
       <TextField control={form.control} name="court" label={t('cases.field.court')} />
-      <View style={styles.offers}>
+      <View style={offers.length > 0 && styles.offers}>
         {offers.slice(0, OFFERED).map((court) => (
           <FilterChip
             key={court}
@@ -38,5 +38,5 @@ export function CourtField({ form }) {
 }
 
 const styles = StyleSheet.create({
-  offers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  offers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: space.xs },
 });

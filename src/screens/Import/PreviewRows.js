@@ -56,9 +56,9 @@ function PreviewRow({ row: { line, case: values, errors } }) {
   return (
     <Row testID="import-row">
       <View style={isWide && styles.across}>
-        <View style={[styles.across, isWide && styles.first]}>
+        <View style={[styles.across, isWide ? styles.first : styles.wraps]}>
           <Muted style={styles.line}>{t('imports.line', { line })}</Muted>
-          <Text variant="titleSmall" style={styles.column}>
+          <Text variant="titleSmall" style={isWide ? styles.column : styles.reference}>
             {values.reference}
           </Text>
           {!isWide && amountText}
@@ -89,10 +89,17 @@ function PreviewRow({ row: { line, case: values, errors } }) {
 }
 
 const styles = StyleSheet.create({
-  across: { flexDirection: 'row', gap: space.md },
+  across: { flexDirection: 'row', columnGap: space.md },
+  wraps: { flexWrap: 'wrap' },
+  reference: { maxWidth: '100%' },
   first: { width: 230 },
   line: { minWidth: 56 },
   column: { flex: 1 },
-  amount: { flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  amount: {
+    marginLeft: 'auto',
+    maxWidth: '100%',
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
   amountColumn: { width: 130 },
 });
