@@ -94,6 +94,11 @@ test('a bar lists its lines, and the table has the same figures', async () => {
 test('a payment entered on a case shows as an overpayment until it is reversed', async () => {
   const record = await office.newCase({ amountDue: '1000.00' });
   await renderApp('accountant', { path: `/cases/${record.id}` });
+  await screen.findByText('History');
+  const order = screen
+    .getAllByText(/^(Finance|Tasks|Add a line)$/)
+    .map(({ children }) => children[0]);
+  expect(order.slice(-3)).toEqual(['Finance', 'Tasks', 'Add a line']);
   await press('Add a line');
   await press('Collection', 'radio');
   await type('Amount', '1.005');
@@ -112,6 +117,7 @@ test('a payment entered on a case shows as an overpayment until it is reversed',
   await press('Reverse: Collection, €1,250.50');
   await type('Reason', 'The cheque bounced');
   await press('Reverse');
+  await screen.findByText('The line is reversed.');
   expect((await figure('Balance')).getByText('€1,000.00')).toBeTruthy();
   expect(await screen.findByText('Collection reversal')).toBeTruthy();
   expect(screen.queryByRole('button', { name: /^Reverse: / })).toBeNull();

@@ -52,7 +52,14 @@ export function PeriodField({ value, onChange, error, hint }) {
         }
         onDismiss={close}
       />
-      {open === 'calendar' && <DateRangePicker title={label} onPick={onChange} onDismiss={close} />}
+      {open === 'calendar' && (
+        <DateRangePicker
+          title={label}
+          range={chosen ? undefined : value}
+          onPick={onChange}
+          onDismiss={close}
+        />
+      )}
     </FieldFrame>
   );
 }

@@ -57,6 +57,7 @@ export const en = {
     explained: 'The line stays in the books, and a line of the opposite amount cancels it.',
     date: 'Date of the reversal',
     submit: 'Reverse',
+    done: 'The line is reversed.',
   },
   scope: { finance: 'Finance', cases: 'Cases', tasks: 'Tasks' },
   export: {
@@ -159,6 +160,7 @@ export const fr = {
     explained: 'L’écriture reste dans les comptes, et une écriture du montant opposé l’annule.',
     date: 'Date de l’extourne',
     submit: 'Extourner',
+    done: 'L’écriture est extournée.',
   },
   scope: { finance: 'Finances', cases: 'Dossiers', tasks: 'Tâches' },
   export: {

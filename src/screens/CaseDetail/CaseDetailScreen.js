@@ -17,6 +17,7 @@ import { invalidate } from '../../data/queries';
 import { useT } from '../../i18n/translate';
 import { CaseAttachments } from '../attachments/CaseAttachments';
 import { CaseFinance } from '../Finance/CaseFinance';
+import { useLineEntry } from '../Finance/useLineEntry';
 import { CaseFacts } from './CaseFacts';
 import { CaseHistory } from './CaseHistory';
 import { CaseTasks } from './CaseTasks';
@@ -33,6 +34,9 @@ export function CaseDetailScreen({ route: { params } }) {
   const status = query.data?.status;
   const canEdit = useCan('case.create') && status !== undefined && status !== 'archived';
   const canManage = useCan('task.assign');
+  const entry = useLineEntry(query.data);
+  // Someone who can change nothing else on a case has come for its money.
+  const isAboutMoney = Boolean(entry.action) && !canEdit && !canManage;
   const [step, setStep] = useState(/** @type {Step | null} */ (null));
 
   /** @param {Step} chosen */
@@ -52,6 +56,7 @@ export function CaseDetailScreen({ route: { params } }) {
   };
 
   function buttons() {
+    if (isAboutMoney) return { mainAction: entry.action };
     if (!status || !canManage) return { mainAction: canEdit && edit };
     if (isCaseActive(status)) return { mainAction: newTask, secondaryAction: asking('close') };
     return {
@@ -60,6 +65,14 @@ export function CaseDetailScreen({ route: { params } }) {
     };
   }
 
+  const finance = (
+    <CaseFinance
+      caseId={params.id}
+      canEnter={Boolean(entry.action)}
+      action={!isAboutMoney && entry.action}
+    />
+  );
+  const showsMoneyFirst = isAboutMoney && !isWide;
   const column = [styles.stack, isWide && styles.half];
   return (
     <Screen
@@ -77,13 +90,15 @@ export function CaseDetailScreen({ route: { params } }) {
               {record.status === 'archived' && <Callout>{t('cases.status.archiveEffect')}</Callout>}
               {record.shortened && <Callout>{t('cases.shortened')}</Callout>}
               <CaseFacts record={record} canEdit={canEdit} />
+              {showsMoneyFirst && finance}
               <CaseTasks record={record} />
             </View>
             <View style={column}>
               <CaseAttachments caseId={record.id} canAdd={canEdit} />
-              <CaseFinance caseId={record.id} caseStatus={record.status} />
+              {!showsMoneyFirst && finance}
               <CaseHistory history={record.history} />
             </View>
+            {entry.dialog}
             {step && <StatusDialog record={record} step={step} onDismiss={() => setStep(null)} />}
           </View>
         )}

@@ -9,6 +9,7 @@ import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { FormDialog } from '../../components/FormDialog';
+import { showMessage } from '../../components/messages';
 import { Muted } from '../../components/Muted';
 import { useReverseLine } from '../../data/finance';
 import { useT } from '../../i18n/translate';
@@ -27,7 +28,10 @@ export function ReversalDialog({ line, onDismiss }) {
       form={form}
       title={t('finance.reversal.title')}
       submitLabel={t('finance.reversal.submit')}
-      onSubmit={(reversal) => reverse.mutateAsync(reversal)}
+      onSubmit={async (reversal) => {
+        await reverse.mutateAsync(reversal);
+        showMessage(t('finance.reversal.done'));
+      }}
       onDismiss={onDismiss}
     >
       <View>

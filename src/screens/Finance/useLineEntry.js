@@ -1,0 +1,30 @@
+/** @import { Case } from '../../../domain/case-schemas.js' */
+import { mdiPlus } from '@mdi/js';
+import { useState } from 'react';
+import { lineRefusal } from '../../../domain/finance-rules.js';
+import { useCan } from '../../data/actor';
+import { useOnline } from '../../data/reachability';
+import { useT } from '../../i18n/translate';
+import { LineDialog } from './LineDialog';
+
+/**
+ * The button that adds a line to a case, or false for someone who may not, and its dialog.
+ * @param {Case | undefined} record
+ */
+export function useLineEntry(record) {
+  const t = useT();
+  const online = useOnline();
+  const canEnter = useCan('finance.edit') && record !== undefined && !lineRefusal(record.status);
+  const [adding, setAdding] = useState(false);
+  return {
+    action: canEnter && {
+      label: t('finance.line.add'),
+      icon: mdiPlus,
+      disabled: !online,
+      onPress: () => setAdding(true),
+    },
+    dialog: adding && record && (
+      <LineDialog caseId={record.id} onDismiss={() => setAdding(false)} />
+    ),
+  };
+}
