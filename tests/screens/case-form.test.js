@@ -159,6 +159,12 @@ test("a colleague's change is merged in, and what was typed is kept", async () =
   expect(await save()).toMatchObject({ debtorName: 'Hélène Lefebvre', court: 'Tribunal de Metz' });
 });
 
+test('in French the amount on file is edited with a decimal comma', async () => {
+  const { id } = await office.newCase({ amountDue: '1250.50' });
+  await renderApp('secretary', { path: `/case-form/${id}`, language: 'fr' });
+  expect(await screen.findByDisplayValue('1250,50')).toBeOnTheScreen();
+});
+
 test('an editor who reads "Restricted" saves without touching the names', async () => {
   const address = { text: '2 rue Neuve', verified: false, unverifiedReason: 'Ask the caretaker' };
   const { id } = await office.newCase({ address });

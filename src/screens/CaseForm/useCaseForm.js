@@ -12,6 +12,7 @@ import { caseInput } from '../../../domain/case-schemas.js';
 import { showRefusal } from '../../components/form/showRefusal';
 import { useSaveCase } from '../../data/cases';
 import { useDraft } from '../../data/drafts';
+import { useFormat } from '../../i18n/format';
 
 /**
  * @typedef {{ version?: number, values: CaseValues }} Base What the typing started from.
@@ -47,7 +48,10 @@ const resolverFor = (base) => (values, context, options) => {
  */
 export function useCaseForm({ record, drafts, onSaved }) {
   const save = useSaveCase();
-  const latest = { version: record?.version, values: valuesOf(record) };
+  const [, decimalMark] = useFormat().number(0.5);
+  const stored = valuesOf(record);
+  const amountDue = stored.amountDue.replace('.', decimalMark);
+  const latest = { version: record?.version, values: { ...stored, amountDue } };
   const [base, setBase] = useState(drafts.draft?.base ?? latest);
   const [merged, setMerged] = useState(/** @type {ReturnType<typeof mergeValues> | null} */ (null));
   const form = useForm({
