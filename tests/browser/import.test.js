@@ -31,8 +31,9 @@ test('faulty rows and unknown columns can be read and mended on a phone, in the 
 
   await page.getByRole('button', { name: /^Partie/ }).click();
   await press(page, 'Débiteur', 'radio');
-  await press(page, 'Masquer');
   await see(page, '3 dossiers prêts à importer');
+  assert.match(await page.locator(':focus').innerText(), /^Partie/);
+  await press(page, 'Masquer');
   assert.match(
     await page.getByTestId('import-row').first().innerText(),
     /Ligne 3[^]*deux décimales/,

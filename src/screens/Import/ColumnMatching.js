@@ -49,6 +49,7 @@ export function ColumnMatching({ preview: { columns, missingFields }, busy, onCh
       </Section>
     );
   }
+  const leftOutTone = missingFields.length > 0 ? 'warning' : 'neutral';
   const fold = { label: t('imports.columns.hide'), loading: busy, onPress: () => setOpen(false) };
   return (
     <>
@@ -58,11 +59,11 @@ export function ColumnMatching({ preview: { columns, missingFields }, busy, onCh
             key={at}
             title={nameOf(at)}
             description={columns[at].sample}
-            disabled={busy}
-            onPress={() => setEditing(at)}
+            // A disabled row would drop the keyboard's focus while the choice is applied.
+            onPress={() => busy || setEditing(at)}
           >
             <StatusChip
-              tone={columns[at].field ? 'info' : 'neutral'}
+              tone={columns[at].field ? 'info' : leftOutTone}
               label={labelOf(columns[at].field)}
             />
           </Row>
