@@ -144,12 +144,24 @@ test('the time zone is picked by name, and a logo comes from the gallery', async
   });
 });
 
+test('a rejection is confirmed, and keeps its reason', async () => {
+  const { id } = await office.as('agent').ok.post('/deletion-requests');
+  await renderApp('admin', { path: `/admin/deletions/${id}` });
+  await press('Reject');
+  await type('Reason', 'Still under contract');
+  await press('Reject');
+  await screen.findByText('The request is rejected.');
+  expect(await screen.findByText('Still under contract')).toBeOnTheScreen();
+});
+
 test('an administrator reads what goes and what stays, then deletes the data', async () => {
+  await office.newTask();
   await office.as('agent').ok.post('/deletion-requests');
   await renderApp('admin', { path: '/admin/deletions' });
   await press(/Amina Démo/);
   await screen.findByText('Typed notes, attached files and earlier backups');
   await press('Delete the data');
+  await screen.findByText(/nobody to take their open tasks/);
   await press('Delete for good');
   await screen.findByText('Completed');
   await press('Back');

@@ -70,6 +70,9 @@ export const en = {
     complete: 'Delete the data',
     confirmTitle: 'Delete this person’s data?',
     confirmMessage: '{{name}} will lose access to this council. This cannot be undone.',
+    confirmWithTasks:
+      '{{name}} will lose access to this council. This cannot be undone. You have chosen nobody to take their open tasks, which will wait for a manager.',
+    rejected: 'The request is rejected.',
     confirm: 'Delete for good',
     completed: 'The personal data is deleted.',
     reject: 'Reject',
@@ -152,6 +155,9 @@ export const fr = {
     complete: 'Supprimer les données',
     confirmTitle: 'Supprimer les données de cette personne ?',
     confirmMessage: '{{name}} perdra son accès à ce conseil. Cette action est irréversible.',
+    confirmWithTasks:
+      '{{name}} perdra son accès à ce conseil. Cette action est irréversible. Vous n’avez désigné personne pour reprendre ses tâches, qui attendront d’être réattribuées.',
+    rejected: 'La demande est refusée.',
     confirm: 'Supprimer définitivement',
     completed: 'Les données personnelles sont supprimées.',
     reject: 'Refuser',

@@ -16,7 +16,7 @@ import { useActor } from '../../data/actor';
 import { useAnswerDeletion, useDeletionRequest } from '../../data/deletion-requests';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { HandOver } from './HandOver';
+import { HandOver, useHasOpenTasks } from './HandOver';
 import { WhenLoaded } from './WhenLoaded';
 
 /** @param {{ request: DeletionRequest, onRefresh: () => unknown }} props */
@@ -29,6 +29,7 @@ function RequestPage({ request, onRefresh }) {
   const { status, answeredAt, reason, userId } = request;
   const name = format.person(request.user);
   const answerable = canChangeMember(useActor(), userId) && status === 'pending';
+  const strandsTasks = useHasOpenTasks(userId) && !handOverTo;
 
   function close() {
     setDialog(null);
@@ -37,6 +38,11 @@ function RequestPage({ request, onRefresh }) {
   function onSuccess() {
     showMessage(t('admin.deletions.completed'));
     setDialog(null);
+  }
+  /** @param {string} typed */
+  async function reject(typed) {
+    await answer.mutateAsync({ status: 'rejected', reason: typed });
+    showMessage(t('admin.deletions.rejected'));
   }
 
   return (
@@ -71,7 +77,9 @@ function RequestPage({ request, onRefresh }) {
       <ConfirmDialog
         visible={dialog === 'complete'}
         title={t('admin.deletions.confirmTitle')}
-        message={t('admin.deletions.confirmMessage', { name })}
+        message={t(`admin.deletions.${strandsTasks ? 'confirmWithTasks' : 'confirmMessage'}`, {
+          name,
+        })}
         confirmLabel={t('admin.deletions.confirm')}
         destructive
         loading={answer.isPending}
@@ -84,7 +92,7 @@ function RequestPage({ request, onRefresh }) {
           title={t('admin.deletions.rejectTitle')}
           message={t('admin.deletions.rejectMessage', { name })}
           submitLabel={t('admin.deletions.reject')}
-          onSubmit={(typed) => answer.mutateAsync({ status: 'rejected', reason: typed })}
+          onSubmit={reject}
           onDismiss={close}
         />
       )}

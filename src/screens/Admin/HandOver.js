@@ -66,6 +66,13 @@ function Successors({ userId, tasks, hasMore, value, onChange }) {
 }
 
 /**
+ * Whether the person is known to have open tasks.
+ * @param {string} userId
+ */
+export const useHasOpenTasks = (userId) =>
+  Boolean(useOpenTasksOf(userId, canHandOver(useActor())).data?.items.length);
+
+/**
  * The open tasks of someone who leaves, and the choice of a colleague to take them.
  * @param {Props} props
  */
