@@ -61,7 +61,7 @@ test('markup, quotes and line breaks in names stay text in pages, mail and its h
   await page.getByText(`${markup} Bcc: copy@test.example is deactivated.`).waitFor();
 });
 
-test('a logo is uploaded and shown under the content policy', async () => {
+test('a logo is uploaded and shown under the content policy, and Enter saves the settings', async () => {
   const office = await startOffice();
   const page = await openApp(office, 'admin', { path: '/admin/council', viewport: DESK });
   const choosing = page.waitForEvent('filechooser');
@@ -70,6 +70,9 @@ test('a logo is uploaded and shown under the content policy', async () => {
   await (await choosing).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
   await see(page, 'Replace the logo');
   await page.waitForFunction(() => [...document.images].some((image) => image.naturalWidth === 60));
+  await page.getByRole('textbox', { name: 'Support contact' }).fill('help@test.example');
+  await page.keyboard.press('Enter');
+  await see(page, 'Saved.');
 });
 
 test('the administration and profile screens are accessible', async () => {

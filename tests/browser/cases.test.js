@@ -82,6 +82,20 @@ test('A secretary verifies imported addresses one after another, in French', asy
   await see(page, 'Vérifiées : 2. Laissées non vérifiées : 0.');
 });
 
+test('At a desk, an address is verified with Tab, Enter and Enter', async (context) => {
+  const { office } = await officeWithGeocoder(context);
+  await office.newCase({ address: { text: '12 rue des', unverifiedReason: 'Import' } });
+  const page = await openApp(office, 'secretary', { path: '/verify-addresses', viewport: DESK });
+  await see(page, HOUSE);
+  for (const key of ['End', ...' lilas', 'Enter']) await page.keyboard.press(key);
+  await page.waitForResponse(/autocomplete.*lilas/);
+  await see(page, HOUSE);
+  for (const key of ['Tab', 'Enter']) await page.keyboard.press(key);
+  await see(page, 'Verified');
+  await page.keyboard.press('Enter');
+  await see(page, 'Verified: 1. Left unverified: 0.');
+});
+
 test('Suggestions open in view, also at the foot of a small screen', async (context) => {
   const { office } = await officeWithGeocoder(context);
   const viewport = { width: 360, height: 640 };

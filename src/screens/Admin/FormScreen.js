@@ -5,6 +5,7 @@ import pick from 'lodash/pick.js';
 import { useFormState } from 'react-hook-form';
 import { ErrorCallout } from '../../components/Callout';
 import { showRefusal } from '../../components/form/showRefusal';
+import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
 import { showMessage } from '../../components/messages';
 import { Screen } from '../../components/Screen';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
@@ -53,7 +54,9 @@ export function FormScreen({ form, title, submitLabel, onSubmit, children }) {
       mainAction={{ label: submitLabel, onPress: submit, loading: isSubmitting }}
       footer={errors.root && <ErrorCallout error={errors.root} />}
     >
-      {typeof children === 'function' ? children(leave) : children}
+      <SubmitOnEnter value={() => isSubmitting || submit()}>
+        {typeof children === 'function' ? children(leave) : children}
+      </SubmitOnEnter>
       {guard.dialog}
     </Screen>
   );

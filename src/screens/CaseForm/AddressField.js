@@ -1,13 +1,15 @@
 /** @import { Address } from '../../../domain/address-schemas.js' */
 /** @import { CaseForm } from './useCaseForm' */
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { typedAddress } from '../../../domain/case-form.js';
 import { MIN_ADDRESS_QUERY } from '../../../domain/geocoder.js';
 import { Callout } from '../../components/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
+import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
 import { TextField } from '../../components/form/TextField';
 import { Muted } from '../../components/Muted';
+import { useIsWide } from '../../components/theme/useIsWide';
 import { useCan } from '../../data/actor';
 import { useAddressSuggestions } from '../../data/geocoder';
 import { useT } from '../../i18n/translate';
@@ -19,6 +21,9 @@ import { Suggestions } from './Suggestions';
  */
 export function AddressField({ form, suggestsAtOnce = false }) {
   const t = useT();
+  // On a phone, focusing the field would raise a keyboard over the suggestions.
+  const takesFocus = useIsWide();
+  const submit = useContext(SubmitOnEnter);
   const { control } = form;
   const address = useWatch({ control, name: 'address' });
   const { errors } = useFormState({ control, name: 'address' });
@@ -37,6 +42,12 @@ export function AddressField({ form, suggestsAtOnce = false }) {
     setMayExplain(true);
   }
 
+  /** @param {Address} picked */
+  function pick(picked) {
+    setAddress(picked);
+    if (takesFocus) form.setFocus('address.text');
+  }
+
   const isUnverified = !address.verified && address.text.trim() !== '';
   const hasNothingToPick = status === 'unavailable' || (status === 'ready' && !suggestions.length);
   const asksWhy =
@@ -45,14 +56,19 @@ export function AddressField({ form, suggestsAtOnce = false }) {
 
   return (
     <>
-      <TextField
-        control={control}
-        name="address.text"
-        label={t('cases.field.address')}
-        hint={address.text ? undefined : t('cases.address.hint', { limit: MIN_ADDRESS_QUERY })}
-        autoCorrect={false}
-        onChangeText={(text) => setAddress(typedAddress(text, address.unverifiedReason))}
-      />
+      {/* Enter, pressed to search, must not save the address unverified. */}
+      <SubmitOnEnter value={address.verified ? submit : null}>
+        <TextField
+          control={control}
+          name="address.text"
+          label={t('cases.field.address')}
+          hint={address.text ? undefined : t('cases.address.hint', { limit: MIN_ADDRESS_QUERY })}
+          autoCorrect={false}
+          autoFocus={takesFocus && suggestsAtOnce}
+          blurOnSubmit={!takesFocus}
+          onChangeText={(text) => setAddress(typedAddress(text, address.unverifiedReason))}
+        />
+      </SubmitOnEnter>
       {address.verified && <AddressChip address={address} />}
       {address.approximate && <Muted>{t('cases.address.approximateHint')}</Muted>}
       {status === 'unavailable' && (
@@ -68,7 +84,7 @@ export function AddressField({ form, suggestsAtOnce = false }) {
         <Suggestions
           suggestions={suggestions}
           searching={status === 'searching'}
-          onPick={setAddress}
+          onPick={pick}
           onKeep={() => setLooking(false)}
         />
       )}

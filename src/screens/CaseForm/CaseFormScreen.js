@@ -6,6 +6,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Callout } from '../../components/Callout';
 import { DiscardDialog } from '../../components/ConfirmDialog';
+import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
 import { showMessage } from '../../components/messages';
 import { Screen } from '../../components/Screen';
 import { EmptyState, ErrorState, Loading } from '../../components/States';
@@ -99,12 +100,14 @@ function Editor({ title, record, drafts, opensAtAddress }) {
       }}
     >
       {drafts.draft && <Callout action={discard}>{t('cases.form.draftRestored')}</Callout>}
-      <CaseFields
-        form={form}
-        record={record}
-        opensAtAddress={opensAtAddress}
-        onAddressLayout={onAddressLayout}
-      />
+      <SubmitOnEnter value={submit}>
+        <CaseFields
+          form={form}
+          record={record}
+          opensAtAddress={opensAtAddress}
+          onAddressLayout={onAddressLayout}
+        />
+      </SubmitOnEnter>
       {record ? (
         <CaseAttachments caseId={record.id} canAdd beforeCamera={keepDraft} />
       ) : (

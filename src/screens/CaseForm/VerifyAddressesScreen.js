@@ -4,6 +4,7 @@ import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
 import { Restricted } from '../../components/Restricted';
 import { DetailRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -98,7 +99,9 @@ function Step({ record, drafts, left, onNext }) {
         <DetailRow label={t('cases.verify.onFile')}>{record.address.text}</DetailRow>
       </Section>
       <Section padded>
-        <AddressField form={form} suggestsAtOnce />
+        <SubmitOnEnter value={caseForm.hasChanges() ? submit : null}>
+          <AddressField form={form} suggestsAtOnce />
+        </SubmitOnEnter>
       </Section>
     </Screen>
   );

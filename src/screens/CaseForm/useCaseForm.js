@@ -86,7 +86,7 @@ export function useCaseForm({ record, drafts, onSaved }) {
   }, [form, merged]);
 
   const isSaved = useRef(false);
-  const submit = () => form.handleSubmit(send)();
+  const submit = () => form.formState.isSubmitting || form.handleSubmit(send)();
 
   /** @param {CaseEdits} edits */
   async function send(edits) {
