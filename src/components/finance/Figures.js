@@ -1,3 +1,4 @@
+/** @import { ViewStyle } from 'react-native' */
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
@@ -13,7 +14,7 @@ import { space, useAppTheme } from '../theme/theme';
 export function Figures({ figures, perLine, large }) {
   const format = useFormat();
   const { colors } = useAppTheme();
-  /** @type {import('react-native').ViewStyle} */
+  /** @type {ViewStyle} */
   const cell = { minWidth: `${100 / perLine}%`, borderColor: colors.outlineVariant };
   const isTight = perLine === 2 && figures.some(({ amount }) => format.amount(amount).length > 11);
   const largeVariant = isTight ? 'titleLarge' : 'headlineSmall';

@@ -14,8 +14,6 @@ export const en = {
   created: { one: '{{count}} case created', other: '{{count}} cases created' },
   skipped: { one: '{{count}} row skipped', other: '{{count}} rows skipped' },
   rows: { one: '{{count}} row', other: '{{count}} rows' },
-  scopes: { cases: 'Cases', tasks: 'Tasks', finance: 'Finance' },
-  kinds: { fee: 'Fee', cost: 'Cost', collection: 'Collection' },
   topics: {
     sign_ins: 'Sign-ins',
     people: 'Users',
@@ -83,8 +81,6 @@ export const fr = {
   created: { one: '{{count}} dossier créé', other: '{{count}} dossiers créés' },
   skipped: { one: '{{count}} ligne ignorée', other: '{{count}} lignes ignorées' },
   rows: { one: '{{count}} ligne', other: '{{count}} lignes' },
-  scopes: { cases: 'Dossiers', tasks: 'Tâches', finance: 'Finances' },
-  kinds: { fee: 'Honoraires', cost: 'Frais', collection: 'Encaissement' },
   topics: {
     sign_ins: 'Connexions',
     people: 'Utilisateurs',
