@@ -65,6 +65,12 @@ test('a French reader gets semicolons and decimal commas, and can switch', async
 
   await page.getByRole('radio', { name: /en anglais/ }).click();
   assert.match(String(await downloadAfter(page, 'Exporter en CSV')), /,1120\.50,/);
+
+  await page.context().setOffline(true);
+  await page
+    .getByRole('button', { name: /^Télécharger/, disabled: true })
+    .first()
+    .waitFor();
 });
 
 test('the charts library is fetched only for Finance, where a bar opens its lines', async () => {
@@ -81,6 +87,27 @@ test('the charts library is fetched only for Finance, where a bar opens its line
   await page.getByTestId('finance-line').nth(1).waitFor();
   assert.equal(await page.getByTestId('finance-line').count(), 2);
   await assertAccessible(page);
+});
+
+test('on a small phone, amounts stay in their rows and agents are named in full', async () => {
+  const office = await startOffice();
+  const fullName = 'Jean-Baptiste de La Rochefoucauld-Montmorency d’Aubigné';
+  const agentId = office.people.agent.id;
+  await office.as('admin').ok.patch(`/users/${agentId}`, { fullName });
+  const record = await office.newCase({ reference: '2027/EXEC/00123/BIS/TRIBUNAL' });
+  const line = { amount: '1234567.89', agentId, date: dateAt(Date.now(), 'Europe/Paris') };
+  await office.as('accountant').ok.post('/finance/lines', lineBody(record, line));
+  const viewport = { width: 320, height: 640 };
+  const page = await openApp(office, 'accountant', { path: '/finance', viewport });
+
+  const name = page.getByText(fullName);
+  assert.ok(await name.evaluate((text) => text.scrollWidth <= text.clientWidth));
+  await name.click();
+  const { x, width } = await page
+    .getByTestId('finance-line')
+    .getByText('€1,234,567.89')
+    .boundingBox();
+  assert.ok(x + width <= viewport.width);
 });
 
 test('a double click on Save makes one line', async () => {

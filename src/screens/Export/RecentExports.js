@@ -5,6 +5,7 @@ import { Muted } from '../../components/Muted';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { StatusChip } from '../../components/StatusChip';
+import { useOnline } from '../../data/reachability';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
 import { ExportProgress } from './ExportProgress';
@@ -32,6 +33,7 @@ function ExportState({ job }) {
 export function RecentExports({ jobs, onDownload }) {
   const t = useT();
   const format = useFormat();
+  const online = useOnline();
   if (jobs.length === 0) return null;
   return (
     <Section title={t('finance.export.recent')}>
@@ -41,6 +43,7 @@ export function RecentExports({ jobs, onDownload }) {
           <IconAction
             icon={mdiTrayArrowDown}
             label={t('finance.export.download', { name })}
+            disabled={!online}
             onPress={() => onDownload(job.id)}
           />
         );
