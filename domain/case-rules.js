@@ -17,6 +17,12 @@ export function caseRefusal(status) {
 }
 
 /**
+ * An archived case is read-only, whereas a closed one still takes edits, files and payments.
+ * @param {CaseStatus} status
+ */
+export const archivedRefusal = (status) => (status === 'archived' ? 'case_archived' : null);
+
+/**
  * References are unique within a council in this form.
  * @param {string} reference
  */

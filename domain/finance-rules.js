@@ -1,6 +1,6 @@
 /** @import { CaseStatus } from './case-schemas.js' */
 /** @import { LineKind } from './finance-schemas.js' */
-import { isCaseActive } from './case-rules.js';
+import { archivedRefusal, isCaseActive } from './case-rules.js';
 import { LINE_KINDS } from './finance-schemas.js';
 
 /** The total that each kind of line adds to. */
@@ -31,11 +31,7 @@ export const effectOnBalance = ({ kind, amount }) =>
  */
 export const owed = (balance) => (balance > 0n ? balance : 0n);
 
-/**
- * A closed case still takes payments.
- * @param {CaseStatus} status
- */
-export const lineRefusal = (status) => (status === 'archived' ? 'case_archived' : null);
+export const lineRefusal = archivedRefusal;
 
 /** @param {{ reversesId: string | null, reversedById: string | null }} line */
 export function reversalRefusal({ reversesId, reversedById }) {

@@ -3,7 +3,7 @@
 /** @import { RefusalCode } from './refusals.js' */
 /** @import { VisitInput } from './task-inputs.js' */
 /** @import { TaskDetail, TaskEvent, TaskStatus } from './task-schemas.js' */
-import { caseRefusal } from './case-rules.js';
+import { archivedRefusal, caseRefusal } from './case-rules.js';
 import { holdsPass, judgeFix, PASS_LIFETIME } from './check-in.js';
 import { isLongEnough } from './limits.js';
 import { can, canSeeTask } from './permissions.js';
@@ -65,7 +65,7 @@ export function recordRefusal(task, kind, actor) {
   if (task.assigneeId === actor.id || firstAssignment(task, actor.id)) return null;
   const allowed = kind === 'note' ? canSeeTask(actor, task) : managesTask(task, actor);
   if (!allowed) return 'not_allowed';
-  return task.caseStatus === 'archived' ? 'case_archived' : null;
+  return archivedRefusal(task.caseStatus);
 }
 
 /**

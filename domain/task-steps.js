@@ -1,5 +1,6 @@
 /** @import { Actor } from './permissions.js' */
 /** @import { TaskDetail, TaskStatus, VisitOutcome } from './task-schemas.js' */
+import { archivedRefusal } from './case-rules.js';
 import { holdsPass, positionOf } from './check-in.js';
 import { managesTask, offeredStatuses, recordRefusal } from './task-change.js';
 import { isFinished, isOpen } from './task-filter.js';
@@ -26,8 +27,15 @@ export function lastFailedCheck({ events }) {
 export const isStuckAtCheckIn = (task) =>
   !positionOf(task.address) || lastFailedCheck(task) !== null;
 
+/**
+ * Why no manager can reassign or remedy the task any more, if so.
+ * @param {Pick<TaskDetail, 'status' | 'caseStatus'>} task
+ */
+export const overRefusal = (task) =>
+  isFinished(task.status) ? 'task_finished' : archivedRefusal(task.caseStatus);
+
 /** @param {Pick<TaskDetail, 'status' | 'caseStatus'>} task */
-export const isOver = (task) => isFinished(task.status) || task.caseStatus === 'archived';
+export const isOver = (task) => overRefusal(task) !== null;
 
 /**
  * Whether this person may still reassign the task, correct its position or lift its check-in.

@@ -5,9 +5,9 @@
 /** @import { StoredChange } from './history.js' */
 import { addressInput } from '../../domain/address-schemas.js';
 import { TEXT_FIELDS } from '../../domain/case-form.js';
-import { isRestrictedField } from '../../domain/case-rules.js';
+import { archivedRefusal, isRestrictedField } from '../../domain/case-rules.js';
 import { toDecimal } from '../../domain/money.js';
-import { refuse } from '../http/refusal.js';
+import { refuse, refuseIf } from '../http/refusal.js';
 import { moveAddress } from './addresses.js';
 import { caseColumns, refuseTakenReference } from './create.js';
 import { recordCaseEvents } from './history.js';
@@ -68,7 +68,7 @@ export async function editCase(work, record, edits) {
   if (edits.address) changes.push(...(await editAddress(work, record, address, edits.address)));
   if (changes.length === 0) return false;
 
-  if (record.status === 'archived') throw refuse('case_archived');
+  refuseIf(archivedRefusal(record.status));
   await db
     .updateTable('cases')
     .set(caseColumns({ ...fields, address: edits.address ?? address }))

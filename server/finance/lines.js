@@ -1,14 +1,15 @@
 /** @import { LineInput, ReversalInput } from '../../domain/finance-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
-import { defaultReversalDate, lineRefusal, reversalRefusal } from '../../domain/finance-rules.js';
+import { archivedRefusal } from '../../domain/case-rules.js';
+import { defaultReversalDate, reversalRefusal } from '../../domain/finance-rules.js';
 import { toCents } from '../../domain/money.js';
 import { can } from '../../domain/permissions.js';
 import { dateAt } from '../../domain/time.js';
 import { audit } from '../audit/record.js';
 import { lockCases } from '../cases/access.js';
 import { newId } from '../db/rows.js';
-import { forbidden, refuse } from '../http/refusal.js';
+import { forbidden, refuse, refuseIf } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { lockFinance, refreshOutstanding } from './outstanding.js';
 import { findLine } from './read-lines.js';
@@ -17,8 +18,7 @@ import { addToSums } from './sums.js';
 /** @param {Work} work @param {string} caseId */
 async function lockCaseForMoney(work, caseId) {
   const [record] = await lockCases(work, [caseId]);
-  const refusal = lineRefusal(record.status);
-  if (refusal) throw refuse(refusal);
+  refuseIf(archivedRefusal(record.status));
   return record;
 }
 

@@ -20,6 +20,11 @@ export class Refusal extends Error {
 
 /** @type {(problem: string, field?: string, message?: string) => Refusal} */
 export const refuse = (problem, field, message) => new Refusal(422, problem, { field, message });
+/** @param {string | null} problem What a rule of `domain` answered. */
+export function refuseIf(problem) {
+  if (problem) throw refuse(problem);
+}
+
 export const notFound = () => new Refusal(404, 'not_found');
 export const forbidden = () => new Refusal(403, 'forbidden');
 export const conflict = () => new Refusal(409, 'conflict');

@@ -3,11 +3,12 @@
 /** @import { StoredTask } from './read.js' */
 import { caseRefusal } from '../../domain/case-rules.js';
 import { shareOut } from '../../domain/share-out.js';
-import { isFinished, rankOf } from '../../domain/task-filter.js';
+import { rankOf } from '../../domain/task-filter.js';
+import { overRefusal } from '../../domain/task-steps.js';
 import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';
-import { conflict, notFound, refuse } from '../http/refusal.js';
+import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
 import { lockTasks } from './lock.js';
 import { loadTasks, readTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
@@ -40,12 +41,6 @@ export async function takeTasks(work, ids) {
   return tasks;
 }
 
-/** @param {StoredTask} task */
-export function assertUnfinished(task) {
-  if (isFinished(task.status)) throw refuse('task_finished');
-  if (task.caseStatus === 'archived') throw refuse('case_archived');
-}
-
 /** @type {(work: Work, input: BulkTaskInput) => Promise<StoredTask[]>} */
 export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   const { db, actor, now } = work;
@@ -59,8 +54,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   );
   const status = /** @type {const} */ ('assigned');
   const rows = cases.map((record) => {
-    const ended = caseRefusal(record.status);
-    if (ended) throw refuse(ended);
+    refuseIf(caseRefusal(record.status));
     return {
       id: newId(),
       councilId: actor.councilId,
@@ -97,7 +91,7 @@ export async function reassignTasks(work, seen, assigneeId, note) {
   const versions = new Map(seen.map(({ id, version }) => [id, version]));
   const tasks = await takeTasks(work, [...versions.keys()]);
   if (tasks.some((task) => task.version !== versions.get(task.id))) throw conflict();
-  tasks.forEach(assertUnfinished);
+  for (const task of tasks) refuseIf(overRefusal(task));
   const [assignee] = await findAssignees(work, [assigneeId]);
   const moving = tasks.filter((task) => task.assigneeId !== assigneeId);
   if (moving.length === 0) return;

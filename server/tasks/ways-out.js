@@ -3,11 +3,13 @@
 /** @import { Point } from '../../domain/check-in.js' */
 /** @import { Work } from '../http/write.js' */
 import { isFinished } from '../../domain/task-filter.js';
+import { overRefusal } from '../../domain/task-steps.js';
 import { audit } from '../audit/record.js';
 import { moveAddress } from '../cases/addresses.js';
 import { markPositionCorrected } from '../cases/history.js';
+import { refuseIf } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
-import { assertUnfinished, takeTasks } from './assign.js';
+import { takeTasks } from './assign.js';
 import { loadTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
@@ -15,7 +17,7 @@ import { saveOfficeEvents } from './save-events.js';
 export async function correctPosition(work, id, { reason, ...point }) {
   const { db, actor } = work;
   const [task] = await takeTasks(work, [id]);
-  assertUnfinished(task);
+  refuseIf(overRefusal(task));
   const { caseId, caseReference: reference } = task;
   await moveAddress(work, caseId, {
     ...point,
@@ -46,7 +48,7 @@ export async function correctPosition(work, id, { reason, ...point }) {
 /** @type {(work: Work, id: string, input: { reason: string }) => Promise<void>} */
 export async function liftLocation(work, id, { reason }) {
   const [task] = await takeTasks(work, [id]);
-  assertUnfinished(task);
+  refuseIf(overRefusal(task));
   if (!task.requiresLocation) return;
   await work.db
     .updateTable('tasks')
