@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { councilSchema } from '../../domain/account-schemas.js';
 import { councilPatch, regionChoicesSchema } from '../../domain/admin-schemas.js';
 import { language } from '../../domain/fields.js';
+import { withStoredFiles } from '../jobs/stored-files.js';
 import { newFileKey } from '../outside/files.js';
 import { administer } from './administer.js';
 import { changeCouncil, readCouncil } from './council.js';
@@ -15,7 +16,7 @@ const response = { 200: councilSchema };
 
 /** @type {import('../app.js').Routes} */
 export function councilSettingsRoutes(api, context) {
-  const { database, files } = context;
+  const { database } = context;
   /** @param {string} id */
   const answer = (id) => readCouncil(database.db, id);
 
@@ -58,16 +59,13 @@ export function councilSettingsRoutes(api, context) {
     async (request) => {
       const logo = await readLogo(request);
       const key = newFileKey('logos');
-      await files.put(key, logo);
-      let inUse = false;
-      return administer(context, request, {
-        upload: logo,
-        apply(work) {
-          work.afterCommit(() => (inUse = true));
-          return setLogo(work, key);
-        },
-        answer,
-      }).finally(() => inUse || files.remove(key));
+      return withStoredFiles(context, { [key]: logo }, (keep) =>
+        administer(context, request, {
+          upload: logo,
+          apply: (work) => keep(work).then(() => setLogo(work, key)),
+          answer,
+        }),
+      );
     },
   );
 

@@ -37,7 +37,7 @@ const WORDS = {
 /** @param {string} name */
 const oneLine = (name) => name.replace(/\s+/g, ' ');
 
-/** @type {(work: Transaction & { actor: { councilId: string } }, userId: string) => Promise<void>} */
+/** @type {(work: Transaction & { actor: { councilId: string } }, userId: string) => Promise<unknown>} */
 export const invite = (work, userId) =>
   enqueue(work, JOB, { councilId: work.actor.councilId, userId });
 

@@ -3,6 +3,7 @@
 import { LOGO_MEGABYTES } from '../../domain/admin-schemas.js';
 import { audit } from '../audit/record.js';
 import { readUpload } from '../http/upload.js';
+import { removeAfterCommit } from '../jobs/stored-files.js';
 import { announceAccess } from '../notifications/announce.js';
 import { refuseChange } from './refuse.js';
 
@@ -39,7 +40,7 @@ export async function readLogo(request) {
 
 /** @type {(work: Work, logoKey: string | null) => Promise<string>} */
 export async function setLogo(work, logoKey) {
-  const { context, db } = work;
+  const { db } = work;
   const { councilId } = work.actor;
   const { logoKey: previous } = await db
     .selectFrom('councils')
@@ -49,7 +50,6 @@ export async function setLogo(work, logoKey) {
   await db.updateTable('councils').set({ logoKey }).where('id', '=', councilId).execute();
   announceAccess(work, { councilId });
   await audit(work, logoKey ? 'council.logo_changed' : 'council.logo_removed');
-  // A picture that is left behind harms nothing.
-  if (previous) work.afterCommit(() => context.files.remove(previous).catch(() => {}));
+  if (previous) await removeAfterCommit(work, [previous]);
   return councilId;
 }

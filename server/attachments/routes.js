@@ -2,7 +2,6 @@
 /** @import { Context } from '../context.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { Place } from './save.js' */
-import * as z from 'zod';
 import {
   attachmentListSchema,
   attachmentSchema,
@@ -14,17 +13,16 @@ import { found } from '../http/refusal.js';
 import { fileAnswer, OK } from '../http/schemas.js';
 import { readUpload } from '../http/upload.js';
 import { write } from '../http/write.js';
+import { removeUnusedFiles, withStoredFiles } from '../jobs/stored-files.js';
 import { prepareFile } from './prepare-file.js';
 import { findAttachment, listCaseAttachments, listTaskAttachments, readOwnUpload } from './read.js';
 import { fileTooLarge } from './refusals.js';
 import {
+  assignKeys,
   deleteAttachment,
   insertAttachment,
   lockEditableCase,
   lockOwnVisit,
-  REMOVE_FILES,
-  removeFiles,
-  withStoredFile,
 } from './save.js';
 
 /**
@@ -37,10 +35,14 @@ async function attach(context, request, { allowPdf, lockPlace }) {
     maxBytes: LIMITS.attachmentBytes,
     tooLarge: fileTooLarge,
   });
-  return withStoredFile(context, await prepareFile(upload, { allowPdf }), (stored) =>
+  const { stored, contents } = assignKeys(await prepareFile(upload, { allowPdf }));
+  return withStoredFiles(context, contents, (keep) =>
     write(context, request, {
       upload: upload.bytes,
-      apply: async (work) => insertAttachment(work, await lockPlace(work), stored),
+      async apply(work) {
+        await keep(work);
+        return insertAttachment(work, await lockPlace(work), stored);
+      },
       answer: (id) => readOwnUpload(context.database.db, request.actor, id),
     }),
   );
@@ -73,9 +75,7 @@ export function attachmentRoutes(api, context) {
   };
   const listSchema = { params: idParams, response: { 200: attachmentListSchema } };
 
-  context.jobs.handle(REMOVE_FILES, (keys) =>
-    removeFiles(context, z.array(z.string()).parse(keys)),
-  );
+  removeUnusedFiles(context);
 
   api.post(
     '/cases/:id/attachments',

@@ -1,14 +1,15 @@
-/** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { PreparedFile } from './prepare-file.js' */
+import compact from 'lodash/compact.js';
 import { canDeleteAttachment } from '../../domain/attachment-rules.js';
+import { archivedRefusal } from '../../domain/case-rules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { audit } from '../audit/record.js';
 import { lockCases } from '../cases/access.js';
 import { newId } from '../db/rows.js';
-import { refuse } from '../http/refusal.js';
-import { enqueue } from '../jobs/queue.js';
+import { refuseIf } from '../http/refusal.js';
+import { removeAfterCommit } from '../jobs/stored-files.js';
 import { announceCases } from '../notifications/announce.js';
 import { newFileKey } from '../outside/files.js';
 import { lockTasks } from '../tasks/lock.js';
@@ -20,45 +21,23 @@ import { caseFull, isEvidence, visitUnknown } from './refusals.js';
  * @typedef {{ caseId: string, reference: string, taskId: string | null, visitId: string | null }} Place
  */
 
-export const REMOVE_FILES = 'attachments.remove_files';
-
-/** @param {StoredFile} file */
-const keysOf = ({ fileKey, thumbnailKey }) => (thumbnailKey ? [fileKey, thumbnailKey] : [fileKey]);
-
-/** @type {(context: Context, keys: string[]) => Promise<void>} */
-export async function removeFiles({ files }, keys) {
-  await Promise.all(keys.map((key) => files.remove(key)));
-}
-
 /**
- * Stores the bytes first, so that no row ever names a missing file, and removes them again unless
- * `record` has made a row of them: it may have been refused, or have been a repeat.
- * @template T
- * @param {Context} context
- * @param {PreparedFile} file
- * @param {(stored: StoredFile) => Promise<T>} record
+ * The columns of a file's row, and the bytes to store under the keys that they name.
+ * @type {(file: PreparedFile) => { stored: StoredFile, contents: Record<string, Buffer> }}
  */
-export async function withStoredFile(context, { name, mime, content, thumbnail }, record) {
+export function assignKeys({ name, mime, content, thumbnail }) {
   const fileKey = newFileKey('attachments');
   const thumbnailKey = thumbnail && newFileKey('attachments');
-  const stored = { id: newId(), name, mime, size: content.length, fileKey, thumbnailKey };
-  try {
-    await context.files.put(fileKey, content);
-    if (thumbnail && thumbnailKey) await context.files.put(thumbnailKey, thumbnail);
-    return await record(stored);
-  } finally {
-    const row = context.database.db
-      .selectFrom('attachments')
-      .select('id')
-      .where('id', '=', stored.id);
-    if (!(await row.executeTakeFirst())) await removeFiles(context, keysOf(stored));
-  }
+  return {
+    stored: { id: newId(), name, mime, size: content.length, fileKey, thumbnailKey },
+    contents: { [fileKey]: content, ...(thumbnailKey && { [thumbnailKey]: thumbnail }) },
+  };
 }
 
 /** @type {(work: Work, caseId: string) => Promise<Place>} */
 export async function lockEditableCase(work, caseId) {
   const [{ status, reference }] = await lockCases(work, [caseId]);
-  if (status === 'archived') throw refuse('case_archived');
+  refuseIf(archivedRefusal(status));
   return { caseId, reference, taskId: null, visitId: null };
 }
 
@@ -108,7 +87,7 @@ export async function deleteAttachment(work, id) {
   if (!canDeleteAttachment(work.actor, attachment)) throw isEvidence();
   const { caseId, reference } = await lockEditableCase(work, attachment.caseId);
   await work.db.deleteFrom('attachments').where('id', '=', id).execute();
-  await enqueue(work, REMOVE_FILES, keysOf(attachment));
+  await removeAfterCommit(work, compact([attachment.fileKey, attachment.thumbnailKey]));
   await audit(work, 'attachment.deleted', { targetId: caseId, details: { attachmentId: id } });
   await announceCases(work, 'changed', [{ id: caseId, reference }]);
   return { id };

@@ -21,8 +21,28 @@ const insertJob = prepare(
  * @param {number} [runAt]
  */
 export async function enqueue({ context, db, now, afterCommit }, kind, payload, runAt = now) {
-  await insertJob(db, { id: newId(), kind, payload: JSON.stringify(payload), runAt, attempts: 0 });
-  afterCommit(() => context.jobs.wake());
+  const id = newId();
+  await insertJob(db, { id, kind, payload: JSON.stringify(payload), runAt, attempts: 0 });
+  if (runAt <= now) afterCommit(() => context.jobs.wake());
+  return id;
+}
+
+/**
+ * Answers whether the job was cancelled: one that has begun is not.
+ * @type {(transaction: Transaction, id: string) => Promise<boolean>}
+ */
+export async function cancelJob({ db }, id) {
+  const unbegun = db.deleteFrom('jobs').where('id', '=', id).where('attempts', '=', 0);
+  return (await unbegun.executeTakeFirstOrThrow()).numDeletedRows > 0;
+}
+
+/**
+ * The lock waits out a cancellation whose commit is still on its way.
+ * @type {(context: Context, id: string) => Promise<boolean>}
+ */
+export async function isWaiting({ database }, id) {
+  const job = database.db.selectFrom('jobs').select('id').where('id', '=', id);
+  return Boolean(await database.forUpdate(job).executeTakeFirst());
 }
 
 /** @type {(context: Context, kind: string, count: number) => Promise<Tables['jobs'][]>} */

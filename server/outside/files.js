@@ -13,14 +13,20 @@ import { flush } from './flush.js';
  * @property {string} place For messages to the operator.
  * @property {(key: string, content: Buffer | Readable) => Promise<void>} put Resolves once durable.
  * @property {(key: string) => Promise<Readable | undefined>} read
- * @property {(key: string) => Promise<void>} remove
+ * @property {(key: string) => Promise<void>} remove Also what a `put` that was cut short left.
  */
 
 /**
  * Keys are ours and cannot be guessed; no part of one comes from a user.
- * @param {'logos' | 'attachments' | 'exports' | 'imports' | 'secrets'} folder
+ * @param {'logos' | 'attachments' | 'exports' | 'secrets'} folder
  */
 export const newFileKey = (folder) => `${folder}/${randomBytes(20).toString('hex')}`;
+
+/**
+ * Where a file lies while it is written, and stays if the process dies meanwhile.
+ * @param {string} file
+ */
+export const partialOf = (file) => `${file}.partial`;
 
 /** @type {(root: string) => FileStore} */
 export function diskStore(root) {
@@ -28,7 +34,7 @@ export function diskStore(root) {
     place: root,
     async put(key, content) {
       const file = path.join(root, key);
-      const partial = `${file}.partial`;
+      const partial = partialOf(file);
       const madeFolder = await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
       try {
         const source = Buffer.isBuffer(content) ? [content] : content;
@@ -47,7 +53,10 @@ export function diskStore(root) {
       });
       return file?.createReadStream();
     },
-    remove: (key) => rm(path.join(root, key), { force: true }),
+    async remove(key) {
+      const file = path.join(root, key);
+      await Promise.all([file, partialOf(file)].map((name) => rm(name, { force: true })));
+    },
   };
 }
 

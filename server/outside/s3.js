@@ -1,6 +1,5 @@
 /** @import { Settings } from '../settings.js' */
 /** @import { FileStore } from './files.js' */
-import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -11,6 +10,7 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+import { partialOf } from './files.js';
 
 // The warning is about the SDK's later versions, and this one is pinned.
 process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= 'true';
@@ -34,6 +34,8 @@ export function s3Store({ endpoint, bucket: Bucket, region, credentials }, scrat
     requestHandler: { connectionTimeout: 10_000, socketTimeout: 60_000 },
   });
   const place = `The bucket ${Bucket} at ${endpoint}`;
+  /** @param {string} key */
+  const scratchFileOf = (key) => partialOf(path.join(scratchFolder, path.basename(key)));
 
   /** @type {(error: Error) => never} */
   function fail(error) {
@@ -49,7 +51,7 @@ export function s3Store({ endpoint, bucket: Bucket, region, credentials }, scrat
     place,
     async put(key, content) {
       if (Buffer.isBuffer(content)) return upload(key, content, content.length);
-      const file = path.join(scratchFolder, `${randomUUID()}.partial`);
+      const file = scratchFileOf(key);
       try {
         await writeFile(file, content, { mode: 0o600 });
         const { size } = await stat(file);
@@ -65,6 +67,7 @@ export function s3Store({ endpoint, bucket: Bucket, region, credentials }, scrat
       return answer?.Body instanceof Readable ? answer.Body : undefined;
     },
     async remove(Key) {
+      await rm(scratchFileOf(Key), { force: true });
       await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(fail);
     },
   };

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { EventEmitter, once } from 'node:events';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import sharp from 'sharp';
 import { LIMITS } from '../../domain/limits.js';
+import { HOUR } from '../../domain/time.js';
 import { transact } from '../../server/db/transact.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
@@ -137,6 +139,31 @@ test('uploads racing for the 20th place leave one winner, clear errors and no st
   for (const loser of losers) assertRefused(loser, 422, 'attachments_full');
   assert.equal((await list(record)).items.length, 20);
   assert.equal(await storedFiles(), filesBefore + 1);
+});
+
+test('files whose row was never saved, as after a crash, are removed an hour later', async (t) => {
+  const record = await office.newCase();
+  const { body: kept } = await attach(record, photo);
+  const filesBefore = await storedFiles();
+  const { files, jobs } = office.context;
+  const { put } = files;
+  const stall = new EventEmitter();
+  t.mock.method(files, 'put', async (key, content) => {
+    await put(key, content);
+    await writeFile(path.join(files.place, `${key}.partial`), 'Half a file');
+    stall.emit('begun');
+    await once(stall, 'over');
+  });
+  const upload = attach(record, PDF_BYTES);
+  await once(stall, 'begun');
+  office.clock.advance(HOUR);
+  await jobs.catchUp();
+  const filesAfter = await storedFiles();
+  stall.emit('over');
+
+  assert.equal(filesAfter, filesBefore);
+  assertRefused(await upload, 503, 'unavailable');
+  assert.deepEqual((await list(record)).items, [kept]);
 });
 
 test('files are for those who see the case and may see parties or uploaded them', async () => {

@@ -63,6 +63,7 @@ test('a logo is drawn again as a small upright PNG, and the one before it goes',
   const served = await (await fetch(office.url + logoUrl)).arrayBuffer();
   const { format, width, height, exif } = await sharp(served).metadata();
   assert.deepEqual([format, width, height, exif], ['png', 256, 512, undefined]);
+  await office.context.jobs.catchUp();
   assert.equal((await fetch(office.url + first.logoUrl)).status, 404);
   assert.equal((await readdir(`${office.env.DATA_DIR}/files/logos`)).length, 1);
   assert.equal((await admin.ok.delete('/council/logo')).logoUrl, null);
