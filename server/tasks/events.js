@@ -83,14 +83,14 @@ function presentEvent(row, actor, task) {
 }
 
 /** @type {(rows: EventRow[], actor: Member, task: TaskPlace) => TaskEvent[]} */
-const presentEvents = (rows, actor, task) =>
+export const presentEvents = (rows, actor, task) =>
   rows
     .filter(
       (row) => row.kind !== 'not_applied' || row.userId === actor.id || can(actor, 'task.assign'),
     )
     .map((row) => presentEvent(row, actor, task));
 
-const selectEventsOfTask = prepare(
+export const selectEventsOfTask = prepare(
   /** @param {Db} db @param {{ councilId: string, taskId: string }} values */
   (db, { councilId, taskId }) => selectEvents(db, councilId).where('e.taskId', '=', taskId),
 );

@@ -12,10 +12,9 @@ import { rankOf } from '../../domain/task-filter.js';
 import { markCaseStarted } from '../cases/history.js';
 import { prepare } from '../db/prepare.js';
 import { newId } from '../db/rows.js';
-import { found, notFound, refuse } from '../http/refusal.js';
+import { notFound, refuse } from '../http/refusal.js';
 import { findReceipt } from '../http/write.js';
-import { lockTasks } from './lock.js';
-import { loadTask } from './read.js';
+import { holdTask } from './lock.js';
 import { saveFieldEvent } from './save-events.js';
 
 /** @typedef {ReturnType<typeof readClocks>} Clocks */
@@ -39,8 +38,7 @@ export function readClocks({ headers }, { capturedAt, clockOffsetMs }, receivedA
 
 /** @param {Work} work @param {string} id @param {Clocks} clocks */
 async function openTask(work, id, clocks) {
-  await lockTasks(work, [id]);
-  const task = found(await loadTask(work.db, work.actor, id));
+  const task = await holdTask(work, id);
   const held = firstAssignment(task, work.actor.id);
   if (!held && !canSeeTask(work.actor, task)) throw notFound();
   const assignedAt = Date.parse((held ?? task.events[0]).at);
@@ -109,14 +107,11 @@ export async function changeStatus(work, id, change, clocks) {
 
   const next = { ...task, ...result.task, version: task.version + 1 };
   const { status, version } = next;
-  await updateStatus(work.db, {
-    id,
-    status,
-    version,
-    rank: rankOf(next),
-    updatedAt: clocks.receivedAt,
-  });
-  if (next.caseStatus !== task.caseStatus) await markCaseStarted(work, task.caseId);
-  await saveFieldEvent(work, next, result.event, clocks.capturedAt);
+  const columns = { id, status, version, rank: rankOf(next), updatedAt: clocks.receivedAt };
+  await work.context.database.together([
+    () => updateStatus(work.db, columns),
+    () => next.caseStatus !== task.caseStatus && markCaseStarted(work, task.caseId),
+    () => saveFieldEvent(work, next, result.event, clocks.capturedAt),
+  ]);
   return { task: next };
 }

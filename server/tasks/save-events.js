@@ -32,9 +32,12 @@ const insertEvent = prepare(
 
 /** @type {(work: Work, task: StoredTask, event: TaskEvent, capturedAt?: number) => Promise<void>} */
 export async function saveFieldEvent(work, task, event, capturedAt) {
-  const { db, actor } = work;
+  const { context, db, actor } = work;
   const row = eventRow(event, capturedAt);
-  await insertEvent(db, row);
+  await context.database.together([
+    () => insertEvent(db, row),
+    () => announceTaskEvents(work, [{ task, event }]),
+  ]);
   const origin = { councilId: actor.councilId, taskId: task.id, userId: actor.id, at: row.at };
   if (event.check) {
     const { voided, passed, ...figures } = event.check;
@@ -43,7 +46,6 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
     ]);
   }
   if (event.visit) await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);
-  await announceTaskEvents(work, [{ task, event }]);
 }
 
 /**

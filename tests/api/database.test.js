@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { openContext } from '../../server/context.js';
+import { isUniqueViolation } from '../../server/db/dialect.js';
 import { transact } from '../../server/db/transact.js';
 import { enqueue } from '../../server/jobs/queue.js';
 import { openOffice } from '../support/office.js';
@@ -51,6 +52,20 @@ test('a failed write leaves nothing behind, and does not take its neighbours wit
     renamed.map(({ userId }) => userId).sort(),
     [office.people.admin.id, office.people.agent.id].sort(),
   );
+});
+
+test('when one of the steps run together fails, its cause is told and none of them stays', async () => {
+  const { id, email } = office.people.secretary;
+  const failing = transact(context, ({ db }) => {
+    const speak = (language) =>
+      db.updateTable('users').set({ language }).where('id', '=', id).execute();
+    return context.database.together([
+      () => speak('en').then(() => speak('fr')),
+      () => db.updateTable('users').set({ email }).execute(),
+    ]);
+  });
+  await assert.rejects(failing, isUniqueViolation);
+  assert.equal((await office.as('secretary').ok.get('/me')).language, null);
 });
 
 test('a job runs after its commit, again when it asks to, and never when its write is undone', async () => {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { MINUTE } from '../../domain/time.js';
 import { changeUser } from '../../server/admin/users.js';
 import { transact } from '../../server/db/transact.js';
+import { reassignTasks } from '../../server/tasks/assign.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 
@@ -54,3 +55,19 @@ test('a case closed as its first task starts owes nothing, whichever read the cl
   const report = await manager.ok.get('/finance?from=2031-03-01&to=2031-03-31');
   assert.equal(report.outstanding, '0.00');
 });
+
+test(
+  'a status change that waits for its case sees the reassignment made meanwhile',
+  onPostgres,
+  async () => {
+    const { id, version } = await office.newTask({ assignee: 'agent2' });
+    const actor = { ...office.people.manager, permissions: ['task.assign', 'task.view_all'] };
+    let starting;
+    await transact(office.context, async (work) => {
+      await reassignTasks({ ...work, actor, key: null }, [{ id, version }], actor.id);
+      starting = office.as('agent2').patch(`/tasks/${id}`, { version, status: 'in_progress' });
+      while (!(await someoneWaitsForALock())) await setTimeout(5);
+    });
+    assertRefused(await starting, 409, 'conflict');
+  },
+);
