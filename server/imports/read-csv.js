@@ -40,18 +40,27 @@ function separatorOf(text) {
 }
 
 /**
+ * Excel writes formatted empty rows as bare separators, a million of them at times. The library
+ * passes over an empty line at once, but builds an Error for each row of another width.
+ * @type {(text: string, separator: string) => string}
+ */
+const withoutBareSeparators = (text, separator) =>
+  text.replace(new RegExp(`^[${separator} \\t]+$`, 'gm'), '').trimEnd();
+
+/**
  * Lines are numbered as a spreadsheet shows them: a line break inside a cell does not count.
  * @param {Buffer} bytes
  * @returns {Sheet}
  */
 export function readCsv(bytes) {
   const text = decode(bytes);
+  const separator = separatorOf(text);
   /** @type {Row[]} */
   const rows = [];
   let records = 0;
   try {
-    parse(text, {
-      delimiter: separatorOf(text),
+    parse(withoutBareSeparators(text, separator), {
+      delimiter: separator,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
@@ -59,10 +68,10 @@ export function readCsv(bytes) {
       ltrim: true,
       on_record: (cells, { empty_lines: emptyLines }) => {
         records += 1;
+        if (records > MAX_FILLED_ROWS) throw tooManyRows();
         if (!hasContent(cells)) return null;
-        if (rows.length > MAX_FILLED_ROWS) throw tooManyRows();
         const line = records + emptyLines;
-        rows.push({ line, cells: withinColumnLimit(cells.map(unescapeFormula)) });
+        rows.push({ line, cells: withinColumnLimit(cells).map(unescapeFormula) });
         return null;
       },
     });

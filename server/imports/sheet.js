@@ -49,7 +49,7 @@ export function splitAtHeader(filledRows) {
 export const tooManyRows = () =>
   new UnreadableFile('import_too_many_rows', { limit: LIMITS.importRows });
 
-/** @param {Cell[]} cells */
+/** @type {<T extends Cell>(cells: T[]) => T[]} */
 export function withinColumnLimit(cells) {
   if (hasContent(cells.slice(MAX_IMPORT_COLUMNS))) {
     throw new UnreadableFile('import_too_many_columns', { limit: MAX_IMPORT_COLUMNS });

@@ -147,6 +147,13 @@ test('lines are numbered as the spreadsheet shows them', async () => {
   );
 });
 
+test('bare separators are empty lines, but rows of quoted blanks count towards the limit', async () => {
+  const count = 2 * LIMITS.importRows;
+  const around = (filler) => toCsv([HEADINGS]) + filler.repeat(count) + toCsv(caseRows(1));
+  assert.equal((await open(around('; ;\r\n'))).rows[0].line, count + 2);
+  assert.equal((await open(around('"";" "\r\n'))).problem?.code, 'import_too_many_rows');
+});
+
 test('what would be misread is refused with its cause', async () => {
   const lines = [
     HEADINGS.join(),
