@@ -1,9 +1,12 @@
 /** @import { Settings } from '../settings.js' */
 /** @import { Order, Progress } from './sheet.js' */
 import { on } from 'node:events';
+import { performance } from 'node:perf_hooks';
 import { Worker } from 'node:worker_threads';
 
 /** @typedef {{ settings: Settings, order: Order, fileKey: string }} Commission */
+
+const LOAD_EVERY = 50;
 
 /**
  * Writes an export to the file store from a thread of its own, and tells how far it is.
@@ -11,8 +14,16 @@ import { Worker } from 'node:worker_threads';
  * @returns {AsyncGenerator<Progress>} The last one comes once the file is stored.
  */
 export async function* writeInThread(commission) {
+  // The share of its time, in per cent, that this thread has lately spent on requests.
+  const load = new Int32Array(new SharedArrayBuffer(4));
+  let before = performance.eventLoopUtilization();
+  const gauge = setInterval(() => {
+    const now = performance.eventLoopUtilization();
+    Atomics.store(load, 0, 100 * performance.eventLoopUtilization(now, before).utilization);
+    before = now;
+  }, LOAD_EVERY);
   const thread = new Worker(new URL('./worker.js', import.meta.url), {
-    workerData: commission,
+    workerData: { ...commission, load },
     // Each page is garbage at once, and a larger heap would only hold more of it.
     resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 },
   });
@@ -21,6 +32,7 @@ export async function* writeInThread(commission) {
     for await (const [progress] of on(thread, 'message', { close: ['exit'] })) yield progress;
     if ((await exitCode) !== 0) throw new Error('The export thread stopped before the end.');
   } finally {
+    clearInterval(gauge);
     await thread.terminate();
   }
 }

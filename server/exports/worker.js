@@ -3,6 +3,7 @@
 /** @import { Commission } from './thread.js' */
 import { constants, getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import { parentPort, workerData } from 'node:worker_threads';
 import { sql } from 'kysely';
 import { openDatabase } from '../db/dialect.js';
@@ -10,6 +11,9 @@ import { openFileStore } from '../outside/files.js';
 import { countRows, csvPages } from './sheet.js';
 
 const PROGRESS_EVERY = 500;
+/** In per cent of the main thread's time. */
+const BUSY = 50;
+const LONGEST_PAUSE = 25;
 
 const SHEETS = {
   finance: () => import('./sheets/finance.js'),
@@ -22,15 +26,29 @@ if (process.platform === 'linux') {
   setPriority(Math.min(getPriority() + 7, constants.priority.PRIORITY_LOW));
 }
 
-/** @type {Commission} */
-const { settings, order, fileKey } = workerData;
+/** @type {Commission & { load: Int32Array }} */
+const { settings, order, fileKey, load } = workerData;
 const { kind, db, close } = openDatabase(settings, { readOnly: true });
+
+/**
+ * PostgreSQL does its part of a page at full priority, so a busy server's export also pauses
+ * between pages, for twice as long as the last one took.
+ * @param {number} pageTime
+ */
+async function giveWay(pageTime) {
+  const serverLoad = Atomics.load(load, 0);
+  if (kind === 'postgres' && serverLoad > BUSY)
+    await setTimeout(Math.min(2 * pageTime, LONGEST_PAUSE));
+}
 
 /** @param {Sheet<any>} sheet @param {Progress} progress */
 async function* reportedPages(sheet, progress) {
   let reportedAt = performance.now();
+  let resumedAt = reportedAt;
   for await (const { csv, rows } of csvPages(sheet, order.dialect)) {
     yield csv;
+    await giveWay(performance.now() - resumedAt);
+    resumedAt = performance.now();
     progress.rowsWritten += rows;
     progress.rowCount = Math.max(progress.rowCount, progress.rowsWritten);
     if (performance.now() - reportedAt < PROGRESS_EVERY) continue;
