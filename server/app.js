@@ -1,6 +1,7 @@
 /** @import { FastifyBaseLogger, FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault, RouteOptions } from 'fastify' */
 /** @import { ZodTypeProvider } from 'fastify-type-provider-zod' */
 /** @import { Context } from './context.js' */
+/** @import { RateLimits } from './http/rate-limits.js' */
 import fastifyMultipart from '@fastify/multipart';
 import fastifySwagger from '@fastify/swagger';
 import fastifyWebsocket from '@fastify/websocket';
@@ -53,9 +54,9 @@ const FEATURES = [
 /**
  * Closing the app finishes its requests and jobs, and then closes the database.
  * @param {Context} context
- * @param {{ logStream?: import('node:stream').Writable }} [options]
+ * @param {{ logStream?: import('node:stream').Writable, rateLimits?: RateLimits }} [options]
  */
-export async function buildApp(context, { logStream } = {}) {
+export async function buildApp(context, { logStream, rateLimits } = {}) {
   const { settings } = context;
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
@@ -75,7 +76,7 @@ export async function buildApp(context, { logStream } = {}) {
     await context.database.close();
   });
 
-  await protect(app, context);
+  await protect(app, context, rateLimits);
   await app.register(fastifyWebsocket, {
     options: { maxPayload: 4096 },
     // Anyone can send a bad frame, so it is no error of ours to log.

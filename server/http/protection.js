@@ -1,6 +1,7 @@
 /** @import { FastifyInstance } from 'fastify' */
 /** @import { Context } from '../context.js' */
 /** @import { Settings } from '../settings.js' */
+/** @import { RateLimits } from './rate-limits.js' */
 import helmet from 'helmet';
 import { limitRates } from './rate-limits.js';
 
@@ -43,13 +44,13 @@ function securityHeaders({ publicUrl, stadiaApiKey, geocoderUrl }) {
 
 /**
  * Security headers and rate limits, for the API and the web app alike.
- * @type {(app: FastifyInstance, context: Context) => Promise<void>}
+ * @type {(app: FastifyInstance, context: Context, rateLimits?: RateLimits) => Promise<void>}
  */
-export async function protect(app, { settings }) {
+export async function protect(app, { settings }, rateLimits) {
   // Built once: @fastify/helmet would build the policy again for every request.
   const setHeaders = securityHeaders(settings);
   app.addHook('onRequest', (request, reply, done) =>
     setHeaders(request.raw, reply.raw, () => done()),
   );
-  await limitRates(app);
+  await limitRates(app, rateLimits);
 }

@@ -6,12 +6,14 @@ import { hashToken } from '../auth/sessions.js';
 import { Refusal } from './refusal.js';
 
 /** Requests a minute, counted by each server process on its own. */
-export const RATE_LIMITS = Object.freeze({
+const RATE_LIMITS = {
   /** All of a person's devices together. A phone that drains 500 changes uses a twentieth. */
   person: 12_000,
   /** Everything else from one IP address, behind which a whole office may be loading the app. */
   address: 6000,
-});
+};
+
+/** @typedef {typeof RATE_LIMITS} RateLimits */
 
 const REMEMBERED_CALLERS = 50_000;
 
@@ -19,8 +21,9 @@ const REMEMBERED_CALLERS = 50_000;
  * A token counts against its address until it has been accepted once. A made-up token therefore
  * buys nothing, and a flood from an office's address does not stop the people at work there.
  * @param {FastifyInstance} app
+ * @param {RateLimits} [limits]
  */
-export async function limitRates(app) {
+export async function limitRates(app, limits = RATE_LIMITS) {
   /** @type {LRUCache<string, string>} */
   const owners = new LRUCache({ max: REMEMBERED_CALLERS, ttl: 10 * MINUTE });
   /** @param {FastifyRequest} request */
@@ -30,10 +33,10 @@ export async function limitRates(app) {
 
   await app.register(fastifyRateLimit, { global: false });
   const window = { timeWindow: MINUTE, cache: REMEMBERED_CALLERS };
-  const countAddress = app.createRateLimit({ ...window, max: RATE_LIMITS.address });
+  const countAddress = app.createRateLimit({ ...window, max: limits.address });
   const countPerson = app.createRateLimit({
     ...window,
-    max: RATE_LIMITS.person,
+    max: limits.person,
     keyGenerator: ownerOf,
   });
 

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { RATE_LIMITS } from '../../server/http/rate-limits.js';
 import { openOffice } from '../support/office.js';
 
+const RATE_LIMITS = { address: 20, person: 40 };
+
 async function start(t, env) {
-  const office = await openOffice({ env: { LOG_LEVEL: 'error', ...env } });
+  const office = await openOffice({ env: { LOG_LEVEL: 'error', ...env }, rateLimits: RATE_LIMITS });
   t.after(office.close);
   return office;
 }

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
+import chunk from 'lodash/chunk.js';
 import { LIMITS } from '../../domain/limits.js';
 import { DAY, toIso } from '../../domain/time.js';
 import { FORMAT } from '../../src/data/core/outbox-entry.js';
 import { openOffice } from '../support/office.js';
 import { phoneOf } from '../support/phone.js';
 import { androidStorage, memoryStorage } from '../support/phone-storage.js';
+import { caseRows, fileForm, HEADINGS, toCsv } from '../support/uploads.js';
 
 const office = await openOffice();
 after(() => office.close());
@@ -17,16 +19,19 @@ const outboxRows = async (storage) =>
 test('500 cases with long notes fit within Android’s limits, and all load after an offline restart', async () => {
   const agent = office.as('agent2');
   const note = 'لا أحد في المنزل. Personne à l’adresse. '.repeat(200).slice(0, LIMITS.note);
-  const caseIds = [];
-  for (let made = 0; made < 500; made += 1) caseIds.push((await office.newCase()).id);
+  const rows = toCsv([HEADINGS, ...caseRows(500)]);
+  const preview = await office.as('secretary').ok.post('/imports?limit=0', fileForm(rows));
+  const { caseIds } = await office.as('secretary').ok.post(`/imports/${preview.id}/commit`);
   const assignment = { assigneeIds: [agent.id], type: 'service', dueAt: toIso(Date.now() + DAY) };
   await office.as('manager').ok.post('/tasks/bulk', { ...assignment, caseIds });
   const phone = await phoneOf(office, 'agent2', { storage: androidStorage() });
-  for (const id of phone.caches.tasks.records().keys()) {
+  async function fill(id) {
     await agent.ok.post(`/tasks/${id}/notes`, { note });
     await agent.ok.post(`/tasks/${id}/visits`, { outcome: 'other', note });
     await agent.ok.post(`/tasks/${id}/notes`, { note: 'Call before coming.' });
   }
+  for (const ids of chunk([...phone.caches.tasks.records().keys()], 20))
+    await Promise.all(ids.map(fill));
   await phone.fetchAhead();
 
   phone.hasSignal = false;

@@ -29,7 +29,7 @@ function movableClock() {
  * The real server on an empty database (PostgreSQL when TEST_DATABASE_URL is set), with the demo's
  * councils and people, all signed in, and no work. Mail is kept in `mails` unless `env` has SMTP_URL.
  */
-export async function openOffice({ env = {}, outside = {}, startAt } = {}) {
+export async function openOffice({ env = {}, outside = {}, startAt, rateLimits } = {}) {
   const scratch = await makeScratch();
   const clock = movableClock();
   if (startAt) clock.set(startAt);
@@ -48,7 +48,7 @@ export async function openOffice({ env = {}, outside = {}, startAt } = {}) {
       done();
     },
   });
-  const { app, routes, url } = await startServer(context, { logStream });
+  const { app, routes, url } = await startServer(context, { logStream, rateLimits });
   const { councils, people } = await transact(context, (work) => createDemoPeople(work));
 
   /** Signs the person in on one more device, which `as` then uses. */
