@@ -18,10 +18,9 @@ function filesIn(path) {
  * compared, because git and archives do not keep modification times.
  * @param {string} file Where the fingerprint is kept: among the step's results.
  * @param {string[]} inputs Files and folders.
- * @param {string} [context] Anything else that the results depend on.
  */
-export function stamp(file, inputs, context = '') {
-  const hash = createHash('sha256').update(context);
+export function stamp(file, inputs) {
+  const hash = createHash('sha256');
   for (const input of inputs.flatMap(filesIn)) hash.update(input).update(readFileSync(input));
   const fingerprint = hash.digest('hex');
   return {
