@@ -1,11 +1,14 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Action } from './ActionButton' */
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../i18n/translate';
 import { ActionButton } from './ActionButton';
 import { Muted } from './Muted';
 import { limitedGrowth, space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
+
+/** Under large text a long message scrolls, rather than take more of the window than this. */
+const FOOTER_SHARE = 0.25;
 
 /**
  * The foot of a screen: its buttons and the private-product notice, on one line where there is room.
@@ -17,12 +20,17 @@ import { useIsWide } from './theme/useIsWide';
 export function ActionBar({ mainAction, secondaryAction, footer }) {
   const t = useT();
   const isWide = useIsWide();
+  const { fontScale, height } = useWindowDimensions();
   const hasButtons = Boolean(mainAction || secondaryAction);
   const inLine = isWide && hasButtons;
   const button = isWide ? styles.wideButton : styles.button;
   return (
     <View style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
-      {footer}
+      {footer && fontScale > 1 ? (
+        <ScrollView style={{ maxHeight: height * FOOTER_SHARE }}>{footer}</ScrollView>
+      ) : (
+        footer
+      )}
       <View style={inLine && styles.line}>
         {hasButtons && (
           <View style={styles.buttons}>
