@@ -34,3 +34,11 @@ function recover() {
 export function keepFocus() {
   requestAnimationFrame(() => setTimeout(recover));
 }
+
+// A control may go away once it is pressed. Only those who use the Tab key pay for watching that.
+const removals = new MutationObserver(() => {
+  if ([...trail].at(-1)?.isConnected === false) keepFocus();
+});
+document.addEventListener('keydown', ({ key }) => {
+  if (key === 'Tab') removals.observe(document.body, { childList: true, subtree: true });
+});

@@ -31,6 +31,17 @@ test('a screen takes the focus, and a dialog or Back returns it to what opened t
   await hasFocus(row);
 });
 
+test('the focus stays on the screen when the control that held it goes away', async () => {
+  const office = await startOffice();
+  await office.newTask();
+  const page = await openApp(office, 'agent', { path: '/notifications' });
+  await hasFocus(page.getByRole('heading', { name: 'Notifications' }));
+  await page.keyboard.press('Tab');
+  await page.getByRole('button', { name: 'Mark all read' }).press('Enter');
+  await see(page, 'You have read everything.');
+  await hasFocus(page.getByRole('button', { name: 'Refresh' }));
+});
+
 test('a photo is enlarged around its middle, and the arrow keys can move it', async () => {
   const office = await startOffice();
   const task = await office.newTask();

@@ -42,7 +42,7 @@ export const fr = {
   haveCode: 'J’ai déjà un code',
   noSignUp:
     'Les comptes sont créés par votre organisation. Pour toute aide, contactez votre administrateur.',
-  codeTitle: 'Consultez vos e-mails',
+  codeTitle: 'Consultez votre messagerie',
   codeIntro: 'Saisissez le code à six chiffres envoyé à {{email}}. Il est valable dix minutes.',
   linkTitle: 'Confirmez que c’est vous',
   linkIntro: 'Vous allez vous connecter en tant que {{email}}.',

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { signInRequest } from '../../../domain/account-schemas.js';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout, ErrorCallout } from '../../components/Callout';
@@ -58,6 +58,8 @@ export function EmailStep({ email, onContinue }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        // On a phone, the keyboard would cover the choice of language.
+        autoFocus={Platform.OS === 'web'}
         onSubmitEditing={() => isSubmitting || send()}
       />
       <ErrorCallout error={errors.root} />
