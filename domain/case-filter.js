@@ -20,7 +20,8 @@ export const hasAddressToVerify = ({ address, status }) =>
   !address.verified && isCaseActive(status);
 
 /** @type {(a: Case, b: Case) => number} */
-export const compareCases = (a, b) => (a.createdAt + a.id > b.createdAt + b.id ? -1 : 1);
+export const compareCases = (a, b) =>
+  (a.createdAt === b.createdAt ? a.id > b.id : a.createdAt > b.createdAt) ? -1 : 1;
 
 /** @type {WeakMap<Case, string>} */
 const searchTexts = new WeakMap();
@@ -47,7 +48,7 @@ export function caseMatcher(filter, zone) {
     (!filter.court || record.court === filter.court) &&
     (!filter.addressToVerify || hasAddressToVerify(record)) &&
     (!filter.withoutTask || (record.status === 'open' && record.tasks.length === 0)) &&
-    Date.parse(record.createdAt) >= since &&
-    Date.parse(record.createdAt) <= until &&
+    (!filter.from || Date.parse(record.createdAt) >= since) &&
+    (!filter.to || Date.parse(record.createdAt) <= until) &&
     (words.length === 0 || matchesWords(keptSearchText(record), words));
 }

@@ -2,6 +2,11 @@
 
 declare module 'moment/locale/*';
 
+declare module 'react-native-web' {
+  export const StyleSheet: { create<Styles>(styles: Styles): Styles };
+  export function unstable_createElement(tag: string, props: object): React.JSX.Element;
+}
+
 declare module '*.woff2' {
   const asset: string;
   export = asset;

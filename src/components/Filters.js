@@ -3,15 +3,17 @@
 /** @import { DayLimits, DayRange } from './DatePickers' */
 import { mdiCalendarBlankOutline, mdiChevronDown, mdiClose } from '@mdi/js';
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
+import { Box } from './bare';
 import { ChoiceDialog } from './ChoiceDialog';
 import { DateRangePicker } from './DatePickers';
 import { steady } from './steady';
 import { radius, space, touchTarget, useAppTheme } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
+import { Words } from './Words';
 
 /**
  * What stands above a list: a search box, then chips, which scroll sideways on a phone.
@@ -20,8 +22,8 @@ import { useIsWide } from './theme/useIsWide';
 export function FilterBar({ search, children }) {
   const isWide = useIsWide();
   return (
-    <View style={styles.bar}>
-      {search && <View style={styles.search}>{search}</View>}
+    <Box style={styles.bar}>
+      {search && <Box style={styles.search}>{search}</Box>}
       {children && (
         <ScrollView
           horizontal={!isWide}
@@ -32,7 +34,7 @@ export function FilterBar({ search, children }) {
           {children}
         </ScrollView>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -52,12 +54,12 @@ function PlainFilterChip({ label, onPress, active, icon, accessibilityLabel }) {
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View style={[styles.chip, look]}>
-        <Text variant="labelLarge" style={styles.label}>
+      <Box style={[styles.chip, look]}>
+        <Words variant="labelLarge" style={styles.label}>
           {label}
-        </Text>
+        </Words>
         {icon && <Icon source={icon} size={18} color={colors.onSurfaceVariant} />}
-      </View>
+      </Box>
     </Pressable>
   );
 }
@@ -94,8 +96,6 @@ export function FilterMenu({ label, options, value, onChange }) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  /** @type {Option<Value | undefined>[]} */
-  const choices = [{ value: undefined, label: t('common.all') }, ...options];
   return (
     <>
       <FilterChip
@@ -105,14 +105,15 @@ export function FilterMenu({ label, options, value, onChange }) {
         icon={mdiChevronDown}
         onPress={() => setOpen(true)}
       />
-      <ChoiceDialog
-        visible={open}
-        title={label}
-        options={choices}
-        value={value}
-        onChoose={onChange}
-        onDismiss={() => setOpen(false)}
-      />
+      {open && (
+        <ChoiceDialog
+          title={label}
+          options={[{ value: undefined, label: t('common.all') }, ...options]}
+          value={value}
+          onChoose={onChange}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

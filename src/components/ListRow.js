@@ -1,16 +1,18 @@
 /** @import { ReactNode } from 'react' */
 import { isValidElement, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { Box } from './bare';
 import { CheckboxRow, Row } from './Row';
-import { space, useAppTheme } from './theme/theme';
-import { useIsWide } from './theme/useIsWide';
+import { space } from './theme/theme';
+import { themedStyles } from './theme/themedStyles';
 
 /**
  * @template Item
  * @typedef {object} ListRowProps
  * @property {Item} item
  * @property {boolean} isFirst
+ * @property {boolean} isWide
  * @property {boolean} [checked] Given only while rows are being ticked.
  * @property {(item: Item) => unknown} [onOpen]
  * @property {(item: Item) => unknown} [onToggle]
@@ -22,13 +24,11 @@ import { useIsWide } from './theme/useIsWide';
  * @template Item
  * @param {ListRowProps<Item>} props
  */
-function RuledRow({ item, isFirst, checked, onOpen, onToggle, ...row }) {
-  const { colors } = useAppTheme();
-  const isWide = useIsWide();
+function RuledRow({ item, isFirst, isWide, checked, onOpen, onToggle, ...row }) {
+  const styles = useStyles();
   const toggle = () => onToggle?.(item);
-  const sheet = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <View style={[styles.ruled, sheet, isFirst && styles.first, isWide && styles.inset]}>
+    <Box style={[styles.ruled, isFirst && styles.first, isWide && styles.inset]}>
       {checked === undefined ? (
         <Row
           onPress={onOpen && (() => onOpen(item))}
@@ -39,7 +39,7 @@ function RuledRow({ item, isFirst, checked, onOpen, onToggle, ...row }) {
       ) : (
         <CheckboxRow checked={checked} highlighted={checked} onChange={toggle} {...row} />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -59,8 +59,12 @@ export const ListRow = /** @type {typeof RuledRow} */ (
   )
 );
 
-const styles = StyleSheet.create({
-  ruled: { borderBottomWidth: StyleSheet.hairlineWidth },
+const useStyles = themedStyles(({ colors }) => ({
+  ruled: {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   first: { borderTopWidth: StyleSheet.hairlineWidth },
   inset: { marginHorizontal: space.lg, borderLeftWidth: 1, borderRightWidth: 1 },
-});
+}));

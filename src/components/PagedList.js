@@ -3,7 +3,7 @@
 /** @import { Empty } from './States' */
 /** @import { Selection } from './useSelection' */
 import { useDeferredValue } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useT } from '../i18n/translate';
 import { ListRow } from './ListRow';
@@ -11,6 +11,7 @@ import { CheckboxRow } from './Row';
 import { EmptyState, ErrorState, Loading } from './States';
 import { space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
+import { useRecycledKeys } from './useRecycledKeys';
 import { useRefresh } from './useRefresh';
 
 /**
@@ -71,6 +72,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const { items, error } = list;
   // A new search would otherwise draw as many rows at once as the last one had come to.
   const isNewList = useDeferredValue(list.asked) !== list.asked;
+  const keyOf = useRecycledKeys(items, list.asked, drawing.initialNumToRender);
   const selecting = selection && selection.active;
   const failure = error ? <ErrorState error={error} onRetry={list.refetch} /> : null;
   const ticked = new Set(selecting ? selection.ids : []);
@@ -91,11 +93,12 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
     <FlatList
       testID="paged-list"
       data={isNewList ? items.slice(0, drawing.initialNumToRender) : items}
-      keyExtractor={(item) => item.id}
+      keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <ListRow
           item={item}
           isFirst={index === 0}
+          isWide={isWide}
           checked={selecting ? ticked.has(item.id) : undefined}
           onOpen={onOpen && open}
           onToggle={selection ? toggle : undefined}
@@ -123,6 +126,8 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
       onEndReached={() => wantsMore && list.loadMore?.()}
       onEndReachedThreshold={2}
       {...drawing}
+      // Lets a keyboard scroll rows that take no focus.
+      tabIndex={Platform.OS === 'web' && !onOpen ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...refresh}

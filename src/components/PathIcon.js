@@ -20,7 +20,7 @@ import {
   mdiMinusBox,
   mdiPencilOutline,
 } from '@mdi/js';
-import Svg, { Path } from 'react-native-svg';
+import { Glyph } from './bare';
 
 /**
  * The icons that Paper and its date picker ask for by name.
@@ -55,9 +55,5 @@ const libraryIcons = {
  * @param {{ name: string, size: number, color?: string }} props
  */
 export default function PathIcon({ name, size, color }) {
-  return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-      <Path d={libraryIcons[name] ?? name} fill={color} />
-    </Svg>
-  );
+  return <Glyph path={libraryIcons[name] ?? name} size={size} color={color} />;
 }

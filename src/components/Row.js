@@ -2,11 +2,12 @@
 /** @import { Role } from 'react-native' */
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiChevronRight } from '@mdi/js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
-import { Muted } from './Muted';
+import { StyleSheet } from 'react-native';
+import { Icon, TouchableRipple } from 'react-native-paper';
+import { Box } from './bare';
 import { pressOnSpace } from './pressOnSpace';
 import { space, touchTarget, useAppTheme } from './theme/theme';
+import { Words } from './Words';
 
 /**
  * @typedef {object} RowProps
@@ -36,18 +37,18 @@ export function Row({ icon, leading, title, description, children, trailing, ...
   const ground = highlighted && { backgroundColor: colors.secondaryContainer };
   const opens = onPress && role === 'button' && trailing === undefined;
   const content = (
-    <View style={styles.row} testID={onPress ? undefined : props.testID}>
+    <Box style={styles.row} testID={onPress ? undefined : props.testID}>
       {icon && <Icon source={icon} size={22} color={colors.onSurfaceVariant} />}
       {leading}
-      <View style={styles.body}>
-        {title ? <Text variant="bodyLarge">{title}</Text> : null}
-        {description ? <Muted>{description}</Muted> : null}
+      <Box style={styles.body}>
+        {title ? <Words variant="bodyLarge">{title}</Words> : null}
+        {description ? <Words muted>{description}</Words> : null}
         {children}
-      </View>
+      </Box>
       {opens ? <Icon source={mdiChevronRight} size={20} color={colors.outline} /> : trailing}
-    </View>
+    </Box>
   );
-  if (!onPress) return <View style={ground}>{content}</View>;
+  if (!onPress) return <Box style={ground}>{content}</Box>;
   return (
     <TouchableRipple
       role={role}
@@ -86,11 +87,13 @@ export function CheckboxRow({ checked, onChange, ...props }) {
 function PlainDetailRow({ label, children, ...props }) {
   return (
     <Row {...props}>
-      <Muted variant="bodySmall">{label}</Muted>
+      <Words muted variant="bodySmall">
+        {label}
+      </Words>
       {typeof children === 'string' ? (
-        <Text variant="bodyLarge" selectable={!props.onPress}>
+        <Words variant="bodyLarge" selectable={!props.onPress}>
           {children}
-        </Text>
+        </Words>
       ) : (
         children
       )}

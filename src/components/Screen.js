@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
 import { ActionBar } from './ActionBar';
 import { IconAction } from './ActionButton';
+import { Box } from './bare';
 import { HardwareBack } from './HardwareBack';
 import { Masthead } from './Masthead';
 import { ClearOfMessages } from './messages';
@@ -65,6 +66,40 @@ export function Screen({
   const bar = { backgroundColor: colors.surface, borderTopColor: colors.outlineVariant };
   const pulls = props.onRefresh && !refreshesByButton;
   const isCrowded = Boolean(props.actions) && width < ROOM_FOR_EVERY_ICON;
+  // Tab reaches the buttons of a list or a report before its rows, of which there may be no end.
+  const buttonsFirst = Platform.OS === 'web' && (wide || !scroll);
+
+  const page = scroll ? (
+    <ScrollView
+      key="page"
+      ref={scrollRef}
+      style={sides}
+      contentContainerStyle={[column, styles.page]}
+      keyboardShouldPersistTaps="handled"
+      // An iPhone's number pads have no key that closes them.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+      refreshControl={pulls ? <RefreshControl {...refresh} /> : undefined}
+      // Lets a keyboard scroll a page that has nothing to focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+    >
+      {props.children}
+    </ScrollView>
+  ) : (
+    <View key="page" style={[styles.fill, column, sides]}>
+      {props.children}
+    </View>
+  );
+  const foot = (
+    <ClearOfMessages
+      key="foot"
+      below={chrome.aboveTabs ? TAB_BAR_HEIGHT + insets.bottom : 0}
+      style={[sides, styles.bar, bar, { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom }]}
+    >
+      <Box style={column}>
+        <ActionBar mainAction={mainAction} secondaryAction={secondaryAction} footer={footer} />
+      </Box>
+    </ClearOfMessages>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -91,37 +126,16 @@ export function Screen({
       </Masthead>
       {props.onBack && <HardwareBack onPress={props.onBack} />}
       {chrome.banner}
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          style={sides}
-          contentContainerStyle={[column, styles.page]}
-          keyboardShouldPersistTaps="handled"
-          // An iPhone's number pads have no key that closes them.
-          keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
-          refreshControl={pulls ? <RefreshControl {...refresh} /> : undefined}
-          // Lets a keyboard scroll a page that has nothing to focus.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        >
-          {props.children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, column, sides]}>{props.children}</View>
-      )}
-      <ClearOfMessages
-        below={chrome.aboveTabs ? TAB_BAR_HEIGHT + insets.bottom : 0}
-        style={[sides, styles.bar, bar, { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom }]}
-      >
-        <View style={column}>
-          <ActionBar mainAction={mainAction} secondaryAction={secondaryAction} footer={footer} />
-        </View>
-      </ClearOfMessages>
+      <Box style={[styles.fill, buttonsFirst && styles.upsideDown]}>
+        {buttonsFirst ? [foot, page] : [page, foot]}
+      </Box>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  upsideDown: { flexDirection: 'column-reverse' },
   column: { width: '100%', alignSelf: 'center' },
   page: { flexGrow: 1, padding: space.lg, gap: space.lg },
   bar: { borderTopWidth: 1 },

@@ -1,9 +1,12 @@
 /** @import { Tone } from './theme/theme' */
+import mapValues from 'lodash/mapValues.js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { useT } from '../i18n/translate';
-import { radius, space, useAppTheme } from './theme/theme';
+import { Box, Glyph } from './bare';
+import { radius, space } from './theme/theme';
+import { themedStyles } from './theme/themedStyles';
+import { Words } from './Words';
 
 export const taskTones = /** @type {const} */ ({
   assigned: 'neutral',
@@ -20,16 +23,22 @@ const caseTones = /** @type {const} */ ({
   archived: 'neutral',
 });
 
+const useGrounds = themedStyles(({ tones }) =>
+  mapValues(tones, ({ ground }) => ({ backgroundColor: ground })),
+);
+const useInks = themedStyles(({ tones }) => mapValues(tones, ({ text }) => ({ color: text })));
+
 /** @param {{ tone: Tone, label: string, icon?: string }} props */
 function PlainStatusChip({ tone, label, icon }) {
-  const { text: color, ground } = useAppTheme().tones[tone];
+  const ground = useGrounds()[tone];
+  const ink = useInks()[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: ground }]}>
-      {icon && <Icon source={icon} size={14} color={color} />}
-      <Text variant="labelMedium" style={[styles.label, { color }]}>
+    <Box style={[styles.chip, ground]}>
+      {icon && <Glyph path={icon} size={14} color={ink.color} />}
+      <Words variant="labelMedium" style={[styles.label, ink]}>
         {label}
-      </Text>
-    </View>
+      </Words>
+    </Box>
   );
 }
 

@@ -1,15 +1,15 @@
 /** @import { Task } from '../../domain/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { isCaseActive } from '../../domain/case-rules.js';
 import { isFinished, isOverdue } from '../../domain/task-filter.js';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
-import { Muted } from './Muted';
+import { Box } from './bare';
 import { StatusChip, TaskStatusChip } from './StatusChip';
 import { space } from './theme/theme';
 import { useNow } from './useNow';
+import { Words } from './Words';
 
 /**
  * The chips that stand beside a task's status.
@@ -45,49 +45,49 @@ export function TaskSummary({ task, showAssignee, columns }) {
   const type = t(`common.taskType.${task.type}`);
 
   const what = (
-    <Text variant="titleMedium" style={columns ? undefined : styles.fill}>
+    <Words variant="titleMedium" style={columns ? undefined : styles.fill}>
       {`${type} · ${task.caseReference}`}
-    </Text>
+    </Words>
   );
-  const who = task.debtorName ? <Text variant="bodyMedium">{task.debtorName}</Text> : null;
-  const where = <Muted>{task.address.text}</Muted>;
-  const when = <Text variant="bodyMedium">{format.due(task.dueAt)}</Text>;
-  const assignee = showAssignee && <Muted>{format.person(task.assignee)}</Muted>;
+  const who = task.debtorName ? <Words>{task.debtorName}</Words> : null;
+  const where = <Words muted>{task.address.text}</Words>;
+  const when = <Words>{format.due(task.dueAt)}</Words>;
+  const assignee = showAssignee && <Words muted>{format.person(task.assignee)}</Words>;
   const status = <TaskStatusChip status={task.status} />;
   const marks = <TaskMarks task={task} />;
 
   if (columns) {
     return (
-      <View style={styles.columns}>
-        <View style={styles.major}>
+      <Box style={styles.columns}>
+        <Box style={styles.major}>
           {what}
           {who}
-        </View>
-        <View style={styles.major}>{where}</View>
-        <View style={styles.minor}>
+        </Box>
+        <Box style={styles.major}>{where}</Box>
+        <Box style={styles.minor}>
           {when}
           {assignee}
-        </View>
-        <View style={[styles.minor, styles.chips]}>
+        </Box>
+        <Box style={[styles.minor, styles.chips]}>
           {marks}
           {status}
-        </View>
-      </View>
+        </Box>
+      </Box>
     );
   }
   return (
     <>
-      <View style={styles.top}>
+      <Box style={styles.top}>
         {what}
         {status}
-      </View>
+      </Box>
       {who}
       {where}
-      <View style={styles.bottom}>
+      <Box style={styles.bottom}>
         {when}
         {marks}
-        {assignee && <View style={styles.end}>{assignee}</View>}
-      </View>
+        {assignee && <Box style={styles.end}>{assignee}</Box>}
+      </Box>
     </>
   );
 }

@@ -8,9 +8,10 @@ import { startTransition, useEffect, useState } from 'react';
  * @param {StoreApi<State>} store
  */
 export function useStoreInBackground(store) {
-  const [state, setState] = useState(store.getState);
+  const state = store.getState();
+  const [, setSeen] = useState(state);
   useEffect(() => {
-    const follow = () => startTransition(() => setState(store.getState()));
+    const follow = () => startTransition(() => setSeen(store.getState()));
     follow();
     return store.subscribe(follow);
   }, [store]);

@@ -1,8 +1,8 @@
 /** @import { Resource } from './core/fetch-records.js' */
 /** @import { RecordCache } from './core/record-cache.js' */
 /** @import { Workspace } from './workspace' */
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useStoreInBackground } from './background-store';
 import { fetchRecord } from './core/fetch-records.js';
@@ -89,11 +89,13 @@ export function useRecordList(resource, { params, select }) {
   const online = useOnline();
   /** @type {ReturnType<typeof useCachedRecords<T>>} */
   const { records, isLoaded } = useCachedRecords(resource);
+  // Offline, the copy answers a new search. Trying the server can wait until that is on screen.
+  const laterParams = useDeferredValue(params);
   /** @type {ReturnType<typeof usePagedQuery<T>>} */
   const list = usePagedQuery({
     queryKey: [resource, 'list'],
     path: `/${resource}`,
-    params,
+    params: online ? params : laterParams,
   });
 
   const serverFailed = !online || list.error !== null;
@@ -117,6 +119,7 @@ export function useRecordList(resource, { params, select }) {
   const isPending = cachedItems.length === 0 && !serverFailed;
   return {
     ...list,
+    asked: hashKey([resource, 'list', params]),
     refetch,
     fromCache,
     isPending,

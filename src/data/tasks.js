@@ -3,8 +3,9 @@
 /** @import { TaskView } from './core/task-view.js' */
 import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { useCallback, useMemo } from 'react';
-import { compareTasks, countTasks, taskMatcher } from '../../domain/task-filter.js';
+import { countTasks, rankOf, taskMatcher } from '../../domain/task-filter.js';
 import { useActor, useCouncil } from './actor';
 import { useStoreInBackground } from './background-store';
 import { isWaitingRecord } from './core/outbox-entry.js';
@@ -54,7 +55,7 @@ export function useTasks(filter) {
   const select = useCallback(
     /** @param {ListedTask[]} cached */
     (cached) =>
-      cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())).sort(compareTasks),
+      sortBy(cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())), [rankOf, 'id']),
     [withLocalChanges, params, viewpoint],
   );
   const list = useRecordList('tasks', { params, select });

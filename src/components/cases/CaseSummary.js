@@ -1,12 +1,12 @@
 /** @import { Case } from '../../../domain/case-schemas.js' */
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { hasAddressToVerify } from '../../../domain/case-filter.js';
 import { useFormat } from '../../i18n/format';
-import { Muted } from '../Muted';
+import { Box } from '../bare';
 import { Restricted } from '../Restricted';
 import { CaseStatusChip } from '../StatusChip';
 import { space } from '../theme/theme';
+import { Words } from '../Words';
 import { AddressChip } from './AddressChip';
 
 /**
@@ -16,69 +16,60 @@ import { AddressChip } from './AddressChip';
 export function CaseSummary({ record, columns }) {
   const format = useFormat();
   const reference = (
-    <Text variant="titleMedium" style={!columns && styles.fill}>
+    <Words variant="titleMedium" style={!columns && styles.fill}>
       {record.reference}
-    </Text>
+    </Words>
   );
-  const debtor =
-    record.debtorName === null ? (
-      <Restricted />
-    ) : (
-      <Text variant="bodyMedium" style={styles.name}>
-        {record.debtorName}
-      </Text>
-    );
+  const debtor = record.debtorName === null ? <Restricted /> : <Words>{record.debtorName}</Words>;
   const address = (
     <>
-      <Muted>{record.address.text}</Muted>
+      <Words muted>{record.address.text}</Words>
       {hasAddressToVerify(record) && <AddressChip address={record.address} />}
     </>
   );
-  const amount = record.amountDue && (
-    <Text variant="bodyMedium">{format.amount(record.amountDue)}</Text>
-  );
+  const amount = record.amountDue && <Words>{format.amount(record.amountDue)}</Words>;
   const status = <CaseStatusChip status={record.status} />;
 
   if (!columns) {
     return (
       <>
-        <View style={styles.line}>
+        <Box style={styles.line}>
           {reference}
           {status}
-        </View>
-        <View style={styles.line}>
-          <View style={styles.fill}>{debtor}</View>
+        </Box>
+        <Box style={styles.line}>
+          <Box style={styles.fill}>{debtor}</Box>
           {amount}
-        </View>
+        </Box>
         {address}
       </>
     );
   }
   return (
-    <View style={styles.columns}>
-      <View style={styles.minor}>
+    <Box style={styles.columns}>
+      <Box style={styles.minor}>
         {reference}
-        <Muted>{format.date(record.createdAt)}</Muted>
-      </View>
-      <View style={styles.major}>
+        <Words muted>{format.date(record.createdAt)}</Words>
+      </Box>
+      <Box style={styles.major}>
         {debtor}
-        {record.creditorName && <Muted style={styles.name}>{record.creditorName}</Muted>}
-      </View>
-      <View style={styles.major}>{address}</View>
-      <Muted style={styles.minor}>{record.court}</Muted>
-      <View style={styles.end}>
-        <View>{status}</View>
+        {record.creditorName && <Words muted>{record.creditorName}</Words>}
+      </Box>
+      <Box style={styles.major}>{address}</Box>
+      <Words muted style={styles.minor}>
+        {record.court}
+      </Words>
+      <Box style={styles.end}>
+        <Box>{status}</Box>
         {amount}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1, flexBasis: 150 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  // An Arabic name would otherwise cross to the far side of its column.
-  name: { textAlign: 'left' },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   major: { flex: 4, gap: 2 },
   minor: { flex: 3 },

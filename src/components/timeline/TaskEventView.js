@@ -2,14 +2,15 @@
 /** @import { TaskEvent } from '../../../domain/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { Muted } from '../Muted';
+import { Box } from '../bare';
 import { Restricted } from '../Restricted';
 import { StatusChip } from '../StatusChip';
 import { space, useAppTheme } from '../theme/theme';
+import { Words } from '../Words';
 import { useEventWords } from './useEventWords';
 
 /**
@@ -28,25 +29,25 @@ function PlainTaskEventView({ event, showsClockMark, continues, children }) {
   const when = `${format.day(event.at)}, ${format.time(event.at)}`;
 
   return (
-    <View style={styles.entry} testID="task-event">
-      <View style={styles.rail}>
-        <View style={[styles.disc, { backgroundColor: tones[tone].ground }]}>
+    <Box style={styles.entry} testID="task-event">
+      <Box style={styles.rail}>
+        <Box style={[styles.disc, { backgroundColor: tones[tone].ground }]}>
           <Icon source={icon} size={18} color={tones[tone].text} />
-        </View>
-        {continues && <View style={[styles.line, { backgroundColor: colors.outlineVariant }]} />}
-      </View>
-      <View style={[styles.body, continues && styles.spaced]}>
-        <Text variant="titleSmall">{title}</Text>
-        <Muted variant="bodySmall">{`${format.person(event.user)} · ${when}`}</Muted>
+        </Box>
+        {continues && <Box style={[styles.line, { backgroundColor: colors.outlineVariant }]} />}
+      </Box>
+      <Box style={[styles.body, continues && styles.spaced]}>
+        <Words variant="titleSmall">{title}</Words>
+        <Words muted variant="bodySmall">{`${format.person(event.user)} · ${when}`}</Words>
         {lines.filter(Boolean).map((line) => (
-          <Text key={String(line)} variant="bodyMedium">
+          <Words key={String(line)} variant="bodyMedium">
             {line}
-          </Text>
+          </Words>
         ))}
         {event.note ? (
-          <Text variant="bodyLarge" selectable>
+          <Words variant="bodyLarge" selectable>
             {event.note}
-          </Text>
+          </Words>
         ) : null}
         {event.restricted && <Restricted />}
         {children}
@@ -60,13 +61,13 @@ function PlainTaskEventView({ event, showsClockMark, continues, children }) {
               icon={mdiClockAlertOutline}
               label={t('tasks.event.timeUnconfirmed')}
             />
-            <Muted variant="bodySmall">
+            <Words muted variant="bodySmall">
               {t('tasks.event.received', { time: format.dateTime(event.receivedAt) })}
-            </Muted>
+            </Words>
           </>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
