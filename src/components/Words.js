@@ -6,6 +6,7 @@ const useStyles = themedStyles(({ colors, fonts }) => ({
   // An Arabic name would otherwise cross to the far side of its column.
   text: { color: colors.onSurface, textAlign: 'left', writingDirection: 'ltr' },
   muted: { color: colors.onSurfaceVariant },
+  headlineSmall: fonts.headlineSmall,
   titleMedium: fonts.titleMedium,
   titleSmall: fonts.titleSmall,
   bodyLarge: fonts.bodyLarge,

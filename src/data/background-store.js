@@ -1,5 +1,5 @@
 /** @import { StoreApi } from 'zustand' */
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useState } from 'react';
 
 /**
  * Like zustand's `useStore`, but React redraws for it only once more urgent work is on screen.
@@ -10,10 +10,11 @@ import { startTransition, useEffect, useState } from 'react';
 export function useStoreInBackground(store) {
   const state = store.getState();
   const [, setSeen] = useState(state);
-  useEffect(() => {
-    const follow = () => startTransition(() => setSeen(store.getState()));
+  useLayoutEffect(() => {
+    const follow = () => setSeen(store.getState());
+    // A tab that was drawn ahead catches up before it shows.
     follow();
-    return store.subscribe(follow);
+    return store.subscribe(() => startTransition(follow));
   }, [store]);
   return state;
 }

@@ -8,6 +8,7 @@ import { useAppTheme } from '../components/theme/theme';
 import { useIsWide } from '../components/theme/useIsWide';
 import { useT } from '../i18n/translate';
 import { CrashBoundary } from './CrashBoundary';
+import { DrawnAhead, useTabsDrawnAhead } from './DrawnAhead';
 import { ProfileButton } from './ProfileButton';
 import { NotificationBell } from './slots/live';
 import { SyncBanner } from './slots/offline';
@@ -32,11 +33,15 @@ export function Tabs({ routes }) {
   const t = useT();
   const { colors } = useAppTheme();
   const isWide = useIsWide();
+  const drawnAhead = useTabsDrawnAhead();
   return (
     <ScreenChrome value={isWide ? besideRail : aboveBar}>
       <View style={styles.row}>
         {isWide && <TabRail routes={routes} />}
         <Tab.Navigator
+          getLazy={(/** @type {{ route: { name: string } }} */ { route }) =>
+            !drawnAhead.includes(route.name)
+          }
           activeColor={colors.onSurface}
           inactiveColor={colors.onSurfaceVariant}
           activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
@@ -56,7 +61,9 @@ export function Tabs({ routes }) {
               }}
             >
               {(/** @type {object} */ props) => (
-                <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
+                <CrashBoundary>
+                  <DrawnAhead>{createElement(screen(), props)}</DrawnAhead>
+                </CrashBoundary>
               )}
             </Tab.Screen>
           ))}

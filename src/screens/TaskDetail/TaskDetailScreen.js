@@ -2,8 +2,9 @@
 import { mdiEyeOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isStuckAtCheckIn, mayDirect } from '../../../domain/task-steps.js';
+import { Box } from '../../components/bare';
 import { ActionButton } from '../../components/ActionButton';
 import { Screen } from '../../components/Screen';
 import { EmptyState, QueryState } from '../../components/States';
@@ -68,12 +69,12 @@ export function TaskDetailScreen({ route }) {
       {gone || (
         <QueryState query={query}>
           {(shown) => (
-            <View style={[styles.stack, isWide && styles.columns]}>
-              <View style={[styles.stack, isWide && styles.column]}>
+            <Box style={[styles.stack, isWide && styles.columns]}>
+              <Box style={[styles.stack, isWide && styles.column]}>
                 <CheckInNotice task={shown} />
                 <TaskFacts task={shown} />
                 {others.length > 0 && (
-                  <View style={styles.actions}>
+                  <Box style={styles.actions}>
                     {others.map((action) => (
                       <ActionButton
                         key={action.label}
@@ -83,15 +84,15 @@ export function TaskDetailScreen({ route }) {
                         {...action}
                       />
                     ))}
-                  </View>
+                  </Box>
                 )}
                 {waysOutFirst && waysOut}
-              </View>
-              <View style={isWide && styles.column}>
+              </Box>
+              <Box style={isWide && styles.column}>
                 <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
-              </View>
+              </Box>
               {!waysOutFirst && waysOut}
-            </View>
+            </Box>
           )}
         </QueryState>
       )}

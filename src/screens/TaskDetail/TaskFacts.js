@@ -2,18 +2,19 @@
 import { mdiDirections } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { positionOf } from '../../../domain/check-in.js';
 import { isFinished } from '../../../domain/task-filter.js';
+import { Box } from '../../components/bare';
 import { AddressChip } from '../../components/cases/AddressChip';
-import { Muted } from '../../components/Muted';
 import { Restricted } from '../../components/Restricted';
 import { DetailRow, Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { StatusChip, TaskStatusChip } from '../../components/StatusChip';
 import { TaskMarks } from '../../components/TaskSummary';
 import { space, useAppTheme } from '../../components/theme/theme';
+import { Words } from '../../components/Words';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useOpenMap } from './useOpenMap';
@@ -33,11 +34,11 @@ function PlainAddressRow({ address, needsCheckIn }) {
       onPress={() => openMap(address.text, door)}
       trailing={<Icon source={mdiDirections} size={28} color={colors.primary} />}
     >
-      <Text variant="bodyLarge">{address.text}</Text>
-      <View style={styles.chips}>
+      <Words variant="bodyLarge">{address.text}</Words>
+      <Box style={styles.chips}>
         {needsCheckIn && <StatusChip tone="neutral" label={t('tasks.form.requiresLocation')} />}
         {(!address.verified || address.approximate) && <AddressChip address={address} />}
-      </View>
+      </Box>
     </DetailRow>
   );
 }
@@ -53,44 +54,46 @@ function PlainTaskFacts({ task }) {
   return (
     <Section>
       <Row>
-        <View style={[styles.chips, styles.status]} testID="task-status">
+        <Box style={[styles.chips, styles.status]} testID="task-status">
           <TaskStatusChip status={task.status} />
           <TaskMarks task={task} />
-        </View>
-        <Muted variant="bodySmall">{t('tasks.debtor')}</Muted>
+        </Box>
+        <Words muted variant="bodySmall">
+          {t('tasks.debtor')}
+        </Words>
         {task.debtorName === null ? (
           <Restricted />
         ) : (
-          <Text variant="headlineSmall" selectable>
+          <Words variant="headlineSmall" selectable>
             {task.debtorName}
-          </Text>
+          </Words>
         )}
       </Row>
       <AddressRow
         address={task.address}
         needsCheckIn={task.requiresLocation && !isFinished(task.status)}
       />
-      <View style={styles.pair}>
-        <View style={half}>
+      <Box style={styles.pair}>
+        <Box style={half}>
           <DetailRow label={t('tasks.due')}>{format.due(task.dueAt)}</DetailRow>
-        </View>
-        <View style={half}>
+        </Box>
+        <Box style={half}>
           <DetailRow label={t('tasks.assignee')}>{format.person(task.assignee)}</DetailRow>
-        </View>
-      </View>
-      <View style={styles.pair}>
-        <View style={half}>
+        </Box>
+      </Box>
+      <Box style={styles.pair}>
+        <Box style={half}>
           <DetailRow label={t('tasks.creditor')}>{task.creditorName ?? <Restricted />}</DetailRow>
-        </View>
-        <View style={half}>
+        </Box>
+        <Box style={half}>
           <DetailRow
             label={t('tasks.case')}
             onPress={() => navigation.navigate('CaseDetail', { id: task.caseId }, { pop: true })}
           >
             {task.caseReference}
           </DetailRow>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Section>
   );
 }

@@ -1,12 +1,12 @@
 /** @import { Action } from '../../components/ActionButton' */
 /** @import { PhotoEntry } from '../../data/core/outbox-entry.js' */
 /** @import { TaskView } from '../../data/core/task-view.js' */
-import { View } from 'react-native';
+import { Box } from '../../components/bare';
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { Muted } from '../../components/Muted';
 import { Section } from '../../components/Section';
 import { LinkedCheck } from '../../components/timeline/LinkedCheck';
 import { TaskEventView } from '../../components/timeline/TaskEventView';
+import { Words } from '../../components/Words';
 import { useCan } from '../../data/actor';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
@@ -35,7 +35,7 @@ export function Timeline({ task, waitingPhotos, action }) {
   const events = [...task.events].reverse();
   return (
     <Section padded title={t('tasks.detail.timeline')} action={action}>
-      <View>
+      <Box>
         {events.map((event, index) => (
           <TaskEventView
             key={event.key ?? event.id}
@@ -54,8 +54,8 @@ export function Timeline({ task, waitingPhotos, action }) {
             )}
           </TaskEventView>
         ))}
-      </View>
-      {task.shortened && <Muted>{t('tasks.detail.shortened')}</Muted>}
+      </Box>
+      {task.shortened && <Words muted>{t('tasks.detail.shortened')}</Words>}
     </Section>
   );
 }
