@@ -1,8 +1,6 @@
-/** @import { Page } from './queries' */
 import { useMutation } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy.js';
 import { LIMITS } from '../../domain/limits.js';
-import { api } from './api';
+import { fetchAllPages } from './all-pages';
 
 /**
  * Fetches every match of a filter, loaded or not, up to what one bulk action takes.
@@ -10,18 +8,8 @@ import { api } from './api';
  * @param {'/cases' | '/tasks'} path
  */
 export function useAllMatches(path) {
-  /** @param {object} filter */
-  async function mutationFn(filter) {
-    /** @type {T[]} */
-    const items = [];
-    let cursor = null;
-    do {
-      /** @type {Page<T>} */
-      const page = await api.get(path, { params: { ...filter, limit: LIMITS.pageSize, cursor } });
-      items.push(...page.items);
-      cursor = page.next;
-    } while (cursor && items.length < LIMITS.bulk);
-    return { items: uniqBy(items, 'id'), complete: !cursor };
-  }
-  return useMutation({ mutationFn });
+  return useMutation({
+    /** @type {(filter: object) => ReturnType<typeof fetchAllPages<T>>} */
+    mutationFn: (filter) => fetchAllPages(path, { filter, enough: LIMITS.bulk }),
+  });
 }

@@ -42,11 +42,7 @@ export const api = {
   upload: async (url, file, options) => uploadFile(currentWorkspace().http, url, file, options),
 };
 
-function currentCredentials() {
-  return currentWorkspace().credentials;
-}
-
 /** For requests that the platform makes itself, such as images and downloads. */
 export function authHeaders() {
-  return credentialHeaders(currentCredentials());
+  return credentialHeaders(currentWorkspace().credentials);
 }

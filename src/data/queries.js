@@ -121,7 +121,6 @@ export function usePagedQuery({ queryKey, path, params = {}, enabled = true, per
     isPending: query.isPending,
     error: query.error,
     refetch: query.refetch,
-    isRefetching: query.isRefetching,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {

@@ -71,7 +71,6 @@ export function useRecord(resource, id = '') {
     isPending: !data && !error,
     fromCache: Boolean(data) && !query.isSuccess,
     refetch: query.refetch,
-    isRefetching: query.isRefetching,
   };
 }
 

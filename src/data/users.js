@@ -3,6 +3,7 @@
 /** @import { Page } from './queries' */
 import { useQuery } from '@tanstack/react-query';
 import { LIMITS } from '../../domain/limits.js';
+import { fetchAllPages } from './all-pages';
 import { api } from './api';
 import { usePagedQuery } from './queries';
 import { useWrite } from './write';
@@ -18,18 +19,9 @@ export function useAllUsers() {
   return useQuery({
     queryKey: ['users', 'all'],
     async queryFn({ signal }) {
-      /** @type {User[]} */
-      const users = [];
-      /** @type {string | null} */
-      let cursor = null;
-      do {
-        const params = { limit: LIMITS.pageSize, cursor };
-        /** @type {Page<User>} */
-        const page = await api.get('/users', { params, signal });
-        users.push(...page.items);
-        cursor = page.next;
-      } while (cursor);
-      return users;
+      /** @type {{ items: User[] }} */
+      const { items } = await fetchAllPages('/users', { signal });
+      return items;
     },
   });
 }

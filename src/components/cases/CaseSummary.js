@@ -38,7 +38,7 @@ export function CaseSummary({ record, columns }) {
           {status}
         </Box>
         <Box style={styles.line}>
-          <Box style={styles.fill}>{debtor}</Box>
+          <Box style={styles.name}>{debtor}</Box>
           {amount}
         </Box>
         {address}
@@ -70,6 +70,8 @@ export function CaseSummary({ record, columns }) {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1, flexBasis: 150 },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  // A name keeps its line, and the amount moves under it when both do not fit.
+  name: { flexGrow: 1, flexShrink: 1 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   major: { flex: 4, gap: 2 },
   minor: { flex: 3 },

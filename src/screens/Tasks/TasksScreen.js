@@ -93,6 +93,7 @@ export function TasksScreen() {
     ...bar,
     title: t('common.selected', { count: selected.length }),
     actions: null,
+    onRefresh: undefined,
     onBack: stopSelecting,
     mainAction: {
       label: t('tasks.step.reassign'),
