@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isCaseActive } from '../../../domain/case-rules.js';
 import { IconAction } from '../../components/ActionButton';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { Callout } from '../../components/Callout';
 import { Screen } from '../../components/Screen';
 import { QueryState } from '../../components/States';
@@ -94,9 +95,11 @@ export function CaseDetailScreen({ route: { params } }) {
               <CaseTasks record={record} />
             </View>
             <View style={column}>
-              <CaseAttachments caseId={record.id} canAdd={canEdit} />
-              {!showsMoneyFirst && finance}
-              <CaseHistory history={record.history} />
+              <AfterFirstPaint>
+                <CaseAttachments caseId={record.id} canAdd={canEdit} />
+                {!showsMoneyFirst && finance}
+                <CaseHistory history={record.history} />
+              </AfterFirstPaint>
             </View>
             {entry.dialog}
             {step && <StatusDialog record={record} step={step} onDismiss={() => setStep(null)} />}

@@ -1,4 +1,6 @@
 /** @import { CaseFilter } from '../../../domain/case-schemas.js' */
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { CASE_STATUSES } from '../../../domain/case-schemas.js';
 import {
   DateRangeFilter,
@@ -13,11 +15,13 @@ import { useCourts } from '../../data/cases';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
 
-/** @param {{ filter: CaseFilter, onChange: (changes: CaseFilter) => void }} props */
-export function RecordFilters({ filter, onChange }) {
+/** @param {{ filter: CaseFilter }} props */
+function PlainChips({ filter }) {
   const t = useT();
   const courts = useCourts();
-  const searchLabel = useSearchLabel();
+  const navigation = useNavigation();
+  /** @param {CaseFilter} changes */
+  const onChange = (changes) => navigation.setParams(changes);
   const { from, to } = filter;
 
   // These come first, so that a phone shows one that a link has switched on.
@@ -27,11 +31,7 @@ export function RecordFilters({ filter, onChange }) {
   ]).filter(({ name, offered }) => offered || filter[name]);
 
   return (
-    <FilterBar
-      search={
-        <SearchBox label={searchLabel} value={filter.q ?? ''} onChange={(q) => onChange({ q })} />
-      }
-    >
+    <>
       {switches.map(({ name }) => {
         const label = t(`cases.filter.${name}`);
         const set = (/** @type {true | undefined} */ value) => () => onChange({ [name]: value });
@@ -56,6 +56,18 @@ export function RecordFilters({ filter, onChange }) {
         value={from && to ? { from, to } : undefined}
         onChange={(range) => onChange({ from: range?.from, to: range?.to })}
       />
+    </>
+  );
+}
+
+const Chips = memo(PlainChips);
+
+/** @param {{ criteria: CaseFilter, q?: string, onSearch: (q: string) => void }} props */
+export function RecordFilters({ criteria, q = '', onSearch }) {
+  const label = useSearchLabel();
+  return (
+    <FilterBar search={<SearchBox label={label} value={q} onChange={onSearch} />}>
+      <Chips filter={criteria} />
     </FilterBar>
   );
 }

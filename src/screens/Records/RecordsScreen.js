@@ -10,12 +10,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { IconAction } from '../../components/ActionButton';
 import { CaseSummary } from '../../components/cases/CaseSummary';
-import { Muted } from '../../components/Muted';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useSelection } from '../../components/useSelection';
+import { Words } from '../../components/Words';
 import { useCan } from '../../data/actor';
 import { useCases } from '../../data/cases';
 import { useOnline } from '../../data/reachability';
@@ -32,7 +32,7 @@ export function RecordsScreen() {
   const canCreate = useCan('case.create');
   const canAssign = useCan('task.assign');
   const canExport = useCan('data.export');
-  const { filter, change, clear, isFiltered } = useRecordFilter();
+  const { filter, criteria, search, clear, isFiltered } = useRecordFilter();
   const list = useCases(filter);
   const selection = useSelection();
   const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
@@ -52,7 +52,7 @@ export function RecordsScreen() {
   const verifying = {
     mainAction: {
       label: t('cases.verify.start'),
-      onPress: () => navigation.navigate('VerifyAddresses', { ...filter, q: undefined }),
+      onPress: () => navigation.navigate('VerifyAddresses', criteria),
     },
   };
   const usualBar = {
@@ -93,11 +93,11 @@ export function RecordsScreen() {
 
   return (
     <Screen wide scroll={false} {...(selection.active ? bulkBar : usualBar)}>
-      <RecordFilters filter={filter} onChange={change} />
+      <RecordFilters criteria={criteria} q={filter.q} onSearch={search} />
       {list.fromCache && !online && isFiltered && (
-        <Muted variant="bodySmall" style={styles.note}>
+        <Words muted variant="bodySmall" style={styles.note}>
           {t('cases.searchingOffline')}
-        </Muted>
+        </Words>
       )}
       <PagedList
         list={list}

@@ -13,23 +13,19 @@ export function useRecordFilter() {
   const { params } = useRoute();
   const [typed, setTyped] = useState('');
   /** @type {CaseFilter} */
-  const filter = useMemo(
-    () => ({ ...caseFilter.safeParse(params).data, q: typed || undefined }),
-    [params, typed],
-  );
+  const criteria = useMemo(() => caseFilter.safeParse(params).data ?? {}, [params]);
+  const filter = useMemo(() => ({ ...criteria, q: typed || undefined }), [criteria, typed]);
 
-  /** @param {CaseFilter} changes */
-  function change(changes) {
-    const { q, ...others } = changes;
-    if ('q' in changes) setTyped(q ?? '');
-    // Setting no parameter would still redraw every navigator.
-    if (Object.keys(others).length > 0) navigation.setParams(others);
+  function clear() {
+    setTyped('');
+    navigation.setParams(mapValues(criteria, () => undefined));
   }
 
   return {
     filter,
-    change,
+    criteria,
+    search: setTyped,
     isFiltered: Object.values(filter).some(Boolean),
-    clear: () => change(mapValues(filter, () => undefined)),
+    clear,
   };
 }
