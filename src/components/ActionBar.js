@@ -1,8 +1,9 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Action } from './ActionButton' */
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../i18n/translate';
 import { ActionButton } from './ActionButton';
+import { Box } from './bare';
 import { Muted } from './Muted';
 import { limitedGrowth, space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
@@ -25,22 +26,22 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
   const inLine = isWide && hasButtons;
   const button = isWide ? styles.wideButton : styles.button;
   return (
-    <View style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
+    <Box style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
       {footer && fontScale > 1 ? (
         <ScrollView style={{ maxHeight: height * FOOTER_SHARE }}>{footer}</ScrollView>
       ) : (
         footer
       )}
-      <View style={inLine && styles.line}>
+      <Box style={inLine && styles.line}>
         {hasButtons && (
-          <View style={styles.buttons}>
+          <Box style={styles.buttons}>
             {secondaryAction && (
               <ActionButton mode="outlined" compact={!isWide} style={button} {...secondaryAction} />
             )}
             {mainAction && (
               <ActionButton mode="contained" compact={!isWide} style={button} {...mainAction} />
             )}
-          </View>
+          </Box>
         )}
         <Muted
           variant="bodySmall"
@@ -49,8 +50,8 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
         >
           {t('common.notice')}
         </Muted>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,10 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, IconButton, Text, TouchableRipple } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { Box, Glyph } from './bare';
 import { steady } from './steady';
 import { radius, space, touchTarget, useAppTheme } from './theme/theme';
+import { Words } from './Words';
 
 /**
  * @typedef {object} Action
@@ -52,16 +54,16 @@ function PlainActionButton({ label, onPress, icon, loading, mode = 'text', ...pr
       onPress={() => loading || onPress()}
       style={[styles.button, { backgroundColor: ground, borderColor: edge }, props.style]}
     >
-      <View style={[styles.content, { paddingHorizontal }]}>
+      <Box style={[styles.content, { paddingHorizontal }]}>
         {loading ? (
           <ActivityIndicator aria-hidden size={18} color={ink} />
         ) : (
-          icon && <Icon source={icon} size={18} color={ink} />
+          icon && <Glyph path={icon} size={18} color={ink} />
         )}
-        <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
+        <Words variant="labelLarge" style={[styles.label, { color: ink }]}>
           {label}
-        </Text>
-      </View>
+        </Words>
+      </Box>
     </TouchableRipple>
   );
 }
@@ -72,15 +74,25 @@ export const ActionButton = steady(PlainActionButton);
  * A button that shows only its icon; the label is for screen readers.
  * @param {Omit<Action, 'destructive'> & { icon: string }} props
  */
-function PlainIconAction({ label, onPress, ...rest }) {
+function PlainIconAction({ label, onPress, icon, loading, disabled }) {
+  const { colors } = useAppTheme();
+  const ink = disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant;
   return (
-    <IconButton
-      accessibilityLabel={label}
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      borderless
+      centered
       onPress={() => onPress()}
       style={styles.icon}
-      contentStyle={styles.round}
-      {...rest}
-    />
+    >
+      {loading ? (
+        <ActivityIndicator size={24} color={ink} />
+      ) : (
+        <Glyph path={icon} size={24} color={ink} />
+      )}
+    </TouchableRipple>
   );
 }
 
@@ -103,7 +115,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  // Without it, the circle cuts the corners off a square focus ring.
-  round: { borderRadius: touchTarget / 2 },
-  icon: { width: touchTarget, height: touchTarget, borderRadius: touchTarget / 2, margin: 0 },
+  icon: {
+    width: touchTarget,
+    height: touchTarget,
+    borderRadius: touchTarget / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

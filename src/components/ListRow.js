@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
-import { isValidElement, memo } from 'react';
+import { createContext, isValidElement, memo, use } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { shallow } from 'zustand/shallow';
 import { Box } from './bare';
 import { CheckboxRow, Row } from './Row';
@@ -20,26 +21,46 @@ import { themedStyles } from './theme/themedStyles';
  * @property {ReactNode} children
  */
 
+const RowContent = createContext(/** @type {ReactNode} */ (null));
+const Content = () => use(RowContent);
+
 /**
- * @template Item
- * @param {ListRowProps<Item>} props
+ * @param {Pick<ListRowProps<unknown>, 'isFirst' | 'isWide' | 'checked' | 'testID'>
+ *   & { onOpen?: () => unknown, onToggle?: () => unknown }} props
  */
-function RuledRow({ item, isFirst, isWide, checked, onOpen, onToggle, ...row }) {
+function PlainFrame({ isFirst, isWide, checked, onOpen, onToggle, testID }) {
   const styles = useStyles();
-  const toggle = () => onToggle?.(item);
+  const row = { testID, children: <Content /> };
   return (
     <Box style={[styles.ruled, isFirst && styles.first, isWide && styles.inset]}>
       {checked === undefined ? (
-        <Row
-          onPress={onOpen && (() => onOpen(item))}
-          onLongPress={onToggle && toggle}
-          trailing={null}
+        <Row onPress={onOpen} onLongPress={onToggle} trailing={null} {...row} />
+      ) : (
+        <CheckboxRow
+          checked={checked}
+          highlighted={checked}
+          onChange={() => onToggle?.()}
           {...row}
         />
-      ) : (
-        <CheckboxRow checked={checked} highlighted={checked} onChange={toggle} {...row} />
       )}
     </Box>
+  );
+}
+
+const Frame = memo(PlainFrame);
+
+/**
+ * The content goes round the frame, so that a row which takes another item keeps its button as it is.
+ * @template Item
+ * @param {ListRowProps<Item>} props
+ */
+function PlainListRow({ item, onOpen, onToggle, children, ...frame }) {
+  const open = useLatestCallback(() => onOpen?.(item));
+  const toggle = useLatestCallback(() => onToggle?.(item));
+  return (
+    <RowContent value={children}>
+      <Frame onOpen={onOpen && open} onToggle={onToggle && toggle} {...frame} />
+    </RowContent>
   );
 }
 
@@ -51,9 +72,9 @@ const sameContent = (a, b) =>
  * A row of PagedList. The list redraws at every step of a scroll, and a row only when its own
  * props, or those of the element inside it, have changed.
  */
-export const ListRow = /** @type {typeof RuledRow} */ (
+export const ListRow = /** @type {typeof PlainListRow} */ (
   memo(
-    RuledRow,
+    PlainListRow,
     ({ children: before, ...was }, { children: now, ...is }) =>
       shallow(was, is) && sameContent(before, now),
   )

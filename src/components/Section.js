@@ -2,10 +2,12 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 /** @import { Action } from './ActionButton' */
 import { Children, Fragment, isValidElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
 import { ActionButton } from './ActionButton';
-import { radius, space, useAppTheme } from './theme/theme';
+import { Box } from './bare';
+import { radius, space } from './theme/theme';
+import { themedStyles } from './theme/themedStyles';
 
 /**
  * A titled block of ruled rows or, with `padded`, of free content such as fields or a chart.
@@ -17,40 +19,49 @@ import { radius, space, useAppTheme } from './theme/theme';
  * @param {ReactNode} props.children
  */
 export function Section({ title, action, padded, style, children }) {
-  const { colors } = useAppTheme();
-  const sheet = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const styles = useStyles();
   return (
-    <View style={style}>
+    <Box style={style}>
       {title ? (
-        <View style={styles.heading}>
+        <Box style={styles.heading}>
           <Text variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
           {action && <ActionButton style={styles.action} {...action} />}
-        </View>
+        </Box>
       ) : null}
-      <View style={[styles.sheet, sheet, padded && styles.padded]}>
-        {padded ? children : ruled(children)}
-      </View>
-    </View>
+      <Box style={[styles.sheet, padded && styles.padded]}>
+        {padded ? children : ruled(children, <Box style={styles.rule} />)}
+      </Box>
+    </Box>
   );
 }
 
-/** @param {ReactNode} rows */
-function ruled(rows) {
+/**
+ * @param {ReactNode} rows
+ * @param {ReactNode} rule
+ */
+function ruled(rows, rule) {
   return Children.toArray(rows).map((row, index) => (
     <Fragment key={isValidElement(row) ? row.key : index}>
-      {index > 0 && <Divider />}
+      {index > 0 && rule}
       {row}
     </Fragment>
   ));
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
   // Its words line up with the edge of the sheet.
   action: { marginLeft: 'auto', marginRight: -space.md },
-  sheet: { borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
+  rule: { height: StyleSheet.hairlineWidth, backgroundColor: colors.outlineVariant },
+  sheet: {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
   padded: { padding: space.lg, gap: space.lg },
-});
+}));

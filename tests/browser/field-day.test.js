@@ -133,6 +133,6 @@ test('a manager assigns a task; the agent signs in, checks in, records the visit
     ],
   );
   assert.match(entries[1], /Paul Lefèvre, Spouse/);
-  assert.match(entries[2], /35 m from the address/);
+  assert.match(entries[2], /35\sm from the address/);
   await assertAccessible(manager);
 });

@@ -17,7 +17,7 @@ test('a long list keeps its place under a task and under another tab, and scroll
   const page = await openApp(office, 'agent', { path: '/tasks' });
   const rowOf = (task) => page.getByTestId('task-row').filter({ hasText: task.caseReference });
   async function scrollTo(task) {
-    await page.getByTestId('paged-list').hover();
+    await page.getByTestId('paged-list').filter({ visible: true }).hover();
     for (let turn = 0; turn < 10 * TASKS && (await rowOf(task).count()) === 0; turn += 1) {
       await page.mouse.wheel(0, 300);
       await page.waitForTimeout(50);

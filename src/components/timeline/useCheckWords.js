@@ -17,8 +17,8 @@ export function useCheckWords() {
    */
   const distance = (metres) =>
     metres < KILOMETRE
-      ? `${format.number(Math.ceil(metres))} m`
-      : `${format.number(Math.round(metres / 100) / 10)} km`;
+      ? `${format.number(Math.ceil(metres))}\u00a0m`
+      : `${format.number(Math.round(metres / 100) / 10)}\u00a0km`;
 
   /** @param {Pick<Check, 'distanceM' | 'accuracyM'>} check */
   const figures = ({ distanceM, accuracyM }) =>
