@@ -7,12 +7,12 @@ import { clearMessage } from '../components/messages';
 import { ScreenChrome } from '../components/ScreenChrome';
 import { useMembership } from '../data/actor';
 import { RegionContext } from '../i18n/format';
+import { BackgroundWork } from './BackgroundWork';
 import { CrashBoundary } from './CrashBoundary';
 import { linkingFor, openingState, releaseHeldLinks } from './links';
 import { navigationRef } from './navigationRef';
 import { routesFor } from './routeTable';
-import { LiveRoot } from './slots/live';
-import { OfflineRoot, SyncBanner } from './slots/offline';
+import { SyncBanner } from './SyncBanner';
 import { Tabs } from './Tabs';
 import { stackOptions, useContainerProps } from './useContainerProps';
 
@@ -67,8 +67,7 @@ export function SignedInNavigator() {
               />
             ))}
           </Stack.Navigator>
-          {ready && <OfflineRoot />}
-          {ready && <LiveRoot />}
+          {ready && <BackgroundWork />}
         </Portal.Host>
       </NavigationContainer>
     </RegionContext>

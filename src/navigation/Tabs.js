@@ -10,8 +10,8 @@ import { useT } from '../i18n/translate';
 import { CrashBoundary } from './CrashBoundary';
 import { DrawnAhead, useTabsDrawnAhead } from './DrawnAhead';
 import { ProfileButton } from './ProfileButton';
-import { NotificationBell } from './slots/live';
-import { SyncBanner } from './slots/offline';
+import { NotificationBell } from './NotificationBell';
+import { SyncBanner } from './SyncBanner';
 import { TabRail } from './TabRail';
 
 const Tab = createMaterialBottomTabNavigator();

@@ -1,8 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { SyncStrip } from '../../components/SyncStrip';
-import { useSyncStatus } from '../../data/sync-status';
-import { keepAppFiles } from '../../device/keep-app-files';
+import { SyncStrip } from '../components/SyncStrip';
+import { useSyncStatus } from '../data/sync-status';
 
 /** On a good connection a change is gone long before this, and the page should not jump for it. */
 const QUIET_MS = 1_500;
@@ -46,13 +45,4 @@ export function SyncBanner() {
       onPress={name === 'Unsent' ? undefined : () => navigation.navigate('Unsent')}
     />
   );
-}
-
-/** Mounted once while someone is signed in, after `navigationRef` is ready. */
-export function OfflineRoot() {
-  useEffect(() => {
-    // Without it the app still works, and needs a network only to be opened.
-    keepAppFiles().catch(() => {});
-  }, []);
-  return null;
 }

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useLiveUpdates } from '../data/live';
+import { usePushRegistration } from '../data/push';
+import { keepAppFiles } from '../device/keep-app-files';
+import { nameChannels } from '../device/push';
+import { useLanguage } from '../i18n/language';
+import { useT } from '../i18n/translate';
+import { useFollowPushTap } from './pushTaps';
+
+/** Mounted once while someone is signed in, after `navigationRef` is ready. */
+export function BackgroundWork() {
+  const t = useT();
+  useLiveUpdates();
+  usePushRegistration(useLanguage());
+  useFollowPushTap();
+  useEffect(() => {
+    // Without its channels, Android files a push under a general one.
+    nameChannels({
+      activity: t('notifications.push.activity'),
+      reminders: t('notifications.push.reminders'),
+    }).catch(() => {});
+  }, [t]);
+  useEffect(() => {
+    // Without it the app still works, and needs a network only to be opened.
+    keepAppFiles().catch(() => {});
+  }, []);
+  return null;
+}
