@@ -24,7 +24,17 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      /* Two tones, since the browser's dark ring cannot be seen on a navy button. */
+      [role='button']:focus-visible {
+        box-shadow: inset 0 0 0 2px var(--ring-outside, #12264a);
+        outline: 2px solid var(--ring-inside, #fff);
+        outline-offset: -4px;
+      }
       @media (prefers-color-scheme: dark) {
+        :root {
+          --ring-outside: #fff;
+          --ring-inside: #12264a;
+        }
         body {
           background: #0a111f;
         }

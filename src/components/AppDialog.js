@@ -19,7 +19,6 @@ import { limitedGrowth, radius, space, useAppTheme, widths } from './theme/theme
  * @property {Action | false} [action]
  * @property {ReactNode} [header] Stays in view while the content scrolls, such as a search box.
  * @property {boolean} [rows] The content is Rows, which run from edge to edge.
- * @property {boolean} [scroll] False when the content scrolls by itself.
  * @property {boolean} [overAnyScreen] Shows even while its own screen lies under another.
  * @property {ReactNode} [children]
  */
@@ -75,13 +74,9 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
             {title}
           </Text>
           {content.header && <View style={styles.header}>{content.header}</View>}
-          {content.scroll === false ? (
-            <View style={[padding, styles.shrinks]}>{content.children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-              {content.children}
-            </ScrollView>
-          )}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+            {content.children}
+          </ScrollView>
           <View style={styles.actions}>
             <ActionButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
             {action && <ActionButton mode="contained" {...action} />}
@@ -110,7 +105,6 @@ const styles = StyleSheet.create({
   title: { padding: space.xl, paddingBottom: space.md },
   header: { paddingHorizontal: space.xl, paddingBottom: space.sm },
   content: { paddingHorizontal: space.xl, paddingBottom: space.xs, gap: space.lg },
-  shrinks: { flexShrink: 1 },
   rows: { paddingHorizontal: space.sm },
   actions: {
     flexDirection: 'row',

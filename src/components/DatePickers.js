@@ -8,6 +8,7 @@ import { useLanguage } from '../i18n/language';
 import { useT } from '../i18n/translate';
 import { AppDialog } from './AppDialog';
 import { Muted } from './Muted';
+import { useAppTheme } from './theme/theme';
 
 registerTranslation('en', en);
 registerTranslation('fr', fr);
@@ -53,17 +54,27 @@ export function DatePicker({ title, day, onPick, onDismiss, ...limits }) {
   );
 }
 
-/** @param {{ title: string, range?: Partial<DayRange> | null, onPick: (range: DayRange) => void, onDismiss: () => void } & DayLimits} props */
+/**
+ * One month at a time, like DatePicker. The library's own range mode is an endless scroll, in which
+ * the Tab key drifts years away.
+ * @param {{ title: string, range?: Partial<DayRange> | null, onPick: (range: DayRange) => void, onDismiss: () => void } & DayLimits} props
+ */
 export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) {
   const t = useT();
   const format = useFormat();
+  const { colors } = useAppTheme();
   const monthView = useMonthView(limits);
-  const [dates, setDates] = useState({
-    startDate: toDate(range?.from),
-    endDate: toDate(range?.to),
-  });
-  const { startDate, endDate } = dates;
-  const picked = startDate && { from: toDay(startDate), to: toDay(endDate ?? startDate) };
+  const [{ from, to }, setEnds] = useState(range ?? {});
+  const picked = from ? { from, to: to ?? from } : null;
+
+  /** @param {string} day */
+  const pick = (day) => setEnds(from && !to && day >= from ? { from, to: day } : { from: day });
+
+  /** @param {{ date: Date }} day */
+  function shade({ date }) {
+    const isWithin = picked && picked.from < toDay(date) && toDay(date) <= picked.to;
+    return isWithin && <View style={[styles.shade, { backgroundColor: colors.primary }]} />;
+  }
 
   function apply() {
     if (picked) onPick(picked);
@@ -73,7 +84,6 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
   return (
     <AppDialog
       rows
-      scroll={false}
       title={title}
       header={
         <Muted aria-live="polite">{picked ? format.range(picked) : t('common.pickRange')}</Muted>
@@ -82,7 +92,14 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
       onDismiss={onDismiss}
     >
       <View style={styles.calendar}>
-        <Calendar mode="range" onChange={setDates} {...dates} {...monthView} />
+        <Calendar
+          mode="single"
+          date={toDate(from)}
+          onChange={({ date }) => date && pick(toDay(date))}
+          dayContent={shade}
+          dayContentPosition="center"
+          {...monthView}
+        />
       </View>
     </AppDialog>
   );
@@ -111,5 +128,8 @@ export function TimePicker({ time = '09:00', onPick, onDismiss }) {
   );
 }
 
-// The calendar fills its parent: this is room for a month of six weeks.
-const styles = StyleSheet.create({ calendar: { height: 410, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // The calendar fills its parent: this is room for a month of six weeks.
+  calendar: { height: 410 },
+  shade: { height: '100%', aspectRatio: 1, borderRadius: '50%', opacity: 0.2 },
+});

@@ -1,6 +1,7 @@
 /** @import { Colleague } from '../../domain/account-schemas.js' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { matchesWords, searchText, searchWords } from '../../domain/text.js';
 import { useT } from '../i18n/translate';
 import { ChoiceList } from './ChoiceDialog';
@@ -19,7 +20,7 @@ const SEARCH_FROM = 9;
  * @param {string[]} props.chosenIds
  * @param {(id: string) => void} props.onChoose With `several`, also when a tick is taken off.
  * @param {boolean} [props.several]
- * @param {(id: string) => string | undefined} [props.remark] Stands at the end of a ticked row.
+ * @param {(id: string) => string | undefined} [props.remark] Stands under a ticked name.
  */
 export function PersonChoices({ label, people, chosenIds, onChoose, several, remark }) {
   const t = useT();
@@ -50,8 +51,9 @@ export function PersonChoices({ label, people, chosenIds, onChoose, several, rem
               description={description}
               checked={chosenIds.includes(value)}
               onChange={() => onChoose(value)}
-              trailing={remark?.(value) ? <Muted>{remark(value)}</Muted> : null}
-            />
+            >
+              {remark?.(value) ? <Text variant="labelLarge">{remark(value)}</Text> : null}
+            </CheckboxRow>
           ))}
         </View>
       ) : (

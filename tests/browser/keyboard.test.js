@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, DESK, openApp, press, see, startOffice } from '../support/browser.js';
+import {
+  assertAccessible,
+  DESK,
+  openApp,
+  press,
+  screenshot,
+  see,
+  startOffice,
+} from '../support/browser.js';
 import { chooseFiles } from '../support/file-chooser.js';
 import { phonePhoto } from '../support/uploads.js';
 
@@ -40,6 +48,20 @@ test('the focus stays on the screen when the control that held it goes away', as
   await page.getByRole('button', { name: 'Mark all read' }).press('Enter');
   await see(page, 'You have read everything.');
   await hasFocus(page.getByRole('button', { name: 'Refresh' }));
+});
+
+test('a range of days is picked by keyboard, one month at a time', async () => {
+  const path = '/tasks?dueFrom=2031-03-03&dueTo=2031-03-09';
+  const page = await openApp(await startOffice(), 'agent', { path });
+  const enter = (name) => page.getByRole('button', { name, exact: true }).press('Enter');
+  await enter(/^Due, /);
+  await page.getByRole('radio', { checked: true }).press('Space');
+  await enter('28');
+  await enter('Next');
+  await enter('4');
+  await screenshot(page, 'date-range');
+  await enter('Apply');
+  await page.waitForURL(/dueFrom=2031-03-28&dueTo=2031-04-04/);
 });
 
 test('a photo is enlarged around its middle, and the arrow keys can move it', async () => {

@@ -4,6 +4,7 @@ import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { positionOf } from '../../../domain/check-in.js';
 import { isOpen } from '../../../domain/task-filter.js';
 import { awaitsCheckIn, statusesAfterVisit, usualStatusAfter } from '../../../domain/task-steps.js';
@@ -17,6 +18,7 @@ import { TextField } from '../../components/form/TextField';
 import { showMessage } from '../../components/messages';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
+import { space } from '../../components/theme/theme';
 import { useActor } from '../../data/actor';
 import { isFailure } from '../../data/failure';
 import { useRecordVisit } from '../../data/task-changes';
@@ -122,8 +124,10 @@ export function VisitPage({ task, isOutOfSight, stored }) {
         multiline
       />
       <FieldFrame label={t('tasks.visit.photos')}>
-        <FileGrid tiles={tiles} />
-        <AddFileButtons {...picker} />
+        <View style={styles.photos}>
+          <FileGrid tiles={tiles} />
+          <AddFileButtons {...picker} />
+        </View>
       </FieldFrame>
       <DiscardDialog
         visible={isDiscarding}
@@ -136,3 +140,5 @@ export function VisitPage({ task, isOutOfSight, stored }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ photos: { gap: space.md } });
