@@ -6,28 +6,21 @@ import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { radius, widths } from './theme/theme';
 
-/** @typedef {{ label: string, onPress: () => void }} MessageAction */
-
-const useMessage = create(() => ({
-  id: 0,
-  text: '',
-  action: /** @type {MessageAction | undefined} */ (undefined),
-}));
+const useMessage = create(() => ({ id: 0, text: '' }));
 
 /**
  * A short confirmation that outlives the screen which showed it. Whatever needs an answer belongs
  * in a Callout or a dialog.
  * @param {string} text
- * @param {MessageAction} [action]
  */
-export function showMessage(text, action) {
+export function showMessage(text) {
   // A phone's keyboard would cover the message.
   if (Platform.OS !== 'web') Keyboard.dismiss();
-  useMessage.setState(({ id }) => ({ id: id + 1, text, action }));
+  useMessage.setState(({ id }) => ({ id: id + 1, text }));
 }
 
 export function clearMessage() {
-  useMessage.setState({ text: '', action: undefined });
+  useMessage.setState({ text: '' });
 }
 
 /** How much of the window's bottom the current screen's buttons and tabs take. */
@@ -50,15 +43,14 @@ export function ClearOfMessages({ below, ...view }) {
 }
 
 export function MessageHost() {
-  const { id, text, action } = useMessage();
+  const { id, text } = useMessage();
   const paddingBottom = useTakenHeight();
   if (!text) return null;
   return (
     <Snackbar
       key={id}
       visible
-      action={action}
-      duration={action ? 8000 : 5000}
+      duration={5000}
       onDismiss={clearMessage}
       wrapperStyle={[styles.wrapper, { paddingBottom }]}
       style={styles.snackbar}

@@ -40,7 +40,6 @@ export function CouncilPickerScreen() {
               <CouncilLogo
                 name={council.name}
                 uri={council.logoUrl && serverUrl(council.logoUrl)}
-                besideName
               />
             }
             trailing={

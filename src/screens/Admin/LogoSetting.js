@@ -37,7 +37,7 @@ export function LogoSetting() {
   return (
     <Section padded>
       <View style={styles.row}>
-        <CouncilLogo name={name} uri={logoUrl && serverUrl(logoUrl)} size={72} besideName />
+        <CouncilLogo name={name} uri={logoUrl && serverUrl(logoUrl)} size={72} />
         <Muted style={styles.hint}>{t('admin.logo.hint', { size: LOGO_MEGABYTES })}</Muted>
       </View>
       <View style={styles.buttons}>

@@ -8,7 +8,7 @@ import { serverUrl } from '../../data/server-address';
 export function Letterhead() {
   const { council, fullName, title } = useMembership();
   const uri = council.logoUrl && serverUrl(council.logoUrl);
-  const logo = <CouncilLogo name={council.name} uri={uri} size={64} besideName />;
+  const logo = <CouncilLogo name={council.name} uri={uri} size={64} />;
   return (
     <NamePlate picture={logo} fullName={fullName} title={title}>
       <Muted>{council.name}</Muted>
