@@ -1,14 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  assertAccessible,
-  DESK,
-  openApp,
-  press,
-  screenshot,
-  see,
-  startOffice,
-} from '../support/browser.js';
+import { assertAccessible, DESK, openApp, press, see, startOffice } from '../support/browser.js';
 import { chooseFiles } from '../support/file-chooser.js';
 import { phonePhoto } from '../support/uploads.js';
 
@@ -59,7 +51,6 @@ test('a range of days is picked by keyboard, one month at a time', async () => {
   await enter('28');
   await enter('Next');
   await enter('4');
-  await screenshot(page, 'date-range');
   await enter('Apply');
   await page.waitForURL(/dueFrom=2031-03-28&dueTo=2031-04-04/);
 });
