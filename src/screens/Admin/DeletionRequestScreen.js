@@ -11,7 +11,7 @@ import { ReasonDialog } from '../../components/ReasonDialog';
 import { DetailRow } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { space } from '../../components/theme/theme';
+import { limitedGrowth, space } from '../../components/theme/theme';
 import { useActor } from '../../data/actor';
 import { useAnswerDeletion, useDeletionRequest } from '../../data/deletion-requests';
 import { useFormat } from '../../i18n/format';
@@ -61,7 +61,9 @@ function RequestPage({ request, onRefresh }) {
       }
     >
       <View style={{ gap: space.xs }}>
-        <Text variant="headlineSmall">{name}</Text>
+        <Text variant="headlineSmall" {...limitedGrowth}>
+          {name}
+        </Text>
         <DeletionStatusChip status={status} />
       </View>
       <Section>

@@ -10,6 +10,7 @@ import { Restricted } from '../../components/Restricted';
 import { DetailRow, Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { CaseStatusChip } from '../../components/StatusChip';
+import { limitedGrowth } from '../../components/theme/theme';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
@@ -40,7 +41,7 @@ export function CaseFacts({ record, canEdit }) {
           {debtorName === null ? (
             <Restricted />
           ) : (
-            <Text variant="headlineSmall" selectable>
+            <Text variant="headlineSmall" selectable {...limitedGrowth}>
               {debtorName}
             </Text>
           )}
