@@ -67,6 +67,7 @@ test('a French reader gets semicolons and decimal commas, and can switch', async
   assert.match(String(await downloadAfter(page, 'Exporter en CSV')), /,1120\.50,/);
 
   await page.context().setOffline(true);
+  await see(page, 'Connexion requise.');
   await page
     .getByRole('button', { name: /^Télécharger/, disabled: true })
     .first()

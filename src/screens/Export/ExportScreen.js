@@ -54,8 +54,9 @@ export function ExportScreen({ route: { params } }) {
       title={t('finance.export.title')}
       onRefresh={exports.refetch}
       footer={
+        (!online && <Callout tone="warning">{t('common.connectionNeeded')}</Callout>) ||
         (building && <ExportProgress job={asked} />) ||
-        (online && failure && <ErrorCallout error={failure} />)
+        (failure && <ErrorCallout error={failure} />)
       }
       mainAction={{
         label: t('finance.export.submit'),
@@ -65,7 +66,6 @@ export function ExportScreen({ route: { params } }) {
         onPress: start,
       }}
     >
-      {!online && <Callout tone="warning">{t('common.connectionNeeded')}</Callout>}
       <ExportChoices
         scopes={scopes}
         value={choices}
