@@ -3,8 +3,11 @@
 declare module 'moment/locale/*';
 
 declare module 'react-native-web' {
-  export const StyleSheet: { create<Styles>(styles: Styles): Styles };
-  export function unstable_createElement(tag: string, props: object): React.JSX.Element;
+  export const StyleSheet: {
+    /** Gives what its own View puts on an element. */
+    (styles: unknown[]): [className: string, inline?: React.CSSProperties];
+    create<Styles>(styles: Styles): Styles;
+  };
 }
 
 declare module '*.woff2' {

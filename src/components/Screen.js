@@ -9,7 +9,6 @@ import {
   ScrollView,
   StyleSheet,
   useWindowDimensions,
-  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
@@ -85,9 +84,9 @@ export function Screen({
       {props.children}
     </ScrollView>
   ) : (
-    <View key="page" style={[styles.fill, column, sides]}>
+    <Box key="page" style={[styles.fill, column, sides]}>
       {props.children}
-    </View>
+    </Box>
   );
   const foot = (
     <ClearOfMessages

@@ -1,15 +1,27 @@
 // In a browser every View and Text sets up touch handling, measuring and a paint layer of its own,
 // which is most of what a row costs to draw.
 /** @import { BareTextProps, BoxProps, GlyphProps } from './bare.js' */
-import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
+import { StyleSheet } from 'react-native-web';
 
 /** @param {BoxProps} props */
-export const Box = ({ style, testID, children }) =>
-  createElement('div', { style: [styles.box$raw, style], testID, children });
+export function Box({ style, testID, children }) {
+  const [className, inline] = StyleSheet([styles.box$raw, style]);
+  return (
+    <div className={className} style={inline} data-testid={testID}>
+      {children}
+    </div>
+  );
+}
 
 /** @param {BareTextProps} props */
-export const BareText = ({ style, children }) =>
-  createElement('div', { style: [styles.text$raw, style], children });
+export function BareText({ style, children }) {
+  const [className, inline] = StyleSheet([styles.text$raw, style]);
+  return (
+    <div className={className} style={inline}>
+      {children}
+    </div>
+  );
+}
 
 /** @param {GlyphProps} props */
 export function Glyph({ path, size, color }) {

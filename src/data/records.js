@@ -56,11 +56,12 @@ export function useRecord(resource, id = '') {
   const cache = cacheOf(workspace, resource);
   const cached = useStore(cache.store, ({ records }) => records.get(id));
   const isLoaded = useStore(cache.store, (state) => state.isLoaded);
+  const isPainted = useDeferredValue(true, false);
   const query = useQuery({
     queryKey: [resource, 'detail', id],
     queryFn: () => fetchRecord(workspace.http, cache, resource, id),
     staleTime: 0,
-    enabled: id !== '',
+    enabled: id !== '' && (isPainted || !cached),
   });
 
   const data = cached ?? (isFailure(query.error, 'not_found') ? undefined : query.data);

@@ -4,6 +4,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/check-in.js';
 import { isOpen } from '../../../domain/task-filter.js';
 import { lastFailedCheck } from '../../../domain/task-steps.js';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { Callout } from '../../components/Callout';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useActor } from '../../data/actor';
@@ -101,5 +102,11 @@ function StoredDraft({ taskId }) {
  * @param {{ taskId: string }} props
  */
 export function DraftNotice({ taskId }) {
-  return useIsFocused() && <StoredDraft taskId={taskId} />;
+  return (
+    useIsFocused() && (
+      <AfterFirstPaint>
+        <StoredDraft taskId={taskId} />
+      </AfterFirstPaint>
+    )
+  );
 }
