@@ -41,21 +41,20 @@ export function dueRanks(due, now, zone) {
 }
 
 /**
- * The stretches of the list that a filter's due criteria keep, in order, both ends included.
+ * The stretches of the list that a filter can keep, in order, both ends included.
  * @type {(filter: Partial<TaskFilter>, now: number, zone: string) => [number, number][]}
  */
-export function rankRanges({ due, dueFrom, dueTo }, now, zone) {
+export function rankRanges({ due, dueFrom, dueTo, status }, now, zone) {
   const from = dueFrom ? startOfDay(dueFrom, zone) : 0;
   const to = dueTo ? endOfDay(dueTo, zone) : LAST_OPEN_RANK - 1;
   if (due) {
     const [first, last] = dueRanks(due, now, zone);
     return [[Math.max(first, from), Math.min(last, to)]];
   }
-  if (!dueFrom && !dueTo) return [[0, 2 * LAST_OPEN_RANK]];
-  return [
-    [from, to],
-    [2 * LAST_OPEN_RANK - to, 2 * LAST_OPEN_RANK - from],
-  ];
+  /** @type {[number, number]} */
+  const noLongerOpen = [2 * LAST_OPEN_RANK - to, 2 * LAST_OPEN_RANK - from];
+  if (status && isFinished(status)) return [noLongerOpen];
+  return dueFrom || dueTo ? [[from, to], noLongerOpen] : [[0, 2 * LAST_OPEN_RANK]];
 }
 
 /** @type {(value: number, range: [number, number]) => boolean} */

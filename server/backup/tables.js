@@ -1,5 +1,6 @@
 /** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
+import { TABLES_KEPT_BY_TRIGGERS } from '../db/migrations/11-lists.js';
 
 /**
  * @typedef {{ name: string, type: 'integer' | 'real' | 'text' }} Column
@@ -28,12 +29,13 @@ async function describeTable(sqlite, name) {
 
 /**
  * The tables that hold an office, each after those that it refers to. Every copy has SQLite at one
- * end, so that end is asked. Search indexes are left out: each database fills its own.
+ * end, so that end is asked. What triggers keep is left out: each database fills its own.
  * @param {Db} sqlite
  */
 export async function listTables(sqlite) {
   const { rows } = await sql`select name from pragma_table_list
     where schema = 'main' and type = 'table' and name not like 'sqlite%' and name <> 'migrations'
+      and name not in (${sql.join(TABLES_KEPT_BY_TRIGGERS)})
     order by name`.execute(sqlite);
   /** @type {Map<string, Table>} */
   const ordered = new Map();

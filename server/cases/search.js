@@ -1,80 +1,81 @@
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
-/** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
+import sortBy from 'lodash/sortBy.js';
 import { can } from '../../domain/permissions.js';
-import { prepare } from '../db/prepare.js';
+import { matchesWords } from '../../domain/text.js';
 import { indexQuery, searchIndex } from '../db/search-index.js';
+import { sampleOf } from './sample.js';
 
 const INDEXED_WORDS = 4;
-const SHORT_WORD = 3;
-const SAMPLE = 300;
 
-/** From this many cases on, walking an ordered list fills a page sooner than sorting them does. */
-export const MANY = 1000;
-const MANY_FOR_A_DEAR_WALK = 4 * MANY;
+/** Fetching one case that the index names costs as much as passing over this many entries. */
+const ENTRIES_PER_FETCH = 20;
 
 /**
- * The condition under which a case (`c`) holds every word.
- * @type {(kind: Database['kind'], inParties: boolean, words: string[]) => RawBuilder<boolean>}
+ * How to search, as values for a prepared query. The rarest word comes first.
+ * @typedef {object} Search
+ * @property {boolean} onSqlite
+ * @property {boolean} inParties
+ * @property {string[]} words
+ * @property {string} [keys] Start from the cases that the search index finds for these.
  */
-export function holdsWords(kind, inParties, words) {
-  const text = sql.ref(inParties ? 'c.searchAll' : 'c.searchRestricted');
-  const conditions = words.map((word) => searchIndex[kind].contains(text, word));
+
+/** @param {Pick<Search, 'onSqlite'>} search */
+export const indexOf = ({ onSqlite }) => searchIndex[onSqlite ? 'sqlite' : 'postgres'];
+
+/** @type {(search: Search, column: string) => RawBuilder<boolean>} */
+function holdsWords(search, column) {
+  const conditions = search.words.map((word) => indexOf(search).contains(sql.ref(column), word));
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
 /**
- * The words worth looking up. A lone letter narrows little, and is left to `holdsWords`.
- * @param {string[]} words
+ * The case (`c`) holds every word, in what the reader may see of it.
+ * @param {Search} search
  */
-function tellingWords(words) {
-  const telling = words.filter((word) => !/^[\p{L}\p{N}]$/u.test(word));
-  if (telling.length === 0) return words.slice(-1);
-  return telling.sort((a, b) => b.length - a.length).slice(0, INDEXED_WORDS);
-}
-
-const countInSample = prepare(
-  /** @param {Db} db @param {{ onSqlite: boolean, inParties: boolean, councilId: string, word: string }} values */
-  (db, { onSqlite, inParties, councilId, word }) => {
-    const newest = db
-      .selectFrom('cases')
-      .select(['searchAll', 'searchRestricted'])
-      .where('councilId', '=', councilId)
-      .orderBy('createdAt', 'desc')
-      .limit(sql.lit(SAMPLE));
-    return db
-      .selectFrom(newest.as('c'))
-      .select(({ fn }) => fn.countAll().as('hits'))
-      .where(holdsWords(onSqlite ? 'sqlite' : 'postgres', inParties, [word]));
-  },
-);
-
-const readPastMany = prepare(
-  /** @param {Db} db @param {{ onSqlite: boolean, keys: string, walkIsDear: boolean }} values */
-  (db, { onSqlite, keys, walkIsDear }) =>
-    db
-      .selectFrom(searchIndex[onSqlite ? 'sqlite' : 'postgres'].candidates(keys).as('c'))
-      .select(sql.lit(1).as('found'))
-      .limit(sql.lit(1))
-      .offset(sql.lit(walkIsDear ? MANY_FOR_A_DEAR_WALK : MANY)),
-);
+export const caseMatches = (search) =>
+  holdsWords(search, search.inParties ? 'c.searchAll' : 'c.searchRestricted');
 
 /**
- * What to ask the index for, or nothing when the words are so common that walking an ordered list
- * fills a page sooner. The answer to a search is the same either way.
- * @type {(database: Database, actor: Member, words: string[], walkIsDear?: boolean) => Promise<string | undefined>}
+ * The same for a row (`x`) of `task_texts`, which visits the case only where its own text leaves doubt.
+ * @type {(search: Search, caseId: RawBuilder<unknown>) => RawBuilder<boolean>}
  */
-export async function keysIfRare({ db, kind }, actor, words, walkIsDear = false) {
-  const onSqlite = kind === 'sqlite';
-  const scope = { councilId: actor.councilId, inParties: can(actor, 'case.view_parties') };
-  const telling = tellingWords(words);
-  // A short word can stand for most of the index, so the newest cases are asked first.
-  if (telling.length === 1 && telling[0].length <= SHORT_WORD) {
-    const [{ hits }] = await countInSample(db, { ...scope, onSqlite, word: telling[0] });
-    if (Number(hits) > SAMPLE / 10) return undefined;
-  }
-  const keys = indexQuery(kind, { ...scope, words: telling });
-  return (await readPastMany(db, { onSqlite, keys, walkIsDear })).length > 0 ? undefined : keys;
+export function textMatches(search, caseId) {
+  const inText = holdsWords(search, 'x.text');
+  const inCase = sql`(select ${caseMatches(search)} from cases as c where c.id = ${caseId})`;
+  return search.inParties
+    ? sql`coalesce(${inText}, ${inCase})`
+    : sql`(coalesce(${inText}, true) and ${inCase})`;
+}
+
+/**
+ * Walking a list fills a page soon when the words are common. When they are rare, it is quicker to
+ * fetch every case that has them, and sort. The answer is the same either way.
+ * @type {(database: Database, actor: Member, words: string[], pageSize: number) => Promise<Search>}
+ */
+export async function planSearch(database, actor, words, pageSize) {
+  const { councilId } = actor;
+  const inParties = can(actor, 'case.view_parties');
+  const search = { onSqlite: database.kind === 'sqlite', inParties, words };
+  if (words.length === 0) return search;
+
+  const sample = await sampleOf(database, councilId);
+  const texts = inParties ? sample.searchAll : sample.searchRestricted;
+  const found = sortBy(
+    words.map((word) => ({ word, hits: texts.filter((text) => text.includes(word)) })),
+    [({ hits }) => hits.length, ({ word }) => -word.length],
+  );
+  search.words = found.map(({ word }) => word);
+  const rarest = found[0].hits;
+  const share = rarest.filter((text) => matchesWords(text, words)).length / texts.length;
+  if (pageSize / share < share * sample.cases * ENTRIES_PER_FETCH) return search;
+
+  // Reading a far commoner word's entries would cost more than the fetches that it spares.
+  const telling = found
+    .filter(({ hits }) => hits.length <= Math.max(rarest.length, 0.5) * ENTRIES_PER_FETCH)
+    .slice(0, INDEXED_WORDS)
+    .map(({ word }) => word);
+  return { ...search, keys: indexQuery(database.kind, { councilId, inParties, words: telling }) };
 }

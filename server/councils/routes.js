@@ -2,7 +2,6 @@ import * as z from 'zod';
 import { colleagueSchema } from '../../domain/account-schemas.js';
 import { pageOf } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
-import { LAST_OPEN_RANK } from '../../domain/task-filter.js';
 import { fold } from '../../domain/text.js';
 import { found } from '../http/refusal.js';
 import { fileAnswer } from '../http/schemas.js';
@@ -40,22 +39,17 @@ export function councilRoutes(api, { database, files }) {
     },
     async ({ actor }) => {
       const rows = await selectMembers(database.db)
-        .select((eb) =>
-          eb
-            .selectFrom('tasks as t')
-            .select(eb.fn.countAll().as('count'))
-            .whereRef('t.assigneeId', '=', 'm.userId')
-            .where('t.councilId', '=', actor.councilId)
-            .where('t.rank', '<=', LAST_OPEN_RANK)
-            .as('openTasks'),
+        .leftJoin('open_tasks_by_assignee as o', (join) =>
+          join.onRef('o.councilId', '=', 'm.councilId').onRef('o.assigneeId', '=', 'm.userId'),
         )
+        .select('o.count as openTasks')
         .where('m.councilId', '=', actor.councilId)
         .where('m.active', '=', 1)
         .execute();
       const items = rows
         .map((row) => ({
           ...row,
-          openTasks: can(actor, 'task.view_all') ? Number(row.openTasks) : null,
+          openTasks: can(actor, 'task.view_all') ? (row.openTasks ?? 0) : null,
         }))
         .sort((a, b) => (fold(a.fullName) < fold(b.fullName) ? -1 : 1));
       return { items, next: null };

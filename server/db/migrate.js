@@ -12,6 +12,7 @@ import { statements as finance } from './migrations/07-finance.js';
 import { statements as notifications } from './migrations/08-notifications.js';
 import { statements as privacy } from './migrations/09-privacy.js';
 import { statements as installation } from './migrations/10-installation.js';
+import { statements as lists } from './migrations/11-lists.js';
 import { snapshotSqlite } from './sqlite-file.js';
 
 /** A released migration is never edited: add the next one. */
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '08-notifications': notifications,
   '09-privacy': privacy,
   '10-installation': installation,
+  '11-lists': lists,
 };
 
 /** A database's format is the name of the last migration that it has had. */

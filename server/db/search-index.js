@@ -5,19 +5,26 @@
 //
 // A key is the council id's last four characters, `p` in a party's name or `r` in the rest, and
 // the letters as UTF-8 in hex, which needs no escaping. The databases keep it up to date themselves.
-/** @import { RawBuilder } from 'kysely' */
+/** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { Tables } from './tables.js' */
 import { sql } from 'kysely';
 
 /** Stored indexes depend on it: changing it takes a migration that rebuilds them. */
 const KEY_LETTERS = 6;
 
+/** How many values `lot` can take. */
+export const LOTS = 16 ** 8;
+
 /**
  * @typedef {object} SearchIndex
  * @property {string[]} statements
  * @property {{ prefix: string, and: string, or: string }} syntax
  * @property {(query: string) => RawBuilder<Tables['cases']>} candidates The cases that have the keys.
- * @property {RawBuilder<unknown>} withTasks Follows them (`c`) with their tasks (`t`), in that order.
+ * @property {(condition: RawBuilder<unknown>) => RawBuilder<unknown>} withTasks
+ *   Follows them (`c`) with their tasks (`t`), in that order.
+ * @property {(column: string, ids: Expression<unknown>) => RawBuilder<boolean>} among
+ *   Looks up a page of ids one by one, however many the planner expects.
+ * @property {string} lot The random end of a case's id, in hex: an order to draw samples in.
  * @property {(text: RawBuilder<unknown>, word: string) => RawBuilder<boolean>} contains
  */
 
@@ -44,7 +51,10 @@ export const searchIndex = {
     syntax: { prefix: '*', and: ' AND ', or: ' OR ' },
     candidates: (query) => sql`(select cases.* from case_search cross join cases
       where case_search match ${query} and seq = case_search.rowid)`,
-    withTasks: sql`cross join tasks as t indexed by tasks_by_case on t."caseId" = c.id`,
+    withTasks: (condition) =>
+      sql`cross join tasks as t indexed by tasks_by_case on "caseId" = c.id and ${condition}`,
+    among: (column, ids) => sql`${sql.ref(column)} in ${ids}`,
+    lot: 'substr(id, -8)',
     contains: (text, word) => sql`instr(${text}, ${word}) > 0`,
   },
   postgres: {
@@ -68,7 +78,10 @@ export const searchIndex = {
     candidates: (query) => sql`(select * from cases
       where case_search_keys("councilId", "searchAll", "searchRestricted") @@ ${query}::tsquery
       offset 0)`,
-    withTasks: sql`cross join lateral (select * from tasks where "caseId" = c.id offset 0) as t`,
+    withTasks: (condition) => sql`cross join lateral (
+      select * from tasks where "caseId" = c.id and ${condition} offset 0) as t`,
+    among: (column, ids) => sql`${sql.ref(column)} = any (array${ids})`,
+    lot: 'right(id::text, 8)',
     contains: (text, word) => sql`strpos(${text}, ${word}) > 0`,
   },
 };

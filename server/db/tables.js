@@ -10,9 +10,11 @@
  *   & import('./migrations/07-finance.js').Tables
  *   & import('./migrations/08-notifications.js').Tables
  *   & import('./migrations/09-privacy.js').Tables
- *   & import('./migrations/10-installation.js').Tables} Tables
+ *   & import('./migrations/10-installation.js').Tables
+ *   & import('./migrations/11-lists.js').Tables} Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
- * @typedef {(dialect: { kind: 'sqlite' | 'postgres', uuid: string }) => string[]} Statements
+ * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect
+ * @typedef {(dialect: Dialect) => string[]} Statements
  */
 
 export {};

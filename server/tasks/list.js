@@ -1,5 +1,4 @@
 /** @import { TaskFilter } from '../../domain/task-inputs.js' */
-/** @import { TaskCounts } from '../../domain/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
@@ -11,17 +10,17 @@ import { id as idField } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
 import {
   compareTasks,
-  dueRanks,
-  LAST_OPEN_RANK,
+  isFinished,
   rankOf,
   rankRanges,
   taskMatcher,
 } from '../../domain/task-filter.js';
 import { searchWords } from '../../domain/text.js';
+import { planSearch } from '../cases/search.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { presentTask, readTasks, selectTasks } from './read.js';
-import { searchTasks } from './search.js';
+import { searchStretch } from './search.js';
 import { inStretch } from './stretch.js';
 
 const position = z.tuple([z.int(), idField]);
@@ -45,18 +44,21 @@ const readStretch = prepare(
 
 /** @type {Finder} */
 async function walkList({ database, now }, actor, query) {
-  const words = searchWords(query.q);
   const { status, type, assigneeId, limit, after } = query;
+  const search = await planSearch(database, actor, searchWords(query.q), limit);
+  const ofUnfinished = status !== undefined && !isFinished(status);
   const scope = { councilId: actor.councilId, holderId: holderIn(actor, query.scope) };
+  /** @type {StoredTask[]} */
   const tasks = [];
   for (const [firstRank, lastRank] of rankRanges(query, now(), actor.timeZone)) {
     if (tasks.length > limit) break;
     const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
-    const stretch = { afterRank, afterId, lastRank, limit: limit + 1 };
+    const stretch = { afterRank, afterId, lastRank, limit: limit + 1 - tasks.length };
     const values = { ...scope, status, type, assigneeId, ...stretch };
-    if (words.length > 0) tasks.push(...(await searchTasks(database, actor, words, values)));
-    else
-      for (const row of await readStretch(database.db, values)) tasks.push(presentTask(row, actor));
+    const rows = await (search.words.length > 0
+      ? searchStretch(database.db, { ...values, ...search, ofUnfinished })
+      : readStretch(database.db, values));
+    for (const row of rows) tasks.push(presentTask(row, actor));
   }
   return tasks;
 }
@@ -85,32 +87,4 @@ export async function listTasks(context, actor, filter) {
     after: readCursor(filter.cursor, position),
   });
   return toPage(tasks, filter.limit, (task) => [rankOf(task), task.id]);
-}
-
-const selectCounts = prepare(
-  /** @param {Db} db @param {{ councilId: string, holderId?: string, now: number, endOfToday: number }} values */
-  (db, { councilId, holderId, now, endOfToday }) => {
-    const query = db
-      .selectFrom('tasks')
-      .select(({ fn }) => [
-        fn.countAll().as('open'),
-        fn.countAll().filterWhere('rank', '<', now).as('overdue'),
-        fn
-          .countAll()
-          .filterWhere('rank', '>=', now)
-          .filterWhere('rank', '<=', endOfToday)
-          .as('today'),
-      ])
-      .where('councilId', '=', councilId)
-      .where('rank', '<=', LAST_OPEN_RANK);
-    return holderId ? query.where('assigneeId', '=', holderId) : query;
-  },
-);
-
-/** @type {(context: Context, actor: Member, scope: TaskFilter['scope']) => Promise<TaskCounts>} */
-export async function countTasks(context, actor, scope) {
-  const [now, endOfToday] = dueRanks('today', context.now(), actor.timeZone);
-  const values = { councilId: actor.councilId, holderId: holderIn(actor, scope), now, endOfToday };
-  const [{ open, overdue, today }] = await selectCounts(context.database.db, values);
-  return { open: Number(open), overdue: Number(overdue), today: Number(today) };
 }

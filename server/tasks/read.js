@@ -33,6 +33,14 @@ export const selectTasks = (db, councilId) =>
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
     .where('t.councilId', '=', councilId);
 
+/**
+ * The same, for a condition that names its rows by id.
+ * @param {Db} db
+ * @param {string} councilId
+ */
+export const selectTasksById = (db, councilId) =>
+  selectTasks(db, councilId).clearWhere().where(inCouncil('t.councilId', councilId));
+
 /** @type {(row: InferResult<ReturnType<typeof selectTasks>>[number], actor: Member) => StoredTask} */
 export function presentTask(row, actor) {
   const seesParties = can(actor, 'case.view_parties');
@@ -87,9 +95,7 @@ export const ifVisible = (task, actor) => (task && canSeeTask(actor, task) ? tas
  */
 export async function loadTasks(db, actor, column, ids) {
   if (ids.length === 0) return [];
-  const rows = await selectTasks(db, actor.councilId)
-    .clearWhere()
-    .where(inCouncil('t.councilId', actor.councilId))
+  const rows = await selectTasksById(db, actor.councilId)
     .where(column, 'in', ids)
     .orderBy('t.id')
     .execute();

@@ -1,36 +1,49 @@
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Member } from '../auth/identify.js' */
-/** @import { Database } from '../db/dialect.js' */
-/** @import { Tables } from '../db/tables.js' */
-/** @import { StoredTask } from './read.js' */
+/** @import { Search } from '../cases/search.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Stretch } from './stretch.js' */
 import { sql } from 'kysely';
-import { can } from '../../domain/permissions.js';
-import { compareTasks } from '../../domain/task-filter.js';
-import { holdsWords, keysIfRare } from '../cases/search.js';
-import { searchIndex } from '../db/search-index.js';
-import { readTasks } from './read.js';
+import { caseMatches, indexOf, textMatches } from '../cases/search.js';
+import { prepare } from '../db/prepare.js';
+import { selectTasksById } from './read.js';
 import { inStretch } from './stretch.js';
 
 /**
- * The tasks of a stretch whose case holds every word. For common words it walks the list, and for
- * rare ones it starts from the cases that the search index finds.
- * @type {(database: Database, actor: Member, words: string[], stretch: Stretch) => Promise<StoredTask[]>}
+ * `ofUnfinished` says that the status asked for is an unfinished one.
+ * @typedef {Stretch & Search & { ofUnfinished: boolean }} Values
  */
-export async function searchTasks(database, actor, words, stretch) {
-  const { db, kind } = database;
-  const { candidates, withTasks } = searchIndex[kind];
-  const matches = holdsWords(kind, can(actor, 'case.view_parties'), words);
-  const keys = await keysIfRare(database, actor, words);
 
-  /** @type {RawBuilder<Tables['tasks']>} */
-  const matching = keys
-    ? sql`(select t.* from ${candidates(keys)} as c ${withTasks} where ${matches})`
-    : sql`(select * from tasks where (select ${matches} from cases as c where c.id = "caseId"))`;
-  const tasks = db
-    .selectFrom(matching.as('t'))
-    .select('t.id')
-    .where('t.councilId', '=', actor.councilId);
-  const ids = (await inStretch(tasks, stretch).execute()).map(({ id }) => id);
-  return (await readTasks(db, actor, 't.id', ids)).sort(compareTasks);
+/** @param {keyof Tables['tasks']} column */
+const ofTask = (column) => sql`(select ${sql.id(column)} from tasks where id = x.id)`;
+
+/** @type {(values: Values) => RawBuilder<Tables['tasks']>} */
+function matchingTasks(values) {
+  const { candidates, withTasks } = indexOf(values);
+  if (values.keys) {
+    const holderId = values.holderId ?? values.assigneeId;
+    const held = holderId ? sql`"assigneeId" = ${holderId}` : sql`true`;
+    return sql`(select t.* from ${candidates(values.keys)} as c ${withTasks(held)}
+      where ${caseMatches(values)})`;
+  }
+  // Those are few, and have an index of their own.
+  if (values.ofUnfinished) {
+    return sql`(select * from tasks
+      where (select ${caseMatches(values)} from cases as c where c.id = "caseId"))`;
+  }
+  return sql`(select "councilId", "assigneeId", rank, id,
+      ${ofTask('status')} as status, ${ofTask('type')} as type
+    from task_texts as x where ${textMatches(values, ofTask('caseId'))})`;
 }
+
+/** The tasks of a stretch whose case holds every word. */
+export const searchStretch = prepare(
+  /** @param {Db} db @param {Values} values */
+  (db, values) => {
+    const ids = db
+      .selectFrom(matchingTasks(values).as('t'))
+      .select('t.id')
+      .where('t.councilId', '=', values.councilId);
+    const found = indexOf(values).among('t.id', inStretch(ids, values));
+    return selectTasksById(db, values.councilId).where(found).orderBy('t.rank').orderBy('t.id');
+  },
+);

@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { after, test } from 'node:test';
+import fc from 'fast-check';
+import { caseMatcher, compareCases } from '../../domain/case-filter.js';
+import { LIMITS } from '../../domain/limits.js';
+import { compareTasks, countTasks, isOpen, taskMatcher } from '../../domain/task-filter.js';
+import { HOUR, toIso } from '../../domain/time.js';
+import { planSearch } from '../../server/cases/search.js';
+import { openOffice } from '../support/office.js';
+
+const office = await openOffice({ startAt: '2027-03-01T09:00:00Z' });
+after(office.close);
+const manager = office.as('manager');
+const clerk = await office.addPerson('clerk', ['case.create', 'case.view_parties']);
+const readers = [manager, office.as('admin'), office.as('agent'), clerk];
+const holders = ['agent', 'agent2', 'clerk'];
+const PAGE = 3;
+const ZONE = 'Europe/Paris';
+
+// Each of these folds to eighteen letters, which makes more text than an index entry can hold.
+const endless = [...randomBytes(LIMITS.name / 2 - 4)].map((byte) => `ﷺ${byte % 10}`).join('');
+const NAMES = ['Jean Martin', 'Nora Martin', 'Nora Petit', `Martin ${endless}`];
+
+const cases = [await office.newCase({ debtorName: 'Inès Okonkwo' })];
+for (let index = 0; index < 11; index += 1) {
+  office.clock.advance(HOUR);
+  cases.push(
+    await office.newCase({ debtorName: NAMES[index % 4] }, index % 3 ? 'manager' : 'clerk'),
+  );
+}
+
+async function readAll(who, path, filter, limit = PAGE) {
+  const items = [];
+  let cursor;
+  do {
+    const query = new URLSearchParams({ ...filter, limit, ...(cursor && { cursor }) });
+    const page = await who.ok.get(`${path}?${query}`);
+    items.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return items;
+}
+
+const everyTask = (who) => readAll(who, '/tasks', { scope: 'office' }, 200);
+const idsOf = (records) => records.map(({ id }) => id);
+const nth = (items, number) => items[number % items.length];
+
+async function change(path, body) {
+  const { version } = await manager.ok.get(path);
+  return manager.patch(path, { version, ...body });
+}
+
+const someTask = async (number) => `/tasks/${nth(await everyTask(manager), number).id}`;
+const assign = (a, b) =>
+  manager.post('/tasks', {
+    caseId: nth(cases, a).id,
+    assigneeId: office.people[nth(holders, b)].id,
+    type: nth(['service', 'seizure'], a + b),
+    dueAt: toIso(office.clock.now() + (1 + (b % 60)) * HOUR),
+  });
+
+/** Some of these are refused, which is part of an office's day. */
+const STEPS = [
+  assign,
+  async (a) => change(await someTask(a), { status: 'in_progress' }),
+  async (a, b) =>
+    change(await someTask(a), {
+      status: nth(['done', 'cancelled', 'blocked'], b),
+      note: 'Agreed.',
+    }),
+  async (a, b) => change(await someTask(a), { assigneeId: office.people[nth(holders, b)].id }),
+  (a, b) =>
+    change(`/cases/${nth(cases, a).id}`, { status: nth(['closed', 'open'], b), reason: 'Agreed.' }),
+  (a, b) => change(`/cases/${nth(cases, 1 + (a % 11)).id}`, { debtorName: nth(NAMES, b) }),
+  (a) => office.clock.advance((a % 5) * HOUR),
+];
+
+for (let index = 0; index < 24; index += 1) await assign(index, index * 7);
+const steps = fc.tuple(fc.nat(), fc.nat(), fc.nat());
+for (const [step, a, b] of fc.sample(steps, { seed: 11, numRuns: 70, unbiased: true })) {
+  const answer = await nth(STEPS, step)(a, b);
+  assert.ok(!(answer?.status >= 500));
+}
+
+test('a common word is searched by walking the list, and a rare one from the index', async () => {
+  const actor = { councilId: office.councils.first.id, permissions: ['case.view_parties'] };
+  const usesIndex = async (...words) =>
+    'keys' in (await planSearch(office.context.database, actor, words, PAGE));
+  assert.deepEqual(
+    [await usesIndex('martin'), await usesIndex('okonkwo'), await usesIndex('martin', 'petit')],
+    [false, true, true],
+  );
+});
+
+test('after days of changes, counts and loads still equal the lists', async () => {
+  for (const who of readers) {
+    const viewpoint = { userId: who.id, now: office.clock.now(), zone: ZONE };
+    assert.deepEqual(
+      await who.ok.get('/tasks/counts?scope=office'),
+      countTasks(await everyTask(who), 'office', viewpoint),
+    );
+  }
+  const open = (await everyTask(manager)).filter(isOpen);
+  assert.ok(open.length > 5 && open.length < 24, `${open.length} are open`);
+  for (const { id, openTasks } of (await manager.ok.get('/people')).items)
+    assert.equal(openTasks, open.filter(({ assigneeId }) => assigneeId === id).length);
+});
+
+const WORDS = ['martin', 'essais', 'nora martin', 'okonkwo', 'الله', 'a e r t martin'];
+
+test('after days of changes, a search finds the tasks that show its words', async () => {
+  for (const who of readers) {
+    const tasks = await everyTask(who);
+    const viewpoint = { userId: who.id, now: office.clock.now(), zone: ZONE };
+    for (const q of WORDS) {
+      for (const more of [{}, { status: 'cancelled' }, { status: 'assigned', type: 'service' }]) {
+        const filter = { scope: 'office', q, ...more };
+        assert.deepEqual(
+          idsOf(await readAll(who, '/tasks', filter)),
+          idsOf(tasks.filter(taskMatcher(filter, viewpoint)).sort(compareTasks)),
+          JSON.stringify(filter),
+        );
+      }
+    }
+  }
+});
+
+test('after days of changes, people find the cases that they opened or have a task on', async () => {
+  const [tasks, all] = [await everyTask(manager), await readAll(manager, '/cases', {})];
+  for (const who of [office.as('agent'), clerk]) {
+    const theirs = all.filter(
+      ({ id, createdBy }) =>
+        createdBy === who.id ||
+        tasks.some((task) => task.caseId === id && task.assigneeId === who.id),
+    );
+    for (const q of ['', ...WORDS]) {
+      for (const filter of [{ q }, { q, status: 'closed' }]) {
+        assert.deepEqual(
+          idsOf(await readAll(who, '/cases', filter)),
+          idsOf(theirs.filter(caseMatcher(filter, ZONE)).sort(compareCases)),
+          JSON.stringify(filter),
+        );
+      }
+    }
+  }
+});
