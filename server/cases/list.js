@@ -8,7 +8,6 @@ import { NIL } from 'uuid';
 import * as z from 'zod';
 import { openingRange } from '../../domain/case-filter.js';
 import { id as idField } from '../../domain/fields.js';
-import { searchWords } from '../../domain/text.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { caseHolder } from './access.js';
@@ -46,7 +45,7 @@ async function startsFromHolder(db, page) {
 
 /** @param {Database} database @param {Member} actor @param {CaseFilter & { cursor?: string, limit: number }} filter */
 export async function listCases(database, actor, filter) {
-  const { q, limit } = filter;
+  const { limit } = filter;
   const [since, until] = openingRange(filter, actor.timeZone);
   const after = readCursor(filter.cursor, position);
   const [beforeTime, beforeId] = after && after[0] <= until ? after : [until + 1, NIL];
@@ -62,7 +61,10 @@ export async function listCases(database, actor, filter) {
     beforeId,
     limit: limit + 1,
   };
-  const search = await planSearch(database, actor, searchWords(q), limit);
+  // Only on SQLite does the index of all cases by age hold their text.
+  const walkHasText =
+    filtersOf(page).length === 0 && (!!page.holderId || database.kind === 'sqlite');
+  const search = await planSearch(database, actor, filter, walkHasText);
   const fromHolder = !search.keys && (await startsFromHolder(database.db, page));
   const rows = await readPage(database.db, { ...page, ...search, fromHolder });
   const { items, next } = toPage(rows, limit, (row) => [row.createdAt, row.id]);

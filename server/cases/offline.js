@@ -17,7 +17,7 @@ export async function casesToCache(db, actor) {
   const holderId = caseHolder(actor);
   // Seeing everyone's tasks does not show their cases.
   const tasks = holderId
-    ? await tasksToCache(db, { ...actor, permissions: [] }, most * TASKS_PER_CASE)
+    ? await tasksToCache(db, actor, 'mine', most * TASKS_PER_CASE)
     : await tasksToCache(db, actor);
   const ids = new Set(tasks.map(({ caseId }) => caseId));
   if (ids.size < most) {

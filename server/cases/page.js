@@ -5,6 +5,7 @@
 /** @import { Search } from './search.js' */
 import { sql } from 'kysely';
 import { prepare, rowCount } from '../db/prepare.js';
+import { throughIndex } from '../db/through-index.js';
 import { heldBy } from './access.js';
 import { withAddresses } from './read.js';
 import { caseMatches, indexOf, textMatches } from './search.js';
@@ -79,9 +80,8 @@ function fromHolder(db, values) {
   const sources = [
     sql`(select "councilId", "caseCreatedAt" as "createdAt", "caseId" as id
       from task_texts as x where ${allOf(conditions)})`,
-    // `coalesce` keeps the filters' own indexes out of it.
-    sql`(select * from cases as c
-      where "createdBy" = ${values.holderId} and coalesce(${isWanted(values)}, false))`,
+    sql`(select * from ${throughIndex(values.onSqlite, 'cases', 'cases_by_author')} as c
+      where "createdBy" = ${values.holderId} and ${isWanted(values)})`,
   ];
   const [assigned, opened] = sources.map((source) =>
     newestOf(db, source, values).select(['c.createdAt', 'c.id']).distinct(),

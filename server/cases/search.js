@@ -3,15 +3,16 @@
 /** @import { Database } from '../db/dialect.js' */
 import { sql } from 'kysely';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { can } from '../../domain/permissions.js';
-import { matchesWords } from '../../domain/text.js';
+import { matchesWords, searchWords } from '../../domain/text.js';
 import { indexQuery, searchIndex } from '../db/search-index.js';
 import { sampleOf } from './sample.js';
 
 const INDEXED_WORDS = 4;
 
-/** Fetching one case that the index names costs as much as passing over this many entries. */
-const ENTRIES_PER_FETCH = 20;
+/** What each step costs, roughly, where fetching a case that the search index names costs 1. */
+const COST = { rowWithText: 1 / 20, rowWithoutText: 1 / 3, indexEntry: 1 / 60 };
 
 /**
  * How to search, as values for a prepared query. The rarest word comes first.
@@ -45,19 +46,23 @@ export const caseMatches = (search) =>
 export function textMatches(search, caseId) {
   const inText = holdsWords(search, 'x.text');
   const inCase = sql`(select ${caseMatches(search)} from cases as c where c.id = ${caseId})`;
-  return search.inParties
-    ? sql`coalesce(${inText}, ${inCase})`
-    : sql`(coalesce(${inText}, true) and ${inCase})`;
+  const settled = search.inParties ? sql`x.text is not null` : sql`false`;
+  return sql`(coalesce(${inText}, true) and (${settled} or ${inCase}))`;
 }
 
 /**
  * Walking a list fills a page soon when the words are common. When they are rare, it is quicker to
  * fetch every case that has them, and sort. The answer is the same either way.
- * @type {(database: Database, actor: Member, words: string[], pageSize: number) => Promise<Search>}
+ * @param {Database} database
+ * @param {Member} actor
+ * @param {{ q?: string, limit: number }} filter
+ * @param {boolean} walkHasText The list's own index holds the text, so walking it fetches no case.
+ * @returns {Promise<Search>}
  */
-export async function planSearch(database, actor, words, pageSize) {
+export async function planSearch(database, actor, { q, limit }, walkHasText) {
   const { councilId } = actor;
   const inParties = can(actor, 'case.view_parties');
+  const words = searchWords(q);
   const search = { onSqlite: database.kind === 'sqlite', inParties, words };
   if (words.length === 0) return search;
 
@@ -69,13 +74,17 @@ export async function planSearch(database, actor, words, pageSize) {
   );
   search.words = found.map(({ word }) => word);
   const rarest = found[0].hits;
-  const share = rarest.filter((text) => matchesWords(text, words)).length / texts.length;
-  if (pageSize / share < share * sample.cases * ENTRIES_PER_FETCH) return search;
-
-  // Reading a far commoner word's entries would cost more than the fetches that it spares.
+  // Looking up a far commoner word would cost more than the fetches that it spares.
   const telling = found
-    .filter(({ hits }) => hits.length <= Math.max(rarest.length, 0.5) * ENTRIES_PER_FETCH)
-    .slice(0, INDEXED_WORDS)
-    .map(({ word }) => word);
-  return { ...search, keys: indexQuery(database.kind, { councilId, inParties, words: telling }) };
+    .filter(({ hits }) => hits.length * COST.indexEntry <= Math.max(rarest.length, 0.5))
+    .slice(0, INDEXED_WORDS);
+  const lookedUp = telling.map(({ word }) => word);
+
+  /** @param {string[]} some */
+  const hitsOf = (some) => rarest.filter((text) => matchesWords(text, some)).length;
+  const rowsWalked = (limit * texts.length) / hitsOf(words);
+  const walkCost = rowsWalked * (walkHasText ? COST.rowWithText : COST.rowWithoutText);
+  const costInSample = hitsOf(lookedUp) + sumBy(telling, 'hits.length') * COST.indexEntry;
+  if (walkCost < (costInSample * sample.cases) / texts.length) return search;
+  return { ...search, keys: indexQuery(database.kind, { councilId, inParties, words: lookedUp }) };
 }

@@ -55,7 +55,9 @@ export const searchIndex = {
       sql`cross join tasks as t indexed by tasks_by_case on "caseId" = c.id and ${condition}`,
     among: (column, ids) => sql`${sql.ref(column)} in ${ids}`,
     lot: 'substr(id, -8)',
-    contains: (text, word) => sql`instr(${text}, ${word}) > 0`,
+    // Quicker than `instr`. Brackets make its three special characters plain.
+    contains: (text, word) => sql`${text} glob
+      '*' || replace(replace(replace(${word}, '[', '[[]'), '*', '[*]'), '?', '[?]') || '*'`,
   },
   postgres: {
     statements: [

@@ -15,13 +15,12 @@ import {
   rankRanges,
   taskMatcher,
 } from '../../domain/task-filter.js';
-import { searchWords } from '../../domain/text.js';
 import { planSearch } from '../cases/search.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { presentTask, readTasks, selectTasks } from './read.js';
 import { searchStretch } from './search.js';
-import { inStretch } from './stretch.js';
+import { inStretch, tasksInOrder } from './stretch.js';
 
 const position = z.tuple([z.int(), idField]);
 
@@ -34,7 +33,7 @@ export const holderIn = (actor, scope) =>
 
 const readStretch = prepare(
   /** @param {Db} db @param {Stretch} values */
-  (db, values) => inStretch(selectTasks(db, values.councilId), values),
+  (db, values) => inStretch(selectTasks(db, values.councilId, tasksInOrder(values)), values),
 );
 
 /**
@@ -45,20 +44,18 @@ const readStretch = prepare(
 /** @type {Finder} */
 async function walkList({ database, now }, actor, query) {
   const { status, type, assigneeId, limit, after } = query;
-  const search = await planSearch(database, actor, searchWords(query.q), limit);
-  const ofUnfinished = status !== undefined && !isFinished(status);
+  const search = await planSearch(database, actor, query, !status && !type);
+  const ofFinished = status !== undefined && isFinished(status);
   const scope = { councilId: actor.councilId, holderId: holderIn(actor, query.scope) };
+  const read = search.words.length > 0 ? searchStretch : readStretch;
   /** @type {StoredTask[]} */
   const tasks = [];
   for (const [firstRank, lastRank] of rankRanges(query, now(), actor.timeZone)) {
     if (tasks.length > limit) break;
     const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
     const stretch = { afterRank, afterId, lastRank, limit: limit + 1 - tasks.length };
-    const values = { ...scope, status, type, assigneeId, ...stretch };
-    const rows = await (search.words.length > 0
-      ? searchStretch(database.db, { ...values, ...search, ofUnfinished })
-      : readStretch(database.db, values));
-    for (const row of rows) tasks.push(presentTask(row, actor));
+    const values = { ...scope, ...search, status, ofFinished, type, assigneeId, ...stretch };
+    for (const row of await read(database.db, values)) tasks.push(presentTask(row, actor));
   }
   return tasks;
 }

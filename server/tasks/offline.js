@@ -1,3 +1,4 @@
+/** @import { TaskFilter } from '../../domain/task-inputs.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import uniqBy from 'lodash/uniqBy.js';
@@ -9,9 +10,9 @@ import { holderIn } from './list.js';
 
 /**
  * The tasks that a phone keeps, by priority: the person's own open ones, then the head of their list.
- * @type {(db: Db, actor: Member, most?: number) => Promise<{ id: string, caseId: string }[]>}
+ * @type {(db: Db, actor: Member, scope?: TaskFilter['scope'], most?: number) => Promise<{ id: string, caseId: string }[]>}
  */
-export async function tasksToCache(db, actor, most = LIMITS.cachedRecords) {
+export async function tasksToCache(db, actor, scope = 'office', most = LIMITS.cachedRecords) {
   const head = db
     .selectFrom('tasks')
     .select(['id', 'caseId'])
@@ -20,7 +21,7 @@ export async function tasksToCache(db, actor, most = LIMITS.cachedRecords) {
     .orderBy('id')
     .limit(most);
   const own = head.where('assigneeId', '=', actor.id);
-  if (holderIn(actor, 'office')) return own.execute();
+  if (holderIn(actor, scope)) return own.execute();
   const ownOpen = await own.where('rank', '<=', LAST_OPEN_RANK).execute();
   return uniqBy([...ownOpen, ...(await head.execute())], 'id').slice(0, most);
 }

@@ -1,7 +1,8 @@
-/** @import { InferResult } from 'kysely' */
+/** @import { InferResult, RawBuilder } from 'kysely' */
 /** @import { Task, TaskDetail } from '../../domain/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+import { sql } from 'kysely';
 import { can, canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { inCouncil } from '../db/in-council.js';
@@ -18,10 +19,11 @@ import { readEventsOfTask, readEventsOfTasks } from './events.js';
  * A council's tasks (`t`) with their cases (`c`), whoever may see them.
  * @param {Db} db
  * @param {string} councilId
+ * @param {RawBuilder<Tables['tasks']>} [tasks]
  */
-export const selectTasks = (db, councilId) =>
+export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
   db
-    .selectFrom('tasks as t')
+    .selectFrom(tasks.as('t'))
     .innerJoin('cases as c', 'c.id', 't.caseId')
     .innerJoin('addresses as a', 'a.id', 't.addressId')
     .innerJoin('memberships as m', (join) =>

@@ -6,15 +6,9 @@ import { sql } from 'kysely';
 import { caseMatches, indexOf, textMatches } from '../cases/search.js';
 import { prepare } from '../db/prepare.js';
 import { selectTasksById } from './read.js';
-import { inStretch } from './stretch.js';
+import { inStretch, tasksInOrder } from './stretch.js';
 
-/**
- * `ofUnfinished` says that the status asked for is an unfinished one.
- * @typedef {Stretch & Search & { ofUnfinished: boolean }} Values
- */
-
-/** @param {keyof Tables['tasks']} column */
-const ofTask = (column) => sql`(select ${sql.id(column)} from tasks where id = x.id)`;
+/** @typedef {Stretch & Search} Values */
 
 /** @type {(values: Values) => RawBuilder<Tables['tasks']>} */
 function matchingTasks(values) {
@@ -25,14 +19,12 @@ function matchingTasks(values) {
     return sql`(select t.* from ${candidates(values.keys)} as c ${withTasks(held)}
       where ${caseMatches(values)})`;
   }
-  // Those are few, and have an index of their own.
-  if (values.ofUnfinished) {
-    return sql`(select * from tasks
-      where (select ${caseMatches(values)} from cases as c where c.id = "caseId"))`;
+  if (values.status || values.type) {
+    return sql`(select * from ${tasksInOrder(values)} as t
+      where (select ${caseMatches(values)} from cases as c where c.id = t."caseId"))`;
   }
-  return sql`(select "councilId", "assigneeId", rank, id,
-      ${ofTask('status')} as status, ${ofTask('type')} as type
-    from task_texts as x where ${textMatches(values, ofTask('caseId'))})`;
+  const caseId = sql`(select "caseId" from tasks where id = x.id)`;
+  return sql`(select * from task_texts as x where ${textMatches(values, caseId)})`;
 }
 
 /** The tasks of a stretch whose case holds every word. */

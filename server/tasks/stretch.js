@@ -2,12 +2,27 @@
 /** @import { TaskFilter } from '../../domain/task-inputs.js' */
 /** @import { Tables } from '../db/tables.js' */
 import { rowCount } from '../db/prepare.js';
+import { throughIndex } from '../db/through-index.js';
 
 /**
- * A part of the task list, between two ranks.
+ * A part of the task list, between two ranks. `ofFinished` says that the status is a finished one.
  * @typedef {Pick<TaskFilter, 'status' | 'type' | 'assigneeId'> & { councilId: string,
- *   holderId?: string, afterRank: number, afterId: string, lastRank: number, limit: number }} Stretch
+ *   holderId?: string, afterRank: number, afterId: string, lastRank: number, limit: number,
+ *   ofFinished: boolean, onSqlite: boolean }} Stretch
  */
+
+/**
+ * Most tasks are finished, so a type narrows the list more than such a status does.
+ * @param {Stretch} values
+ */
+function indexFor({ holderId, assigneeId, status, type, ofFinished }) {
+  if (holderId || assigneeId) return status ? 'tasks_by_assignee_status' : 'tasks_by_assignee';
+  if (type && (ofFinished || !status)) return 'tasks_by_type';
+  return status ? 'tasks_by_status' : 'tasks_by_council';
+}
+
+/** @param {Stretch} values */
+export const tasksInOrder = (values) => throughIndex(values.onSqlite, 'tasks', indexFor(values));
 
 /**
  * Keeps a query of tasks (`t`) to one stretch, in the list's order.

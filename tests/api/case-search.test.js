@@ -65,7 +65,7 @@ test('Percent signs, underscores, quotes and backslashes are plain characters', 
     assert.deepEqual(await found('secretary', { q }), ['A-003']);
   for (const q of ['_', '"q"', '\\', 'zq'])
     assert.deepEqual(await found('secretary', { q }), ['A_004']);
-  for (const q of ['l%e', 'h_lene', '*', 'helene OR paul', 'a & (b'])
+  for (const q of ['l%e', 'h_lene', 'h?lene', 'h[e]lene', 'l*e', '*', 'helene OR paul', 'a & (b'])
     assert.deepEqual(await found('secretary', { q }), [], q);
 });
 

@@ -85,10 +85,10 @@ for (const [step, a, b] of fc.sample(steps, { seed: 11, numRuns: 70, unbiased: t
 
 test('a common word is searched by walking the list, and a rare one from the index', async () => {
   const actor = { councilId: office.councils.first.id, permissions: ['case.view_parties'] };
-  const usesIndex = async (...words) =>
-    'keys' in (await planSearch(office.context.database, actor, words, PAGE));
+  const usesIndex = async (q) =>
+    'keys' in (await planSearch(office.context.database, actor, { q, limit: PAGE }, true));
   assert.deepEqual(
-    [await usesIndex('martin'), await usesIndex('okonkwo'), await usesIndex('martin', 'petit')],
+    [await usesIndex('martin'), await usesIndex('okonkwo'), await usesIndex('martin petit')],
     [false, true, true],
   );
 });
