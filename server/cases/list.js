@@ -2,20 +2,23 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
 /** @import { Db } from '../db/tables.js' */
-/** @import { Page } from './page.js' */
+/** @import { Page, Values } from './page.js' */
 import { sql } from 'kysely';
+import range from 'lodash/range.js';
 import { NIL } from 'uuid';
 import * as z from 'zod';
 import { openingRange } from '../../domain/case-filter.js';
 import { id as idField } from '../../domain/fields.js';
 import { prepare } from '../db/prepare.js';
+import { inPeriods, periodAt } from '../db/search-index.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { caseHolder } from './access.js';
 import { filtersOf, readPage } from './page.js';
 import { presentCase } from './read.js';
-import { planSearch } from './search.js';
+import { planSearch } from './plan-search.js';
 
 const MANY_TASKS = 1000;
+const MOST_PERIODS = 40;
 
 const position = z.tuple([z.int(), idField]);
 
@@ -43,6 +46,33 @@ async function startsFromHolder(db, page) {
   return (await readTaskPastMany(db, { councilId, holderId })).length === 0;
 }
 
+const readNewest = prepare(
+  /** @param {Db} db @param {{ councilId: string, beforeTime: number }} values */
+  (db, { councilId, beforeTime }) =>
+    db
+      .selectFrom('cases')
+      .select('createdAt')
+      .where('councilId', '=', councilId)
+      .where('createdAt', '<=', beforeTime)
+      .orderBy('createdAt', 'desc')
+      .limit(sql.lit(1)),
+);
+
+/**
+ * A search's page, if the cases opened since a period are enough to fill it.
+ * @param {Database} database @param {Values} values @param {number | undefined} firstPeriod
+ */
+async function readFromLatest({ db, kind }, values, firstPeriod) {
+  const { councilId, beforeTime, keys, limit } = values;
+  if (!keys || firstPeriod === undefined) return undefined;
+  const [newest] = await readNewest(db, { councilId, beforeTime });
+  const count = periodAt(newest?.createdAt ?? 0) - firstPeriod + 1;
+  if (count < 1 || count > MOST_PERIODS) return undefined;
+  const latest = inPeriods(kind, keys, councilId, range(firstPeriod, firstPeriod + count));
+  const rows = await readPage(db, { ...values, keys: latest });
+  return rows.length === limit ? rows : undefined;
+}
+
 /** @param {Database} database @param {Member} actor @param {CaseFilter & { cursor?: string, limit: number }} filter */
 export async function listCases(database, actor, filter) {
   const { limit } = filter;
@@ -61,12 +91,16 @@ export async function listCases(database, actor, filter) {
     beforeId,
     limit: limit + 1,
   };
-  // Only on SQLite does the index of all cases by age hold their text.
-  const walkHasText =
-    filtersOf(page).length === 0 && (!!page.holderId || database.kind === 'sqlite');
-  const search = await planSearch(database, actor, filter, walkHasText);
+  const unfiltered = filtersOf(page).length === 0;
+  const { search, firstPeriod } = await planSearch(database, actor, filter, {
+    // Only on SQLite does the index of all cases by age hold their text.
+    hasText: unfiltered && (!!page.holderId || database.kind === 'sqlite'),
+    allBefore: unfiltered && !page.holderId ? beforeTime : undefined,
+  });
   const fromHolder = !search.keys && (await startsFromHolder(database.db, page));
-  const rows = await readPage(database.db, { ...page, ...search, fromHolder });
+  const values = { ...page, ...search, fromHolder };
+  const rows =
+    (await readFromLatest(database, values, firstPeriod)) ?? (await readPage(database.db, values));
   const { items, next } = toPage(rows, limit, (row) => [row.createdAt, row.id]);
   return { items: items.map((row) => presentCase(row, actor)), next };
 }

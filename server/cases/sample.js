@@ -3,14 +3,15 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { MINUTE } from '../../domain/time.js';
-import { LOTS, searchIndex } from '../db/search-index.js';
+import { LOTS, periodAt, searchIndex } from '../db/search-index.js';
 
 const SAMPLE_SIZE = 2000;
 const COUNCILS_KEPT = 32;
 
 /**
  * The search texts of some of a council's cases, drawn at random, and about how many it has in all.
- * @typedef {{ searchAll: string[], searchRestricted: string[], cases: number }} Sample
+ * @typedef {{ searchAll: string[], searchRestricted: string[], periods: number[], cases: number }} Sample
+ *   `periods` are those in which they were opened, latest first.
  */
 
 /** @type {(database: Database, councilId: string) => Promise<Sample>} */
@@ -19,7 +20,7 @@ async function drawSample({ db, kind }, councilId) {
   const lot = sql.raw(searchIndex[kind].lot);
   const rows = await db
     .selectFrom('cases')
-    .select(['searchAll', 'searchRestricted', lot.as('lot')])
+    .select(['searchAll', 'searchRestricted', 'createdAt', lot.as('lot')])
     .where('councilId', '=', councilId)
     .orderBy(lot)
     .limit(SAMPLE_SIZE)
@@ -28,6 +29,7 @@ async function drawSample({ db, kind }, councilId) {
   return {
     searchAll: rows.map((row) => row.searchAll),
     searchRestricted: rows.map((row) => row.searchRestricted),
+    periods: rows.map((row) => periodAt(row.createdAt)).sort((a, b) => b - a),
     cases: (rows.length * LOTS) / lotsRead,
   };
 }

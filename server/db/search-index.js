@@ -4,13 +4,19 @@
 // extension, and cost what the word itself matches, not what its commonest three letters do.
 //
 // A key is the council id's last four characters, `p` in a party's name or `r` in the rest, and
-// the letters as UTF-8 in hex, which needs no escaping. The databases keep it up to date themselves.
+// the letters as UTF-8 in hex, which needs no escaping. One more key, with `t`, names the period in
+// which the case was opened. The databases keep it all up to date themselves.
 /** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { Tables } from './tables.js' */
 import { sql } from 'kysely';
+import { DAY } from '../../domain/time.js';
 
-/** Stored indexes depend on it: changing it takes a migration that rebuilds them. */
+// Stored indexes depend on these: changing one takes a migration that rebuilds them.
 const KEY_LETTERS = 6;
+const PERIOD = 30 * DAY;
+
+/** @param {number} time */
+export const periodAt = (time) => Math.floor(time / PERIOD);
 
 /** How many values `lot` can take. */
 export const LOTS = 16 ** 8;
@@ -18,6 +24,7 @@ export const LOTS = 16 ** 8;
 /**
  * @typedef {object} SearchIndex
  * @property {string[]} statements
+ * @property {string[]} addPeriods A later migration's statements.
  * @property {{ prefix: string, and: string, or: string }} syntax
  * @property {(query: string) => RawBuilder<Tables['cases']>} candidates The cases that have the keys.
  * @property {(condition: RawBuilder<unknown>) => RawBuilder<unknown>} withTasks
@@ -37,6 +44,12 @@ const SQLITE_KEYS = `(
       || hex(substr(rest, 1, min(${KEY_LETTERS}, instr(rest, ' ') - 1))), ' ')
   from letters where unicode(rest) <> 32)`;
 
+const SQLITE_ALL_KEYS = `${SQLITE_KEYS} || ' ' || substr(new."councilId", -4) || 't'
+  || (new."createdAt" / ${PERIOD})`;
+
+const POSTGRES_ALL_KEYS = `(case_search_keys("councilId", "searchAll", "searchRestricted")
+  || array_to_tsvector(array[right("councilId"::text, 4) || 't' || ("createdAt" / ${PERIOD})::text]))`;
+
 /** @type {Record<'sqlite' | 'postgres', SearchIndex>} */
 export const searchIndex = {
   sqlite: {
@@ -47,6 +60,16 @@ export const searchIndex = {
         insert into case_search (rowid, keys) values (new.seq, ${SQLITE_KEYS}); end`,
       `create trigger case_search_update after update of "searchAll", "searchRestricted" on cases
         begin update case_search set keys = ${SQLITE_KEYS} where rowid = new.seq; end`,
+    ],
+    addPeriods: [
+      `drop trigger case_search_insert`,
+      `drop trigger case_search_update`,
+      `insert into case_search (case_search) values ('delete-all')`,
+      `insert into case_search (rowid, keys) select seq, ${SQLITE_ALL_KEYS} from cases as new`,
+      `create trigger case_search_insert after insert on cases begin
+        insert into case_search (rowid, keys) values (new.seq, ${SQLITE_ALL_KEYS}); end`,
+      `create trigger case_search_update after update of "searchAll", "searchRestricted" on cases
+        begin update case_search set keys = ${SQLITE_ALL_KEYS} where rowid = new.seq; end`,
     ],
     syntax: { prefix: '*', and: ' AND ', or: ' OR ' },
     candidates: (query) => sql`(select cases.* from case_search cross join cases
@@ -75,10 +98,15 @@ export const searchIndex = {
         using gin (case_search_keys("councilId", "searchAll", "searchRestricted"))
         with (gin_pending_list_limit = 512)`,
     ],
+    addPeriods: [
+      `drop index case_search`,
+      `create index case_search on cases using gin (${POSTGRES_ALL_KEYS})
+        with (gin_pending_list_limit = 512)`,
+    ],
     syntax: { prefix: ':*', and: ' & ', or: ' | ' },
     // The offset keeps the planner from trading this index for another.
     candidates: (query) => sql`(select * from cases
-      where case_search_keys("councilId", "searchAll", "searchRestricted") @@ ${query}::tsquery
+      where ${sql.raw(POSTGRES_ALL_KEYS)} @@ ${query}::tsquery
       offset 0)`,
     withTasks: (condition) => sql`cross join lateral (
       select * from tasks where "caseId" = c.id and ${condition} offset 0) as t`,
@@ -103,4 +131,23 @@ export function indexQuery(kind, { councilId, inParties, words }) {
   });
   const marks = (inParties ? ['r', 'p'] : ['r']).map((part) => councilId.slice(-4) + part);
   return [...new Set(keys)].map((key) => `(${marks.map((mark) => mark + key).join(or)})`).join(and);
+}
+
+/**
+ * Keeps such a query to the cases opened in these periods.
+ * @type {(kind: keyof typeof searchIndex, query: string, councilId: string, periods: number[]) => string}
+ */
+export function inPeriods(kind, query, councilId, periods) {
+  const { and, or } = searchIndex[kind].syntax;
+  return `${query}${and}(${periods.map((period) => `${councilId.slice(-4)}t${period}`).join(or)})`;
+}
+
+/**
+ * What looking a word up costs for each case that has it, roughly, where fetching a case costs 1.
+ * A prefix has all its entries gathered first, whereas a whole key's can be skipped through.
+ * @type {(kind: keyof typeof searchIndex, word: string) => number}
+ */
+export function entryCost(kind, word) {
+  if ([...word].length >= KEY_LETTERS) return 1 / 100;
+  return kind === 'sqlite' ? 1 / 50 : 1 / 8;
 }

@@ -15,7 +15,7 @@ import {
   rankRanges,
   taskMatcher,
 } from '../../domain/task-filter.js';
-import { planSearch } from '../cases/search.js';
+import { planSearch } from '../cases/plan-search.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { presentTask, readTasks, selectTasks } from './read.js';
@@ -44,7 +44,7 @@ const readStretch = prepare(
 /** @type {Finder} */
 async function walkList({ database, now }, actor, query) {
   const { status, type, assigneeId, limit, after } = query;
-  const search = await planSearch(database, actor, query, !status && !type);
+  const { search } = await planSearch(database, actor, query, { hasText: !status && !type });
   const ofFinished = status !== undefined && isFinished(status);
   const scope = { councilId: actor.councilId, holderId: holderIn(actor, query.scope) };
   const read = search.words.length > 0 ? searchStretch : readStretch;

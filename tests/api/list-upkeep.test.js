@@ -6,7 +6,7 @@ import { caseMatcher, compareCases } from '../../domain/case-filter.js';
 import { LIMITS } from '../../domain/limits.js';
 import { compareTasks, countTasks, isOpen, taskMatcher } from '../../domain/task-filter.js';
 import { HOUR, toIso } from '../../domain/time.js';
-import { planSearch } from '../../server/cases/search.js';
+import { planSearch } from '../../server/cases/plan-search.js';
 import { openOffice } from '../support/office.js';
 
 const office = await openOffice({ startAt: '2027-03-01T09:00:00Z' });
@@ -86,7 +86,9 @@ for (const [step, a, b] of fc.sample(steps, { seed: 11, numRuns: 70, unbiased: t
 test('a common word is searched by walking the list, and a rare one from the index', async () => {
   const actor = { councilId: office.councils.first.id, permissions: ['case.view_parties'] };
   const usesIndex = async (q) =>
-    'keys' in (await planSearch(office.context.database, actor, { q, limit: PAGE }, true));
+    'keys' in
+    (await planSearch(office.context.database, actor, { q, limit: PAGE }, { hasText: true }))
+      .search;
   assert.deepEqual(
     [await usesIndex('martin'), await usesIndex('okonkwo'), await usesIndex('martin petit')],
     [false, true, true],

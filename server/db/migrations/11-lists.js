@@ -135,5 +135,6 @@ export const statements = (dialect) => [
   `drop index cases_by_author`,
   `create index cases_by_author on cases ("createdBy", "councilId", "createdAt", id)`,
   `create index cases_by_court_status on cases ("councilId", court, status, "createdAt", id)`,
+  ...searchIndex[dialect.kind].addPeriods,
   `create index cases_by_lot on cases ("councilId", (${searchIndex[dialect.kind].lot}))`,
 ];
