@@ -4,7 +4,7 @@ import { mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isCaseActive } from '../../../domain/case-rules.js';
+import { archivedRefusal, isCaseActive } from '../../../domain/case-rules.js';
 import { IconAction } from '../../components/ActionButton';
 import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { Callout } from '../../components/Callout';
@@ -33,7 +33,7 @@ export function CaseDetailScreen({ route: { params } }) {
   const isWide = useIsWide();
   const query = useCase(params.id);
   const status = query.data?.status;
-  const canEdit = useCan('case.create') && status !== undefined && status !== 'archived';
+  const canEdit = useCan('case.create') && status !== undefined && !archivedRefusal(status);
   const canManage = useCan('task.assign');
   const entry = useLineEntry(query.data);
   // Someone who can change nothing else on a case has come for its money.

@@ -4,6 +4,7 @@
 import { mdiArchiveOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { archivedRefusal } from '../../../domain/case-rules.js';
 import { Callout } from '../../components/Callout';
 import { DiscardDialog } from '../../components/ConfirmDialog';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
@@ -30,7 +31,7 @@ export function CaseFormScreen({ route }) {
   const drafts = useCaseDraft(id);
   const title = t(id ? 'cases.edit' : 'cases.new');
 
-  if (record?.status === 'archived') {
+  if (record && archivedRefusal(record.status)) {
     return (
       <Screen title={title} subtitle={record.reference}>
         <EmptyState icon={mdiArchiveOutline} title={errorText('case_archived')} />

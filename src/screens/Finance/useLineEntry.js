@@ -1,7 +1,7 @@
 /** @import { Case } from '../../../domain/case-schemas.js' */
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
-import { lineRefusal } from '../../../domain/finance-rules.js';
+import { archivedRefusal } from '../../../domain/case-rules.js';
 import { useCan } from '../../data/actor';
 import { useOnline } from '../../data/reachability';
 import { useT } from '../../i18n/translate';
@@ -14,7 +14,8 @@ import { LineDialog } from './LineDialog';
 export function useLineEntry(record) {
   const t = useT();
   const online = useOnline();
-  const canEnter = useCan('finance.edit') && record !== undefined && !lineRefusal(record.status);
+  const canEnter =
+    useCan('finance.edit') && record !== undefined && !archivedRefusal(record.status);
   const [adding, setAdding] = useState(false);
   return {
     action: canEnter && {
