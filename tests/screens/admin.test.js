@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { files, photoOnPhone } from '../support/screens/files';
 import {
   office,
@@ -149,7 +150,7 @@ test('a rejection is confirmed, and keeps its reason', async () => {
   await renderApp('admin', { path: `/admin/deletions/${id}` });
   await press('Reject');
   await type('Reason', 'Still under contract');
-  await press('Reject');
+  fireEvent.press(within(screen.getByTestId('dialog')).getByRole('button', { name: 'Reject' }));
   await screen.findByText('The request is rejected.');
   expect(await screen.findByText('Still under contract')).toBeOnTheScreen();
 });

@@ -148,4 +148,9 @@ test('someone who may export but not see money is offered cases and tasks, for 3
   expect(screen.queryByRole('radio', { name: 'Finance' })).toBeNull();
   expect(screen.getByText(/at most 366 days/)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
+
+  await press(/^Period,/);
+  await press('Other dates…', 'radio');
+  const calendar = within(await screen.findByTestId('dialog'));
+  expect(calendar.getByText('1 Jan 2026 – 2 Jan 2027')).toBeTruthy();
 });
