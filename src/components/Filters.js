@@ -2,7 +2,7 @@
 /** @import { Option } from './ChoiceDialog' */
 /** @import { DayLimits, DayRange } from './DatePickers' */
 import { mdiCalendarBlankOutline, mdiChevronDown, mdiClose } from '@mdi/js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useFormat } from '../i18n/format';
@@ -15,25 +15,32 @@ import { radius, space, touchTarget, useAppTheme } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 import { Words } from './Words';
 
+/** @param {{ children: ReactNode }} props */
+function PlainChipRow({ children }) {
+  const isWide = useIsWide();
+  return (
+    <ScrollView
+      horizontal={!isWide}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const ChipRow = memo(PlainChipRow);
+
 /**
  * What stands above a list: a search box, then chips, which scroll sideways on a phone.
  * @param {{ search?: ReactNode, children?: ReactNode }} props
  */
 export function FilterBar({ search, children }) {
-  const isWide = useIsWide();
   return (
     <Box style={styles.bar}>
       {search && <Box style={styles.search}>{search}</Box>}
-      {children && (
-        <ScrollView
-          horizontal={!isWide}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
-        >
-          {children}
-        </ScrollView>
-      )}
+      {children && <ChipRow>{children}</ChipRow>}
     </Box>
   );
 }

@@ -76,7 +76,7 @@ export const ListRow = /** @type {typeof PlainListRow} */ (
   memo(
     PlainListRow,
     ({ children: before, ...was }, { children: now, ...is }) =>
-      shallow(was, is) && sameContent(before, now),
+      was.item === is.item && shallow(was, is) && sameContent(before, now),
   )
 );
 

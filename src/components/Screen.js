@@ -1,32 +1,21 @@
 /** @import { ReactNode, Ref } from 'react' */
 /** @import { Action } from './ActionButton' */
-import { mdiRefresh } from '@mdi/js';
-import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useT } from '../i18n/translate';
-import { ActionBar } from './ActionBar';
-import { IconAction } from './ActionButton';
+import useLatestCallback from 'use-latest-callback';
 import { Box } from './bare';
-import { HardwareBack } from './HardwareBack';
-import { Masthead } from './Masthead';
-import { ClearOfMessages } from './messages';
-import { ScreenChrome } from './ScreenChrome';
+import { ScreenFoot } from './ScreenFoot';
+import { ScreenTop } from './ScreenTop';
 import { space, useAppTheme, widths } from './theme/theme';
 import { useRefresh } from './useRefresh';
 
-// A browser has no pull gesture.
-const refreshesByButton = Platform.OS === 'web';
-// Any narrower, Refresh gives way to the screen's own actions: the browser can still reload.
-const ROOM_FOR_EVERY_ICON = 360;
-const TAB_BAR_HEIGHT = 80;
+const inBrowser = Platform.OS === 'web';
 
 /**
  * The frame of every screen: masthead, page, main action and the private-product notice.
@@ -54,19 +43,16 @@ export function Screen({
   footer,
   ...props
 }) {
-  const t = useT();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const chrome = useContext(ScreenChrome);
   const refresh = useRefresh(props.onRefresh);
-  const column = [styles.column, { maxWidth: wide ? widths.wide : widths.readable }];
+  const refreshNow = useLatestCallback(refresh.onRefresh);
+  const column = wide ? styles.wide : styles.readable;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-  const bar = { backgroundColor: colors.surface, borderTopColor: colors.outlineVariant };
-  const pulls = props.onRefresh && !refreshesByButton;
-  const isCrowded = Boolean(props.actions) && width < ROOM_FOR_EVERY_ICON;
+  // A browser has no pull gesture, and gets a button instead.
+  const pulls = props.onRefresh && !inBrowser;
   // Tab reaches the buttons of a list or a report before its rows, of which there may be no end.
-  const buttonsFirst = Platform.OS === 'web' && (wide || !scroll);
+  const buttonsFirst = inBrowser && (wide || !scroll);
 
   const page = scroll ? (
     <ScrollView
@@ -79,7 +65,7 @@ export function Screen({
       keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
       refreshControl={pulls ? <RefreshControl {...refresh} /> : undefined}
       // Lets a keyboard scroll a page that has nothing to focus.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      tabIndex={inBrowser ? 0 : undefined}
     >
       {props.children}
     </ScrollView>
@@ -89,15 +75,13 @@ export function Screen({
     </Box>
   );
   const foot = (
-    <ClearOfMessages
+    <ScreenFoot
       key="foot"
-      below={chrome.aboveTabs ? TAB_BAR_HEIGHT + insets.bottom : 0}
-      style={[sides, styles.bar, bar, { paddingBottom: chrome.aboveTabs ? 0 : insets.bottom }]}
-    >
-      <Box style={column}>
-        <ActionBar mainAction={mainAction} secondaryAction={secondaryAction} footer={footer} />
-      </Box>
-    </ClearOfMessages>
+      column={column}
+      mainAction={mainAction}
+      secondaryAction={secondaryAction}
+      footer={footer}
+    />
   );
 
   return (
@@ -105,26 +89,16 @@ export function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <Masthead
+      <ScreenTop
         title={props.title}
         subtitle={props.subtitle}
         leading={props.leading}
-        onBack={props.onBack ?? chrome.onBack}
+        actions={props.actions}
+        onBack={props.onBack}
+        onRefresh={inBrowser && props.onRefresh ? refreshNow : undefined}
+        refreshing={refresh.refreshing}
         column={column}
-      >
-        {props.actions}
-        {props.onRefresh && refreshesByButton && !isCrowded && (
-          <IconAction
-            icon={mdiRefresh}
-            label={t('common.refresh')}
-            loading={refresh.refreshing}
-            onPress={refresh.onRefresh}
-          />
-        )}
-        {chrome.actions}
-      </Masthead>
-      {props.onBack && <HardwareBack onPress={props.onBack} />}
-      {chrome.banner}
+      />
       <Box style={[styles.fill, buttonsFirst && styles.upsideDown]}>
         {buttonsFirst ? [foot, page] : [page, foot]}
       </Box>
@@ -135,7 +109,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   upsideDown: { flexDirection: 'column-reverse' },
-  column: { width: '100%', alignSelf: 'center' },
+  readable: { width: '100%', maxWidth: widths.readable, alignSelf: 'center' },
+  wide: { width: '100%', maxWidth: widths.wide, alignSelf: 'center' },
   page: { flexGrow: 1, padding: space.lg, gap: space.lg },
-  bar: { borderTopWidth: 1 },
 });

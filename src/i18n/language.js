@@ -16,7 +16,7 @@ const supported = (code) => (code === 'fr' ? 'fr' : 'en');
 
 const useLanguageStore = create(() => ({ language: supported(getLocales()[0]?.languageCode) }));
 
-export const useLanguage = () => useLanguageStore((state) => state.language);
+export const useLanguage = () => useLanguageStore().language;
 
 /** @param {Language} language */
 export function setLanguage(language) {

@@ -46,3 +46,21 @@ test('a long list keeps its place under a task and under another tab, and scroll
 
   await scrollTo(items.at(-1));
 });
+
+test('by keyboard, New case comes before the rows, and a row found by a search opens its own case', async () => {
+  const office = await startOffice();
+  await office.newCase({ reference: '2027/0101', debtorName: 'Paul Prototype' });
+  await office.newCase({ reference: '2027/0102' });
+  const page = await openApp(office, 'secretary', { path: '/records' });
+  await see(page, '2027/0102');
+
+  await page.getByRole('button', { name: 'New case' }).focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('prototype\n');
+  await page
+    .getByTestId('case-row')
+    .filter({ hasText: '2027/0102' })
+    .waitFor({ state: 'detached' });
+  await page.getByTestId('case-row').press('Enter');
+  await page.getByRole('heading', { name: '2027/0101' }).waitFor();
+});

@@ -1,6 +1,6 @@
 /** @import { CaseFilter } from '../../../domain/case-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { useMemo } from 'react';
 import { CASE_STATUSES } from '../../../domain/case-schemas.js';
 import {
   DateRangeFilter,
@@ -16,7 +16,7 @@ import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
 
 /** @param {{ filter: CaseFilter }} props */
-function PlainChips({ filter }) {
+function Chips({ filter }) {
   const t = useT();
   const courts = useCourts();
   const navigation = useNavigation();
@@ -60,14 +60,13 @@ function PlainChips({ filter }) {
   );
 }
 
-const Chips = memo(PlainChips);
-
 /** @param {{ criteria: CaseFilter, q?: string, onSearch: (q: string) => void }} props */
 export function RecordFilters({ criteria, q = '', onSearch }) {
   const label = useSearchLabel();
+  const chips = useMemo(() => <Chips filter={criteria} />, [criteria]);
   return (
     <FilterBar search={<SearchBox label={label} value={q} onChange={onSearch} />}>
-      <Chips filter={criteria} />
+      {chips}
     </FilterBar>
   );
 }

@@ -1,14 +1,8 @@
-import {
-  mdiCheckboxMultipleMarkedOutline,
-  mdiFileSearchOutline,
-  mdiFolderOutline,
-  mdiPlus,
-  mdiTrayArrowDown,
-  mdiTrayArrowUp,
-} from '@mdi/js';
+import { mdiFileSearchOutline, mdiFolderOutline, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconAction } from '../../components/ActionButton';
+import useLatestCallback from 'use-latest-callback';
 import { CaseSummary } from '../../components/cases/CaseSummary';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -20,6 +14,7 @@ import { useCan } from '../../data/actor';
 import { useCases } from '../../data/cases';
 import { useOnline } from '../../data/reachability';
 import { useT } from '../../i18n/translate';
+import { ListTools } from '../ListTools';
 import { RecordFilters } from './RecordFilters';
 import { useBulkBar } from './useBulkBar';
 import { useRecordFilter } from './useRecordFilter';
@@ -31,11 +26,17 @@ export function RecordsScreen() {
   const online = useOnline();
   const canCreate = useCan('case.create');
   const canAssign = useCan('task.assign');
-  const canExport = useCan('data.export');
   const { filter, criteria, search, clear, isFiltered } = useRecordFilter();
   const list = useCases(filter);
   const selection = useSelection();
   const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
+
+  const startSelecting = useLatestCallback(selection.start);
+  // Kept, so that a search does not redraw the masthead.
+  const tools = useMemo(
+    () => <ListTools scope="cases" onSelect={startSelecting} />,
+    [startSelecting],
+  );
 
   const creating = {
     mainAction: {
@@ -58,24 +59,7 @@ export function RecordsScreen() {
   const usualBar = {
     title: t('cases.title'),
     onRefresh: list.refetch,
-    actions: (
-      <>
-        {canAssign && (
-          <IconAction
-            icon={mdiCheckboxMultipleMarkedOutline}
-            label={t('common.select')}
-            onPress={selection.start}
-          />
-        )}
-        {canExport && (
-          <IconAction
-            icon={mdiTrayArrowDown}
-            label={t('finance.export.title')}
-            onPress={() => navigation.navigate('Export', { scope: 'cases' })}
-          />
-        )}
-      </>
-    ),
+    actions: tools,
     ...(canCreate && (filter.addressToVerify && list.items.length > 0 ? verifying : creating)),
   };
 

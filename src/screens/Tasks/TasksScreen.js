@@ -1,16 +1,9 @@
 /** @import { Task } from '../../../domain/task-schemas.js' */
-import {
-  mdiAccountArrowRightOutline,
-  mdiCheckboxMultipleMarkedOutline,
-  mdiClipboardCheckOutline,
-  mdiMagnify,
-  mdiTrayArrowDown,
-} from '@mdi/js';
+import { mdiAccountArrowRightOutline, mdiClipboardCheckOutline, mdiMagnify } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
 import { isOver } from '../../../domain/task-steps.js';
-import { IconAction } from '../../components/ActionButton';
 import { Muted } from '../../components/Muted';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -20,6 +13,7 @@ import { useSelection } from '../../components/useSelection';
 import { useCan } from '../../data/actor';
 import { useTasks } from '../../data/tasks';
 import { useT } from '../../i18n/translate';
+import { ListTools } from '../ListTools';
 import { useSelectionBar } from '../useSelectionBar';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
 import { TaskFilters } from './TaskFilters';
@@ -30,7 +24,6 @@ export function TasksScreen() {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const assigns = useCan('task.assign');
-  const exports = useCan('data.export');
   const { filter, isNarrowed, change, clear } = useTaskFilter();
   const list = useTasks(filter);
   const selection = useSelection();
@@ -70,25 +63,6 @@ export function TasksScreen() {
         body: t(isOffice && assigns ? 'tasks.emptyOfficeHint' : 'tasks.emptyHint'),
       };
 
-  const tools = (
-    <>
-      {assigns && (
-        <IconAction
-          icon={mdiCheckboxMultipleMarkedOutline}
-          label={t('tasks.selectTasks')}
-          onPress={selection.start}
-        />
-      )}
-      {exports && (
-        <IconAction
-          icon={mdiTrayArrowDown}
-          label={t('finance.export.title')}
-          onPress={() => navigation.navigate('Export', { scope: 'tasks' })}
-        />
-      )}
-    </>
-  );
-
   const whileSelecting = selection.active && {
     ...bar,
     title: t('common.selected', { count: selected.length }),
@@ -114,7 +88,7 @@ export function TasksScreen() {
       wide
       scroll={false}
       title={t('tasks.title')}
-      actions={tools}
+      actions={<ListTools scope="tasks" onSelect={selection.start} />}
       onRefresh={list.refetch}
       {...whileSelecting}
     >

@@ -1,0 +1,34 @@
+import { mdiCheckboxMultipleMarkedOutline, mdiTrayArrowDown } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { IconAction } from '../components/ActionButton';
+import { useCan } from '../data/actor';
+import { useT } from '../i18n/translate';
+
+/**
+ * Select and Export, in the masthead of Tasks and Records.
+ * @param {{ scope: 'tasks' | 'cases', onSelect: () => void }} props
+ */
+export function ListTools({ scope, onSelect }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const canAssign = useCan('task.assign');
+  const canExport = useCan('data.export');
+  return (
+    <>
+      {canAssign && (
+        <IconAction
+          icon={mdiCheckboxMultipleMarkedOutline}
+          label={t(scope === 'tasks' ? 'tasks.selectTasks' : 'common.select')}
+          onPress={onSelect}
+        />
+      )}
+      {canExport && (
+        <IconAction
+          icon={mdiTrayArrowDown}
+          label={t('finance.export.title')}
+          onPress={() => navigation.navigate('Export', { scope })}
+        />
+      )}
+    </>
+  );
+}
