@@ -1,6 +1,6 @@
 /** @import { CaseStatus } from './case-schemas.js' */
 /** @import { LineKind } from './finance-schemas.js' */
-import { archivedRefusal, isCaseActive } from './case-rules.js';
+import { isCaseActive } from './case-rules.js';
 import { LINE_KINDS } from './finance-schemas.js';
 
 /** The total that each kind of line adds to. */
@@ -30,8 +30,6 @@ export const effectOnBalance = ({ kind, amount }) =>
  * @param {bigint} balance
  */
 export const owed = (balance) => (balance > 0n ? balance : 0n);
-
-export const lineRefusal = archivedRefusal;
 
 /** @param {{ reversesId: string | null, reversedById: string | null }} line */
 export function reversalRefusal({ reversesId, reversedById }) {
