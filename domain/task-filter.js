@@ -60,6 +60,14 @@ export function rankRanges({ due, dueFrom, dueTo, status }, now, zone) {
 /** @type {(value: number, range: [number, number]) => boolean} */
 const within = (value, [from, to]) => value >= from && value <= to;
 
+/** @param {Task} task */
+const textOfCase = (task) =>
+  caseSearchText({
+    ...task,
+    reference: task.caseReference,
+    address: { text: task.caseAddress ?? task.address.text },
+  });
+
 /** @typedef {{ userId: string, now: number, zone: string }} Viewpoint */
 
 /**
@@ -74,8 +82,7 @@ export function taskMatcher(filter, { userId, now, zone }) {
     (filter.scope === 'office' || task.assigneeId === userId) &&
     exact.every((key) => !filter[key] || filter[key] === task[key]) &&
     ranges.some((range) => within(rankOf(task), range)) &&
-    (words.length === 0 ||
-      matchesWords(caseSearchText({ ...task, reference: task.caseReference }), words));
+    (words.length === 0 || matchesWords(textOfCase(task), words));
 }
 
 /** @type {(tasks: Task[], scope: TaskFilter['scope'], viewpoint: Viewpoint) => TaskCounts} */

@@ -92,6 +92,8 @@ export const taskSchema = z.object({
   creditorName: z.string().nullable(),
   debtorName: z.string().nullable(),
   address: placeSchema,
+  /** Only where the case has moved since the task was finished. Searches go by this one. */
+  caseAddress: z.string().optional(),
   assigneeId: z.string(),
   assignee: person,
   type: z.enum(TASK_TYPES),

@@ -22,13 +22,12 @@ export const heldBy = (userId) => sql`(c."createdBy" = ${userId} or exists (
   select 1 from tasks where "caseId" = c.id and "assigneeId" = ${userId} limit 1 offset 0))`;
 
 /**
- * The same cases as rows, found from the person's side: for reading all of them.
- * @type {(userId: string, councilId: string) => RawBuilder<Tables['cases']>}
+ * The ids of the same cases, found from the person's side: for reading all of them.
+ * @type {(userId: string, councilId: string) => RawBuilder<{ id: string }>}
  */
-export const casesOf = (userId, councilId) => sql`(select cases.* from (
-    select "caseId" as id from tasks where "assigneeId" = ${userId} and "councilId" = ${councilId}
-    union select id from cases where "createdBy" = ${userId}
-  ) as held cross join cases where cases.id = held.id)`;
+export const caseIdsOf = (userId, councilId) => sql`(
+  select "caseId" as id from task_texts where "assigneeId" = ${userId} and "councilId" = ${councilId}
+  union select id from cases where "createdBy" = ${userId} and "councilId" = ${councilId})`;
 
 /**
  * The cases (`c`) that a person may see.

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import { addMonths, monthOf } from '../../domain/periods.js';
 import { addDays } from '../../domain/time.js';
-import { casesOf } from '../cases/access.js';
+import { caseIdsOf } from '../cases/access.js';
 import { prepare } from '../db/prepare.js';
 import { readChanges } from './outstanding.js';
 import { lineAsTotals } from './sums.js';
@@ -91,9 +91,7 @@ export async function councilRows(db, { councilId }, period) {
  * @type {(db: Db, actor: Member, period: Period) => Promise<ReportRows>}
  */
 export async function ownRows(db, actor, { from, to }) {
-  const held = db
-    .selectFrom(casesOf(actor.id, actor.councilId).as('c'))
-    .where('c.councilId', '=', actor.councilId);
+  const held = db.selectFrom(caseIdsOf(actor.id, actor.councilId).as('c'));
   const lines = held
     .innerJoin('finance_lines as l', 'l.caseId', 'c.id')
     .select(['l.date', 'l.agentId', 'l.kind', 'l.amount'])

@@ -15,6 +15,10 @@ import { readEventsOfTask, readEventsOfTasks } from './events.js';
  * @typedef {StoredTask & TaskDetail} StoredTaskDetail
  */
 
+/** @type {RawBuilder<string | null>} */
+const CASE_ADDRESS = sql`case when c."addressId" <> t."addressId"
+  then (select nullif(text, a.text) from addresses where id = c."addressId") end`;
+
 /**
  * A council's tasks (`t`) with their cases (`c`), whoever may see them.
  * @param {Db} db
@@ -33,6 +37,7 @@ export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
     .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
     .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
+    .select(CASE_ADDRESS.as('caseAddress'))
     .where('t.councilId', '=', councilId);
 
 /**
@@ -61,6 +66,7 @@ export function presentTask(row, actor) {
       verified: Boolean(row.verified),
       approximate: Boolean(row.approximate),
     },
+    caseAddress: row.caseAddress ?? undefined,
     assigneeId: row.assigneeId,
     assignee: { id: row.assigneeId, fullName: row.fullName },
     type: row.type,

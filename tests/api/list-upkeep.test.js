@@ -21,6 +21,12 @@ const ZONE = 'Europe/Paris';
 // Each of these folds to eighteen letters, which makes more text than an index entry can hold.
 const endless = [...randomBytes(LIMITS.name / 2 - 4)].map((byte) => `ﷺ${byte % 10}`).join('');
 const NAMES = ['Jean Martin', 'Nora Martin', 'Nora Petit', `Martin ${endless}`];
+const ADDRESSES = ['3 rue des Essais', '9 impasse du Puits'].map((text) => ({
+  text,
+  lat: 49,
+  lon: 6,
+  verified: true,
+}));
 
 const cases = [await office.newCase({ debtorName: 'Inès Okonkwo' })];
 for (let index = 0; index < 11; index += 1) {
@@ -73,6 +79,7 @@ const STEPS = [
   (a, b) =>
     change(`/cases/${nth(cases, a).id}`, { status: nth(['closed', 'open'], b), reason: 'Agreed.' }),
   (a, b) => change(`/cases/${nth(cases, 1 + (a % 11)).id}`, { debtorName: nth(NAMES, b) }),
+  (a, b) => change(`/cases/${nth(cases, a).id}`, { address: nth(ADDRESSES, b) }),
   (a) => office.clock.advance((a % 5) * HOUR),
 ];
 
@@ -109,11 +116,12 @@ test('after days of changes, counts and loads still equal the lists', async () =
     assert.equal(openTasks, open.filter(({ assigneeId }) => assigneeId === id).length);
 });
 
-const WORDS = ['martin', 'essais', 'nora martin', 'okonkwo', 'الله', 'a e r t martin'];
+const WORDS = ['martin', 'essais', 'nora martin', 'okonkwo', 'puits', 'الله', 'a e r t martin'];
 
 test('after days of changes, a search finds the tasks that show its words', async () => {
   for (const who of readers) {
     const tasks = await everyTask(who);
+    if (who === manager) assert.ok(tasks.some((task) => task.caseAddress));
     const viewpoint = { userId: who.id, now: office.clock.now(), zone: ZONE };
     for (const q of WORDS) {
       for (const more of [{}, { status: 'cancelled' }, { status: 'assigned', type: 'service' }]) {
