@@ -13,8 +13,9 @@ import { sampleOf } from './sample.js';
 
 const INDEXED_WORDS = 4;
 
-/** What passing over a row costs, roughly, where fetching a case costs 1. */
+// Rough costs, where fetching a case costs 1.
 const ROW_COST = { withText: 1 / 20, withoutText: 1 / 3 };
+const PERIOD_CHECK_COST = 1 / 5;
 
 /** The latest periods are tried first where they should hold this many pages. */
 const PAGES_IN_PERIODS = 1.5;
@@ -86,7 +87,8 @@ export async function planSearch(database, actor, { q, limit }, { hasText, allBe
     .filter((one, place) => place === 0 || lookUpCost(one) <= Math.max(rarest.length * share, 0.5))
     .slice(0, INDEXED_WORDS);
   const words = telling.map(({ word }) => word);
-  const fetches = rarest.filter((text) => matchesWords(text, words)).length * share;
+  const candidates = rarest.filter((text) => matchesWords(text, words)).length;
+  const fetches = candidates * (firstPeriod === undefined ? 1 : share + PERIOD_CHECK_COST);
   const walkCost = rowsPerPage * (hasText ? ROW_COST.withText : ROW_COST.withoutText);
   if (walkCost < (fetches + sumBy(telling, lookUpCost)) * casesPerHit) return { search };
   const keys = indexQuery(kind, { councilId, inParties, words });

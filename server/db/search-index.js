@@ -148,6 +148,6 @@ export function inPeriods(kind, query, councilId, periods) {
  * @type {(kind: keyof typeof searchIndex, word: string) => number}
  */
 export function entryCost(kind, word) {
-  if ([...word].length >= KEY_LETTERS) return 1 / 100;
-  return kind === 'sqlite' ? 1 / 50 : 1 / 8;
+  if ([...word].length >= KEY_LETTERS) return 1 / 50;
+  return kind === 'sqlite' ? 1 / 20 : 1 / 8;
 }
