@@ -3,6 +3,7 @@
 /** @import { TaskDetail } from '../../domain/task-schemas.js' */
 /** @import { Options } from './api' */
 import { api } from './api';
+import { invalidate } from './queries';
 import { rememberRecord } from './records';
 import { useWrite } from './write';
 
@@ -47,6 +48,7 @@ export function useReassignTasks() {
   return useWrite(
     /** @param {Input<typeof inputs.bulkReassignInput>} input */
     (input, options) => api.post('/tasks/reassign', input, options),
-    { invalidates },
+    // The answer holds no task. Until they are read again, a next step would name an old version.
+    { invalidates: [['cases'], ['people']], onSuccess: () => invalidate([['tasks']]) },
   );
 }
