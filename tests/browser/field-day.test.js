@@ -74,7 +74,7 @@ test('a manager moves the address to a failed check-in, and the agent then passe
   await see(page, 'The entrance is on the other street.');
   await press(page, 'Check in');
   await press(page, 'Use my position');
-  await page.getByText(/^Checked in [01] m from the address/).waitFor();
+  await page.getByText(/^Checked in [01]\sm from the address/).waitFor();
 });
 
 test('a manager assigns a task; the agent signs in, checks in, records the visit and finishes; the manager sees it all', async () => {
