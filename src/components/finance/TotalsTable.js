@@ -71,7 +71,8 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   beside: { width: '60%', alignSelf: 'flex-end' },
   cell: {
-    minWidth: '33%',
+    flexGrow: 1,
+    minWidth: '29%',
     paddingLeft: space.sm,
     textAlign: 'right',
     fontVariant: ['tabular-nums'],
