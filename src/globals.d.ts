@@ -5,8 +5,8 @@ declare module 'moment/locale/*';
 declare module 'react-native-web' {
   export const StyleSheet: {
     /** Gives what its own View puts on an element. */
-    (styles: unknown[]): [className: string, inline?: React.CSSProperties];
-    create<Styles>(styles: Styles): Styles;
+    (_styles: unknown[]): [className: string, inline?: React.CSSProperties];
+    create<Styles>(_styles: Styles): Styles;
   };
 }
 
