@@ -136,3 +136,23 @@ test('a manager assigns a task; the agent signs in, checks in, records the visit
   assert.match(entries[2], /35\sm from the address/);
   await assertAccessible(manager);
 });
+
+test('a manager who cancels a task straight after reassigning it meets no conflict', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  const page = await openApp(office, 'manager', { path: `/tasks/${task.id}` });
+  await press(page, 'Reassign');
+  await press(page, /Bruno Fictif/, 'radio');
+  await page.route(`**/api/tasks/${task.id}`, async (route) => {
+    const isRead = route.request().method() === 'GET';
+    setTimeout(() => route.continue().catch(() => {}), isRead ? 1000 : 0);
+  });
+  await press(page, 'Reassign');
+  await see(page, 'Reassigned to Bruno Fictif.');
+  await press(page, 'Cancel task');
+  await page.getByLabel('Note', { exact: true }).fill('Paid directly.');
+  await press(page, 'Cancel task');
+  await see(page, 'Status: Cancelled');
+  await allSent(page);
+  assert.equal((await onServer(office, task)).status, 'cancelled');
+});
