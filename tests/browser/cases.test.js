@@ -115,11 +115,14 @@ test("A save that meets a colleague's change keeps what was typed", async () => 
   await press(page, 'Edit case');
   await fill(page, { Debtor: 'Hélène Lefebvre' });
   const theirs = { version, debtorName: 'H. Lefèvre', court: 'Tribunal de Metz' };
+  let colleagueSave;
   const colleagueSavesFirst = async (route) => {
-    await office.as('manager').ok.patch(`/cases/${id}`, theirs);
+    if (route.request().method() === 'PATCH' && !colleagueSave) {
+      colleagueSave = await office.as('manager').ok.patch(`/cases/${id}`, theirs);
+    }
     await route.continue();
   };
-  await page.route(`**/api/cases/${id}`, colleagueSavesFirst, { times: 1 });
+  await page.route(`**/api/cases/${id}`, colleagueSavesFirst);
   await press(page, 'Save');
   await page.getByText('Debtor: they saved “H. Lefèvre”').waitFor();
   await inspect(page, 'case-conflict');
