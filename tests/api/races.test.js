@@ -71,3 +71,21 @@ test(
     assertRefused(await starting, 409, 'conflict');
   },
 );
+
+test('reassignments in opposite directions do not wait for each other', onPostgres, async () => {
+  const actor = { ...office.people.manager, permissions: ['task.assign', 'task.view_all'] };
+  const [one, other] = [await office.newTask(), await office.newTask({ assignee: 'agent2' })];
+  const loads = async () => (await office.as('manager').ok.get('/people')).items;
+  const before = await loads();
+  await transact(office.context, async (work) => {
+    await reassignTasks({ ...work, actor, key: null }, [one], other.assigneeId);
+    let answer;
+    office
+      .as('manager')
+      .patch(`/tasks/${other.id}`, { version: other.version, assigneeId: one.assigneeId })
+      .then((given) => (answer = given));
+    while (!answer) assert.equal(await someoneWaitsForALock(), false);
+    assert.equal(answer.status, 200);
+  });
+  assert.deepEqual(await loads(), before);
+});

@@ -22,7 +22,9 @@ export const TABLES_KEPT_BY_TRIGGERS = [
   'open_tasks_by_assignee',
 ];
 
-/** @type {(dialect: Dialect, trigger: { name: string, after: string, when: string, run: string }) => string[]} */
+/** @typedef {(dialect: Dialect, trigger: { name: string, after: string, when: string, run: string }) => string[]} Trigger */
+
+/** @type {Trigger} */
 const trigger = ({ kind }, { name, after, when, run }) =>
   kind === 'sqlite'
     ? [`create trigger ${name} after ${after} when ${when} begin ${run}; end`]
@@ -30,6 +32,22 @@ const trigger = ({ kind }, { name, after, when, run }) =>
         `create function ${name}() returns trigger language plpgsql
           as $$ begin ${run}; return null; end $$`,
         `create trigger ${name} after ${after} for each row when (${when}) execute function ${name}()`,
+      ];
+
+/**
+ * Writes to different cases share count rows, and would deadlock on them. So PostgreSQL counts at
+ * the commit, when a write has every other lock that it needs, and a council's writes take turns.
+ * @type {Trigger}
+ */
+const countingTrigger = (dialect, { name, after, when, run }) =>
+  dialect.kind === 'sqlite'
+    ? trigger(dialect, { name, after, when, run })
+    : [
+        `create function ${name}() returns trigger language plpgsql as $$ begin
+          perform pg_advisory_xact_lock(hashtextextended('open tasks ' || new."councilId", 0));
+          ${run}; return null; end $$`,
+        `create constraint trigger ${name} after ${after} initially deferred
+          for each row when (${when}) execute function ${name}()`,
       ];
 
 /** PostgreSQL refuses an index entry of more than 2,704 bytes. @param {string} row */
@@ -94,13 +112,13 @@ function openTaskCounts(dialect, { name, key, type, keyOf }) {
       primary key ("councilId", ${key})) ${dialect.kind === 'sqlite' ? 'without rowid' : ''}`,
     `insert into ${name} select "councilId", ${keyOf('tasks')}, count(*)
       from tasks where ${isOpen('tasks')} group by 1, 2`,
-    ...trigger(dialect, {
+    ...countingTrigger(dialect, {
       name: `${name}_insert`,
       after: 'insert on tasks',
       when: isOpen('new'),
       run: add('new', 1),
     }),
-    ...trigger(dialect, {
+    ...countingTrigger(dialect, {
       name: `${name}_move`,
       after: 'update on tasks',
       when: `(${isOpen('new')}) <> (${isOpen('old')}) or ${keyOf('new')} <> ${keyOf('old')}`,
