@@ -37,6 +37,8 @@ const caseEventSchema = z.object({
 /** Tasks stand in the order of the task list, and visits and history newest first. */
 export const caseDetailSchema = caseSchema.extend({
   tasks: z.array(taskSchema.extend({ visits: z.array(taskEventSchema) })),
+  /** The case has tasks that are not for this reader. */
+  hasHiddenTasks: z.literal(true).optional(),
   history: z.array(caseEventSchema),
 });
 

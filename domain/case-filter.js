@@ -19,6 +19,10 @@ export const openingRange = ({ from, to }, zone) => [
 export const hasAddressToVerify = ({ address, status }) =>
   !address.verified && isCaseActive(status);
 
+/** @param {CaseDetail} record */
+const awaitsTask = ({ status, tasks, hasHiddenTasks }) =>
+  status === 'open' && tasks.length === 0 && !hasHiddenTasks;
+
 /** @type {(a: Case, b: Case) => number} */
 export const compareCases = (a, b) =>
   (a.createdAt === b.createdAt ? a.id > b.id : a.createdAt > b.createdAt) ? -1 : 1;
@@ -47,7 +51,7 @@ export function caseMatcher(filter, zone) {
     (!filter.status || record.status === filter.status) &&
     (!filter.court || record.court === filter.court) &&
     (!filter.addressToVerify || hasAddressToVerify(record)) &&
-    (!filter.withoutTask || (record.status === 'open' && record.tasks.length === 0)) &&
+    (!filter.withoutTask || awaitsTask(record)) &&
     (!filter.from || Date.parse(record.createdAt) >= since) &&
     (!filter.to || Date.parse(record.createdAt) <= until) &&
     (words.length === 0 || matchesWords(keptSearchText(record), words));

@@ -3,10 +3,12 @@
 /** @import { Db } from '../db/tables.js' */
 /** @import { StoredTask } from '../tasks/read.js' */
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
+import { canSeeTask } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/task-filter.js';
 import { found } from '../http/refusal.js';
 import { readEventsOfTasks } from '../tasks/events.js';
-import { readTasks } from '../tasks/read.js';
+import { loadTasks } from '../tasks/read.js';
 import { readHistories } from './history.js';
 import { readCases } from './read.js';
 
@@ -36,13 +38,16 @@ export async function readCaseDetails(db, actor, ids) {
   const cases = await readCases(db, actor, ids);
   if (cases.length === 0) return [];
   const visibleIds = cases.map(({ id }) => id);
-  const tasks = await readTasks(db, actor, 't.caseId', visibleIds);
+  const all = await loadTasks(db, actor, 't.caseId', visibleIds);
+  const [tasks, hidden] = partition(all, (task) => canSeeTask(actor, task));
+  const withHidden = new Set(hidden.map(({ caseId }) => caseId));
   const visitsOf = await readVisits(db, actor, tasks);
   const tasksByCase = groupBy(tasks.sort(compareTasks), 'caseId');
   const histories = await readHistories(db, actor, visibleIds);
   return cases.map((record) => ({
     ...record,
     tasks: (tasksByCase[record.id] ?? []).map((task) => ({ ...task, visits: visitsOf(task) })),
+    hasHiddenTasks: withHidden.has(record.id) || undefined,
     history: histories[record.id] ?? [],
   }));
 }

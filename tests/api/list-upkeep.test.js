@@ -155,3 +155,13 @@ test('after days of changes, people find the cases that they opened or have a ta
     }
   }
 });
+
+test("offline too, a case with a colleague's task does not pass for one without a task", async () => {
+  const planner = await office.addPerson('planner', ['case.view_all', 'task.assign']);
+  const [, waiting] = [await office.newTask(), await office.newCase()];
+  const filter = { withoutTask: true };
+  const copy = await readAll(planner, '/offline/cases', {}, 200);
+  const found = idsOf(await readAll(planner, '/cases', filter));
+  assert.equal(found[0], waiting.id);
+  assert.deepEqual(idsOf(copy.filter(caseMatcher(filter, ZONE))).sort(), found.sort());
+});
