@@ -30,6 +30,16 @@ async function moveToSchema(db, schema) {
 }
 
 /**
+ * Without statistics, the first queries would be planned for empty tables.
+ * @param {Db} db
+ */
+async function analyzeTables(db) {
+  const tables = sql`select tablename from pg_tables where schemaname = current_schema`;
+  const names = (await tables.execute(db)).rows.map((row) => sql.id(Object(row).tablename));
+  await sql`analyze ${sql.join(names)}`.execute(db);
+}
+
+/**
  * Fills PostgreSQL from a SQLite file in one transaction, so that a failure changes nothing.
  * @param {Database} postgres
  * @param {string} sqliteFile
@@ -44,10 +54,7 @@ export const loadPostgres = (postgres, sqliteFile, asideSchema) =>
         { db: source, kind: 'sqlite' },
         { db: target, kind: 'postgres' },
       );
-      // Without statistics, the first queries would be planned for empty tables.
-      await sql`analyze ${sql.join(Object.keys(tallies).map((name) => sql.id(name)))}`.execute(
-        target,
-      );
+      await analyzeTables(target);
       return tallies;
     }),
   );

@@ -41,6 +41,16 @@ test('an office goes to PostgreSQL and comes back in a backup with every row, to
   assert.deepEqual((await filesOf(back)).sort(), (await filesOf(sqlite)).sort());
 });
 
+test('PostgreSQL has statistics on a copied office, also on the tables that triggers fill', async () => {
+  const sqlite = await restoreSample(await emptyPlace());
+  await inspect(sqlite, async () => {});
+  const postgres = await movedTo(sqlite);
+  await owm(['copy-to-postgres'], postgres);
+  const { rows } = await run(postgres, sql`select distinct tablename from pg_stats`);
+  const analysed = rows.map(({ tablename }) => tablename);
+  for (const table of ['tasks', 'task_texts']) assert.ok(analysed.includes(table), table);
+});
+
 test('the totals notice one cent, one letter and one row', async () => {
   const env = await restoreSample(await emptyPlace());
   const count = () => inspect(env, async ({ db }) => tally(db, await listTables(db)));
