@@ -95,6 +95,7 @@ export async function listCases(database, actor, filter) {
   const { search, firstPeriod } = await planSearch(database, actor, filter, {
     // Only on SQLite does the index of all cases by age hold their text.
     hasText: unfiltered && (!!page.holderId || database.kind === 'sqlite'),
+    needsTasks: !!page.holderId,
     allBefore: unfiltered && !page.holderId ? beforeTime : undefined,
   });
   const fromHolder = !search.keys && (await startsFromHolder(database.db, page));

@@ -8,19 +8,35 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { can } from '../../domain/permissions.js';
 import { matchesWords, searchWords } from '../../domain/text.js';
-import { entryCost, indexQuery, periodAt } from '../db/search-index.js';
+import { countPrefixes, indexQuery, periodAt } from '../db/search-index.js';
 import { sampleOf } from './sample.js';
 
 const INDEXED_WORDS = 4;
 
-// Rough costs, where fetching a case costs 1.
-const ROW_COST = { withText: 1 / 20, withoutText: 1 / 3 };
-const PERIOD_CHECK_COST = 1 / 5;
+/** A word that this many cases have is worth the longer query that `indexQuery` has for it. */
+const FREQUENT = 2500;
+
+/** Rough costs, where fetching a case costs 1. */
+const COST = {
+  rowWithText: 1 / 10,
+  rowWithoutText: 1 / 3,
+  caseWithTasks: 2.5,
+  prefixEntry: 1 / 12,
+  // For each case that has the rarest word, inside the index.
+  wordCheck: 1 / 16,
+  periodCheck: 1 / 16,
+  frequentWord: 100,
+};
 
 /** The latest periods are tried first where they should hold this many pages. */
-const PAGES_IN_PERIODS = 1.5;
+const PAGES_IN_PERIODS = 1.2;
 
-/** @typedef {{ word: string, hits: string[] }} Found The sample's texts that have the word. */
+/** @typedef {{ word: string, hits: string[], frequent: boolean }} Found `hits` are the sample's texts that have it. */
+
+/** @typedef {{ firstPeriod?: number, share: number }} Periods `share` is of all cases. */
+
+/** @type {Periods} */
+const ALL_PERIODS = { share: 1 };
 
 /**
  * How many of the sample's cases can be counted on to have every word. A few hits may be chance,
@@ -33,12 +49,12 @@ function sureHits([{ hits }, ...others], sampleSize) {
     (count, other) => (count * other.hits.length) / sampleSize,
     hits.length - Math.sqrt(hits.length),
   );
-  return Math.min(ifUnrelated, hits.filter((text) => matchesWords(text, words)).length);
+  return Math.min(ifUnrelated, hits.filter((text) => matchesWords(text, words)).length + 1);
 }
 
 /**
  * The latest periods before a time that hold at least this share of all cases, if they are not most.
- * @type {(sample: Sample, before: number, wanted: number) => { firstPeriod?: number, share: number }}
+ * @type {(sample: Sample, before: number, wanted: number) => Periods}
  */
 function latestPeriods({ periods }, before, wanted) {
   const earlier = periods.filter((period) => period < periodAt(before));
@@ -46,7 +62,29 @@ function latestPeriods({ periods }, before, wanted) {
   const share =
     periods.filter((period) => period >= firstPeriod && period <= periodAt(before)).length /
     periods.length;
-  return firstPeriod !== undefined && share < 0.6 ? { firstPeriod, share } : { share: 1 };
+  return firstPeriod !== undefined && share < 0.6 ? { firstPeriod, share } : ALL_PERIODS;
+}
+
+/**
+ * The words worth looking up, and the cost of the search with them.
+ * @param {Found[]} found
+ * @param {number} casesPerHit
+ * @param {number} share Of all cases, that the periods hold.
+ */
+function weighLookUp([rarest, ...others], casesPerHit, share) {
+  const cases = Math.max(rarest.hits.length, 0.5) * casesPerHit;
+  /** @param {Found} found */
+  const costOf = ({ word, hits, frequent }) =>
+    countPrefixes(hits, word) * casesPerHit * COST.prefixEntry + (frequent ? COST.frequentWord : 0);
+  const telling = others
+    .filter((other) => costOf(other) + cases * COST.wordCheck < cases * share)
+    .slice(0, INDEXED_WORDS - 1);
+  const words = telling.map(({ word }) => word);
+  const fetches =
+    rarest.hits.filter((text) => matchesWords(text, words)).length * casesPerHit * share;
+  const checks = cases * (telling.length * COST.wordCheck + (share < 1 ? COST.periodCheck : 0));
+  const lookedUp = [rarest, ...telling];
+  return { words: lookedUp, cost: fetches + checks + sumBy(lookedUp, costOf) };
 }
 
 /**
@@ -55,11 +93,13 @@ function latestPeriods({ periods }, before, wanted) {
  * @param {{ q?: string, limit: number }} filter
  * @param {object} list
  * @param {boolean} list.hasText Its own index holds the text, so walking it fetches no case.
+ * @param {boolean} list.needsTasks A case's tasks decide what it shows of the case.
  * @param {number} [list.allBefore] It holds every case opened before this time, newest first.
  * @returns {Promise<{ search: Search, firstPeriod?: number }>} The page is likely to be filled by
  *   the cases opened since `firstPeriod`.
  */
-export async function planSearch(database, actor, { q, limit }, { hasText, allBefore }) {
+export async function planSearch(database, actor, { q, limit }, list) {
+  const { hasText, needsTasks, allBefore } = list;
   const { kind } = database;
   const { councilId } = actor;
   const inParties = can(actor, 'case.view_parties');
@@ -68,29 +108,24 @@ export async function planSearch(database, actor, { q, limit }, { hasText, allBe
 
   const sample = await sampleOf(database, councilId);
   const texts = inParties ? sample.searchAll : sample.searchRestricted;
-  const casesPerHit = sample.cases / texts.length;
+  const casesPerHit = sample.cases / texts.length || 1;
   const found = sortBy(
-    search.words.map((word) => ({ word, hits: texts.filter((text) => text.includes(word)) })),
+    search.words.map((word) => {
+      const hits = texts.filter((text) => text.includes(word));
+      return { word, hits, frequent: hits.length * casesPerHit > FREQUENT };
+    }),
     [({ hits }) => hits.length, ({ word }) => -word.length],
   );
   search.words = found.map(({ word }) => word);
-  const rarest = found[0].hits;
   const rowsPerPage = (limit * texts.length) / sureHits(found, texts.length);
-  const { firstPeriod, share } = allBefore
-    ? latestPeriods(sample, allBefore, (PAGES_IN_PERIODS * rowsPerPage) / sample.cases)
-    : { share: 1 };
-
-  /** @param {Found} found */
-  const lookUpCost = ({ word, hits }) => hits.length * entryCost(kind, word);
-  // Looking up a far commoner word would cost more than the fetches that it spares.
-  const telling = found
-    .filter((one, place) => place === 0 || lookUpCost(one) <= Math.max(rarest.length * share, 0.5))
-    .slice(0, INDEXED_WORDS);
-  const words = telling.map(({ word }) => word);
-  const candidates = rarest.filter((text) => matchesWords(text, words)).length;
-  const fetches = candidates * (firstPeriod === undefined ? 1 : share + PERIOD_CHECK_COST);
-  const walkCost = rowsPerPage * (hasText ? ROW_COST.withText : ROW_COST.withoutText);
-  if (walkCost < (fetches + sumBy(telling, lookUpCost)) * casesPerHit) return { search };
+  const wanted = (PAGES_IN_PERIODS * rowsPerPage) / sample.cases;
+  const ranges = [ALL_PERIODS, allBefore ? latestPeriods(sample, allBefore, wanted) : ALL_PERIODS];
+  const [{ words, cost, firstPeriod }] = sortBy(
+    ranges.map((range) => ({ ...range, ...weighLookUp(found, casesPerHit, range.share) })),
+    'cost',
+  );
+  const walkCost = rowsPerPage * (hasText ? COST.rowWithText : COST.rowWithoutText);
+  if (walkCost < cost * (needsTasks ? COST.caseWithTasks : 1)) return { search };
   const keys = indexQuery(kind, { councilId, inParties, words });
   return { search: { ...search, keys }, firstPeriod };
 }

@@ -116,21 +116,29 @@ export const searchIndex = {
   },
 };
 
+/** What the next letter's first byte can begin with, in hex. */
+const NEXT_DIGITS = [...'01234567cdef'];
+
 /**
  * The query for `candidates`. It finds every case that holds the words, and a few that do not.
+ * A prefix has all its entries gathered first, whereas a whole key's can be skipped through. So a
+ * short word that is `frequent` is asked for as a whole key, or else as one that goes on.
  * @param {keyof typeof searchIndex} kind
- * @param {{ councilId: string, inParties: boolean, words: string[] }} search
+ * @param {{ councilId: string, inParties: boolean, words: { word: string, frequent: boolean }[] }} search
  */
 export function indexQuery(kind, { councilId, inParties, words }) {
   const { prefix, and, or } = searchIndex[kind].syntax;
-  const keys = words.flatMap((word) => {
-    const letters = [...word];
-    const ends = [letters.slice(0, KEY_LETTERS), letters.slice(-KEY_LETTERS)];
-    const suffix = letters.length < KEY_LETTERS ? prefix : '';
-    return ends.map((end) => Buffer.from(end.join('')).toString('hex') + suffix);
-  });
   const marks = (inParties ? ['r', 'p'] : ['r']).map((part) => councilId.slice(-4) + part);
-  return [...new Set(keys)].map((key) => `(${marks.map((mark) => mark + key).join(or)})`).join(and);
+  const conditions = words.flatMap(({ word, frequent }) => {
+    const letters = [...word];
+    const goingOn = frequent ? ['', ...NEXT_DIGITS.map((digit) => digit + prefix)] : [prefix];
+    const suffixes = letters.length < KEY_LETTERS ? goingOn : [''];
+    return [letters.slice(0, KEY_LETTERS), letters.slice(-KEY_LETTERS)].map((end) => {
+      const key = Buffer.from(end.join('')).toString('hex');
+      return `(${marks.flatMap((mark) => suffixes.map((suffix) => mark + key + suffix)).join(or)})`;
+    });
+  });
+  return [...new Set(conditions)].join(and);
 }
 
 /**
@@ -143,11 +151,10 @@ export function inPeriods(kind, query, councilId, periods) {
 }
 
 /**
- * What looking a word up costs for each case that has it, roughly, where fetching a case costs 1.
- * A prefix has all its entries gathered first, whereas a whole key's can be skipped through.
- * @type {(kind: keyof typeof searchIndex, word: string) => number}
+ * In how many of these texts, which all have the word, the index finds it only as a prefix.
+ * @type {(texts: string[], word: string) => number}
  */
-export function entryCost(kind, word) {
-  if ([...word].length >= KEY_LETTERS) return 1 / 50;
-  return kind === 'sqlite' ? 1 / 20 : 1 / 8;
+export function countPrefixes(texts, word) {
+  if ([...word].length >= KEY_LETTERS) return 0;
+  return texts.filter((text) => !text.endsWith(word) && !text.includes(`${word} `)).length;
 }

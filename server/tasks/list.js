@@ -44,7 +44,10 @@ const readStretch = prepare(
 /** @type {Finder} */
 async function walkList({ database, now }, actor, query) {
   const { status, type, assigneeId, limit, after } = query;
-  const { search } = await planSearch(database, actor, query, { hasText: !status && !type });
+  const { search } = await planSearch(database, actor, query, {
+    hasText: !status && !type,
+    needsTasks: true,
+  });
   const ofFinished = status !== undefined && isFinished(status);
   const scope = { councilId: actor.councilId, holderId: holderIn(actor, query.scope) };
   const read = search.words.length > 0 ? searchStretch : readStretch;
