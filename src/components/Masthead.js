@@ -2,11 +2,12 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { mdiArrowLeft } from '@mdi/js';
 import { useEffect } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
 import { IconAction } from './ActionButton';
+import { Box } from './bare';
 import { keepFocus } from './keepFocus';
 import { limitedGrowth, mastheadTheme, space, useAppTheme } from './theme/theme';
 
@@ -40,11 +41,11 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
   };
   return (
     <ThemeProvider theme={mastheadTheme}>
-      <View style={[styles.band, band]}>
-        <View style={[column, styles.row, !onBack && styles.withoutBack]}>
+      <Box style={[styles.band, band]}>
+        <Box style={[column, styles.row, !onBack && styles.withoutBack]}>
           {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
           {leading}
-          <View
+          <Box
             style={[
               styles.titles,
               inBrowser && styles.wholeWords,
@@ -72,10 +73,10 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
                 {subtitle}
               </Text>
             ) : null}
-          </View>
-          <View style={styles.actions}>{children}</View>
-        </View>
-      </View>
+          </Box>
+          <Box style={styles.actions}>{children}</Box>
+        </Box>
+      </Box>
     </ThemeProvider>
   );
 }

@@ -5,9 +5,11 @@ import {
   mdiCloudUploadOutline,
 } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
 import { useT } from '../i18n/translate';
+import { Box } from './bare';
 import { limitedGrowth, space, touchTarget, useAppTheme, widths } from './theme/theme';
+import { Words } from './Words';
 
 /** @typedef {{online: boolean, sending: boolean, waiting: number, refused: number}} SyncStatus */
 
@@ -41,15 +43,15 @@ export function SyncStrip({ showsCopy, onPress, ...status }) {
   ];
   const opens = hasWork && onPress;
   const line = (
-    <View style={[styles.line, opens && styles.target]}>
-      <View>
+    <Box style={[styles.line, opens && styles.target]}>
+      <Box>
         <Icon source={icon} size={18} color={color} />
-      </View>
-      <Text variant="labelLarge" {...limitedGrowth} style={[styles.text, { color }]}>
+      </Box>
+      <Words variant="labelLarge" {...limitedGrowth} style={[styles.text, { color }]}>
         {message.filter(Boolean).join(' · ')}
-      </Text>
-      <View>{opens && <Icon source={mdiChevronRight} size={18} color={color} />}</View>
-    </View>
+      </Words>
+      <Box>{opens && <Icon source={mdiChevronRight} size={18} color={color} />}</Box>
+    </Box>
   );
   return (
     <View aria-live="polite" testID="sync-banner" style={{ backgroundColor: ground }}>

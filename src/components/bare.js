@@ -6,7 +6,7 @@ import { Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 /** @typedef {Pick<ViewProps, 'style' | 'testID' | 'children'>} BoxProps */
-/** @typedef {Pick<TextProps, 'style' | 'selectable' | 'children'>} BareTextProps */
+/** @typedef {Pick<TextProps, 'style' | 'selectable' | 'maxFontSizeMultiplier' | 'children'>} BareTextProps */
 /** @typedef {{ path: string, size: number, color?: string }} GlyphProps */
 
 /**
