@@ -5,12 +5,14 @@ import { Platform } from 'react-native';
 import { useNow } from '../components/useNow';
 
 const AFTER_FIRST_SCREEN_MS = 1000;
+// The gain has been measured only in a browser.
+const drawsAhead = Platform.OS === 'web';
 
-/** The tabs to draw before they are opened. The gain has been measured only in a browser. */
+/** The tabs to draw before they are opened. */
 export function useTabsDrawnAhead() {
   const [names, setNames] = useState(/** @type {string[]} */ ([]));
   useEffect(() => {
-    if (Platform.OS !== 'web') return undefined;
+    if (!drawsAhead) return undefined;
     const draw = () => startTransition(() => setNames(['Tasks', 'Records']));
     const timer = setTimeout(draw, AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
@@ -27,7 +29,8 @@ export function useTabsDrawnAhead() {
 export function DrawnAhead({ children }) {
   const isFocused = useIsFocused();
   const now = useNow();
-  const [openedAt, setOpenedAt] = useState(isFocused ? now : null);
+  // A phone's swipe back uncovers the tab under a linked screen before that tab has the focus.
+  const [openedAt, setOpenedAt] = useState(isFocused || !drawsAhead ? now : null);
   if (isFocused && openedAt === null) setOpenedAt(now);
   return (
     <Activity key={openedAt ?? now} mode={openedAt === null ? 'hidden' : 'visible'}>

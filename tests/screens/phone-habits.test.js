@@ -24,3 +24,12 @@ test('Back ends a selection without leaving the list, by Android’s own button 
   expect(await screen.findByRole('heading', { name: 'Records' })).toBeOnTheScreen();
   listen.mockRestore();
 });
+
+test('Home lies ready under a task that a link opened, for a swipe back to uncover', async () => {
+  const task = await office.newTask();
+  await renderApp('agent', { path: `/tasks/${task.id}` });
+  await screen.findByText('Start');
+  // Queries also find what React holds back, but toJSON gives only what is drawn.
+  const drawn = JSON.stringify(screen.toJSON(), ['children']);
+  expect(drawn).toContain('Bailiffe');
+});
