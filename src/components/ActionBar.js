@@ -8,8 +8,11 @@ import { Muted } from './Muted';
 import { limitedGrowth, space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 
-/** Under large text a long message scrolls, rather than take more of the window than this. */
-const FOOTER_SHARE = 0.25;
+/**
+ * A long message scrolls, rather than take more of the window than this. Large text gets less,
+ * since the masthead and the buttons have grown too.
+ */
+const FOOTER_SHARE = { usual: 0.4, largeText: 0.25 };
 
 /**
  * The foot of a screen: its buttons and the private-product notice, on one line where there is room.
@@ -22,15 +25,16 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
   const t = useT();
   const isWide = useIsWide();
   const { fontScale, height } = useWindowDimensions();
+  const maxHeight = height * FOOTER_SHARE[fontScale > 1 ? 'largeText' : 'usual'];
   const hasButtons = Boolean(mainAction || secondaryAction);
   const inLine = isWide && hasButtons;
   const button = isWide ? styles.wideButton : styles.button;
   return (
     <Box style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
-      {footer && fontScale > 1 ? (
-        <ScrollView style={{ maxHeight: height * FOOTER_SHARE }}>{footer}</ScrollView>
-      ) : (
-        footer
+      {footer && (
+        <ScrollView style={{ maxHeight }} keyboardShouldPersistTaps="handled" persistentScrollbar>
+          {footer}
+        </ScrollView>
       )}
       <Box style={inLine && styles.line}>
         {hasButtons && (

@@ -68,7 +68,7 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
                 variant="bodySmall"
                 numberOfLines={1}
                 {...limitedGrowth}
-                style={styles.subtitle}
+                style={[styles.subtitle, inBrowser && styles.asksNoRoom]}
               >
                 {subtitle}
               </Text>
@@ -96,9 +96,10 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, paddingVertical: space.xs, paddingRight: space.xs },
   // A browser that enlarges text alone does not say so, but it can measure the longest word.
   wholeWords: { minWidth: 'auto', maxWidth: '100%' },
+  // Keeps the subtitle out of that measure. A phone would lay its text out in no width at all.
+  asksNoRoom: { width: 0, minWidth: '100%' },
   // The title takes the focus only to mark where the screen starts.
   title: { lineHeight: 25, outlineWidth: 0, outlineStyle: 'solid' },
   longTitle: { fontSize: 17, lineHeight: 21 },
-  // It is cut short rather than ask for room.
-  subtitle: { width: 0, minWidth: '100%', color: mastheadTheme.colors.onSurfaceVariant },
+  subtitle: { color: mastheadTheme.colors.onSurfaceVariant },
 });

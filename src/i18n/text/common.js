@@ -153,7 +153,7 @@ export const fr = {
   crashedHint:
     'Votre travail enregistré est conservé. Réessayez, et prévenez votre administrateur si cela persiste.',
   discard: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner la saisie ?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
     keep: 'Continuer la saisie',

@@ -13,7 +13,7 @@ import { DetailRow, Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { StatusChip, TaskStatusChip } from '../../components/StatusChip';
 import { TaskMarks } from '../../components/TaskSummary';
-import { space, useAppTheme } from '../../components/theme/theme';
+import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme';
 import { Words } from '../../components/Words';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
@@ -64,7 +64,7 @@ function PlainTaskFacts({ task }) {
         {task.debtorName === null ? (
           <Restricted />
         ) : (
-          <Words variant="headlineSmall" selectable>
+          <Words variant="headlineSmall" selectable {...limitedGrowth}>
             {task.debtorName}
           </Words>
         )}
