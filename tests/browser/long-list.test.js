@@ -64,3 +64,14 @@ test('by keyboard, New case comes before the rows, and a row found by a search o
   await page.getByTestId('case-row').press('Enter');
   await page.getByRole('heading', { name: '2027/0101' }).waitFor();
 });
+
+test('lists that were drawn ahead and never opened lose their names with the right to see them', async () => {
+  const office = await startOffice();
+  const { debtorName } = await office.newTask();
+  const page = await openApp(office, 'agent');
+  await page.getByTestId('case-row').filter({ hasText: debtorName }).waitFor({ state: 'attached' });
+
+  const { roleId } = await office.as('agent').ok.get('/me');
+  await office.as('admin').ok.patch(`/roles/${roleId}`, { permissions: [] });
+  await page.getByText(debtorName).first().waitFor({ state: 'detached' });
+});
