@@ -37,12 +37,11 @@ const readTaskPastMany = prepare(
 /**
  * Someone who sees only their own cases starts from those, unless they are many and a filter has
  * an index to offer.
- * @type {(db: Db, page: Omit<Page, 'fromHolder'>) => Promise<boolean>}
+ * @type {(db: Db, page: Pick<Page, 'councilId' | 'holderId'>, unfiltered: boolean) => Promise<boolean>}
  */
-async function startsFromHolder(db, page) {
-  const { councilId, holderId } = page;
+async function startsFromHolder(db, { councilId, holderId }, unfiltered) {
   if (!holderId) return false;
-  if (filtersOf(page).length === 0) return true;
+  if (unfiltered) return true;
   return (await readTaskPastMany(db, { councilId, holderId })).length === 0;
 }
 
@@ -98,7 +97,7 @@ export async function listCases(database, actor, filter) {
     needsTasks: !!page.holderId,
     allBefore: unfiltered && !page.holderId ? beforeTime : undefined,
   });
-  const fromHolder = !search.keys && (await startsFromHolder(database.db, page));
+  const fromHolder = !search.keys && (await startsFromHolder(database.db, page, unfiltered));
   const values = { ...page, ...search, fromHolder };
   const rows =
     (await readFromLatest(database, values, firstPeriod)) ?? (await readPage(database.db, values));

@@ -54,15 +54,16 @@ function sureHits([{ hits }, ...others], sampleSize) {
 
 /**
  * The latest periods before a time that hold at least this share of all cases, if they are not most.
- * @type {(sample: Sample, before: number, wanted: number) => Periods}
+ * @type {(sample: Sample, before: number, wanted: number) => Periods | undefined}
  */
 function latestPeriods({ periods }, before, wanted) {
-  const earlier = periods.filter((period) => period < periodAt(before));
+  const lastPeriod = periodAt(before);
+  const earlier = periods.filter((period) => period < lastPeriod);
   const firstPeriod = earlier[Math.floor(wanted * periods.length)];
-  const share =
-    periods.filter((period) => period >= firstPeriod && period <= periodAt(before)).length /
-    periods.length;
-  return firstPeriod !== undefined && share < 0.6 ? { firstPeriod, share } : ALL_PERIODS;
+  if (firstPeriod === undefined) return undefined;
+  const within = periods.filter((period) => period >= firstPeriod && period <= lastPeriod);
+  const share = within.length / periods.length;
+  return share < 0.6 ? { firstPeriod, share } : undefined;
 }
 
 /**
@@ -119,7 +120,8 @@ export async function planSearch(database, actor, { q, limit }, list) {
   search.words = found.map(({ word }) => word);
   const rowsPerPage = (limit * texts.length) / sureHits(found, texts.length);
   const wanted = (PAGES_IN_PERIODS * rowsPerPage) / sample.cases;
-  const ranges = [ALL_PERIODS, allBefore ? latestPeriods(sample, allBefore, wanted) : ALL_PERIODS];
+  const latest = allBefore && latestPeriods(sample, allBefore, wanted);
+  const ranges = latest ? [ALL_PERIODS, latest] : [ALL_PERIODS];
   const [{ words, cost, firstPeriod }] = sortBy(
     ranges.map((range) => ({ ...range, ...weighLookUp(found, casesPerHit, range.share) })),
     'cost',

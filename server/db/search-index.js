@@ -47,6 +47,14 @@ const SQLITE_KEYS = `(
 const SQLITE_ALL_KEYS = `${SQLITE_KEYS} || ' ' || substr(new."councilId", -4) || 't'
   || (new."createdAt" / ${PERIOD})`;
 
+/** @param {string} keys */
+const sqliteTriggers = (keys) => [
+  `create trigger case_search_insert after insert on cases begin
+        insert into case_search (rowid, keys) values (new.seq, ${keys}); end`,
+  `create trigger case_search_update after update of "searchAll", "searchRestricted" on cases
+        begin update case_search set keys = ${keys} where rowid = new.seq; end`,
+];
+
 const POSTGRES_ALL_KEYS = `(case_search_keys("councilId", "searchAll", "searchRestricted")
   || array_to_tsvector(array[right("councilId"::text, 4) || 't' || ("createdAt" / ${PERIOD})::text]))`;
 
@@ -56,20 +64,14 @@ export const searchIndex = {
     statements: [
       `create virtual table case_search using fts5 (
         keys, content = '', contentless_delete = 1, detail = none, tokenize = ascii)`,
-      `create trigger case_search_insert after insert on cases begin
-        insert into case_search (rowid, keys) values (new.seq, ${SQLITE_KEYS}); end`,
-      `create trigger case_search_update after update of "searchAll", "searchRestricted" on cases
-        begin update case_search set keys = ${SQLITE_KEYS} where rowid = new.seq; end`,
+      ...sqliteTriggers(SQLITE_KEYS),
     ],
     addPeriods: [
       `drop trigger case_search_insert`,
       `drop trigger case_search_update`,
       `insert into case_search (case_search) values ('delete-all')`,
       `insert into case_search (rowid, keys) select seq, ${SQLITE_ALL_KEYS} from cases as new`,
-      `create trigger case_search_insert after insert on cases begin
-        insert into case_search (rowid, keys) values (new.seq, ${SQLITE_ALL_KEYS}); end`,
-      `create trigger case_search_update after update of "searchAll", "searchRestricted" on cases
-        begin update case_search set keys = ${SQLITE_ALL_KEYS} where rowid = new.seq; end`,
+      ...sqliteTriggers(SQLITE_ALL_KEYS),
     ],
     syntax: { prefix: '*', and: ' AND ', or: ' OR ' },
     candidates: (query) => sql`(select cases.* from case_search cross join cases

@@ -3,10 +3,9 @@
 /** @import { StoredTaskDetail } from './read.js' */
 import { prepareLock } from '../db/dialect.js';
 import { inCouncil } from '../db/in-council.js';
-import { prepare } from '../db/prepare.js';
 import { found } from '../http/refusal.js';
 import { presentEvents, selectEventsOfTask } from './events.js';
-import { presentTask, selectTasks } from './read.js';
+import { presentTask, selectTask } from './read.js';
 
 /** @param {Db} db @param {string} councilId @param {string[]} taskIds */
 const casesOfTasks = (db, councilId, taskIds) =>
@@ -27,11 +26,6 @@ export const lockTasks = ({ context, db, actor }, ids) =>
 const lockCaseOfTask = prepareLock(
   /** @param {Db} db @param {{ councilId: string, id: string }} values */
   (db, { councilId, id }) => casesOfTasks(db, councilId, [id]),
-);
-
-const selectTask = prepare(
-  /** @param {Db} db @param {{ councilId: string, id: string }} values */
-  (db, { councilId, id }) => selectTasks(db, councilId).where('t.id', '=', id),
 );
 
 /**

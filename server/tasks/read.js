@@ -79,7 +79,7 @@ export function presentTask(row, actor) {
   };
 }
 
-const selectTask = prepare(
+export const selectTask = prepare(
   /** @param {Db} db @param {{ councilId: string, id: string }} values */
   (db, { councilId, id }) => selectTasks(db, councilId).where('t.id', '=', id),
 );
