@@ -3,7 +3,7 @@
 /** @import { Empty } from './States' */
 /** @import { Selection } from './useSelection' */
 import { useDeferredValue } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useT } from '../i18n/translate';
 import { ListRow } from './ListRow';
@@ -13,6 +13,10 @@ import { space } from './theme/theme';
 import { useIsWide } from './theme/useIsWide';
 import { useRecycledKeys } from './useRecycledKeys';
 import { useRefresh } from './useRefresh';
+
+// Without a deadline, react-native-web draws further rows only in the browser's idle time. Chromium
+// grants none after a turn of the wheel that moves nothing, and the list would seem to end there.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 /**
  * In a browser the rows of a covered screen measure nothing, and the list would go on drawing

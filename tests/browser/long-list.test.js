@@ -3,37 +3,52 @@ import { test } from 'node:test';
 import { DAY, toIso } from '../../domain/time.js';
 import { openApp, press, see, startOffice } from '../support/browser.js';
 
-const TASKS = 120;
-
-test('a long list keeps its place under a task and under another tab, and scrolls to its end', async () => {
-  const office = await startOffice();
+/** The agent's new tasks, in the order of their list. */
+async function assignTasks(office, count) {
   const caseIds = [];
-  for (let made = 0; made < TASKS; made += 1) caseIds.push((await office.newCase()).id);
+  for (let made = 0; made < count; made += 1) caseIds.push((await office.newCase()).id);
   const terms = { type: 'service', dueAt: toIso(Date.now() + DAY) };
   const assigneeIds = [office.people.agent.id];
   await office.as('manager').ok.post('/tasks/bulk', { ...terms, assigneeIds, caseIds });
-  const { items } = await office.as('agent').ok.get(`/tasks?limit=${TASKS}`);
+  return (await office.as('agent').ok.get(`/tasks?limit=${count}`)).items;
+}
 
-  const page = await openApp(office, 'agent', { path: '/tasks' });
-  const rowOf = (task) => page.getByTestId('task-row').filter({ hasText: task.caseReference });
-  async function scrollTo(task) {
-    await page.getByTestId('paged-list').filter({ visible: true }).hover();
-    for (let turn = 0; turn < 10 * TASKS && (await rowOf(task).count()) === 0; turn += 1) {
-      await page.mouse.wheel(0, 300);
-      await page.waitForTimeout(50);
-    }
-    await rowOf(task).hover();
+const rowOf = (page, task) => page.getByTestId('task-row').filter({ hasText: task.caseReference });
+
+async function scrollTo(page, task) {
+  await page.getByTestId('paged-list').filter({ visible: true }).hover();
+  for (let turn = 0; turn < 300 && (await rowOf(page, task).count()) === 0; turn += 1) {
+    await page.mouse.wheel(0, 300);
+    await page.waitForTimeout(50);
   }
+  await rowOf(page, task).hover();
+}
+
+test('a list draws more rows although the browser grants it no idle time', async () => {
+  const office = await startOffice();
+  const items = await assignTasks(office, 30);
+  const page = await openApp(office, 'agent', { path: '/tasks' });
+  await page.addInitScript(() => Object.assign(window, { requestIdleCallback: () => 1 }));
+  await page.reload();
+
+  await scrollTo(page, items.at(-1));
+  assert.ok(await rowOf(page, items.at(-1)).isVisible());
+});
+
+test('a long list keeps its place under a task and under another tab, and scrolls to its end', async () => {
+  const office = await startOffice();
+  const items = await assignTasks(office, 120);
+  const page = await openApp(office, 'agent', { path: '/tasks' });
   async function placeOf(task) {
     await page.waitForTimeout(1000);
-    return Math.round((await rowOf(task).boundingBox()).y);
+    return Math.round((await rowOf(page, task).boundingBox()).y);
   }
 
   const middle = items[60];
-  await scrollTo(middle);
+  await scrollTo(page, middle);
   const place = await placeOf(middle);
 
-  await rowOf(middle).click();
+  await rowOf(page, middle).click();
   await see(page, 'Start');
   await page.waitForTimeout(1000);
   await press(page, 'Back');
@@ -44,7 +59,7 @@ test('a long list keeps its place under a task and under another tab, and scroll
   await page.getByTestId('tab-Tasks').click();
   assert.equal(await placeOf(middle), place);
 
-  await scrollTo(items.at(-1));
+  await scrollTo(page, items.at(-1));
 });
 
 test('by keyboard, New case comes before the rows, and a row found by a search opens its own case', async () => {
