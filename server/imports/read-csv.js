@@ -42,10 +42,18 @@ function separatorOf(text) {
 /**
  * Excel writes formatted empty rows as bare separators, a million of them at times. The library
  * passes over an empty line at once, but builds an Error for each row of another width.
- * @type {(text: string, separator: string) => string}
+ * @param {string} text
+ * @param {string} separator
  */
-const withoutBareSeparators = (text, separator) =>
-  text.replace(new RegExp(`^[${separator} \\t]+$`, 'gm'), '').trimEnd();
+function withoutBareSeparators(text, separator) {
+  let inCell = false;
+  let read = 0;
+  return text.replace(new RegExp(`^[${separator} \\t\\r\\n]+$`, 'gm'), (lines, start) => {
+    for (; read < start; read += 1) if (text[read] === '"') inCell = !inCell;
+    if (inCell) return lines;
+    return start + lines.length === text.length ? '' : lines.replace(/[^\r\n]+/g, '');
+  });
+}
 
 /**
  * Lines are numbered as a spreadsheet shows them: a line break inside a cell does not count.
@@ -59,7 +67,7 @@ export function readCsv(bytes) {
   const rows = [];
   let records = 0;
   try {
-    parse(withoutBareSeparators(text, separator), {
+    parse(withoutBareSeparators(text, separator).trimEnd(), {
       delimiter: separator,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,

@@ -154,6 +154,12 @@ test('bare separators are empty lines, but rows of quoted blanks count towards t
   assert.equal((await open(around('"";" "\r\n'))).problem?.code, 'import_too_many_rows');
 });
 
+test('a line of bare separators inside a cell is part of that cell', async () => {
+  const lines = [HEADINGS.join(';'), 'A-1;TJ;"Société ""Le Cœur""\n;\nSARL";Zoé;8 rue Haute;5'];
+  const { rows } = await open(lines.join('\n'));
+  assert.equal(rows[0].case.creditorName, 'Société "Le Cœur" ; SARL');
+});
+
 test('what would be misread is refused with its cause', async () => {
   const lines = [
     HEADINGS.join(),
