@@ -3,11 +3,15 @@ import sortBy from 'lodash/sortBy.js';
 import { inspect } from './installed-office.js';
 import { owm, ROOT } from './program.js';
 
-/** A backup of a small made-up office, as the first release wrote it. */
-export const SAMPLE = `${ROOT}tests/ops/samples/release-1.0.0`;
+export const RELEASES = ['1.0.0', '1.1.0'];
 
-export async function restoreSample(env) {
-  await owm(['restore', SAMPLE], env);
+/** A backup of a small made-up office, as a release wrote it. */
+const sampleOf = (release) => `${ROOT}tests/ops/samples/release-${release}`;
+
+export const SAMPLE = sampleOf(RELEASES[0]);
+
+export async function restoreSample(env, release = RELEASES[0]) {
+  await owm(['restore', sampleOf(release)], env);
   return env;
 }
 
