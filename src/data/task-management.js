@@ -3,7 +3,6 @@
 /** @import { TaskDetail } from '../../domain/task-schemas.js' */
 /** @import { Options } from './api' */
 import { api } from './api';
-import { invalidate } from './queries';
 import { rememberRecord } from './records';
 import { useWrite } from './write';
 
@@ -49,6 +48,6 @@ export function useReassignTasks() {
     /** @param {Input<typeof inputs.bulkReassignInput>} input */
     (input, options) => api.post('/tasks/reassign', input, options),
     // The answer holds no task. Until they are read again, a next step would name an old version.
-    { invalidates: [['cases'], ['people']], onSuccess: () => invalidate([['tasks']]) },
+    { invalidates, awaitsRefetch: true },
   );
 }

@@ -17,9 +17,10 @@ const DOUBLE_TAP_MS = 700;
  * @param {(input: Input, options: {key: string}) => Promise<Output>} send
  * @param {object} [options]
  * @param {QueryKey[]} [options.invalidates] refetched after success, and after a conflict
+ * @param {boolean} [options.awaitsRefetch] succeeds only once those on screen have been read again
  * @param {(output: Output, input: Input) => unknown} [options.onSuccess]
  */
-export function useWrite(send, { invalidates = [], onSuccess } = {}) {
+export function useWrite(send, { invalidates = [], awaitsRefetch, onSuccess } = {}) {
   /** @typedef {{input: Input, key: string, until: number, answer?: Promise<Output>}} Submission */
   const latest = useRef(/** @type {Submission | null} */ (null));
 
@@ -28,7 +29,8 @@ export function useWrite(send, { invalidates = [], onSuccess } = {}) {
     try {
       const output = await send(submission.input, { key: submission.key });
       submission.until = Date.now() + DOUBLE_TAP_MS;
-      invalidate(invalidates);
+      const refetch = invalidate(invalidates);
+      if (awaitsRefetch) await refetch;
       await onSuccess?.(output, submission.input);
       return output;
     } catch (error) {

@@ -59,6 +59,24 @@ test('Acceptance check 11: the second of two people to save is told, and the tas
   await see(manager, 'A dog in the yard.');
 });
 
+test('a reassignment that meets a conflict reloads the list by itself', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  const page = await openApp(office, 'manager', { path: '/tasks' });
+  // A live hint or a fresh offline copy would bring the change too, and neither can be counted on.
+  await page.routeWebSocket('**/api/live', () => {});
+  await page.route('**/api/offline/**', (route) => route.fulfill({ status: 500 }));
+  await Promise.all([page.waitForResponse(/\/api\/tasks\?/), page.reload()]);
+  await press(page, 'Select tasks to reassign');
+  await press(page, /^Service · /, 'checkbox');
+  await press(page, 'Reassign');
+  await press(page, /Bruno Fictif/, 'radio');
+  await office.advance(task, ['in_progress']);
+  await press(page, 'Reassign');
+  await see(page, 'Changed by someone else.');
+  await see(page, 'In progress');
+});
+
 test('filters stand in the address, and outlast a reload and a look at another tab', async () => {
   const office = await startOffice();
   await office.newTask();
