@@ -58,7 +58,9 @@ async function officeWithEverything() {
 function clippedTexts() {
   const scrollsSideways = (node) =>
     node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
+  const holdsText = ({ childNodes }) => [...childNodes].some((node) => node instanceof Text);
+  return [...document.querySelectorAll('#root *, [aria-modal] *')]
+    .filter(holdsText)
     .filter((text) => !text.closest('[aria-hidden=true]') && !scrollsSideways(text))
     .filter((text) => text.getBoundingClientRect().right > window.innerWidth + 1)
     .map((text) => text.textContent);
