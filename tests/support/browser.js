@@ -88,14 +88,22 @@ export const press = (page, name, role = 'button') =>
 /** Saves screenshots/NAME.png, for people to look at. */
 export const screenshot = (page, name) => page.screenshot({ path: `screenshots/${name}.png` });
 
+/** Runs in the page. `waitForFunction` would take an async function's first answer, even false. */
+async function untilStill() {
+  const deadline = performance.now() + 15_000;
+  for (let before; before !== document.body.innerHTML;) {
+    if (performance.now() > deadline) throw new Error('The page never stopped changing.');
+    before = document.body.innerHTML;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    // An animation moves only in a frame, which a busy machine can take longer to draw.
+    await new Promise(requestAnimationFrame);
+  }
+}
+
 /** Fails on any breach of WCAG 2.2 AA that axe-core can find in the page as it stands. */
 export async function assertAccessible(page) {
   // Paper fades things in from JavaScript, and a half-faded text has no contrast.
-  await page.waitForFunction(async () => {
-    const before = document.body.innerHTML;
-    await new Promise((resolve) => setTimeout(resolve, 100));
-    return document.body.innerHTML === before;
-  });
+  await page.evaluate(untilStill);
   await page.evaluate(axe.source);
   const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
   // This experimental rule takes an avatar's initials for a label.
