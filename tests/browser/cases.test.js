@@ -87,8 +87,9 @@ test('At a desk, an address is verified with Tab, Enter and Enter', async (conte
   await office.newCase({ address: { text: '12 rue des', unverifiedReason: 'Import' } });
   const page = await openApp(office, 'secretary', { path: '/verify-addresses', viewport: DESK });
   await see(page, HOUSE);
+  const searched = page.waitForResponse(/autocomplete.*lilas/);
   for (const key of ['End', ...' lilas', 'Enter']) await page.keyboard.press(key);
-  await page.waitForResponse(/autocomplete.*lilas/);
+  await searched;
   await see(page, HOUSE);
   for (const key of ['Tab', 'Enter']) await page.keyboard.press(key);
   await see(page, 'Verified');

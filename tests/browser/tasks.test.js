@@ -84,10 +84,13 @@ test('filters stand in the address, and outlast a reload and a look at another t
   const page = await openApp(office, 'manager', { path: '/tasks', viewport: DESK });
   await press(page, 'Type');
   await press(page, 'Seizure', 'radio');
-  await page.getByRole('searchbox').pressSequentially('helene ');
-  await page.waitForResponse(/q=helene/);
-  await page.getByRole('searchbox').pressSequentially('lefevre');
-  await page.waitForResponse(/q=helene(%20|\+)lefevre/);
+  const search = (typed, asked) =>
+    Promise.all([
+      page.waitForResponse(asked),
+      page.getByRole('searchbox').pressSequentially(typed),
+    ]);
+  await search('helene ', /q=helene/);
+  await search('lefevre', /q=helene(%20|\+)lefevre/);
   await page.reload();
   await press(page, 'Home', 'tab');
   await press(page, 'Tasks', 'tab');
