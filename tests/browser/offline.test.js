@@ -119,7 +119,9 @@ test('Home needs two requests and Tasks one more; the offline copy comes behind 
 
   await page.reload();
   assert.deepEqual(await screensAsked(), ['/api/notifications', '/api/tasks']);
-  const listed = page.context().waitForEvent('requestfinished');
+  const listed = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/api/tasks'),
+  );
   await page.getByTestId('tab-Tasks').click();
   await listed;
   await page.getByTestId('task-row').waitFor();
@@ -138,4 +140,18 @@ test('offline, Send now says why nothing went, and only screens with a saved cop
   await press(page, 'Offline · 1 change waiting');
   await press(page, 'Send now');
   await see(page, 'Connection needed.');
+});
+
+test('an offline sign-out leaves no token and no name in the browser, and ends the sign-in later', async () => {
+  const { office, page, context } = await atTheDoor();
+  await press(page, 'Back');
+  await context.setOffline(true);
+  await press(page, 'Profile');
+  await press(page, 'Sign out');
+  await page.getByLabel('Work e-mail').waitFor();
+  const left = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  assert.ok(!left.includes(office.people.agent.token) && !left.includes('Lefèvre'), left);
+
+  await Promise.all([page.waitForResponse('**/auth/sign-out'), context.setOffline(false)]);
+  assert.equal((await office.as('agent').get('/me')).status, 401);
 });
