@@ -6,9 +6,9 @@ import { useAppTheme } from '../theme/theme';
 
 /**
  * The whole row or column of a bar, which lies over the drawing and opens the bar's lines.
- * @param {{ bar: Bar, style: StyleProp<ViewStyle>, children: ReactNode }} props
+ * @param {{ bar: Bar, style: StyleProp<ViewStyle>, children: ReactNode }} props And those of useArrowKeys.
  */
-export function BarButton({ bar, style, children }) {
+export function BarButton({ bar, style, children, ...keys }) {
   const { colors } = useAppTheme();
   return (
     <Pressable
@@ -19,6 +19,7 @@ export function BarButton({ bar, style, children }) {
         style,
         pressed && { backgroundColor: colors.secondaryContainer, opacity: 0.6 },
       ]}
+      {...keys}
     >
       {children}
     </Pressable>

@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n/format';
 import { Muted } from '../Muted';
 import { pictureOnly } from '../pictureOnly';
 import { space, useAppTheme } from '../theme/theme';
+import { useArrowKeys } from '../useArrowKeys';
 import { BarButton } from './BarButton';
 import { LazyBars } from './LazyBars';
 import { HEADROOM, scaleFor, shortNumber } from './scale';
@@ -22,13 +23,14 @@ const NARROW_SLOT = 40;
 /**
  * Upright bars beside a fixed axis. Those that do not fit scroll sideways, from the last, and each whole column is a
  * button, so an empty one can be opened too.
- * @param {{ bars: Column[], testID?: string }} props
+ * @param {{ bars: Column[], label: string, testID?: string }} props
  */
-export function ColumnChart({ bars, testID }) {
+export function ColumnChart({ bars, label, testID }) {
   const format = useFormat();
   const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const arrowKeys = useArrowKeys(bars.length, bars.length - 1);
   const values = bars.map(({ value }) => value);
   const scale = scaleFor(values);
   const stepHeight = PLOT_HEIGHT / (scale.above + scale.below);
@@ -39,6 +41,8 @@ export function ColumnChart({ bars, testID }) {
 
   return (
     <View
+      role="toolbar"
+      aria-label={label}
       testID={testID}
       style={styles.row}
       onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
@@ -81,8 +85,13 @@ export function ColumnChart({ bars, testID }) {
             stepHeight={stepHeight}
           />
         </View>
-        {bars.map((bar) => (
-          <BarButton key={bar.key} bar={bar} style={[styles.column, { width: slot }]}>
+        {bars.map((bar, index) => (
+          <BarButton
+            key={bar.key}
+            bar={bar}
+            style={[styles.column, { width: slot }]}
+            {...arrowKeys(index)}
+          >
             <Muted variant="bodySmall" numberOfLines={1} style={styles.label}>
               {slot < NARROW_SLOT ? (bar.narrowLabel ?? bar.label) : bar.label}
             </Muted>

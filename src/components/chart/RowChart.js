@@ -5,6 +5,7 @@ import { useT } from '../../i18n/translate';
 import { ActionButton } from '../ActionButton';
 import { pictureOnly } from '../pictureOnly';
 import { space } from '../theme/theme';
+import { useArrowKeys } from '../useArrowKeys';
 import { BarButton } from './BarButton';
 import { LazyBars } from './LazyBars';
 import { HEADROOM, scaleFor } from './scale';
@@ -24,15 +25,16 @@ const BAR_WIDTH = 10;
 
 /**
  * Bars that lie under their names, which keeps fifty long names readable on a phone.
- * @param {{ bars: Bar[], testID?: string }} props
+ * @param {{ bars: Bar[], label: string, testID?: string }} props
  */
-export function RowChart({ bars, testID }) {
+export function RowChart({ bars, label, testID }) {
   const t = useT();
   const [width, setWidth] = useState(0);
   // The drawing spaces its bars evenly, so every row is as tall as the one with the longest name.
   const [captionHeights, setCaptionHeights] = useState(/** @type {Record<string, number>} */ ({}));
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? bars : bars.slice(0, FIRST_SHOWN);
+  const arrowKeys = useArrowKeys(shown.length);
   const scale = scaleFor(bars.map(({ value }) => value));
   const barTop =
     space.sm + Math.ceil(Math.max(...shown.map(({ key }) => captionHeights[key] ?? 0))) + space.xs;
@@ -53,7 +55,7 @@ export function RowChart({ bars, testID }) {
       style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View>
+      <View role="toolbar" aria-label={label} aria-orientation="vertical">
         {width > 0 && (
           <View {...pictureOnly} style={[styles.drawing, drawing]}>
             <LazyBars
@@ -65,8 +67,13 @@ export function RowChart({ bars, testID }) {
             />
           </View>
         )}
-        {shown.map((bar) => (
-          <BarButton key={bar.key} bar={bar} style={[styles.row, { height: slot }]}>
+        {shown.map((bar, index) => (
+          <BarButton
+            key={bar.key}
+            bar={bar}
+            style={[styles.row, { height: slot }]}
+            {...arrowKeys(index)}
+          >
             <View
               style={styles.caption}
               onLayout={({ nativeEvent: { layout } }) =>

@@ -33,6 +33,7 @@ export function Breakdown({ by, groups, measure, sum }) {
   /** @param {LinesParams} lines */
   const open = (lines) => () => navigation.navigate('FinanceLines', lines);
 
+  const title = t(`finance.by.${by}`);
   const rows = groups.map((group) => ({ ...group, onPress: open(group.lines) }));
   const Chart = by === 'month' ? ColumnChart : RowChart;
   const bars = groups.map(({ key, name, caption, totals, lines }) => ({
@@ -46,7 +47,7 @@ export function Breakdown({ by, groups, measure, sum }) {
 
   return (
     <Section
-      title={t(`finance.by.${by}`)}
+      title={title}
       action={{
         label: t(asTable ? 'finance.showChart' : 'finance.showTable'),
         icon: asTable ? mdiChartBar : mdiTable,
@@ -56,7 +57,7 @@ export function Breakdown({ by, groups, measure, sum }) {
       {asTable ? (
         <TotalsTable rows={rows} sum={sum} />
       ) : (
-        <Chart bars={bars} testID={`chart-by-${by}`} />
+        <Chart bars={bars} label={title} testID={`chart-by-${by}`} />
       )}
     </Section>
   );
