@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import moment from 'moment-timezone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, en, fr, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { Calendar, en, fr, registerTranslation } from 'react-native-paper-dates';
 import { useFormat } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
 import { useT } from '../i18n/translate';
@@ -32,7 +31,7 @@ function useMonthView({ min, max }) {
 }
 
 /**
- * Open while it is mounted, like the two pickers below. One tap picks the day.
+ * Open while it is mounted, like the picker below. One tap picks the day.
  * @param {{ title: string, day?: string, onPick: (day: string) => void, onDismiss: () => void } & DayLimits} props
  */
 export function DatePicker({ title, day, onPick, onDismiss, ...limits }) {
@@ -102,29 +101,6 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
         />
       </View>
     </AppDialog>
-  );
-}
-
-/** @param {{ time?: string, onPick: (time: string) => void, onDismiss: () => void }} props Times are `HH:mm`. */
-export function TimePicker({ time = '09:00', onPick, onDismiss }) {
-  const t = useT();
-  const [hours, minutes] = time.split(':').map(Number);
-  return (
-    <TimePickerModal
-      visible={useIsFocused()}
-      use24HourClock
-      locale={useLanguage()}
-      label={t('common.time')}
-      confirmLabel={t('common.apply')}
-      cancelLabel={t('common.cancel')}
-      hours={hours}
-      minutes={minutes}
-      onConfirm={(picked) => {
-        onPick(moment.utc(picked).format('HH:mm'));
-        onDismiss();
-      }}
-      onDismiss={onDismiss}
-    />
   );
 }
 

@@ -3,15 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { pressOnSpace } from './pressOnSpace';
 import { radius, space, touchTarget, useAppTheme } from './theme/theme';
+import { useArrowKeys } from './useArrowKeys';
+
+const MOST_IN_A_LINE = 4;
 
 /**
- * Two to four choices side by side. Unlike Paper's, they are read out as radio buttons and wrap.
+ * Choices side by side or, when there are many short ones, in a grid. Unlike Paper's, they are read
+ * out as radio buttons and wrap.
  * @template {string} Value
  * @param {{ label: string, options: Option<Value>[], value: Value | undefined, onChange: (value: Value) => unknown }} props
  */
 export function Segments({ label, options, value, onChange }) {
   const { colors } = useAppTheme();
   const chosen = { backgroundColor: colors.secondaryContainer, borderColor: colors.primary };
+  const isGrid = options.length > MOST_IN_A_LINE;
+  const size = isGrid ? styles.cell : options.length === 2 && styles.half;
+  const arrowKeys = useArrowKeys(
+    options.length,
+    options.findIndex((option) => option.value === value),
+  );
   return (
     <View
       role="radiogroup"
@@ -21,7 +31,7 @@ export function Segments({ label, options, value, onChange }) {
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
       ]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const checked = option.value === value;
         return (
           <TouchableRipple
@@ -30,7 +40,8 @@ export function Segments({ label, options, value, onChange }) {
             aria-checked={checked}
             borderless
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length === 2 && styles.half, checked && chosen]}
+            style={[styles.segment, size, checked && chosen]}
+            {...(isGrid && arrowKeys(index))}
             {...pressOnSpace(() => onChange(option.value))}
           >
             <Text
@@ -64,5 +75,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   half: { flexBasis: 0 },
+  // Six to a line, or as many as keep a thumb's size.
+  cell: { flexGrow: 0, flexBasis: '17%', minWidth: touchTarget },
   label: { textAlign: 'center' },
 });

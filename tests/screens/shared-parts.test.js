@@ -114,9 +114,10 @@ test("a time picked for a summer day is the council's summer time", async () => 
   }
   showOverList(Form);
   await press('Time, End of day');
+  fireEvent.press(screen.getByRole('radio', { name: '30' }));
   await press('Apply');
   await press('Save');
-  expect(onSave).toHaveBeenCalledWith('2027-07-01T07:00:00.000Z');
+  expect(onSave).toHaveBeenCalledWith('2027-07-01T07:30:00.000Z');
   expect(screen.getByLabelText('Due, 1 Jul 2027')).toBeOnTheScreen();
 });
 

@@ -9,8 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { dateAt, dueTime } from '../../../domain/time.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { DatePicker, TimePicker } from '../DatePickers';
+import { DatePicker } from '../DatePickers';
 import { space } from '../theme/theme';
+import { TimePicker } from '../TimePicker';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
