@@ -58,6 +58,41 @@ test('Acceptance check 8: an accountant exports a month, and the file has the sa
   await assertAccessible(page);
 });
 
+test('a chart is one Tab stop, and the arrow keys reach its other bars', async () => {
+  const { office } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: '/finance', viewport: DESK });
+  const focusAfter = async (...keys) => {
+    for (const key of keys) await page.keyboard.press(key);
+    return page.locator(':focus').getAttribute('aria-label');
+  };
+  await page.getByRole('button', { name: 'Table' }).first().focus();
+
+  assert.match(await focusAfter('Tab'), /Billed €1,200\.10$/);
+  assert.match(await focusAfter('ArrowLeft'), /Billed €0\.00$/);
+  assert.match(await focusAfter('Tab', 'Tab'), /Billed €1,120\.50$/);
+  assert.match(await focusAfter('ArrowDown'), /Billed €79\.60$/);
+});
+
+test('the reason for a reversal is kept when the phone is turned', async () => {
+  const { office, record } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: `/cases/${record.id}` });
+  await press(page, /^Reverse/);
+  const reason = page.getByRole('textbox', { name: 'Reason' });
+  await reason.fill('Entered twice.');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  // The ledger's column is redrawn together with the notice, which moves beside the button.
+  await page.waitForFunction(
+    (notice) => getComputedStyle(notice).textAlign !== 'center',
+    await page
+      .getByText(/^Private product/)
+      .last()
+      .elementHandle(),
+  );
+  assert.equal(await reason.inputValue(), 'Entered twice.');
+});
+
 test('a French reader gets semicolons and decimal commas, and can switch', async () => {
   const { office } = await officeWithLines();
   const page = await openApp(office, 'accountant', { path: '/export', language: 'fr' });

@@ -31,6 +31,8 @@ export function CaseDetailScreen({ route: { params } }) {
   const t = useT();
   const navigation = useNavigation();
   const isWide = useIsWide();
+  // Moving the ledger to the other column as the phone turns would close its dialog.
+  const [openedWide] = useState(isWide);
   const query = useCase(params.id);
   const status = query.data?.status;
   const canEdit = useCan('case.create') && status !== undefined && !archivedRefusal(status);
@@ -73,7 +75,7 @@ export function CaseDetailScreen({ route: { params } }) {
       action={!isAboutMoney && entry.action}
     />
   );
-  const showsMoneyFirst = isAboutMoney && !isWide;
+  const showsMoneyFirst = isAboutMoney && !openedWide;
   const column = [styles.stack, isWide && styles.half];
   return (
     <Screen
