@@ -9,6 +9,7 @@ import { useT } from '../i18n/translate';
 import { ActionButton } from './ActionButton';
 import { keepFocus } from './keepFocus';
 import { limitedGrowth, radius, space, useAppTheme, widths } from './theme/theme';
+import { useIsZoomed } from './theme/useIsZoomed';
 
 /**
  * @typedef {object} DialogProps
@@ -38,12 +39,15 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
   const t = useT();
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const isZoomed = useIsZoomed();
   // A push or a link can open another screen. The dialog then waits, with its typed text, for Back.
   const isOnTop = useIsFocused();
   const isOpen = visible && (isOnTop || content.overAnyScreen);
   useEffect(() => (isOpen ? keepFocus : undefined), [isOpen]);
   if (!isOpen) return null;
-  const padding = content.rows ? styles.rows : styles.content;
+  const margin = isZoomed ? space.xs : space.lg;
+  const sides = { paddingHorizontal: isZoomed ? space.md : space.xl };
+  const padding = content.rows ? !isZoomed && styles.rows : [styles.content, sides];
   return (
     <Modal
       transparent
@@ -61,7 +65,10 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.centre, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
+        style={[
+          styles.centre,
+          { marginHorizontal: margin, marginTop: top + margin, marginBottom: bottom + margin },
+        ]}
       >
         <Surface
           elevation={3}
@@ -70,14 +77,19 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
           accessibilityViewIsModal
           testID="dialog"
         >
-          <Text variant="headlineSmall" role="heading" {...limitedGrowth} style={styles.title}>
+          <Text
+            variant={isZoomed ? 'titleLarge' : 'headlineSmall'}
+            role="heading"
+            {...limitedGrowth}
+            style={[styles.title, sides]}
+          >
             {title}
           </Text>
-          {content.header && <View style={styles.header}>{content.header}</View>}
+          {content.header && <View style={[styles.header, sides]}>{content.header}</View>}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
             {content.children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View style={[styles.actions, sides]}>
             <ActionButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
             {action && <ActionButton mode="contained" {...action} />}
           </View>
@@ -98,20 +110,19 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: space.lg,
     pointerEvents: 'box-none',
   },
   dialog: { width: '100%', maxWidth: widths.dialog, flexShrink: 1, borderRadius: radius.dialog },
-  title: { padding: space.xl, paddingBottom: space.md },
-  header: { paddingHorizontal: space.xl, paddingBottom: space.sm },
-  content: { paddingHorizontal: space.xl, paddingBottom: space.xs, gap: space.lg },
+  title: { paddingTop: space.xl, paddingBottom: space.md },
+  header: { paddingBottom: space.sm },
+  content: { paddingBottom: space.xs, gap: space.lg },
   rows: { paddingHorizontal: space.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.sm,
-    padding: space.lg,
-    paddingRight: space.xl,
+    paddingVertical: space.lg,
+    paddingLeft: space.xs,
   },
 });

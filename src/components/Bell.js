@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useT } from '../i18n/translate';
 import { IconAction } from './ActionButton';
-import { space, useAppTheme } from './theme/theme';
+import { space, touchTarget, useAppTheme } from './theme/theme';
 
 const LARGEST_SHOWN = 99;
 
@@ -18,7 +18,11 @@ export function Bell({ unread, onPress }) {
       <IconAction icon={mdiBellOutline} label={label} onPress={onPress} />
       {unread > 0 && (
         <View aria-hidden style={[styles.badge, ground]}>
-          <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={{ color: colors.onError }}>
+          <Text
+            variant="labelSmall"
+            maxFontSizeMultiplier={1.3}
+            style={[styles.figure, { color: colors.onError }]}
+          >
             {unread > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : unread}
           </Text>
         </View>
@@ -30,13 +34,15 @@ export function Bell({ unread, onPress }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
+    // From the middle of the bell outwards, so that a larger figure never covers it.
     top: space.xs,
-    right: 2,
+    left: touchTarget / 2,
     minWidth: 20,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 3,
     borderWidth: 2,
     borderRadius: 12,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  figure: { lineHeight: 14, letterSpacing: 0 },
 });

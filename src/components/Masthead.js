@@ -2,7 +2,7 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { mdiArrowLeft } from '@mdi/js';
 import { useEffect } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/translate';
@@ -10,6 +10,7 @@ import { IconAction } from './ActionButton';
 import { Box } from './bare';
 import { keepFocus } from './keepFocus';
 import { limitedGrowth, mastheadTheme, space, useAppTheme } from './theme/theme';
+import { useRoomForWords } from './theme/useRoomForWords';
 
 // With less room than this a word would break, so the actions move to a line of their own.
 const titleRoom = 96;
@@ -29,8 +30,7 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
   const t = useT();
   const { colors } = useAppTheme();
   const { top, left, right } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const growth = Math.min(fontScale, limitedGrowth.maxFontSizeMultiplier);
+  const room = useRoomForWords(titleRoom);
   useEffect(() => keepFocus(), []);
   const band = {
     backgroundColor: colors.masthead,
@@ -45,13 +45,7 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
         <Box style={[column, styles.row, !onBack && styles.withoutBack]}>
           {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
           {leading}
-          <Box
-            style={[
-              styles.titles,
-              inBrowser && styles.wholeWords,
-              { flexBasis: titleRoom * growth },
-            ]}
-          >
+          <Box style={[styles.titles, room]}>
             <Text
               variant="titleLarge"
               role="heading"
@@ -92,11 +86,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   withoutBack: { paddingLeft: space.lg },
-  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
-  titles: { flexGrow: 1, paddingVertical: space.xs, paddingRight: space.xs },
-  // A browser that enlarges text alone does not say so, but it can measure the longest word.
-  wholeWords: { minWidth: 'auto', maxWidth: '100%' },
-  // Keeps the subtitle out of that measure. A phone would lay its text out in no width at all.
+  // Icons that overfill their line take the left margin, and stay in the window.
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginLeft: 'auto',
+    maxWidth: '100%',
+  },
+  titles: { paddingVertical: space.xs, paddingRight: space.xs },
+  // Keeps the subtitle out of the measure of the longest word. A phone would lay its text out in no width at all.
   asksNoRoom: { width: 0, minWidth: '100%' },
   // The title takes the focus only to mark where the screen starts.
   title: { lineHeight: 25, outlineWidth: 0, outlineStyle: 'solid' },

@@ -13,9 +13,17 @@ import { Box } from './bare';
 import { ScreenFoot } from './ScreenFoot';
 import { ScreenTop } from './ScreenTop';
 import { space, useAppTheme, widths } from './theme/theme';
+import { useIsZoomed } from './theme/useIsZoomed';
 import { useRefresh } from './useRefresh';
 
 const inBrowser = Platform.OS === 'web';
+
+/**
+ * In a low or zoomed window, the filters and buttons would leave a list no room for its rows.
+ * The screen then scrolls as a whole.
+ * @type {{ frame: object, body: object }}
+ */
+const roomForRows = { frame: { overflowX: 'hidden', overflowY: 'auto' }, body: { minHeight: 440 } };
 
 /**
  * The frame of every screen: masthead, page, main action and the private-product notice.
@@ -45,6 +53,7 @@ export function Screen({
 }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isZoomed = useIsZoomed();
   const refresh = useRefresh(props.onRefresh);
   const refreshNow = useLatestCallback(refresh.onRefresh);
   const column = wide ? styles.wide : styles.readable;
@@ -53,13 +62,14 @@ export function Screen({
   const pulls = props.onRefresh && !inBrowser;
   // Tab reaches the buttons of a list or a report before its rows, of which there may be no end.
   const buttonsFirst = inBrowser && (wide || !scroll);
+  const kept = inBrowser && !scroll ? roomForRows : null;
 
   const page = scroll ? (
     <ScrollView
       key="page"
       ref={scrollRef}
       style={sides}
-      contentContainerStyle={[column, styles.page]}
+      contentContainerStyle={[column, styles.page, isZoomed && styles.zoomed]}
       keyboardShouldPersistTaps="handled"
       // An iPhone's number pads have no key that closes them.
       keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
@@ -87,7 +97,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.background }]}
+      style={[styles.fill, kept?.frame, { backgroundColor: colors.background }]}
     >
       <ScreenTop
         title={props.title}
@@ -99,7 +109,7 @@ export function Screen({
         refreshing={refresh.refreshing}
         column={column}
       />
-      <Box style={[styles.fill, buttonsFirst && styles.upsideDown]}>
+      <Box style={[styles.fill, kept?.body, buttonsFirst && styles.upsideDown]}>
         {buttonsFirst ? [foot, page] : [page, foot]}
       </Box>
     </KeyboardAvoidingView>
@@ -112,4 +122,5 @@ const styles = StyleSheet.create({
   readable: { width: '100%', maxWidth: widths.readable, alignSelf: 'center' },
   wide: { width: '100%', maxWidth: widths.wide, alignSelf: 'center' },
   page: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  zoomed: { paddingHorizontal: space.xs },
 });

@@ -7,6 +7,7 @@ import { IconAction } from './ActionButton';
 import { HardwareBack } from './HardwareBack';
 import { Masthead } from './Masthead';
 import { ScreenChrome } from './ScreenChrome';
+import { useIsZoomed } from './theme/useIsZoomed';
 
 // Any narrower, Refresh gives way to the screen's own actions: the browser can still reload.
 const ROOM_FOR_EVERY_ICON = 360;
@@ -20,7 +21,7 @@ function PlainScreenTop({ actions, onBack, onRefresh, refreshing, ...masthead })
   const t = useT();
   const chrome = useContext(ScreenChrome);
   const { width } = useWindowDimensions();
-  const isCrowded = Boolean(actions) && width < ROOM_FOR_EVERY_ICON;
+  const isCrowded = useIsZoomed() || (Boolean(actions) && width < ROOM_FOR_EVERY_ICON);
   return (
     <>
       <Masthead onBack={onBack ?? chrome.onBack} {...masthead}>

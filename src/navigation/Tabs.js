@@ -1,7 +1,7 @@
 /** @import { Routes } from './routeTable' */
 import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
 import { createElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { ScreenChrome } from '../components/ScreenChrome';
 import { useAppTheme } from '../components/theme/theme';
@@ -12,6 +12,7 @@ import { DrawnAhead, useTabsDrawnAhead } from './DrawnAhead';
 import { ProfileButton } from './ProfileButton';
 import { NotificationBell } from './NotificationBell';
 import { SyncBanner } from './SyncBanner';
+import { TabLabel } from './TabLabel';
 import { TabRail } from './TabRail';
 
 const Tab = createMaterialBottomTabNavigator();
@@ -34,6 +35,8 @@ export function Tabs({ routes }) {
   const { colors } = useAppTheme();
   const isWide = useIsWide();
   const drawnAhead = useTabsDrawnAhead();
+  const tabWidth = useWindowDimensions().width / routes.length;
+  const labels = Object.fromEntries(routes.map(({ name, tab }) => [name, t(tab.label)]));
   return (
     <ScreenChrome value={isWide ? besideRail : aboveBar}>
       <View style={styles.row}>
@@ -42,9 +45,12 @@ export function Tabs({ routes }) {
           getLazy={(/** @type {{ route: { name: string } }} */ { route }) =>
             !drawnAhead.includes(route.name)
           }
+          renderLabel={(
+            /** @type {{ route: { name: string }, color: string }} */ { route, color },
+          ) => <TabLabel label={labels[route.name]} color={color} width={tabWidth} />}
           activeColor={colors.onSurface}
           inactiveColor={colors.onSurfaceVariant}
-          activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer }}
+          activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer, maxWidth: tabWidth }}
           barStyle={isWide ? styles.hidden : { backgroundColor: colors.surface }}
         >
           {routes.map(({ name, screen, tab }) => (
@@ -52,8 +58,8 @@ export function Tabs({ routes }) {
               key={name}
               name={name}
               options={{
-                title: t(tab.label),
-                tabBarAccessibilityLabel: t(tab.label),
+                title: labels[name],
+                tabBarAccessibilityLabel: labels[name],
                 tabBarTestID: `tab-${name}`,
                 tabBarIcon: (
                   /** @type {{ focused: boolean, color: string }} */ { focused, color },

@@ -25,12 +25,14 @@ export const CommonActions = {
  * The tab's own `onPress` navigates, so the link needs no action.
  * @param {Omit<TextProps, 'onPress'> & { to: string, children: ReactNode }} props
  */
-export function Link({ to, accessibilityState, ...props }) {
+export function Link({ to, accessibilityState, style, ...props }) {
   return (
     <NavigationLink
       href={to}
       action={{ type: 'NOOP' }}
       {...props}
+      // Shares the bar evenly, however narrow it is.
+      style={[style, { minWidth: 0 }]}
       role="tab"
       aria-selected={accessibilityState?.selected}
     />

@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
+import { useIsZoomed } from '../../components/theme/useIsZoomed';
 import { useRoles } from '../../data/roles';
 import { useUsers } from '../../data/users';
 import { useT } from '../../i18n/translate';
@@ -21,9 +22,10 @@ import { useT } from '../../i18n/translate';
 /** @param {{ user: User }} props */
 function UserLine({ user }) {
   const isWide = useIsWide();
+  const isZoomed = useIsZoomed();
   return (
     <View style={styles.line}>
-      <Avatar name={user.fullName} />
+      {!isZoomed && <Avatar name={user.fullName} />}
       <View style={styles.fill}>
         <Text variant="titleMedium">{user.fullName}</Text>
         <Muted>{user.title}</Muted>
