@@ -13,12 +13,16 @@ export function regionChoices(language, now) {
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
   const currencyNames = new Intl.DisplayNames(language, { type: 'currency' });
   const countries = moment.tz.countries();
+  /** @param {string} code */
+  const countryName = (code) => countryNames.of(code) ?? code;
 
   /** @param {string} zone */
   function zoneChoice(zone) {
     const offset = `UTC${moment.tz(now, zone).format('Z')}`;
     const label = zone.replace(/.*\//, '').replaceAll('_', ' ');
-    return { value: zone, label, description: `${zone} · ${offset}` };
+    // The cities have English names only, so their countries let anyone find them.
+    const where = moment.tz.zone(zone)?.countries().map(countryName).join(', ');
+    return { value: zone, label, description: [where, zone, offset].filter(Boolean).join(' · ') };
   }
 
   const zones = new Set(['UTC', ...countries.flatMap((code) => moment.tz.zonesForCountry(code))]);
@@ -31,8 +35,6 @@ export function regionChoices(language, now) {
     timeZone: byLabel([...zones].map(zoneChoice)),
     // A name that carries years belongs to a currency that was withdrawn.
     currency: byLabel(currencies.filter(({ label }) => !/\d{4}/.test(label))),
-    country: byLabel(
-      countries.map((code) => ({ value: code, label: countryNames.of(code) ?? code })),
-    ),
+    country: byLabel(countries.map((code) => ({ value: code, label: countryName(code) }))),
   };
 }

@@ -48,6 +48,8 @@ test('every time zone, currency and country on offer is named, and is accepted',
     [label('country', 'MA'), label('currency', 'MAD'), label('timeZone', 'Europe/Paris')],
     ['Maroc', 'Dirham marocain', 'Paris'],
   );
+  const algiers = choices.timeZone.find(({ value }) => value === 'Africa/Algiers');
+  assert.equal(algiers.description, 'Algérie · Africa/Algiers · UTC+01:00');
   for (const [setting, options] of Object.entries(choices)) {
     for (const { value } of options) assert.equal(councilInput.shape[setting].parse(value), value);
   }
