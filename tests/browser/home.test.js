@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  appIsKept,
   assertAccessible,
   DESK,
   openApp,
@@ -33,7 +34,14 @@ test('the first load is under 1 MB, fonts included, even where only gzip is acce
   const office = await startOffice();
   const page = await openApp(office, 'agent');
   await see(page, 'No open tasks');
-  const loaded = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
+  await appIsKept(page);
+  // Keeping the files asks for each again, and the browser's cache answers.
+  const loaded = await page.evaluate(() =>
+    performance
+      .getEntries()
+      .filter(({ transferSize }) => transferSize > 0)
+      .map(({ name }) => name),
+  );
   const files = loaded.filter((url) => url.startsWith(office.url) && !url.includes('/api/'));
   const headers = { 'accept-encoding': 'gzip' };
   const answers = await Promise.all(files.map((url) => fetch(url, { method: 'HEAD', headers })));

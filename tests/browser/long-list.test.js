@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, toIso } from '../../domain/time.js';
-import { openApp, press, see, startOffice } from '../support/browser.js';
+import { isCached, openApp, press, see, startOffice } from '../support/browser.js';
 
 /** The agent's new tasks, in the order of their list. */
 async function assignTasks(office, count) {
@@ -82,8 +82,11 @@ test('by keyboard, New case comes before the rows, and a row found by a search o
 
 test('lists that were drawn ahead and never opened lose their names with the right to see them', async () => {
   const office = await startOffice();
-  const { debtorName } = await office.newTask();
+  const { debtorName, caseId } = await office.newTask();
   const page = await openApp(office, 'agent');
+  // They are drawn from the copy as it stands a second after the start.
+  await isCached(page, { id: caseId });
+  await page.reload();
   await page.getByTestId('case-row').filter({ hasText: debtorName }).waitFor({ state: 'attached' });
 
   const { roleId } = await office.as('agent').ok.get('/me');

@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, openApp, press, see, shown, startOffice } from '../support/browser.js';
+import {
+  appIsKept,
+  assertAccessible,
+  isCached,
+  openApp,
+  press,
+  see,
+  shown,
+  startOffice,
+} from '../support/browser.js';
 
 const onServer = (office, task) => office.as('manager').ok.get(`/tasks/${task.id}`);
-
-const isCached = (page, task) =>
-  page.waitForFunction(
-    (id) => Object.keys(localStorage).some((key) => key.endsWith(`/tasks/${id}`)),
-    task.id,
-  );
 
 async function block(page, note) {
   await press(page, 'Mark as blocked');
@@ -48,10 +51,7 @@ test('with the server gone, a reload opens the app and a task that was never ope
   const task = await office.newTask();
   const page = await openApp(office, 'agent');
   await isCached(page, task);
-  await page.evaluate(async () => {
-    await navigator.serviceWorker.ready;
-    while (!(await caches.match('/'))) await new Promise((resolve) => setTimeout(resolve, 50));
-  });
+  await appIsKept(page);
 
   office.app.server.close();
   office.app.server.closeAllConnections();

@@ -85,6 +85,17 @@ export const see = (page, text) => shown(page, text).first().waitFor();
 export const press = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 
+/** Waits until this task or case is in the offline copy, which is fetched in the background. */
+export const isCached = (page, { id }) =>
+  page.waitForFunction((end) => Object.keys(localStorage).some((key) => key.endsWith(end)), id);
+
+/** Waits until the app's own files are kept for opening it offline. */
+export const appIsKept = (page) =>
+  page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    while (!(await caches.match('/'))) await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+
 /** Saves screenshots/NAME.png, for people to look at. */
 export const screenshot = (page, name) => page.screenshot({ path: `screenshots/${name}.png` });
 
