@@ -26,7 +26,7 @@ function useViewpoint() {
 }
 
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
-function useLocalChanges() {
+export function useLocalChanges() {
   const { caches, outbox } = useWorkspace();
   const { records } = useStoreInBackground(caches.tasks.store);
   const { entries } = useStoreInBackground(outbox.store);

@@ -3,10 +3,11 @@
 import { mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { archivedRefusal, isCaseActive } from '../../../domain/case-rules.js';
 import { IconAction } from '../../components/ActionButton';
 import { AfterFirstPaint } from '../../components/AfterFirstPaint';
+import { Box } from '../../components/bare';
 import { Callout } from '../../components/Callout';
 import { Screen } from '../../components/Screen';
 import { QueryState } from '../../components/States';
@@ -87,25 +88,25 @@ export function CaseDetailScreen({ route: { params } }) {
     >
       <QueryState query={query}>
         {(record) => (
-          <View style={[styles.stack, isWide && styles.sideBySide]}>
-            <View style={column}>
+          <Box style={[styles.stack, isWide && styles.sideBySide]}>
+            <Box style={column}>
               {record.status === 'closed' && <Callout>{t('cases.status.closeEffect')}</Callout>}
               {record.status === 'archived' && <Callout>{t('cases.status.archiveEffect')}</Callout>}
               {record.shortened && <Callout>{t('cases.shortened')}</Callout>}
               <CaseFacts record={record} canEdit={canEdit} />
               {showsMoneyFirst && finance}
               <CaseTasks record={record} />
-            </View>
-            <View style={column}>
+            </Box>
+            <Box style={column}>
               <AfterFirstPaint>
                 <CaseAttachments caseId={record.id} canAdd={canEdit} />
                 {!showsMoneyFirst && finance}
                 <CaseHistory history={record.history} />
               </AfterFirstPaint>
-            </View>
+            </Box>
             {entry.dialog}
             {step && <StatusDialog record={record} step={step} onDismiss={() => setStep(null)} />}
-          </View>
+          </Box>
         )}
       </QueryState>
     </Screen>

@@ -1,16 +1,16 @@
 /** @import { Case } from '../../../domain/case-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { hasAddressToVerify } from '../../../domain/case-filter.js';
+import { Box } from '../../components/bare';
 import { Callout } from '../../components/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
-import { Muted } from '../../components/Muted';
 import { Restricted } from '../../components/Restricted';
 import { DetailRow, Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { CaseStatusChip } from '../../components/StatusChip';
 import { limitedGrowth } from '../../components/theme/theme';
+import { Words } from '../../components/Words';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
@@ -34,24 +34,26 @@ export function CaseFacts({ record, canEdit }) {
       )}
       <Section>
         <Row>
-          <View style={styles.heading}>
-            <Muted variant="bodySmall">{t('cases.field.debtorName')}</Muted>
+          <Box style={styles.heading}>
+            <Words muted variant="bodySmall">
+              {t('cases.field.debtorName')}
+            </Words>
             <CaseStatusChip status={record.status} />
-          </View>
+          </Box>
           {debtorName === null ? (
             <Restricted />
           ) : (
-            <Text variant="headlineSmall" selectable {...limitedGrowth}>
+            <Words variant="headlineSmall" selectable {...limitedGrowth}>
               {debtorName}
-            </Text>
+            </Words>
           )}
         </Row>
         <DetailRow label={t('cases.field.address')}>
-          <Text variant="bodyLarge" selectable>
+          <Words variant="bodyLarge" selectable>
             {address.text}
-          </Text>
+          </Words>
           <AddressChip address={address} />
-          {address.unverifiedReason && <Muted>{address.unverifiedReason}</Muted>}
+          {address.unverifiedReason && <Words muted>{address.unverifiedReason}</Words>}
         </DetailRow>
         <DetailRow label={t('cases.field.creditorName')}>
           {record.creditorName ?? <Restricted />}

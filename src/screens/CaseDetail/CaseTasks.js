@@ -1,26 +1,24 @@
 /** @import { CaseDetail } from '../../../domain/case-detail.js' */
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../components/bare';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { TaskSummary } from '../../components/TaskSummary';
 import { space } from '../../components/theme/theme';
 import { TaskEventView } from '../../components/timeline/TaskEventView';
 import { useCan } from '../../data/actor';
-import { useTasks } from '../../data/tasks';
+import { useLocalChanges } from '../../data/tasks';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
 
 /** @param {{ record: CaseDetail }} props */
-export function CaseTasks({ record: { id: caseId, tasks } }) {
+export function CaseTasks({ record: { tasks } }) {
   const t = useT();
   const navigation = useNavigation();
   const seesAll = useCan('task.view_all');
   const isManager = useCan('task.assign');
-  // The task list knows of the changes that still wait on this phone.
-  const { items } = useTasks(useMemo(() => ({ scope: 'office', caseId }), [caseId]));
-  const unsent = items.filter((task) => task.unsent);
+  const withLocalChanges = useLocalChanges();
 
   return (
     <Section title={t('cases.tasks')}>
@@ -28,25 +26,22 @@ export function CaseTasks({ record: { id: caseId, tasks } }) {
         <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />
       )}
       {tasks.map(({ visits, ...task }) => (
-        <View key={task.id}>
+        <Box key={task.id}>
           <Row
             testID="case-task"
             trailing={null}
             onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
           >
-            <TaskSummary
-              task={{ ...(unsent.find(({ id }) => id === task.id) ?? task), debtorName: null }}
-              showAssignee
-            />
+            <TaskSummary task={{ ...withLocalChanges(task), debtorName: null }} showAssignee />
           </Row>
           {visits.map((visit) => (
-            <View key={visit.id} style={styles.visit}>
+            <Box key={visit.id} style={styles.visit}>
               <TaskEventView event={visit} showsClockMark={isManager}>
                 <VisitPhotos taskId={task.id} visitId={visit.id} />
               </TaskEventView>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       ))}
     </Section>
   );
