@@ -73,6 +73,18 @@ test('a chart is one Tab stop, and the arrow keys reach its other bars', async (
   assert.match(await focusAfter('ArrowDown'), /Billed €79\.60$/);
 });
 
+test('the amounts of a table stand in straight columns', async () => {
+  const { office } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: '/finance', viewport: DESK });
+  await press(page, 'Table');
+  const rightEdge = async (amount) => {
+    const { x, width } = await page.getByText(amount, { exact: true }).boundingBox();
+    return Math.round(x + width);
+  };
+  await page.getByRole('button', { name: 'Chart' }).waitFor();
+  assert.equal(await rightEdge('€1,120.50'), await rightEdge('€79.60'));
+});
+
 test('the reason for a reversal is kept when the phone is turned', async () => {
   const { office, record } = await officeWithLines();
   const page = await openApp(office, 'accountant', { path: `/cases/${record.id}` });

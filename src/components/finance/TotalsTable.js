@@ -70,9 +70,9 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   name: { flex: 1 },
   beside: { width: '60%', alignSelf: 'flex-end' },
+  // Equal widths keep the columns straight. A longer amount takes the room that is left.
   cell: {
-    flexGrow: 1,
-    minWidth: '29%',
+    minWidth: '31%',
     paddingLeft: space.sm,
     textAlign: 'right',
     fontVariant: ['tabular-nums'],

@@ -56,8 +56,8 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   stack: { gap: space.lg },
-  head: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
-  columns: { flexDirection: 'row' },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.xxl, paddingVertical: space.sm },
+  columns: { flexDirection: 'row', gap: space.xxl },
   major: { flex: 3 },
   minor: { flex: 2 },
 });
