@@ -1,6 +1,8 @@
+/** @import { ComponentProps } from 'react' */
 import moment from 'moment-timezone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, fr, registerTranslation } from 'react-native-paper-dates';
 import { useFormat } from '../i18n/format';
 import { useLanguage } from '../i18n/language';
@@ -21,13 +23,27 @@ const toDate = (day) => (day ? moment(day).toDate() : undefined);
 /** @param {Date} date */
 const toDay = (date) => moment(date).format('YYYY-MM-DD');
 
-/** @param {DayLimits} limits */
-function useMonthView({ min, max }) {
-  return /** @type {const} */ ({
-    locale: useLanguage(),
-    startWeekOnMonday: true,
-    validRange: { startDate: toDate(min), endDate: toDate(max) },
-  });
+/** @param {{ day?: string, onPick: (day: string) => void, marks?: ComponentProps<typeof Calendar>['dayContent'] } & DayLimits} props */
+function MonthView({ day, onPick, marks, min, max }) {
+  const theme = useAppTheme();
+  // The library fades the month's name, which in the muted colour would lack contrast.
+  const colors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
+  return (
+    <ThemeProvider theme={{ ...theme, colors }}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale={useLanguage()}
+          startWeekOnMonday
+          validRange={{ startDate: toDate(min), endDate: toDate(max) }}
+          date={toDate(day)}
+          onChange={({ date }) => date && onPick(toDay(date))}
+          dayContent={marks}
+          dayContentPosition="center"
+        />
+      </View>
+    </ThemeProvider>
+  );
 }
 
 /**
@@ -35,20 +51,15 @@ function useMonthView({ min, max }) {
  * @param {{ title: string, day?: string, onPick: (day: string) => void, onDismiss: () => void } & DayLimits} props
  */
 export function DatePicker({ title, day, onPick, onDismiss, ...limits }) {
-  const monthView = useMonthView(limits);
+  /** @param {string} picked */
+  function pick(picked) {
+    onPick(picked);
+    onDismiss();
+  }
+
   return (
     <AppDialog rows title={title} onDismiss={onDismiss}>
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          date={toDate(day)}
-          onChange={({ date }) => {
-            if (date) onPick(toDay(date));
-            onDismiss();
-          }}
-          {...monthView}
-        />
-      </View>
+      <MonthView day={day} onPick={pick} {...limits} />
     </AppDialog>
   );
 }
@@ -62,7 +73,6 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
   const t = useT();
   const format = useFormat();
   const { colors } = useAppTheme();
-  const monthView = useMonthView(limits);
   const [{ from, to }, setEnds] = useState(range ?? {});
   const picked = from ? { from, to: to ?? from } : null;
 
@@ -90,16 +100,7 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
       action={{ label: t('common.apply'), onPress: apply, disabled: !picked }}
       onDismiss={onDismiss}
     >
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          date={toDate(from)}
-          onChange={({ date }) => date && pick(toDay(date))}
-          dayContent={shade}
-          dayContentPosition="center"
-          {...monthView}
-        />
-      </View>
+      <MonthView day={from} onPick={pick} marks={shade} {...limits} />
     </AppDialog>
   );
 }

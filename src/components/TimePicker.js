@@ -1,6 +1,7 @@
 import range from 'lodash/range.js';
 import { useState } from 'react';
 import { useT } from '../i18n/translate';
+import { ActionButton } from './ActionButton';
 import { AppDialog } from './AppDialog';
 import { FieldFrame } from './form/FieldFrame';
 import { Segments } from './Segments';
@@ -16,23 +17,24 @@ const MINUTES = range(0, 60, 5).map(twoDigits);
 
 /**
  * Open while it is mounted. The date library's dial cannot be read out, translated or enlarged.
- * @param {{ time?: string, onPick: (time: string) => void, onDismiss: () => void }} props Times are `HH:mm`.
+ * @param {{ time?: string, onPick: (time?: string) => void, onDismiss: () => void }} props Times are `HH:mm`; none means the end of the day.
  */
-export function TimePicker({ time = '09:00', onPick, onDismiss }) {
+export function TimePicker({ time, onPick, onDismiss }) {
   const t = useT();
-  const [hour, setHour] = useState(time.slice(0, 2));
-  const [minute, setMinute] = useState(time.slice(3));
+  const [hour, setHour] = useState(time?.slice(0, 2) ?? '09');
+  const [minute, setMinute] = useState(time?.slice(3) ?? '00');
   const picked = `${hour}:${minute}`;
 
-  function apply() {
-    onPick(picked);
+  /** @param {string} [chosen] */
+  function close(chosen) {
+    onPick(chosen);
     onDismiss();
   }
 
   return (
     <AppDialog
       title={`${t('common.time')} · ${picked}`}
-      action={{ label: t('common.apply'), onPress: apply }}
+      action={{ label: t('common.apply'), onPress: () => close(picked) }}
       onDismiss={onDismiss}
     >
       <FieldFrame label={t('common.hour')}>
@@ -46,6 +48,9 @@ export function TimePicker({ time = '09:00', onPick, onDismiss }) {
           onChange={setMinute}
         />
       </FieldFrame>
+      {time && (
+        <ActionButton mode="outlined" label={t('common.endOfDay')} onPress={() => close()} />
+      )}
     </AppDialog>
   );
 }

@@ -101,7 +101,7 @@ describe('a screen with unsaved changes', () => {
   });
 });
 
-test("a time picked for a summer day is the council's summer time", async () => {
+test("a time picked for a summer day is the council's summer time, and can be taken back", async () => {
   const onSave = jest.fn();
   function Form() {
     const { control, handleSubmit } = useForm({ defaultValues: { dueAt: '2027-07-01' } });
@@ -119,6 +119,11 @@ test("a time picked for a summer day is the council's summer time", async () => 
   await press('Save');
   expect(onSave).toHaveBeenCalledWith('2027-07-01T07:30:00.000Z');
   expect(screen.getByLabelText('Due, 1 Jul 2027')).toBeOnTheScreen();
+
+  await press('Time, 09:30');
+  await press('End of day');
+  await press('Save');
+  expect(onSave).toHaveBeenLastCalledWith('2027-07-01');
 });
 
 test('a list whose next page failed keeps its rows, and waits to be asked again', async () => {
