@@ -155,3 +155,15 @@ test('an offline sign-out leaves no token and no name in the browser, and ends t
   await Promise.all([page.waitForResponse('**/auth/sign-out'), context.setOffline(false)]);
   assert.equal((await office.as('agent').get('/me')).status, 401);
 });
+
+test('a case shows the change that waits on one of its tasks', async () => {
+  const { task, page, context } = await atTheDoor();
+  await isCached(page, { id: task.caseId });
+  await context.setOffline(true);
+  await block(page, 'The gate is locked.');
+  await page.getByRole('button', { name: task.caseReference }).click();
+  await page
+    .getByTestId('case-task')
+    .filter({ hasText: /Blocked.*Not sent yet/ })
+    .waitFor();
+});
