@@ -87,6 +87,7 @@ test('editing a user sends only what was edited, and survives a lost signal', as
   await renderApp('admin', { path: `/admin${path}` });
   await press('Edit');
   await type('Full name', 'Amina Mariée');
+  await screen.findByRole('button', { name: /^Role, /, disabled: false });
   await asAdmin().patch(path, { roleId: office.councils.first.roleIds.secretary });
   phone.goOffline();
   await press('Save');

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { currentWorkspace } from '../../src/data/session-store';
 import {
   fireEvent,
   office,
@@ -100,6 +101,8 @@ test('an administrator switches a rule off, and is told when that fails', async 
       .filter(({ enabled }) => !enabled)
       .map(({ eventType }) => eventType);
   await waitFor(async () => expect(await switchedOff()).toEqual(['note_added']));
+  // The answer must reach the phone before the signal goes.
+  await waitFor(() => expect(currentWorkspace().queryClient.isMutating()).toBe(0));
   expect(screen.getAllByRole('switch')).toHaveLength(10);
 
   phone.goOffline();
