@@ -88,7 +88,7 @@ test('a visit with a photo, recorded offline, shows as not sent and then reaches
   await act(async () => phone.goOnline());
   const [photo] = await photosReachServer(task, 1);
   expect(photo.visitId).toBe((await serverRecords(task, 'visit')).id);
-  // Counted, since printing a tile that is still there makes React log an error.
+  // Counted, since jest's diff of elements reads their keys, which React logs as an error.
   await waitFor(() => expect(screen.queryAllByText('Not sent yet').length).toBe(0));
   await screen.findByTestId('file-tile');
   expect((await onServer(task)).status).toBe('in_progress');
