@@ -3,9 +3,8 @@
 /** @import { TaskView } from './core/task-view.js' */
 import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
-import sortBy from 'lodash/sortBy.js';
 import { useCallback, useMemo } from 'react';
-import { countTasks, rankOf, taskMatcher } from '../../domain/task-filter.js';
+import { compareTasks, countTasks, taskMatcher } from '../../domain/task-filter.js';
 import { useActor, useCouncil } from './actor';
 import { useStoreInBackground } from './background-store';
 import { isWaitingRecord } from './core/outbox-entry.js';
@@ -55,7 +54,7 @@ export function useTasks(filter) {
   const select = useCallback(
     /** @param {ListedTask[]} cached */
     (cached) =>
-      sortBy(cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())), [rankOf, 'id']),
+      cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())).sort(compareTasks),
     [withLocalChanges, params, viewpoint],
   );
   const list = useRecordList('tasks', { params, select });
