@@ -1,6 +1,7 @@
 // Phones cannot name countries or currencies by themselves: Hermes has no Intl.DisplayNames.
 /** @import { Choice, RegionChoices } from '../../domain/admin-schemas.js' */
 /** @import { Language } from '../../domain/fields.js' */
+import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import moment from 'moment-timezone';
 import { fold } from '../../domain/text.js';
@@ -12,29 +13,32 @@ const byLabel = (choices) => sortBy(choices, ({ label }) => fold(label));
 export function regionChoices(language, now) {
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
   const currencyNames = new Intl.DisplayNames(language, { type: 'currency' });
-  const countries = moment.tz.countries();
-  /** @param {string} code */
-  const countryName = (code) => countryNames.of(code) ?? code;
+  const countries = moment.tz
+    .countries()
+    .map((code) => ({ value: code, label: countryNames.of(code) ?? code }));
+  const places = countries.flatMap(({ value, label }) =>
+    moment.tz.zonesForCountry(value).map((zone) => ({ zone, country: label })),
+  );
+  const placesIn = groupBy(places, 'zone');
 
   /** @param {string} zone */
   function zoneChoice(zone) {
     const offset = `UTC${moment.tz(now, zone).format('Z')}`;
     const label = zone.replace(/.*\//, '').replaceAll('_', ' ');
     // The cities have English names only, so their countries let anyone find them.
-    const where = moment.tz.zone(zone)?.countries().map(countryName).join(', ');
+    const where = placesIn[zone]?.map(({ country }) => country).join(', ');
     return { value: zone, label, description: [where, zone, offset].filter(Boolean).join(' · ') };
   }
 
-  const zones = new Set(['UTC', ...countries.flatMap((code) => moment.tz.zonesForCountry(code))]);
   const currencies = Intl.supportedValuesOf('currency').map((code) => ({
     value: code,
     label: (currencyNames.of(code) ?? code).replace(/^./, (letter) => letter.toUpperCase()),
     description: code,
   }));
   return {
-    timeZone: byLabel([...zones].map(zoneChoice)),
+    timeZone: byLabel(['UTC', ...Object.keys(placesIn)].map(zoneChoice)),
     // A name that carries years belongs to a currency that was withdrawn.
     currency: byLabel(currencies.filter(({ label }) => !/\d{4}/.test(label))),
-    country: byLabel(countries.map((code) => ({ value: code, label: countryName(code) }))),
+    country: byLabel(countries),
   };
 }
