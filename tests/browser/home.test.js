@@ -35,14 +35,11 @@ test('the first load is under 1 MB, fonts included, even where only gzip is acce
   const page = await openApp(office, 'agent');
   await see(page, 'No open tasks');
   await appIsKept(page);
+  const loaded = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
   // Keeping the files asks for each again, and the browser's cache answers.
-  const loaded = await page.evaluate(() =>
-    performance
-      .getEntries()
-      .filter(({ transferSize }) => transferSize > 0)
-      .map(({ name }) => name),
+  const files = [...new Set(loaded)].filter(
+    (url) => url.startsWith(office.url) && !url.includes('/api/'),
   );
-  const files = loaded.filter((url) => url.startsWith(office.url) && !url.includes('/api/'));
   const headers = { 'accept-encoding': 'gzip' };
   const answers = await Promise.all(files.map((url) => fetch(url, { method: 'HEAD', headers })));
   const bytes = answers.reduce(

@@ -85,7 +85,7 @@ test('lists that were drawn ahead and never opened lose their names with the rig
   const { debtorName, caseId } = await office.newTask();
   const page = await openApp(office, 'agent');
   // They are drawn from the copy as it stands a second after the start.
-  await isCached(page, { id: caseId });
+  await isCached(page, 'cases', caseId);
   await page.reload();
   await page.getByTestId('case-row').filter({ hasText: debtorName }).waitFor({ state: 'attached' });
 

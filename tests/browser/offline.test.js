@@ -24,7 +24,7 @@ async function atTheDoor() {
   const office = await startOffice();
   const task = await office.advance(await office.newTask(), ['in_progress']);
   const page = await openApp(office, 'agent', { path: `/tasks/${task.id}` });
-  await isCached(page, task);
+  await isCached(page, 'tasks', task.id);
   return { office, task, page, context: page.context() };
 }
 
@@ -50,7 +50,7 @@ test('with the server gone, a reload opens the app and a task that was never ope
   const office = await startOffice();
   const task = await office.newTask();
   const page = await openApp(office, 'agent');
-  await isCached(page, task);
+  await isCached(page, 'tasks', task.id);
   await appIsKept(page);
 
   office.app.server.close();
@@ -102,7 +102,7 @@ test('Home needs two requests and Tasks one more; the offline copy comes behind 
   const office = await startOffice();
   const task = await office.newTask();
   const page = await openApp(office, 'agent');
-  await isCached(page, task);
+  await isCached(page, 'tasks', task.id);
 
   /** Waits for the offline copy's refresh, which comes last, and names the requests besides it. */
   async function screensAsked() {
@@ -158,7 +158,7 @@ test('an offline sign-out leaves no token and no name in the browser, and ends t
 
 test('a case shows the change that waits on one of its tasks', async () => {
   const { task, page, context } = await atTheDoor();
-  await isCached(page, { id: task.caseId });
+  await isCached(page, 'cases', task.caseId);
   await context.setOffline(true);
   await block(page, 'The gate is locked.');
   await page.getByRole('button', { name: task.caseReference }).click();

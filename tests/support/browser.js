@@ -86,8 +86,11 @@ export const press = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 
 /** Waits until this task or case is in the offline copy, which is fetched in the background. */
-export const isCached = (page, { id }) =>
-  page.waitForFunction((end) => Object.keys(localStorage).some((key) => key.endsWith(end)), id);
+export const isCached = (page, resource, id) =>
+  page.waitForFunction(
+    (end) => Object.keys(localStorage).some((key) => key.endsWith(end)),
+    `/${resource}/${id}`,
+  );
 
 /** Waits until the app's own files are kept for opening it offline. */
 export const appIsKept = (page) =>
