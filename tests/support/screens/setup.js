@@ -42,7 +42,11 @@ beforeEach(async () => {
 afterEach(async () => {
   await cleanupAsync();
   // Stops whatever the sign-in was still fetching or writing, before the next test's phone exists.
-  await require('../../../src/data/session-store').sessionStore.getState().workspace?.close();
+  // Forgetting the token keeps a late answer from /me from saving the session again.
+  const { NO_SESSION, sessionStore } = require('../../../src/data/session-store');
+  const { workspace } = sessionStore.getState();
+  sessionStore.setState(NO_SESSION);
+  await workspace?.close();
   if (loggedErrors.length > 0) throw new Error(`Logged:\n${loggedErrors.splice(0).join('\n\n')}`);
 });
 
