@@ -1,7 +1,7 @@
 // Shared by forms and routes. An issue's message is a code, which `readProblem` and the app word.
 import * as z from 'zod';
 import { LIMITS, MIN_NOTE_LENGTH } from './limits.js';
-import { parseAmount, toDecimal } from './money.js';
+import { parseAmount, toDecimal } from './finance/money.js';
 
 export const LANGUAGES = /** @type {const} */ (['en', 'fr']);
 export const GENDERS = /** @type {const} */ (['male', 'female']);

@@ -5,7 +5,7 @@
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 /** @import { Work } from '../http/write.js' */
-import { administersFully } from '../../domain/admin-rules.js';
+import { administersFully } from '../../domain/accounts/admin-rules.js';
 import { can } from '../../domain/permissions.js';
 import { accessDisabled } from '../auth/identify.js';
 import { forbidden } from '../http/refusal.js';

@@ -1,7 +1,7 @@
 /** @import { FastifyContextConfig } from 'fastify' */
 import * as z from 'zod';
-import { councilSchema } from '../../domain/account-schemas.js';
-import { councilPatch, regionChoicesSchema } from '../../domain/admin-schemas.js';
+import { councilSchema } from '../../domain/accounts/account-schemas.js';
+import { councilPatch, regionChoicesSchema } from '../../domain/accounts/admin-schemas.js';
 import { language } from '../../domain/fields.js';
 import { withStoredFiles } from '../jobs/stored-files.js';
 import { newFileKey } from '../outside/files.js';

@@ -1,5 +1,5 @@
-/** @import { Council } from '../../domain/account-schemas.js' */
-/** @import { CouncilPatch } from '../../domain/admin-schemas.js' */
+/** @import { Council } from '../../domain/accounts/account-schemas.js' */
+/** @import { CouncilPatch } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 import pickBy from 'lodash/pickBy.js';

@@ -1,8 +1,8 @@
 /** @import { Work } from '../http/write.js' */
 import chunk from 'lodash/chunk.js';
-import { canHandOver } from '../../domain/admin-rules.js';
+import { canHandOver } from '../../domain/accounts/admin-rules.js';
 import { LIMITS } from '../../domain/limits.js';
-import { LAST_OPEN_RANK } from '../../domain/task-filter.js';
+import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { refuse } from '../http/refusal.js';
 import { reassignTasks } from '../tasks/assign.js';
 import { readUsers } from './read-users.js';

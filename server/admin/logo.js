@@ -1,6 +1,6 @@
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Work } from '../http/write.js' */
-import { LOGO_MEGABYTES } from '../../domain/admin-schemas.js';
+import { LOGO_MEGABYTES } from '../../domain/accounts/admin-schemas.js';
 import { audit } from '../audit/record.js';
 import { readUpload } from '../http/upload.js';
 import { removeAfterCommit } from '../jobs/stored-files.js';

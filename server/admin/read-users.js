@@ -1,4 +1,4 @@
-/** @import { User, UserFilter } from '../../domain/admin-schemas.js' */
+/** @import { User, UserFilter } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
 import sortBy from 'lodash/sortBy.js';
 import * as z from 'zod';

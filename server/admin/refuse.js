@@ -1,5 +1,5 @@
 /** @import { Refusal } from '../http/refusal.js' */
-import { ADMIN_REFUSALS } from '../../domain/admin-refusals.js';
+import { ADMIN_REFUSALS } from '../../domain/accounts/admin-refusals.js';
 import { refuse } from '../http/refusal.js';
 
 /** @type {(code: keyof typeof ADMIN_REFUSALS, field?: string) => Refusal} */

@@ -1,5 +1,5 @@
 // Phones cannot name countries or currencies by themselves: Hermes has no Intl.DisplayNames.
-/** @import { Choice, RegionChoices } from '../../domain/admin-schemas.js' */
+/** @import { Choice, RegionChoices } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Language } from '../../domain/fields.js' */
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';

@@ -1,5 +1,10 @@
 /** @import { FastifyContextConfig } from 'fastify' */
-import { roleInput, rolePatch, roleSchema, userInput } from '../../domain/admin-schemas.js';
+import {
+  roleInput,
+  rolePatch,
+  roleSchema,
+  userInput,
+} from '../../domain/accounts/admin-schemas.js';
 import { acknowledged, idParams, pageOf } from '../../domain/fields.js';
 import { OK } from '../http/schemas.js';
 import { administer, administratorIn } from './administer.js';

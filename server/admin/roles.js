@@ -1,4 +1,4 @@
-/** @import { Role, RoleInput } from '../../domain/admin-schemas.js' */
+/** @import { Role, RoleInput } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import difference from 'lodash/difference.js';

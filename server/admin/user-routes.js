@@ -1,5 +1,10 @@
 /** @import { FastifyContextConfig } from 'fastify' */
-import { userFilter, userInput, userPatch, userSchema } from '../../domain/admin-schemas.js';
+import {
+  userFilter,
+  userInput,
+  userPatch,
+  userSchema,
+} from '../../domain/accounts/admin-schemas.js';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
 import { administer, administratorIn } from './administer.js';
 import { sendInvitations } from './invitations.js';

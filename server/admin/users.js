@@ -1,6 +1,6 @@
-/** @import { User, UserInput, UserPatch } from '../../domain/admin-schemas.js' */
+/** @import { User, UserInput, UserPatch } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Work } from '../http/write.js' */
-import { canChangeEmail, canChangeMember, canGiveRole } from '../../domain/admin-rules.js';
+import { canChangeEmail, canChangeMember, canGiveRole } from '../../domain/accounts/admin-rules.js';
 import { audit } from '../audit/record.js';
 import { endSignIns } from '../auth/sessions.js';
 import { isUniqueViolation } from '../db/dialect.js';

@@ -1,4 +1,4 @@
-import { PDF } from '../../domain/attachment-schemas.js';
+import { PDF } from '../../domain/cases/attachment-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { fileTooLarge, imageUnreadable, typeRefused } from './refusals.js';
 

@@ -1,5 +1,5 @@
 /** @import { InferResult } from 'kysely' */
-/** @import { Attachment, AttachmentList } from '../../domain/attachment-schemas.js' */
+/** @import { Attachment, AttachmentList } from '../../domain/cases/attachment-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import { canReadWorkOf, canSeeTask } from '../../domain/permissions.js';

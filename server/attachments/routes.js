@@ -6,7 +6,7 @@ import {
   attachmentListSchema,
   attachmentSchema,
   visitPhotoQuery,
-} from '../../domain/attachment-schemas.js';
+} from '../../domain/cases/attachment-schemas.js';
 import { acknowledged, idParams } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { found } from '../http/refusal.js';

@@ -2,8 +2,8 @@
 /** @import { Work } from '../http/write.js' */
 /** @import { PreparedFile } from './prepare-file.js' */
 import compact from 'lodash/compact.js';
-import { canDeleteAttachment } from '../../domain/attachment-rules.js';
-import { archivedRefusal } from '../../domain/case-rules.js';
+import { canDeleteAttachment } from '../../domain/cases/attachment-rules.js';
+import { archivedRefusal } from '../../domain/cases/case-rules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { audit } from '../audit/record.js';
 import { lockCases } from '../cases/access.js';

@@ -1,10 +1,10 @@
-/** @import { AuditEntry, AuditFilter } from '../../domain/audit-schemas.js' */
+/** @import { AuditEntry, AuditFilter } from '../../domain/accounts/audit-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
-import { AUDIT_ACTIONS } from '../../domain/audit-schemas.js';
+import { AUDIT_ACTIONS } from '../../domain/accounts/audit-schemas.js';
 import { id as idField } from '../../domain/fields.js';
 import { can, canReadWorkOf } from '../../domain/permissions.js';
 import { endOfDay, startOfDay, toIso } from '../../domain/time.js';

@@ -1,4 +1,4 @@
-import { auditEntrySchema, auditFilter } from '../../domain/audit-schemas.js';
+import { auditEntrySchema, auditFilter } from '../../domain/accounts/audit-schemas.js';
 import { pageOf, pageQuery } from '../../domain/fields.js';
 import { readAuditLog } from './read.js';
 

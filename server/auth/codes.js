@@ -1,6 +1,6 @@
 /** @import { Transaction } from '../db/transact.js' */
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH } from '../../domain/account-schemas.js';
+import { CODE_LENGTH } from '../../domain/accounts/account-schemas.js';
 import { MINUTE } from '../../domain/time.js';
 import { newId } from '../db/rows.js';
 import { keyedHash } from './secret.js';

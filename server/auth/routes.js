@@ -1,5 +1,9 @@
 import * as z from 'zod';
-import { accountSchema, signInAnswer, signInRequest } from '../../domain/account-schemas.js';
+import {
+  accountSchema,
+  signInAnswer,
+  signInRequest,
+} from '../../domain/accounts/account-schemas.js';
 import { acknowledged, language } from '../../domain/fields.js';
 import { HOUR } from '../../domain/time.js';
 import { transact } from '../db/transact.js';

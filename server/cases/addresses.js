@@ -1,7 +1,7 @@
-/** @import { AddressInput } from '../../domain/address-schemas.js' */
+/** @import { AddressInput } from '../../domain/cases/address-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
-import { FINISHED_STATUSES } from '../../domain/task-filter.js';
+import { FINISHED_STATUSES } from '../../domain/tasks/task-filter.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 
 /** @type {(councilId: string, address: AddressInput) => Tables['addresses']} */

@@ -1,7 +1,7 @@
-/** @import { CaseInput } from '../../domain/case-schemas.js' */
+/** @import { CaseInput } from '../../domain/cases/case-schemas.js' */
 /** @import { Work } from '../http/write.js' */
-import { caseSearchText, referenceKey } from '../../domain/case-rules.js';
-import { toCents } from '../../domain/money.js';
+import { caseSearchText, referenceKey } from '../../domain/cases/case-rules.js';
+import { toCents } from '../../domain/finance/money.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { refreshOutstanding } from '../finance/outstanding.js';

@@ -1,11 +1,11 @@
-/** @import { CaseDetail } from '../../domain/case-detail.js' */
+/** @import { CaseDetail } from '../../domain/cases/case-detail.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { StoredTask } from '../tasks/read.js' */
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import { canSeeTask } from '../../domain/permissions.js';
-import { compareTasks } from '../../domain/task-filter.js';
+import { compareTasks } from '../../domain/tasks/task-filter.js';
 import { found } from '../http/refusal.js';
 import { readEventsOfTasks } from '../tasks/events.js';
 import { loadTasks } from '../tasks/read.js';

@@ -1,12 +1,12 @@
-/** @import { Address, AddressInput } from '../../domain/address-schemas.js' */
-/** @import { CaseEdits } from '../../domain/case-schemas.js' */
+/** @import { Address, AddressInput } from '../../domain/cases/address-schemas.js' */
+/** @import { CaseEdits } from '../../domain/cases/case-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredChange } from './history.js' */
-import { addressInput } from '../../domain/address-schemas.js';
-import { TEXT_FIELDS } from '../../domain/case-form.js';
-import { archivedRefusal, isRestrictedField } from '../../domain/case-rules.js';
-import { toDecimal } from '../../domain/money.js';
+import { addressInput } from '../../domain/cases/address-schemas.js';
+import { TEXT_FIELDS } from '../../domain/cases/case-form.js';
+import { archivedRefusal, isRestrictedField } from '../../domain/cases/case-rules.js';
+import { toDecimal } from '../../domain/finance/money.js';
 import { refuse, refuseIf } from '../http/refusal.js';
 import { moveAddress } from './addresses.js';
 import { caseColumns, refuseTakenReference } from './create.js';

@@ -1,9 +1,9 @@
-/** @import { CaseHistoryEntry, FieldChange } from '../../domain/case-detail.js' */
+/** @import { CaseHistoryEntry, FieldChange } from '../../domain/cases/case-detail.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 import groupBy from 'lodash/groupBy.js';
-import { isRestrictedField } from '../../domain/case-rules.js';
+import { isRestrictedField } from '../../domain/cases/case-rules.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { insertRows, newId } from '../db/rows.js';

@@ -1,4 +1,4 @@
-/** @import { CaseFilter } from '../../domain/case-schemas.js' */
+/** @import { CaseFilter } from '../../domain/cases/case-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
 /** @import { Db } from '../db/tables.js' */
@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import range from 'lodash/range.js';
 import { NIL } from 'uuid';
 import * as z from 'zod';
-import { openingRange } from '../../domain/case-filter.js';
+import { openingRange } from '../../domain/cases/case-filter.js';
 import { id as idField } from '../../domain/fields.js';
 import { prepare } from '../db/prepare.js';
 import { inPeriods, periodAt } from '../db/search-index.js';

@@ -1,6 +1,6 @@
 // The query for one page of cases, newest first, from whichever start `list.js` has chosen.
 /** @import { RawBuilder } from 'kysely' */
-/** @import { CaseStatus } from '../../domain/case-schemas.js' */
+/** @import { CaseStatus } from '../../domain/cases/case-schemas.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Search } from './search.js' */
 import { sql } from 'kysely';

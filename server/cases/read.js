@@ -1,9 +1,9 @@
 /** @import { InferResult, SelectQueryBuilder } from 'kysely' */
-/** @import { Case } from '../../domain/case-schemas.js' */
+/** @import { Case } from '../../domain/cases/case-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
-import { isRestrictedField } from '../../domain/case-rules.js';
-import { toDecimal } from '../../domain/money.js';
+import { isRestrictedField } from '../../domain/cases/case-rules.js';
+import { toDecimal } from '../../domain/finance/money.js';
 import { toIso } from '../../domain/time.js';
 import { visibleCases } from './access.js';
 

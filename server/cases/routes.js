@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { caseDetailSchema } from '../../domain/case-detail.js';
-import { caseInput, casePatch, caseQuery, caseSchema } from '../../domain/case-schemas.js';
+import { caseDetailSchema } from '../../domain/cases/case-detail.js';
+import { caseInput, casePatch, caseQuery, caseSchema } from '../../domain/cases/case-schemas.js';
 import { idParams, pageOf } from '../../domain/fields.js';
-import { geocoderSchema } from '../../domain/geocoder.js';
+import { geocoderSchema } from '../../domain/cases/geocoder.js';
 import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
 import { unheldOnly } from '../http/unheld.js';
 import { write } from '../http/write.js';

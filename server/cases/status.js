@@ -1,8 +1,8 @@
-/** @import { CaseStatus } from '../../domain/case-schemas.js' */
+/** @import { CaseStatus } from '../../domain/cases/case-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
-import { isCaseActive, statusRefusal } from '../../domain/case-rules.js';
-import { isFinished, rankOf } from '../../domain/task-filter.js';
+import { isCaseActive, statusRefusal } from '../../domain/cases/case-rules.js';
+import { isFinished, rankOf } from '../../domain/tasks/task-filter.js';
 import { toIso } from '../../domain/time.js';
 import { audit } from '../audit/record.js';
 import { refuse } from '../http/refusal.js';

@@ -1,6 +1,6 @@
-/** @import { CasePatch } from '../../domain/case-schemas.js' */
+/** @import { CasePatch } from '../../domain/cases/case-schemas.js' */
 /** @import { Work } from '../http/write.js' */
-import { isCaseActive } from '../../domain/case-rules.js';
+import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { can } from '../../domain/permissions.js';
 import { refreshOutstanding } from '../finance/outstanding.js';
 import { conflict, forbidden } from '../http/refusal.js';

@@ -1,4 +1,4 @@
-import { councilInput } from '../../domain/account-schemas.js';
+import { councilInput } from '../../domain/accounts/account-schemas.js';
 import { email, gender, name } from '../../domain/fields.js';
 import { audit } from '../audit/record.js';
 import { openContext } from '../context.js';

@@ -1,8 +1,8 @@
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import * as z from 'zod';
-import { administersFully } from '../../domain/admin-rules.js';
-import { DEFAULT_ROLES } from '../../domain/default-roles.js';
+import { administersFully } from '../../domain/accounts/admin-rules.js';
+import { DEFAULT_ROLES } from '../../domain/accounts/default-roles.js';
 import { email, gender, name } from '../../domain/fields.js';
 import { fold } from '../../domain/text.js';
 import { lockCouncil } from '../admin/administer.js';

@@ -1,9 +1,9 @@
 /** @import * as z from 'zod' */
-/** @import { Council, councilInput } from '../../domain/account-schemas.js' */
-/** @import { DefaultRole } from '../../domain/default-roles.js' */
+/** @import { Council, councilInput } from '../../domain/accounts/account-schemas.js' */
+/** @import { DefaultRole } from '../../domain/accounts/default-roles.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import mapValues from 'lodash/mapValues.js';
-import { DEFAULT_ROLES } from '../../domain/default-roles.js';
+import { DEFAULT_ROLES } from '../../domain/accounts/default-roles.js';
 import { GENDERS } from '../../domain/fields.js';
 import { insertRows, newId } from '../db/rows.js';
 

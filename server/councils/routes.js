@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { colleagueSchema } from '../../domain/account-schemas.js';
+import { colleagueSchema } from '../../domain/accounts/account-schemas.js';
 import { pageOf } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
 import { fold } from '../../domain/text.js';

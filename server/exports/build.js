@@ -1,7 +1,7 @@
 /** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Reader } from './sheet.js' */
-import { SHAPING_FLAGS } from '../../domain/export-rules.js';
+import { SHAPING_FLAGS } from '../../domain/exports/export-rules.js';
 import { can } from '../../domain/permissions.js';
 import { HOUR } from '../../domain/time.js';
 import { isDiskFull } from '../db/dialect.js';

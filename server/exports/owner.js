@@ -1,6 +1,6 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Reader } from './sheet.js' */
-import { canExport } from '../../domain/export-rules.js';
+import { canExport } from '../../domain/exports/export-rules.js';
 import { findActiveMember } from '../people/active-member.js';
 
 /**

@@ -1,4 +1,4 @@
-/** @import { ExportJob } from '../../domain/export-schemas.js' */
+/** @import { ExportJob } from '../../domain/exports/export-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */

@@ -1,6 +1,6 @@
-/** @import { ExportInput } from '../../domain/export-schemas.js' */
+/** @import { ExportInput } from '../../domain/exports/export-schemas.js' */
 /** @import { Work } from '../http/write.js' */
-import { canExport, DIALECT_OF_LANGUAGE } from '../../domain/export-rules.js';
+import { canExport, DIALECT_OF_LANGUAGE } from '../../domain/exports/export-rules.js';
 import { audit } from '../audit/record.js';
 import { newId } from '../db/rows.js';
 import { forbidden, refuse } from '../http/refusal.js';

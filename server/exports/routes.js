@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { exportInput, exportSchema } from '../../domain/export-schemas.js';
+import { exportInput, exportSchema } from '../../domain/exports/export-schemas.js';
 import { idParams, pageOf } from '../../domain/fields.js';
 import { fileAnswer } from '../http/schemas.js';
 import { write } from '../http/write.js';

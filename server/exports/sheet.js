@@ -1,10 +1,10 @@
 /** @import { SelectQueryBuilder } from 'kysely' */
-/** @import { CsvDialect } from '../../domain/export-schemas.js' */
+/** @import { CsvDialect } from '../../domain/exports/export-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Tables } from '../db/tables.js' */
 import Papa from 'papaparse';
-import { escapeFormula } from '../../domain/csv-formula.js';
-import { toDecimal } from '../../domain/money.js';
+import { escapeFormula } from '../../domain/exports/csv-formula.js';
+import { toDecimal } from '../../domain/finance/money.js';
 
 /**
  * @typedef {Pick<Member, 'id' | 'councilId' | 'permissions' | 'timeZone'>} Reader

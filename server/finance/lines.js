@@ -1,9 +1,9 @@
-/** @import { LineInput, ReversalInput } from '../../domain/finance-schemas.js' */
+/** @import { LineInput, ReversalInput } from '../../domain/finance/finance-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
-import { archivedRefusal } from '../../domain/case-rules.js';
-import { defaultReversalDate, reversalRefusal } from '../../domain/finance-rules.js';
-import { toCents } from '../../domain/money.js';
+import { archivedRefusal } from '../../domain/cases/case-rules.js';
+import { defaultReversalDate, reversalRefusal } from '../../domain/finance/finance-rules.js';
+import { toCents } from '../../domain/finance/money.js';
 import { can } from '../../domain/permissions.js';
 import { dateAt } from '../../domain/time.js';
 import { audit } from '../audit/record.js';

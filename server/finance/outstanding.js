@@ -4,7 +4,7 @@
 import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
-import { outstandingChanges } from '../../domain/finance-rules.js';
+import { outstandingChanges } from '../../domain/finance/finance-rules.js';
 import { dateAt } from '../../domain/time.js';
 import { periodsOf } from './sums.js';
 

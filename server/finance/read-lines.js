@@ -1,12 +1,12 @@
 /** @import { InferResult } from 'kysely' */
-/** @import { CaseBalance, FinanceLine, LineFilter } from '../../domain/finance-schemas.js' */
+/** @import { CaseBalance, FinanceLine, LineFilter } from '../../domain/finance/finance-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import * as z from 'zod';
 import { date, id as idField } from '../../domain/fields.js';
-import { effectOnBalance, owed, TOTAL_OF_KIND } from '../../domain/finance-rules.js';
-import { NO_AGENT } from '../../domain/finance-schemas.js';
-import { toDecimal } from '../../domain/money.js';
+import { effectOnBalance, owed, TOTAL_OF_KIND } from '../../domain/finance/finance-rules.js';
+import { NO_AGENT } from '../../domain/finance/finance-schemas.js';
+import { toDecimal } from '../../domain/finance/money.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';

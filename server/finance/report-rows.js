@@ -1,10 +1,10 @@
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Period } from '../../domain/periods.js' */
+/** @import { Period } from '../../domain/finance/periods.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
-import { addMonths, monthOf } from '../../domain/periods.js';
+import { addMonths, monthOf } from '../../domain/finance/periods.js';
 import { addDays } from '../../domain/time.js';
 import { caseIdsOf } from '../cases/access.js';
 import { prepare } from '../db/prepare.js';

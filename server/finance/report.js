@@ -1,11 +1,11 @@
-/** @import { FinanceReport } from '../../domain/finance-schemas.js' */
-/** @import { Period } from '../../domain/periods.js' */
+/** @import { FinanceReport } from '../../domain/finance/finance-schemas.js' */
+/** @import { Period } from '../../domain/finance/periods.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { ReportRow } from './report-rows.js' */
 import { NIL } from 'uuid';
-import { toDecimal } from '../../domain/money.js';
-import { monthsIn } from '../../domain/periods.js';
+import { toDecimal } from '../../domain/finance/money.js';
+import { monthsIn } from '../../domain/finance/periods.js';
 import { can } from '../../domain/permissions.js';
 import { councilRows, ownRows } from './report-rows.js';
 import { noTotals, presentTotals } from './totals.js';

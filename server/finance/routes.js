@@ -7,7 +7,7 @@ import {
   reportQuery,
   reportSchema,
   reversalInput,
-} from '../../domain/finance-schemas.js';
+} from '../../domain/finance/finance-schemas.js';
 import { write } from '../http/write.js';
 import { addLine, reverseLine } from './lines.js';
 import { listLines, readBalance, readLine } from './read-lines.js';

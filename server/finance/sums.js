@@ -1,9 +1,9 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
-import { TOTAL_OF_KIND } from '../../domain/finance-rules.js';
-import { LINE_KINDS } from '../../domain/finance-schemas.js';
-import { monthOf } from '../../domain/periods.js';
+import { TOTAL_OF_KIND } from '../../domain/finance/finance-rules.js';
+import { LINE_KINDS } from '../../domain/finance/finance-schemas.js';
+import { monthOf } from '../../domain/finance/periods.js';
 
 /**
  * A day is counted twice, in its own row and in its month's, so a year is read from twelve.

@@ -1,5 +1,5 @@
-/** @import { Totals } from '../../domain/finance-schemas.js' */
-import { toDecimal } from '../../domain/money.js';
+/** @import { Totals } from '../../domain/finance/finance-schemas.js' */
+import { toDecimal } from '../../domain/finance/money.js';
 
 export const noTotals = () => ({ billed: 0n, costs: 0n, collected: 0n });
 

@@ -1,10 +1,10 @@
-/** @import { ImportColumns, ImportField, ImportRow, ImportRowError } from '../../domain/import-schemas.js' */
+/** @import { ImportColumns, ImportField, ImportRow, ImportRowError } from '../../domain/imports/import-schemas.js' */
 /** @import { Cell, Row, Sheet } from './sheet.js' */
-import { referenceKey } from '../../domain/case-rules.js';
-import { caseInput } from '../../domain/case-schemas.js';
-import { missingFields } from '../../domain/import-headings.js';
-import { readImportProblem } from '../../domain/import-problems.js';
-import { IMPORT_FIELDS } from '../../domain/import-schemas.js';
+import { referenceKey } from '../../domain/cases/case-rules.js';
+import { caseInput } from '../../domain/cases/case-schemas.js';
+import { missingFields } from '../../domain/imports/import-headings.js';
+import { readImportProblem } from '../../domain/imports/import-problems.js';
+import { IMPORT_FIELDS } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { hasContent, textOf } from './sheet.js';
 

@@ -1,11 +1,11 @@
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { ImportResult, ImportRow } from '../../domain/import-schemas.js' */
+/** @import { ImportResult, ImportRow } from '../../domain/imports/import-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { Reader } from './reader.js' */
-import { IMPORT_MESSAGES } from '../../domain/import-problems.js';
+import { IMPORT_MESSAGES } from '../../domain/imports/import-problems.js';
 import { audit } from '../audit/record.js';
 import { insertCases } from '../cases/create.js';
 import { conflict, found, refuse } from '../http/refusal.js';

@@ -1,4 +1,4 @@
-/** @import { ImportColumns, ImportPreview, ImportRow } from '../../domain/import-schemas.js' */
+/** @import { ImportColumns, ImportPreview, ImportRow } from '../../domain/imports/import-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
@@ -7,8 +7,8 @@
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
 import { setImmediate } from 'node:timers/promises';
-import { referenceKey } from '../../domain/case-rules.js';
-import { IMPORT_MESSAGES } from '../../domain/import-problems.js';
+import { referenceKey } from '../../domain/cases/case-rules.js';
+import { IMPORT_MESSAGES } from '../../domain/imports/import-problems.js';
 import { HOUR, toIso } from '../../domain/time.js';
 import { newId } from '../db/rows.js';
 import { transact } from '../db/transact.js';

@@ -1,5 +1,5 @@
-/** @import { ImportProblemCode } from '../../domain/import-problems.js' */
-import { readImportProblem } from '../../domain/import-problems.js';
+/** @import { ImportProblemCode } from '../../domain/imports/import-problems.js' */
+import { readImportProblem } from '../../domain/imports/import-problems.js';
 
 /** A fault of the file as a whole, which its sender can mend. */
 export class UnreadableFile extends Error {

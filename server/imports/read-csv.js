@@ -3,7 +3,7 @@ import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { unescapeFormula } from '../../domain/csv-formula.js';
+import { unescapeFormula } from '../../domain/exports/csv-formula.js';
 import { UnreadableFile } from './problems.js';
 import {
   HEADER_SEARCH_ROWS,

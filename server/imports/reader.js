@@ -1,6 +1,6 @@
 /** @import * as tasks from './worker.js' */
 import once from 'lodash/once.js';
-import { readImportProblem } from '../../domain/import-problems.js';
+import { readImportProblem } from '../../domain/imports/import-problems.js';
 import { MINUTE } from '../../domain/time.js';
 import { Refusal, refuse } from '../http/refusal.js';
 

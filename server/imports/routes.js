@@ -1,12 +1,12 @@
 /** @import { FastifyContextConfig } from 'fastify' */
 import { idParams } from '../../domain/fields.js';
-import { readImportProblem } from '../../domain/import-problems.js';
+import { readImportProblem } from '../../domain/imports/import-problems.js';
 import {
   importColumnsInput,
   importPreviewQuery,
   importPreviewSchema,
   importResultSchema,
-} from '../../domain/import-schemas.js';
+} from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { MINUTE } from '../../domain/time.js';
 import { readUpload } from '../http/upload.js';

@@ -1,5 +1,5 @@
-import { matchHeadings } from '../../domain/import-headings.js';
-import { MAX_IMPORT_COLUMNS } from '../../domain/import-schemas.js';
+import { matchHeadings } from '../../domain/imports/import-headings.js';
+import { MAX_IMPORT_COLUMNS } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { UnreadableFile } from './problems.js';
 

@@ -1,7 +1,7 @@
 // Runs on a worker thread, so that other requests are answered meanwhile.
-/** @import { ImportColumns } from '../../domain/import-schemas.js' */
+/** @import { ImportColumns } from '../../domain/imports/import-schemas.js' */
 /** @import { Sheet } from './sheet.js' */
-import { matchHeadings, missingFields } from '../../domain/import-headings.js';
+import { matchHeadings, missingFields } from '../../domain/imports/import-headings.js';
 import { LIMITS } from '../../domain/limits.js';
 import { checkRows } from './check-rows.js';
 import { UnreadableFile } from './problems.js';

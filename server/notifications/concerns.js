@@ -1,8 +1,8 @@
-/** @import { TaskEvent } from '../../domain/task-schemas.js' */
+/** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { StoredTask } from '../tasks/read.js' */
 /** @import { Notice } from './notify.js' */
-import { isCaseActive } from '../../domain/case-rules.js';
+import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { can } from '../../domain/permissions.js';
 
 /**

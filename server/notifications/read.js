@@ -1,6 +1,6 @@
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { Notification, NotificationPage } from '../../domain/notification-schemas.js' */
-/** @import { TaskType } from '../../domain/task-schemas.js' */
+/** @import { TaskType } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';

@@ -1,4 +1,4 @@
-/** @import { Account } from '../../domain/account-schemas.js' */
+/** @import { Account } from '../../domain/accounts/account-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
 import { presentCouncil } from '../councils/councils.js';
 import { selectMembers } from './members.js';

@@ -1,5 +1,5 @@
 import { acknowledged, idParams, pageOf } from '../../domain/fields.js';
-import { deviceSchema } from '../../domain/privacy-schemas.js';
+import { deviceSchema } from '../../domain/accounts/privacy-schemas.js';
 import { toIso } from '../../domain/time.js';
 import { audit } from '../audit/record.js';
 import { SESSION_IDLE_LIMIT } from '../auth/sessions.js';

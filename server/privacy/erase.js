@@ -1,4 +1,4 @@
-/** @import { User } from '../../domain/admin-schemas.js' */
+/** @import { User } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */

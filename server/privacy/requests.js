@@ -1,7 +1,7 @@
-/** @import { DeletionAnswer, DeletionRequest, DeletionStatus } from '../../domain/privacy-schemas.js' */
+/** @import { DeletionAnswer, DeletionRequest, DeletionStatus } from '../../domain/accounts/privacy-schemas.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
-import { canChangeMember } from '../../domain/admin-rules.js';
+import { canChangeMember } from '../../domain/accounts/admin-rules.js';
 import { id as idField } from '../../domain/fields.js';
 import { toIso } from '../../domain/time.js';
 import { handOverTasks } from '../admin/hand-over.js';

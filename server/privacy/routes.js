@@ -4,7 +4,7 @@ import {
   deletionAnswer,
   deletionFilter,
   deletionRequestSchema,
-} from '../../domain/privacy-schemas.js';
+} from '../../domain/accounts/privacy-schemas.js';
 import { administer } from '../admin/administer.js';
 import { sweepAfterDeletions } from './erase.js';
 import {

@@ -1,10 +1,10 @@
-/** @import { BulkTaskInput } from '../../domain/task-inputs.js' */
+/** @import { BulkTaskInput } from '../../domain/tasks/task-inputs.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
-import { caseRefusal } from '../../domain/case-rules.js';
-import { shareOut } from '../../domain/share-out.js';
-import { rankOf } from '../../domain/task-filter.js';
-import { overRefusal } from '../../domain/task-steps.js';
+import { caseRefusal } from '../../domain/cases/case-rules.js';
+import { shareOut } from '../../domain/tasks/share-out.js';
+import { rankOf } from '../../domain/tasks/task-filter.js';
+import { overRefusal } from '../../domain/tasks/task-steps.js';
 import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';

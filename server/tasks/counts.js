@@ -1,10 +1,10 @@
-/** @import { TaskFilter } from '../../domain/task-inputs.js' */
-/** @import { TaskCounts } from '../../domain/task-schemas.js' */
+/** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
+/** @import { TaskCounts } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
-import { dueRanks, LAST_OPEN_RANK } from '../../domain/task-filter.js';
+import { dueRanks, LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { DAY } from '../../domain/time.js';
 import { prepare } from '../db/prepare.js';
 import { holderIn } from './list.js';

@@ -1,5 +1,5 @@
 /** @import { InferResult } from 'kysely' */
-/** @import { TaskEvent } from '../../domain/task-schemas.js' */
+/** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import groupBy from 'lodash/groupBy.js';

@@ -1,9 +1,9 @@
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { Captured } from '../../domain/task-inputs.js' */
+/** @import { Captured } from '../../domain/tasks/task-inputs.js' */
 import * as z from 'zod';
 import { idParams } from '../../domain/fields.js';
-import { checkInInput, noteInput, visitInput } from '../../domain/task-inputs.js';
-import { checkSchema, taskDetailSchema, taskEventSchema } from '../../domain/task-schemas.js';
+import { checkInInput, noteInput, visitInput } from '../../domain/tasks/task-inputs.js';
+import { checkSchema, taskDetailSchema, taskEventSchema } from '../../domain/tasks/task-schemas.js';
 import { found } from '../http/refusal.js';
 import { write } from '../http/write.js';
 import { appendRecord, readClocks } from './field-work.js';

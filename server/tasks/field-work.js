@@ -1,14 +1,19 @@
 /** @import { FastifyRequest } from 'fastify' */
-/** @import { Change, StatusChange } from '../../domain/task-change.js' */
-/** @import { Captured } from '../../domain/task-inputs.js' */
+/** @import { Change, StatusChange } from '../../domain/tasks/task-change.js' */
+/** @import { Captured } from '../../domain/tasks/task-inputs.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTaskDetail } from './read.js' */
-import { correctTime } from '../../domain/clock.js';
+import { correctTime } from '../../domain/tasks/clock.js';
 import { time as timeField } from '../../domain/fields.js';
 import { canSeeTask } from '../../domain/permissions.js';
-import { applyChange, firstAssignment, makeEvent, managesTask } from '../../domain/task-change.js';
-import { rankOf } from '../../domain/task-filter.js';
+import {
+  applyChange,
+  firstAssignment,
+  makeEvent,
+  managesTask,
+} from '../../domain/tasks/task-change.js';
+import { rankOf } from '../../domain/tasks/task-filter.js';
 import { markCaseStarted } from '../cases/history.js';
 import { prepare } from '../db/prepare.js';
 import { newId } from '../db/rows.js';

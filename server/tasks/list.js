@@ -1,4 +1,4 @@
-/** @import { TaskFilter } from '../../domain/task-inputs.js' */
+/** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
@@ -14,7 +14,7 @@ import {
   rankOf,
   rankRanges,
   taskMatcher,
-} from '../../domain/task-filter.js';
+} from '../../domain/tasks/task-filter.js';
 import { planSearch } from '../cases/plan-search.js';
 import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';

@@ -1,10 +1,10 @@
-/** @import { TaskFilter } from '../../domain/task-inputs.js' */
+/** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import uniqBy from 'lodash/uniqBy.js';
 import { id as idField } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
-import { LAST_OPEN_RANK } from '../../domain/task-filter.js';
+import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { holderIn } from './list.js';
 

@@ -1,5 +1,5 @@
 /** @import { InferResult, RawBuilder } from 'kysely' */
-/** @import { Task, TaskDetail } from '../../domain/task-schemas.js' */
+/** @import { Task, TaskDetail } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';

@@ -3,13 +3,13 @@ import * as z from 'zod';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
 import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
-import * as input from '../../domain/task-inputs.js';
+import * as input from '../../domain/tasks/task-inputs.js';
 import {
   outOfSightSchema,
   taskCountsSchema,
   taskDetailSchema,
   taskSchema,
-} from '../../domain/task-schemas.js';
+} from '../../domain/tasks/task-schemas.js';
 import { forbidden, found } from '../http/refusal.js';
 import { unheldOnly } from '../http/unheld.js';
 import { write } from '../http/write.js';
@@ -19,7 +19,7 @@ import { countTasks } from './counts.js';
 import { listTasks } from './list.js';
 import { pageOfIds, tasksToCache } from './offline.js';
 import { ifVisible, loadTask, readTasks, withEvents } from './read.js';
-import { correctPosition, liftLocation } from './ways-out.js';
+import { correctPosition, liftLocation } from './remedies.js';
 
 const written = { 200: z.union([taskDetailSchema, outOfSightSchema]) };
 const unheld = unheldOnly(taskDetailSchema);

@@ -1,8 +1,8 @@
-/** @import { TaskEvent } from '../../domain/task-schemas.js' */
+/** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
-import { makeEvent } from '../../domain/task-change.js';
+import { makeEvent } from '../../domain/tasks/task-change.js';
 import { prepare } from '../db/prepare.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { announceTaskEvents } from '../notifications/announce.js';

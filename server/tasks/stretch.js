@@ -1,5 +1,5 @@
 /** @import { SelectQueryBuilder } from 'kysely' */
-/** @import { TaskFilter } from '../../domain/task-inputs.js' */
+/** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Tables } from '../db/tables.js' */
 import { rowCount } from '../db/prepare.js';
 import { throughIndex } from '../db/through-index.js';

@@ -16,7 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
-import { Muted } from './Muted';
+import { Muted } from './text/Muted';
 import { radius, space, useAppTheme } from './theme/theme';
 
 /** @type {Record<EventType, [icon: string, tone: Tone]>} */

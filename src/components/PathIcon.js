@@ -18,7 +18,7 @@ import {
   mdiMinusBox,
   mdiPencilOutline,
 } from '@mdi/js';
-import { Glyph } from './bare';
+import { Glyph } from './text/bare';
 
 /**
  * The icons that Paper and its date picker ask for by name.

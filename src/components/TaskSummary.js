@@ -1,15 +1,15 @@
-/** @import { Task } from '../../domain/task-schemas.js' */
+/** @import { Task } from '../../domain/tasks/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
 import { StyleSheet } from 'react-native';
-import { isCaseActive } from '../../domain/case-rules.js';
-import { isFinished, isOverdue } from '../../domain/task-filter.js';
+import { isCaseActive } from '../../domain/cases/case-rules.js';
+import { isFinished, isOverdue } from '../../domain/tasks/task-filter.js';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
-import { Box } from './bare';
-import { StatusChip, TaskStatusChip } from './StatusChip';
+import { Box } from './text/bare';
+import { StatusChip, TaskStatusChip } from './text/StatusChip';
 import { space } from './theme/theme';
 import { useNow } from './useNow';
-import { Words } from './Words';
+import { Words } from './text/Words';
 
 /**
  * The chips that stand beside a task's status.

@@ -1,14 +1,14 @@
-/** @import { Workspace } from './workspace' */
+/** @import { Workspace } from './session/workspace' */
 import { focusManager } from '@tanstack/react-query';
 import debounce from 'lodash/debounce.js';
 import { AppState } from 'react-native';
 import { MINUTE } from '../../domain/time.js';
 import { onNetworkChange } from '../device/network-changes';
 import { onOtherTabWrite } from '../device/other-tabs';
-import { connect } from './connection';
-import { retrying } from './core/retrying.js';
-import { isOnline, onReachabilityChange } from './reachability';
-import { startSending } from './sending';
+import { connect } from './http/connection';
+import { retrying } from './http/retrying.js';
+import { isOnline, onReachabilityChange } from './http/reachability';
+import { startSending } from './outbox/sending';
 
 const REFRESH_EVERY_MS = 5 * MINUTE;
 /** Lets the first screen, or a burst of changes, have the network and the processor first. */

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { useCallback, useEffect, useState } from 'react';
-import { prefixOf, readRow, removeRows, saveWork } from './core/storage.js';
-import { useWorkspace } from './WorkspaceProvider';
+import { prefixOf, readRow, removeRows, saveWork } from './storage.js';
+import { useWorkspace } from './session/WorkspaceProvider';
 
 const inOrder = new Mutex();
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useLiveUpdates } from '../data/live';
-import { usePushRegistration } from '../data/push';
+import { useLiveUpdates } from '../data/live/live';
+import { usePushRegistration } from '../data/live/push';
 import { keepAppFiles } from '../device/keep-app-files';
 import { nameChannels } from '../device/push';
 import { useLanguage } from '../i18n/language';

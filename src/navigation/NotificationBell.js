@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Bell } from '../components/Bell';
-import { useNotifications } from '../data/notifications';
+import { Bell } from '../components/controls/Bell';
+import { useNotifications } from '../data/queries/notifications';
 import { useLanguage } from '../i18n/language';
 
 /** Stands in the masthead of every tab. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { Avatar } from '../components/Avatar';
+import { Avatar } from '../components/people/Avatar';
 import { touchTarget } from '../components/theme/theme';
-import { useMembership } from '../data/actor';
+import { useMembership } from '../data/session/actor';
 import { useT } from '../i18n/translate';
 
 export function ProfileButton() {

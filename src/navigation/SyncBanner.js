@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { SyncStrip } from '../components/SyncStrip';
-import { useSyncStatus } from '../data/sync-status';
+import { SyncStrip } from '../components/layout/SyncStrip';
+import { useSyncStatus } from '../data/outbox/sync-status';
 
 /** On a good connection a change is gone long before this, and the page should not jump for it. */
 const QUIET_MS = 1_500;

@@ -7,7 +7,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { pressOnSpace } from '../components/pressOnSpace';
+import { pressOnSpace } from '../components/keyboard/pressOnSpace';
 import { ProductMark } from '../components/ProductMark';
 import { mastheadTheme, radius, space, useAppTheme } from '../components/theme/theme';
 import { useT } from '../i18n/translate';

@@ -3,7 +3,7 @@ import { createMaterialBottomTabNavigator } from '@react-navigation/material-bot
 import { createElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { ScreenChrome } from '../components/ScreenChrome';
+import { ScreenChrome } from '../components/layout/ScreenChrome';
 import { useAppTheme } from '../components/theme/theme';
 import { useIsWide } from '../components/theme/useIsWide';
 import { useT } from '../i18n/translate';

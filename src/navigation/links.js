@@ -5,7 +5,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { MINUTE } from '../../domain/time.js';
-import { readRow, removeRows, tryToWrite } from '../data/core/storage.js';
+import { readRow, removeRows, tryToWrite } from '../data/storage.js';
 import { navigationRef } from './navigationRef';
 
 /** @typedef {LinkingOptions<ParamListBase>} AppLinking */

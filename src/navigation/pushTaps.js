@@ -2,9 +2,9 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { pushData } from '../../domain/notification-schemas.js';
-import { showMessage } from '../components/messages';
-import { useCouncil } from '../data/actor';
-import { chooseCouncil, useSession } from '../data/session';
+import { showMessage } from '../components/layout/messages';
+import { useCouncil } from '../data/session/actor';
+import { chooseCouncil, useSession } from '../data/session/session';
 import { onPushTap } from '../device/push';
 import { useT } from '../i18n/translate';
 import { useOpenNotification } from '../screens/Notifications/useOpenNotification';

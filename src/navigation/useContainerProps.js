@@ -1,6 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { keepFocus } from '../components/keepFocus';
+import { keepFocus } from '../components/keyboard/keepFocus';
 import { useAppTheme } from '../components/theme/theme';
 import { useT } from '../i18n/translate';
 

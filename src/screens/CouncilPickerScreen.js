@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import { ErrorCallout } from '../components/Callout';
+import { ErrorCallout } from '../components/layout/Callout';
 import { CouncilLogo } from '../components/CouncilLogo';
-import { Muted } from '../components/Muted';
-import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { Section } from '../components/Section';
-import { StatusChip } from '../components/StatusChip';
-import { serverUrl } from '../data/server-address';
-import { chooseCouncil, signOut, useSession } from '../data/session';
+import { Muted } from '../components/text/Muted';
+import { Row } from '../components/layout/Row';
+import { Screen } from '../components/layout/Screen';
+import { Section } from '../components/layout/Section';
+import { StatusChip } from '../components/text/StatusChip';
+import { serverUrl } from '../data/http/server-address';
+import { chooseCouncil, signOut, useSession } from '../data/session/session';
 import { useT } from '../i18n/translate';
 
 /** Follows sign-in for someone in several councils, and later lets them switch. */

@@ -1,6 +1,6 @@
 import { mdiAlertCircleOutline } from '@mdi/js';
-import { Screen } from '../components/Screen';
-import { EmptyState } from '../components/States';
+import { Screen } from '../components/layout/Screen';
+import { EmptyState } from '../components/layout/States';
 import { useT } from '../i18n/translate';
 
 /** @param {{ onRetry: () => void }} props */

@@ -1,7 +1,7 @@
 import { mdiCheckboxMultipleMarkedOutline, mdiTrayArrowDown } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { IconAction } from '../components/ActionButton';
-import { useCan } from '../data/actor';
+import { IconAction } from '../components/controls/ActionButton';
+import { useCan } from '../data/session/actor';
 import { useT } from '../i18n/translate';
 
 /**

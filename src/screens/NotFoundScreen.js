@@ -1,7 +1,7 @@
 import { mdiFileSearchOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { Screen } from '../components/Screen';
-import { EmptyState } from '../components/States';
+import { Screen } from '../components/layout/Screen';
+import { EmptyState } from '../components/layout/States';
 import { useT } from '../i18n/translate';
 
 export function NotFoundScreen() {

@@ -1,4 +1,4 @@
-import { useCan } from '../data/actor';
+import { useCan } from '../data/session/actor';
 import { useT } from '../i18n/translate';
 
 /** What a search of tasks or cases looks in. Names find nothing for someone who may not see them. */

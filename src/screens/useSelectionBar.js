@@ -1,8 +1,8 @@
-/** @import { Selection } from '../components/useSelection' */
+/** @import { Selection } from '../components/lists/useSelection' */
 import isEqual from 'lodash/isEqual.js';
 import { LIMITS } from '../../domain/limits.js';
-import { showMessage } from '../components/messages';
-import { useAllMatches } from '../data/all-matches';
+import { showMessage } from '../components/layout/messages';
+import { useAllMatches } from '../data/queries/all-matches';
 import { useErrorText, useT } from '../i18n/translate';
 
 /**

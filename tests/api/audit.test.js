@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
-import { AUDIT_ACTIONS } from '../../domain/audit-schemas.js';
+import { AUDIT_ACTIONS } from '../../domain/accounts/audit-schemas.js';
 import { DAY } from '../../domain/time.js';
 import { openOffice } from '../support/office.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
-import { caseMatcher, compareCases } from '../../domain/case-filter.js';
+import { caseMatcher, compareCases } from '../../domain/cases/case-filter.js';
 import { DAY } from '../../domain/time.js';
 import { insertCases } from '../../server/cases/create.js';
 import { indexQuery, searchIndex } from '../../server/db/search-index.js';

@@ -5,7 +5,7 @@ import { readdir } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
-import { councilInput } from '../../domain/account-schemas.js';
+import { councilInput } from '../../domain/accounts/account-schemas.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 import { fileForm, phonePhoto, picture } from '../support/uploads.js';

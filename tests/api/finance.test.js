@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, test } from 'node:test';
-import { MAX_CENTS, toDecimal } from '../../domain/money.js';
+import { MAX_CENTS, toDecimal } from '../../domain/finance/money.js';
 import { insertRows, newId } from '../../server/db/rows.js';
 import { transact } from '../../server/db/transact.js';
 import { rebuildFinance } from '../../server/finance/rebuild.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { compareTasks, countTasks, taskMatcher } from '../../domain/task-filter.js';
+import { compareTasks, countTasks, taskMatcher } from '../../domain/tasks/task-filter.js';
 import { DAY } from '../../domain/time.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { TASK_STATUSES } from '../../domain/task-schemas.js';
+import { TASK_STATUSES } from '../../domain/tasks/task-schemas.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 

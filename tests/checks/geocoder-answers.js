@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { addressInput } from '../../domain/address-schemas.js';
-import { readSuggestions } from '../../domain/geocoder.js';
+import { addressInput } from '../../domain/cases/address-schemas.js';
+import { readSuggestions } from '../../domain/cases/geocoder.js';
 
 const [folder] = process.argv.slice(2);
 assert.ok(folder, 'Give the folder of recorded answers.');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { escapeFormula, unescapeFormula } from '../../domain/csv-formula.js';
+import { escapeFormula, unescapeFormula } from '../../domain/exports/csv-formula.js';
 
 test('text that a spreadsheet would run gets an apostrophe, and other text none', () => {
   for (const text of ['=1+1', '+33 6', '-2', '@A1', '＝1', '\t=1', '\r=1']) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readSuggestions } from '../../domain/geocoder.js';
+import { readSuggestions } from '../../domain/cases/geocoder.js';
 
 const feature = (properties, coordinates = [2.3522, 48.8566]) => ({
   geometry: coordinates && { type: 'Point', coordinates },

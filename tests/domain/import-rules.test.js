@@ -10,7 +10,7 @@ async function complaints(filePath, code) {
 }
 
 test('a layer that reaches too far is told what to do instead', async () => {
-  const fetches = "export { api } from '../data/api';";
+  const fetches = "export { api } from '../data/http/api';";
   assert.match(await complaints('src/components/Card.js', fetches), /Components fetch nothing/);
   assert.equal(await complaints('src/screens/Card.js', fetches), '');
   const serverSide = "export { newId } from '../server/db/rows.js';";

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MAX_CENTS, parseAmount, toCents, toDecimal } from '../../domain/money.js';
+import { MAX_CENTS, parseAmount, toCents, toDecimal } from '../../domain/finance/money.js';
 
 test('amounts are read as people type them', () => {
   const typed = [

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { monthsIn, monthWithin, PERIOD_PRESETS } from '../../domain/periods.js';
+import { monthsIn, monthWithin, PERIOD_PRESETS } from '../../domain/finance/periods.js';
 
 test('the usual periods are whole calendar months, a leap day included', () => {
   const periods = Object.entries(PERIOD_PRESETS).map(([name, periodOn]) => {

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readCoordinates } from '../../domain/coordinates.js';
-import { shareOut } from '../../domain/share-out.js';
-import { applyChange } from '../../domain/task-change.js';
-import { statusesAfterVisit, stepsOf } from '../../domain/task-steps.js';
+import { readCoordinates } from '../../domain/cases/coordinates.js';
+import { shareOut } from '../../domain/tasks/share-out.js';
+import { applyChange } from '../../domain/tasks/task-change.js';
+import { statusesAfterVisit, stepsOf } from '../../domain/tasks/task-steps.js';
 import { HOUR } from '../../domain/time.js';
 import { DOOR } from '../support/records.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dueRanks } from '../../domain/task-filter.js';
+import { dueRanks } from '../../domain/tasks/task-filter.js';
 import { dateAt, dueTime, endOfDay, HOUR, startOfDay, toIso } from '../../domain/time.js';
 
 test('the days on which Paris changes its clocks have 23 and 25 hours', () => {

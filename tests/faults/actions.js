@@ -1,7 +1,7 @@
-import { offeredStatuses } from '../../domain/task-change.js';
+import { offeredStatuses } from '../../domain/tasks/task-change.js';
 import { endSignIns } from '../../server/auth/sessions.js';
 import { transact } from '../../server/db/transact.js';
-import { fetchRecord } from '../../src/data/core/fetch-records.js';
+import { fetchRecord } from '../../src/data/offline-copy/fetch-records.js';
 import { metresFromDoor } from '../support/records.js';
 import { expectFailure } from './simulated-phone.js';
 import { markOf } from './verdict.js';

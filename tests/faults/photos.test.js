@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
-import { sendPhotos } from '../../src/data/core/send-photos.js';
-import { ApiFailure } from '../../src/data/failure.js';
+import { sendPhotos } from '../../src/data/outbox/send-photos.js';
+import { ApiFailure } from '../../src/data/http/failure.js';
 import { openOffice } from '../support/office.js';
 import { launchApp, personIn } from '../support/phone.js';
 import { memoryStorage } from '../support/phone-storage.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
-import { retrying } from '../../src/data/core/retrying.js';
+import { retrying } from '../../src/data/http/retrying.js';
 
 test('a failing send is tried less and less often, but at least twice a minute for ever', async (t) => {
   t.mock.timers.enable({ apis: ['setTimeout'] });

@@ -1,13 +1,13 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { DEFAULT_ROLES } from '../../domain/default-roles.js';
+import { DEFAULT_ROLES } from '../../domain/accounts/default-roles.js';
 import { DAY, toIso } from '../../domain/time.js';
 import { startSession } from '../../server/auth/sessions.js';
 import { createCouncil } from '../../server/councils/councils.js';
 import { transact } from '../../server/db/transact.js';
 import { DEMO_COUNCILS, DEMO_PEOPLE } from '../../server/demo/people.js';
 import { addMember } from '../../server/people/members.js';
-import { isWaiting, readEntry } from '../../src/data/core/outbox-entry.js';
+import { isWaiting, readEntry } from '../../src/data/outbox/outbox-entry.js';
 import { caseBody } from '../support/records.js';
 import { act } from './actions.js';
 import { createNetwork } from './network.js';

@@ -1,5 +1,5 @@
-import { CACHE_AREA, removeUnder } from '../../src/data/core/storage.js';
-import { ApiFailure } from '../../src/data/failure.js';
+import { CACHE_AREA, removeUnder } from '../../src/data/storage.js';
+import { ApiFailure } from '../../src/data/http/failure.js';
 import { launchApp, networkError } from '../support/phone.js';
 import { memoryStorage } from '../support/phone-storage.js';
 

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import chunk from 'lodash/chunk.js';
 import { LIMITS } from '../../domain/limits.js';
 import { DAY, toIso } from '../../domain/time.js';
-import { FORMAT } from '../../src/data/core/outbox-entry.js';
+import { FORMAT } from '../../src/data/outbox/outbox-entry.js';
 import { openOffice } from '../support/office.js';
 import { phoneOf } from '../support/phone.js';
 import { androidStorage, memoryStorage } from '../support/phone-storage.js';

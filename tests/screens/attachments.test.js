@@ -1,6 +1,6 @@
 import { fileOnPhone, files, photoOnPhone } from '../support/screens/files';
 import { shareAsync } from 'expo-sharing';
-import { signOut } from '../../src/data/session';
+import { signOut } from '../../src/data/session/session';
 import {
   office,
   phone,

@@ -104,7 +104,7 @@ test('an address without a position blocks the check-in', async () => {
   expect(screen.queryByRole('button', { name: 'Use my position' })).toBeNull();
 });
 
-describe('a manager’s ways out', () => {
+describe('a manager’s remedies', () => {
   async function saveWithReason() {
     await type('Reason', 'The entrance is on the other street.');
     await press('Save');

@@ -1,12 +1,12 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { api } from '../../src/data/api';
+import { api } from '../../src/data/http/api';
 import { useDraft } from '../../src/data/drafts';
-import { ApiFailure } from '../../src/data/failure';
-import { serverUrl } from '../../src/data/server-address';
-import { restoreSession, signOut } from '../../src/data/session';
-import { writeSession } from '../../src/data/stored-session';
-import { WorkspaceProvider } from '../../src/data/WorkspaceProvider';
-import { useWrite } from '../../src/data/write';
+import { ApiFailure } from '../../src/data/http/failure';
+import { serverUrl } from '../../src/data/http/server-address';
+import { restoreSession, signOut } from '../../src/data/session/session';
+import { writeSession } from '../../src/data/session/stored-session';
+import { WorkspaceProvider } from '../../src/data/session/WorkspaceProvider';
+import { useWrite } from '../../src/data/queries/write';
 import { office, waitFor } from '../support/screens/app';
 
 async function renderAs(name, hook) {

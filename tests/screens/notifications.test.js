@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { currentWorkspace } from '../../src/data/session-store';
+import { currentWorkspace } from '../../src/data/session/session-store';
 import {
   fireEvent,
   office,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
-import { chooseCouncil, countUnsentWork, signOut } from '../../src/data/session';
+import { chooseCouncil, countUnsentWork, signOut } from '../../src/data/session/session';
 import {
   office,
   openLink,

@@ -1,6 +1,6 @@
 import { push } from '../support/screens/push-stand-ins';
 import { act } from '@testing-library/react-native';
-import { signOut } from '../../src/data/session';
+import { signOut } from '../../src/data/session/session';
 import { startFirebase, startPushingServer } from '../support/firebase';
 import {
   office,

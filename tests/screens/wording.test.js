@@ -1,5 +1,5 @@
 import { darkTheme, lightTheme } from '../../src/components/theme/theme';
-import { ApiFailure } from '../../src/data/failure';
+import { ApiFailure } from '../../src/data/http/failure';
 import { catalogue } from '../../src/i18n/catalogue';
 import { formatsFor } from '../../src/i18n/format';
 import { wording } from '../../src/i18n/translate';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { AxiosError } from 'axios';
-import { createFieldKit } from '../../src/data/core/field-kit.js';
-import { createHttp } from '../../src/data/core/http.js';
-import { createServerClock } from '../../src/data/core/server-clock.js';
-import { viewOf } from '../../src/data/core/task-view.js';
+import { createOfflineWork } from '../../src/data/offline-work.js';
+import { createHttp } from '../../src/data/http/http.js';
+import { createServerClock } from '../../src/data/http/server-clock.js';
+import { viewOf } from '../../src/data/outbox/task-view.js';
 import { memoryStorage } from './phone-storage.js';
 
 export const networkError = () => new AxiosError('Network Error', AxiosError.ERR_NETWORK);
@@ -37,7 +37,7 @@ export async function launchApp(person, { storage, now, adapter, url = '', onFai
     onAnswer: (headers) => clock.observe(headers['x-server-time']),
     onFailure,
   });
-  const kit = createFieldKit({
+  const work = createOfflineWork({
     storage,
     http,
     clock,
@@ -45,14 +45,14 @@ export async function launchApp(person, { storage, now, adapter, url = '', onFai
     author: () => person,
     newKey: randomUUID,
   });
-  await kit.load();
+  await work.load();
 
   /** The task as its screen would show it. */
   function view(taskId) {
-    const task = kit.caches.tasks.records().get(taskId);
-    return task && viewOf(task, kit.outbox.entries(), person);
+    const task = work.caches.tasks.records().get(taskId);
+    return task && viewOf(task, work.outbox.entries(), person);
   }
-  return { ...kit, view };
+  return { ...work, view };
 }
 
 /** One of the office's people, as `launchApp` takes them. */

@@ -1,4 +1,4 @@
-/** @import { CaseStatus } from '../../../domain/case-schemas.js' */
+/** @import { CaseStatus } from '../../../domain/cases/case-schemas.js' */
 import { searchIndex } from '../search-index.js';
 
 /**

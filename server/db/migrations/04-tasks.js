@@ -1,4 +1,4 @@
-/** @import { TaskEvent, TaskStatus, TaskType, VisitOutcome } from '../../../domain/task-schemas.js' */
+/** @import { TaskEvent, TaskStatus, TaskType, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
 
 /**
  * @typedef {object} Tables

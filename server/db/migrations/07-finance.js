@@ -1,7 +1,7 @@
 /** @import { ColumnType } from 'kysely' */
-/** @import { CsvDialect, ExportScope, ExportStatus } from '../../../domain/export-schemas.js' */
+/** @import { CsvDialect, ExportScope, ExportStatus } from '../../../domain/exports/export-schemas.js' */
 /** @import { Language } from '../../../domain/fields.js' */
-/** @import { LineKind } from '../../../domain/finance-schemas.js' */
+/** @import { LineKind } from '../../../domain/finance/finance-schemas.js' */
 
 /**
  * A sum of cents can pass 2^53, so it is written as a bigint and read only through a cast to text.

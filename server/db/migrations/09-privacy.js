@@ -1,4 +1,4 @@
-/** @import { DeletionStatus } from '../../../domain/privacy-schemas.js' */
+/** @import { DeletionStatus } from '../../../domain/accounts/privacy-schemas.js' */
 
 /**
  * @typedef {object} Tables

@@ -1,6 +1,6 @@
 // What keeps lists, searches and counts as quick in a large office as in a small one.
 /** @import { Dialect } from '../tables.js' */
-import { LAST_OPEN_RANK } from '../../../domain/task-filter.js';
+import { LAST_OPEN_RANK } from '../../../domain/tasks/task-filter.js';
 import { DAY } from '../../../domain/time.js';
 import { searchIndex } from '../search-index.js';
 

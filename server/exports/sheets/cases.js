@@ -1,6 +1,6 @@
 /** @import { Db } from '../../db/tables.js' */
 /** @import { Order, Sheet } from '../sheet.js' */
-import { CASE_HEADINGS } from '../../../domain/import-headings.js';
+import { CASE_HEADINGS } from '../../../domain/imports/import-headings.js';
 import { can, canSeeAmountDue } from '../../../domain/permissions.js';
 import { endOfDay, startOfDay } from '../../../domain/time.js';
 import { visibleCases } from '../../cases/access.js';

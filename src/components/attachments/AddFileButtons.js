@@ -1,8 +1,8 @@
 import { mdiCameraOutline, mdiFileDocumentOutline, mdiImageOutline } from '@mdi/js';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useErrorText, useT } from '../../i18n/translate';
-import { ActionButton } from '../ActionButton';
-import { Callout } from '../Callout';
+import { ActionButton } from '../controls/ActionButton';
+import { Callout } from '../layout/Callout';
 import { space } from '../theme/theme';
 
 /** @typedef {'camera' | 'gallery' | 'pdf'} FileOrigin */

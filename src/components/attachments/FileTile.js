@@ -3,8 +3,8 @@ import { mdiClose, mdiFileDocumentOutline, mdiImageOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ProgressBar, TouchableRipple } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
-import { Muted } from '../Muted';
-import { StatusChip } from '../StatusChip';
+import { Muted } from '../text/Muted';
+import { StatusChip } from '../text/StatusChip';
 import { radius, space, touchTarget, useAppTheme } from '../theme/theme';
 import { PrivateImage } from './PrivateImage';
 

@@ -13,8 +13,8 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
-import { IconAction } from '../ActionButton';
-import { Muted } from '../Muted';
+import { IconAction } from '../controls/ActionButton';
+import { Muted } from '../text/Muted';
 import { darkTheme, limitedGrowth, space } from '../theme/theme';
 import { ZoomedPhoto } from './ZoomedPhoto';
 

@@ -3,7 +3,7 @@ import { mdiImageOffOutline } from '@mdi/js';
 import { useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n/translate';
-import { EmptyState, Loading } from '../States';
+import { EmptyState, Loading } from '../layout/States';
 import { PrivateImage } from './PrivateImage';
 
 const ZOOM = 2.5;

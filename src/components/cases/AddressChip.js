@@ -1,11 +1,11 @@
-/** @import { Place } from '../../../domain/address-schemas.js' */
+/** @import { Place } from '../../../domain/cases/address-schemas.js' */
 import {
   mdiMapMarkerAlertOutline,
   mdiMapMarkerCheckOutline,
   mdiMapMarkerRadiusOutline,
 } from '@mdi/js';
 import { useT } from '../../i18n/translate';
-import { StatusChip } from '../StatusChip';
+import { StatusChip } from '../text/StatusChip';
 
 const LOOKS = /** @type {const} */ ({
   verified: { tone: 'success', icon: mdiMapMarkerCheckOutline },

@@ -1,12 +1,12 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 import { StyleSheet } from 'react-native';
-import { hasAddressToVerify } from '../../../domain/case-filter.js';
+import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
 import { useFormat } from '../../i18n/format';
-import { Box } from '../bare';
-import { Restricted } from '../Restricted';
-import { CaseStatusChip } from '../StatusChip';
+import { Box } from '../text/bare';
+import { Restricted } from '../text/Restricted';
+import { CaseStatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
-import { Words } from '../Words';
+import { Words } from '../text/Words';
 import { AddressChip } from './AddressChip';
 
 /**

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
-import { Muted } from '../Muted';
+import { Muted } from '../text/Muted';
 import { space, useAppTheme } from '../theme/theme';
 
 /** @typedef {{ label: string, amount: string, onPress?: () => unknown }} Figure */

@@ -1,11 +1,11 @@
-/** @import { FinanceLine } from '../../../domain/finance-schemas.js' */
+/** @import { FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { Muted } from '../Muted';
-import { Restricted } from '../Restricted';
-import { StatusChip } from '../StatusChip';
+import { Muted } from '../text/Muted';
+import { Restricted } from '../text/Restricted';
+import { StatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
 
 /**

@@ -1,12 +1,12 @@
-/** @import { Period, PeriodPreset } from '../../../domain/periods.js' */
+/** @import { Period, PeriodPreset } from '../../../domain/finance/periods.js' */
 import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useState } from 'react';
-import { PERIOD_PRESETS } from '../../../domain/periods.js';
+import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { openAfterDialog } from '../AppDialog';
-import { ChoiceDialog } from '../ChoiceDialog';
-import { DateRangePicker } from '../DatePickers';
+import { openAfterDialog } from '../dialogs/AppDialog';
+import { ChoiceDialog } from '../dialogs/ChoiceDialog';
+import { DateRangePicker } from '../dialogs/DatePickers';
 import { FieldFrame } from '../form/FieldFrame';
 import { PickerButton } from '../form/PickerButton';
 import { useToday } from './useToday';

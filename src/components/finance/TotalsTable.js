@@ -1,11 +1,11 @@
-/** @import { Totals } from '../../../domain/finance-schemas.js' */
+/** @import { Totals } from '../../../domain/finance/finance-schemas.js' */
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { MEASURES } from '../../../domain/finance-rules.js';
+import { MEASURES } from '../../../domain/finance/finance-rules.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { Muted } from '../Muted';
-import { Row } from '../Row';
+import { Muted } from '../text/Muted';
+import { Row } from '../layout/Row';
 import { space } from '../theme/theme';
 import { useIsWide } from '../theme/useIsWide';
 

@@ -1,5 +1,5 @@
 /** @import { FieldValues } from 'react-hook-form' */
-/** @import { DayLimits } from '../DatePickers' */
+/** @import { DayLimits } from '../dialogs/DatePickers' */
 /** @import { FieldProps } from './FieldFrame' */
 import { mdiCalendarBlankOutline, mdiClockOutline } from '@mdi/js';
 import moment from 'moment-timezone';
@@ -9,9 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { dateAt, dueTime } from '../../../domain/time.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { DatePicker } from '../DatePickers';
+import { DatePicker } from '../dialogs/DatePickers';
 import { space } from '../theme/theme';
-import { TimePicker } from '../TimePicker';
+import { TimePicker } from '../dialogs/TimePicker';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 

@@ -3,7 +3,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useErrorText } from '../../i18n/translate';
-import { Muted } from '../Muted';
+import { Muted } from '../text/Muted';
 import { space, useAppTheme } from '../theme/theme';
 
 /**

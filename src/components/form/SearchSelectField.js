@@ -1,9 +1,9 @@
 /** @import { FieldValues } from 'react-hook-form' */
-/** @import { Option } from '../ChoiceDialog' */
+/** @import { Option } from '../dialogs/ChoiceDialog' */
 /** @import { FieldProps } from './FieldFrame' */
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { SearchChoiceDialog } from '../SearchChoiceDialog';
+import { SearchChoiceDialog } from '../dialogs/SearchChoiceDialog';
 import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 

@@ -2,7 +2,7 @@
 /** @import { FieldProps } from './FieldFrame' */
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow } from '../controls/SwitchRow';
 import { space } from '../theme/theme';
 
 /**

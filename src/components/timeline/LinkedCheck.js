@@ -1,5 +1,5 @@
-/** @import { TaskEvent } from '../../../domain/task-schemas.js' */
-import { Muted } from '../Muted';
+/** @import { TaskEvent } from '../../../domain/tasks/task-schemas.js' */
+import { Muted } from '../text/Muted';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

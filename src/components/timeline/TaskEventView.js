@@ -1,16 +1,16 @@
 /** @import { ReactNode } from 'react' */
-/** @import { TaskEvent } from '../../../domain/task-schemas.js' */
+/** @import { TaskEvent } from '../../../domain/tasks/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { Box } from '../bare';
-import { Restricted } from '../Restricted';
-import { StatusChip } from '../StatusChip';
+import { Box } from '../text/bare';
+import { Restricted } from '../text/Restricted';
+import { StatusChip } from '../text/StatusChip';
 import { space, useAppTheme } from '../theme/theme';
-import { Words } from '../Words';
+import { Words } from '../text/Words';
 import { useEventWords } from './useEventWords';
 
 /**

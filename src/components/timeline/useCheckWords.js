@@ -1,4 +1,4 @@
-/** @import { TaskEvent } from '../../../domain/task-schemas.js' */
+/** @import { TaskEvent } from '../../../domain/tasks/task-schemas.js' */
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

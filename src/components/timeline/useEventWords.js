@@ -1,4 +1,4 @@
-/** @import { TaskEvent } from '../../../domain/task-schemas.js' */
+/** @import { TaskEvent } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Tone } from '../theme/theme' */
 import {
   mdiAccountArrowRightOutline,
@@ -16,7 +16,7 @@ import {
 } from '@mdi/js';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
-import { taskTones } from '../StatusChip';
+import { taskTones } from '../text/StatusChip';
 import { useCheckWords } from './useCheckWords';
 
 /** @typedef {{ icon: string, tone: Tone, title: string, lines?: (string | false | null)[] }} Words */

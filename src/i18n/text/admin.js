@@ -1,5 +1,5 @@
-import { ADMIN_REFUSALS } from '../../../domain/admin-refusals.js';
-import { LOGO_MEGABYTES } from '../../../domain/admin-schemas.js';
+import { ADMIN_REFUSALS } from '../../../domain/accounts/admin-refusals.js';
+import { LOGO_MEGABYTES } from '../../../domain/accounts/admin-schemas.js';
 
 export const en = {
   tab: 'Admin',

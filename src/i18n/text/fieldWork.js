@@ -1,5 +1,5 @@
-// The part of the `tasks` text that is read at the door: check-ins, visits and the ways out.
-import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../../domain/check-in.js';
+// The part of the `tasks` text that is read at the door: check-ins, visits and a manager’s remedies.
+import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../../domain/tasks/check-in.js';
 
 export const en = {
   check: {
@@ -74,7 +74,7 @@ export const en = {
     discard: 'Discard the draft',
     draftNotKept: 'Storage is full: this draft will be lost if the app closes.',
   },
-  waysOut: {
+  remedies: {
     title: 'If the check-in cannot pass',
     correct: 'Correct the position',
     correctHint: 'When the address is in the wrong place on the map.',
@@ -185,7 +185,7 @@ export const fr = {
     discard: 'Supprimer le brouillon',
     draftNotKept: 'Le stockage est plein : ce brouillon sera perdu si l’application se ferme.',
   },
-  waysOut: {
+  remedies: {
     title: 'Si le pointage est impossible',
     correct: 'Corriger la position',
     correctHint: 'Quand l’adresse est mal placée sur le plan.',

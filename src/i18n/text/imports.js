@@ -1,5 +1,5 @@
-import { CASE_HEADINGS } from '../../../domain/import-headings.js';
-import { IMPORT_MESSAGES } from '../../../domain/import-problems.js';
+import { CASE_HEADINGS } from '../../../domain/imports/import-headings.js';
+import { IMPORT_MESSAGES } from '../../../domain/imports/import-problems.js';
 import { LIMITS } from '../../../domain/limits.js';
 
 const megabytes = LIMITS.importBytes / 2 ** 20;

@@ -1,4 +1,4 @@
-import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../../domain/check-in.js';
+import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../../domain/tasks/check-in.js';
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
 import * as fieldWork from './fieldWork';
 

@@ -7,13 +7,13 @@ import {
   mdiOfficeBuildingOutline,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { StatusChip } from '../../components/StatusChip';
-import { useCan, useCouncil } from '../../data/actor';
-import { useDeletionRequests } from '../../data/deletion-requests';
-import { invalidate } from '../../data/queries';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { StatusChip } from '../../components/text/StatusChip';
+import { useCan, useCouncil } from '../../data/session/actor';
+import { useDeletionRequests } from '../../data/queries/deletion-requests';
+import { invalidate } from '../../data/queries/queries';
 import { useT } from '../../i18n/translate';
 
 export function AdminScreen() {

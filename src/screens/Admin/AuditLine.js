@@ -1,10 +1,10 @@
-/** @import { AuditEntry } from '../../../domain/audit-schemas.js' */
+/** @import { AuditEntry } from '../../../domain/accounts/audit-schemas.js' */
 /** @import { Flag } from '../../../domain/permissions.js' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { AUDIT_ACTIONS } from '../../../domain/audit-schemas.js';
-import { Muted } from '../../components/Muted';
-import { Restricted } from '../../components/Restricted';
+import { AUDIT_ACTIONS } from '../../../domain/accounts/audit-schemas.js';
+import { Muted } from '../../components/text/Muted';
+import { Restricted } from '../../components/text/Restricted';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useFormat } from '../../i18n/format';

@@ -1,19 +1,19 @@
-/** @import { AuditFilter } from '../../../domain/audit-schemas.js' */
+/** @import { AuditFilter } from '../../../domain/accounts/audit-schemas.js' */
 import { mdiChevronDown, mdiHistory } from '@mdi/js';
 import { useState } from 'react';
-import { AUDIT_TOPICS } from '../../../domain/audit-schemas.js';
+import { AUDIT_TOPICS } from '../../../domain/accounts/audit-schemas.js';
 import {
   DateRangeFilter,
   FilterBar,
   FilterChip,
   FilterMenu,
   RemovableChip,
-} from '../../components/Filters';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { SearchChoiceDialog } from '../../components/SearchChoiceDialog';
-import { useAuditLog } from '../../data/audit';
-import { useAllUsers } from '../../data/users';
+} from '../../components/lists/Filters';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { SearchChoiceDialog } from '../../components/dialogs/SearchChoiceDialog';
+import { useAuditLog } from '../../data/queries/audit';
+import { useAllUsers } from '../../data/queries/users';
 import { useT } from '../../i18n/translate';
 import { AuditLine } from './AuditLine';
 

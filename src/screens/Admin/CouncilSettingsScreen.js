@@ -1,14 +1,14 @@
-/** @import { Council } from '../../../domain/account-schemas.js' */
-/** @import { RegionChoices } from '../../../domain/admin-schemas.js' */
+/** @import { Council } from '../../../domain/accounts/account-schemas.js' */
+/** @import { RegionChoices } from '../../../domain/accounts/admin-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { councilInput } from '../../../domain/account-schemas.js';
+import { councilInput } from '../../../domain/accounts/account-schemas.js';
 import { LANGUAGES } from '../../../domain/fields.js';
 import { SearchSelectField } from '../../components/form/SearchSelectField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { Section } from '../../components/Section';
-import { useChangeCouncil, useCouncilSettings } from '../../data/council';
+import { Section } from '../../components/layout/Section';
+import { useChangeCouncil, useCouncilSettings } from '../../data/queries/council';
 import { languageNames, useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { followSaved, FormScreen } from './FormScreen';

@@ -1,19 +1,19 @@
-/** @import { DeletionRequest } from '../../../domain/privacy-schemas.js' */
+/** @import { DeletionRequest } from '../../../domain/accounts/privacy-schemas.js' */
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { canChangeMember } from '../../../domain/admin-rules.js';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DeletionEffects, DeletionStatusChip } from '../../components/DeletionEffects';
-import { showMessage } from '../../components/messages';
-import { ReasonDialog } from '../../components/ReasonDialog';
-import { DetailRow } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { canChangeMember } from '../../../domain/accounts/admin-rules.js';
+import { Callout } from '../../components/layout/Callout';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { DeletionEffects, DeletionStatusChip } from '../../components/people/DeletionEffects';
+import { showMessage } from '../../components/layout/messages';
+import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { DetailRow } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { limitedGrowth, space } from '../../components/theme/theme';
-import { useActor } from '../../data/actor';
-import { useAnswerDeletion, useDeletionRequest } from '../../data/deletion-requests';
+import { useActor } from '../../data/session/actor';
+import { useAnswerDeletion, useDeletionRequest } from '../../data/queries/deletion-requests';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { HandOver, useHasOpenTasks } from './HandOver';

@@ -1,17 +1,17 @@
-/** @import { DeletionStatus } from '../../../domain/privacy-schemas.js' */
+/** @import { DeletionStatus } from '../../../domain/accounts/privacy-schemas.js' */
 import { mdiAccountRemoveOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { DELETION_STATUSES } from '../../../domain/privacy-schemas.js';
-import { DeletionStatusChip } from '../../components/DeletionEffects';
-import { FilterBar, FilterMenu } from '../../components/Filters';
-import { Muted } from '../../components/Muted';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { DELETION_STATUSES } from '../../../domain/accounts/privacy-schemas.js';
+import { DeletionStatusChip } from '../../components/people/DeletionEffects';
+import { FilterBar, FilterMenu } from '../../components/lists/Filters';
+import { Muted } from '../../components/text/Muted';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
 import { space } from '../../components/theme/theme';
-import { useDeletionRequests } from '../../data/deletion-requests';
+import { useDeletionRequests } from '../../data/queries/deletion-requests';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

@@ -3,12 +3,12 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useFormState } from 'react-hook-form';
-import { ErrorCallout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/layout/Callout';
 import { showRefusal } from '../../components/form/showRefusal';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
-import { showMessage } from '../../components/messages';
-import { Screen } from '../../components/Screen';
-import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { showMessage } from '../../components/layout/messages';
+import { Screen } from '../../components/layout/Screen';
+import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 
 /**
  * Options for `useForm`: the fields that have not been edited follow what the server says.

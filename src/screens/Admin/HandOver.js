@@ -1,15 +1,15 @@
-/** @import { Task } from '../../../domain/task-schemas.js' */
+/** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
-import { canHandOver } from '../../../domain/admin-rules.js';
-import { Callout } from '../../components/Callout';
-import { PersonChoices } from '../../components/PersonChoices';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { QueryState } from '../../components/States';
+import { canHandOver } from '../../../domain/accounts/admin-rules.js';
+import { Callout } from '../../components/layout/Callout';
+import { PersonChoices } from '../../components/people/PersonChoices';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { QueryState } from '../../components/layout/States';
 import { TaskSummary } from '../../components/TaskSummary';
-import { useActor } from '../../data/actor';
-import { usePeople } from '../../data/people';
-import { useOpenTasksOf } from '../../data/users';
+import { useActor } from '../../data/session/actor';
+import { usePeople } from '../../data/queries/people';
+import { useOpenTasksOf } from '../../data/queries/users';
 import { useT } from '../../i18n/translate';
 
 const TASKS_SHOWN = 3;

@@ -2,18 +2,18 @@
 import { mdiImageOutline } from '@mdi/js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LOGO_MEGABYTES } from '../../../domain/admin-schemas.js';
-import { ActionButton } from '../../components/ActionButton';
-import { ErrorCallout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { LOGO_MEGABYTES } from '../../../domain/accounts/admin-schemas.js';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { CouncilLogo } from '../../components/CouncilLogo';
-import { showMessage } from '../../components/messages';
-import { Muted } from '../../components/Muted';
-import { Section } from '../../components/Section';
+import { showMessage } from '../../components/layout/messages';
+import { Muted } from '../../components/text/Muted';
+import { Section } from '../../components/layout/Section';
 import { space } from '../../components/theme/theme';
-import { useCouncil } from '../../data/actor';
-import { useSetLogo } from '../../data/council';
-import { serverUrl } from '../../data/server-address';
+import { useCouncil } from '../../data/session/actor';
+import { useSetLogo } from '../../data/queries/council';
+import { serverUrl } from '../../data/http/server-address';
 import { chooseLogo } from '../../device/pick-logo';
 import { useT } from '../../i18n/translate';
 

@@ -1,22 +1,22 @@
-/** @import { Role } from '../../../domain/admin-schemas.js' */
+/** @import { Role } from '../../../domain/accounts/admin-schemas.js' */
 /** @import { Flag } from '../../../domain/permissions.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiDeleteOutline } from '@mdi/js';
 import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { roleInput } from '../../../domain/admin-schemas.js';
+import { roleInput } from '../../../domain/accounts/admin-schemas.js';
 import { FLAGS } from '../../../domain/permissions.js';
-import { ActionButton } from '../../components/ActionButton';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { Callout } from '../../components/layout/Callout';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { TextField } from '../../components/form/TextField';
-import { showMessage } from '../../components/messages';
-import { Muted } from '../../components/Muted';
-import { CheckboxRow } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useMembership } from '../../data/actor';
-import { useDeleteRole, useRole, useSaveRole } from '../../data/roles';
+import { showMessage } from '../../components/layout/messages';
+import { Muted } from '../../components/text/Muted';
+import { CheckboxRow } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useMembership } from '../../data/session/actor';
+import { useDeleteRole, useRole, useSaveRole } from '../../data/queries/roles';
 import { useT } from '../../i18n/translate';
 import { followSaved, FormScreen } from './FormScreen';
 import { WhenLoaded } from './WhenLoaded';

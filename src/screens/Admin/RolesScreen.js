@@ -1,14 +1,14 @@
-/** @import { Role } from '../../../domain/admin-schemas.js' */
+/** @import { Role } from '../../../domain/accounts/admin-schemas.js' */
 import { mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash/uniq.js';
 import { Text } from 'react-native-paper';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { QueryState } from '../../components/States';
-import { useRoles } from '../../data/roles';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { QueryState } from '../../components/layout/States';
+import { useRoles } from '../../data/queries/roles';
 import { useT } from '../../i18n/translate';
 
 /** @param {Pick<Role, 'name' | 'titles'>} props */

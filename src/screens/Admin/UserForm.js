@@ -1,20 +1,20 @@
-/** @import { User, UserInput } from '../../../domain/admin-schemas.js' */
+/** @import { User, UserInput } from '../../../domain/accounts/admin-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { canChangeEmail, canGiveRole } from '../../../domain/admin-rules.js';
-import { userInput } from '../../../domain/admin-schemas.js';
+import { canChangeEmail, canGiveRole } from '../../../domain/accounts/admin-rules.js';
+import { userInput } from '../../../domain/accounts/admin-schemas.js';
 import { GENDERS } from '../../../domain/fields.js';
 import { can } from '../../../domain/permissions.js';
-import { ErrorCallout } from '../../components/Callout';
+import { ErrorCallout } from '../../components/layout/Callout';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { Section } from '../../components/Section';
-import { Segments } from '../../components/Segments';
-import { useMembership } from '../../data/actor';
-import { useRoles } from '../../data/roles';
-import { useSession } from '../../data/session';
-import { useCreateUser, useChangeUser, useUser } from '../../data/users';
+import { Section } from '../../components/layout/Section';
+import { Segments } from '../../components/controls/Segments';
+import { useMembership } from '../../data/session/actor';
+import { useRoles } from '../../data/queries/roles';
+import { useSession } from '../../data/session/session';
+import { useCreateUser, useChangeUser, useUser } from '../../data/queries/users';
 import { useT } from '../../i18n/translate';
 import { followSaved, FormScreen } from './FormScreen';
 import { WhenLoaded } from './WhenLoaded';

@@ -1,4 +1,4 @@
-/** @import { User } from '../../../domain/admin-schemas.js' */
+/** @import { User } from '../../../domain/accounts/admin-schemas.js' */
 import {
   mdiAccountCheckOutline,
   mdiAccountOffOutline,
@@ -10,18 +10,18 @@ import {
 } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { canChangeMember } from '../../../domain/admin-rules.js';
+import { canChangeMember } from '../../../domain/accounts/admin-rules.js';
 import { can } from '../../../domain/permissions.js';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { showMessage } from '../../components/messages';
-import { PersonHeading } from '../../components/PersonHeading';
-import { DetailRow, Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { useActor } from '../../data/actor';
-import { useRequestDeletion } from '../../data/deletion-requests';
-import { useChangeUser, useInviteAgain, useUser } from '../../data/users';
+import { Callout } from '../../components/layout/Callout';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { showMessage } from '../../components/layout/messages';
+import { PersonHeading } from '../../components/people/PersonHeading';
+import { DetailRow, Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { useActor } from '../../data/session/actor';
+import { useRequestDeletion } from '../../data/queries/deletion-requests';
+import { useChangeUser, useInviteAgain, useUser } from '../../data/queries/users';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { openTasksOf } from './HandOver';

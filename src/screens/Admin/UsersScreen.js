@@ -1,22 +1,22 @@
-/** @import { User, UserFilter } from '../../../domain/admin-schemas.js' */
+/** @import { User, UserFilter } from '../../../domain/accounts/admin-schemas.js' */
 import { mdiAccountPlusOutline, mdiAccountSearchOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { USER_STATUSES } from '../../../domain/admin-schemas.js';
-import { Avatar } from '../../components/Avatar';
-import { FilterBar, FilterMenu } from '../../components/Filters';
-import { Muted } from '../../components/Muted';
-import { PagedList } from '../../components/PagedList';
-import { PersonStatusChip } from '../../components/PersonHeading';
-import { Screen } from '../../components/Screen';
-import { SearchBox } from '../../components/SearchBox';
+import { USER_STATUSES } from '../../../domain/accounts/admin-schemas.js';
+import { Avatar } from '../../components/people/Avatar';
+import { FilterBar, FilterMenu } from '../../components/lists/Filters';
+import { Muted } from '../../components/text/Muted';
+import { PagedList } from '../../components/lists/PagedList';
+import { PersonStatusChip } from '../../components/people/PersonHeading';
+import { Screen } from '../../components/layout/Screen';
+import { SearchBox } from '../../components/lists/SearchBox';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useIsZoomed } from '../../components/theme/useIsZoomed';
-import { useRoles } from '../../data/roles';
-import { useUsers } from '../../data/users';
+import { useRoles } from '../../data/queries/roles';
+import { useUsers } from '../../data/queries/users';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ user: User }} props */

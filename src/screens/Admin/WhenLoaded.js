@@ -1,6 +1,6 @@
 /** @import { ReactNode } from 'react' */
-import { Screen } from '../../components/Screen';
-import { QueryState } from '../../components/States';
+import { Screen } from '../../components/layout/Screen';
+import { QueryState } from '../../components/layout/States';
 
 /**
  * Stands in for a screen until the data that its title and actions depend on has come.

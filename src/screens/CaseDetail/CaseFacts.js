@@ -1,16 +1,16 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { hasAddressToVerify } from '../../../domain/case-filter.js';
-import { Box } from '../../components/bare';
-import { Callout } from '../../components/Callout';
+import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
+import { Box } from '../../components/text/bare';
+import { Callout } from '../../components/layout/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
-import { Restricted } from '../../components/Restricted';
-import { DetailRow, Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { CaseStatusChip } from '../../components/StatusChip';
+import { Restricted } from '../../components/text/Restricted';
+import { DetailRow, Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { CaseStatusChip } from '../../components/text/StatusChip';
 import { limitedGrowth } from '../../components/theme/theme';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/text/Words';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

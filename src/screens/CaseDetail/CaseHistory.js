@@ -1,11 +1,11 @@
-/** @import { CaseHistoryEntry, FieldChange } from '../../../domain/case-detail.js' */
+/** @import { CaseHistoryEntry, FieldChange } from '../../../domain/cases/case-detail.js' */
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import { isCaseActive } from '../../../domain/case-rules.js';
-import { Muted } from '../../components/Muted';
-import { Restricted } from '../../components/Restricted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { isCaseActive } from '../../../domain/cases/case-rules.js';
+import { Muted } from '../../components/text/Muted';
+import { Restricted } from '../../components/text/Restricted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

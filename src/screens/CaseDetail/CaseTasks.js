@@ -1,14 +1,14 @@
-/** @import { CaseDetail } from '../../../domain/case-detail.js' */
+/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Box } from '../../components/bare';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { Box } from '../../components/text/bare';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { TaskSummary } from '../../components/TaskSummary';
 import { space } from '../../components/theme/theme';
 import { TaskEventView } from '../../components/timeline/TaskEventView';
-import { useCan } from '../../data/actor';
-import { useLocalChanges } from '../../data/tasks';
+import { useCan } from '../../data/session/actor';
+import { useLocalChanges } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
 

@@ -1,10 +1,10 @@
-/** @import { CaseDetail } from '../../../domain/case-detail.js' */
+/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
 import { reason as requiredReason, text } from '../../../domain/fields.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { isOpen } from '../../../domain/task-filter.js';
-import { showMessage } from '../../components/messages';
-import { ReasonDialog } from '../../components/ReasonDialog';
-import { useSaveCase } from '../../data/cases';
+import { isOpen } from '../../../domain/tasks/task-filter.js';
+import { showMessage } from '../../components/layout/messages';
+import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { useSaveCase } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
 
 const STATUS_AFTER = /** @type {const} */ ({

@@ -1,17 +1,17 @@
-/** @import { Address } from '../../../domain/address-schemas.js' */
+/** @import { Address } from '../../../domain/cases/address-schemas.js' */
 /** @import { CaseForm } from './useCaseForm' */
 import { useContext, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { typedAddress } from '../../../domain/case-form.js';
-import { MIN_ADDRESS_QUERY } from '../../../domain/geocoder.js';
-import { Callout } from '../../components/Callout';
+import { typedAddress } from '../../../domain/cases/case-form.js';
+import { MIN_ADDRESS_QUERY } from '../../../domain/cases/geocoder.js';
+import { Callout } from '../../components/layout/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
 import { TextField } from '../../components/form/TextField';
-import { Muted } from '../../components/Muted';
+import { Muted } from '../../components/text/Muted';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useCan } from '../../data/actor';
-import { useAddressSuggestions } from '../../data/geocoder';
+import { useCan } from '../../data/session/actor';
+import { useAddressSuggestions } from '../../data/queries/geocoder';
 import { useT } from '../../i18n/translate';
 import { Suggestions } from './Suggestions';
 

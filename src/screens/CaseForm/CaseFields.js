@@ -1,11 +1,11 @@
 /** @import { LayoutChangeEvent } from 'react-native' */
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 /** @import { CaseForm } from './useCaseForm' */
 import { View } from 'react-native';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { AmountField, TextField } from '../../components/form/TextField';
-import { Restricted } from '../../components/Restricted';
-import { Section } from '../../components/Section';
+import { Restricted } from '../../components/text/Restricted';
+import { Section } from '../../components/layout/Section';
 import { useT } from '../../i18n/translate';
 import { AddressField } from './AddressField';
 import { CourtField } from './CourtField';

@@ -1,19 +1,19 @@
 /** @import { StaticScreenProps } from '@react-navigation/native' */
-/** @import { CaseDetail } from '../../../domain/case-detail.js' */
+/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
 /** @import { DraftStore } from './useCaseForm' */
 import { mdiArchiveOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { archivedRefusal } from '../../../domain/case-rules.js';
-import { Callout } from '../../components/Callout';
-import { DiscardDialog } from '../../components/ConfirmDialog';
+import { archivedRefusal } from '../../../domain/cases/case-rules.js';
+import { Callout } from '../../components/layout/Callout';
+import { DiscardDialog } from '../../components/dialogs/ConfirmDialog';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
-import { showMessage } from '../../components/messages';
-import { Screen } from '../../components/Screen';
-import { EmptyState, ErrorState, Loading } from '../../components/States';
-import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { useCase } from '../../data/cases';
-import { usePendingFiles } from '../../data/pending-files';
+import { showMessage } from '../../components/layout/messages';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
+import { useCase } from '../../data/queries/cases';
+import { usePendingFiles } from '../../data/outbox/pending-files';
 import { useErrorText, useT } from '../../i18n/translate';
 import { CaseAttachments } from '../attachments/CaseAttachments';
 import { PendingFiles } from '../attachments/PendingFiles';

@@ -2,10 +2,10 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { fold, matchesWords, searchWords } from '../../../domain/text.js';
-import { FilterChip } from '../../components/Filters';
+import { FilterChip } from '../../components/lists/Filters';
 import { TextField } from '../../components/form/TextField';
 import { space } from '../../components/theme/theme';
-import { useCourts } from '../../data/cases';
+import { useCourts } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
 
 const OFFERED = 3;

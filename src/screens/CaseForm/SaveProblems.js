@@ -1,6 +1,6 @@
 /** @import { CaseForm } from './useCaseForm' */
 import { useFormState } from 'react-hook-form';
-import { Callout, ErrorCallout } from '../../components/Callout';
+import { Callout, ErrorCallout } from '../../components/layout/Callout';
 import { useErrorText, useT } from '../../i18n/translate';
 
 /**

@@ -1,10 +1,10 @@
-/** @import { Address } from '../../../domain/address-schemas.js' */
+/** @import { Address } from '../../../domain/cases/address-schemas.js' */
 import { mdiMapMarkerOutline, mdiPencilOutline, mdiRoadVariant } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { space } from '../../components/theme/theme';
 import { useT } from '../../i18n/translate';
 

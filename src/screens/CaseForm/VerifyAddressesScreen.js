@@ -1,16 +1,16 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 /** @import { DraftStore } from './useCaseForm' */
 import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
-import { Restricted } from '../../components/Restricted';
-import { DetailRow } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { EmptyState, ErrorState, Loading } from '../../components/States';
-import { useCase, useCases } from '../../data/cases';
+import { Restricted } from '../../components/text/Restricted';
+import { DetailRow } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { useCase, useCases } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
 import { useRecordFilter } from '../Records/useRecordFilter';
 import { AddressField } from './AddressField';

@@ -1,16 +1,21 @@
 /** @import { Resolver } from 'react-hook-form' */
-/** @import { CaseDetail } from '../../../domain/case-detail.js' */
-/** @import { CaseValues } from '../../../domain/case-form.js' */
-/** @import { Case, CaseEdits } from '../../../domain/case-schemas.js' */
+/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
+/** @import { CaseValues } from '../../../domain/cases/case-form.js' */
+/** @import { Case, CaseEdits } from '../../../domain/cases/case-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import pick from 'lodash/pick.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { CASE_FIELDS, changedFields, mergeValues, valuesOf } from '../../../domain/case-form.js';
-import { caseInput } from '../../../domain/case-schemas.js';
+import {
+  CASE_FIELDS,
+  changedFields,
+  mergeValues,
+  valuesOf,
+} from '../../../domain/cases/case-form.js';
+import { caseInput } from '../../../domain/cases/case-schemas.js';
 import { showRefusal } from '../../components/form/showRefusal';
-import { useSaveCase } from '../../data/cases';
+import { useSaveCase } from '../../data/queries/cases';
 import { useDraft } from '../../data/drafts';
 import { useFormat } from '../../i18n/format';
 

@@ -1,11 +1,11 @@
 import { mdiCrosshairsGps, mdiMapMarkerOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
-import { positionOf } from '../../../domain/check-in.js';
-import { ErrorCallout } from '../../components/Callout';
-import { Screen } from '../../components/Screen';
-import { EmptyState, QueryState } from '../../components/States';
-import { useCheckIn } from '../../data/task-changes';
+import { positionOf } from '../../../domain/tasks/check-in.js';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState, QueryState } from '../../components/layout/States';
+import { useCheckIn } from '../../data/outbox/task-changes';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useBackToTask } from '../TaskDetail/useBackToTask';
 import { useTaskInHand } from '../TaskDetail/useTaskInHand';

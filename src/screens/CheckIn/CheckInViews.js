@@ -12,9 +12,9 @@ import {
 } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useT } from '../../i18n/translate';

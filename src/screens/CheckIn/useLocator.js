@@ -1,6 +1,6 @@
 /** @import { LocationProblem as Problem } from '../../device/location' */
 import { useState } from 'react';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/layout/Callout';
 import { openLocationSettings, takeFix } from '../../device/location';
 import { useErrorText, useT } from '../../i18n/translate';
 

@@ -1,11 +1,11 @@
-/** @import { CsvDialect, ExportScope } from '../../../domain/export-schemas.js' */
-/** @import { Period } from '../../../domain/periods.js' */
-import { CSV_DIALECTS } from '../../../domain/export-schemas.js';
-import { ChoiceList } from '../../components/ChoiceDialog';
+/** @import { CsvDialect, ExportScope } from '../../../domain/exports/export-schemas.js' */
+/** @import { Period } from '../../../domain/finance/periods.js' */
+import { CSV_DIALECTS } from '../../../domain/exports/export-schemas.js';
+import { ChoiceList } from '../../components/dialogs/ChoiceDialog';
 import { PeriodField } from '../../components/finance/PeriodField';
 import { FieldFrame } from '../../components/form/FieldFrame';
-import { Section } from '../../components/Section';
-import { Segments } from '../../components/Segments';
+import { Section } from '../../components/layout/Section';
+import { Segments } from '../../components/controls/Segments';
 import { useT } from '../../i18n/translate';
 
 /** @typedef {Period & { scope: ExportScope, dialect: CsvDialect }} Choices */

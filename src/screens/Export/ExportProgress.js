@@ -1,7 +1,7 @@
-/** @import { ExportJob } from '../../../domain/export-schemas.js' */
+/** @import { ExportJob } from '../../../domain/exports/export-schemas.js' */
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { Muted } from '../../components/Muted';
+import { Muted } from '../../components/text/Muted';
 import { space } from '../../components/theme/theme';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';

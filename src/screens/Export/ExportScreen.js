@@ -1,15 +1,15 @@
-/** @import { ExportInput } from '../../../domain/export-schemas.js' */
+/** @import { ExportInput } from '../../../domain/exports/export-schemas.js' */
 import { mdiTrayArrowDown } from '@mdi/js';
 import { useEffect, useState } from 'react';
-import { canExport, DIALECT_OF_LANGUAGE } from '../../../domain/export-rules.js';
-import { EXPORT_SCOPES, exportInput } from '../../../domain/export-schemas.js';
-import { PERIOD_PRESETS } from '../../../domain/periods.js';
-import { Callout, ErrorCallout } from '../../components/Callout';
+import { canExport, DIALECT_OF_LANGUAGE } from '../../../domain/exports/export-rules.js';
+import { EXPORT_SCOPES, exportInput } from '../../../domain/exports/export-schemas.js';
+import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
+import { Callout, ErrorCallout } from '../../components/layout/Callout';
 import { useToday } from '../../components/finance/useToday';
-import { Screen } from '../../components/Screen';
-import { useActor } from '../../data/actor';
-import { useDownloadExport, useExports, useRequestExport } from '../../data/exports';
-import { useOnline } from '../../data/reachability';
+import { Screen } from '../../components/layout/Screen';
+import { useActor } from '../../data/session/actor';
+import { useDownloadExport, useExports, useRequestExport } from '../../data/queries/exports';
+import { useOnline } from '../../data/http/reachability';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { ExportChoices } from './ExportChoices';

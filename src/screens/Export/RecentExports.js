@@ -1,11 +1,11 @@
-/** @import { ExportJob } from '../../../domain/export-schemas.js' */
+/** @import { ExportJob } from '../../../domain/exports/export-schemas.js' */
 import { mdiTrayArrowDown } from '@mdi/js';
-import { IconAction } from '../../components/ActionButton';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { StatusChip } from '../../components/StatusChip';
-import { useOnline } from '../../data/reachability';
+import { IconAction } from '../../components/controls/ActionButton';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { StatusChip } from '../../components/text/StatusChip';
+import { useOnline } from '../../data/http/reachability';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
 import { ExportProgress } from './ExportProgress';

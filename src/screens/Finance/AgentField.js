@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { AppDialog } from '../../components/AppDialog';
+import { AppDialog } from '../../components/dialogs/AppDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { PickerButton } from '../../components/form/PickerButton';
-import { PersonChoices } from '../../components/PersonChoices';
-import { QueryState } from '../../components/States';
-import { usePeople } from '../../data/people';
+import { PersonChoices } from '../../components/people/PersonChoices';
+import { QueryState } from '../../components/layout/States';
+import { usePeople } from '../../data/queries/people';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ value?: string | null, onChange: (agentId: string | null) => void, error: unknown }} props */

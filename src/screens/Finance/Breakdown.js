@@ -1,5 +1,5 @@
-/** @import { Measure } from '../../../domain/finance-rules.js' */
-/** @import { Totals } from '../../../domain/finance-schemas.js' */
+/** @import { Measure } from '../../../domain/finance/finance-rules.js' */
+/** @import { Totals } from '../../../domain/finance/finance-schemas.js' */
 /** @import { Column } from '../../components/chart/ColumnChart' */
 /** @import { LinesParams } from './FinanceLinesScreen' */
 import { mdiChartBar, mdiTable } from '@mdi/js';
@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { ColumnChart } from '../../components/chart/ColumnChart';
 import { RowChart } from '../../components/chart/RowChart';
 import { TotalsTable } from '../../components/finance/TotalsTable';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

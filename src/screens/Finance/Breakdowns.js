@@ -1,13 +1,13 @@
-/** @import { Measure } from '../../../domain/finance-rules.js' */
-/** @import { FinanceReport } from '../../../domain/finance-schemas.js' */
+/** @import { Measure } from '../../../domain/finance/finance-rules.js' */
+/** @import { FinanceReport } from '../../../domain/finance/finance-schemas.js' */
 import { mdiChartBoxOutline } from '@mdi/js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MEASURES } from '../../../domain/finance-rules.js';
-import { NO_AGENT } from '../../../domain/finance-schemas.js';
-import { monthWithin } from '../../../domain/periods.js';
-import { Segments } from '../../components/Segments';
-import { EmptyState } from '../../components/States';
+import { MEASURES } from '../../../domain/finance/finance-rules.js';
+import { NO_AGENT } from '../../../domain/finance/finance-schemas.js';
+import { monthWithin } from '../../../domain/finance/periods.js';
+import { Segments } from '../../components/controls/Segments';
+import { EmptyState } from '../../components/layout/States';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useFormat } from '../../i18n/format';

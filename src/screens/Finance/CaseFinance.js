@@ -1,7 +1,7 @@
-/** @import { Action } from '../../components/ActionButton' */
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useCan } from '../../data/actor';
+/** @import { Action } from '../../components/controls/ActionButton' */
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { CaseLedger } from './CaseLedger';
 

@@ -1,16 +1,16 @@
-/** @import { CaseBalance, FinanceLine } from '../../../domain/finance-schemas.js' */
+/** @import { CaseBalance, FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 import { mdiUndoVariant } from '@mdi/js';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { reversalRefusal } from '../../../domain/finance-rules.js';
-import { ActionButton, IconAction } from '../../components/ActionButton';
+import { reversalRefusal } from '../../../domain/finance/finance-rules.js';
+import { ActionButton, IconAction } from '../../components/controls/ActionButton';
 import { Figures } from '../../components/finance/Figures';
 import { LineSummary } from '../../components/finance/LineSummary';
-import { Row } from '../../components/Row';
-import { ErrorState, QueryState } from '../../components/States';
+import { Row } from '../../components/layout/Row';
+import { ErrorState, QueryState } from '../../components/layout/States';
 import { space, touchTarget } from '../../components/theme/theme';
-import { useCaseBalance, useFinanceLines } from '../../data/finance';
+import { useCaseBalance, useFinanceLines } from '../../data/queries/finance';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { ReversalDialog } from './ReversalDialog';

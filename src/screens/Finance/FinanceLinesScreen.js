@@ -1,19 +1,19 @@
-/** @import { Measure } from '../../../domain/finance-rules.js' */
-/** @import { Period } from '../../../domain/periods.js' */
+/** @import { Measure } from '../../../domain/finance/finance-rules.js' */
+/** @import { Period } from '../../../domain/finance/periods.js' */
 import { mdiChartBoxOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { kindOf, MEASURES } from '../../../domain/finance-rules.js';
-import { NO_AGENT } from '../../../domain/finance-schemas.js';
-import { PERIOD_PRESETS } from '../../../domain/periods.js';
+import { kindOf, MEASURES } from '../../../domain/finance/finance-rules.js';
+import { NO_AGENT } from '../../../domain/finance/finance-schemas.js';
+import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { Figures } from '../../components/finance/Figures';
 import { LineSummary } from '../../components/finance/LineSummary';
 import { useToday } from '../../components/finance/useToday';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { space } from '../../components/theme/theme';
-import { useFinanceLines, useFinanceReport } from '../../data/finance';
+import { useFinanceLines, useFinanceReport } from '../../data/queries/finance';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

@@ -1,17 +1,17 @@
-/** @import { Period } from '../../../domain/periods.js' */
+/** @import { Period } from '../../../domain/finance/periods.js' */
 import { mdiTrayArrowDown } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PERIOD_PRESETS } from '../../../domain/periods.js';
+import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { PeriodField } from '../../components/finance/PeriodField';
 import { useToday } from '../../components/finance/useToday';
-import { Screen } from '../../components/Screen';
-import { QueryState } from '../../components/States';
+import { Screen } from '../../components/layout/Screen';
+import { QueryState } from '../../components/layout/States';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useCan } from '../../data/actor';
-import { useFinanceReport } from '../../data/finance';
-import { useOnline } from '../../data/reachability';
+import { useCan } from '../../data/session/actor';
+import { useFinanceReport } from '../../data/queries/finance';
+import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { Breakdowns } from './Breakdowns';
 import { PeriodTotals } from './PeriodTotals';

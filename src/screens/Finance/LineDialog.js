@@ -1,14 +1,14 @@
-/** @import { LineInput, LineKind } from '../../../domain/finance-schemas.js' */
+/** @import { LineInput, LineKind } from '../../../domain/finance/finance-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
-import { LINE_KINDS, lineInput } from '../../../domain/finance-schemas.js';
+import { LINE_KINDS, lineInput } from '../../../domain/finance/finance-schemas.js';
 import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
 import { AmountField } from '../../components/form/TextField';
-import { FormDialog } from '../../components/FormDialog';
-import { showMessage } from '../../components/messages';
-import { Segments } from '../../components/Segments';
-import { useAddLine } from '../../data/finance';
+import { FormDialog } from '../../components/dialogs/FormDialog';
+import { showMessage } from '../../components/layout/messages';
+import { Segments } from '../../components/controls/Segments';
+import { useAddLine } from '../../data/queries/finance';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { AgentField } from './AgentField';

@@ -1,13 +1,13 @@
-/** @import { Measure } from '../../../domain/finance-rules.js' */
-/** @import { FinanceReport } from '../../../domain/finance-schemas.js' */
+/** @import { Measure } from '../../../domain/finance/finance-rules.js' */
+/** @import { FinanceReport } from '../../../domain/finance/finance-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Figures } from '../../components/finance/Figures';
-import { Muted } from '../../components/Muted';
-import { Section } from '../../components/Section';
+import { Muted } from '../../components/text/Muted';
+import { Section } from '../../components/layout/Section';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useCan } from '../../data/actor';
+import { useCan } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

@@ -1,17 +1,17 @@
-/** @import { FinanceLine } from '../../../domain/finance-schemas.js' */
+/** @import { FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { defaultReversalDate } from '../../../domain/finance-rules.js';
-import { reversalInput } from '../../../domain/finance-schemas.js';
+import { defaultReversalDate } from '../../../domain/finance/finance-rules.js';
+import { reversalInput } from '../../../domain/finance/finance-schemas.js';
 import { LineSummary } from '../../components/finance/LineSummary';
 import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
-import { FormDialog } from '../../components/FormDialog';
-import { showMessage } from '../../components/messages';
-import { Muted } from '../../components/Muted';
-import { useReverseLine } from '../../data/finance';
+import { FormDialog } from '../../components/dialogs/FormDialog';
+import { showMessage } from '../../components/layout/messages';
+import { Muted } from '../../components/text/Muted';
+import { useReverseLine } from '../../data/queries/finance';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ line: FinanceLine, onDismiss: () => void }} props */

@@ -1,9 +1,9 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
-import { archivedRefusal } from '../../../domain/case-rules.js';
-import { useCan } from '../../data/actor';
-import { useOnline } from '../../data/reachability';
+import { archivedRefusal } from '../../../domain/cases/case-rules.js';
+import { useCan } from '../../data/session/actor';
+import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { LineDialog } from './LineDialog';
 

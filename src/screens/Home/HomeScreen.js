@@ -1,13 +1,13 @@
-/** @import { Scope } from '../../components/ScopeSwitch' */
+/** @import { Scope } from '../../components/lists/ScopeSwitch' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScopeSwitch } from '../../components/ScopeSwitch';
-import { Screen } from '../../components/Screen';
+import { ScopeSwitch } from '../../components/lists/ScopeSwitch';
+import { Screen } from '../../components/layout/Screen';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useNow } from '../../components/useNow';
-import { useCan } from '../../data/actor';
-import { invalidate } from '../../data/queries';
+import { useCan } from '../../data/session/actor';
+import { invalidate } from '../../data/queries/queries';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Letterhead } from './Letterhead';

@@ -1,8 +1,8 @@
 import { CouncilLogo } from '../../components/CouncilLogo';
-import { Muted } from '../../components/Muted';
-import { NamePlate } from '../../components/NamePlate';
-import { useMembership } from '../../data/actor';
-import { serverUrl } from '../../data/server-address';
+import { Muted } from '../../components/text/Muted';
+import { NamePlate } from '../../components/people/NamePlate';
+import { useMembership } from '../../data/session/actor';
+import { serverUrl } from '../../data/http/server-address';
 
 /** Who is signed in, under which title, and for which council. */
 export function Letterhead() {

@@ -1,13 +1,13 @@
-/** @import { Scope } from '../../components/ScopeSwitch' */
+/** @import { Scope } from '../../components/lists/ScopeSwitch' */
 import { mdiCheckAll } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { can } from '../../../domain/permissions.js';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { EmptyState, ErrorState, Loading } from '../../components/States';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
 import { TaskSummary } from '../../components/TaskSummary';
-import { useActor } from '../../data/actor';
-import { useOpenTasks } from '../../data/tasks';
+import { useActor } from '../../data/session/actor';
+import { useOpenTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 
 const shown = 3;

@@ -1,11 +1,11 @@
-/** @import { Scope } from '../../components/ScopeSwitch' */
+/** @import { Scope } from '../../components/lists/ScopeSwitch' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Muted } from '../../components/Muted';
-import { Section } from '../../components/Section';
+import { Muted } from '../../components/text/Muted';
+import { Section } from '../../components/layout/Section';
 import { space, useAppTheme } from '../../components/theme/theme';
-import { useOpenTasks } from '../../data/tasks';
+import { useOpenTasks } from '../../data/queries/tasks';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

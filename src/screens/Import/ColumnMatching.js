@@ -1,10 +1,10 @@
-/** @import { ImportColumns, ImportField, ImportPreview } from '../../../domain/import-schemas.js' */
+/** @import { ImportColumns, ImportField, ImportPreview } from '../../../domain/imports/import-schemas.js' */
 import { useState } from 'react';
-import { IMPORT_FIELDS, takesSeveralColumns } from '../../../domain/import-schemas.js';
-import { ChoiceDialog } from '../../components/ChoiceDialog';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { StatusChip } from '../../components/StatusChip';
+import { IMPORT_FIELDS, takesSeveralColumns } from '../../../domain/imports/import-schemas.js';
+import { ChoiceDialog } from '../../components/dialogs/ChoiceDialog';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { StatusChip } from '../../components/text/StatusChip';
 import { useT } from '../../i18n/translate';
 
 /**

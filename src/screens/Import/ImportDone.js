@@ -1,12 +1,12 @@
-/** @import { ImportResult } from '../../../domain/import-schemas.js' */
+/** @import { ImportResult } from '../../../domain/imports/import-schemas.js' */
 import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '../../../domain/limits.js';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { EmptyState } from '../../components/States';
-import { useCan } from '../../data/actor';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { EmptyState } from '../../components/layout/States';
+import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ result: ImportResult, onChoose: () => unknown }} props */

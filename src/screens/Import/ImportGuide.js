@@ -1,10 +1,10 @@
 import { Text } from 'react-native-paper';
-import { CASE_HEADINGS } from '../../../domain/import-headings.js';
-import { IMPORT_FIELDS } from '../../../domain/import-schemas.js';
+import { CASE_HEADINGS } from '../../../domain/imports/import-headings.js';
+import { IMPORT_FIELDS } from '../../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';

@@ -1,7 +1,7 @@
-/** @import { ImportPreview } from '../../../domain/import-schemas.js' */
-/** @import { useImport } from '../../data/imports' */
-import { Callout, ErrorCallout } from '../../components/Callout';
-import { Screen } from '../../components/Screen';
+/** @import { ImportPreview } from '../../../domain/imports/import-schemas.js' */
+/** @import { useImport } from '../../data/queries/imports' */
+import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Screen } from '../../components/layout/Screen';
 import { useT } from '../../i18n/translate';
 import { ColumnMatching } from './ColumnMatching';
 import { PreviewRows } from './PreviewRows';

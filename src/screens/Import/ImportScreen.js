@@ -1,8 +1,8 @@
 import { mdiFileTableOutline } from '@mdi/js';
 import { useState } from 'react';
-import { ErrorCallout } from '../../components/Callout';
-import { Screen } from '../../components/Screen';
-import { useImport } from '../../data/imports';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { Screen } from '../../components/layout/Screen';
+import { useImport } from '../../data/queries/imports';
 import { chooseSpreadsheet } from '../../device/pick-documents';
 import { useT } from '../../i18n/translate';
 import { ImportDone } from './ImportDone';

@@ -1,11 +1,11 @@
-/** @import { ImportRow } from '../../../domain/import-schemas.js' */
+/** @import { ImportRow } from '../../../domain/imports/import-schemas.js' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ActionButton } from '../../components/ActionButton';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { space, useAppTheme } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useFormat } from '../../i18n/format';

@@ -1,11 +1,11 @@
 /** @import { EventType, NotificationRule } from '../../../domain/notification-schemas.js' */
-import { showMessage } from '../../components/messages';
-import { Muted } from '../../components/Muted';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { QueryState } from '../../components/States';
-import { SwitchRow } from '../../components/SwitchRow';
-import { useNotificationRules, useSetNotificationRule } from '../../data/notifications';
+import { showMessage } from '../../components/layout/messages';
+import { Muted } from '../../components/text/Muted';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { QueryState } from '../../components/layout/States';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { useNotificationRules, useSetNotificationRule } from '../../data/queries/notifications';
 import { useErrorText, useT } from '../../i18n/translate';
 
 /** @type {['work' | 'trouble' | 'deadlines', EventType[]][]} */

@@ -1,14 +1,18 @@
 import { mdiBellOutline, mdiCheckAll } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { MAX_UNREAD_COUNT } from '../../../domain/notification-schemas.js';
-import { ActionButton } from '../../components/ActionButton';
-import { ErrorCallout } from '../../components/Callout';
-import { Muted } from '../../components/Muted';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { Muted } from '../../components/text/Muted';
 import { NotificationSummary } from '../../components/NotificationSummary';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
 import { space, touchTarget } from '../../components/theme/theme';
-import { useForgetLaterPages, useMarkRead, useNotifications } from '../../data/notifications';
+import {
+  useForgetLaterPages,
+  useMarkRead,
+  useNotifications,
+} from '../../data/queries/notifications';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { PushInvitation } from './PushInvitation';

@@ -1,7 +1,7 @@
 import { mdiBellOffOutline, mdiBellRingOutline } from '@mdi/js';
 import { Linking } from 'react-native';
-import { Callout } from '../../components/Callout';
-import { usePushPermission } from '../../data/push';
+import { Callout } from '../../components/layout/Callout';
+import { usePushPermission } from '../../data/live/push';
 import { useT } from '../../i18n/translate';
 
 /**

@@ -1,8 +1,8 @@
 /** @import { Notification } from '../../../domain/notification-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
-import { showMessage } from '../../components/messages';
-import { useCan } from '../../data/actor';
-import { useMarkRead } from '../../data/notifications';
+import { showMessage } from '../../components/layout/messages';
+import { useCan } from '../../data/session/actor';
+import { useMarkRead } from '../../data/queries/notifications';
 import { useT } from '../../i18n/translate';
 
 /**

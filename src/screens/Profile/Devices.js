@@ -1,14 +1,14 @@
-/** @import { Device } from '../../../domain/privacy-schemas.js' */
+/** @import { Device } from '../../../domain/accounts/privacy-schemas.js' */
 import { mdiCellphoneLink, mdiLogout } from '@mdi/js';
 import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
-import { IconAction } from '../../components/ActionButton';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { showMessage } from '../../components/messages';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { QueryState } from '../../components/States';
-import { useDevices, useSignOutDevice } from '../../data/devices';
+import { IconAction } from '../../components/controls/ActionButton';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { showMessage } from '../../components/layout/messages';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { QueryState } from '../../components/layout/States';
+import { useDevices, useSignOutDevice } from '../../data/queries/devices';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

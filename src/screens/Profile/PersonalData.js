@@ -1,10 +1,10 @@
 import { mdiAccountRemoveOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { DeletionStatusChip } from '../../components/DeletionEffects';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { useOwnDeletionRequest } from '../../data/deletion-requests';
+import { DeletionStatusChip } from '../../components/people/DeletionEffects';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { useOwnDeletionRequest } from '../../data/queries/deletion-requests';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

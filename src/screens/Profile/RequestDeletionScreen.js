@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ErrorCallout } from '../../components/Callout';
-import { DeletionEffects } from '../../components/DeletionEffects';
-import { showMessage } from '../../components/messages';
-import { Muted } from '../../components/Muted';
-import { Screen } from '../../components/Screen';
-import { useCouncil } from '../../data/actor';
-import { useRequestDeletion } from '../../data/deletion-requests';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { DeletionEffects } from '../../components/people/DeletionEffects';
+import { showMessage } from '../../components/layout/messages';
+import { Muted } from '../../components/text/Muted';
+import { Screen } from '../../components/layout/Screen';
+import { useCouncil } from '../../data/session/actor';
+import { useRequestDeletion } from '../../data/queries/deletion-requests';
 import { useT } from '../../i18n/translate';
 
 export function RequestDeletionScreen() {

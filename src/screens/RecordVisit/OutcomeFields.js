@@ -1,10 +1,10 @@
 /** @import { VisitForm } from './useVisitDraft' */
 import { useController } from 'react-hook-form';
-import { VISIT_OUTCOMES } from '../../../domain/task-schemas.js';
-import { ChoiceList } from '../../components/ChoiceDialog';
+import { VISIT_OUTCOMES } from '../../../domain/tasks/task-schemas.js';
+import { ChoiceList } from '../../components/dialogs/ChoiceDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { TextField } from '../../components/form/TextField';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ form: VisitForm }} props */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Screen } from '../../components/Screen';
-import { ErrorState, Loading } from '../../components/States';
+import { Screen } from '../../components/layout/Screen';
+import { ErrorState, Loading } from '../../components/layout/States';
 import { useT } from '../../i18n/translate';
 import { useTaskInHand } from '../TaskDetail/useTaskInHand';
 import { useStoredVisit } from './useVisitDraft';

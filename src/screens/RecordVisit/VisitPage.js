@@ -1,27 +1,31 @@
-/** @import { TaskView } from '../../data/core/task-view.js' */
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
 /** @import { useStoredVisit } from './useVisitDraft' */
 import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { positionOf } from '../../../domain/check-in.js';
-import { isOpen } from '../../../domain/task-filter.js';
-import { awaitsCheckIn, statusesAfterVisit, usualStatusAfter } from '../../../domain/task-steps.js';
+import { positionOf } from '../../../domain/tasks/check-in.js';
+import { isOpen } from '../../../domain/tasks/task-filter.js';
+import {
+  awaitsCheckIn,
+  statusesAfterVisit,
+  usualStatusAfter,
+} from '../../../domain/tasks/task-steps.js';
 import { AddFileButtons } from '../../components/attachments/AddFileButtons';
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { Callout, ErrorCallout } from '../../components/Callout';
-import { DiscardDialog } from '../../components/ConfirmDialog';
+import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { DiscardDialog } from '../../components/dialogs/ConfirmDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { showRefusal } from '../../components/form/showRefusal';
 import { TextField } from '../../components/form/TextField';
-import { showMessage } from '../../components/messages';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
+import { showMessage } from '../../components/layout/messages';
+import { Screen } from '../../components/layout/Screen';
+import { Segments } from '../../components/controls/Segments';
 import { space } from '../../components/theme/theme';
-import { useActor } from '../../data/actor';
-import { isFailure } from '../../data/failure';
-import { useRecordVisit } from '../../data/task-changes';
+import { useActor } from '../../data/session/actor';
+import { isFailure } from '../../data/http/failure';
+import { useRecordVisit } from '../../data/outbox/task-changes';
 import { useT } from '../../i18n/translate';
 import { CheckInNotice } from '../TaskDetail/TaskNotices';
 import { useBackToTask } from '../TaskDetail/useBackToTask';

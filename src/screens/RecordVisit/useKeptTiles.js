@@ -1,6 +1,6 @@
 /** @import { Tile } from '../../components/attachments/FileTile' */
-/** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
-import { usePhotoUris } from '../../data/photos';
+/** @import { KeptPhoto } from '../../data/outbox/outbox-entry.js' */
+import { usePhotoUris } from '../../data/outbox/photos';
 
 /**
  * Tiles for photos that are still on this device.

@@ -1,13 +1,13 @@
-/** @import { TaskDetail, TaskStatus } from '../../../domain/task-schemas.js' */
-/** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
+/** @import { TaskDetail, TaskStatus } from '../../../domain/tasks/task-schemas.js' */
+/** @import { KeptPhoto } from '../../data/outbox/outbox-entry.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'lodash/isEqual.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { visitInput } from '../../../domain/task-inputs.js';
+import { visitInput } from '../../../domain/tasks/task-inputs.js';
 import { useDraft } from '../../data/drafts';
-import { discardPhoto } from '../../data/photos';
+import { discardPhoto } from '../../data/outbox/photos';
 
 /** @typedef {TaskStatus | 'keep'} NextStatus */
 

@@ -1,8 +1,8 @@
-/** @import { KeptPhoto } from '../../data/core/outbox-entry.js' */
+/** @import { KeptPhoto } from '../../data/outbox/outbox-entry.js' */
 /** @import { VisitForm } from './useVisitDraft' */
 import { useWatch } from 'react-hook-form';
 import { LIMITS } from '../../../domain/limits.js';
-import { discardPhoto, keepPhoto } from '../../data/photos';
+import { discardPhoto, keepPhoto } from '../../data/outbox/photos';
 import { usePhotoPicker } from '../attachments/usePhotoPicker';
 import { useKeptTiles } from './useKeptTiles';
 

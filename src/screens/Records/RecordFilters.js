@@ -1,17 +1,17 @@
-/** @import { CaseFilter } from '../../../domain/case-schemas.js' */
+/** @import { CaseFilter } from '../../../domain/cases/case-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { CASE_STATUSES } from '../../../domain/case-schemas.js';
+import { CASE_STATUSES } from '../../../domain/cases/case-schemas.js';
 import {
   DateRangeFilter,
   FilterBar,
   FilterChip,
   FilterMenu,
   RemovableChip,
-} from '../../components/Filters';
-import { SearchBox } from '../../components/SearchBox';
-import { useCan } from '../../data/actor';
-import { useCourts } from '../../data/cases';
+} from '../../components/lists/Filters';
+import { SearchBox } from '../../components/lists/SearchBox';
+import { useCan } from '../../data/session/actor';
+import { useCourts } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
 

@@ -1,9 +1,9 @@
-/** @import { Case, CaseFilter } from '../../../domain/case-schemas.js' */
-/** @import { Selection } from '../../components/useSelection' */
+/** @import { Case, CaseFilter } from '../../../domain/cases/case-schemas.js' */
+/** @import { Selection } from '../../components/lists/useSelection' */
 import { useNavigation } from '@react-navigation/native';
-import { isCaseActive } from '../../../domain/case-rules.js';
+import { isCaseActive } from '../../../domain/cases/case-rules.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { showMessage } from '../../components/messages';
+import { showMessage } from '../../components/layout/messages';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useSelectionBar } from '../useSelectionBar';
 

@@ -1,8 +1,8 @@
-/** @import { CaseFilter } from '../../../domain/case-schemas.js' */
+/** @import { CaseFilter } from '../../../domain/cases/case-schemas.js' */
 import { useNavigation, useRoute } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
 import { useMemo, useState } from 'react';
-import { caseFilter } from '../../../domain/case-schemas.js';
+import { caseFilter } from '../../../domain/cases/case-schemas.js';
 
 /**
  * The filters live in the route, so that links and Back keep them. The search does not: it may be

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { Text } from 'react-native-paper';
-import { CODE_LENGTH } from '../../../domain/account-schemas.js';
+import { CODE_LENGTH } from '../../../domain/accounts/account-schemas.js';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { limitedGrowth, radius, space, useAppTheme } from '../../components/theme/theme';
 import { useT } from '../../i18n/translate';

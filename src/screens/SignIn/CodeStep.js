@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CODE_LENGTH, signInAnswer } from '../../../domain/account-schemas.js';
-import { ActionButton } from '../../components/ActionButton';
-import { ErrorCallout } from '../../components/Callout';
-import { clearMessage, showMessage } from '../../components/messages';
-import { requestCode, verifyCode } from '../../data/session';
+import { CODE_LENGTH, signInAnswer } from '../../../domain/accounts/account-schemas.js';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { clearMessage, showMessage } from '../../components/layout/messages';
+import { requestCode, verifyCode } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { CodeInput } from './CodeInput';

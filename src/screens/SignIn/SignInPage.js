@@ -1,11 +1,11 @@
 /** @import { ReactNode } from 'react' */
-/** @import { Action } from '../../components/ActionButton' */
+/** @import { Action } from '../../components/controls/ActionButton' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ActionButton } from '../../components/ActionButton';
-import { Muted } from '../../components/Muted';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { Muted } from '../../components/text/Muted';
 import { ProductMark } from '../../components/ProductMark';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { limitedGrowth, space } from '../../components/theme/theme';
 import { useT } from '../../i18n/translate';
 

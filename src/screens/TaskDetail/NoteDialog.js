@@ -1,7 +1,7 @@
-/** @import { TaskView } from '../../data/core/task-view.js' */
-import { noteInput } from '../../../domain/task-inputs.js';
-import { ReasonDialog } from '../../components/ReasonDialog';
-import { useAddNote, useChangeStatus } from '../../data/task-changes';
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
+import { noteInput } from '../../../domain/tasks/task-inputs.js';
+import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { useAddNote, useChangeStatus } from '../../data/outbox/task-changes';
 import { useT } from '../../i18n/translate';
 
 /**

@@ -1,20 +1,24 @@
-/** @import { Fix, Point } from '../../../domain/check-in.js' */
-/** @import { TaskView } from '../../data/core/task-view.js' */
+/** @import { Fix, Point } from '../../../domain/tasks/check-in.js' */
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
 import { useForm, useWatch } from 'react-hook-form';
-import { distanceM, judgeFix, positionOf } from '../../../domain/check-in.js';
-import { coordinates, readCoordinates, writeCoordinates } from '../../../domain/coordinates.js';
-import { liftLocationInput } from '../../../domain/task-inputs.js';
-import { ActionButton } from '../../components/ActionButton';
+import { distanceM, judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
+import {
+  coordinates,
+  readCoordinates,
+  writeCoordinates,
+} from '../../../domain/cases/coordinates.js';
+import { liftLocationInput } from '../../../domain/tasks/task-inputs.js';
+import { ActionButton } from '../../components/controls/ActionButton';
 import { TextField } from '../../components/form/TextField';
-import { FormDialog } from '../../components/FormDialog';
-import { showMessage } from '../../components/messages';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { FormDialog } from '../../components/dialogs/FormDialog';
+import { showMessage } from '../../components/layout/messages';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
-import { useCorrectPosition } from '../../data/task-management';
+import { useCorrectPosition } from '../../data/queries/task-management';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useOpenMap } from './useOpenMap';
@@ -67,25 +71,25 @@ export function PositionDialog({ task, onDismiss }) {
   /** @param {{ coordinates: Point, reason: string }} values */
   async function save({ coordinates: point, reason }) {
     await correct.mutateAsync({ id: task.id, ...point, reason });
-    showMessage(t('tasks.waysOut.corrected'));
+    showMessage(t('tasks.remedies.corrected'));
   }
 
   return (
     <FormDialog
       form={form}
-      title={t('tasks.waysOut.correct')}
+      title={t('tasks.remedies.correct')}
       submitLabel={t('common.save')}
       onSubmit={save}
       onDismiss={onDismiss}
     >
-      <Muted>{t('tasks.waysOut.correctEffect')}</Muted>
+      <Muted>{t('tasks.remedies.correctEffect')}</Muted>
       {checks.length > 0 && (
         <Section>
           {checks.map(({ id, user, at, check, point }) => (
             <Row
               key={id}
               icon={mdiMapMarkerRemoveOutline}
-              title={t('tasks.waysOut.fromCheck', { name: format.person(user) })}
+              title={t('tasks.remedies.fromCheck', { name: format.person(user) })}
               description={`${format.dateTime(at)} · ${figures(check)}`}
               trailing={null}
               onPress={() => fill(point)}
@@ -96,11 +100,11 @@ export function PositionDialog({ task, onDismiss }) {
       <TextField
         control={control}
         name="coordinates"
-        label={t('tasks.waysOut.coordinates')}
+        label={t('tasks.remedies.coordinates')}
         hint={
           from && to
-            ? t('tasks.waysOut.moves', { distance: distance(distanceM(from, to)) })
-            : t('tasks.waysOut.coordinatesHint')
+            ? t('tasks.remedies.moves', { distance: distance(distanceM(from, to)) })
+            : t('tasks.remedies.coordinatesHint')
         }
         autoCorrect={false}
       />
@@ -108,7 +112,7 @@ export function PositionDialog({ task, onDismiss }) {
         <ActionButton
           mode="outlined"
           icon={mdiMapOutline}
-          label={t('tasks.waysOut.showOnMap')}
+          label={t('tasks.remedies.showOnMap')}
           onPress={() => openMap(task.address.text, to)}
         />
       )}

@@ -1,24 +1,24 @@
-/** @import { Entry } from '../../data/core/outbox-entry.js' */
+/** @import { Entry } from '../../data/outbox/outbox-entry.js' */
 import { mdiEyeOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { StyleSheet } from 'react-native';
-import { isStuckAtCheckIn, mayDirect } from '../../../domain/task-steps.js';
-import { Box } from '../../components/bare';
-import { ActionButton } from '../../components/ActionButton';
-import { Screen } from '../../components/Screen';
-import { EmptyState, QueryState } from '../../components/States';
+import { isStuckAtCheckIn, mayDirect } from '../../../domain/tasks/task-steps.js';
+import { Box } from '../../components/text/bare';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState, QueryState } from '../../components/layout/States';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useActor } from '../../data/actor';
-import { isFailure } from '../../data/failure';
-import { useTask } from '../../data/tasks';
+import { useActor } from '../../data/session/actor';
+import { isFailure } from '../../data/http/failure';
+import { useTask } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { TaskFacts } from './TaskFacts';
 import { CheckInNotice, DraftNotice, RefusedNotice } from './TaskNotices';
 import { Timeline } from './Timeline';
 import { useTaskActions } from './useTaskActions';
-import { WaysOut } from './WaysOut';
+import { Remedies } from './Remedies';
 
 /** @param {{ route: { params: { id: string } } }} props */
 export function TaskDetailScreen({ route }) {
@@ -37,10 +37,10 @@ export function TaskDetailScreen({ route }) {
     <RefusedNotice key={entry.key} entry={entry} onDismiss={() => query.dismiss(entry.key)} />
   );
 
-  const waysOut = task?.requiresLocation && mayDirect(task, actor) && (
-    <WaysOut onChoose={(remedy) => take(remedy, task)} />
+  const remedyList = task?.requiresLocation && mayDirect(task, actor) && (
+    <Remedies onChoose={(remedy) => take(remedy, task)} />
   );
-  const waysOutFirst = isWide || (task && isStuckAtCheckIn(task));
+  const remediesFirst = isWide || (task && isStuckAtCheckIn(task));
 
   const gone = isFailure(query.error, 'not_found', 'refused') && (
     <EmptyState
@@ -86,12 +86,12 @@ export function TaskDetailScreen({ route }) {
                     ))}
                   </Box>
                 )}
-                {waysOutFirst && waysOut}
+                {remediesFirst && remedyList}
               </Box>
               <Box style={isWide && styles.column}>
                 <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
               </Box>
-              {!waysOutFirst && waysOut}
+              {!remediesFirst && remedyList}
             </Box>
           )}
         </QueryState>

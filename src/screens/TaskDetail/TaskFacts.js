@@ -1,20 +1,20 @@
-/** @import { TaskView } from '../../data/core/task-view.js' */
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
 import { mdiDirections } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { positionOf } from '../../../domain/check-in.js';
-import { isFinished } from '../../../domain/task-filter.js';
-import { Box } from '../../components/bare';
+import { positionOf } from '../../../domain/tasks/check-in.js';
+import { isFinished } from '../../../domain/tasks/task-filter.js';
+import { Box } from '../../components/text/bare';
 import { AddressChip } from '../../components/cases/AddressChip';
-import { Restricted } from '../../components/Restricted';
-import { DetailRow, Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { StatusChip, TaskStatusChip } from '../../components/StatusChip';
+import { Restricted } from '../../components/text/Restricted';
+import { DetailRow, Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { StatusChip, TaskStatusChip } from '../../components/text/StatusChip';
 import { TaskMarks } from '../../components/TaskSummary';
 import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme';
-import { Words } from '../../components/Words';
+import { Words } from '../../components/text/Words';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useOpenMap } from './useOpenMap';

@@ -1,13 +1,13 @@
-/** @import { Entry } from '../../data/core/outbox-entry.js' */
-/** @import { TaskView } from '../../data/core/task-view.js' */
+/** @import { Entry } from '../../data/outbox/outbox-entry.js' */
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/check-in.js';
-import { isOpen } from '../../../domain/task-filter.js';
-import { lastFailedCheck } from '../../../domain/task-steps.js';
-import { AfterFirstPaint } from '../../components/AfterFirstPaint';
-import { Callout } from '../../components/Callout';
+import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/tasks/check-in.js';
+import { isOpen } from '../../../domain/tasks/task-filter.js';
+import { lastFailedCheck } from '../../../domain/tasks/task-steps.js';
+import { AfterFirstPaint } from '../../components/layout/AfterFirstPaint';
+import { Callout } from '../../components/layout/Callout';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
-import { useActor } from '../../data/actor';
+import { useActor } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useStoredVisit } from '../RecordVisit/useVisitDraft';

@@ -1,13 +1,13 @@
-/** @import { Action } from '../../components/ActionButton' */
-/** @import { PhotoEntry } from '../../data/core/outbox-entry.js' */
-/** @import { TaskView } from '../../data/core/task-view.js' */
-import { Box } from '../../components/bare';
+/** @import { Action } from '../../components/controls/ActionButton' */
+/** @import { PhotoEntry } from '../../data/outbox/outbox-entry.js' */
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
+import { Box } from '../../components/text/bare';
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { Section } from '../../components/Section';
+import { Section } from '../../components/layout/Section';
 import { LinkedCheck } from '../../components/timeline/LinkedCheck';
 import { TaskEventView } from '../../components/timeline/TaskEventView';
-import { Words } from '../../components/Words';
-import { useCan } from '../../data/actor';
+import { Words } from '../../components/text/Words';
+import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
 import { useKeptTiles } from '../RecordVisit/useKeptTiles';

@@ -1,5 +1,5 @@
 import { useNow } from '../../components/useNow';
-import { useWorkspace } from '../../data/WorkspaceProvider';
+import { useWorkspace } from '../../data/session/WorkspaceProvider';
 
 /**
  * The server's time as far as the phone knows it, renewed every minute. Check-ins carry that time,

@@ -1,5 +1,5 @@
-/** @import { Point } from '../../../domain/check-in.js' */
-import { showMessage } from '../../components/messages';
+/** @import { Point } from '../../../domain/tasks/check-in.js' */
+import { showMessage } from '../../components/layout/messages';
 import { openMap } from '../../device/maps';
 import { useT } from '../../i18n/translate';
 

@@ -1,6 +1,6 @@
-/** @import { Step } from '../../../domain/task-steps.js' */
-/** @import { Action } from '../../components/ActionButton' */
-/** @import { TaskView } from '../../data/core/task-view.js' */
+/** @import { Step } from '../../../domain/tasks/task-steps.js' */
+/** @import { Action } from '../../components/controls/ActionButton' */
+/** @import { TaskView } from '../../data/outbox/task-view.js' */
 import {
   mdiAccountArrowRightOutline,
   mdiCheck,
@@ -13,17 +13,17 @@ import {
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { recordRefusal } from '../../../domain/task-change.js';
-import { stepsOf } from '../../../domain/task-steps.js';
-import { ErrorCallout } from '../../components/Callout';
-import { useActor } from '../../data/actor';
-import { useChangeStatus } from '../../data/task-changes';
+import { recordRefusal } from '../../../domain/tasks/task-change.js';
+import { stepsOf } from '../../../domain/tasks/task-steps.js';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { useActor } from '../../data/session/actor';
+import { useChangeStatus } from '../../data/outbox/task-changes';
 import { useT } from '../../i18n/translate';
 import { ReassignConflict, ReassignDialog } from '../Tasks/ReassignDialog';
 import { NoteDialog } from './NoteDialog';
 import { PositionDialog } from './PositionDialog';
 import { useOfficeTime } from './useOfficeTime';
-import { LiftDialog } from './WaysOut';
+import { LiftDialog } from './Remedies';
 
 /** @typedef {{ step: 'note' | 'blocked' | 'cancelled' | 'reassign' | 'correct' | 'lift', task: TaskView }} Question */
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTask } from '../../data/tasks';
+import { useTask } from '../../data/queries/tasks';
 
 /**
  * A task that stays in hand if it is reassigned while its check-in or visit is being recorded.

@@ -1,10 +1,10 @@
 /** @import { ReactNode } from 'react' */
-/** @import { Case } from '../../../domain/case-schemas.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 import { mdiFolderMultipleOutline, mdiFolderOutline } from '@mdi/js';
-import { positionOf } from '../../../domain/check-in.js';
-import { Callout } from '../../components/Callout';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { positionOf } from '../../../domain/tasks/check-in.js';
+import { Callout } from '../../components/layout/Callout';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
 import { useT } from '../../i18n/translate';
 
 const NAMED = 3;

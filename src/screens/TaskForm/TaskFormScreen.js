@@ -1,9 +1,9 @@
 import { mdiFolderSearchOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { isCaseActive } from '../../../domain/case-rules.js';
-import { Screen } from '../../components/Screen';
-import { EmptyState, QueryState } from '../../components/States';
-import { useChosenCases } from '../../data/chosen-cases';
+import { isCaseActive } from '../../../domain/cases/case-rules.js';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState, QueryState } from '../../components/layout/States';
+import { useChosenCases } from '../../data/queries/chosen-cases';
 import { useT } from '../../i18n/translate';
 import { AssignmentForm } from './AssignmentForm';
 import { useKeptCaseIds } from './useKeptCaseIds';

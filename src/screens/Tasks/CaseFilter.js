@@ -1,15 +1,15 @@
-/** @import { Case } from '../../../domain/case-schemas.js' */
-/** @import { TaskFilter } from '../../../domain/task-inputs.js' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
+/** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 import { mdiChevronDown, mdiMagnify } from '@mdi/js';
 import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
-import { AppDialog } from '../../components/AppDialog';
-import { FilterChip, RemovableChip } from '../../components/Filters';
-import { Row } from '../../components/Row';
-import { SearchBox } from '../../components/SearchBox';
-import { EmptyState, ErrorState, Loading } from '../../components/States';
-import { useRecord } from '../../data/records';
-import { useTasks } from '../../data/tasks';
+import { AppDialog } from '../../components/dialogs/AppDialog';
+import { FilterChip, RemovableChip } from '../../components/lists/Filters';
+import { Row } from '../../components/layout/Row';
+import { SearchBox } from '../../components/lists/SearchBox';
+import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { useRecord } from '../../data/offline-copy/records';
+import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
 

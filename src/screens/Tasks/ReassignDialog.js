@@ -1,13 +1,13 @@
-/** @import { Task } from '../../../domain/task-schemas.js' */
+/** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 import { useState } from 'react';
-import { AppDialog } from '../../components/AppDialog';
-import { Callout, ErrorCallout } from '../../components/Callout';
-import { showMessage } from '../../components/messages';
-import { PersonChoices } from '../../components/PersonChoices';
-import { QueryState } from '../../components/States';
-import { isFailure } from '../../data/failure';
-import { usePeople } from '../../data/people';
-import { useReassignTasks } from '../../data/task-management';
+import { AppDialog } from '../../components/dialogs/AppDialog';
+import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { showMessage } from '../../components/layout/messages';
+import { PersonChoices } from '../../components/people/PersonChoices';
+import { QueryState } from '../../components/layout/States';
+import { isFailure } from '../../data/http/failure';
+import { usePeople } from '../../data/queries/people';
+import { useReassignTasks } from '../../data/queries/task-management';
 import { useErrorText, useT } from '../../i18n/translate';
 
 /**

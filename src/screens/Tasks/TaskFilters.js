@@ -1,18 +1,18 @@
-/** @import { TaskFilter } from '../../../domain/task-inputs.js' */
+/** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 /** @import { ChangeFilter } from './useTaskFilter' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DUE_FILTERS } from '../../../domain/task-inputs.js';
-import { TASK_STATUSES, TASK_TYPES } from '../../../domain/task-schemas.js';
-import { openAfterDialog } from '../../components/AppDialog';
-import { DateRangePicker } from '../../components/DatePickers';
-import { FilterBar, FilterMenu } from '../../components/Filters';
-import { ScopeSwitch } from '../../components/ScopeSwitch';
-import { SearchBox } from '../../components/SearchBox';
+import { DUE_FILTERS } from '../../../domain/tasks/task-inputs.js';
+import { TASK_STATUSES, TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
+import { openAfterDialog } from '../../components/dialogs/AppDialog';
+import { DateRangePicker } from '../../components/dialogs/DatePickers';
+import { FilterBar, FilterMenu } from '../../components/lists/Filters';
+import { ScopeSwitch } from '../../components/lists/ScopeSwitch';
+import { SearchBox } from '../../components/lists/SearchBox';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useCan } from '../../data/actor';
-import { usePeople } from '../../data/people';
+import { useCan } from '../../data/session/actor';
+import { usePeople } from '../../data/queries/people';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';

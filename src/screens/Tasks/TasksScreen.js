@@ -1,17 +1,17 @@
-/** @import { Task } from '../../../domain/task-schemas.js' */
+/** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 import { mdiAccountArrowRightOutline, mdiClipboardCheckOutline, mdiMagnify } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
-import { isOver } from '../../../domain/task-steps.js';
-import { Muted } from '../../components/Muted';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { isOver } from '../../../domain/tasks/task-steps.js';
+import { Muted } from '../../components/text/Muted';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/layout/Screen';
 import { TaskSummary } from '../../components/TaskSummary';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useSelection } from '../../components/useSelection';
-import { useCan } from '../../data/actor';
-import { useTasks } from '../../data/tasks';
+import { useSelection } from '../../components/lists/useSelection';
+import { useCan } from '../../data/session/actor';
+import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
 import { useSelectionBar } from '../useSelectionBar';

@@ -1,8 +1,8 @@
-/** @import { TaskFilter } from '../../../domain/task-inputs.js' */
+/** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
-import { taskFilter } from '../../../domain/task-inputs.js';
-import { useCan } from '../../data/actor';
+import { taskFilter } from '../../../domain/tasks/task-inputs.js';
+import { useCan } from '../../data/session/actor';
 
 const { scope: _scope, ...criteria } = taskFilter.shape;
 

@@ -1,11 +1,11 @@
-/** @import { Entry, KeptPhoto } from '../../data/core/outbox-entry.js' */
+/** @import { Entry, KeptPhoto } from '../../data/outbox/outbox-entry.js' */
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Muted } from '../../components/Muted';
+import { Muted } from '../../components/text/Muted';
 import { radius, space } from '../../components/theme/theme';
-import { recordedAt } from '../../data/core/outbox-entry.js';
-import { usePhotoUri } from '../../data/photos';
+import { recordedAt } from '../../data/outbox/outbox-entry.js';
+import { usePhotoUri } from '../../data/outbox/photos';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 

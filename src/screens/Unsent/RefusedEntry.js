@@ -1,13 +1,13 @@
-/** @import { Entry } from '../../data/core/outbox-entry.js' */
+/** @import { Entry } from '../../data/outbox/outbox-entry.js' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { Callout, ErrorCallout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Row } from '../../components/Row';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { Row } from '../../components/layout/Row';
 import { space } from '../../components/theme/theme';
-import { isOnlyHere } from '../../data/core/outbox-entry.js';
-import { useDiscardEntry, useRetryPhoto } from '../../data/sync-status';
+import { isOnlyHere } from '../../data/outbox/outbox-entry.js';
+import { useDiscardEntry, useRetryPhoto } from '../../data/outbox/sync-status';
 import { useErrorText, useT } from '../../i18n/translate';
 import { EntrySummary } from './EntrySummary';
 

@@ -1,17 +1,17 @@
-/** @import { Entry } from '../../data/core/outbox-entry.js' */
+/** @import { Entry } from '../../data/outbox/outbox-entry.js' */
 import { mdiCloudCheckOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useState } from 'react';
-import { ActionButton } from '../../components/ActionButton';
-import { ErrorCallout } from '../../components/Callout';
-import { Muted } from '../../components/Muted';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { EmptyState } from '../../components/States';
-import { isWaiting } from '../../data/core/outbox-entry.js';
-import { useOutboxEntries, useSendNow, useSyncStatus } from '../../data/sync-status';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ErrorCallout } from '../../components/layout/Callout';
+import { Muted } from '../../components/text/Muted';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { EmptyState } from '../../components/layout/States';
+import { isWaiting } from '../../data/outbox/outbox-entry.js';
+import { useOutboxEntries, useSendNow, useSyncStatus } from '../../data/outbox/sync-status';
 import { useT } from '../../i18n/translate';
 import { EntrySummary } from './EntrySummary';
 import { RefusedEntry } from './RefusedEntry';

@@ -1,21 +1,21 @@
-/** @import { Attachment } from '../../../domain/attachment-schemas.js' */
+/** @import { Attachment } from '../../../domain/cases/attachment-schemas.js' */
 /** @import { Tile } from '../../components/attachments/FileTile' */
 import { useState } from 'react';
-import { canDeleteAttachment } from '../../../domain/attachment-rules.js';
-import { PDF } from '../../../domain/attachment-schemas.js';
+import { canDeleteAttachment } from '../../../domain/cases/attachment-rules.js';
+import { PDF } from '../../../domain/cases/attachment-schemas.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { AddFileButtons } from '../../components/attachments/AddFileButtons';
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Muted } from '../../components/Muted';
-import { Section } from '../../components/Section';
-import { Loading } from '../../components/States';
-import { useActor } from '../../data/actor';
-import { useAttachments, useDeleteAttachment } from '../../data/attachments';
-import { useCaseUploads, useUploader } from '../../data/case-uploads';
-import { isOffline, isRefusal } from '../../data/failure';
-import { keepPhoto, usePhotoUris } from '../../data/photos';
+import { Callout } from '../../components/layout/Callout';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { Muted } from '../../components/text/Muted';
+import { Section } from '../../components/layout/Section';
+import { Loading } from '../../components/layout/States';
+import { useActor } from '../../data/session/actor';
+import { useAttachments, useDeleteAttachment } from '../../data/queries/attachments';
+import { useCaseUploads, useUploader } from '../../data/outbox/case-uploads';
+import { isOffline, isRefusal } from '../../data/http/failure';
+import { keepPhoto, usePhotoUris } from '../../data/outbox/photos';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useAttachmentTile } from './useAttachmentTile';
 import { usePhotoPicker } from './usePhotoPicker';

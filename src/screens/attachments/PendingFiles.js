@@ -1,10 +1,10 @@
-/** @import { PendingFiles as Pending } from '../../data/pending-files' */
-import { PDF } from '../../../domain/attachment-schemas.js';
+/** @import { PendingFiles as Pending } from '../../data/outbox/pending-files' */
+import { PDF } from '../../../domain/cases/attachment-schemas.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { AddFileButtons } from '../../components/attachments/AddFileButtons';
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { Muted } from '../../components/Muted';
-import { Section } from '../../components/Section';
+import { Muted } from '../../components/text/Muted';
+import { Section } from '../../components/layout/Section';
 import { useT } from '../../i18n/translate';
 import { usePhotoPicker } from './usePhotoPicker';
 

@@ -1,5 +1,5 @@
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { useAttachments } from '../../data/attachments';
+import { useAttachments } from '../../data/queries/attachments';
 import { useAttachmentTile } from './useAttachmentTile';
 
 /**

@@ -1,8 +1,8 @@
-/** @import { Attachment } from '../../../domain/attachment-schemas.js' */
+/** @import { Attachment } from '../../../domain/cases/attachment-schemas.js' */
 /** @import { Tile } from '../../components/attachments/FileTile' */
-import { PDF } from '../../../domain/attachment-schemas.js';
-import { showMessage } from '../../components/messages';
-import { attachmentSource, useDownloadAttachment } from '../../data/attachments';
+import { PDF } from '../../../domain/cases/attachment-schemas.js';
+import { showMessage } from '../../components/layout/messages';
+import { attachmentSource, useDownloadAttachment } from '../../data/queries/attachments';
 import { useFormat } from '../../i18n/format';
 import { useErrorText } from '../../i18n/translate';
 

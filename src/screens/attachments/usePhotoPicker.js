@@ -3,7 +3,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { LIMITS } from '../../../domain/limits.js';
 import { useDraft } from '../../data/drafts';
-import { isFailure } from '../../data/failure';
+import { isFailure } from '../../data/http/failure';
 import { choosePdfs } from '../../device/pick-documents';
 import { allowCamera, choosePhotos, recoverPhotos, takePhoto } from '../../device/pick-photos';
 

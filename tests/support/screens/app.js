@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { writeSession } from '../../../src/data/stored-session';
+import { writeSession } from '../../../src/data/session/stored-session';
 import { setLanguage } from '../../../src/i18n/language';
 import { App } from '../../../src/navigation/App';
 import { office } from './remote-office';

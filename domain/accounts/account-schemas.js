@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { email, gender, language, name, optionalText, text } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { FLAGS } from '../permissions.js';
+import { isTimeZone } from '../time.js';
+
+export const CODE_LENGTH = 6;
+
+export const signInRequest = z.object({ email, language: language.optional() });
+
+export const signInAnswer = z.object({
+  email,
+  code: text(20).regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'code_format'),
+  deviceName: optionalText(LIMITS.name),
+});
+
+export const councilInput = z.object({
+  name,
+  timeZone: name.refine(isTimeZone, 'time_zone_unknown'),
+  currency: name.toUpperCase().regex(/^[A-Z]{3}$/, 'currency_invalid'),
+  country: name.toUpperCase().regex(/^[A-Z]{2}$/, 'country_invalid'),
+  language,
+  supportContact: optionalText(LIMITS.name),
+});
+
+export const councilSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  logoUrl: z.string().nullable(),
+  timeZone: z.string(),
+  currency: z.string(),
+  country: z.string(),
+  language,
+  supportContact: z.string().nullable(),
+});
+
+const membershipSchema = z.object({
+  council: councilSchema,
+  fullName: z.string(),
+  gender,
+  title: z.string(),
+  roleId: z.string(),
+  roleName: z.string(),
+  permissions: z.array(z.enum(FLAGS)),
+});
+
+/** `fullName`, `gender` and `roleId` repeat those of the first membership. */
+export const accountSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  language: language.nullable(),
+  fullName: z.string(),
+  gender,
+  roleId: z.string(),
+  councilIds: z.array(z.string()),
+  memberships: z.array(membershipSchema),
+});
+
+/** Someone who can be picked as an assignee, or as a finance line's agent. */
+export const colleagueSchema = z.object({
+  id: z.string(),
+  fullName: z.string(),
+  title: z.string(),
+  /** Null for a reader who may not see other people's tasks. */
+  openTasks: z.number().nullable(),
+});
+
+/** @typedef {z.infer<typeof councilSchema>} Council */
+/** @typedef {z.infer<typeof membershipSchema>} Membership */
+/** @typedef {z.infer<typeof accountSchema>} Account */
+/** @typedef {z.infer<typeof colleagueSchema>} Colleague */

@@ -1,0 +1,27 @@
+/** @import { Actor, Flag } from '../permissions.js' */
+import { can } from '../permissions.js';
+
+/** @typedef {{ permissions: readonly Flag[] }} Rights */
+
+/**
+ * A council must keep an active member of whom this holds.
+ * @param {Rights} role
+ */
+export const administersFully = (role) => can(role, 'admin.users') && can(role, 'admin.roles');
+
+/** @type {(actor: Rights, role: Rights) => boolean} */
+export const canGiveRole = (actor, role) =>
+  can(actor, 'admin.roles') || role.permissions.every((flag) => can(actor, flag));
+
+/** @type {(actor: Actor, memberId: string) => boolean} */
+export const canChangeMember = (actor, memberId) =>
+  can(actor, 'admin.roles') || memberId !== actor.id;
+
+/**
+ * Whoever sets an address can sign in with it, so this takes full trust.
+ * @param {Rights} actor
+ */
+export const canChangeEmail = (actor) => can(actor, 'admin.roles');
+
+/** @param {Rights} actor */
+export const canHandOver = (actor) => can(actor, 'task.assign') && can(actor, 'task.view_all');

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { councilInput } from './account-schemas.js';
+import * as field from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { FLAGS } from '../permissions.js';
+
+export const USER_STATUSES = /** @type {const} */ (['active', 'deactivated']);
+
+export const userInput = z.object({
+  fullName: field.name,
+  email: field.email,
+  gender: field.gender,
+  roleId: field.id,
+  councilId: field.id.optional(),
+});
+
+/** `handOverTo` is the colleague who takes the open tasks of someone who leaves. */
+export const handOverInput = z.object({ handOverTo: field.id.optional() });
+
+export const userPatch = userInput
+  .omit({ councilId: true })
+  .extend({ active: z.boolean(), ...handOverInput.shape })
+  .partial();
+
+export const userFilter = z.object({
+  q: field.search,
+  status: field.oneOf(USER_STATUSES).optional(),
+  roleId: field.id.optional(),
+});
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  fullName: z.string(),
+  gender: field.gender,
+  title: z.string(),
+  roleId: z.string(),
+  roleName: z.string(),
+  active: z.boolean(),
+  createdAt: z.string(),
+});
+
+const title = field.optionalText(LIMITS.name);
+
+export const roleInput = z.object({
+  name: field.name,
+  permissions: z.array(field.oneOf(FLAGS)).transform((flags) => [...new Set(flags)].sort()),
+  titles: z.object({ male: title, female: title }).optional(),
+});
+export const rolePatch = roleInput.partial();
+
+export const roleSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  permissions: z.array(z.enum(FLAGS)),
+  /** Where a title is null, the role's name stands in. */
+  titles: z.object({ male: z.string().nullable(), female: z.string().nullable() }),
+  /** Deactivated people count too. */
+  members: z.number(),
+});
+
+export const councilPatch = councilInput.partial();
+
+export const LOGO_MEGABYTES = 5;
+
+const choice = z.object({
+  value: z.string(),
+  label: z.string(),
+  description: z.string().optional(),
+});
+const choices = z.array(choice);
+export const regionChoicesSchema = z.object({
+  timeZone: choices,
+  currency: choices,
+  country: choices,
+});
+
+/** @typedef {z.output<typeof userInput>} UserInput */
+/** @typedef {z.output<typeof userPatch>} UserPatch */
+/** @typedef {z.output<typeof userFilter>} UserFilter */
+/** @typedef {z.output<typeof userSchema>} User */
+/** @typedef {z.output<typeof roleInput>} RoleInput */
+/** @typedef {z.output<typeof roleSchema>} Role */
+/** @typedef {z.output<typeof councilPatch>} CouncilPatch */
+/** @typedef {z.output<typeof choice>} Choice */
+/** @typedef {z.output<typeof regionChoicesSchema>} RegionChoices */

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { CASE_STATUSES, caseSchema } from './case-schemas.js';
+import { person } from '../fields.js';
+import { taskEventSchema, taskSchema } from '../tasks/task-schemas.js';
+
+/** `verification` is a suggestion picked for the same text; `position` a manager's correction. */
+const fieldChangeSchema = z.object({
+  field: z.enum([
+    'reference',
+    'court',
+    'creditorName',
+    'debtorName',
+    'amountDue',
+    'address',
+    'unverifiedReason',
+    'verification',
+    'position',
+  ]),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  restricted: z.boolean(),
+});
+
+const caseEventSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['created', 'edited', 'status']),
+  user: person,
+  at: z.string(),
+  fromStatus: z.enum(CASE_STATUSES).nullable(),
+  toStatus: z.enum(CASE_STATUSES).nullable(),
+  changes: z.array(fieldChangeSchema),
+  note: z.string().nullable(),
+  /** A note exists but is not for this reader. */
+  restricted: z.boolean(),
+});
+
+/** Tasks stand in the order of the task list, and visits and history newest first. */
+export const caseDetailSchema = caseSchema.extend({
+  tasks: z.array(taskSchema.extend({ visits: z.array(taskEventSchema) })),
+  /** The case has tasks that are not for this reader. */
+  hasHiddenTasks: z.literal(true).optional(),
+  history: z.array(caseEventSchema),
+});
+
+/** @typedef {z.infer<typeof fieldChangeSchema>} FieldChange */
+/** @typedef {z.infer<typeof caseEventSchema>} CaseHistoryEntry */
+/** @typedef {z.infer<typeof caseDetailSchema>} CaseDetail */

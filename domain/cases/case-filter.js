@@ -1,0 +1,58 @@
+/** @import { CaseDetail } from './case-detail.js' */
+/** @import { Case, CaseFilter } from './case-schemas.js' */
+import { caseSearchText, isCaseActive } from './case-rules.js';
+import { matchesWords, searchWords } from '../text.js';
+import { endOfDay, startOfDay } from '../time.js';
+
+const END_OF_TIME = 1e14;
+
+/**
+ * The times of opening that a filter keeps, both ends included.
+ * @type {(filter: CaseFilter, zone: string) => [number, number]}
+ */
+export const openingRange = ({ from, to }, zone) => [
+  from ? startOfDay(from, zone) : 0,
+  to ? endOfDay(to, zone) : END_OF_TIME,
+];
+
+/** @param {Pick<Case, 'address' | 'status'>} record */
+export const hasAddressToVerify = ({ address, status }) =>
+  !address.verified && isCaseActive(status);
+
+/** @param {CaseDetail} record */
+const awaitsTask = ({ status, tasks, hasHiddenTasks }) =>
+  status === 'open' && tasks.length === 0 && !hasHiddenTasks;
+
+/** @type {(a: Case, b: Case) => number} */
+export const compareCases = (a, b) =>
+  (a.createdAt === b.createdAt ? a.id > b.id : a.createdAt > b.createdAt) ? -1 : 1;
+
+/** @type {WeakMap<Case, string>} */
+const searchTexts = new WeakMap();
+
+/**
+ * Folding is the slow part of a search, so it is done once for each cached record.
+ * @param {Case} record
+ */
+export function keptSearchText(record) {
+  const text = searchTexts.get(record) ?? caseSearchText(record);
+  searchTexts.set(record, text);
+  return text;
+}
+
+/**
+ * The offline twin of the server's list query.
+ * @type {(filter: CaseFilter, zone: string) => (record: CaseDetail) => boolean}
+ */
+export function caseMatcher(filter, zone) {
+  const words = searchWords(filter.q);
+  const [since, until] = openingRange(filter, zone);
+  return (record) =>
+    (!filter.status || record.status === filter.status) &&
+    (!filter.court || record.court === filter.court) &&
+    (!filter.addressToVerify || hasAddressToVerify(record)) &&
+    (!filter.withoutTask || awaitsTask(record)) &&
+    (!filter.from || Date.parse(record.createdAt) >= since) &&
+    (!filter.to || Date.parse(record.createdAt) <= until) &&
+    (words.length === 0 || matchesWords(keptSearchText(record), words));
+}

@@ -1,0 +1,61 @@
+/** @import { CaseStatus } from './case-schemas.js' */
+/** @import { Actor } from '../permissions.js' */
+import { isLongEnough } from '../limits.js';
+import { can, canSeeAmountDue } from '../permissions.js';
+import { searchText } from '../text.js';
+
+/** @param {CaseStatus} status */
+export const isCaseActive = (status) => status === 'open' || status === 'in_progress';
+
+/**
+ * Why a case takes no new task and no change to its tasks, if so.
+ * @param {CaseStatus} status
+ */
+export function caseRefusal(status) {
+  if (isCaseActive(status)) return null;
+  return status === 'closed' ? 'case_closed' : 'case_archived';
+}
+
+/**
+ * An archived case is read-only, whereas a closed one still takes edits, files and payments.
+ * @param {CaseStatus} status
+ */
+export const archivedRefusal = (status) => (status === 'archived' ? 'case_archived' : null);
+
+/**
+ * References are unique within a council in this form.
+ * @param {string} reference
+ */
+export const referenceKey = (reference) => reference.trim().normalize('NFC').toLowerCase();
+
+/**
+ * What a search looks in. Restricted names are null, so they give no hit.
+ * The names come last: the server's index tells them from the rest by that.
+ * @param {{ reference: string, address: { text: string }, creditorName?: string | null, debtorName?: string | null }} record
+ */
+export const caseSearchText = ({ reference, address, creditorName, debtorName }) =>
+  searchText([reference, address.text, creditorName, debtorName]);
+
+/**
+ * A field that someone may not read is also one that they cannot change.
+ * @type {(actor: Pick<Actor, 'permissions'>, field: string) => boolean}
+ */
+export function isRestrictedField(actor, field) {
+  if (field === 'amountDue') return !canSeeAmountDue(actor);
+  const namesParty = ['creditorName', 'debtorName', 'unverifiedReason'].includes(field);
+  return namesParty && !can(actor, 'case.view_parties');
+}
+
+/**
+ * Why a case cannot be closed, archived or reopened, if so. Asking for either active status reopens.
+ * @param {{ status: CaseStatus, unfinishedTasks: number }} record
+ * @param {{ status: CaseStatus, reason?: string | null }} change
+ */
+export function statusRefusal(record, { status, reason }) {
+  if (isCaseActive(status)) return null;
+  if (!isCaseActive(record.status)) {
+    const archivesClosed = record.status === 'closed' && status === 'archived';
+    return archivesClosed ? null : caseRefusal(record.status);
+  }
+  return record.unfinishedTasks > 0 && !isLongEnough(reason) ? 'closing_needs_a_reason' : null;
+}

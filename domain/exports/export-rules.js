@@ -1,0 +1,27 @@
+/** @import { CsvDialect, ExportScope } from './export-schemas.js' */
+/** @import { Language } from '../fields.js' */
+/** @import { Actor, Flag } from '../permissions.js' */
+import { can } from '../permissions.js';
+
+/**
+ * Everyone may read some cases and tasks; an export holds just those.
+ * @type {(actor: Pick<Actor, 'permissions'>, scope: ExportScope) => boolean}
+ */
+export const canExport = (actor, scope) =>
+  can(actor, 'data.export') && (scope !== 'finance' || can(actor, 'finance.view'));
+
+/**
+ * The flags that decide which rows and columns a file holds.
+ * @type {Record<ExportScope, Flag[]>}
+ */
+export const SHAPING_FLAGS = {
+  finance: ['case.view_all', 'case.view_parties'],
+  cases: ['case.view_all', 'case.view_parties', 'finance.view'],
+  tasks: ['task.view_all', 'case.view_parties'],
+};
+
+/**
+ * What Excel expects in each language.
+ * @type {Record<Language, CsvDialect>}
+ */
+export const DIALECT_OF_LANGUAGE = { en: 'comma', fr: 'semicolon' };

@@ -1,0 +1,76 @@
+/** @import { CaseStatus } from '../cases/case-schemas.js' */
+/** @import { LineKind } from './finance-schemas.js' */
+import { isCaseActive } from '../cases/case-rules.js';
+import { LINE_KINDS } from './finance-schemas.js';
+
+/** The total that each kind of line adds to. */
+export const TOTAL_OF_KIND = /** @type {const} */ ({
+  fee: 'billed',
+  cost: 'costs',
+  collection: 'collected',
+});
+
+/** The totals in the order that reports show them. */
+export const MEASURES = /** @type {const} */ (['billed', 'collected', 'costs']);
+
+/** @typedef {(typeof MEASURES)[number]} Measure */
+
+/** @param {Measure} measure */
+export const kindOf = (measure) => LINE_KINDS.find((kind) => TOTAL_OF_KIND[kind] === measure);
+
+/**
+ * What a line adds to the debt on its case.
+ * @param {{ kind: LineKind, amount: number }} line
+ */
+export const effectOnBalance = ({ kind, amount }) =>
+  BigInt(kind === 'collection' ? -amount : amount);
+
+/**
+ * An overpayment is no debt, and never offsets another case's.
+ * @param {bigint} balance
+ */
+export const owed = (balance) => (balance > 0n ? balance : 0n);
+
+/** @param {{ reversesId: string | null, reversedById: string | null }} line */
+export function reversalRefusal({ reversesId, reversedById }) {
+  if (reversesId) return 'line_is_a_reversal';
+  return reversedById ? 'line_already_reversed' : null;
+}
+
+/**
+ * A reversal is never dated before its line.
+ * @type {(line: { date: string }, today: string) => string}
+ */
+export const defaultReversalDate = (line, today) => (today < line.date ? line.date : today);
+
+/**
+ * The days on which a case moves the outstanding total, and by how much. Their sum up to any day
+ * is what the case owed that evening, or nothing if it did not exist yet or was not active.
+ * @param {object} history
+ * @param {number} history.amountDue
+ * @param {{ date: string, status: CaseStatus }[]} history.statuses In order, from its creation.
+ * @param {{ date: string, kind: LineKind, amount: number }[]} history.lines
+ * @returns {[date: string, change: bigint][]}
+ */
+export function outstandingChanges({ amountDue, statuses, lines }) {
+  const activeOn = new Map(statuses.map(({ date, status }) => [date, isCaseActive(status)]));
+  /** @type {Map<string, bigint>} */
+  const movedOn = new Map();
+  for (const line of lines) {
+    movedOn.set(line.date, (movedOn.get(line.date) ?? 0n) + effectOnBalance(line));
+  }
+
+  /** @type {[string, bigint][]} */
+  const changes = [];
+  let balance = BigInt(amountDue);
+  let active = false;
+  let counted = 0n;
+  for (const date of [...new Set([...activeOn.keys(), ...movedOn.keys()])].sort()) {
+    balance += movedOn.get(date) ?? 0n;
+    active = activeOn.get(date) ?? active;
+    const outstanding = active ? owed(balance) : 0n;
+    if (outstanding !== counted) changes.push([date, outstanding - counted]);
+    counted = outstanding;
+  }
+  return changes;
+}

@@ -1,0 +1,97 @@
+import * as z from 'zod';
+import * as field from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from './task-schemas.js';
+
+export const DUE_FILTERS = /** @type {const} */ (['open', 'overdue', 'today', 'week']);
+
+export const taskScope = z.object({ scope: field.oneOf(['mine', 'office']).default('mine') });
+
+/** `due` keeps to open tasks; `dueFrom` and `dueTo` include both days and finished tasks. */
+export const taskFilter = taskScope.extend({
+  q: field.search,
+  status: field.oneOf(TASK_STATUSES).optional(),
+  type: field.oneOf(TASK_TYPES).optional(),
+  caseId: field.id.optional(),
+  assigneeId: field.id.optional(),
+  due: field.oneOf(DUE_FILTERS).optional(),
+  dueFrom: field.date.optional(),
+  dueTo: field.date.optional(),
+});
+
+const assignmentInput = z.object({
+  assigneeId: field.id,
+  type: field.oneOf(TASK_TYPES),
+  dueAt: field.dateOrTime,
+  requiresLocation: z.boolean().default(false),
+});
+export const taskInput = assignmentInput.extend({ caseId: field.id });
+/** The cases are shared out evenly between the assignees. */
+export const bulkTaskInput = assignmentInput
+  .omit({ assigneeId: true })
+  .extend({ caseIds: field.ids, assigneeIds: field.ids });
+
+export const bulkReassignInput = z.object({
+  assigneeId: field.id,
+  tasks: z
+    .array(z.object({ id: field.id, version: field.version }))
+    .min(1, 'required')
+    .max(LIMITS.bulk, `too_many:${LIMITS.bulk}`),
+});
+
+const captured = z.object({
+  capturedAt: field.time.optional(),
+  clockOffsetMs: z.number().nullish(),
+});
+
+export const taskPatchInput = captured
+  .extend({
+    version: field.version.optional(),
+    after: field.id.optional(),
+    status: field.oneOf(TASK_STATUSES).optional(),
+    note: field.optionalText(LIMITS.note),
+    assigneeId: field.id.optional(),
+  })
+  .refine((patch) => !patch.status !== !patch.assigneeId, {
+    path: ['status'],
+    error: 'one_change_only',
+  })
+  .refine((patch) => (patch.version ? !patch.after : Boolean(patch.after && patch.status)), {
+    path: ['version'],
+    error: 'version_required',
+  });
+
+export const noteInput = captured.extend({ note: field.text(LIMITS.note) });
+
+export const checkInInput = captured.extend({
+  taskId: field.id,
+  lat: field.latitude,
+  lon: field.longitude,
+  accuracyM: z.number().nullish(),
+  mocked: z.boolean().optional(),
+});
+
+export const visitInput = captured
+  .extend({
+    outcome: field.oneOf(VISIT_OUTCOMES),
+    recipientName: field.optionalText(LIMITS.name),
+    recipientCapacity: field.optionalText(LIMITS.name),
+    note: field.optionalText(LIMITS.note),
+  })
+  .superRefine((visit, context) => {
+    if (visit.outcome !== 'handed_to_other') return;
+    for (const key of /** @type {const} */ (['recipientName', 'recipientCapacity'])) {
+      if (!visit[key]) context.addIssue({ code: 'custom', path: [key], message: 'required' });
+    }
+  });
+
+export const liftLocationInput = z.object({ reason: field.reason });
+export const positionInput = liftLocationInput.extend({
+  lat: field.latitude,
+  lon: field.longitude,
+});
+
+/** @typedef {z.output<typeof taskFilter>} TaskFilter */
+/** @typedef {z.output<typeof bulkTaskInput>} BulkTaskInput */
+/** @typedef {z.output<typeof captured>} Captured */
+/** @typedef {z.output<typeof visitInput>} VisitInput */

@@ -1,0 +1,166 @@
+/** @import { ReactNode } from 'react' */
+/** @import { Option } from '../dialogs/ChoiceDialog' */
+/** @import { DayLimits, DayRange } from '../dialogs/DatePickers' */
+import { mdiCalendarBlankOutline, mdiChevronDown, mdiClose } from '@mdi/js';
+import { memo, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { Box } from '../text/bare';
+import { ChoiceDialog } from '../dialogs/ChoiceDialog';
+import { DateRangePicker } from '../dialogs/DatePickers';
+import { steady } from './steady';
+import { radius, space, touchTarget, useAppTheme } from '../theme/theme';
+import { useIsWide } from '../theme/useIsWide';
+import { Words } from '../text/Words';
+
+/** @param {{ children: ReactNode }} props */
+function PlainChipRow({ children }) {
+  const isWide = useIsWide();
+  return (
+    <ScrollView
+      horizontal={!isWide}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const ChipRow = memo(PlainChipRow);
+
+/**
+ * What stands above a list: a search box, then chips, which scroll sideways on a phone.
+ * @param {{ search?: ReactNode, children?: ReactNode }} props
+ */
+export function FilterBar({ search, children }) {
+  return (
+    <Box style={styles.bar}>
+      {search && <Box style={styles.search}>{search}</Box>}
+      {children && <ChipRow>{children}</ChipRow>}
+    </Box>
+  );
+}
+
+/**
+ * A chip that looks slim but is as tall as a thumb needs.
+ * @param {{ label: string, onPress: () => void, active?: boolean, icon?: string, accessibilityLabel?: string }} props
+ */
+function PlainFilterChip({ label, onPress, active, icon, accessibilityLabel }) {
+  const { colors } = useAppTheme();
+  const look = active
+    ? { backgroundColor: colors.secondaryContainer, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <Box style={[styles.chip, look]}>
+        <Words variant="labelLarge" style={styles.label}>
+          {label}
+        </Words>
+        {icon && <Icon source={icon} size={18} color={colors.onSurfaceVariant} />}
+      </Box>
+    </Pressable>
+  );
+}
+
+export const FilterChip = steady(PlainFilterChip);
+
+/**
+ * A filter that is on. A tap takes it off.
+ * @param {{ label: string, onRemove: () => void }} props
+ */
+export function RemovableChip({ label, onRemove }) {
+  const t = useT();
+  return (
+    <FilterChip
+      active
+      label={label}
+      accessibilityLabel={t('common.removeFilter', { name: label })}
+      icon={mdiClose}
+      onPress={onRemove}
+    />
+  );
+}
+
+/**
+ * One value or, as `undefined`, any.
+ * @template {string} Value
+ * @param {object} props
+ * @param {string} props.label
+ * @param {Option<Value>[]} props.options
+ * @param {Value | undefined} props.value
+ * @param {(value: Value | undefined) => void} props.onChange
+ */
+export function FilterMenu({ label, options, value, onChange }) {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <>
+      <FilterChip
+        label={chosen?.label ?? label}
+        accessibilityLabel={chosen && `${label}, ${chosen.label}`}
+        active={Boolean(chosen)}
+        icon={mdiChevronDown}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ChoiceDialog
+          title={label}
+          options={[{ value: undefined, label: t('common.all') }, ...options]}
+          value={value}
+          onChoose={onChange}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** @param {{ label: string, value?: DayRange, onChange: (range: DayRange | undefined) => void } & DayLimits} props */
+export function DateRangeFilter({ label, value, onChange, ...limits }) {
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  if (value) {
+    return <RemovableChip label={format.range(value)} onRemove={() => onChange(undefined)} />;
+  }
+  const close = () => setOpen(false);
+  return (
+    <>
+      <FilterChip label={label} icon={mdiCalendarBlankOutline} onPress={() => setOpen(true)} />
+      {open && <DateRangePicker title={label} onPick={onChange} onDismiss={close} {...limits} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: space.md, paddingBottom: space.xs, gap: space.xs },
+  search: { paddingHorizontal: space.lg, gap: space.sm },
+  chips: { flexDirection: 'row', paddingHorizontal: space.lg, columnGap: space.sm },
+  wrapped: { flexWrap: 'wrap' },
+  target: {
+    maxWidth: '100%',
+    minHeight: touchTarget,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  label: { flexShrink: 1, paddingVertical: space.xs },
+  pressed: { opacity: 0.6 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 36,
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+});

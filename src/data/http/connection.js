@@ -1,0 +1,31 @@
+/** @import { Credentials } from './http.js' */
+import { randomUUID } from 'expo-crypto';
+import { createHttp } from './http.js';
+import { reportReachable } from './reachability';
+import { serverUrl } from './server-address';
+
+/** @typedef {Pick<Parameters<typeof createHttp>[0], 'onAnswer' | 'onFailure'>} Listeners */
+
+/**
+ * A client for the office's API whose every call also tells whether the server can be reached.
+ * @param {Credentials} [credentials]
+ * @param {Listeners} [listeners]
+ */
+export function connect(credentials = {}, { onAnswer, onFailure } = {}) {
+  return createHttp({
+    baseUrl: serverUrl('/api'),
+    credentials,
+    now: () => Date.now(),
+    newKey: randomUUID,
+    onAnswer(headers) {
+      reportReachable(true);
+      onAnswer?.(headers);
+    },
+    onFailure(failure, request) {
+      // A large file can fail on a link that still carries records.
+      const isUpload = request.data instanceof FormData;
+      if (failure.kind === 'offline' && !isUpload) reportReachable(false);
+      onFailure?.(failure, request);
+    },
+  });
+}

@@ -1,0 +1,130 @@
+/** @import { Resource } from './fetch-records.js' */
+/** @import { RecordCache } from './record-cache.js' */
+/** @import { Workspace } from '../session/workspace' */
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useDeferredValue, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useStoreInBackground } from '../background-store';
+import { fetchRecord } from './fetch-records.js';
+import { isFailure, isRefusal } from '../http/failure';
+import { usePagedQuery } from '../queries/queries';
+import { useOnline } from '../http/reachability';
+import { currentWorkspace } from '../session/session-store';
+import { useWorkspace } from '../session/WorkspaceProvider';
+
+/**
+ * @template {{id: string}} T the resource's detail, which its own hooks name
+ * @param {Workspace} workspace
+ * @param {Resource} resource
+ */
+function cacheOf(workspace, resource) {
+  /** @type {unknown} */
+  const cache = workspace.caches[resource];
+  return /** @type {RecordCache<T>} */ (cache);
+}
+
+/**
+ * Keeps a write's answer, so that it shows at once and can be read offline.
+ * @param {Resource} resource
+ * @param {{id: string}} detail
+ */
+export function rememberRecord(resource, detail) {
+  return cacheOf(currentWorkspace(), resource).put(detail.id, detail);
+}
+
+/**
+ * The offline copy of a resource, by id.
+ * @template {{id: string}} T
+ * @param {Resource} resource
+ */
+export function useCachedRecords(resource) {
+  /** @type {RecordCache<T>} */
+  const cache = cacheOf(useWorkspace(), resource);
+  return useStoreInBackground(cache.store);
+}
+
+/**
+ * One record's detail: from the offline copy at once, then from the server. `error` is set only
+ * when there is nothing to show.
+ * @template {{id: string}} T
+ * @param {Resource} resource
+ * @param {string | undefined} id nothing is fetched without one
+ */
+export function useRecord(resource, id = '') {
+  const workspace = useWorkspace();
+  /** @type {RecordCache<T>} */
+  const cache = cacheOf(workspace, resource);
+  const cached = useStore(cache.store, ({ records }) => records.get(id));
+  const isLoaded = useStore(cache.store, (state) => state.isLoaded);
+  const isPainted = useDeferredValue(true, false);
+  const query = useQuery({
+    queryKey: [resource, 'detail', id],
+    queryFn: () => fetchRecord(workspace.http, cache, resource, id),
+    staleTime: 0,
+    enabled: id !== '' && (isPainted || !cached),
+  });
+
+  const data = cached ?? (isFailure(query.error, 'not_found') ? undefined : query.data);
+  const error = data || !isLoaded ? null : query.error;
+  return {
+    data,
+    error,
+    isPending: !data && !error,
+    fromCache: Boolean(data) && !query.isSuccess,
+    refetch: query.refetch,
+  };
+}
+
+/**
+ * A list from the server. Until it answers, and whenever it cannot, `select` gives the same list
+ * from the offline copy.
+ * @template {{id: string}} T
+ * @param {Resource} resource
+ * @param {object} options
+ * @param {Record<string, unknown>} options.params
+ * @param {(cached: T[]) => T[]} options.select filters and sorts; keep it stable with useCallback
+ */
+export function useRecordList(resource, { params, select }) {
+  const workspace = useWorkspace();
+  const online = useOnline();
+  /** @type {ReturnType<typeof useCachedRecords<T>>} */
+  const { records, isLoaded } = useCachedRecords(resource);
+  // Offline, the copy answers a new search. Trying the server can wait until that is on screen.
+  const laterParams = useDeferredValue(params);
+  /** @type {ReturnType<typeof usePagedQuery<T>>} */
+  const list = usePagedQuery({
+    queryKey: [resource, 'list'],
+    path: `/${resource}`,
+    params: online ? params : laterParams,
+  });
+
+  const serverFailed = !online || list.error !== null;
+  const hasCopy = records.size > 0 && !isRefusal(list.error);
+  const fromCache = hasCopy && (serverFailed || list.isPending);
+  const cachedItems = useMemo(
+    () => (fromCache ? select([...records.values()]) : []),
+    [fromCache, select, records],
+  );
+
+  function refetch() {
+    workspace.markOutdated();
+    return list.refetch();
+  }
+
+  if (!fromCache) {
+    const isPending = list.isPending || (!isLoaded && list.error !== null);
+    return { ...list, refetch, fromCache, isPending, error: isPending ? null : list.error };
+  }
+  // The server may still find what the offline copy lacks, so "nothing found" has to wait for it.
+  const isPending = cachedItems.length === 0 && !serverFailed;
+  return {
+    ...list,
+    asked: hashKey([resource, 'list', params]),
+    refetch,
+    fromCache,
+    isPending,
+    error: null,
+    items: cachedItems,
+    hasMore: false,
+  };
+}

@@ -1,0 +1,51 @@
+/** @import { Attachment, AttachmentList } from '../../../domain/cases/attachment-schemas.js' */
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { handOverDownload } from '../../device/downloads';
+import { api, authHeaders } from '../http/api';
+import { ApiFailure } from '../http/failure';
+import { serverUrl } from '../http/server-address';
+import { useWrite } from './write';
+
+export const ATTACHMENT_QUERIES = [['attachments'], ['cases']];
+
+/**
+ * @param {'cases' | 'tasks'} resource
+ * @param {string} id
+ */
+export function useAttachments(resource, id) {
+  return useQuery({
+    queryKey: ['attachments', resource, id],
+    /** @returns {Promise<AttachmentList>} */
+    queryFn: ({ signal }) => api.get(`/${resource}/${id}/attachments`, { signal }),
+  });
+}
+
+/**
+ * Where an image or a download finds the file, with the sign-in that the server asks for.
+ * @param {Attachment} attachment
+ * @param {'file' | 'thumbnail'} size
+ */
+export const attachmentSource = ({ id }, size) => ({
+  uri: serverUrl(`/api/attachments/${id}/${size}`),
+  headers: authHeaders(),
+});
+
+export function useDownloadAttachment() {
+  return useMutation({
+    /** @param {Attachment} attachment */
+    async mutationFn(attachment) {
+      const { uri, headers } = attachmentSource(attachment, 'file');
+      const { name, mime } = attachment;
+      await handOverDownload({ url: uri, headers, name, mimeType: mime }).catch(() => {
+        throw new ApiFailure('offline', { code: 'download_failed' });
+      });
+    },
+  });
+}
+
+export function useDeleteAttachment() {
+  return useWrite(
+    (/** @type {Attachment} */ { id }, options) => api.delete(`/attachments/${id}`, options),
+    { invalidates: ATTACHMENT_QUERIES },
+  );
+}

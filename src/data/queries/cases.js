@@ -1,0 +1,73 @@
+/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
+/** @import { Case, CaseEdits, CaseFilter, CasePatch } from '../../../domain/cases/case-schemas.js' */
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import { useCallback, useEffect, useMemo } from 'react';
+import { caseMatcher, compareCases, keptSearchText } from '../../../domain/cases/case-filter.js';
+import { fold } from '../../../domain/text.js';
+import { useCouncil } from '../session/actor';
+import { api } from '../http/api';
+import { useStoredQuery } from './queries';
+import {
+  rememberRecord,
+  useCachedRecords,
+  useRecord,
+  useRecordList,
+} from '../offline-copy/records';
+import { useWrite } from './write';
+
+const AFTER_FIRST_PAINT_MS = 300;
+
+/** Folds the offline copy's text before the first word is typed. */
+function useReadyForSearch() {
+  /** @type {ReturnType<typeof useCachedRecords<Case>>} */
+  const { records } = useCachedRecords('cases');
+  useEffect(() => {
+    const timer = setTimeout(() => records.forEach(keptSearchText), AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [records]);
+}
+
+/** @param {CaseFilter} filter Keep it stable between renders. */
+export function useCases(filter) {
+  const { timeZone } = useCouncil();
+  useReadyForSearch();
+  const select = useCallback(
+    /** @param {CaseDetail[]} cached */
+    (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCases),
+    [filter, timeZone],
+  );
+  /** @type {Omit<ReturnType<typeof useRecordList>, 'items'> & { items: Case[] }} */
+  const list = useRecordList('cases', { params: filter, select });
+  return list;
+}
+
+/** @type {typeof useRecord<CaseDetail & { shortened?: boolean }>} */
+const useCaseRecord = useRecord;
+
+/** @param {string | undefined} id */
+export const useCase = (id) => useCaseRecord('cases', id);
+
+export function useCourts() {
+  /** @type {ReturnType<typeof useStoredQuery<{ items: string[] }>>} */
+  const { data } = useStoredQuery({ queryKey: ['cases', 'courts'], path: '/cases/courts' });
+  /** @type {ReturnType<typeof useCachedRecords<Case>>} */
+  const { records } = useCachedRecords('cases');
+  return useMemo(
+    () => sortBy(data?.items ?? uniq([...records.values()].map(({ court }) => court)), fold),
+    [data, records],
+  );
+}
+
+const afterSaving = {
+  invalidates: [['cases'], ['tasks'], ['finance']],
+  /** @param {CaseDetail} saved */
+  onSuccess: (saved) => rememberRecord('cases', saved),
+};
+
+/** @type {(input: (CaseEdits & { id?: undefined }) | (CasePatch & { id: string }), options: { key: string }) => Promise<CaseDetail>} */
+const saveCase = ({ id, ...body }, options) =>
+  id ? api.patch(`/cases/${id}`, body, options) : api.post('/cases', body, options);
+
+/** Opens a case or, given its `id` and `version`, changes it. */
+export const useSaveCase = () => useWrite(saveCase, afterSaving);

@@ -1,0 +1,47 @@
+/** @import { Council } from '../../../domain/accounts/account-schemas.js' */
+/** @import { CouncilPatch, RegionChoices } from '../../../domain/accounts/admin-schemas.js' */
+/** @import { Language } from '../../../domain/fields.js' */
+/** @import { LocalFile } from '../../device/file-form' */
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../http/api';
+import { refreshUser } from '../session/session';
+import { useWrite } from './write';
+
+// The app reads the council's name, logo, clock and currency from the account.
+const afterChange = {
+  invalidates: [['council'], ['audit'], ['tasks'], ['finance']],
+  onSuccess: () => refreshUser().catch(() => {}),
+};
+
+/** @param {Language} language Of the choices' names. */
+export function useCouncilSettings(language) {
+  return useQuery({
+    queryKey: ['council', language],
+    /** @returns {Promise<{ council: Council, choices: RegionChoices }>} */
+    async queryFn({ signal }) {
+      const [council, choices] = await Promise.all([
+        api.get('/council', { signal }),
+        api.get('/council/choices', { params: { language }, signal }),
+      ]);
+      return { council, choices };
+    },
+  });
+}
+
+export function useChangeCouncil() {
+  return useWrite(
+    /** @type {(patch: CouncilPatch, options: { key: string }) => Promise<Council>} */
+    (patch, options) => api.patch('/council', patch, options),
+    afterChange,
+  );
+}
+
+/** Null removes the logo. */
+export function useSetLogo() {
+  return useWrite(
+    /** @type {(file: LocalFile | null, options: { key: string }) => Promise<Council>} */
+    (file, options) =>
+      file ? api.upload('/council/logo', file, options) : api.delete('/council/logo', options),
+    afterChange,
+  );
+}

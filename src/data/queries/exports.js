@@ -1,0 +1,49 @@
+/** @import { ExportInput, ExportJob } from '../../../domain/exports/export-schemas.js' */
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { MINUTE } from '../../../domain/time.js';
+import { handOverDownload } from '../../device/downloads';
+import { api } from '../http/api';
+import { ApiFailure } from '../http/failure';
+import { invalidate } from './queries';
+import { serverUrl } from '../http/server-address';
+import { useWrite } from './write';
+
+const PROGRESS_POLL = 700;
+
+/** The person's exports of the past hour, followed closely while one is being built. */
+export function useExports() {
+  return useQuery({
+    queryKey: ['exports'],
+    /** @returns {Promise<ExportJob[]>} */
+    queryFn: async ({ signal }) => (await api.get('/exports', { signal })).items,
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.some((job) => job.status === 'queued') ? PROGRESS_POLL : MINUTE,
+  });
+}
+
+export function useRequestExport() {
+  return useWrite(
+    /** @type {(input: ExportInput, options: { key: string }) => Promise<ExportJob>} */
+    (input, options) => api.post('/exports', input, options),
+    { invalidates: [['exports']] },
+  );
+}
+
+/** Hands a ready file to the share sheet, or to the browser's downloads. */
+export function useDownloadExport() {
+  return useMutation({
+    /** @param {string} id */
+    async mutationFn(id) {
+      /** @type {ExportJob} */
+      const { fileUrl, fileName } = await api.get(`/exports/${id}`);
+      if (!fileUrl) throw new ApiFailure('not_found', { code: 'export_expired' });
+      // This device may know the server under another address than the public one.
+      const url = serverUrl(fileUrl.slice(fileUrl.lastIndexOf('/api/')));
+      await handOverDownload({ url, name: fileName, mimeType: 'text/csv' }).catch(() => {
+        throw new ApiFailure('server', { code: 'export_download_failed' });
+      });
+    },
+    onError: () => invalidate([['exports']]),
+  });
+}

@@ -1,0 +1,63 @@
+/** @import { CaseBalance, FinanceLine, FinanceReport, LineFilter, LineInput, ReversalInput } from '../../../domain/finance/finance-schemas.js' */
+/** @import { Period } from '../../../domain/finance/periods.js' */
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../http/api';
+import { ApiFailure } from '../http/failure';
+import { usePagedQuery } from './queries';
+import { useOnline } from '../http/reachability';
+import { useWrite } from './write';
+
+const invalidates = [['finance']];
+const offline = new ApiFailure('offline');
+
+/**
+ * Money is never shown from memory: without a connection there is only the failure.
+ * @template Data
+ * @param {string} path
+ * @param {Record<string, unknown>} [params]
+ */
+function useFigures(path, params) {
+  const online = useOnline();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['finance', path, params],
+    /** @returns {Promise<Data>} */
+    queryFn: ({ signal }) => api.get(path, { params, signal }),
+  });
+  const failure = online ? error : offline;
+  return { data: failure ? undefined : data, error: failure, refetch };
+}
+
+/** @type {(period: Period) => ReturnType<typeof useFigures<FinanceReport>>} */
+export const useFinanceReport = ({ from, to }) => useFigures('/finance', { from, to });
+
+/** @type {(caseId: string) => ReturnType<typeof useFigures<CaseBalance>>} */
+export const useCaseBalance = (caseId) => useFigures(`/cases/${caseId}/balance`);
+
+/** @param {LineFilter & { limit?: number }} filter */
+export function useFinanceLines(filter) {
+  const online = useOnline();
+  /** @type {ReturnType<typeof usePagedQuery<FinanceLine>>} */
+  const lines = usePagedQuery({
+    queryKey: ['finance', 'lines'],
+    path: '/finance/lines',
+    params: filter,
+  });
+  return online ? lines : { ...lines, items: [], error: offline };
+}
+
+export function useAddLine() {
+  return useWrite(
+    /** @type {(line: LineInput, options: { key: string }) => Promise<FinanceLine>} */
+    (line, options) => api.post('/finance/lines', line, options),
+    { invalidates },
+  );
+}
+
+/** @param {string} lineId */
+export function useReverseLine(lineId) {
+  return useWrite(
+    /** @type {(reversal: ReversalInput, options: { key: string }) => Promise<FinanceLine>} */
+    (reversal, options) => api.post(`/finance/lines/${lineId}/reversal`, reversal, options),
+    { invalidates },
+  );
+}

@@ -1,0 +1,131 @@
+/** @import { InfiniteData, QueryKey } from '@tanstack/react-query' */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import uniqBy from 'lodash/uniqBy.js';
+import { useEffect, useMemo, useState } from 'react';
+import { MAX_ROW_BYTES } from '../offline-copy/fit-rows.js';
+import { prefixOf, readRow, tryToWrite } from '../storage.js';
+import { sessionStore } from '../session/session-store';
+import { useWorkspace } from '../session/WorkspaceProvider';
+
+/**
+ * @typedef {object} Source
+ * @property {QueryKey} queryKey starts with the resource; the params are appended to it
+ * @property {string} path
+ * @property {Record<string, unknown>} [params]
+ * @property {boolean} [enabled]
+ */
+
+/**
+ * @template T
+ * @typedef {{items: T[], next: string | null}} Page
+ */
+
+/**
+ * Marks queries as out of date and refetches those on screen. It works outside React too.
+ * @param {QueryKey[]} queryKeys prefixes, such as `[['tasks'], ['cases']]`
+ */
+export async function invalidate(queryKeys) {
+  await sessionStore.getState().workspace?.invalidate(queryKeys);
+}
+
+/**
+ * Writes a query's data to disk, and shows that copy after a restart until the server answers.
+ * @param {QueryKey | null} queryKey
+ * @param {unknown} data
+ */
+function useCopyOnDisk(queryKey, data) {
+  const workspace = useWorkspace();
+  const hash = queryKey && hashKey(queryKey);
+  const row = `${prefixOf('cache', workspace.owner)}queries/${hash}`;
+
+  useEffect(() => {
+    if (!hash) return;
+    const { queryClient } = workspace;
+    const key = JSON.parse(hash);
+    const isMissing = () => queryClient.getQueryData(key) === undefined;
+    if (!isMissing()) return;
+    readRow(AsyncStorage, row)
+      .catch(() => null)
+      .then((copy) => copy && isMissing() && queryClient.setQueryData(key, copy, { updatedAt: 1 }));
+  }, [workspace, hash, row]);
+
+  useEffect(() => {
+    if (!hash || data === undefined || !workspace.isOpen()) return;
+    const text = JSON.stringify(data);
+    if (text.length < MAX_ROW_BYTES) tryToWrite(AsyncStorage, [[row, text]]);
+  }, [workspace, hash, row, data]);
+}
+
+/**
+ * A small answer that can also be read offline, such as the list of colleagues.
+ * @template T
+ * @param {Source} source
+ */
+export function useStoredQuery({ queryKey, path, params = {}, enabled = true }) {
+  const { http } = useWorkspace();
+  const fullKey = [...queryKey, params];
+  const query = useQuery({
+    queryKey: fullKey,
+    /** @returns {Promise<T>} */
+    queryFn: ({ signal }) => http({ url: path, params, signal }),
+    enabled,
+  });
+  useCopyOnDisk(enabled ? fullKey : null, query.data);
+  return query;
+}
+
+/**
+ * A list that the server pages by cursor.
+ * @template {{id: string | number}} T
+ * @param {Source & {persist?: boolean}} source `persist` keeps the first page for reading offline
+ */
+export function usePagedQuery({ queryKey, path, params = {}, enabled = true, persist = false }) {
+  const { http } = useWorkspace();
+  const fullKey = [...queryKey, params];
+  const query = useInfiniteQuery({
+    queryKey: fullKey,
+    /** @returns {Promise<Page<T>>} */
+    queryFn: ({ pageParam, signal }) =>
+      http({ url: path, params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: /** @type {string | null} */ (null),
+    getNextPageParam: (page) => page.next,
+    enabled,
+  });
+
+  const pages = query.data?.pages;
+  const firstPage = pages?.[0];
+  /** @type {InfiniteData<Page<T>> | undefined} */
+  const copy = useMemo(() => firstPage && { pages: [firstPage], pageParams: [null] }, [firstPage]);
+  useCopyOnDisk(persist && enabled ? fullKey : null, copy);
+
+  // A record that moved between two page requests comes twice.
+  const items = useMemo(() => uniqBy(pages?.flatMap((page) => page.items) ?? [], 'id'), [pages]);
+
+  // A live hint's refetch displaces a request for the next page, so the wish outlasts it.
+  const asked = hashKey(fullKey);
+  const [wish, setWish] = useState({ asked, pages: 0 });
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const loaded = pages?.length ?? 0;
+  const isOwed =
+    wish.asked === asked && wish.pages > loaded && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (isOwed) fetchNextPage({ cancelRefetch: false });
+  }, [isOwed, fetchNextPage]);
+
+  return {
+    items,
+    asked,
+    /** The first page whole, for lists that answer with more than `items`. */
+    firstPage,
+    isPending: query.isPending,
+    error: query.error,
+    refetch: query.refetch,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore() {
+      setWish({ asked, pages: loaded + 1 });
+      if (hasNextPage && !isFetching) fetchNextPage();
+    },
+  };
+}

@@ -1,0 +1,42 @@
+/** @import { Role, RoleInput } from '../../../domain/accounts/admin-schemas.js' */
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../http/api';
+import { refreshUser } from '../session/session';
+import { useWrite } from './write';
+
+const invalidates = [['roles'], ['users'], ['people'], ['audit']];
+
+/** @param {string} [councilId] Another council in which the person manages users. */
+export function useRoles(councilId) {
+  return useQuery({
+    queryKey: ['roles', { councilId }],
+    /** @returns {Promise<Role[]>} */
+    queryFn: async ({ signal }) =>
+      (await api.get('/roles', { params: { councilId }, signal })).items,
+  });
+}
+
+/** @param {string} id */
+export function useRole(id) {
+  return useQuery({
+    queryKey: ['roles', 'one', id],
+    /** @returns {Promise<Role>} */
+    queryFn: ({ signal }) => api.get(`/roles/${id}`, { signal }),
+  });
+}
+
+/** @param {string} [id] Left out for a new role. */
+export function useSaveRole(id) {
+  return useWrite(
+    /** @type {(input: Partial<RoleInput>, options: { key: string }) => Promise<Role>} */
+    (input, options) =>
+      id ? api.patch(`/roles/${id}`, input, options) : api.post('/roles', input, options),
+    // It may be the person's own role.
+    { invalidates, onSuccess: () => refreshUser().catch(() => {}) },
+  );
+}
+
+/** @param {string} id */
+export function useDeleteRole(id) {
+  return useWrite((_, options) => api.delete(`/roles/${id}`, options), { invalidates });
+}

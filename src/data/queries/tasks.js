@@ -1,0 +1,110 @@
+/** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
+/** @import { Task, TaskCounts, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
+/** @import { TaskView } from '../outbox/task-view.js' */
+import { hashKey } from '@tanstack/react-query';
+import pickBy from 'lodash/pickBy.js';
+import { useCallback, useMemo } from 'react';
+import { compareTasks, countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
+import { useActor, useCouncil } from '../session/actor';
+import { useStoreInBackground } from '../background-store';
+import { isWaitingRecord } from '../outbox/outbox-entry.js';
+import { viewOf } from '../outbox/task-view.js';
+import { useRecord, useRecordList } from '../offline-copy/records';
+import { useOutboxEntries } from '../outbox/sync-status';
+import { useWorkspace } from '../session/WorkspaceProvider';
+
+/** @typedef {Task & {unsent?: boolean}} ListedTask */
+
+function useViewpoint() {
+  const { clock, owner } = useWorkspace();
+  const zone = useCouncil().timeZone;
+  return useCallback(
+    () => ({ userId: owner.userId, now: clock.now().getTime(), zone }),
+    [clock, owner, zone],
+  );
+}
+
+/** Gives a listed task what this device knows since. An untouched task stays the same object. */
+export function useLocalChanges() {
+  const { caches, outbox } = useWorkspace();
+  const { records } = useStoreInBackground(caches.tasks.store);
+  const { entries } = useStoreInBackground(outbox.store);
+  const author = useActor();
+  return useMemo(() => {
+    const touched = new Set(entries.filter(isWaitingRecord).map((entry) => entry.task.id));
+    /** @type {(task: Task) => ListedTask} */
+    const withLocalChanges = (task) => {
+      const cached = records.get(task.id);
+      const newest = cached && cached.version > task.version ? cached : task;
+      if (!touched.has(task.id)) return newest;
+      return viewOf({ ...newest, events: cached?.events ?? [] }, entries, author);
+    };
+    return withLocalChanges;
+  }, [records, entries, author]);
+}
+
+/** @param {Partial<TaskFilter> & {counts?: true}} filter empty values are ignored */
+export function useTasks(filter) {
+  const filterHash = hashKey([pickBy(filter)]);
+  /** @type {Partial<TaskFilter>} */
+  const params = useMemo(() => JSON.parse(filterHash)[0], [filterHash]);
+  const viewpoint = useViewpoint();
+  const withLocalChanges = useLocalChanges();
+
+  const select = useCallback(
+    /** @param {ListedTask[]} cached */
+    (cached) =>
+      cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())).sort(compareTasks),
+    [withLocalChanges, params, viewpoint],
+  );
+  const list = useRecordList('tasks', { params, select });
+  const items = useMemo(
+    () => (list.fromCache ? list.items : list.items.map(withLocalChanges)),
+    [list.fromCache, list.items, withLocalChanges],
+  );
+  return { ...list, items };
+}
+
+/**
+ * The open tasks and their counts, from one answer or else from the offline copy, so that the two
+ * always agree.
+ * @param {TaskFilter['scope']} scope
+ */
+export function useOpenTasks(scope) {
+  const list = useTasks({ scope, due: 'open', counts: true });
+  const viewpoint = useViewpoint();
+  const { fromCache, items, isPending } = list;
+  const served = /** @type {{counts?: TaskCounts} | undefined} */ (list.firstPage)?.counts;
+  const counts = useMemo(
+    () => (fromCache && !isPending ? countTasks(items, scope, viewpoint()) : served),
+    [fromCache, isPending, items, scope, viewpoint, served],
+  );
+  return { ...list, counts };
+}
+
+/**
+ * One task with its waiting changes applied and marked. `refused` holds this person's changes to
+ * it that the server did not take, until they `dismiss` one; `photos` those not uploaded yet.
+ * @param {string} id
+ */
+export function useTask(id) {
+  const { outbox } = useWorkspace();
+  /** @type {ReturnType<typeof useRecord<TaskDetail>>} */
+  const record = useRecord('tasks', id);
+  const entries = useOutboxEntries();
+  const author = useActor();
+
+  /** @type {TaskView | undefined} */
+  const data = useMemo(
+    () => record.data && viewOf(record.data, entries, author),
+    [record.data, entries, author],
+  );
+  const own = entries.filter((entry) => entry.task.id === id);
+  return {
+    ...record,
+    data,
+    refused: own.filter((entry) => entry.refusal && entry.kind !== 'photo'),
+    photos: own.filter((entry) => entry.kind === 'photo'),
+    dismiss: outbox.remove,
+  };
+}

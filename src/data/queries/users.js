@@ -1,0 +1,72 @@
+/** @import { User, UserFilter, UserInput, UserPatch } from '../../../domain/accounts/admin-schemas.js' */
+/** @import { Task } from '../../../domain/tasks/task-schemas.js' */
+/** @import { Page } from './queries' */
+import { useQuery } from '@tanstack/react-query';
+import { LIMITS } from '../../../domain/limits.js';
+import { fetchAllPages } from './all-pages';
+import { api } from '../http/api';
+import { usePagedQuery } from './queries';
+import { useWrite } from './write';
+
+/** What shows a person's name, role or tasks. */
+export const SHOWING_PEOPLE = [['users'], ['people'], ['roles'], ['tasks'], ['cases'], ['audit']];
+
+/** @type {(filter: UserFilter) => ReturnType<typeof usePagedQuery<User>>} */
+export const useUsers = (params) => usePagedQuery({ queryKey: ['users'], path: '/users', params });
+
+/** Everyone, deactivated people included, for a picker. */
+export function useAllUsers() {
+  return useQuery({
+    queryKey: ['users', 'all'],
+    async queryFn({ signal }) {
+      /** @type {{ items: User[] }} */
+      const { items } = await fetchAllPages('/users', { signal });
+      return items;
+    },
+  });
+}
+
+/** @param {string} id */
+export function useUser(id) {
+  return useQuery({
+    queryKey: ['users', 'one', id],
+    /** @returns {Promise<User>} */
+    queryFn: ({ signal }) => api.get(`/users/${id}`, { signal }),
+  });
+}
+
+export function useCreateUser() {
+  return useWrite(
+    /** @type {(input: UserInput, options: { key: string }) => Promise<User>} */
+    (input, options) => api.post('/users', input, options),
+    { invalidates: SHOWING_PEOPLE },
+  );
+}
+
+/** @param {string} id */
+export function useChangeUser(id) {
+  return useWrite(
+    /** @type {(patch: UserPatch, options: { key: string }) => Promise<User>} */
+    (patch, options) => api.patch(`/users/${id}`, patch, options),
+    { invalidates: SHOWING_PEOPLE },
+  );
+}
+
+/** @param {string} id */
+export function useInviteAgain(id) {
+  return useWrite((_, options) => api.post(`/users/${id}/invitation`, {}, options), {
+    invalidates: [['audit']],
+  });
+}
+
+/** @param {string} assigneeId @param {boolean} enabled */
+export function useOpenTasksOf(assigneeId, enabled) {
+  const params = { scope: 'office', due: 'open', assigneeId, limit: LIMITS.pageSize };
+  return useQuery({
+    queryKey: ['tasks', 'to-hand-over', assigneeId],
+    /** @returns {Promise<Page<Task>>} */
+    queryFn: ({ signal }) => api.get('/tasks', { params, signal }),
+    enabled,
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,134 @@
+/** @import { QueryKey } from '@tanstack/react-query' */
+/** @import { Account, Membership } from '../../../domain/accounts/account-schemas.js' */
+/** @import { ApiFailure } from '../http/failure' */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import isEqual from 'lodash/isEqual.js';
+import { createStore } from 'zustand/vanilla';
+import { connect } from '../http/connection';
+import { createOfflineWork } from '../offline-work.js';
+import { createServerClock } from '../http/server-clock.js';
+import { prefixOf, removeUnder } from '../storage.js';
+import { isFailure } from '../http/failure';
+
+/**
+ * @typedef {ReturnType<typeof openWorkspace>} Workspace
+ * @typedef {{token: string, user: Account, membership: Membership}} SignIn
+ */
+
+/**
+ * @param {Account} user
+ * @param {Membership} membership
+ */
+const authorOf = ({ id }, { fullName, permissions }) => ({ id, fullName, permissions });
+
+// Queries fail instead of pausing, so "offline" is one more error that a screen can show.
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 30_000,
+        refetchOnReconnect: 'always',
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+/**
+ * One person's data in one council. Nothing in it is shared with another account or council.
+ * @param {SignIn & {onDenied: (failure: ApiFailure) => void, refreshUser: () => Promise<void>}} session
+ */
+export function openWorkspace({ token, user, membership, onDenied, refreshUser }) {
+  const owner = { userId: user.id, councilId: membership.council.id };
+  const credentials = { token, councilId: owner.councilId };
+  const queryClient = createQueryClient();
+  const clock = createServerClock({ storage: AsyncStorage, now: () => Date.now() });
+  const store = createStore(() => ({
+    user,
+    membership,
+    author: authorOf(user, membership),
+    /** Counts the times that the offline copy was found to be out of date. */
+    outdated: 0,
+    /** Counts the times that the person asked to send at once. */
+    sendRequests: 0,
+    isSending: false,
+  }));
+  const markOutdated = () => store.setState(({ outdated }) => ({ outdated: outdated + 1 }));
+
+  /** @type {unknown} */
+  let knownRights;
+  const http = connect(credentials, {
+    onAnswer(headers) {
+      clock.observe(headers['x-server-time']);
+      const rights = headers['x-rights'];
+      if (!rights || rights === knownRights) return;
+      // The first fingerprint has nothing to differ from: a change made while the app was closed
+      // is found by the refresh of the account at start.
+      const hasChanged = knownRights !== undefined;
+      knownRights = rights;
+      if (hasChanged) {
+        dropCache();
+        refreshUser().catch(() => {});
+      }
+    },
+    onFailure(failure) {
+      if (isFailure(failure, 'unauthorized', 'forbidden') && work.isOpen()) onDenied(failure);
+    },
+  });
+
+  const work = createOfflineWork({
+    storage: AsyncStorage,
+    http,
+    clock,
+    owner,
+    author: () => store.getState().author,
+    newKey: randomUUID,
+    councilCount: user.memberships.length,
+  });
+
+  /** What was fetched under other rights may hold names that this person may no longer see. */
+  function dropCache() {
+    if (!work.isOpen()) return;
+    work.caches.tasks.replaceAll([]);
+    work.caches.cases.replaceAll([]);
+    removeUnder(AsyncStorage, `${prefixOf('cache', owner)}queries/`).catch(() => {});
+    queryClient.resetQueries();
+    markOutdated();
+  }
+
+  return {
+    ...work,
+    id: randomUUID(),
+    loaded: work.load(),
+    credentials,
+    queryClient,
+    store,
+    markOutdated,
+    refreshUser,
+
+    /** @param {QueryKey[]} queryKeys */
+    async invalidate(queryKeys) {
+      if (queryKeys.some(([resource]) => String(resource) in work.caches)) markOutdated();
+      await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    },
+
+    /**
+     * @param {Account} nextUser
+     * @param {Membership} next
+     */
+    updateAccount(nextUser, next) {
+      const known = store.getState();
+      if (isEqual(known.user, nextUser)) return;
+      store.setState({ user: nextUser, membership: next, author: authorOf(nextUser, next) });
+      if (!isEqual(known.membership.permissions, next.permissions)) dropCache();
+    },
+
+    async close() {
+      await work.close();
+      await queryClient.cancelQueries();
+    },
+  };
+}
