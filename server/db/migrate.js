@@ -70,7 +70,9 @@ export async function applyMigrations(db, { kind, lock }, format = FORMATS.at(-1
   if (done === 0) await sql`create table migrations (name text primary key)`.execute(db);
   const dialect = { kind, uuid: kind === 'postgres' ? 'uuid' : 'text' };
   for (const [name, statements] of Object.entries(MIGRATIONS).slice(done, countUpTo(format))) {
-    for (const statement of statements(dialect)) await sql.raw(statement).execute(db);
+    for (const step of statements(dialect)) {
+      await (typeof step === 'string' ? sql.raw(step).execute(db) : step(db));
+    }
     await sql`insert into migrations (name) values (${name})`.execute(db);
   }
 }

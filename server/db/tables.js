@@ -14,7 +14,8 @@
  *   & import('./migrations/11-lists.js').Tables} Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect
- * @typedef {(dialect: Dialect) => string[]} Statements
+ * @typedef {(dialect: Dialect) => (string | ((db: Db) => Promise<unknown>))[]} Statements
+ *   A migration's steps: SQL, or a function for what SQL cannot work out.
  */
 
 export {};
