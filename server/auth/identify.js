@@ -3,7 +3,6 @@
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
 import { MINUTE } from '../../domain/time.js';
-import { prepare } from '../db/prepare.js';
 import { transact } from '../db/transact.js';
 import { Refusal, refuse } from '../http/refusal.js';
 import { hashToken, SESSION_IDLE_LIMIT } from './sessions.js';
@@ -18,24 +17,17 @@ import { hashToken, SESSION_IDLE_LIMIT } from './sessions.js';
 /** Spares a write on most requests. */
 const LAST_SEEN_PRECISION = 10 * MINUTE;
 
-const selectSignIn = prepare(
-  /** @param {Db} db @param {{ tokenHash: string }} values */
-  (db, { tokenHash }) =>
-    db
-      .selectFrom('sessions as s')
-      .innerJoin('memberships as m', 'm.userId', 's.userId')
-      .innerJoin('councils as c', 'c.id', 'm.councilId')
-      .leftJoin('roles as r', 'r.id', 'm.roleId')
-      .select(['s.id', 's.userId', 's.ended', 's.lastSeenAt', 'm.councilId', 'm.fullName'])
-      .select([
-        'm.active',
-        'c.active as councilActive',
-        'c.timeZone',
-        'c.language',
-        'r.permissions',
-      ])
-      .where('s.tokenHash', '=', tokenHash),
-);
+/** @param {Db} db @param {string} tokenHash */
+const readSignIn = (db, tokenHash) =>
+  db
+    .selectFrom('sessions as s')
+    .innerJoin('memberships as m', 'm.userId', 's.userId')
+    .innerJoin('councils as c', 'c.id', 'm.councilId')
+    .leftJoin('roles as r', 'r.id', 'm.roleId')
+    .select(['s.id', 's.userId', 's.ended', 's.lastSeenAt', 'm.councilId', 'm.fullName'])
+    .select(['m.active', 'c.active as councilActive', 'c.timeZone', 'c.language', 'r.permissions'])
+    .where('s.tokenHash', '=', tokenHash)
+    .execute();
 
 const signedOut = () => new Refusal(401, 'signed_out');
 export const accessDisabled = () => new Refusal(403, 'access_disabled');
@@ -46,7 +38,7 @@ export const accessDisabled = () => new Refusal(403, 'access_disabled');
  */
 export async function identify(context, token) {
   if (!token) throw signedOut();
-  const rows = await selectSignIn(context.database.db, { tokenHash: hashToken(token) });
+  const rows = await readSignIn(context.database.db, hashToken(token));
   const [session] = rows;
   const idleFor = session && context.now() - session.lastSeenAt;
   if (!session || idleFor > SESSION_IDLE_LIMIT) throw signedOut();

@@ -8,9 +8,9 @@ import { canSeeTask } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
 import { found } from '../http/refusal.js';
 import { readEventsOfTasks } from '../tasks/events.js';
-import { loadTasks } from '../tasks/read.js';
+import { readTasksUnchecked } from '../tasks/read.js';
 import { readHistories } from './history.js';
-import { readCases } from './read.js';
+import { readVisibleCases } from './read.js';
 
 /** @param {Db} db @param {Member} actor @param {StoredTask[]} tasks */
 async function readVisits(db, actor, tasks) {
@@ -35,10 +35,10 @@ async function readVisits(db, actor, tasks) {
  * @type {(db: Db, actor: Member, ids: string[]) => Promise<CaseDetail[]>}
  */
 export async function readCaseDetails(db, actor, ids) {
-  const cases = await readCases(db, actor, ids);
+  const cases = await readVisibleCases(db, actor, ids);
   if (cases.length === 0) return [];
   const visibleIds = cases.map(({ id }) => id);
-  const all = await loadTasks(db, actor, 't.caseId', visibleIds);
+  const all = await readTasksUnchecked(db, actor, 't.caseId', visibleIds);
   const [tasks, hidden] = partition(all, (task) => canSeeTask(actor, task));
   const withHidden = new Set(hidden.map(({ caseId }) => caseId));
   const visitsOf = await readVisits(db, actor, tasks);

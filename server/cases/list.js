@@ -9,7 +9,6 @@ import { NIL } from 'uuid';
 import * as z from 'zod';
 import { openingRange } from '../../domain/cases/case-filter.js';
 import { id as idField } from '../../domain/fields.js';
-import { prepare } from '../db/prepare.js';
 import { inPeriods, periodAt } from '../db/search-index.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { caseHolder } from './access.js';
@@ -22,17 +21,16 @@ const MOST_PERIODS = 40;
 
 const position = z.tuple([z.int(), idField]);
 
-const readTaskPastMany = prepare(
-  /** @param {Db} db @param {{ councilId: string, holderId: string }} values */
-  (db, { councilId, holderId }) =>
-    db
-      .selectFrom('tasks')
-      .select('rank')
-      .where('assigneeId', '=', holderId)
-      .where('councilId', '=', councilId)
-      .limit(sql.lit(1))
-      .offset(sql.lit(MANY_TASKS)),
-);
+/** @param {Db} db @param {{ councilId: string, holderId: string }} values */
+const readTaskPastMany = (db, { councilId, holderId }) =>
+  db
+    .selectFrom('tasks')
+    .select('rank')
+    .where('assigneeId', '=', holderId)
+    .where('councilId', '=', councilId)
+    .limit(sql.lit(1))
+    .offset(sql.lit(MANY_TASKS))
+    .execute();
 
 /**
  * Someone who sees only their own cases starts from those, unless they are many and a filter has
@@ -45,17 +43,16 @@ async function startsFromHolder(db, { councilId, holderId }, unfiltered) {
   return (await readTaskPastMany(db, { councilId, holderId })).length === 0;
 }
 
-const readNewest = prepare(
-  /** @param {Db} db @param {{ councilId: string, beforeTime: number }} values */
-  (db, { councilId, beforeTime }) =>
-    db
-      .selectFrom('cases')
-      .select('createdAt')
-      .where('councilId', '=', councilId)
-      .where('createdAt', '<=', beforeTime)
-      .orderBy('createdAt', 'desc')
-      .limit(sql.lit(1)),
-);
+/** @param {Db} db @param {{ councilId: string, beforeTime: number }} values */
+const readNewest = (db, { councilId, beforeTime }) =>
+  db
+    .selectFrom('cases')
+    .select('createdAt')
+    .where('councilId', '=', councilId)
+    .where('createdAt', '<=', beforeTime)
+    .orderBy('createdAt', 'desc')
+    .limit(sql.lit(1))
+    .execute();
 
 /**
  * A search's page, if the cases opened since a period are enough to fill it.

@@ -4,7 +4,6 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Search } from './search.js' */
 import { sql } from 'kysely';
-import { prepare, rowCount } from '../db/prepare.js';
 import { throughIndex } from '../db/through-index.js';
 import { heldBy } from './access.js';
 import { withAddresses } from './read.js';
@@ -60,7 +59,7 @@ const newestOf = (db, source, { councilId, since, beforeTime, beforeId, limit })
     )
     .orderBy('c.createdAt', 'desc')
     .orderBy('c.id', 'desc')
-    .limit(rowCount(limit));
+    .limit(limit);
 
 /** @param {Values} values */
 const isWanted = (values) =>
@@ -99,11 +98,12 @@ function fromCouncil(db, values) {
   return db.selectFrom((holderId ? wanted.where(heldBy(holderId)) : wanted).as('c'));
 }
 
-/** Its rows can be more than the limit, and start with the page. */
-export const readPage = prepare(
-  /** @param {Db} db @param {Values} values */
-  (db, values) =>
-    withAddresses((values.fromHolder ? fromHolder : fromCouncil)(db, values))
-      .orderBy('c.createdAt', 'desc')
-      .orderBy('c.id', 'desc'),
-);
+/**
+ * Its rows can be more than the limit, and start with the page.
+ * @param {Db} db @param {Values} values
+ */
+export const readPage = (db, values) =>
+  withAddresses((values.fromHolder ? fromHolder : fromCouncil)(db, values))
+    .orderBy('c.createdAt', 'desc')
+    .orderBy('c.id', 'desc')
+    .execute();

@@ -57,7 +57,7 @@ export function presentCase(row, actor) {
  * The visible cases among these, in the order of their ids.
  * @type {(db: Db, actor: Member, ids: string[]) => Promise<Case[]>}
  */
-export async function readCases(db, actor, ids) {
+export async function readVisibleCases(db, actor, ids) {
   if (ids.length === 0) return [];
   const rows = await selectCases(db, actor, ids).orderBy('c.id').execute();
   return rows.map((row) => presentCase(row, actor));

@@ -12,7 +12,7 @@ import { insertCases } from './create.js';
 import { casesToCache } from './offline.js';
 import { readCase, readCaseDetails } from './detail.js';
 import { listCases } from './list.js';
-import { readCases } from './read.js';
+import { readVisibleCases } from './read.js';
 import { updateCase } from './update.js';
 
 const detail = { 200: caseDetailSchema };
@@ -34,7 +34,7 @@ export function caseRoutes(api, context) {
     },
     async ({ actor, query }) =>
       query.ids
-        ? { items: await readCases(db, actor, query.ids), next: null }
+        ? { items: await readVisibleCases(db, actor, query.ids), next: null }
         : listCases(database, actor, query),
   );
 

@@ -6,8 +6,6 @@ import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { groupCommits } from './group-commit.js';
-import { pipelineTransactions } from './pipeline.js';
-import { prepare, statementName } from './prepare.js';
 
 /**
  * @typedef {object} Database
@@ -15,9 +13,6 @@ import { prepare, statementName } from './prepare.js';
  * @property {Db} db For reading. It sees what is committed and never waits for a transaction.
  * @property {Db} writer For upkeep outside a transaction. Changes go through `transact`.
  * @property {<T>(work: (trx: Db) => Promise<T>) => Promise<T>} transaction
- * @property {<const T extends (() => unknown)[]>(steps: T) => Promise<{ -readonly [K in keyof T]: Awaited<ReturnType<T[K]>> }>} together
- *   Runs steps of a transaction, none of which needs another's answer. Their first statements run
- *   in order, and on PostgreSQL in one round trip.
  * @property {(trx: Db, name: string) => Promise<unknown>} lock Holds a name until the commit.
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forUpdate
  * @property {<D, T extends keyof D, O>(query: SelectQueryBuilder<D, T, O>) => SelectQueryBuilder<D, T, O>} forClaim
@@ -73,13 +68,6 @@ function connectSqlite(file, readonly) {
   return new Kysely({ dialect });
 }
 
-/** @type {Database['together']} */
-async function inTurn(steps) {
-  const answers = [];
-  for (const step of steps) answers.push(await step());
-  return Object(answers);
-}
-
 /** @type {(file: string, readOnly: boolean) => Database} */
 function openSqlite(file, readOnly) {
   const writer = connectSqlite(file, readOnly);
@@ -90,7 +78,6 @@ function openSqlite(file, readOnly) {
     db,
     writer,
     transaction: groupCommits(writer),
-    together: inTurn,
     lock: async () => {},
     forUpdate: (query) => query,
     forClaim: (query) => query,
@@ -109,29 +96,20 @@ function openPostgres(connectionString) {
     connectionString,
     types,
     max: 10,
-    pipeline: true,
     connectionTimeoutMillis: 10_000,
     // Large tables tempt PostgreSQL to spend 100 ms compiling a query that runs in one.
     onConnect: async (client) => void (await client.query('set jit = off')),
   });
   // A lost connection fails its own query, and the pool replaces it.
   pool.on('error', () => {});
-  pool.on('connect', (client) => {
-    client.on('error', () => {});
-    const query = client.query.bind(client);
-    Object.assign(client, {
-      /** @type {(text: string, values: unknown[]) => Promise<pg.QueryResult>} */
-      query: (text, values) => query({ text, values, name: statementName(text) }),
-    });
-  });
+  pool.on('connect', (client) => client.on('error', () => {}));
   /** @type {Kysely<Tables>} */
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return {
     kind: 'postgres',
     db,
     writer: db,
-    transaction: pipelineTransactions(pool),
-    together: (steps) => Object(Promise.all(steps.map((step) => step()))),
+    transaction: (work) => db.transaction().execute(work),
     lock: (trx, name) =>
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx),
     forUpdate: (query) => query.forNoKeyUpdate(),
@@ -139,18 +117,6 @@ function openPostgres(connectionString) {
     dropOldPages: async () => {},
     close: () => db.destroy(),
   };
-}
-
-/**
- * A hot query that serves only to hold its rows until the commit, so that SQLite need not run it.
- * @template {Record<string, string>} Values
- * @param {(db: Db, values: Values) => SelectQueryBuilder<Tables, keyof Tables, unknown>} build
- * @returns {(transaction: { context: { database: Database }, db: Db }, values: Values) => Promise<unknown>}
- */
-export function prepareLock(build) {
-  const lock = prepare((db, /** @type {Values} */ values) => build(db, values).forNoKeyUpdate());
-  return async ({ context, db }, values) =>
-    context.database.kind === 'postgres' && lock(db, values);
 }
 
 /** @type {(place: { databaseUrl?: string, databaseFile: string }, options?: { readOnly?: boolean }) => Database} */

@@ -7,7 +7,6 @@ import { NIL } from 'uuid';
 import { addMonths, monthOf } from '../../domain/finance/periods.js';
 import { addDays } from '../../domain/time.js';
 import { caseIdsOf } from '../cases/access.js';
-import { prepare } from '../db/prepare.js';
 import { readChanges } from './outstanding.js';
 import { lineAsTotals } from './sums.js';
 
@@ -49,30 +48,31 @@ function cutPeriod({ from, to }) {
   return { from, headEnd, firstMonth, endMonth, tailStart, end };
 }
 
-const selectRolledUp = prepare(
-  /** @param {Db} db @param {ReturnType<typeof cutPeriod> & { councilId: string }} values */
-  (db, { councilId, from, headEnd, firstMonth, endMonth, tailStart, end }) => {
-    /** @type {(span: 'day' | 'month', start: string, stop: string) => RawBuilder<unknown>} */
-    const within = (span, start, stop) =>
-      sql`"councilId" = ${councilId} and span = ${sql.lit(span)}
+/** @param {Db} db @param {ReturnType<typeof cutPeriod> & { councilId: string }} values */
+async function selectRolledUp(
+  db,
+  { councilId, from, headEnd, firstMonth, endMonth, tailStart, end },
+) {
+  /** @type {(span: 'day' | 'month', start: string, stop: string) => RawBuilder<unknown>} */
+  const within = (span, start, stop) =>
+    sql`"councilId" = ${councilId} and span = ${sql.lit(span)}
         and period >= ${start} and period < ${stop}`;
-    const columns = sql`"agentId", billed, costs, collected from finance_sums`;
-    const figures = sql`
+  const columns = sql`"agentId", billed, costs, collected from finance_sums`;
+  const figures = sql`
       select period as month, ${columns} where ${within('month', firstMonth, endMonth)}
       union all select substr(period, 1, 7), ${columns} where ${within('day', from, headEnd)}
       union all select substr(period, 1, 7), ${columns} where ${within('day', tailStart, end)}`;
-    // As text, a month sorts just before its own days.
-    /** @type {RawBuilder<ReportRow | { part: 'outstanding', key: string | null }>} */
-    const report = sql`
+  // As text, a month sorts just before its own days.
+  /** @type {RawBuilder<ReportRow | { part: 'outstanding', key: string | null }>} */
+  const report = sql`
       ${byMonthAndAgent(figures, councilId)}
       union all
       select 'outstanding', cast(sum(change) as text), null, null, null, null from (
         select change from outstanding_changes where ${within('month', '', endMonth)}
         union all
         select change from outstanding_changes where ${within('day', endMonth, end)}) as changes`;
-    return { compile: () => report.compile(db) };
-  },
-);
+  return (await report.execute(db)).rows;
+}
 
 /**
  * The whole council's figures, from its roll-ups.

@@ -1,11 +1,10 @@
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import { createHash } from 'node:crypto';
 import { id as idField } from '../../domain/fields.js';
-import { prepare } from '../db/prepare.js';
 import { transact } from '../db/transact.js';
 import { Refusal, refuse } from './refusal.js';
 
@@ -13,26 +12,15 @@ import { Refusal, refuse } from './refusal.js';
 
 const CONFLICTS = ['conflict', 'earlier_change_refused'];
 
-const selectReceipt = prepare(
-  /** @param {Db} db @param {{ userId: string, councilId: string, key: string }} values */
-  (db, { userId, councilId, key }) =>
-    db
-      .selectFrom('receipts')
-      .select(['fingerprint', 'recordId', 'version', 'refusal'])
-      .where('userId', '=', userId)
-      .where('councilId', '=', councilId)
-      .where('key', '=', key),
-);
-
-const insertReceipt = prepare(
-  /** @param {Db} db @param {Tables['receipts']} receipt */
-  (db, receipt) => db.insertInto('receipts').values(receipt),
-);
-
 /** @param {Db} db @param {Member} actor @param {string} key */
-export async function findReceipt(db, actor, key) {
-  return (await selectReceipt(db, { userId: actor.id, councilId: actor.councilId, key })).at(0);
-}
+export const findReceipt = (db, actor, key) =>
+  db
+    .selectFrom('receipts')
+    .select(['fingerprint', 'recordId', 'version', 'refusal'])
+    .where('userId', '=', actor.id)
+    .where('councilId', '=', actor.councilId)
+    .where('key', '=', key)
+    .executeTakeFirst();
 
 /** @param {FastifyRequest} request */
 function keyOf({ headers }) {
@@ -82,14 +70,10 @@ export async function write(context, request, { apply, answer, upload }) {
       if (key) {
         const { id: recordId, version = null, refusal = null } = outcome;
         const owner = { councilId: actor.councilId, userId: actor.id };
-        await insertReceipt(transaction.db, {
-          ...owner,
-          key,
-          fingerprint,
-          recordId,
-          version,
-          refusal,
-        });
+        await transaction.db
+          .insertInto('receipts')
+          .values({ ...owner, key, fingerprint, recordId, version, refusal })
+          .execute();
       }
       return outcome;
     });

@@ -1,17 +1,11 @@
 /** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
-import { prepare } from '../db/prepare.js';
 import { newId } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 
 /** A claimed job is pushed this far into the future, so it comes back if its process dies. */
 export const LEASE = 15_000;
-
-const insertJob = prepare(
-  /** @param {Db} db @param {Tables['jobs']} job */
-  (db, job) => db.insertInto('jobs').values(job),
-);
 
 /**
  * The job is saved with the change that calls for it, and runs at least once after the commit.
@@ -22,7 +16,10 @@ const insertJob = prepare(
  */
 export async function enqueue({ context, db, now, afterCommit }, kind, payload, runAt = now) {
   const id = newId();
-  await insertJob(db, { id, kind, payload: JSON.stringify(payload), runAt, attempts: 0 });
+  await db
+    .insertInto('jobs')
+    .values({ id, kind, payload: JSON.stringify(payload), runAt, attempts: 0 })
+    .execute();
   if (runAt <= now) afterCommit(() => context.jobs.wake());
   return id;
 }

@@ -10,7 +10,7 @@ import { toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { languageOf } from '../people/active-member.js';
-import { readTasks } from '../tasks/read.js';
+import { readVisibleTasks } from '../tasks/read.js';
 import { wordNotification } from './wording.js';
 
 /** @typedef {Tables['notifications']} Row */
@@ -41,7 +41,7 @@ export async function readTargets(db, reader, rows) {
   const caseIds = idsOf('case');
   const visible = visibleCases(db, reader, caseIds).select(['c.id', 'c.reference']);
   const cases = caseIds.length > 0 ? await visible.execute() : [];
-  const tasks = await readTasks(db, reader, 't.id', idsOf('task'));
+  const tasks = await readVisibleTasks(db, reader, 't.id', idsOf('task'));
   const targets = [...cases, ...tasks.map((task) => ({ ...task, reference: task.caseReference }))];
   return new Map(targets.map((target) => [target.id, target]));
 }

@@ -10,7 +10,7 @@ import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
 import { lockTasks } from './lock.js';
-import { loadTasks, readTasks } from './read.js';
+import { readTasksUnchecked, readVisibleTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /**
@@ -36,7 +36,7 @@ async function findAssignees({ context, db, actor }, ids) {
  */
 export async function takeTasks(work, ids) {
   await lockTasks(work, ids);
-  const tasks = await readTasks(work.db, work.actor, 't.id', ids);
+  const tasks = await readVisibleTasks(work.db, work.actor, 't.id', ids);
   if (tasks.length < new Set(ids).size) throw notFound();
   return tasks;
 }
@@ -75,7 +75,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   await insertRows(db, 'tasks', rows);
 
   const ids = rows.map(({ id }) => id);
-  const tasks = await loadTasks(db, actor, 't.id', ids);
+  const tasks = await readTasksUnchecked(db, actor, 't.id', ids);
   await saveOfficeEvents(
     work,
     tasks.map((task) => ({

@@ -6,7 +6,6 @@
 import { sql } from 'kysely';
 import { dueRanks, LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { DAY } from '../../domain/time.js';
-import { prepare } from '../db/prepare.js';
 import { holderIn } from './list.js';
 
 /**
@@ -14,28 +13,26 @@ import { holderIn } from './list.js';
  *   day: number, dayStart: number }} Values `day` is the row of `open_tasks_by_day` that holds now.
  */
 
-const selectCounts = prepare(
-  /** @param {Db} db @param {Values} values */
-  (db, { councilId, holderId, now, endOfToday, day, dayStart }) => {
-    const tasks = db
-      .selectFrom('tasks')
-      .select(({ fn }) => fn.countAll().as('count'))
-      .where('councilId', '=', councilId);
-    const days = db
-      .selectFrom('open_tasks_by_day')
-      .select(sql`coalesce(sum(count), 0)`.as('count'))
-      .where('councilId', '=', councilId);
-    const inScope = holderId ? tasks.where('assigneeId', '=', holderId) : tasks;
-    const late = inScope.where('rank', '<', now);
-    // An office has too many to count one by one, so it adds up whole days.
-    const open = holderId ? inScope.where('rank', '<=', LAST_OPEN_RANK) : days;
-    const overdue = holderId
-      ? sql`${late}`
-      : sql`${days.where('day', '<', day)} + ${late.where('rank', '>=', dayStart)}`;
-    const today = inScope.where('rank', '>=', now).where('rank', '<=', endOfToday);
-    return db.selectNoFrom([open.as('open'), overdue.as('overdue'), today.as('today')]);
-  },
-);
+/** @param {Db} db @param {Values} values */
+function selectCounts(db, { councilId, holderId, now, endOfToday, day, dayStart }) {
+  const tasks = db
+    .selectFrom('tasks')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('councilId', '=', councilId);
+  const days = db
+    .selectFrom('open_tasks_by_day')
+    .select(sql`coalesce(sum(count), 0)`.as('count'))
+    .where('councilId', '=', councilId);
+  const inScope = holderId ? tasks.where('assigneeId', '=', holderId) : tasks;
+  const late = inScope.where('rank', '<', now);
+  // An office has too many to count one by one, so it adds up whole days.
+  const open = holderId ? inScope.where('rank', '<=', LAST_OPEN_RANK) : days;
+  const overdue = holderId
+    ? sql`${late}`
+    : sql`${days.where('day', '<', day)} + ${late.where('rank', '>=', dayStart)}`;
+  const today = inScope.where('rank', '>=', now).where('rank', '<=', endOfToday);
+  return db.selectNoFrom([open.as('open'), overdue.as('overdue'), today.as('today')]).execute();
+}
 
 /** @type {(context: Context, actor: Member, scope: TaskFilter['scope']) => Promise<TaskCounts>} */
 export async function countTasks(context, actor, scope) {

@@ -5,7 +5,6 @@
 import groupBy from 'lodash/groupBy.js';
 import { can, canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
-import { prepare } from '../db/prepare.js';
 
 /** @typedef {{ id: string, addressId: string }} TaskPlace */
 /** @typedef {InferResult<ReturnType<typeof selectEvents>>[number]} EventRow */
@@ -83,21 +82,16 @@ function presentEvent(row, actor, task) {
 }
 
 /** @type {(rows: EventRow[], actor: Member, task: TaskPlace) => TaskEvent[]} */
-export const presentEvents = (rows, actor, task) =>
+const presentEvents = (rows, actor, task) =>
   rows
     .filter(
       (row) => row.kind !== 'not_applied' || row.userId === actor.id || can(actor, 'task.assign'),
     )
     .map((row) => presentEvent(row, actor, task));
 
-export const selectEventsOfTask = prepare(
-  /** @param {Db} db @param {{ councilId: string, taskId: string }} values */
-  (db, { councilId, taskId }) => selectEvents(db, councilId).where('e.taskId', '=', taskId),
-);
-
 /** @type {(db: Db, actor: Member, task: TaskPlace) => Promise<TaskEvent[]>} */
 export async function readEventsOfTask(db, actor, task) {
-  const rows = await selectEventsOfTask(db, { councilId: actor.councilId, taskId: task.id });
+  const rows = await selectEvents(db, actor.councilId).where('e.taskId', '=', task.id).execute();
   return presentEvents(rows, actor, task);
 }
 

@@ -7,7 +7,7 @@ import { checkSchema, taskDetailSchema, taskEventSchema } from '../../domain/tas
 import { found } from '../http/refusal.js';
 import { write } from '../http/write.js';
 import { appendRecord, readClocks } from './field-work.js';
-import { ifVisible, loadTask } from './read.js';
+import { ifVisible, readTaskUnchecked } from './read.js';
 
 /** Null when the author may no longer see the task. */
 const task = taskDetailSchema.nullable();
@@ -38,7 +38,7 @@ export function fieldRoutes(api, context) {
         return { id: answer.event.id, answer };
       },
       async answer(id) {
-        const detail = found(await loadTask(context.database.db, actor, taskId));
+        const detail = found(await readTaskUnchecked(context.database.db, actor, taskId));
         return { task: detail, event: found(detail.events.find((event) => event.id === id)) };
       },
     });

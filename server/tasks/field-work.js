@@ -1,7 +1,6 @@
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Change, StatusChange } from '../../domain/tasks/task-change.js' */
 /** @import { Captured } from '../../domain/tasks/task-inputs.js' */
-/** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTaskDetail } from './read.js' */
 import { correctTime } from '../../domain/tasks/clock.js';
@@ -15,7 +14,6 @@ import {
 } from '../../domain/tasks/task-change.js';
 import { rankOf } from '../../domain/tasks/task-filter.js';
 import { markCaseStarted } from '../cases/history.js';
-import { prepare } from '../db/prepare.js';
 import { newId } from '../db/rows.js';
 import { notFound, refuse } from '../http/refusal.js';
 import { findReceipt } from '../http/write.js';
@@ -80,11 +78,6 @@ async function staleness({ db, actor }, task, { version, after }) {
   return earlier.version === task.version ? null : 'conflict';
 }
 
-const updateStatus = prepare(
-  /** @param {Db} db @param {Pick<Tables['tasks'], 'id' | 'status' | 'rank' | 'version' | 'updatedAt'>} values */
-  (db, { id, ...columns }) => db.updateTable('tasks').set(columns).where('id', '=', id),
-);
-
 /**
  * A refused change is kept, with its note, as not applied.
  * @param {Work} work
@@ -112,11 +105,12 @@ export async function changeStatus(work, id, change, clocks) {
 
   const next = { ...task, ...result.task, version: task.version + 1 };
   const { status, version } = next;
-  const columns = { id, status, version, rank: rankOf(next), updatedAt: clocks.receivedAt };
-  await work.context.database.together([
-    () => updateStatus(work.db, columns),
-    () => next.caseStatus !== task.caseStatus && markCaseStarted(work, task.caseId),
-    () => saveFieldEvent(work, next, result.event, clocks.capturedAt),
-  ]);
+  await work.db
+    .updateTable('tasks')
+    .set({ status, version, rank: rankOf(next), updatedAt: clocks.receivedAt })
+    .where('id', '=', id)
+    .execute();
+  if (next.caseStatus !== task.caseStatus) await markCaseStarted(work, task.caseId);
+  await saveFieldEvent(work, next, result.event, clocks.capturedAt);
   return { task: next };
 }

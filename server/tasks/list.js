@@ -16,9 +16,8 @@ import {
   taskMatcher,
 } from '../../domain/tasks/task-filter.js';
 import { planSearch } from '../cases/plan-search.js';
-import { prepare } from '../db/prepare.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { presentTask, readTasks, selectTasks } from './read.js';
+import { presentTask, readVisibleTasks, selectTasks } from './read.js';
 import { searchStretch } from './search.js';
 import { inStretch, tasksInOrder } from './stretch.js';
 
@@ -31,10 +30,9 @@ const position = z.tuple([z.int(), idField]);
 export const holderIn = (actor, scope) =>
   scope === 'office' && can(actor, 'task.view_all') ? undefined : actor.id;
 
-const readStretch = prepare(
-  /** @param {Db} db @param {Stretch} values */
-  (db, values) => inStretch(selectTasks(db, values.councilId, tasksInOrder(values)), values),
-);
+/** @param {Db} db @param {Stretch} values */
+const readStretch = (db, values) =>
+  inStretch(selectTasks(db, values.councilId, tasksInOrder(values)), values).execute();
 
 /**
  * @typedef {TaskFilter & { limit: number, after?: z.infer<typeof position> }} Query
@@ -71,7 +69,7 @@ const siftCase =
   (caseId) =>
   async ({ database, now }, actor, query) => {
     const [afterRank, afterId] = query.after ?? [0, NIL];
-    return (await readTasks(database.db, actor, 't.caseId', [caseId]))
+    return (await readVisibleTasks(database.db, actor, 't.caseId', [caseId]))
       .filter(taskMatcher(query, { userId: actor.id, now: now(), zone: actor.timeZone }))
       .filter(
         (task) => rankOf(task) > afterRank || (rankOf(task) === afterRank && task.id > afterId),

@@ -6,7 +6,6 @@ import { sql } from 'kysely';
 import { can, canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { inCouncil } from '../db/in-council.js';
-import { prepare } from '../db/prepare.js';
 import { readEventsOfTask, readEventsOfTasks } from './events.js';
 
 /**
@@ -79,17 +78,12 @@ export function presentTask(row, actor) {
   };
 }
 
-export const selectTask = prepare(
-  /** @param {Db} db @param {{ councilId: string, id: string }} values */
-  (db, { councilId, id }) => selectTasks(db, councilId).where('t.id', '=', id),
-);
-
 /**
  * Any task of the council: the caller decides whether this person may see it.
  * @type {(db: Db, actor: Member, id: string) => Promise<StoredTaskDetail | undefined>}
  */
-export async function loadTask(db, actor, id) {
-  const [row] = await selectTask(db, { councilId: actor.councilId, id });
+export async function readTaskUnchecked(db, actor, id) {
+  const row = await selectTasks(db, actor.councilId).where('t.id', '=', id).executeTakeFirst();
   if (!row) return undefined;
   return { ...presentTask(row, actor), events: await readEventsOfTask(db, actor, row) };
 }
@@ -101,7 +95,7 @@ export const ifVisible = (task, actor) => (task && canSeeTask(actor, task) ? tas
  * The council's tasks among these ids, or on these cases, whether or not this person may see them.
  * @type {(db: Db, actor: Member, column: 't.id' | 't.caseId', ids: string[]) => Promise<StoredTask[]>}
  */
-export async function loadTasks(db, actor, column, ids) {
+export async function readTasksUnchecked(db, actor, column, ids) {
   if (ids.length === 0) return [];
   const rows = await selectTasksById(db, actor.councilId)
     .where(column, 'in', ids)
@@ -110,9 +104,9 @@ export async function loadTasks(db, actor, column, ids) {
   return rows.map((row) => presentTask(row, actor));
 }
 
-/** @type {typeof loadTasks} */
-export const readTasks = async (db, actor, column, ids) =>
-  (await loadTasks(db, actor, column, ids)).filter((task) => canSeeTask(actor, task));
+/** @type {typeof readTasksUnchecked} */
+export const readVisibleTasks = async (db, actor, column, ids) =>
+  (await readTasksUnchecked(db, actor, column, ids)).filter((task) => canSeeTask(actor, task));
 
 /** @type {(db: Db, actor: Member, tasks: StoredTask[]) => Promise<StoredTaskDetail[]>} */
 export async function withEvents(db, actor, tasks) {

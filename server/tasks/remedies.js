@@ -10,7 +10,7 @@ import { markPositionCorrected } from '../cases/history.js';
 import { refuseIf } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { takeTasks } from './assign.js';
-import { loadTasks } from './read.js';
+import { readTasksUnchecked } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /** @type {(work: Work, id: string, correction: Point & { reason: string }) => Promise<void>} */
@@ -28,7 +28,7 @@ export async function correctPosition(work, id, { reason, ...point }) {
   await markPositionCorrected(work, caseId, reason);
   await announceCases(work, 'changed', [{ id: caseId, reference }]);
 
-  const onCase = await loadTasks(db, actor, 't.caseId', [caseId]);
+  const onCase = await readTasksUnchecked(db, actor, 't.caseId', [caseId]);
   await saveOfficeEvents(
     work,
     onCase

@@ -18,7 +18,7 @@ import { changeStatus, readClocks } from './field-work.js';
 import { countTasks } from './counts.js';
 import { listTasks } from './list.js';
 import { pageOfIds, tasksToCache } from './offline.js';
-import { ifVisible, loadTask, readTasks, withEvents } from './read.js';
+import { ifVisible, readTaskUnchecked, readVisibleTasks, withEvents } from './read.js';
 import { correctPosition, liftLocation } from './remedies.js';
 
 const written = { 200: z.union([taskDetailSchema, outOfSightSchema]) };
@@ -34,7 +34,7 @@ export function taskRoutes(api, context) {
 
   /** @param {Member} actor */
   const answerFor = (actor) => async (/** @type {string} */ id) =>
-    ifVisible(await loadTask(db, actor, id), actor) ?? {
+    ifVisible(await readTaskUnchecked(db, actor, id), actor) ?? {
       id,
       visible: /** @type {const} */ (false),
     };
@@ -79,7 +79,8 @@ export function taskRoutes(api, context) {
         response: { 200: taskDetailSchema },
       },
     },
-    async ({ actor, params }) => found(ifVisible(await loadTask(db, actor, params.id), actor)),
+    async ({ actor, params }) =>
+      found(ifVisible(await readTaskUnchecked(db, actor, params.id), actor)),
   );
 
   api.get(
@@ -96,7 +97,7 @@ export function taskRoutes(api, context) {
         (await tasksToCache(db, actor)).map(({ id }) => id),
         query,
       );
-      const tasks = await withEvents(db, actor, await readTasks(db, actor, 't.id', items));
+      const tasks = await withEvents(db, actor, await readVisibleTasks(db, actor, 't.id', items));
       return { ...unheld(tasks, query.have), next };
     },
   );

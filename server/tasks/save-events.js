@@ -1,9 +1,8 @@
 /** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
-/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
 import { makeEvent } from '../../domain/tasks/task-change.js';
-import { prepare } from '../db/prepare.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { announceTaskEvents } from '../notifications/announce.js';
 
@@ -25,19 +24,12 @@ const eventRow = (event, capturedAt) => ({
   timeUnconfirmed: bit(event.timeUnconfirmed),
 });
 
-const insertEvent = prepare(
-  /** @param {Db} db @param {Tables['task_events']} row */
-  (db, row) => db.insertInto('task_events').values(row),
-);
-
 /** @type {(work: Work, task: StoredTask, event: TaskEvent, capturedAt?: number) => Promise<void>} */
 export async function saveFieldEvent(work, task, event, capturedAt) {
-  const { context, db, actor } = work;
+  const { db, actor } = work;
   const row = eventRow(event, capturedAt);
-  await context.database.together([
-    () => insertEvent(db, row),
-    () => announceTaskEvents(work, [{ task, event }]),
-  ]);
+  await insertRows(db, 'task_events', [row]);
+  await announceTaskEvents(work, [{ task, event }]);
   const origin = { councilId: actor.councilId, taskId: task.id, userId: actor.id, at: row.at };
   if (event.check) {
     const { voided, passed, ...figures } = event.check;

@@ -4,7 +4,6 @@
 /** @import { Stretch } from './stretch.js' */
 import { sql } from 'kysely';
 import { caseMatches, indexOf, textMatches } from '../cases/search.js';
-import { prepare } from '../db/prepare.js';
 import { selectTasksById } from './read.js';
 import { inStretch, tasksInOrder } from './stretch.js';
 
@@ -27,15 +26,19 @@ function matchingTasks(values) {
   return sql`(select * from task_texts as x where ${textMatches(values, caseId)})`;
 }
 
-/** The tasks of a stretch whose case holds every word. */
-export const searchStretch = prepare(
-  /** @param {Db} db @param {Values} values */
-  (db, values) => {
-    const ids = db
-      .selectFrom(matchingTasks(values).as('t'))
-      .select('t.id')
-      .where('t.councilId', '=', values.councilId);
-    const found = indexOf(values).among('t.id', inStretch(ids, values));
-    return selectTasksById(db, values.councilId).where(found).orderBy('t.rank').orderBy('t.id');
-  },
-);
+/**
+ * The tasks of a stretch whose case holds every word.
+ * @param {Db} db @param {Values} values
+ */
+export function searchStretch(db, values) {
+  const ids = db
+    .selectFrom(matchingTasks(values).as('t'))
+    .select('t.id')
+    .where('t.councilId', '=', values.councilId);
+  const found = indexOf(values).among('t.id', inStretch(ids, values));
+  return selectTasksById(db, values.councilId)
+    .where(found)
+    .orderBy('t.rank')
+    .orderBy('t.id')
+    .execute();
+}

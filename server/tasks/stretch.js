@@ -1,7 +1,6 @@
 /** @import { SelectQueryBuilder } from 'kysely' */
 /** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Tables } from '../db/tables.js' */
-import { rowCount } from '../db/prepare.js';
 import { throughIndex } from '../db/through-index.js';
 
 /**
@@ -40,5 +39,5 @@ export function inStretch(tasks, values) {
   if (values.assigneeId) query = query.where('t.assigneeId', '=', values.assigneeId);
   if (values.status) query = query.where('t.status', '=', values.status);
   if (values.type) query = query.where('t.type', '=', values.type);
-  return query.orderBy('t.rank').orderBy('t.id').limit(rowCount(values.limit));
+  return query.orderBy('t.rank').orderBy('t.id').limit(values.limit);
 }

@@ -54,15 +54,11 @@ test('a failed write leaves nothing behind, and does not take its neighbours wit
   );
 });
 
-test('when one of the steps run together fails, its cause is told and none of them stays', async () => {
+test('when a later statement of a write fails, its cause is told and the earlier ones do not stay', async () => {
   const { id, email } = office.people.secretary;
-  const failing = transact(context, ({ db }) => {
-    const speak = (language) =>
-      db.updateTable('users').set({ language }).where('id', '=', id).execute();
-    return context.database.together([
-      () => speak('en').then(() => speak('fr')),
-      () => db.updateTable('users').set({ email }).execute(),
-    ]);
+  const failing = transact(context, async ({ db }) => {
+    await db.updateTable('users').set({ language: 'fr' }).where('id', '=', id).execute();
+    await db.updateTable('users').set({ email }).execute();
   });
   await assert.rejects(failing, isUniqueViolation);
   assert.equal((await office.as('secretary').ok.get('/me')).language, null);
