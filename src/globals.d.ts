@@ -2,14 +2,6 @@
 
 declare module 'moment/locale/*';
 
-declare module 'react-native-web' {
-  export const StyleSheet: {
-    /** Gives what its own View puts on an element. */
-    (_styles: unknown[]): [className: string, inline?: React.CSSProperties];
-    create<Styles>(_styles: Styles): Styles;
-  };
-}
-
 declare module '*.woff2' {
   const asset: string;
   export = asset;

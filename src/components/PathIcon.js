@@ -18,7 +18,7 @@ import {
   mdiMinusBox,
   mdiPencilOutline,
 } from '@mdi/js';
-import { Glyph } from './text/bare';
+import Svg, { Path } from 'react-native-svg';
 
 /**
  * The icons that Paper and its date picker ask for by name.
@@ -51,5 +51,9 @@ const libraryIcons = {
  * @param {{ name: string, size: number, color?: string }} props
  */
 export default function PathIcon({ name, size, color }) {
-  return <Glyph path={libraryIcons[name] ?? name} size={size} color={color} />;
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      <Path d={libraryIcons[name] ?? name} fill={color} />
+    </Svg>
+  );
 }

@@ -1,15 +1,15 @@
 /** @import { Task } from '../../domain/tasks/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { isFinished, isOverdue } from '../../domain/tasks/task-filter.js';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
-import { Box } from './text/bare';
 import { StatusChip, TaskStatusChip } from './text/StatusChip';
 import { space } from './theme/theme';
 import { useNow } from './useNow';
-import { Words } from './text/Words';
+import { Muted } from './text/Muted';
 
 /**
  * The chips that stand beside a task's status.
@@ -45,49 +45,49 @@ export function TaskSummary({ task, showAssignee, columns }) {
   const type = t(`common.taskType.${task.type}`);
 
   const what = (
-    <Words variant="titleMedium" style={columns ? undefined : styles.fill}>
+    <Text variant="titleMedium" style={columns ? undefined : styles.fill}>
       {`${type} · ${task.caseReference}`}
-    </Words>
+    </Text>
   );
-  const who = task.debtorName ? <Words>{task.debtorName}</Words> : null;
-  const where = <Words muted>{task.address.text}</Words>;
-  const when = <Words>{format.due(task.dueAt)}</Words>;
-  const assignee = showAssignee && <Words muted>{format.person(task.assignee)}</Words>;
+  const who = task.debtorName ? <Text variant="bodyMedium">{task.debtorName}</Text> : null;
+  const where = <Muted>{task.address.text}</Muted>;
+  const when = <Text variant="bodyMedium">{format.due(task.dueAt)}</Text>;
+  const assignee = showAssignee && <Muted>{format.person(task.assignee)}</Muted>;
   const status = <TaskStatusChip status={task.status} />;
   const marks = <TaskMarks task={task} />;
 
   if (columns) {
     return (
-      <Box style={styles.columns}>
-        <Box style={styles.major}>
+      <View style={styles.columns}>
+        <View style={styles.major}>
           {what}
           {who}
-        </Box>
-        <Box style={styles.major}>{where}</Box>
-        <Box style={styles.minor}>
+        </View>
+        <View style={styles.major}>{where}</View>
+        <View style={styles.minor}>
           {when}
           {assignee}
-        </Box>
-        <Box style={[styles.minor, styles.chips]}>
+        </View>
+        <View style={[styles.minor, styles.chips]}>
           {marks}
           {status}
-        </Box>
-      </Box>
+        </View>
+      </View>
     );
   }
   return (
     <>
-      <Box style={styles.top}>
+      <View style={styles.top}>
         {what}
         {status}
-      </Box>
+      </View>
       {who}
       {where}
-      <Box style={styles.bottom}>
+      <View style={styles.bottom}>
         {when}
         {marks}
-        {assignee && <Box style={styles.end}>{assignee}</Box>}
-      </Box>
+        {assignee && <View style={styles.end}>{assignee}</View>}
+      </View>
     </>
   );
 }

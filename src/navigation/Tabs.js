@@ -8,7 +8,6 @@ import { useAppTheme } from '../components/theme/theme';
 import { useIsWide } from '../components/theme/useIsWide';
 import { useT } from '../i18n/translate';
 import { CrashBoundary } from './CrashBoundary';
-import { DrawnAhead, useTabsDrawnAhead } from './DrawnAhead';
 import { ProfileButton } from './ProfileButton';
 import { NotificationBell } from './NotificationBell';
 import { SyncBanner } from './SyncBanner';
@@ -34,7 +33,6 @@ export function Tabs({ routes }) {
   const t = useT();
   const { colors } = useAppTheme();
   const isWide = useIsWide();
-  const drawnAhead = useTabsDrawnAhead();
   const tabWidth = useWindowDimensions().width / routes.length;
   const labels = Object.fromEntries(routes.map(({ name, tab }) => [name, t(tab.label)]));
   return (
@@ -42,9 +40,6 @@ export function Tabs({ routes }) {
       <View style={styles.row}>
         {isWide && <TabRail routes={routes} />}
         <Tab.Navigator
-          getLazy={(/** @type {{ route: { name: string } }} */ { route }) =>
-            !drawnAhead.includes(route.name)
-          }
           renderLabel={(
             /** @type {{ route: { name: string }, color: string }} */ { route, color },
           ) => <TabLabel label={labels[route.name]} color={color} width={tabWidth} />}
@@ -67,9 +62,7 @@ export function Tabs({ routes }) {
               }}
             >
               {(/** @type {object} */ props) => (
-                <CrashBoundary>
-                  <DrawnAhead>{createElement(screen(), props)}</DrawnAhead>
-                </CrashBoundary>
+                <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
               )}
             </Tab.Screen>
           ))}

@@ -80,14 +80,13 @@ test('by keyboard, New case comes before the rows, and a row found by a search o
   await page.getByRole('heading', { name: '2027/0101' }).waitFor();
 });
 
-test('lists that were drawn ahead and never opened lose their names with the right to see them', async () => {
+test('a list left behind another tab loses its names with the right to see them', async () => {
   const office = await startOffice();
   const { debtorName, caseId } = await office.newTask();
-  const page = await openApp(office, 'agent');
-  // They are drawn from the copy as it stands a second after the start.
+  const page = await openApp(office, 'agent', { path: '/records' });
   await isCached(page, 'cases', caseId);
-  await page.reload();
-  await page.getByTestId('case-row').filter({ hasText: debtorName }).waitFor({ state: 'attached' });
+  await page.getByTestId('case-row').filter({ hasText: debtorName }).waitFor();
+  await page.getByTestId('tab-Home').click();
 
   const { roleId } = await office.as('agent').ok.get('/me');
   await office.as('admin').ok.patch(`/roles/${roleId}`, { permissions: [] });

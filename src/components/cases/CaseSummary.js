@@ -1,12 +1,12 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
 import { useFormat } from '../../i18n/format';
-import { Box } from '../text/bare';
 import { Restricted } from '../text/Restricted';
 import { CaseStatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
-import { Words } from '../text/Words';
+import { Muted } from '../text/Muted';
 import { AddressChip } from './AddressChip';
 
 /**
@@ -16,54 +16,59 @@ import { AddressChip } from './AddressChip';
 export function CaseSummary({ record, columns }) {
   const format = useFormat();
   const reference = (
-    <Words variant="titleMedium" style={!columns && styles.fill}>
+    <Text variant="titleMedium" style={!columns && styles.fill}>
       {record.reference}
-    </Words>
+    </Text>
   );
-  const debtor = record.debtorName === null ? <Restricted /> : <Words>{record.debtorName}</Words>;
+  const debtor =
+    record.debtorName === null ? (
+      <Restricted />
+    ) : (
+      <Text variant="bodyMedium">{record.debtorName}</Text>
+    );
   const address = (
     <>
-      <Words muted>{record.address.text}</Words>
+      <Muted>{record.address.text}</Muted>
       {hasAddressToVerify(record) && <AddressChip address={record.address} />}
     </>
   );
-  const amount = record.amountDue && <Words>{format.amount(record.amountDue)}</Words>;
+  const amount = record.amountDue && (
+    <Text variant="bodyMedium">{format.amount(record.amountDue)}</Text>
+  );
   const status = <CaseStatusChip status={record.status} />;
 
   if (!columns) {
     return (
       <>
-        <Box style={styles.line}>
+        <View style={styles.line}>
           {reference}
           {status}
-        </Box>
-        <Box style={styles.line}>
-          <Box style={styles.name}>{debtor}</Box>
+        </View>
+        <View style={styles.line}>
+          <View style={styles.name}>{debtor}</View>
           {amount}
-        </Box>
+        </View>
         {address}
       </>
     );
   }
   return (
-    <Box style={styles.columns}>
-      <Box style={styles.minor}>
+    <View style={styles.columns}>
+      <View style={styles.minor}>
         {reference}
-        <Words muted>{format.date(record.createdAt)}</Words>
-      </Box>
-      <Box style={styles.major}>
+        <Muted>{format.date(record.createdAt)}</Muted>
+      </View>
+      <View style={styles.major}>
         {debtor}
-        {record.creditorName && <Words muted>{record.creditorName}</Words>}
-      </Box>
-      <Box style={styles.major}>{address}</Box>
-      <Words muted style={styles.minor}>
-        {record.court}
-      </Words>
-      <Box style={styles.end}>
-        <Box>{status}</Box>
+        {record.creditorName && <Muted>{record.creditorName}</Muted>}
+      </View>
+      <View style={styles.major}>{address}</View>
+      <Muted style={styles.minor}>{record.court}</Muted>
+      <View style={styles.end}>
+        <View>{status}</View>
         {amount}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

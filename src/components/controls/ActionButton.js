@@ -1,10 +1,7 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
-import { Box, Glyph } from '../text/bare';
-import { steady } from '../lists/steady';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
 import { radius, space, touchTarget, useAppTheme } from '../theme/theme';
-import { Words } from '../text/Words';
 
 /**
  * @typedef {object} Action
@@ -40,7 +37,7 @@ function useButtonColours({ mode, destructive, disabled }) {
  * and large text.
  * @param {Action & { mode?: Mode, compact?: boolean, style?: StyleProp<ViewStyle>, accessibilityLabel?: string }} props
  */
-function PlainActionButton({ label, onPress, icon, loading, mode = 'text', ...props }) {
+export function ActionButton({ label, onPress, icon, loading, mode = 'text', ...props }) {
   const { ink, ground, edge } = useButtonColours({ mode, ...props });
   const paddingHorizontal = props.compact || mode === 'text' ? space.md : space.lg;
   return (
@@ -54,27 +51,25 @@ function PlainActionButton({ label, onPress, icon, loading, mode = 'text', ...pr
       onPress={() => loading || onPress()}
       style={[styles.button, { backgroundColor: ground, borderColor: edge }, props.style]}
     >
-      <Box style={[styles.content, { paddingHorizontal }]}>
+      <View style={[styles.content, { paddingHorizontal }]}>
         {loading ? (
           <ActivityIndicator aria-hidden size={18} color={ink} />
         ) : (
-          icon && <Glyph path={icon} size={18} color={ink} />
+          icon && <Icon source={icon} size={18} color={ink} />
         )}
-        <Words variant="labelLarge" style={[styles.label, { color: ink }]}>
+        <Text variant="labelLarge" style={[styles.label, { color: ink }]}>
           {label}
-        </Words>
-      </Box>
+        </Text>
+      </View>
     </TouchableRipple>
   );
 }
-
-export const ActionButton = steady(PlainActionButton);
 
 /**
  * A button that shows only its icon; the label is for screen readers.
  * @param {Omit<Action, 'destructive'> & { icon: string }} props
  */
-function PlainIconAction({ label, onPress, icon, loading, disabled }) {
+export function IconAction({ label, onPress, icon, loading, disabled }) {
   const { colors } = useAppTheme();
   const ink = disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant;
   return (
@@ -90,13 +85,11 @@ function PlainIconAction({ label, onPress, icon, loading, disabled }) {
       {loading ? (
         <ActivityIndicator size={24} color={ink} />
       ) : (
-        <Glyph path={icon} size={24} color={ink} />
+        <Icon source={icon} size={24} color={ink} />
       )}
     </TouchableRipple>
   );
 }
-
-export const IconAction = steady(PlainIconAction);
 
 const styles = StyleSheet.create({
   button: {

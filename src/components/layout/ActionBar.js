@@ -1,9 +1,8 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Action } from '../controls/ActionButton' */
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n/translate';
 import { ActionButton } from '../controls/ActionButton';
-import { Box } from '../text/bare';
 import { Muted } from '../text/Muted';
 import { limitedGrowth, space } from '../theme/theme';
 import { useIsWide } from '../theme/useIsWide';
@@ -30,22 +29,22 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
   const inLine = isWide && hasButtons;
   const button = isWide ? styles.wideButton : styles.button;
   return (
-    <Box style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
+    <View style={[styles.bar, (hasButtons || Boolean(footer)) && styles.filled]}>
       {footer && (
         <ScrollView style={{ maxHeight }} keyboardShouldPersistTaps="handled" persistentScrollbar>
           {footer}
         </ScrollView>
       )}
-      <Box style={inLine && styles.line}>
+      <View style={inLine && styles.line}>
         {hasButtons && (
-          <Box style={styles.buttons}>
+          <View style={styles.buttons}>
             {secondaryAction && (
               <ActionButton mode="outlined" compact={!isWide} style={button} {...secondaryAction} />
             )}
             {mainAction && (
               <ActionButton mode="contained" compact={!isWide} style={button} {...mainAction} />
             )}
-          </Box>
+          </View>
         )}
         <Muted
           variant="bodySmall"
@@ -54,8 +53,8 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
         >
           {t('common.notice')}
         </Muted>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -2,12 +2,11 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 import { mdiArrowLeft } from '@mdi/js';
 import { useEffect } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
-import { Box } from '../text/bare';
 import { keepFocus } from '../keyboard/keepFocus';
 import { limitedGrowth, mastheadTheme, space, useAppTheme } from '../theme/theme';
 import { useRoomForWords } from '../theme/useRoomForWords';
@@ -41,11 +40,11 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
   };
   return (
     <ThemeProvider theme={mastheadTheme}>
-      <Box style={[styles.band, band]}>
-        <Box style={[column, styles.row, !onBack && styles.withoutBack]}>
+      <View style={[styles.band, band]}>
+        <View style={[column, styles.row, !onBack && styles.withoutBack]}>
           {onBack && <IconAction icon={mdiArrowLeft} label={t('common.back')} onPress={onBack} />}
           {leading}
-          <Box style={[styles.titles, room]}>
+          <View style={[styles.titles, room]}>
             <Text
               variant="titleLarge"
               role="heading"
@@ -67,10 +66,10 @@ export function Masthead({ title, subtitle, leading, onBack, column, children })
                 {subtitle}
               </Text>
             ) : null}
-          </Box>
-          <Box style={styles.actions}>{children}</Box>
-        </Box>
-      </Box>
+          </View>
+          <View style={styles.actions}>{children}</View>
+        </View>
+      </View>
     </ThemeProvider>
   );
 }

@@ -1,13 +1,11 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Role } from 'react-native' */
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiChevronRight } from '@mdi/js';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
-import { Box } from '../text/bare';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { pressOnSpace } from '../keyboard/pressOnSpace';
 import { space, touchTarget, useAppTheme } from '../theme/theme';
-import { Words } from '../text/Words';
+import { Muted } from '../text/Muted';
 
 /**
  * @typedef {object} RowProps
@@ -37,18 +35,18 @@ export function Row({ icon, leading, title, description, children, trailing, ...
   const ground = highlighted && { backgroundColor: colors.secondaryContainer };
   const opens = onPress && role === 'button' && trailing === undefined;
   const content = (
-    <Box style={styles.row} testID={onPress ? undefined : props.testID}>
+    <View style={styles.row} testID={onPress ? undefined : props.testID}>
       {icon && <Icon source={icon} size={22} color={colors.onSurfaceVariant} />}
       {leading}
-      <Box style={styles.body}>
-        {title ? <Words variant="bodyLarge">{title}</Words> : null}
-        {description ? <Words muted>{description}</Words> : null}
+      <View style={styles.body}>
+        {title ? <Text variant="bodyLarge">{title}</Text> : null}
+        {description ? <Muted>{description}</Muted> : null}
         {children}
-      </Box>
+      </View>
       {opens ? <Icon source={mdiChevronRight} size={20} color={colors.outline} /> : trailing}
-    </Box>
+    </View>
   );
-  if (!onPress) return <Box style={ground}>{content}</Box>;
+  if (!onPress) return <View style={ground}>{content}</View>;
   return (
     <TouchableRipple
       role={role}
@@ -84,24 +82,20 @@ export function CheckboxRow({ checked, onChange, ...props }) {
  * A label over its value. Text is styled here; anything else, such as Restricted, is shown as is.
  * @param {Omit<RowProps, 'title' | 'description'> & { label: string }} props
  */
-function PlainDetailRow({ label, children, ...props }) {
+export function DetailRow({ label, children, ...props }) {
   return (
     <Row {...props}>
-      <Words muted variant="bodySmall">
-        {label}
-      </Words>
+      <Muted variant="bodySmall">{label}</Muted>
       {typeof children === 'string' ? (
-        <Words variant="bodyLarge" selectable={!props.onPress}>
+        <Text variant="bodyLarge" selectable={!props.onPress}>
           {children}
-        </Words>
+        </Text>
       ) : (
         children
       )}
     </Row>
   );
 }
-
-export const DetailRow = memo(PlainDetailRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -6,10 +6,9 @@ import {
   RefreshControl,
   ScrollView,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
-import { Box } from '../text/bare';
 import { ScreenFoot } from './ScreenFoot';
 import { ScreenTop } from './ScreenTop';
 import { space, useAppTheme, widths } from '../theme/theme';
@@ -55,7 +54,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isZoomed = useIsZoomed();
   const refresh = useRefresh(props.onRefresh);
-  const refreshNow = useLatestCallback(refresh.onRefresh);
   const column = wide ? styles.wide : styles.readable;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   // A browser has no pull gesture, and gets a button instead.
@@ -80,9 +78,9 @@ export function Screen({
       {props.children}
     </ScrollView>
   ) : (
-    <Box key="page" style={[styles.fill, column, sides]}>
+    <View key="page" style={[styles.fill, column, sides]}>
       {props.children}
-    </Box>
+    </View>
   );
   const foot = (
     <ScreenFoot
@@ -105,13 +103,13 @@ export function Screen({
         leading={props.leading}
         actions={props.actions}
         onBack={props.onBack}
-        onRefresh={inBrowser && props.onRefresh ? refreshNow : undefined}
+        onRefresh={inBrowser && props.onRefresh ? refresh.onRefresh : undefined}
         refreshing={refresh.refreshing}
         column={column}
       />
-      <Box style={[styles.fill, kept?.body, buttonsFirst && styles.upsideDown]}>
+      <View style={[styles.fill, kept?.body, buttonsFirst && styles.upsideDown]}>
         {buttonsFirst ? [foot, page] : [page, foot]}
-      </Box>
+      </View>
     </KeyboardAvoidingView>
   );
 }

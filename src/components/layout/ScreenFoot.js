@@ -1,9 +1,9 @@
 /** @import { ComponentProps } from 'react' */
 /** @import { StyleProp, ViewStyle } from 'react-native' */
-import { memo, useContext } from 'react';
+import { useContext } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
-import { Box } from '../text/bare';
 import { ClearOfMessages } from './messages';
 import { ScreenChrome } from './ScreenChrome';
 import { useAppTheme } from '../theme/theme';
@@ -14,7 +14,7 @@ const TAB_BAR_HEIGHT = 80;
  * The band that holds a screen's buttons, clear of the home bar or the tabs.
  * @param {ComponentProps<typeof ActionBar> & { column: StyleProp<ViewStyle> }} props
  */
-function PlainScreenFoot({ column, ...buttons }) {
+export function ScreenFoot({ column, ...buttons }) {
   const { colors } = useAppTheme();
   const { left, right, bottom } = useSafeAreaInsets();
   const { aboveTabs } = useContext(ScreenChrome);
@@ -28,11 +28,9 @@ function PlainScreenFoot({ column, ...buttons }) {
   };
   return (
     <ClearOfMessages below={aboveTabs ? TAB_BAR_HEIGHT + bottom : 0} style={band}>
-      <Box style={column}>
+      <View style={column}>
         <ActionBar {...buttons} />
-      </Box>
+      </View>
     </ClearOfMessages>
   );
 }
-
-export const ScreenFoot = memo(PlainScreenFoot);

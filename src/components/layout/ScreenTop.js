@@ -1,6 +1,6 @@
 /** @import { ComponentProps, ReactNode } from 'react' */
 import { mdiRefresh } from '@mdi/js';
-import { memo, useContext } from 'react';
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
@@ -17,7 +17,7 @@ const ROOM_FOR_EVERY_ICON = 360;
  * @param {Omit<ComponentProps<typeof Masthead>, 'children'>
  *   & { actions?: ReactNode, onRefresh?: () => unknown, refreshing: boolean }} props
  */
-function PlainScreenTop({ actions, onBack, onRefresh, refreshing, ...masthead }) {
+export function ScreenTop({ actions, onBack, onRefresh, refreshing, ...masthead }) {
   const t = useT();
   const chrome = useContext(ScreenChrome);
   const { width } = useWindowDimensions();
@@ -41,5 +41,3 @@ function PlainScreenTop({ actions, onBack, onRefresh, refreshing, ...masthead })
     </>
   );
 }
-
-export const ScreenTop = memo(PlainScreenTop);

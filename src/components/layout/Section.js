@@ -2,12 +2,10 @@
 /** @import { StyleProp, ViewStyle } from 'react-native' */
 /** @import { Action } from '../controls/ActionButton' */
 import { Children, Fragment, isValidElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Text } from 'react-native-paper';
 import { ActionButton } from '../controls/ActionButton';
-import { Box } from '../text/bare';
-import { radius, space } from '../theme/theme';
-import { themedStyles } from '../theme/themedStyles';
+import { radius, space, useAppTheme } from '../theme/theme';
 
 /**
  * A titled block of ruled rows or, with `padded`, of free content such as fields or a chart.
@@ -19,49 +17,40 @@ import { themedStyles } from '../theme/themedStyles';
  * @param {ReactNode} props.children
  */
 export function Section({ title, action, padded, style, children }) {
-  const styles = useStyles();
+  const { colors } = useAppTheme();
+  const sheet = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <Box style={style}>
+    <View style={style}>
       {title ? (
-        <Box style={styles.heading}>
+        <View style={styles.heading}>
           <Text variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
           {action && <ActionButton style={styles.action} {...action} />}
-        </Box>
+        </View>
       ) : null}
-      <Box style={[styles.sheet, padded && styles.padded]}>
-        {padded ? children : ruled(children, <Box style={styles.rule} />)}
-      </Box>
-    </Box>
+      <View style={[styles.sheet, sheet, padded && styles.padded]}>
+        {padded ? children : ruled(children)}
+      </View>
+    </View>
   );
 }
 
-/**
- * @param {ReactNode} rows
- * @param {ReactNode} rule
- */
-function ruled(rows, rule) {
+/** @param {ReactNode} rows */
+function ruled(rows) {
   return Children.toArray(rows).map((row, index) => (
     <Fragment key={isValidElement(row) ? row.key : index}>
-      {index > 0 && rule}
+      {index > 0 && <Divider />}
       {row}
     </Fragment>
   ));
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
   // Its words line up with the edge of the sheet.
   action: { marginLeft: 'auto', marginRight: -space.md },
-  rule: { height: StyleSheet.hairlineWidth, backgroundColor: colors.outlineVariant },
-  sheet: {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-    borderWidth: 1,
-    borderRadius: radius.control,
-    overflow: 'hidden',
-  },
+  sheet: { borderWidth: 1, borderRadius: radius.control, overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.lg },
-}));
+});

@@ -5,11 +5,9 @@ import {
   mdiCloudUploadOutline,
 } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
-import { Box } from '../text/bare';
 import { limitedGrowth, space, touchTarget, useAppTheme, widths } from '../theme/theme';
-import { Words } from '../text/Words';
 
 /** @typedef {{online: boolean, sending: boolean, waiting: number, refused: number}} SyncStatus */
 
@@ -43,15 +41,15 @@ export function SyncStrip({ showsCopy, onPress, ...status }) {
   ];
   const opens = hasWork && onPress;
   const line = (
-    <Box style={[styles.line, opens && styles.target]}>
-      <Box>
+    <View style={[styles.line, opens && styles.target]}>
+      <View>
         <Icon source={icon} size={18} color={color} />
-      </Box>
-      <Words variant="labelLarge" {...limitedGrowth} style={[styles.text, { color }]}>
+      </View>
+      <Text variant="labelLarge" {...limitedGrowth} style={[styles.text, { color }]}>
         {message.filter(Boolean).join(' · ')}
-      </Words>
-      <Box>{opens && <Icon source={mdiChevronRight} size={18} color={color} />}</Box>
-    </Box>
+      </Text>
+      <View>{opens && <Icon source={mdiChevronRight} size={18} color={color} />}</View>
+    </View>
   );
   return (
     <View aria-live="polite" testID="sync-banner" style={{ backgroundColor: ground }}>

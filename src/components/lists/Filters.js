@@ -2,21 +2,18 @@
 /** @import { Option } from '../dialogs/ChoiceDialog' */
 /** @import { DayLimits, DayRange } from '../dialogs/DatePickers' */
 import { mdiCalendarBlankOutline, mdiChevronDown, mdiClose } from '@mdi/js';
-import { memo, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { Box } from '../text/bare';
 import { ChoiceDialog } from '../dialogs/ChoiceDialog';
 import { DateRangePicker } from '../dialogs/DatePickers';
-import { steady } from './steady';
 import { radius, space, touchTarget, useAppTheme } from '../theme/theme';
 import { useIsWide } from '../theme/useIsWide';
-import { Words } from '../text/Words';
 
 /** @param {{ children: ReactNode }} props */
-function PlainChipRow({ children }) {
+function ChipRow({ children }) {
   const isWide = useIsWide();
   return (
     <ScrollView
@@ -30,18 +27,16 @@ function PlainChipRow({ children }) {
   );
 }
 
-const ChipRow = memo(PlainChipRow);
-
 /**
  * What stands above a list: a search box, then chips, which scroll sideways on a phone.
  * @param {{ search?: ReactNode, children?: ReactNode }} props
  */
 export function FilterBar({ search, children }) {
   return (
-    <Box style={styles.bar}>
-      {search && <Box style={styles.search}>{search}</Box>}
+    <View style={styles.bar}>
+      {search && <View style={styles.search}>{search}</View>}
       {children && <ChipRow>{children}</ChipRow>}
-    </Box>
+    </View>
   );
 }
 
@@ -49,7 +44,7 @@ export function FilterBar({ search, children }) {
  * A chip that looks slim but is as tall as a thumb needs.
  * @param {{ label: string, onPress: () => void, active?: boolean, icon?: string, accessibilityLabel?: string }} props
  */
-function PlainFilterChip({ label, onPress, active, icon, accessibilityLabel }) {
+export function FilterChip({ label, onPress, active, icon, accessibilityLabel }) {
   const { colors } = useAppTheme();
   const look = active
     ? { backgroundColor: colors.secondaryContainer, borderColor: colors.primary }
@@ -61,17 +56,15 @@ function PlainFilterChip({ label, onPress, active, icon, accessibilityLabel }) {
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <Box style={[styles.chip, look]}>
-        <Words variant="labelLarge" style={styles.label}>
+      <View style={[styles.chip, look]}>
+        <Text variant="labelLarge" style={styles.label}>
           {label}
-        </Words>
+        </Text>
         {icon && <Icon source={icon} size={18} color={colors.onSurfaceVariant} />}
-      </Box>
+      </View>
     </Pressable>
   );
 }
-
-export const FilterChip = steady(PlainFilterChip);
 
 /**
  * A filter that is on. A tap takes it off.

@@ -1,12 +1,9 @@
 /** @import { ReactNode } from 'react' */
-import { createContext, isValidElement, memo, use } from 'react';
-import { StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
+import { isValidElement, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { Box } from '../text/bare';
 import { CheckboxRow, Row } from '../layout/Row';
-import { space } from '../theme/theme';
-import { themedStyles } from '../theme/themedStyles';
+import { space, useAppTheme } from '../theme/theme';
 
 /**
  * @template Item
@@ -21,46 +18,23 @@ import { themedStyles } from '../theme/themedStyles';
  * @property {ReactNode} children
  */
 
-const RowContent = createContext(/** @type {ReactNode} */ (null));
-const Content = () => use(RowContent);
-
 /**
- * @param {Pick<ListRowProps<unknown>, 'isFirst' | 'isWide' | 'checked' | 'testID'>
- *   & { onOpen?: () => unknown, onToggle?: () => unknown }} props
- */
-function PlainFrame({ isFirst, isWide, checked, onOpen, onToggle, testID }) {
-  const styles = useStyles();
-  const row = { testID, children: <Content /> };
-  return (
-    <Box style={[styles.ruled, isFirst && styles.first, isWide && styles.inset]}>
-      {checked === undefined ? (
-        <Row onPress={onOpen} onLongPress={onToggle} trailing={null} {...row} />
-      ) : (
-        <CheckboxRow
-          checked={checked}
-          highlighted={checked}
-          onChange={() => onToggle?.()}
-          {...row}
-        />
-      )}
-    </Box>
-  );
-}
-
-const Frame = memo(PlainFrame);
-
-/**
- * The content goes round the frame, so that a row which takes another item keeps its button as it is.
  * @template Item
  * @param {ListRowProps<Item>} props
  */
-function PlainListRow({ item, onOpen, onToggle, children, ...frame }) {
-  const open = useLatestCallback(() => onOpen?.(item));
-  const toggle = useLatestCallback(() => onToggle?.(item));
+function PlainListRow({ item, isFirst, isWide, checked, onOpen, onToggle, ...row }) {
+  const { colors } = useAppTheme();
+  const sheet = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const open = onOpen && (() => onOpen(item));
+  const toggle = onToggle && (() => onToggle(item));
   return (
-    <RowContent value={children}>
-      <Frame onOpen={onOpen && open} onToggle={onToggle && toggle} {...frame} />
-    </RowContent>
+    <View style={[styles.ruled, sheet, isFirst && styles.first, isWide && styles.inset]}>
+      {checked === undefined ? (
+        <Row onPress={open} onLongPress={toggle} trailing={null} {...row} />
+      ) : (
+        <CheckboxRow checked={checked} highlighted={checked} onChange={() => toggle?.()} {...row} />
+      )}
+    </View>
   );
 }
 
@@ -80,12 +54,8 @@ export const ListRow = /** @type {typeof PlainListRow} */ (
   )
 );
 
-const useStyles = themedStyles(({ colors }) => ({
-  ruled: {
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
+const styles = StyleSheet.create({
+  ruled: { borderBottomWidth: StyleSheet.hairlineWidth },
   first: { borderTopWidth: StyleSheet.hairlineWidth },
   inset: { marginHorizontal: space.lg, borderLeftWidth: 1, borderRightWidth: 1 },
-}));
+});

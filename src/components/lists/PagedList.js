@@ -11,7 +11,6 @@ import { CheckboxRow } from '../layout/Row';
 import { EmptyState, ErrorState, Loading } from '../layout/States';
 import { space } from '../theme/theme';
 import { useIsWide } from '../theme/useIsWide';
-import { useRecycledKeys } from './useRecycledKeys';
 import { useRefresh } from './useRefresh';
 
 // Without a deadline, react-native-web draws further rows only in the browser's idle time. Chromium
@@ -76,7 +75,6 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const { items, error } = list;
   // A new search would otherwise draw as many rows at once as the last one had come to.
   const isNewList = useDeferredValue(list.asked) !== list.asked;
-  const keyOf = useRecycledKeys(items, list.asked, drawing.initialNumToRender);
   const selecting = selection && selection.active;
   const failure = error ? <ErrorState error={error} onRetry={list.refetch} /> : null;
   const ticked = new Set(selecting ? selection.ids : []);
@@ -97,7 +95,6 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
     <FlatList
       testID="paged-list"
       data={isNewList ? items.slice(0, drawing.initialNumToRender) : items}
-      keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <ListRow
           item={item}

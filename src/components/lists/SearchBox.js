@@ -1,25 +1,46 @@
 import { mdiClose, mdiMagnify } from '@mdi/js';
-import { memo, useEffect, useState } from 'react';
-import { TextInput, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { LIMITS } from '../../../domain/limits.js';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
-import { Glyph } from '../text/bare';
 import { radius, space, touchTarget, useAppTheme } from '../theme/theme';
-import { themedStyles } from '../theme/themedStyles';
 
 const PAUSE_MS = 250;
 
 /**
- * Looks like Paper's outlined text box, which takes longer to draw than a search takes.
- * @param {{ label: string, text: string, onType: (text: string) => void, onFinish: (text: string) => void }} props
+ * Reports what was typed once the typing pauses.
+ * @param {{ label: string, value: string, onChange: (text: string) => void }} props
  */
-function PlainField({ label, text, onType, onFinish }) {
+export function SearchBox({ label, value, onChange }) {
   const t = useT();
-  const { colors } = useAppTheme();
-  const styles = useStyles();
+  const { colors, fonts } = useAppTheme();
   const [focused, setFocused] = useState(false);
+  const [typing, setTyping] = useState(/** @type {string | null} */ (null));
+  const text = typing ?? value;
+
+  /** @param {string} finished */
+  function report(finished) {
+    onChange(finished);
+    setTyping(null);
+  }
+
+  const onPause = useEffectEvent(report);
+  useEffect(() => {
+    if (typing === null) return undefined;
+    const timer = setTimeout(() => onPause(typing), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typing]);
+
+  const themed = {
+    borderColor: colors.outline,
+    outlineColor: colors.primary,
+    backgroundColor: colors.surface,
+    color: colors.onSurface,
+    fontFamily: fonts.bodyLarge.fontFamily,
+    fontSize: fonts.bodyLarge.fontSize,
+  };
   return (
     <View style={styles.field}>
       <TextInput
@@ -29,57 +50,34 @@ function PlainField({ label, text, onType, onFinish }) {
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         value={text}
-        onChangeText={onType}
-        onSubmitEditing={() => onFinish(text)}
+        onChangeText={setTyping}
+        onSubmitEditing={() => report(text)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={LIMITS.search}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, text !== '' && styles.beforeButton, focused && styles.focused]}
+        style={[
+          styles.input,
+          themed,
+          text !== '' && styles.beforeButton,
+          focused && styles.focused,
+        ]}
       />
       <View style={styles.lens}>
-        <Glyph path={mdiMagnify} size={22} color={colors.onSurfaceVariant} />
+        <Icon source={mdiMagnify} size={22} color={colors.onSurfaceVariant} />
       </View>
       {text !== '' && (
         <View style={styles.clear}>
-          <IconAction
-            icon={mdiClose}
-            label={t('common.clearSearch')}
-            onPress={() => onFinish('')}
-          />
+          <IconAction icon={mdiClose} label={t('common.clearSearch')} onPress={() => report('')} />
         </View>
       )}
     </View>
   );
 }
 
-const Field = memo(PlainField);
-
-/**
- * Reports what was typed once the typing pauses.
- * @param {{ label: string, value: string, onChange: (text: string) => void }} props
- */
-export function SearchBox({ label, value, onChange }) {
-  const [typing, setTyping] = useState(/** @type {string | null} */ (null));
-  const text = typing ?? value;
-
-  const report = useLatestCallback((/** @type {string} */ finished) => {
-    onChange(finished);
-    setTyping(null);
-  });
-
-  useEffect(() => {
-    if (typing === null) return undefined;
-    const timer = setTimeout(() => report(typing), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typing, report]);
-
-  return <Field label={label} text={text} onType={setTyping} onFinish={report} />;
-}
-
-const useStyles = themedStyles(({ colors, fonts }) => ({
+const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: {
     minHeight: touchTarget,
@@ -87,19 +85,9 @@ const useStyles = themedStyles(({ colors, fonts }) => ({
     paddingRight: space.lg,
     borderWidth: 1,
     borderRadius: radius.control,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-    color: colors.onSurface,
-    fontFamily: fonts.bodyLarge.fontFamily,
-    fontSize: fonts.bodyLarge.fontSize,
   },
   beforeButton: { paddingRight: touchTarget },
-  focused: {
-    outlineColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 2,
-    outlineOffset: -2,
-  },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
-}));
+});

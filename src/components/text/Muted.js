@@ -1,5 +1,4 @@
 /** @import { TextProps } from 'react-native-paper' */
-import { memo } from 'react';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../theme/theme';
 
@@ -7,11 +6,9 @@ import { useAppTheme } from '../theme/theme';
  * Secondary text.
  * @param {TextProps<never>} props
  */
-function PlainMuted({ style, ...props }) {
+export function Muted({ style, ...props }) {
   const { colors } = useAppTheme();
   return (
     <Text variant="bodyMedium" style={[{ color: colors.onSurfaceVariant }, style]} {...props} />
   );
 }
-
-export const Muted = memo(PlainMuted);

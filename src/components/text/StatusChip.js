@@ -1,12 +1,8 @@
 /** @import { Tone } from '../theme/theme' */
-import mapValues from 'lodash/mapValues.js';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
-import { Box, Glyph } from './bare';
-import { radius, space } from '../theme/theme';
-import { themedStyles } from '../theme/themedStyles';
-import { Words } from './Words';
+import { radius, space, useAppTheme } from '../theme/theme';
 
 export const taskTones = /** @type {const} */ ({
   assigned: 'neutral',
@@ -23,26 +19,18 @@ const caseTones = /** @type {const} */ ({
   archived: 'neutral',
 });
 
-const useGrounds = themedStyles(({ tones }) =>
-  mapValues(tones, ({ ground }) => ({ backgroundColor: ground })),
-);
-const useInks = themedStyles(({ tones }) => mapValues(tones, ({ text }) => ({ color: text })));
-
 /** @param {{ tone: Tone, label: string, icon?: string }} props */
-function PlainStatusChip({ tone, label, icon }) {
-  const ground = useGrounds()[tone];
-  const ink = useInks()[tone];
+export function StatusChip({ tone, label, icon }) {
+  const { ground, text: color } = useAppTheme().tones[tone];
   return (
-    <Box style={[styles.chip, ground]}>
-      {icon && <Glyph path={icon} size={14} color={ink.color} />}
-      <Words variant="labelMedium" style={[styles.label, ink]}>
+    <View style={[styles.chip, { backgroundColor: ground }]}>
+      {icon && <Icon source={icon} size={14} color={color} />}
+      <Text variant="labelMedium" style={[styles.label, { color }]}>
         {label}
-      </Words>
-    </Box>
+      </Text>
+    </View>
   );
 }
-
-export const StatusChip = memo(PlainStatusChip);
 
 /** @param {{ status: keyof typeof taskTones }} props */
 export function TaskStatusChip({ status }) {

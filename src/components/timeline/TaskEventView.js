@@ -1,16 +1,14 @@
 /** @import { ReactNode } from 'react' */
 /** @import { TaskEvent } from '../../../domain/tasks/task-schemas.js' */
 import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { Box } from '../text/bare';
 import { Restricted } from '../text/Restricted';
 import { StatusChip } from '../text/StatusChip';
 import { space, useAppTheme } from '../theme/theme';
-import { Words } from '../text/Words';
+import { Muted } from '../text/Muted';
 import { useEventWords } from './useEventWords';
 
 /**
@@ -21,7 +19,7 @@ import { useEventWords } from './useEventWords';
  * @param {boolean} [props.continues] Draws the line down to the next entry.
  * @param {ReactNode} [props.children] Such as a visit's photos.
  */
-function PlainTaskEventView({ event, showsClockMark, continues, children }) {
+export function TaskEventView({ event, showsClockMark, continues, children }) {
   const t = useT();
   const format = useFormat();
   const { colors, tones } = useAppTheme();
@@ -29,25 +27,25 @@ function PlainTaskEventView({ event, showsClockMark, continues, children }) {
   const when = `${format.day(event.at)}, ${format.time(event.at)}`;
 
   return (
-    <Box style={styles.entry} testID="task-event">
-      <Box style={styles.rail}>
-        <Box style={[styles.disc, { backgroundColor: tones[tone].ground }]}>
+    <View style={styles.entry} testID="task-event">
+      <View style={styles.rail}>
+        <View style={[styles.disc, { backgroundColor: tones[tone].ground }]}>
           <Icon source={icon} size={18} color={tones[tone].text} />
-        </Box>
-        {continues && <Box style={[styles.line, { backgroundColor: colors.outlineVariant }]} />}
-      </Box>
-      <Box style={[styles.body, continues && styles.spaced]}>
-        <Words variant="titleSmall">{title}</Words>
-        <Words muted variant="bodySmall">{`${format.person(event.user)} · ${when}`}</Words>
+        </View>
+        {continues && <View style={[styles.line, { backgroundColor: colors.outlineVariant }]} />}
+      </View>
+      <View style={[styles.body, continues && styles.spaced]}>
+        <Text variant="titleSmall">{title}</Text>
+        <Muted variant="bodySmall">{`${format.person(event.user)} · ${when}`}</Muted>
         {lines.filter(Boolean).map((line) => (
-          <Words key={String(line)} variant="bodyMedium">
+          <Text key={String(line)} variant="bodyMedium">
             {line}
-          </Words>
+          </Text>
         ))}
         {event.note ? (
-          <Words variant="bodyLarge" selectable>
+          <Text variant="bodyLarge" selectable>
             {event.note}
-          </Words>
+          </Text>
         ) : null}
         {event.restricted && <Restricted />}
         {children}
@@ -61,17 +59,15 @@ function PlainTaskEventView({ event, showsClockMark, continues, children }) {
               icon={mdiClockAlertOutline}
               label={t('tasks.event.timeUnconfirmed')}
             />
-            <Words muted variant="bodySmall">
+            <Muted variant="bodySmall">
               {t('tasks.event.received', { time: format.dateTime(event.receivedAt) })}
-            </Words>
+            </Muted>
           </>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
-
-export const TaskEventView = memo(PlainTaskEventView);
 
 const DISC = 32;
 

@@ -3,11 +3,10 @@
 import { mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { archivedRefusal, isCaseActive } from '../../../domain/cases/case-rules.js';
 import { IconAction } from '../../components/controls/ActionButton';
 import { AfterFirstPaint } from '../../components/layout/AfterFirstPaint';
-import { Box } from '../../components/text/bare';
 import { Callout } from '../../components/layout/Callout';
 import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/layout/States';
@@ -88,25 +87,25 @@ export function CaseDetailScreen({ route: { params } }) {
     >
       <QueryState query={query}>
         {(record) => (
-          <Box style={[styles.stack, isWide && styles.sideBySide]}>
-            <Box style={column}>
+          <View style={[styles.stack, isWide && styles.sideBySide]}>
+            <View style={column}>
               {record.status === 'closed' && <Callout>{t('cases.status.closeEffect')}</Callout>}
               {record.status === 'archived' && <Callout>{t('cases.status.archiveEffect')}</Callout>}
               {record.shortened && <Callout>{t('cases.shortened')}</Callout>}
               <CaseFacts record={record} canEdit={canEdit} />
               {showsMoneyFirst && finance}
               <CaseTasks record={record} />
-            </Box>
-            <Box style={column}>
+            </View>
+            <View style={column}>
               <AfterFirstPaint>
                 <CaseAttachments caseId={record.id} canAdd={canEdit} />
                 {!showsMoneyFirst && finance}
                 <CaseHistory history={record.history} />
               </AfterFirstPaint>
-            </Box>
+            </View>
             {entry.dialog}
             {step && <StatusDialog record={record} step={step} onDismiss={() => setStep(null)} />}
-          </Box>
+          </View>
         )}
       </QueryState>
     </Screen>

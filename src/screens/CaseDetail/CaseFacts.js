@@ -1,8 +1,8 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
-import { Box } from '../../components/text/bare';
 import { Callout } from '../../components/layout/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
 import { Restricted } from '../../components/text/Restricted';
@@ -10,7 +10,7 @@ import { DetailRow, Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { CaseStatusChip } from '../../components/text/StatusChip';
 import { limitedGrowth } from '../../components/theme/theme';
-import { Words } from '../../components/text/Words';
+import { Muted } from '../../components/text/Muted';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
@@ -34,26 +34,24 @@ export function CaseFacts({ record, canEdit }) {
       )}
       <Section>
         <Row>
-          <Box style={styles.heading}>
-            <Words muted variant="bodySmall">
-              {t('cases.field.debtorName')}
-            </Words>
+          <View style={styles.heading}>
+            <Muted variant="bodySmall">{t('cases.field.debtorName')}</Muted>
             <CaseStatusChip status={record.status} />
-          </Box>
+          </View>
           {debtorName === null ? (
             <Restricted />
           ) : (
-            <Words variant="headlineSmall" selectable {...limitedGrowth}>
+            <Text variant="headlineSmall" selectable {...limitedGrowth}>
               {debtorName}
-            </Words>
+            </Text>
           )}
         </Row>
         <DetailRow label={t('cases.field.address')}>
-          <Words variant="bodyLarge" selectable>
+          <Text variant="bodyLarge" selectable>
             {address.text}
-          </Words>
+          </Text>
           <AddressChip address={address} />
-          {address.unverifiedReason && <Words muted>{address.unverifiedReason}</Words>}
+          {address.unverifiedReason && <Muted>{address.unverifiedReason}</Muted>}
         </DetailRow>
         <DetailRow label={t('cases.field.creditorName')}>
           {record.creditorName ?? <Restricted />}

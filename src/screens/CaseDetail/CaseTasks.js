@@ -1,7 +1,6 @@
 /** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Box } from '../../components/text/bare';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { TaskSummary } from '../../components/TaskSummary';
@@ -26,7 +25,7 @@ export function CaseTasks({ record: { tasks } }) {
         <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />
       )}
       {tasks.map(({ visits, ...task }) => (
-        <Box key={task.id}>
+        <View key={task.id}>
           <Row
             testID="case-task"
             trailing={null}
@@ -35,13 +34,13 @@ export function CaseTasks({ record: { tasks } }) {
             <TaskSummary task={{ ...withLocalChanges(task), debtorName: null }} showAssignee />
           </Row>
           {visits.map((visit) => (
-            <Box key={visit.id} style={styles.visit}>
+            <View key={visit.id} style={styles.visit}>
               <TaskEventView event={visit} showsClockMark={isManager}>
                 <VisitPhotos taskId={task.id} visitId={visit.id} />
               </TaskEventView>
-            </Box>
+            </View>
           ))}
-        </Box>
+        </View>
       ))}
     </Section>
   );

@@ -1,15 +1,13 @@
 import { mdiFileSearchOutline, mdiFolderOutline, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { CaseSummary } from '../../components/cases/CaseSummary';
 import { PagedList } from '../../components/lists/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useSelection } from '../../components/lists/useSelection';
-import { Words } from '../../components/text/Words';
+import { Muted } from '../../components/text/Muted';
 import { useCan } from '../../data/session/actor';
 import { useCases } from '../../data/queries/cases';
 import { useOnline } from '../../data/http/reachability';
@@ -30,13 +28,6 @@ export function RecordsScreen() {
   const list = useCases(filter);
   const selection = useSelection();
   const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
-
-  const startSelecting = useLatestCallback(selection.start);
-  // Kept, so that a search does not redraw the masthead.
-  const tools = useMemo(
-    () => <ListTools scope="cases" onSelect={startSelecting} />,
-    [startSelecting],
-  );
 
   const creating = {
     mainAction: {
@@ -59,7 +50,7 @@ export function RecordsScreen() {
   const usualBar = {
     title: t('cases.title'),
     onRefresh: list.refetch,
-    actions: tools,
+    actions: <ListTools scope="cases" onSelect={selection.start} />,
     ...(canCreate && (filter.addressToVerify && list.items.length > 0 ? verifying : creating)),
   };
 
@@ -79,9 +70,9 @@ export function RecordsScreen() {
     <Screen wide scroll={false} {...(selection.active ? bulkBar : usualBar)}>
       <RecordFilters criteria={criteria} q={filter.q} onSearch={search} />
       {list.fromCache && !online && isFiltered && (
-        <Words muted variant="bodySmall" style={styles.note}>
+        <Muted variant="bodySmall" style={styles.note}>
           {t('cases.searchingOffline')}
-        </Words>
+        </Muted>
       )}
       <PagedList
         list={list}

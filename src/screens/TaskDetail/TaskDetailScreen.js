@@ -2,9 +2,8 @@
 import { mdiEyeOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isStuckAtCheckIn, mayDirect } from '../../../domain/tasks/task-steps.js';
-import { Box } from '../../components/text/bare';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, QueryState } from '../../components/layout/States';
@@ -69,12 +68,12 @@ export function TaskDetailScreen({ route }) {
       {gone || (
         <QueryState query={query}>
           {(shown) => (
-            <Box style={[styles.stack, isWide && styles.columns]}>
-              <Box style={[styles.stack, isWide && styles.column]}>
+            <View style={[styles.stack, isWide && styles.columns]}>
+              <View style={[styles.stack, isWide && styles.column]}>
                 <CheckInNotice task={shown} />
                 <TaskFacts task={shown} />
                 {others.length > 0 && (
-                  <Box style={styles.actions}>
+                  <View style={styles.actions}>
                     {others.map((action) => (
                       <ActionButton
                         key={action.label}
@@ -84,15 +83,15 @@ export function TaskDetailScreen({ route }) {
                         {...action}
                       />
                     ))}
-                  </Box>
+                  </View>
                 )}
                 {remediesFirst && remedyList}
-              </Box>
-              <Box style={isWide && styles.column}>
+              </View>
+              <View style={isWide && styles.column}>
                 <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
-              </Box>
+              </View>
               {!remediesFirst && remedyList}
-            </Box>
+            </View>
           )}
         </QueryState>
       )}

@@ -1,12 +1,10 @@
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
 import { mdiDirections } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import { positionOf } from '../../../domain/tasks/check-in.js';
 import { isFinished } from '../../../domain/tasks/task-filter.js';
-import { Box } from '../../components/text/bare';
 import { AddressChip } from '../../components/cases/AddressChip';
 import { Restricted } from '../../components/text/Restricted';
 import { DetailRow, Row } from '../../components/layout/Row';
@@ -14,13 +12,13 @@ import { Section } from '../../components/layout/Section';
 import { StatusChip, TaskStatusChip } from '../../components/text/StatusChip';
 import { TaskMarks } from '../../components/TaskSummary';
 import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme';
-import { Words } from '../../components/text/Words';
+import { Muted } from '../../components/text/Muted';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useOpenMap } from './useOpenMap';
 
 /** @param {{ address: TaskView['address'], needsCheckIn: boolean }} props */
-function PlainAddressRow({ address, needsCheckIn }) {
+function AddressRow({ address, needsCheckIn }) {
   const t = useT();
   const { colors } = useAppTheme();
   const openMap = useOpenMap();
@@ -34,19 +32,17 @@ function PlainAddressRow({ address, needsCheckIn }) {
       onPress={() => openMap(address.text, door)}
       trailing={<Icon source={mdiDirections} size={28} color={colors.primary} />}
     >
-      <Words variant="bodyLarge">{address.text}</Words>
-      <Box style={styles.chips}>
+      <Text variant="bodyLarge">{address.text}</Text>
+      <View style={styles.chips}>
         {needsCheckIn && <StatusChip tone="neutral" label={t('tasks.form.requiresLocation')} />}
         {(!address.verified || address.approximate) && <AddressChip address={address} />}
-      </Box>
+      </View>
     </DetailRow>
   );
 }
 
-const AddressRow = memo(PlainAddressRow);
-
 /** @param {{ task: TaskView }} props */
-function PlainTaskFacts({ task }) {
+export function TaskFacts({ task }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -54,51 +50,47 @@ function PlainTaskFacts({ task }) {
   return (
     <Section>
       <Row>
-        <Box style={[styles.chips, styles.status]} testID="task-status">
+        <View style={[styles.chips, styles.status]} testID="task-status">
           <TaskStatusChip status={task.status} />
           <TaskMarks task={task} />
-        </Box>
-        <Words muted variant="bodySmall">
-          {t('tasks.debtor')}
-        </Words>
+        </View>
+        <Muted variant="bodySmall">{t('tasks.debtor')}</Muted>
         {task.debtorName === null ? (
           <Restricted />
         ) : (
-          <Words variant="headlineSmall" selectable {...limitedGrowth}>
+          <Text variant="headlineSmall" selectable {...limitedGrowth}>
             {task.debtorName}
-          </Words>
+          </Text>
         )}
       </Row>
       <AddressRow
         address={task.address}
         needsCheckIn={task.requiresLocation && !isFinished(task.status)}
       />
-      <Box style={styles.pair}>
-        <Box style={half}>
+      <View style={styles.pair}>
+        <View style={half}>
           <DetailRow label={t('tasks.due')}>{format.due(task.dueAt)}</DetailRow>
-        </Box>
-        <Box style={half}>
+        </View>
+        <View style={half}>
           <DetailRow label={t('tasks.assignee')}>{format.person(task.assignee)}</DetailRow>
-        </Box>
-      </Box>
-      <Box style={styles.pair}>
-        <Box style={half}>
+        </View>
+      </View>
+      <View style={styles.pair}>
+        <View style={half}>
           <DetailRow label={t('tasks.creditor')}>{task.creditorName ?? <Restricted />}</DetailRow>
-        </Box>
-        <Box style={half}>
+        </View>
+        <View style={half}>
           <DetailRow
             label={t('tasks.case')}
             onPress={() => navigation.navigate('CaseDetail', { id: task.caseId }, { pop: true })}
           >
             {task.caseReference}
           </DetailRow>
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Section>
   );
 }
-
-export const TaskFacts = memo(PlainTaskFacts);
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },

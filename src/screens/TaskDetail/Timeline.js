@@ -1,12 +1,12 @@
 /** @import { Action } from '../../components/controls/ActionButton' */
 /** @import { PhotoEntry } from '../../data/outbox/outbox-entry.js' */
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
-import { Box } from '../../components/text/bare';
+import { View } from 'react-native';
 import { FileGrid } from '../../components/attachments/FileGrid';
 import { Section } from '../../components/layout/Section';
 import { LinkedCheck } from '../../components/timeline/LinkedCheck';
 import { TaskEventView } from '../../components/timeline/TaskEventView';
-import { Words } from '../../components/text/Words';
+import { Muted } from '../../components/text/Muted';
 import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
@@ -35,7 +35,7 @@ export function Timeline({ task, waitingPhotos, action }) {
   const events = [...task.events].reverse();
   return (
     <Section padded title={t('tasks.detail.timeline')} action={action}>
-      <Box>
+      <View>
         {events.map((event, index) => (
           <TaskEventView
             key={event.key ?? event.id}
@@ -54,8 +54,8 @@ export function Timeline({ task, waitingPhotos, action }) {
             )}
           </TaskEventView>
         ))}
-      </Box>
-      {task.shortened && <Words muted>{t('tasks.detail.shortened')}</Words>}
+      </View>
+      {task.shortened && <Muted>{t('tasks.detail.shortened')}</Muted>}
     </Section>
   );
 }
