@@ -17,8 +17,11 @@ export async function serveWebApp(app, root) {
     preCompressed: true,
     cacheControl: false,
     suppressWarning: true,
-    setHeaders: (reply, file) =>
-      reply.header('cache-control', HASHED.test(file) ? 'max-age=31536000, immutable' : 'no-cache'),
+    setHeaders: (response, file) =>
+      response.setHeader(
+        'cache-control',
+        HASHED.test(file) ? 'max-age=31536000, immutable' : 'no-cache',
+      ),
   });
   app.setNotFoundHandler((request, reply) => {
     const [pathname] = request.url.split('?');
