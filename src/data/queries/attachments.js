@@ -4,9 +4,12 @@ import { handOverDownload } from '../../device/downloads';
 import { api, authHeaders } from '../http/api';
 import { ApiFailure } from '../http/failure';
 import { serverUrl } from '../http/server-address';
+import { casesKey } from './cases';
 import { useWrite } from './write';
 
-export const ATTACHMENT_QUERIES = [['attachments'], ['cases']];
+export const attachmentsKey = ['attachments'];
+
+export const ATTACHMENT_QUERIES = [attachmentsKey, casesKey];
 
 /**
  * @param {'cases' | 'tasks'} resource
@@ -14,7 +17,7 @@ export const ATTACHMENT_QUERIES = [['attachments'], ['cases']];
  */
 export function useAttachments(resource, id) {
   return useQuery({
-    queryKey: ['attachments', resource, id],
+    queryKey: [...attachmentsKey, resource, id],
     /** @returns {Promise<AttachmentList>} */
     queryFn: ({ signal }) => api.get(`/${resource}/${id}/attachments`, { signal }),
   });

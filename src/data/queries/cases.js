@@ -7,6 +7,7 @@ import { caseMatcher, compareCases, keptSearchText } from '../../../domain/cases
 import { fold } from '../../../domain/text.js';
 import { useCouncil } from '../session/actor';
 import { api } from '../http/api';
+import { financeKey } from './finance';
 import { useStoredQuery } from './queries';
 import {
   rememberRecord,
@@ -14,7 +15,10 @@ import {
   useRecord,
   useRecordList,
 } from '../offline-copy/records';
+import { tasksKey } from './tasks';
 import { useWrite } from './write';
+
+export const casesKey = ['cases'];
 
 const AFTER_FIRST_PAINT_MS = 300;
 
@@ -50,7 +54,7 @@ export const useCase = (id) => useCaseRecord('cases', id);
 
 export function useCourts() {
   /** @type {ReturnType<typeof useStoredQuery<{ items: string[] }>>} */
-  const { data } = useStoredQuery({ queryKey: ['cases', 'courts'], path: '/cases/courts' });
+  const { data } = useStoredQuery({ queryKey: [...casesKey, 'courts'], path: '/cases/courts' });
   /** @type {ReturnType<typeof useCachedRecords<Case>>} */
   const { records } = useCachedRecords('cases');
   return useMemo(
@@ -60,7 +64,7 @@ export function useCourts() {
 }
 
 const afterSaving = {
-  invalidates: [['cases'], ['tasks'], ['finance']],
+  invalidates: [casesKey, tasksKey, financeKey],
   /** @param {CaseDetail} saved */
   onSuccess: (saved) => rememberRecord('cases', saved),
 };

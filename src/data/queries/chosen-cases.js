@@ -2,6 +2,7 @@
 import { useQuery } from '@tanstack/react-query';
 import chunk from 'lodash/chunk.js';
 import { api } from '../http/api';
+import { casesKey } from './cases';
 
 const IDS_PER_REQUEST = 100;
 
@@ -12,7 +13,7 @@ const IDS_PER_REQUEST = 100;
  */
 export function useChosenCases(ids) {
   return useQuery({
-    queryKey: ['cases', 'chosen', ids],
+    queryKey: [...casesKey, 'chosen', ids],
     async queryFn({ signal }) {
       /** @type {{ items: Case[] }[]} */
       const pages = await Promise.all(

@@ -5,18 +5,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
 import { refreshUser } from '../session/session';
+import { auditKey } from './audit';
+import { financeKey } from './finance';
+import { tasksKey } from './tasks';
 import { useWrite } from './write';
+
+const councilKey = ['council'];
 
 // The app reads the council's name, logo, clock and currency from the account.
 const afterChange = {
-  invalidates: [['council'], ['audit'], ['tasks'], ['finance']],
+  invalidates: [councilKey, auditKey, tasksKey, financeKey],
   onSuccess: () => refreshUser().catch(() => {}),
 };
 
 /** @param {Language} language Of the choices' names. */
 export function useCouncilSettings(language) {
   return useQuery({
-    queryKey: ['council', language],
+    queryKey: [...councilKey, language],
     /** @returns {Promise<{ council: Council, choices: RegionChoices }>} */
     async queryFn({ signal }) {
       const [council, choices] = await Promise.all([

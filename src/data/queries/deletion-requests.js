@@ -1,20 +1,28 @@
 /** @import { DeletionAnswer, DeletionRequest, DeletionStatus } from '../../../domain/accounts/privacy-schemas.js' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
+import { auditKey } from './audit';
+import { financeKey } from './finance';
+import { notificationsKey } from './notifications';
 import { usePagedQuery } from './queries';
 import { SHOWING_PEOPLE } from './users';
 import { useWrite } from './write';
 
-const KEY = 'deletion-requests';
+export const deletionRequestsKey = ['deletion-requests'];
 
 /** @type {(options: { status?: DeletionStatus, enabled?: boolean }) => ReturnType<typeof usePagedQuery<DeletionRequest>>} */
 export const useDeletionRequests = ({ status, enabled }) =>
-  usePagedQuery({ queryKey: [KEY], path: '/deletion-requests', params: { status }, enabled });
+  usePagedQuery({
+    queryKey: deletionRequestsKey,
+    path: '/deletion-requests',
+    params: { status },
+    enabled,
+  });
 
 /** @param {string} id */
 export function useDeletionRequest(id) {
   return useQuery({
-    queryKey: [KEY, 'one', id],
+    queryKey: [...deletionRequestsKey, 'one', id],
     /** @returns {Promise<DeletionRequest>} */
     queryFn: ({ signal }) => api.get(`/deletion-requests/${id}`, { signal }),
   });
@@ -23,7 +31,7 @@ export function useDeletionRequest(id) {
 /** The person's latest request, or null. */
 export function useOwnDeletionRequest() {
   return useQuery({
-    queryKey: [KEY, 'own'],
+    queryKey: [...deletionRequestsKey, 'own'],
     /** @returns {Promise<DeletionRequest | null>} */
     queryFn: async ({ signal }) =>
       (await api.get('/me/deletion-requests', { params: { limit: 1 }, signal })).items[0] ?? null,
@@ -37,7 +45,7 @@ export function useRequestDeletion(userId) {
   return useWrite(
     /** @type {(input: void, options: { key: string }) => Promise<DeletionRequest>} */
     (_, options) => api.post(path, {}, options),
-    { invalidates: [[KEY], ['audit']] },
+    { invalidates: [deletionRequestsKey, auditKey] },
   );
 }
 
@@ -46,6 +54,6 @@ export function useAnswerDeletion(id) {
   return useWrite(
     /** @type {(answer: DeletionAnswer, options: { key: string }) => Promise<DeletionRequest>} */
     (answer, options) => api.patch(`/deletion-requests/${id}`, answer, options),
-    { invalidates: [[KEY], ['finance'], ['notifications'], ...SHOWING_PEOPLE] },
+    { invalidates: [deletionRequestsKey, financeKey, notificationsKey, ...SHOWING_PEOPLE] },
   );
 }

@@ -1,11 +1,14 @@
 /** @import { Device } from '../../../domain/accounts/privacy-schemas.js' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
+import { auditKey } from './audit';
 import { useWrite } from './write';
+
+export const devicesKey = ['devices'];
 
 export function useDevices() {
   return useQuery({
-    queryKey: ['devices'],
+    queryKey: devicesKey,
     /** @returns {Promise<Device[]>} */
     queryFn: async ({ signal }) => (await api.get('/me/devices', { signal })).items,
     staleTime: 0,
@@ -15,6 +18,6 @@ export function useDevices() {
 /** @param {string} id */
 export function useSignOutDevice(id) {
   return useWrite((_, options) => api.delete(`/me/devices/${id}`, options), {
-    invalidates: [['devices'], ['audit']],
+    invalidates: [devicesKey, auditKey],
   });
 }

@@ -8,12 +8,14 @@ import { invalidate } from './queries';
 import { serverUrl } from '../http/server-address';
 import { useWrite } from './write';
 
+const exportsKey = ['exports'];
+
 const PROGRESS_POLL = 700;
 
 /** The person's exports of the past hour, followed closely while one is being built. */
 export function useExports() {
   return useQuery({
-    queryKey: ['exports'],
+    queryKey: exportsKey,
     /** @returns {Promise<ExportJob[]>} */
     queryFn: async ({ signal }) => (await api.get('/exports', { signal })).items,
     staleTime: 0,
@@ -26,7 +28,7 @@ export function useRequestExport() {
   return useWrite(
     /** @type {(input: ExportInput, options: { key: string }) => Promise<ExportJob>} */
     (input, options) => api.post('/exports', input, options),
-    { invalidates: [['exports']] },
+    { invalidates: [exportsKey] },
   );
 }
 
@@ -44,6 +46,6 @@ export function useDownloadExport() {
         throw new ApiFailure('server', { code: 'export_download_failed' });
       });
     },
-    onError: () => invalidate([['exports']]),
+    onError: () => invalidate([exportsKey]),
   });
 }

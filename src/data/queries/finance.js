@@ -7,7 +7,9 @@ import { usePagedQuery } from './queries';
 import { useOnline } from '../http/reachability';
 import { useWrite } from './write';
 
-const invalidates = [['finance']];
+export const financeKey = ['finance'];
+
+const invalidates = [financeKey];
 const offline = new ApiFailure('offline');
 
 /**
@@ -19,7 +21,7 @@ const offline = new ApiFailure('offline');
 function useFigures(path, params) {
   const online = useOnline();
   const { data, error, refetch } = useQuery({
-    queryKey: ['finance', path, params],
+    queryKey: [...financeKey, path, params],
     /** @returns {Promise<Data>} */
     queryFn: ({ signal }) => api.get(path, { params, signal }),
   });
@@ -38,7 +40,7 @@ export function useFinanceLines(filter) {
   const online = useOnline();
   /** @type {ReturnType<typeof usePagedQuery<FinanceLine>>} */
   const lines = usePagedQuery({
-    queryKey: ['finance', 'lines'],
+    queryKey: [...financeKey, 'lines'],
     path: '/finance/lines',
     params: filter,
   });

@@ -12,6 +12,8 @@ import {
 import { useCouncil } from '../session/actor';
 import { api } from '../http/api';
 
+const geocoderKey = ['geocoder'];
+
 const TIMEOUT_MS = 5000;
 
 /** @param {string} text */
@@ -33,7 +35,7 @@ function useTextAfterPause(text) {
 export function useAddressSuggestions(typed) {
   const { country, language } = useCouncil();
   const geocoder = useQuery({
-    queryKey: ['geocoder'],
+    queryKey: geocoderKey,
     /** @returns {Promise<Geocoder>} */
     queryFn: ({ signal }) => api.get('/geocoder', { signal }),
   });
@@ -43,7 +45,7 @@ export function useAddressSuggestions(typed) {
   const isWanted = latest.length >= MIN_ADDRESS_QUERY;
 
   const query = useQuery({
-    queryKey: ['geocoder', 'suggestions', text],
+    queryKey: [...geocoderKey, 'suggestions', text],
     async queryFn({ signal }) {
       const params = autocompleteParams({ text, apiKey: String(apiKey), country, language });
       const options = { params, signal, timeout: TIMEOUT_MS };

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { LIMITS } from '../../../domain/limits.js';
 import { api } from '../http/api';
 import { ApiFailure } from '../http/failure';
+import { casesKey } from './cases';
 import { useWrite } from './write';
 
 /** Of the good rows, and of the others. The counts cover the whole file. */
@@ -34,7 +35,7 @@ export function useImport() {
   const commit = useWrite(
     /** @type {(id: string, options: { key: string }) => Promise<ImportResult>} */
     (id, options) => api.post(`/imports/${id}/commit`, {}, { ...options, timeout }),
-    { invalidates: [['cases']] },
+    { invalidates: [casesKey] },
   );
 
   return {

@@ -9,9 +9,11 @@ import { usePagedQuery } from './queries';
 import { useWorkspace } from '../session/WorkspaceProvider';
 import { useWrite } from './write';
 
+export const notificationsKey = ['notifications'];
+
 /** @typedef {InfiniteData<NotificationPage> | undefined} Pages */
 
-const LIST = { queryKey: ['notifications'] };
+const LIST = { queryKey: notificationsKey };
 const RULES = ['notification-rules'];
 const PAGE_SIZE = 30;
 

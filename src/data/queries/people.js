@@ -1,6 +1,10 @@
 /** @import { Colleague } from '../../../domain/accounts/account-schemas.js' */
 import { useStoredQuery } from './queries';
 
+export const peopleKey = ['people'];
+// Here and not in users.js, since users and roles each outdate the other.
+export const usersKey = ['users'];
+
 /**
  * The council's active members with their open load. The server answers those who may assign
  * tasks, see the office's tasks, enter money or manage users, and signs anyone else out.
@@ -9,7 +13,7 @@ import { useStoredQuery } from './queries';
 export function usePeople({ enabled } = {}) {
   /** @type {ReturnType<typeof useStoredQuery<{ items: Colleague[] }>>} */
   const { data, error, refetch } = useStoredQuery({
-    queryKey: ['people'],
+    queryKey: peopleKey,
     path: '/people',
     enabled,
   });

@@ -2,14 +2,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
 import { refreshUser } from '../session/session';
+import { auditKey } from './audit';
+import { peopleKey, usersKey } from './people';
 import { useWrite } from './write';
 
-const invalidates = [['roles'], ['users'], ['people'], ['audit']];
+export const rolesKey = ['roles'];
+
+const invalidates = [rolesKey, usersKey, peopleKey, auditKey];
 
 /** @param {string} [councilId] Another council in which the person manages users. */
 export function useRoles(councilId) {
   return useQuery({
-    queryKey: ['roles', { councilId }],
+    queryKey: [...rolesKey, { councilId }],
     /** @returns {Promise<Role[]>} */
     queryFn: async ({ signal }) =>
       (await api.get('/roles', { params: { councilId }, signal })).items,
@@ -19,7 +23,7 @@ export function useRoles(councilId) {
 /** @param {string} id */
 export function useRole(id) {
   return useQuery({
-    queryKey: ['roles', 'one', id],
+    queryKey: [...rolesKey, 'one', id],
     /** @returns {Promise<Role>} */
     queryFn: ({ signal }) => api.get(`/roles/${id}`, { signal }),
   });

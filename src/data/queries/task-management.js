@@ -4,11 +4,14 @@
 /** @import { Options } from '../http/api' */
 import { api } from '../http/api';
 import { rememberRecord } from '../offline-copy/records';
+import { casesKey } from './cases';
+import { peopleKey } from './people';
+import { tasksKey } from './tasks';
 import { useWrite } from './write';
 
 // A manager's writes need a connection: they are decisions about the office as it stands now.
 
-const invalidates = [['tasks'], ['cases'], ['people']];
+const invalidates = [tasksKey, casesKey, peopleKey];
 
 /**
  * @template Body

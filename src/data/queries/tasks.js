@@ -13,6 +13,8 @@ import { useRecord, useRecordList } from '../offline-copy/records';
 import { useOutboxEntries } from '../outbox/sync-status';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
+export const tasksKey = ['tasks'];
+
 /** @typedef {Task & {unsent?: boolean}} ListedTask */
 
 function useViewpoint() {

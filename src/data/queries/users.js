@@ -5,19 +5,24 @@ import { useQuery } from '@tanstack/react-query';
 import { LIMITS } from '../../../domain/limits.js';
 import { fetchAllPages } from './all-pages';
 import { api } from '../http/api';
+import { auditKey } from './audit';
+import { casesKey } from './cases';
+import { peopleKey, usersKey } from './people';
 import { usePagedQuery } from './queries';
+import { rolesKey } from './roles';
+import { tasksKey } from './tasks';
 import { useWrite } from './write';
 
 /** What shows a person's name, role or tasks. */
-export const SHOWING_PEOPLE = [['users'], ['people'], ['roles'], ['tasks'], ['cases'], ['audit']];
+export const SHOWING_PEOPLE = [usersKey, peopleKey, rolesKey, tasksKey, casesKey, auditKey];
 
 /** @type {(filter: UserFilter) => ReturnType<typeof usePagedQuery<User>>} */
-export const useUsers = (params) => usePagedQuery({ queryKey: ['users'], path: '/users', params });
+export const useUsers = (params) => usePagedQuery({ queryKey: usersKey, path: '/users', params });
 
 /** Everyone, deactivated people included, for a picker. */
 export function useAllUsers() {
   return useQuery({
-    queryKey: ['users', 'all'],
+    queryKey: [...usersKey, 'all'],
     async queryFn({ signal }) {
       /** @type {{ items: User[] }} */
       const { items } = await fetchAllPages('/users', { signal });
@@ -29,7 +34,7 @@ export function useAllUsers() {
 /** @param {string} id */
 export function useUser(id) {
   return useQuery({
-    queryKey: ['users', 'one', id],
+    queryKey: [...usersKey, 'one', id],
     /** @returns {Promise<User>} */
     queryFn: ({ signal }) => api.get(`/users/${id}`, { signal }),
   });
@@ -55,7 +60,7 @@ export function useChangeUser(id) {
 /** @param {string} id */
 export function useInviteAgain(id) {
   return useWrite((_, options) => api.post(`/users/${id}/invitation`, {}, options), {
-    invalidates: [['audit']],
+    invalidates: [auditKey],
   });
 }
 
@@ -63,7 +68,7 @@ export function useInviteAgain(id) {
 export function useOpenTasksOf(assigneeId, enabled) {
   const params = { scope: 'office', due: 'open', assigneeId, limit: LIMITS.pageSize };
   return useQuery({
-    queryKey: ['tasks', 'to-hand-over', assigneeId],
+    queryKey: [...tasksKey, 'to-hand-over', assigneeId],
     /** @returns {Promise<Page<Task>>} */
     queryFn: ({ signal }) => api.get('/tasks', { params, signal }),
     enabled,

@@ -12,7 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { StatusChip } from '../../components/text/StatusChip';
 import { useCan, useCouncil } from '../../data/session/actor';
-import { useDeletionRequests } from '../../data/queries/deletion-requests';
+import { deletionRequestsKey, useDeletionRequests } from '../../data/queries/deletion-requests';
 import { invalidate } from '../../data/queries/queries';
 import { useT } from '../../i18n/translate';
 
@@ -41,7 +41,7 @@ export function AdminScreen() {
     <Screen
       title={t('admin.tab')}
       subtitle={council.name}
-      onRefresh={() => invalidate([['deletion-requests']])}
+      onRefresh={() => invalidate([deletionRequestsKey])}
     >
       <Section title={t('admin.people')}>
         {managesUsers && <Row icon={mdiAccountGroupOutline} {...link('Users', 'users')} />}

@@ -13,7 +13,9 @@ import { QueryState } from '../../components/layout/States';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useCan } from '../../data/session/actor';
-import { useCase } from '../../data/queries/cases';
+import { attachmentsKey } from '../../data/queries/attachments';
+import { casesKey, useCase } from '../../data/queries/cases';
+import { financeKey } from '../../data/queries/finance';
 import { invalidate } from '../../data/queries/queries';
 import { useT } from '../../i18n/translate';
 import { CaseAttachments } from '../attachments/CaseAttachments';
@@ -24,7 +26,7 @@ import { CaseHistory } from './CaseHistory';
 import { CaseTasks } from './CaseTasks';
 import { StatusDialog } from './StatusDialog';
 
-const refresh = () => invalidate([['cases'], ['attachments'], ['finance']]);
+const refresh = () => invalidate([casesKey, attachmentsKey, financeKey]);
 
 /** @param {StaticScreenProps<{ id: string }>} props */
 export function CaseDetailScreen({ route: { params } }) {

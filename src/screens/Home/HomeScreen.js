@@ -7,6 +7,7 @@ import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useNow } from '../../components/useNow';
 import { useCan } from '../../data/session/actor';
+import { notificationsKey } from '../../data/queries/notifications';
 import { invalidate } from '../../data/queries/queries';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
@@ -14,6 +15,7 @@ import { Letterhead } from './Letterhead';
 import { NextTasks } from './NextTasks';
 import { RecentNotifications } from './RecentNotifications';
 import { TaskCounts } from './TaskCounts';
+import { tasksKey } from '../../data/queries/tasks';
 
 export function HomeScreen() {
   const t = useT();
@@ -28,7 +30,7 @@ export function HomeScreen() {
     <Screen
       title={t('home.title')}
       subtitle={format.longDate(now)}
-      onRefresh={() => invalidate([['tasks'], ['notifications']])}
+      onRefresh={() => invalidate([tasksKey, notificationsKey])}
       wide
     >
       <View style={[styles.stack, isWide && styles.head]}>

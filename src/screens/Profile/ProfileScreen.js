@@ -10,6 +10,8 @@ import { DetailRow, Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useMembership } from '../../data/session/actor';
+import { deletionRequestsKey } from '../../data/queries/deletion-requests';
+import { devicesKey } from '../../data/queries/devices';
 import { invalidate } from '../../data/queries/queries';
 import { countUnsentWork, saveLanguage, signOut, useSession } from '../../data/session/session';
 import { useT } from '../../i18n/translate';
@@ -63,7 +65,7 @@ export function ProfileScreen() {
   return (
     <Screen
       title={t('common.profile')}
-      onRefresh={() => invalidate([['devices'], ['deletion-requests']])}
+      onRefresh={() => invalidate([devicesKey, deletionRequestsKey])}
       mainAction={{ label: t('profile.signOut'), icon: mdiLogout, onPress: leave }}
     >
       <PersonHeading {...membership} active />
