@@ -21,6 +21,7 @@ import { endConnections } from './http/end-connections.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
 import { metaRoutes } from './http/meta-routes.js';
+import { receiptRoutes } from './http/receipt-routes.js';
 import { protect } from './http/protection.js';
 import { enforceSchemas } from './http/schemas.js';
 import { refuseUnreadable } from './http/unreadable-request.js';
@@ -38,6 +39,7 @@ import { taskRoutes } from './tasks/routes.js';
 /** @type {Routes[]} */
 const FEATURES = [
   metaRoutes,
+  receiptRoutes,
   authRoutes,
   councilRoutes,
   taskRoutes,

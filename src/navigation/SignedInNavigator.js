@@ -12,6 +12,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { linkingFor, openingState, releaseHeldLinks } from './links';
 import { navigationRef } from './navigationRef';
 import { routesFor } from './routeTable';
+import { SaveStateProvider } from './SaveStateProvider';
 import { SyncBanner } from './SyncBanner';
 import { Tabs } from './Tabs';
 import { stackOptions, useContainerProps } from './useContainerProps';
@@ -53,22 +54,24 @@ export function SignedInNavigator() {
         }}
         {...useContainerProps()}
       >
-        <Portal.Host>
-          <Stack.Navigator screenOptions={stackOptions}>
-            <Stack.Screen name="Tabs">{() => <Tabs routes={routes.tabs} />}</Stack.Screen>
-            {routes.stack.map(({ name, screen }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                getComponent={screen}
-                // Another record gets its own screen, and never inherits this one's typed text.
-                getId={({ params }) => Object(params).id}
-                layout={({ children }) => <StackChrome>{children}</StackChrome>}
-              />
-            ))}
-          </Stack.Navigator>
-          {ready && <BackgroundWork />}
-        </Portal.Host>
+        <SaveStateProvider>
+          <Portal.Host>
+            <Stack.Navigator screenOptions={stackOptions}>
+              <Stack.Screen name="Tabs">{() => <Tabs routes={routes.tabs} />}</Stack.Screen>
+              {routes.stack.map(({ name, screen }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  getComponent={screen}
+                  // Another record gets its own screen, and never inherits this one's typed text.
+                  getId={({ params }) => Object(params).id}
+                  layout={({ children }) => <StackChrome>{children}</StackChrome>}
+                />
+              ))}
+            </Stack.Navigator>
+            {ready && <BackgroundWork />}
+          </Portal.Host>
+        </SaveStateProvider>
       </NavigationContainer>
     </RegionContext>
   );

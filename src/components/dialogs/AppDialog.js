@@ -45,6 +45,9 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
   const isOpen = visible && (isOnTop || content.overAnyScreen);
   useEffect(() => (isOpen ? keepFocus : undefined), [isOpen]);
   if (!isOpen) return null;
+  // Closing now would hide whether the save went through.
+  const isBusy = Boolean(action && action.loading);
+  const dismiss = () => isBusy || onDismiss();
   const margin = isZoomed ? space.xs : space.lg;
   const sides = { paddingHorizontal: isZoomed ? space.md : space.xl };
   const padding = content.rows ? !isZoomed && styles.rows : [styles.content, sides];
@@ -56,12 +59,12 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       {...staysDialog}
-      onRequestClose={onDismiss}
+      onRequestClose={dismiss}
     >
       <View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onDismiss}
+        onResponderRelease={dismiss}
       />
       <KeyboardAvoidingView
         behavior="padding"
@@ -90,7 +93,11 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
             {content.children}
           </ScrollView>
           <View style={[styles.actions, sides]}>
-            <ActionButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
+            <ActionButton
+              label={dismissLabel ?? t('common.cancel')}
+              disabled={isBusy}
+              onPress={onDismiss}
+            />
             {action && <ActionButton mode="contained" {...action} />}
           </View>
         </Surface>

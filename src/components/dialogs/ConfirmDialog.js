@@ -1,5 +1,7 @@
+import { useContext, useState } from 'react';
 import { useT } from '../../i18n/translate';
 import { AppDialog } from './AppDialog';
+import { SaveState } from '../form/SaveState';
 import { ErrorCallout } from '../layout/Callout';
 import { Muted } from '../text/Muted';
 
@@ -36,12 +38,15 @@ export function ConfirmDialog({ message, confirmLabel, onConfirm, error, ...prop
  */
 export function DiscardDialog({ visible, onDiscard, onKeep }) {
   const t = useT();
+  const { latestKey } = useContext(SaveState);
+  const [keyAtOpening] = useState(latestKey);
+  const mayBeSaved = latestKey !== keyAtOpening;
   return (
     <ConfirmDialog
       visible={visible}
       overAnyScreen
       title={t('common.discard.title')}
-      message={t('common.discard.message')}
+      message={t(mayBeSaved ? 'common.discard.mayBeSaved' : 'common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       dismissLabel={t('common.discard.keep')}
       destructive

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
 import { HardwareBack } from './HardwareBack';
+import { LostSaveBanner } from './Callout';
 import { Masthead } from './Masthead';
 import { ScreenChrome } from './ScreenChrome';
 import { useIsZoomed } from '../theme/useIsZoomed';
@@ -38,6 +39,7 @@ export function ScreenTop({ actions, onBack, onRefresh, refreshing, ...masthead 
       </Masthead>
       {onBack && <HardwareBack onPress={onBack} />}
       {chrome.banner}
+      <LostSaveBanner />
     </>
   );
 }

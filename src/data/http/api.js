@@ -1,13 +1,17 @@
 /** @import { LocalFile } from '../../device/file-form' */
 /** @import { Request } from './http.js' */
 import { credentialHeaders } from './http.js';
+import { lostAnswersOf } from './lost-answers';
 import { currentWorkspace } from '../session/session-store';
 import { uploadFile } from './upload';
 
 /** @typedef {Pick<Request, 'params' | 'signal' | 'timeout' | 'key'>} Options */
 
-/** @param {Request} request */
-const send = async (request) => currentWorkspace().http(request);
+/** @param {Request} request A form's save comes with its `key`. */
+async function send({ key, ...request }) {
+  const workspace = currentWorkspace();
+  return key ? lostAnswersOf(workspace).send({ ...request, key }) : workspace.http(request);
+}
 
 /** @param {string} method */
 function withBody(method) {

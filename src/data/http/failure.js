@@ -8,7 +8,8 @@
 export class ApiFailure extends Error {
   /**
    * @param {FailureKind} kind
-   * @param {Partial<Refusal> & {field?: string}} [details] the server's error body
+   * @param {Partial<Refusal> & {field?: string, lostKey?: string}} [details] the server's error
+   *   body, and the key of a save whose answer was lost
    */
   constructor(kind, details = {}) {
     super(details.message ?? details.code ?? kind);

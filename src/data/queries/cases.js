@@ -63,6 +63,9 @@ export function useCourts() {
   );
 }
 
+/** The call that saves a new case, as a lost answer names it. */
+export const OPENING_A_CASE = 'post /cases';
+
 const afterSaving = {
   invalidates: [casesKey, tasksKey, financeKey],
   /** @param {CaseDetail} saved */

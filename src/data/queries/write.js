@@ -1,17 +1,20 @@
 /** @import { QueryKey } from '@tanstack/react-query' */
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'lodash/isEqual.js';
 import { useRef } from 'react';
-import { isFailure, isRefusal } from '../http/failure';
+import { isRefusal } from '../http/failure';
 import { invalidate } from './queries';
 
 /** On a fast network the second tap of a double tap comes after the first one's answer. */
 const DOUBLE_TAP_MS = 700;
+const mutationKey = ['write'];
+
+export const useIsSaving = () => useIsMutating({ mutationKey }) > 0;
 
 /**
- * A write that needs a connection. Submitting the same input again, by a double tap or after a
- * lost answer, reuses the Idempotency-Key, so the server does the work once.
+ * A write that is done once, however often it is submitted. `send` must hand its options to `api`,
+ * which sees to a lost answer.
  * @template Output
  * @template [Input=void]
  * @param {(input: Input, options: {key: string}) => Promise<Output>} send
@@ -36,12 +39,14 @@ export function useWrite(send, { invalidates = [], awaitsRefetch, onSuccess } = 
     } catch (error) {
       submission.answer = undefined;
       if (isRefusal(error)) submission.until = 0;
-      if (isFailure(error, 'conflict')) invalidate(invalidates);
+      const isOutOfDate = isRefusal(error) && (error.kind === 'conflict' || error.details.lostKey);
+      if (isOutOfDate) invalidate(invalidates);
       throw error;
     }
   }
 
   return useMutation({
+    mutationKey,
     /** @param {Input} input */
     mutationFn(input) {
       const previous = latest.current;

@@ -58,8 +58,17 @@ export const en = {
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',
+    mayBeSaved:
+      'A save got no answer, so what you entered may have been saved. Leaving does not undo it.',
     confirm: 'Discard',
     keep: 'Keep editing',
+  },
+  lostAnswer: {
+    unknown:
+      'Your save ({{time}}) got no answer, so it may have been saved. Trying again will not save it twice.',
+    saved: 'Your save ({{time}}) did go through. What you entered after it has not been saved.',
+    notSaved: 'Your save ({{time}}) has not gone through. You can try again.',
+    acknowledge: 'Understood',
   },
   taskStatus: {
     assigned: 'Assigned',
@@ -93,6 +102,8 @@ export const en = {
     not_found: 'This no longer exists, or your role does not give access to it.',
     forbidden: 'Your role does not allow this.',
     signed_out: 'Your sign-in has ended. Sign in again.',
+    already_saved:
+      'Your earlier save did go through, so this one was not sent. Check it before you save again.',
     key_reused: 'This was already sent with other details. Refresh and check it.',
   },
 };
@@ -156,7 +167,17 @@ export const fr = {
   crashed: 'Cet écran n’a pas pu s’afficher',
   crashedHint:
     'Votre travail enregistré est conservé. Réessayez, et prévenez votre administrateur si cela persiste.',
+  lostAnswer: {
+    unknown:
+      'Votre enregistrement ({{time}}) est resté sans réponse : il a peut-être abouti. Réessayer ne créera pas de doublon.',
+    saved:
+      'Votre enregistrement ({{time}}) a bien abouti. Ce que vous avez saisi ensuite n’est pas enregistré.',
+    notSaved: 'Votre enregistrement ({{time}}) n’a pas abouti. Vous pouvez réessayer.',
+    acknowledge: 'Compris',
+  },
   discard: {
+    mayBeSaved:
+      'Un enregistrement est resté sans réponse : votre saisie a peut-être été enregistrée. Quitter ne l’annule pas.',
     title: 'Abandonner la saisie ?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
@@ -190,6 +211,8 @@ export const fr = {
     not_found: 'Cet élément n’existe plus, ou votre rôle n’y donne pas accès.',
     forbidden: 'Votre rôle ne le permet pas.',
     signed_out: 'Votre session a pris fin. Reconnectez-vous.',
+    already_saved:
+      'Votre enregistrement précédent a bien abouti : celui-ci n’a donc pas été envoyé. Vérifiez avant d’enregistrer à nouveau.',
     key_reused: 'Cet envoi a déjà été fait avec d’autres valeurs. Actualisez et vérifiez.',
     required: 'Ce champ est obligatoire.',
     too_short: 'Saisissez au moins {{limit}} caractères.',

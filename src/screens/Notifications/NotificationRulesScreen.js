@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { QueryState } from '../../components/layout/States';
 import { SwitchRow } from '../../components/controls/SwitchRow';
+import { isFailure } from '../../data/http/failure';
 import { useNotificationRules, useSetNotificationRule } from '../../data/queries/notifications';
 import { useErrorText, useT } from '../../i18n/translate';
 
@@ -18,10 +19,11 @@ const groups = [
 /** @param {{ rule: NotificationRule }} props */
 function RuleSwitch({ rule: { eventType, enabled } }) {
   const t = useT();
-  const errorText = useErrorText();
   const save = useSetNotificationRule();
-  /** @param {Error} error */
+  const errorText = useErrorText();
+  /** @param {Error} error After a lost answer, the banner says what became of the save. */
   const onError = (error) =>
+    isFailure(error, 'offline', 'server') ||
     showMessage(t('notifications.rules.notSaved', { reason: errorText(error) }));
   return (
     <SwitchRow

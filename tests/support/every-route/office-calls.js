@@ -57,6 +57,7 @@ const userChange = (body, allows) => ({
 export const OFFICE_CALLS = {
   'GET /health': { access: 'public' },
   'GET /openapi.json': { access: 'public' },
+  'GET /receipts': { build: () => ({ query: { key: crypto.randomUUID() } }) },
   'GET /logos/:name': {
     access: 'public',
     async build({ office }) {

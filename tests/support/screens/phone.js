@@ -3,6 +3,7 @@ import { connect, createServer } from 'node:net';
 import { office } from './remote-office';
 
 const sockets = new Set();
+const WRITE = /^(?:POST|PUT|PATCH|DELETE) \/api\/(?!me\b)/;
 
 // The app reaches the server through this relay, so that losing signal really breaks its calls.
 const relay = createServer((socket) => {
@@ -13,10 +14,15 @@ const relay = createServer((socket) => {
     [upstream, socket],
   ]) {
     sockets.add(from);
-    from.pipe(to);
     from.on('error', () => to.destroy());
     from.on('close', () => sockets.delete(from) && to.end());
   }
+  let withholds = false;
+  socket.on('data', (chunk) => {
+    withholds ||= !phone.answersWrites && WRITE.test(chunk.toString('latin1', 0, 30));
+  });
+  socket.pipe(upstream);
+  upstream.on('data', (chunk) => (withholds ? phone.withheldAnswers++ : socket.write(chunk)));
 });
 
 function setOnline(online) {
@@ -39,6 +45,9 @@ export const phone = {
     sockets.forEach((socket) => socket.destroy());
     Object.assign(phone, {
       online: true,
+      /** While false, the server does each write but its answer never comes. */
+      answersWrites: true,
+      withheldAnswers: 0,
       language: 'en',
       keychain: new Map(),
       networkListeners: new Set(),

@@ -1,0 +1,95 @@
+import { act } from '@testing-library/react-native';
+import {
+  office,
+  openLink,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  screen,
+  type,
+  waitFor,
+} from '../support/screens/app';
+import { pressAndLoseAnswer } from '../support/screens/lost-answer';
+
+const MAY_BE_SAVED = /so it may have been saved/;
+const WENT_THROUGH = /^Your save .* did go through/;
+const reconnect = () => act(async () => phone.goOnline());
+
+async function typeLine() {
+  const { id } = await office.newCase();
+  await renderApp('accountant', { path: `/cases/${id}` });
+  await press('Add a line');
+  await type('Amount', '80');
+  return async () => {
+    const { items } = await office.as('accountant').ok.get(`/finance/lines?caseId=${id}`);
+    return items.map(({ amount }) => amount);
+  };
+}
+
+test('a line whose answer was lost is not booked again with other details', async () => {
+  const booked = await typeLine();
+  await pressAndLoseAnswer('Save');
+  await screen.findByText(MAY_BE_SAVED);
+  await type('Amount', '90');
+  await reconnect();
+  await screen.findByText(WENT_THROUGH);
+  await press('Save');
+  await screen.findByText(/Your earlier save did go through, so this one was not sent/);
+  expect(await booked()).toEqual(['80.00']);
+
+  await press('Understood');
+  await press('Save');
+  await waitFor(async () => expect((await booked()).sort()).toEqual(['80.00', '90.00']));
+});
+
+test('a line that never reached the server is booked as it was corrected', async () => {
+  const booked = await typeLine();
+  phone.goOffline();
+  await press('Save');
+  await screen.findByText(MAY_BE_SAVED);
+  await type('Amount', '90');
+  await reconnect();
+  await screen.findByText(/has not gone through/);
+  await press('Save');
+  await waitFor(async () => expect(await booked()).toEqual(['90.00']));
+  await waitFor(() => expect(screen.queryByText(/^Your save/)).toBeNull());
+});
+
+test('Cancel waits for a save, does not call a lost one unsaved, and the screen then tells', async () => {
+  await typeLine();
+  phone.answersWrites = false;
+  await press('Save');
+  await waitFor(() => expect(phone.withheldAnswers).toBeGreaterThan(0));
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  await act(async () => phone.goOffline());
+
+  await press('Cancel');
+  await screen.findByText(/what you entered may have been saved/);
+  await press('Discard');
+  await reconnect();
+  await screen.findByText(WENT_THROUGH);
+  await press('Understood');
+  await waitFor(() => expect(screen.queryByText(WENT_THROUGH)).toBeNull());
+});
+
+test('tasks created just before the app closed are not created again', async () => {
+  const ids = [(await office.newCase()).id, (await office.newCase()).id];
+  async function fillForm() {
+    await openLink(`/tasks/new?caseIds=${ids}`);
+    await press(new RegExp(office.people.agent.fullName), 'checkbox');
+  }
+  await renderApp('manager');
+  await fillForm();
+  phone.answersWrites = false;
+  await press('Create 2 tasks');
+  await waitFor(() => expect(phone.withheldAnswers).toBeGreaterThan(0));
+  phone.answersWrites = true;
+
+  await restartApp();
+  await screen.findByText(WENT_THROUGH);
+  await fillForm();
+  await press('Create 2 tasks');
+  await screen.findByText('2 tasks created.');
+  expect((await office.as('manager').ok.get('/tasks?scope=office')).items).toHaveLength(2);
+});
