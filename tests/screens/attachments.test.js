@@ -1,5 +1,9 @@
 import { fileOnPhone, files, photoOnPhone } from '../support/screens/files';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { shareAsync } from 'expo-sharing';
+import { keepPhoto } from '../../src/data/outbox/photos';
+import { currentWorkspace } from '../../src/data/session/session-store';
+import { prefixOf } from '../../src/data/storage';
 import { signOut } from '../../src/data/session/session';
 import {
   office,
@@ -50,16 +54,25 @@ test('a secretary attaches photos, pages through them, and deletes the wrong one
   expect(await attached(record)).toEqual(['letterbox.jpg']);
 });
 
-test('a file that could not be sent outlasts a restart, and goes when tried again', async () => {
+test('a file added offline outlasts a restart, and goes by itself', async () => {
   const record = await openCase();
   phone.goOffline();
   await add('PDF', pdfOnPhone('judgment.pdf'));
-  await screen.findByText('judgment.pdf was not attached');
+  await screen.findByText('Not sent yet');
+  await restartApp({ path: '/unsent' });
+  await screen.findByText('File: judgment.pdf');
   phone.goOnline();
-  await restartApp({ path: `/cases/${record.id}` });
-  await screen.findByText('It is still on this device.');
-  await press('Try again');
   await untilAttached(record, ['judgment.pdf']);
+});
+
+test('a file that release 1.1.0 could not send arrives after the upgrade', async () => {
+  const record = await openCase();
+  const upload = { ...(await keepPhoto(pdfOnPhone('judgment.pdf'))), caseId: record.id };
+  const row = `${prefixOf('draft', currentWorkspace().owner)}case-uploads/${upload.id}`;
+  await AsyncStorage.setItem(row, JSON.stringify(upload));
+  await restartApp();
+  await untilAttached(record, ['judgment.pdf']);
+  expect(await AsyncStorage.getItem(row)).toBeNull();
 });
 
 test('a refused file says why and holds up no other', async () => {

@@ -8,7 +8,7 @@ import { parseRow } from '../storage.js';
  * Phones hold entries across upgrades. A release that changes their shape raises this number and
  * converts the older shapes in `readEntry`; tests/faults/samples has one file per format.
  */
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 /**
  * @typedef {{capturedAt: string, clockOffsetMs: number}} Captured
@@ -25,20 +25,26 @@ export const FORMAT = 1;
  * @property {string} key the Idempotency-Key
  * @property {{id: string, caseReference: string, type: TaskType}} task enough to name it without the cache
  *
- * @typedef {Envelope & Content} NewEntry
+ * @typedef {{kind: 'case_file', key: string, task?: undefined, photo: KeptPhoto,
+ *   body: Captured & {caseId: string, reference?: string}}} CaseFile
+ *
+ * @typedef {(Envelope & Content) | CaseFile} NewEntry
  * @typedef {NewEntry & {format: number, position: number, refusal?: Refusal}} Entry
  * @typedef {Extract<Entry, {kind: 'photo'}>} PhotoEntry
- * @typedef {Exclude<Entry, PhotoEntry>} RecordEntry
+ * @typedef {Extract<Entry, {kind: 'case_file'}>} CaseFileEntry
+ * @typedef {PhotoEntry | CaseFileEntry} FileEntry
+ * @typedef {Exclude<Entry, FileEntry>} RecordEntry
  */
 
 /**
- * A row of another format is left on disk, untouched, for the release that can read it.
+ * A row of a later format is left on disk, untouched, for the release that can read it.
  * @param {string | null} text
  * @returns {Entry | null}
  */
 export function readEntry(text) {
   const entry = parseRow(text);
-  return entry?.format === FORMAT ? entry : null;
+  // Format 2 only added kinds and fields.
+  return entry?.format <= FORMAT ? entry : null;
 }
 
 /** @param {Entry} entry */
@@ -48,13 +54,13 @@ export const isWaiting = (entry) => !entry.refusal;
  * @param {Entry} entry
  * @returns {entry is RecordEntry}
  */
-export const isWaitingRecord = (entry) => isWaiting(entry) && entry.kind !== 'photo';
+export const isWaitingRecord = (entry) => isWaiting(entry) && !('photo' in entry);
 
 /**
  * @param {Entry} entry
- * @returns {entry is PhotoEntry}
+ * @returns {entry is FileEntry}
  */
-export const isWaitingPhoto = (entry) => isWaiting(entry) && entry.kind === 'photo';
+export const isWaitingFile = (entry) => isWaiting(entry) && 'photo' in entry;
 
 /**
  * The server keeps a refused status change as "not applied". Everything else in the outbox exists

@@ -3,6 +3,7 @@
 /** @import { Owner, Storage } from '../storage.js' */
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { moveOlderUploads } from './older-uploads.js';
 import { FORMAT, readEntry } from './outbox-entry.js';
 import { prefixOf, readRow, removeRows, rowsUnder, saveWork } from '../storage.js';
 
@@ -39,9 +40,13 @@ export function createOutbox({ storage, owner }) {
     prefix,
     store,
     entries,
+    /** The file that is being sent, and how much of it has gone. */
+    upload: createStore(() => ({ key: '', progress: 0 })),
 
     load: () =>
       mutex.runExclusive(async () => {
+        // On a full device they stay where they are until the next start.
+        await moveOlderUploads(storage, owner).catch(() => {});
         const rows = await rowsUnder(storage, prefix);
         store.setState({
           entries: rows.flatMap(([, text]) => readEntry(text) ?? []).sort(inOrder),

@@ -1,7 +1,7 @@
 /** @import { PickedFile } from '../../device/pick-documents' */
 /** @import { KeptPhoto } from './outbox-entry.js' */
 import { useState } from 'react';
-import { useUploader } from './case-uploads';
+import { useAttachFiles } from './case-files';
 import { useDraft } from '../drafts';
 import { discardPhoto, keepPhoto, usePhotoUris } from './photos';
 
@@ -14,7 +14,7 @@ export function usePendingFiles() {
   const [changed, setChanged] = useState(/** @type {KeptPhoto[] | null} */ (null));
   const kept = changed ?? stored.draft ?? [];
   const uris = usePhotoUris(kept);
-  const uploader = useUploader();
+  const attach = useAttachFiles();
 
   /** @param {KeptPhoto[]} files */
   function replace(files) {
@@ -40,9 +40,9 @@ export function usePendingFiles() {
       await Promise.all(kept.map(discardPhoto));
     },
 
-    /** @param {string} caseId The uploads go on in the background and show on that case. */
-    async uploadTo(caseId) {
-      await uploader.start(caseId, kept);
+    /** @param {{id: string, reference: string}} saved The uploads go on in the background and show on that case. */
+    async uploadTo(saved) {
+      await attach(saved, kept);
       await replace([]);
     },
   };

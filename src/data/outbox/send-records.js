@@ -1,27 +1,14 @@
 /** @import { TaskDetail } from '../../../domain/tasks/task-schemas.js' */
-/** @import { Http, Request } from '../http/http.js' */
+/** @import { Http } from '../http/http.js' */
 /** @import { Outbox } from './outbox.js' */
 /** @import { RecordEntry } from './outbox-entry.js' */
 /** @import { RecordCache } from '../offline-copy/record-cache.js' */
 import { isRefusal } from '../http/failure.js';
 import { fetchRecord } from '../offline-copy/fetch-records.js';
+import { requestOf } from './kinds.js';
 import { isWaitingRecord } from './outbox-entry.js';
 
 /** @typedef {{outbox: Outbox, http: Http, tasks: RecordCache<TaskDetail>, isOpen: () => boolean}} Parts */
-
-/**
- * @param {RecordEntry} entry
- * @returns {Request}
- */
-function requestOf({ kind, task, body, key }) {
-  const url = {
-    status: `/tasks/${task.id}`,
-    note: `/tasks/${task.id}/notes`,
-    visit: `/tasks/${task.id}/visits`,
-    check_in: '/location-checks',
-  }[kind];
-  return { method: kind === 'status' ? 'patch' : 'post', url, data: body, key };
-}
 
 /**
  * @param {Parts} parts

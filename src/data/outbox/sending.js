@@ -1,24 +1,47 @@
-/** @import { PhotoEntry } from './outbox-entry.js' */
+/** @import { Actor } from '../../../domain/permissions.js' */
+/** @import { FileEntry } from './outbox-entry.js' */
 /** @import { Workspace } from '../session/workspace' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { photoFileUri, removePhotoFile } from '../../device/photo-files';
 import { connect } from '../http/connection';
 import { createOfflineWork } from '../offline-work.js';
+import { attachmentsKey } from '../queries/attachments';
+import { casesKey } from '../queries/cases';
+import { tasksKey } from '../queries/tasks';
+import { kindOf, requestOf } from './kinds.js';
 import { isWaiting } from './outbox-entry.js';
 import { retrying } from '../http/retrying.js';
 import { sendPhotos } from './send-photos.js';
 import { ApiFailure } from '../http/failure';
 import { uploadFile } from '../http/upload';
 
-/** @param {Pick<Workspace, 'outbox' | 'http' | 'isOpen'>} work */
-function sendPhotosOf({ outbox, http, isOpen }) {
-  /** @param {PhotoEntry} entry */
-  async function upload({ task, photo, body, key }) {
-    const uri = await photoFileUri(photo.id);
+const QUERY_KEYS = { tasks: tasksKey, cases: casesKey, attachments: attachmentsKey };
+
+/**
+ * @param {Pick<Workspace, 'outbox' | 'http' | 'isOpen'>} work
+ * @param {Pick<Actor, 'permissions'>} rights
+ * @param {() => Promise<unknown>} [onArrival] awaited before the file leaves the outbox
+ */
+function sendPhotosOf({ outbox, http, isOpen }, { permissions }, onArrival) {
+  /** @param {FileEntry} entry */
+  async function upload(entry) {
+    const { needs } = kindOf(entry);
+    if (needs && !permissions.includes(needs)) {
+      throw new ApiFailure('refused', { code: 'not_allowed' });
+    }
+    const uri = await photoFileUri(entry.photo.id);
     if (!uri) throw new ApiFailure('refused', { code: 'photo_missing' });
-    const params = { visitKey: body.visitKey };
-    await uploadFile(http, `/tasks/${task.id}/photos`, { ...photo, uri }, { key, params });
+    const { url = '', ...options } = requestOf(entry);
+    /** @param {number} progress */
+    const onProgress = (progress) => outbox.upload.setState({ progress });
+    outbox.upload.setState({ key: entry.key, progress: 0 });
+    try {
+      await uploadFile(http, url, { ...entry.photo, uri }, { ...options, onProgress });
+      await onArrival?.();
+    } finally {
+      outbox.upload.setState({ key: '' });
+    }
   }
   return sendPhotos({ outbox, isOpen, upload, removeFile: removePhotoFile });
 }
@@ -29,7 +52,7 @@ function sendPhotosOf({ outbox, http, isOpen }) {
  */
 async function sendForOtherCouncils({ store, owner, credentials, clock }) {
   const { user, author } = store.getState();
-  for (const { council } of user.memberships) {
+  for (const { council, permissions } of user.memberships) {
     if (council.id === owner.councilId) continue;
     const work = createOfflineWork({
       storage: AsyncStorage,
@@ -42,7 +65,7 @@ async function sendForOtherCouncils({ store, owner, credentials, clock }) {
     // That council's offline copy is fetched when it is opened; here it must stay as it is.
     await Promise.all([work.caches.tasks.close(), work.outbox.load()]);
     await work.sendRecords();
-    await sendPhotosOf(work);
+    await sendPhotosOf(work, { permissions });
   }
 }
 
@@ -67,12 +90,15 @@ export function startSending(workspace) {
       } finally {
         store.setState({ isSending: --busyLanes > 0 });
         const left = new Set(waiting().map(({ key }) => key));
-        const anySettled = before.some(({ key }) => !left.has(key));
-        if (anySettled) workspace.invalidate([['tasks'], ['cases'], ['attachments']]);
+        const settled = before.filter(({ key }) => !left.has(key));
+        const outdated = new Set(settled.flatMap((entry) => kindOf(entry).refreshes));
+        workspace.invalidate([...outdated].map((resource) => QUERY_KEYS[resource]));
       }
     });
 
-  const photos = lane(() => sendPhotosOf(workspace));
+  const photos = lane(() =>
+    sendPhotosOf(workspace, store.getState().author, () => workspace.invalidate([attachmentsKey])),
+  );
   const records = lane(async () => {
     await workspace.sendRecords();
     photos.run();

@@ -1,4 +1,4 @@
-/** @import { Entry, PhotoEntry } from './outbox-entry.js' */
+/** @import { Entry, FileEntry } from './outbox-entry.js' */
 import { useStore } from 'zustand';
 import { useStoreInBackground } from '../background-store';
 import { isWaiting } from './outbox-entry.js';
@@ -34,14 +34,14 @@ export function useDiscardEntry() {
   const { outbox } = useWorkspace();
   return useWrite(async (/** @type {Entry} */ entry) => {
     await outbox.remove(entry.key);
-    if (entry.kind === 'photo') await discardPhoto(entry.photo);
+    if ('photo' in entry) await discardPhoto(entry.photo);
   });
 }
 
 /** Queues a refused photo again, under a new key: the server remembers its answer to the old one. */
 export function useRetryPhoto() {
   const { outbox } = useWorkspace();
-  return useWrite(async (/** @type {PhotoEntry} */ { refusal, ...entry }, { key }) => {
+  return useWrite(async (/** @type {FileEntry} */ { refusal, ...entry }, { key }) => {
     await outbox.add([{ ...entry, key }]);
     await outbox.remove(entry.key);
   });

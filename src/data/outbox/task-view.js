@@ -14,7 +14,7 @@ import { isWaitingRecord, recordedAt } from './outbox-entry.js';
  * @property {string} [after] the key of the waiting change that gave it this status
  * @property {boolean} [shortened] older events were left out of the offline copy to save room
  *
- * @typedef {Exclude<NewEntry, {kind: 'photo'}>} NewRecord
+ * @typedef {Exclude<NewEntry, {kind: 'photo' | 'case_file'}>} NewRecord
  */
 
 /**

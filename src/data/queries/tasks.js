@@ -101,7 +101,7 @@ export function useTask(id) {
     () => record.data && viewOf(record.data, entries, author),
     [record.data, entries, author],
   );
-  const own = entries.filter((entry) => entry.task.id === id);
+  const own = entries.filter((entry) => entry.task?.id === id);
   return {
     ...record,
     data,

@@ -43,7 +43,6 @@ export const en = {
     attachment_is_evidence: 'The photos of a visit cannot be deleted.',
     camera_denied: 'Allow the camera in your settings, or choose from the gallery.',
     pick_failed: 'The file could not be read. Try again, or choose a JPEG, PNG or PDF.',
-    upload_interrupted: 'It is still on this device.',
     download_failed: 'The file could not be downloaded. Check your connection.',
   },
 };
@@ -90,7 +89,6 @@ export const fr = {
     camera_denied: 'Autorisez l’appareil photo dans les réglages, ou passez par la galerie.',
     pick_failed:
       'Le fichier n’a pas pu être lu. Réessayez, ou choisissez un JPEG, un PNG ou un PDF.',
-    upload_interrupted: 'Il est toujours sur cet appareil.',
     download_failed: 'Le fichier n’a pas pu être téléchargé. Vérifiez votre connexion.',
   },
 };

@@ -19,9 +19,11 @@ export const en = {
     check_in: 'Check-in',
     visit: 'Visit: {{outcome}}',
     photo: 'Photo',
+    case_file: 'File: {{name}}',
   },
   showMore: { one: 'Show {{count}} more', other: 'Show {{count}} more' },
   openTask: 'Open the task',
+  openCase: 'Open the case',
   dismiss: 'Dismiss',
   delete: 'Delete',
   confirmDelete: {
@@ -65,9 +67,11 @@ export const fr = {
     check_in: 'Pointage',
     visit: 'Visite : {{outcome}}',
     photo: 'Photo',
+    case_file: 'Fichier : {{name}}',
   },
   showMore: { one: 'Afficher {{count}} autre', other: 'Afficher {{count}} autres' },
   openTask: 'Ouvrir la tâche',
+  openCase: 'Ouvrir le dossier',
   dismiss: 'Masquer',
   delete: 'Supprimer',
   confirmDelete: {

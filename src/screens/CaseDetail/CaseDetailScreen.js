@@ -100,7 +100,7 @@ export function CaseDetailScreen({ route: { params } }) {
             </View>
             <View style={column}>
               <AfterFirstPaint>
-                <CaseAttachments caseId={record.id} canAdd={canEdit} />
+                <CaseAttachments caseId={record.id} reference={record.reference} canAdd={canEdit} />
                 {!showsMoneyFirst && finance}
                 <CaseHistory history={record.history} />
               </AfterFirstPaint>

@@ -64,8 +64,8 @@ function Editor({ title, record, drafts, opensAtAddress }) {
   const guard = useLeaveGuard(drafts.failed);
 
   /** @param {CaseDetail} saved */
-  async function onSaved({ id, address }) {
-    if (!record) await pending.uploadTo(id);
+  async function onSaved({ id, reference, address }) {
+    if (!record) await pending.uploadTo({ id, reference });
     guard.allowLeaving();
     showMessage(t(address.verified ? 'cases.form.saved' : 'cases.form.savedUnverified'));
     navigation.dispatch(StackActions.popTo('CaseDetail', { id }));
@@ -110,7 +110,12 @@ function Editor({ title, record, drafts, opensAtAddress }) {
         />
       </SubmitOnEnter>
       {record ? (
-        <CaseAttachments caseId={record.id} canAdd beforeCamera={keepDraft} />
+        <CaseAttachments
+          caseId={record.id}
+          reference={record.reference}
+          canAdd
+          beforeCamera={keepDraft}
+        />
       ) : (
         <PendingFiles pending={pending} beforeCamera={keepDraft} />
       )}

@@ -2,8 +2,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
+import { PDF } from '../../../domain/cases/attachment-schemas.js';
 import { Muted } from '../../components/text/Muted';
 import { radius, space } from '../../components/theme/theme';
+import { kindOf } from '../../data/outbox/kinds.js';
 import { recordedAt } from '../../data/outbox/outbox-entry.js';
 import { usePhotoUri } from '../../data/outbox/photos';
 import { useFormat } from '../../i18n/format';
@@ -31,26 +33,27 @@ function Thumbnail({ photo }) {
 export function EntrySummary({ entry }) {
   const t = useT();
   const format = useFormat();
-  const { task, body } = entry;
-  const status = entry.kind === 'status' ? t(`common.taskStatus.${entry.body.status}`) : null;
-  const outcome = entry.kind === 'visit' ? t(`tasks.outcome.${entry.body.outcome}`) : null;
-  const recipient =
-    entry.kind === 'visit' && entry.body.outcome === 'handed_to_other'
-      ? `${entry.body.recipientName}, ${entry.body.recipientCapacity}`
-      : null;
-  const typed = [recipient, 'note' in body && body.note].filter(Boolean).join('\n');
+  const { status, outcome, typed: lines = [] } = kindOf(entry).summary(entry);
+  const typed = lines.filter(Boolean).join('\n');
+  const subject = entry.task
+    ? [t(`common.taskType.${entry.task.type}`), entry.task.caseReference]
+    : [entry.body.reference];
   return (
     <>
-      <Text variant="titleMedium">{t(`offline.kind.${entry.kind}`, { status, outcome })}</Text>
-      <Muted>
-        {t(`common.taskType.${task.type}`)} · {task.caseReference} · {format.due(recordedAt(entry))}
-      </Muted>
+      <Text variant="titleMedium">
+        {t(`offline.kind.${entry.kind}`, {
+          status: status && t(`common.taskStatus.${status}`),
+          outcome: outcome && t(`tasks.outcome.${outcome}`),
+          name: 'photo' in entry ? entry.photo.name : null,
+        })}
+      </Text>
+      <Muted>{[...subject, format.due(recordedAt(entry))].filter(Boolean).join(' · ')}</Muted>
       {typed ? (
         <Text variant="bodyLarge" selectable={Boolean(entry.refusal)}>
           {typed}
         </Text>
       ) : null}
-      {entry.kind === 'photo' && <Thumbnail photo={entry.photo} />}
+      {'photo' in entry && entry.photo.mimeType !== PDF && <Thumbnail photo={entry.photo} />}
     </>
   );
 }

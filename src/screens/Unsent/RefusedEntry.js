@@ -11,8 +11,8 @@ import { useDiscardEntry, useRetryPhoto } from '../../data/outbox/sync-status';
 import { useErrorText, useT } from '../../i18n/translate';
 import { EntrySummary } from './EntrySummary';
 
-/** @param {{entry: Entry, onOpenTask: () => void}} props */
-export function RefusedEntry({ entry, onOpenTask }) {
+/** @param {{entry: Entry, onOpen: () => void}} props */
+export function RefusedEntry({ entry, onOpen }) {
   const t = useT();
   const errorText = useErrorText();
   const discard = useDiscardEntry();
@@ -26,8 +26,11 @@ export function RefusedEntry({ entry, onOpenTask }) {
         <ErrorCallout error={retry.error} />
       </View>
       <View style={styles.actions}>
-        <ActionButton label={t('offline.openTask')} onPress={onOpenTask} />
-        {entry.kind === 'photo' && (
+        <ActionButton
+          label={t(entry.task ? 'offline.openTask' : 'offline.openCase')}
+          onPress={onOpen}
+        />
+        {'photo' in entry && (
           <ActionButton label={t('common.retry')} onPress={() => retry.mutate(entry)} />
         )}
         {isOnlyHere(entry) ? (

@@ -29,7 +29,10 @@ export function UnsentScreen() {
   const more = Math.min(waiting.length - shown, ROWS_AT_A_TIME);
 
   /** @param {Entry} entry */
-  const openTask = (entry) => navigation.navigate('TaskDetail', { id: entry.task.id });
+  const open = (entry) =>
+    entry.task
+      ? navigation.navigate('TaskDetail', { id: entry.task.id })
+      : navigation.navigate('CaseDetail', { id: entry.body.caseId });
 
   function tryNow() {
     setTried(true);
@@ -54,7 +57,7 @@ export function UnsentScreen() {
       {refused.length > 0 && (
         <Section title={t('offline.notApplied')}>
           {refused.map((entry) => (
-            <RefusedEntry key={entry.key} entry={entry} onOpenTask={() => openTask(entry)} />
+            <RefusedEntry key={entry.key} entry={entry} onOpen={() => open(entry)} />
           ))}
         </Section>
       )}
@@ -62,7 +65,7 @@ export function UnsentScreen() {
         <>
           <Section title={t('offline.waiting')}>
             {waiting.slice(0, shown).map((entry) => (
-              <Row key={entry.key} onPress={() => openTask(entry)}>
+              <Row key={entry.key} onPress={() => open(entry)}>
                 <EntrySummary entry={entry} />
               </Row>
             ))}

@@ -13,8 +13,10 @@ import { Section } from '../../components/layout/Section';
 import { Loading } from '../../components/layout/States';
 import { useActor } from '../../data/session/actor';
 import { useAttachments, useDeleteAttachment } from '../../data/queries/attachments';
-import { useCaseUploads, useUploader } from '../../data/outbox/case-uploads';
-import { isOffline, isRefusal } from '../../data/http/failure';
+import { useAttachFiles, useUnsentFiles } from '../../data/outbox/case-files';
+import { useDiscardEntry } from '../../data/outbox/sync-status';
+import { useOnline } from '../../data/http/reachability';
+import { isOffline } from '../../data/http/failure';
 import { keepPhoto, usePhotoUris } from '../../data/outbox/photos';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useAttachmentTile } from './useAttachmentTile';
@@ -22,16 +24,18 @@ import { usePhotoPicker } from './usePhotoPicker';
 
 /**
  * The titled section of a case's files, with those still being sent.
- * @param {{ caseId: string, canAdd?: boolean, beforeCamera?: () => unknown }} props
+ * @param {{ caseId: string, reference: string, canAdd?: boolean, beforeCamera?: () => unknown }} props
  */
-export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
+export function CaseAttachments({ caseId, reference, canAdd = false, beforeCamera }) {
   const t = useT();
   const errorText = useErrorText();
   const actor = useActor();
   const { data, error, refetch } = useAttachments('cases', caseId);
-  const uploads = useCaseUploads(caseId);
-  const uploader = useUploader();
-  const uris = usePhotoUris(uploads);
+  const uploads = useUnsentFiles(caseId);
+  const attach = useAttachFiles();
+  const discard = useDiscardEntry();
+  const online = useOnline();
+  const uris = usePhotoUris(uploads.map(({ photo }) => photo));
   const tileOf = useAttachmentTile();
   const [toDelete, setToDelete] = useState(/** @type {Attachment | null} */ (null));
 
@@ -43,7 +47,8 @@ export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
     withPdf: true,
     room,
     beforeCamera,
-    onPicked: async (files) => uploader.start(caseId, await Promise.all(files.map(keepPhoto))),
+    onPicked: async (files) =>
+      attach({ id: caseId, reference }, await Promise.all(files.map(keepPhoto))),
   });
   const saved = items.map((item) => ({
     ...tileOf(item),
@@ -51,15 +56,15 @@ export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
   }));
   /** @type {Tile[]} */
   const unsent = uploads.map((upload, index) => ({
-    key: upload.id,
-    name: upload.name,
+    key: upload.key,
+    name: upload.photo.name,
     uri: uris[index],
-    isDocument: upload.mimeType === PDF,
-    ...(upload.error
-      ? { state: 'failed', onRemove: () => uploader.remove(upload) }
-      : { progress: upload.progress }),
+    isDocument: upload.photo.mimeType === PDF,
+    ...(online && !upload.refusal
+      ? { progress: upload.progress ?? 0 }
+      : { state: upload.refusal ? 'failed' : 'waiting', onRemove: () => discard.mutate(upload) }),
   }));
-  const failed = uploads.filter((upload) => upload.error);
+  const failed = uploads.filter((upload) => upload.refusal);
   /** @param {() => unknown} onPress */
   const retry = (onPress) => ({ label: t('common.retry'), onPress });
 
@@ -76,12 +81,11 @@ export function CaseAttachments({ caseId, canAdd = false, beforeCamera }) {
       {restricted > 0 && <Muted>{t('attachments.restricted', { count: restricted })}</Muted>}
       {failed.map((upload) => (
         <Callout
-          key={upload.id}
+          key={upload.key}
           tone="danger"
-          title={t('attachments.notAttached', { name: upload.name })}
-          action={canAdd && !isRefusal(upload.error) && retry(() => uploader.send(upload))}
+          title={t('attachments.notAttached', { name: upload.photo.name })}
         >
-          {errorText(upload.error)}
+          {errorText(upload.refusal)}
         </Callout>
       ))}
       {canAdd && <AddFileButtons {...picker} disabled={room <= 0} />}

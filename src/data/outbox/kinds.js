@@ -1,0 +1,83 @@
+/** @import { ZodType } from 'zod' */
+/** @import { Flag } from '../../../domain/permissions.js' */
+/** @import { TaskStatus, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
+/** @import { Request } from '../http/http.js' */
+/** @import { NewEntry } from './outbox-entry.js' */
+import {
+  checkInInput,
+  noteInput,
+  taskPatchInput,
+  visitInput,
+} from '../../../domain/tasks/task-inputs.js';
+
+/**
+ * @typedef {object} Summary What Unsent work shows of an entry, under `offline.kind.KIND`.
+ * @property {TaskStatus} [status]
+ * @property {VisitOutcome} [outcome]
+ * @property {(string | false | null | undefined)[]} [typed] the person's own words, line by line
+ */
+
+/**
+ * @template {NewEntry} Entry
+ * @typedef {object} Kind
+ * @property {ZodType} [schema] checks the body before it is saved
+ * @property {(entry: Entry) => Request} request an entry's `photo` is sent as the request's file
+ * @property {('tasks' | 'cases' | 'attachments')[]} refreshes once the server has answered
+ * @property {(entry: Pick<Entry, 'body'>) => Summary} summary
+ * @property {Flag} [needs] without it the server would answer 403, which ends the sign-in
+ */
+
+/**
+ * Everything that the outbox can carry.
+ * @type {{ [Name in NewEntry['kind']]: Kind<Extract<NewEntry, {kind: Name}>> }}
+ */
+const KINDS = {
+  status: {
+    schema: taskPatchInput,
+    request: ({ task, body }) => ({ method: 'patch', url: `/tasks/${task.id}`, data: body }),
+    refreshes: ['tasks', 'cases'],
+    summary: ({ body }) => ({ status: body.status, typed: [body.note] }),
+  },
+  note: {
+    schema: noteInput,
+    request: ({ task, body }) => ({ method: 'post', url: `/tasks/${task.id}/notes`, data: body }),
+    refreshes: ['tasks', 'cases'],
+    summary: ({ body }) => ({ typed: [body.note] }),
+  },
+  check_in: {
+    schema: checkInInput,
+    request: ({ body }) => ({ method: 'post', url: '/location-checks', data: body }),
+    refreshes: ['tasks', 'cases'],
+    summary: () => ({}),
+  },
+  visit: {
+    schema: visitInput,
+    request: ({ task, body }) => ({ method: 'post', url: `/tasks/${task.id}/visits`, data: body }),
+    refreshes: ['tasks', 'cases'],
+    summary: ({ body: { outcome, recipientName, recipientCapacity, note } }) => ({
+      outcome,
+      typed: [outcome === 'handed_to_other' && `${recipientName}, ${recipientCapacity}`, note],
+    }),
+  },
+  photo: {
+    request: ({ task, body: { visitKey } }) => ({
+      method: 'post',
+      url: `/tasks/${task.id}/photos`,
+      params: { visitKey },
+    }),
+    refreshes: ['tasks', 'cases', 'attachments'],
+    summary: () => ({}),
+  },
+  case_file: {
+    request: ({ body }) => ({ method: 'post', url: `/cases/${body.caseId}/attachments` }),
+    refreshes: ['cases', 'attachments'],
+    summary: () => ({}),
+    needs: 'case.create',
+  },
+};
+
+/** @param {Pick<NewEntry, 'kind'>} entry */
+export const kindOf = ({ kind }) => /** @type {Kind<NewEntry>} */ (KINDS[kind]);
+
+/** @type {(entry: NewEntry) => Request} */
+export const requestOf = (entry) => ({ ...kindOf(entry).request(entry), key: entry.key });
