@@ -21,6 +21,13 @@ export const SHAPING_FLAGS = {
 };
 
 /**
+ * Whether a file holds only the person's own tasks, or the cases that they created or have a task on.
+ * @type {(actor: Pick<Actor, 'permissions'>, scope: ExportScope) => boolean}
+ */
+export const exportsOwnOnly = (actor, scope) =>
+  !can(actor, scope === 'tasks' ? 'task.view_all' : 'case.view_all');
+
+/**
  * What Excel expects in each language.
  * @type {Record<Language, CsvDialect>}
  */

@@ -12,7 +12,10 @@ export const exportInput = periodInput(LIMITS.exportDays).safeExtend({
   dialect: oneOf(CSV_DIALECTS).optional(),
 });
 
-/** `fileUrl` is there only from the moment the file is ready until `expiresAt`. */
+/**
+ * `fileUrl` is there only from the moment the file is ready until `expiresAt`. With `ownOnly`, the
+ * person's role keeps the file to their own tasks or cases.
+ */
 export const exportSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -21,6 +24,7 @@ export const exportSchema = z.object({
   to: z.string(),
   language,
   dialect: z.enum(CSV_DIALECTS),
+  ownOnly: z.boolean(),
   status: z.enum(['queued', 'ready', 'failed']),
   failure: z.string().nullable(),
   rowsWritten: z.number(),

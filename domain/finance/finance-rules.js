@@ -38,7 +38,8 @@ export function reversalRefusal({ reversesId, reversedById }) {
 }
 
 /**
- * A reversal is never dated before its line.
+ * Today, which is also the last day that a reversal may have. Earlier releases took lines dated in
+ * the future: such a line is reversed on its own day, so that the two never count apart.
  * @type {(line: { date: string }, today: string) => string}
  */
 export const defaultReversalDate = (line, today) => (today < line.date ? line.date : today);
@@ -47,22 +48,24 @@ export const defaultReversalDate = (line, today) => (today < line.date ? line.da
  * The days on which a case moves the outstanding total, and by how much. Their sum up to any day
  * is what the case owed that evening, or nothing if it did not exist yet or was not active.
  * @param {object} history
- * @param {number} history.amountDue
+ * @param {number} history.amountDue As it stands now.
+ * @param {{ date: string, cents: number }[]} history.corrections What each one added to the amount due.
  * @param {{ date: string, status: CaseStatus }[]} history.statuses In order, from its creation.
  * @param {{ date: string, kind: LineKind, amount: number }[]} history.lines
  * @returns {[date: string, change: bigint][]}
  */
-export function outstandingChanges({ amountDue, statuses, lines }) {
+export function outstandingChanges({ amountDue, corrections, statuses, lines }) {
   const activeOn = new Map(statuses.map(({ date, status }) => [date, isCaseActive(status)]));
   /** @type {Map<string, bigint>} */
   const movedOn = new Map();
-  for (const line of lines) {
-    movedOn.set(line.date, (movedOn.get(line.date) ?? 0n) + effectOnBalance(line));
-  }
+  /** @type {(date: string, cents: bigint) => unknown} */
+  const move = (date, cents) => movedOn.set(date, (movedOn.get(date) ?? 0n) + cents);
+  for (const line of lines) move(line.date, effectOnBalance(line));
+  for (const { date, cents } of corrections) move(date, BigInt(cents));
 
   /** @type {[string, bigint][]} */
   const changes = [];
-  let balance = BigInt(amountDue);
+  let balance = corrections.reduce((due, { cents }) => due - BigInt(cents), BigInt(amountDue));
   let active = false;
   let counted = 0n;
   for (const date of [...new Set([...activeOn.keys(), ...movedOn.keys()])].sort()) {

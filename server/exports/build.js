@@ -1,12 +1,11 @@
 /** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Reader } from './sheet.js' */
-import { SHAPING_FLAGS } from '../../domain/exports/export-rules.js';
-import { can } from '../../domain/permissions.js';
 import { HOUR } from '../../domain/time.js';
 import { isDiskFull } from '../db/dialect.js';
 import { transact } from '../db/transact.js';
 import { enqueue } from '../jobs/queue.js';
+import { shapingFlagsOf } from './coverage.js';
 import { entitledOwner } from './owner.js';
 import { findExport } from './read.js';
 import { REMOVE_FILE_JOB } from './remove.js';
@@ -62,7 +61,7 @@ export async function buildExport(context, id, attempts) {
 
   try {
     const rows = await writeFile(context, job, actor);
-    const permissions = JSON.stringify(SHAPING_FLAGS[job.scope].filter((flag) => can(actor, flag)));
+    const permissions = shapingFlagsOf(actor, job.scope);
     await finish(context, job, { status: 'ready', rowsWritten: rows, rowCount: rows, permissions });
   } catch (error) {
     if (isDiskFull(error)) await fail('storage_full');

@@ -5,8 +5,9 @@ import { can } from '../../domain/permissions.js';
 import { audit } from '../audit/record.js';
 import { transact } from '../db/transact.js';
 import { forbidden, found, notFound, Refusal } from '../http/refusal.js';
+import { fileNameOf } from './coverage.js';
 import { entitledOwner } from './owner.js';
-import { fileNameOf, findExport, hasFile, linkToken } from './read.js';
+import { findExport, hasFile, linkToken } from './read.js';
 
 /** @param {string} given @param {string} expected */
 function isSameToken(given, expected) {

@@ -5,6 +5,7 @@
 import { toIso } from '../../domain/time.js';
 import { keyedHash } from '../auth/secret.js';
 import { found } from '../http/refusal.js';
+import { fileNameOf, isOwnOnly } from './coverage.js';
 
 const LISTED = 20;
 
@@ -25,14 +26,12 @@ export const linkToken = ({ secret }, job) => keyedHash(secret, `export:${job.fi
 /** @type {(job: Tables['exports'], now: number) => boolean} */
 export const hasFile = (job, now) => job.status === 'ready' && now < (job.expiresAt ?? 0);
 
-/** @param {Tables['exports']} job */
-export const fileNameOf = ({ scope, from, to }) => `${scope}_${from}_${to}.csv`;
-
 /** @type {(context: Context, job: Tables['exports']) => ExportJob} */
 function presentExport(context, job) {
   const link = `${context.settings.publicUrl}/api/exports/${job.id}/file?token=${linkToken(context, job)}`;
   return {
     ...job,
+    ownOnly: isOwnOnly(job),
     fileName: fileNameOf(job),
     fileUrl: hasFile(job, context.now()) ? link : null,
     createdAt: toIso(job.createdAt),

@@ -7,6 +7,7 @@ import { forbidden, refuse } from '../http/refusal.js';
 import { enqueue } from '../jobs/queue.js';
 import { newFileKey } from '../outside/files.js';
 import { languageOf } from '../people/active-member.js';
+import { shapingFlagsOf } from './coverage.js';
 import { exportsOf } from './read.js';
 
 export const BUILD_JOB = 'export.build';
@@ -38,7 +39,7 @@ export async function requestExport(work, { scope, from, to, ...format }) {
       dialect: format.dialect ?? DIALECT_OF_LANGUAGE[language],
       status: 'queued',
       rowsWritten: 0,
-      permissions: '[]',
+      permissions: shapingFlagsOf(actor, scope),
       fileKey: newFileKey('exports'),
       createdAt: now,
     })

@@ -6,6 +6,7 @@ import { write } from '../http/write.js';
 import { buildExport } from './build.js';
 import { openDownload } from './download.js';
 import { listExports, readExport } from './read.js';
+import { explainDeadLink } from './refusal-page.js';
 import { REMOVE_FILE_JOB } from './remove.js';
 import { BUILD_JOB, requestExport } from './request.js';
 
@@ -60,6 +61,7 @@ export function exportRoutes(api, context) {
     '/exports/:id/file',
     {
       config: { access: 'public' },
+      errorHandler: explainDeadLink,
       schema: {
         summary: 'The file behind an export’s `fileUrl`',
         security: [],

@@ -24,7 +24,7 @@ export async function* writeInThread(commission) {
   }, LOAD_EVERY);
   const thread = new Worker(new URL('./worker.js', import.meta.url), {
     workerData: { ...commission, load },
-    // Each page is garbage at once, and a larger heap would only hold more of it.
+    // A page is dropped once it is written, so a small heap is enough and keeps memory low.
     resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 },
   });
   const exitCode = new Promise((resolve) => thread.once('exit', resolve));

@@ -44,10 +44,18 @@ async function saveLine(work, record, entry) {
   return line.id;
 }
 
+const refuseFutureDate = () =>
+  refuse(
+    'date_in_future',
+    'date',
+    'A line cannot be dated after today, in the council’s time zone.',
+  );
+
 /** @type {(work: Work, input: LineInput) => Promise<string>} */
 export async function addLine(work, { caseId, kind, amount, date, agentId = null }) {
   const record = await lockCaseForMoney(work, caseId);
-  // Someone who has left may still be owed the credit for a payment that comes late.
+  if (date > dateAt(work.now, work.actor.timeZone)) throw refuseFutureDate();
+  // Deactivated members count too: a payment can arrive after its agent has left.
   const agent = work.db
     .selectFrom('memberships')
     .select('userId')
@@ -68,14 +76,16 @@ const REVERSAL_MESSAGES = {
 /** @type {(work: Work, id: string, input: ReversalInput) => Promise<string>} */
 export async function reverseLine(work, id, input) {
   const { db, actor, now } = work;
-  // The reversal would tell the line's amount.
+  // The answer shows the line's amount, so reversing also needs the right to read it.
   if (!can(actor, 'finance.view')) throw forbidden();
   const record = await lockCaseForMoney(work, (await findLine(db, actor, id)).caseId);
   // Read again under the lock, in case a colleague has just reversed it.
   const line = await findLine(db, actor, id);
   const refusal = reversalRefusal(line);
   if (refusal) throw refuse(refusal, undefined, REVERSAL_MESSAGES[refusal]);
-  const date = input.date ?? defaultReversalDate(line, dateAt(now, actor.timeZone));
+  const latest = defaultReversalDate(line, dateAt(now, actor.timeZone));
+  const date = input.date ?? latest;
+  if (date > latest) throw refuseFutureDate();
   if (date < line.date) {
     throw refuse('reversal_before_line', 'date', 'A reversal cannot be dated before its line.');
   }

@@ -1,10 +1,12 @@
 // Keeps each day's change to the outstanding total, so that a report never walks the cases.
+/** @import { StoredChange } from '../cases/history.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { outstandingChanges } from '../../domain/finance/finance-rules.js';
+import { toCents } from '../../domain/finance/money.js';
 import { dateAt } from '../../domain/time.js';
 import { periodsOf } from './sums.js';
 
@@ -19,6 +21,26 @@ export const readChanges = (stored) => JSON.parse(stored ?? '[]');
  */
 export const lockFinance = ({ context, db }, councilId) =>
   context.database.lock(db, `finance:${councilId}`);
+
+/**
+ * What each edit of these cases added to their amount due, from their history.
+ * @param {Db} db @param {string[]} caseIds @param {string} timeZone
+ */
+async function readCorrections(db, caseIds, timeZone) {
+  const edits = await db
+    .selectFrom('case_events')
+    .select(['caseId', 'at', 'changes'])
+    .where('caseId', 'in', caseIds)
+    .where('kind', '=', 'edited')
+    .execute();
+  return edits.flatMap(({ caseId, at, changes }) => {
+    /** @type {StoredChange[]} */
+    const fields = JSON.parse(changes ?? '[]');
+    const { from, to } = fields.find(({ field }) => field === 'amountDue') ?? {};
+    if (!from || !to) return [];
+    return { caseId, date: dateAt(at, timeZone), cents: toCents(to) - toCents(from) };
+  });
+}
 
 /**
  * The cases whose history no longer gives what is stored for them.
@@ -36,7 +58,8 @@ async function findStale(db, caseIds, timeZone) {
     .select((eb) => ['caseId', 'at', eb.ref('toStatus').$notNull().as('status')])
     .where('caseId', 'in', caseIds)
     .where('kind', '=', 'status')
-    // A start changes nothing here, and its time can be later than that of the closing after it.
+    // Starting leaves a case active. Its event is skipped: on a server whose clock is ahead, it
+    // could sort after the closing, and seem to reopen the case.
     .where((eb) => eb('toStatus', '!=', 'in_progress').or('fromStatus', '!=', 'open'))
     .orderBy('at')
     .orderBy('id')
@@ -48,6 +71,7 @@ async function findStale(db, caseIds, timeZone) {
     .execute();
   const eventsOf = groupBy(events, 'caseId');
   const linesOf = groupBy(lines, 'caseId');
+  const correctionsOf = groupBy(await readCorrections(db, caseIds, timeZone), 'caseId');
 
   return cases.flatMap(({ id, amountDue, createdAt, changes: before }) => {
     const opening = { at: createdAt, status: /** @type {const} */ ('open') };
@@ -55,7 +79,12 @@ async function findStale(db, caseIds, timeZone) {
       date: dateAt(at, timeZone),
       status,
     }));
-    const changes = outstandingChanges({ amountDue, statuses, lines: linesOf[id] ?? [] });
+    const changes = outstandingChanges({
+      amountDue,
+      corrections: correctionsOf[id] ?? [],
+      statuses,
+      lines: linesOf[id] ?? [],
+    });
     const after = JSON.stringify(changes.map(([date, cents]) => [date, String(cents)]));
     return after === before ? [] : [{ id, before, after }];
   });

@@ -8,7 +8,7 @@ import { effectOnBalance, owed, TOTAL_OF_KIND } from '../../domain/finance/finan
 import { NO_AGENT } from '../../domain/finance/finance-schemas.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
-import { toIso } from '../../domain/time.js';
+import { dateAt, toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { found } from '../http/refusal.js';
@@ -48,7 +48,8 @@ export async function listLines(db, actor, { caseId, agentId, kind, from, to, cu
   if (agentId === NO_AGENT) query = query.where('l.agentId', 'is', null);
   else if (agentId) query = query.where('l.agentId', '=', agentId);
   if (kind) query = query.where('l.kind', '=', kind);
-  // Given both ends, SQLite would pass over the agent's index. The start is applied below instead.
+  // With both ends of a period, SQLite picks the date index over the agent's, which is far slower.
+  // For one agent, the start is therefore applied to the rows below.
   if (from && !agentId) query = query.where('l.date', '>=', from);
   if (before) {
     query = query.where(({ eb, refTuple, tuple }) =>
@@ -66,10 +67,15 @@ export async function listLines(db, actor, { caseId, agentId, kind, from, to, cu
   return toPage(lines, limit, (line) => [line.date, line.id]);
 }
 
-/** @type {(db: Db, actor: Member, caseId: string) => Promise<CaseBalance>} */
-export async function readBalance(db, actor, caseId) {
+/**
+ * As in the reports, a line that an earlier release took with a future date counts from that day.
+ * @type {(db: Db, actor: Member, caseId: string, now: number) => Promise<CaseBalance>}
+ */
+export async function readBalance(db, actor, caseId, now) {
   const rows = await visibleCases(db, actor)
-    .leftJoin('finance_lines as l', 'l.caseId', 'c.id')
+    .leftJoin('finance_lines as l', (join) =>
+      join.onRef('l.caseId', '=', 'c.id').on('l.date', '<=', dateAt(now, actor.timeZone)),
+    )
     .select(['c.amountDue', 'l.kind', 'l.amount'])
     .where('c.id', '=', caseId)
     .execute();

@@ -62,7 +62,7 @@ async function selectRolledUp(
       select period as month, ${columns} where ${within('month', firstMonth, endMonth)}
       union all select substr(period, 1, 7), ${columns} where ${within('day', from, headEnd)}
       union all select substr(period, 1, 7), ${columns} where ${within('day', tailStart, end)}`;
-  // As text, a month sorts just before its own days.
+  // '2027-03' sorts just before '2027-03-01', so a month also serves as a bound for days.
   /** @type {RawBuilder<ReportRow | { part: 'outstanding', key: string | null }>} */
   const report = sql`
       ${byMonthAndAgent(figures, councilId)}

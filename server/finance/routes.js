@@ -53,7 +53,7 @@ export function financeRoutes(api, context) {
         response: { 200: balanceSchema },
       },
     },
-    ({ actor, params }) => readBalance(db, actor, params.id),
+    ({ actor, params }) => readBalance(db, actor, params.id, context.now()),
   );
 
   api.post(

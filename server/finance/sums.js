@@ -6,7 +6,7 @@ import { LINE_KINDS } from '../../domain/finance/finance-schemas.js';
 import { monthOf } from '../../domain/finance/periods.js';
 
 /**
- * A day is counted twice, in its own row and in its month's, so a year is read from twelve.
+ * Each amount goes into its day's row and its month's, so that a year's report reads twelve rows.
  * @param {string} date
  */
 export const periodsOf = (date) =>

@@ -78,6 +78,38 @@ test('the hour starts when the file is ready, and then the file is deleted', asy
   assert.deepEqual(await storedFiles(), []);
 });
 
+test('a dead link tells a browser so in its language, and a program in JSON', async () => {
+  const { fileUrl } = await builtExport(office, manager, MARCH);
+  office.clock.advance(HOUR);
+  const open = (language) =>
+    fetch(fileUrl, { headers: { accept: 'text/html,*/*', 'accept-language': language } });
+
+  const page = await open('en-GB');
+  assert.deepEqual(
+    [page.status, page.headers.get('content-type')],
+    [404, 'text/html; charset=utf-8'],
+  );
+  assert.match(await page.text(), /This link no longer works/);
+  assert.match(await (await open('fr-FR')).text(), /Ce lien ne fonctionne plus/);
+  assertRefused(await follow(fileUrl), 404, 'export_expired');
+});
+
+test('a file’s name tells its language, its format and whose work it covers', async () => {
+  const described = async (client, changes) => {
+    const job = await client.ok.post('/exports', { ...MARCH, language: 'en', ...changes });
+    return [job.fileName.replace('2027-03-01_2027-03-31', '*'), job.ownOnly];
+  };
+  const accountant = office.as('accountant');
+  assert.deepEqual(await described(manager, { language: 'fr' }), ['finances_*.csv', false]);
+  assert.deepEqual(await described(manager, { dialect: 'semicolon' }), [
+    'finance_*_excel-fr.csv',
+    false,
+  ]);
+  assert.deepEqual(await described(manager, { scope: 'tasks' }), ['tasks_*.csv', false]);
+  assert.deepEqual(await described(accountant, { scope: 'tasks' }), ['my-tasks_*.csv', true]);
+  assert.deepEqual(await described(accountant, { scope: 'cases' }), ['cases_*.csv', false]);
+});
+
 test('366 days with both ends are accepted, and 367 are not', async () => {
   const ask = (from, to) => manager.post('/exports', { scope: 'cases', from, to });
   assert.equal((await ask('2028-01-01', '2028-12-31')).status, 200);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { recountCorrectedCases } from '../../server/db/migrations/17-money.js';
 import { transact } from '../../server/db/transact.js';
 import { rebuildFinance } from '../../server/finance/rebuild.js';
 import { cents, exportedFile, readCsv, sumOf } from '../support/finance.js';
@@ -67,22 +68,28 @@ async function live(office, days) {
       if ('newCase' in action) {
         const by = action.ownCase ? 'clerk' : 'secretary';
         const { id, version } = await office.newCase({ amountDue: typed(action.newCase) }, by);
-        cases.push({ id, version, by, due: action.newCase, switches: [today] });
+        cases.push({ id, version, by, dues: [[today, action.newCase]], switches: [today] });
       } else if ('amountDue' in action) {
         await patch({ amountDue: typed(action.amountDue) });
-        record.due = action.amountDue;
+        record.dues.push([today, action.amountDue]);
       } else if (action.closeOrReopen) {
         await patch({ status: record.switches.length % 2 ? 'closed' : 'open' });
         record.switches.push(today);
       } else {
         const agentId = action.line.agent && office.as(action.line.agent).id;
-        const line = { ...action.line, caseId: record.id, agentId };
+        const upToToday = (date) => (date > today ? today : date);
+        const line = {
+          ...action.line,
+          date: upToToday(action.line.date),
+          caseId: record.id,
+          agentId,
+        };
         const { id } = await manager.post('/finance/lines', {
           ...line,
           amount: typed(line.amount),
         });
         lines.push(line);
-        const date = action.reversedOn;
+        const date = action.reversedOn && upToToday(action.reversedOn);
         if (!date || date < line.date) continue;
         await manager.post(`/finance/lines/${id}/reversal`, { reason: 'A mistake', date });
         lines.push({ ...line, date, amount: -line.amount });
@@ -99,7 +106,8 @@ const shownTotals = (row) => Object.keys(TOTALS).map((name) => cents(row[name]))
 
 function outstandingOn(end, { cases, lines }) {
   let sum = 0n;
-  for (const { id, due, switches } of cases) {
+  for (const { id, dues, switches } of cases) {
+    const [, due = 0n] = dues.findLast(([date]) => date <= end) ?? [];
     const isActive = switches.filter((date) => date <= end).length % 2 === 1;
     const [fees, costs, paid] = totalsOf(lines.filter((it) => it.caseId === id && it.date <= end));
     const balance = due + fees + costs - paid;
@@ -155,7 +163,17 @@ async function checkLinesAndFile(office, client, { from, to, ...report }) {
   assert.deepEqual(sums, shownTotals(report));
 }
 
-test('totals, both charts, the lines behind them and the CSV agree with a plain sum', async () => {
+/** Release 1.1.0 did not read the corrections in a case's history. */
+const countAsRelease11Did = ({ context, councils }) =>
+  transact(context, async (work) => {
+    const rename = (from, kind) =>
+      work.db.updateTable('case_events').set({ kind }).where('kind', '=', from).execute();
+    await rename('edited', 'hidden');
+    await rebuildFinance(work, councils.first.id);
+    await rename('hidden', 'edited');
+  });
+
+test('totals, both charts, the lines behind them and the CSV agree with a plain sum, also after an upgrade', async () => {
   const property = fc.asyncProperty(history, periods, async (days, asked) => {
     const office = await openOffice({ startAt: DAYS[0] });
     try {
@@ -175,6 +193,10 @@ test('totals, both charts, the lines behind them and the CSV agree with a plain 
         const report = await checkReport(client, seen, ['2027-01-02', '2027-03-01']);
         await checkLinesAndFile(office, client, report);
       }
+
+      await countAsRelease11Did(office);
+      await transact(office.context, ({ db }) => recountCorrectedCases(db));
+      for (const period of [wholeYear, ...asked]) await checkReport(manager, books, period);
 
       await transact(office.context, (work) => rebuildFinance(work, office.councils.first.id));
       for (const period of [wholeYear, ...asked]) await checkReport(manager, books, period);

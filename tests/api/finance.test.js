@@ -81,6 +81,47 @@ test('a reversal counts on its own day, and leaves the earlier month as it was',
   assert.equal((await lines(`caseId=${record.id}`))[1].reversedById, reversal.id);
 });
 
+test('a corrected amount due counts from its day, and leaves earlier periods as they were', async () => {
+  office.clock.set('2027-03-31T22:30:00Z');
+  await office.as('secretary').ok.patch(`/cases/${record.id}`, { version: 1, amountDue: '9000' });
+
+  assert.equal((await report()).outstanding, '1000.00');
+  assert.equal((await report('from=2027-04-01&to=2027-04-01')).outstanding, '9000.00');
+});
+
+test('no line or reversal is dated after the council’s today', async () => {
+  const dated = (date) => accountant.post('/finance/lines', lineBody(record, { date }));
+  assertRefused(await dated('2027-03-16'), 422, 'date_in_future');
+  assertRefused(await reverse(await add(), { date: '2027-03-16' }), 422, 'date_in_future');
+
+  office.clock.set('2027-03-15T23:00:00Z');
+  assert.equal((await dated('2027-03-16')).status, 200);
+});
+
+test('a line stored with a future date counts from that day, and can be reversed on it', async () => {
+  const { councilId, id: createdBy } = office.people.accountant;
+  const stored = (date) => ({
+    ...lineBody(record, { kind: 'collection', amount: 30_000, date }),
+    ...{ id: newId(), councilId, createdBy, createdAt: 0 },
+  });
+  const [early, mistaken] = [stored('2027-03-20'), stored('2028-03-10')];
+  await transact(office.context, async (transaction) => {
+    await insertRows(transaction.db, 'finance_lines', [early, mistaken]);
+    await rebuildFinance(transaction, councilId);
+  });
+  const owedOn = async (day) => [
+    (await accountant.ok.get(`/cases/${record.id}/balance`)).balance,
+    (await report(`from=${day}&to=${day}`)).outstanding,
+  ];
+  assert.deepEqual(await owedOn('2027-03-15'), ['1000.00', '1000.00']);
+
+  assertRefused(await reverse(mistaken, { date: '2028-03-11' }), 422, 'date_in_future');
+  assert.equal((await reverse(mistaken)).body.date, '2028-03-10');
+  office.clock.set('2027-03-20T10:00:00Z');
+  assert.deepEqual(await owedOn('2027-03-20'), ['700.00', '700.00']);
+  assert.equal((await report('from=2028-01-01&to=2028-12-31')).collected, '0.00');
+});
+
 test('a line is reversed once, with a reason, and never before its own day', async () => {
   const line = await add();
   assertRefused(await reverse(line, { reason: ' no ' }), 422, 'too_short');

@@ -9,7 +9,7 @@ export function openSheet(db, { actor, from, to, language }) {
   const words = WORDS[language];
   const seesParties = can(actor, 'case.view_parties');
   const lines = visibleLines(db, actor).where('l.date', '<=', to);
-  // Counting these needs no look at their cases.
+  // For someone who sees every case, counting the lines needs no join.
   const councilLines = db
     .selectFrom('finance_lines')
     .where('councilId', '=', actor.councilId)
