@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { LIMITS, MIN_NOTE_LENGTH } from './limits.js';
 import { parseAmount, toDecimal } from './finance/money.js';
+import { asSeen } from './text.js';
 
 export const LANGUAGES = /** @type {const} */ (['en', 'fr']);
 export const GENDERS = /** @type {const} */ (['male', 'female']);
@@ -46,7 +47,10 @@ export const latitude = z.number(requiredOr()).min(-90).max(90);
 export const longitude = z.number(requiredOr()).min(-180).max(180);
 export const search = text(LIMITS.search, 0).optional();
 
-export const email = text(254).toLowerCase().regex(z.regexes.email, 'email_invalid');
+export const email = text(254)
+  .overwrite(asSeen)
+  .toLowerCase()
+  .regex(z.regexes.email, 'email_invalid');
 
 const CENTURIES = /^(?:19|20|21)/;
 export const date = z.iso.date(requiredOr('date_invalid')).regex(CENTURIES, 'date_invalid');

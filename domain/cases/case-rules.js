@@ -2,7 +2,7 @@
 /** @import { Actor } from '../permissions.js' */
 import { isLongEnough } from '../limits.js';
 import { can, canSeeAmountDue } from '../permissions.js';
-import { searchText } from '../text.js';
+import { asSeen, searchText } from '../text.js';
 
 /** @param {CaseStatus} status */
 export const isCaseActive = (status) => status === 'open' || status === 'in_progress';
@@ -26,7 +26,7 @@ export const archivedRefusal = (status) => (status === 'archived' ? 'case_archiv
  * References are unique within a council in this form.
  * @param {string} reference
  */
-export const referenceKey = (reference) => reference.trim().normalize('NFC').toLowerCase();
+export const referenceKey = (reference) => asSeen(reference).normalize('NFC').toLowerCase();
 
 /**
  * What a search looks in. Restricted names are null, so they give no hit.

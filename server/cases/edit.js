@@ -69,9 +69,12 @@ export async function editCase(work, record, edits) {
   if (changes.length === 0) return false;
 
   refuseIf(archivedRefusal(record.status));
+  const columns = caseColumns({ ...fields, address: edits.address ?? address });
+  // Of two stored references that look the same, one has kept an older key, and must stay editable.
+  if (fields.reference === record.reference) columns.referenceKey = record.referenceKey;
   await db
     .updateTable('cases')
-    .set(caseColumns({ ...fields, address: edits.address ?? address }))
+    .set(columns)
     .where('id', '=', id)
     .execute()
     .catch(refuseTakenReference);

@@ -1,7 +1,7 @@
 /** @import { CaseForm } from './useCaseForm' */
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { fold, matchesWords, searchWords } from '../../../domain/text.js';
+import { matchesWords, searchText, searchWords } from '../../../domain/text.js';
 import { FilterChip } from '../../components/lists/Filters';
 import { TextField } from '../../components/form/TextField';
 import { space } from '../../components/theme/theme';
@@ -20,7 +20,7 @@ export function CourtField({ form }) {
   const typed = useWatch({ control: form.control, name: 'court' });
   const words = searchWords(typed);
   const isOpen = !courts.includes(typed) && (words.length > 0 || courts.length <= OFFERED);
-  const offers = isOpen ? courts.filter((court) => matchesWords(fold(court), words)) : [];
+  const offers = isOpen ? courts.filter((court) => matchesWords(searchText([court]), words)) : [];
   return (
     <View>
       <TextField control={form.control} name="court" label={t('cases.field.court')} />
