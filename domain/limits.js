@@ -11,6 +11,7 @@ export const LIMITS = Object.freeze({
   cachedRecords: 500,
   attachmentBytes: 10 * 1024 * 1024,
   attachmentsPerCase: 20,
+  photosPerVisit: 20,
   importRows: 20_000,
   importBytes: 20 * 1024 * 1024,
   importUnpackedBytes: 200 * 1024 * 1024,

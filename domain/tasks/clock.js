@@ -13,15 +13,18 @@ export const CLOCK_TOLERANCE = 5 * MINUTE;
  */
 export function correctTime({ receivedAt, assignedAt, capturedAt, deviceTime, clockOffsetMs }) {
   if (capturedAt === undefined) return { at: receivedAt, timeUnconfirmed: false };
-  const offset = deviceTime === undefined ? 0 : receivedAt - deviceTime;
-  const corrected = capturedAt + offset;
-  const clockMoved = Math.abs(offset - (clockOffsetMs ?? offset)) > CLOCK_TOLERANCE;
+  const onArrival = deviceTime === undefined ? undefined : receivedAt - deviceTime;
+  // The offset at the tap comes first: the clock may have been set since, and the difference on
+  // arrival includes the time that the request took.
+  const atTap = clockOffsetMs ?? onArrival ?? 0;
+  const fallback = onArrival ?? atTap;
+  /** @param {number} offset */
+  const isPossible = (offset) =>
+    capturedAt + offset >= assignedAt && capturedAt + offset <= receivedAt;
+  const offset = isPossible(atTap) ? atTap : (onArrival ?? 0);
+  const gaps = [atTap, fallback, atTap - fallback];
   return {
-    at: Math.min(corrected, receivedAt),
-    timeUnconfirmed:
-      Math.abs(offset) > CLOCK_TOLERANCE ||
-      clockMoved ||
-      corrected > receivedAt ||
-      corrected < assignedAt,
+    at: Math.min(Math.round(capturedAt + offset), receivedAt),
+    timeUnconfirmed: !isPossible(offset) || gaps.some((gap) => Math.abs(gap) > CLOCK_TOLERANCE),
   };
 }

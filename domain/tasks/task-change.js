@@ -1,4 +1,4 @@
-/** @import { Fix } from './check-in.js' */
+/** @import { Fix, Point } from './check-in.js' */
 /** @import { Actor } from '../permissions.js' */
 /** @import { RefusalCode } from '../refusals.js' */
 /** @import { VisitInput } from './task-inputs.js' */
@@ -22,7 +22,7 @@ const TRANSITIONS = {
  * @typedef {{ kind: 'status', status: TaskStatus, note?: string | null }} StatusChange
  * @typedef {StatusChange
  *   | { kind: 'note', note: string }
- *   | ({ kind: 'check_in' } & Fix)
+ *   | ({ kind: 'check_in', door?: Point } & Fix)
  *   | ({ kind: 'visit' } & VisitInput)} Change
  * @typedef {Actor & { fullName: string }} Author
  * @typedef {{ id: string, key: string | null, at: number, receivedAt?: number, timeUnconfirmed?: boolean }} Stamp
@@ -120,9 +120,10 @@ function factsOf(task, change, actor, { id, at }) {
     case 'note':
       return { note: change.note };
     case 'check_in': {
-      const { lat, lon, accuracyM = null } = change;
-      const verdict = judgeFix(change, task.address);
-      return { check: { id, lat, lon, accuracyM, voided: false, ...verdict } };
+      // Judged against the door that its author was sent to. If that has moved, it no longer counts.
+      const { lat, lon, accuracyM = null, door = task.address } = change;
+      const voided = door.lat !== task.address.lat || door.lon !== task.address.lon;
+      return { check: { id, lat, lon, accuracyM, voided, ...judgeFix(change, door) } };
     }
     case 'visit': {
       const toOther = change.outcome === 'handed_to_other';
@@ -132,6 +133,7 @@ function factsOf(task, change, actor, { id, at }) {
         recipientName: (toOther && change.recipientName) || null,
         recipientCapacity: (toOther && change.recipientCapacity) || null,
         checkId: latestCheckId(task, actor.id, at),
+        photosToCome: change.photoCount ?? 0,
       };
       return { note: change.note || null, visit };
     }

@@ -69,6 +69,10 @@ export const checkInInput = captured.extend({
   lon: field.longitude,
   accuracyM: z.number().nullish(),
   mocked: z.boolean().optional(),
+  door: z
+    .object({ lat: field.latitude, lon: field.longitude })
+    .optional()
+    .describe("The address's position as the caller held it"),
 });
 
 export const visitInput = captured
@@ -77,6 +81,12 @@ export const visitInput = captured
     recipientName: field.optionalText(LIMITS.name),
     recipientCapacity: field.optionalText(LIMITS.name),
     note: field.optionalText(LIMITS.note),
+    photoCount: z
+      .int()
+      .min(0)
+      .max(LIMITS.photosPerVisit, `too_many:${LIMITS.photosPerVisit}`)
+      .optional()
+      .describe('How many photos will follow'),
   })
   .superRefine((visit, context) => {
     if (visit.outcome !== 'handed_to_other') return;

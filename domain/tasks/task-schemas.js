@@ -58,6 +58,8 @@ const visitSchema = z.object({
   recipientName: z.string().nullable(),
   recipientCapacity: z.string().nullable(),
   checkId: z.string().nullable(),
+  /** Taken at the visit, and not received yet. */
+  photosToCome: z.number(),
 });
 
 /** A check-in or a visit has the same id as its event. */

@@ -11,7 +11,14 @@ export const imageUnreadable = () =>
   refuse('image_unreadable', 'file', 'The picture is damaged, or has too many pixels.');
 
 export const caseFull = () =>
-  refuse('attachments_full', 'file', `A case holds at most ${LIMITS.attachmentsPerCase} files.`);
+  refuse(
+    'attachments_full',
+    'file',
+    `A case holds at most ${LIMITS.attachmentsPerCase} documents.`,
+  );
+
+export const visitFull = () =>
+  refuse('visit_photos_full', 'file', `A visit holds at most ${LIMITS.photosPerVisit} photos.`);
 
 export const visitUnknown = () =>
   refuse('visit_unknown', 'visitKey', 'You recorded no such visit on this task.');

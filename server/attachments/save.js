@@ -14,7 +14,7 @@ import { announceCases } from '../notifications/announce.js';
 import { newFileKey } from '../outside/files.js';
 import { lockTasks } from '../tasks/lock.js';
 import { findAttachment } from './read.js';
-import { caseFull, isEvidence, visitUnknown } from './refusals.js';
+import { caseFull, isEvidence, visitFull, visitUnknown } from './refusals.js';
 
 /**
  * @typedef {Pick<Tables['attachments'], 'id' | 'name' | 'mime' | 'size' | 'fileKey' | 'thumbnailKey'>} StoredFile
@@ -62,21 +62,37 @@ export async function lockOwnVisit(work, taskId, visitKey) {
 }
 
 /**
- * The case is locked, so of two uploads for its last place the second counts the first.
- * @type {(work: Work, place: Place, file: StoredFile) => Promise<{ id: string }>}
+ * A case's own documents are counted apart from each visit's photos. The case is locked, so of two
+ * uploads for the last place the second counts the first.
+ * @type {(work: Work, place: Pick<Place, 'caseId' | 'visitId'>) => Promise<void>}
  */
-export async function insertAttachment(work, { reference, ...place }, file) {
-  const { db, actor, now } = work;
+async function requireRoom({ db }, { caseId, visitId }) {
   const held = await db
     .selectFrom('attachments')
     .select('id')
-    .where('caseId', '=', place.caseId)
+    .where('caseId', '=', caseId)
+    .where('visitId', visitId ? '=' : 'is', visitId)
     .execute();
-  if (held.length >= LIMITS.attachmentsPerCase) throw caseFull();
+  if (visitId && held.length >= LIMITS.photosPerVisit) throw visitFull();
+  if (!visitId && held.length >= LIMITS.attachmentsPerCase) throw caseFull();
+}
+
+/** @type {(work: Work, place: Place, file: StoredFile) => Promise<{ id: string }>} */
+export async function insertAttachment(work, { reference, ...place }, file) {
+  const { db, actor, now } = work;
+  await requireRoom(work, place);
   await db
     .insertInto('attachments')
     .values({ ...file, ...place, userId: actor.id, createdAt: now })
     .execute();
+  if (place.visitId) {
+    await db
+      .updateTable('visits')
+      .set((eb) => ({ photosToCome: eb('photosToCome', '-', 1) }))
+      .where('id', '=', place.visitId)
+      .where('photosToCome', '>', 0)
+      .execute();
+  }
   await announceCases(work, 'changed', [{ id: place.caseId, reference }]);
   return { id: file.id };
 }

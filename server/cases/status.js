@@ -6,6 +6,7 @@ import { isFinished, rankOf } from '../../domain/tasks/task-filter.js';
 import { toIso } from '../../domain/time.js';
 import { audit } from '../audit/record.js';
 import { refuse } from '../http/refusal.js';
+import { announceTasksOfCase } from '../notifications/announce.js';
 import { recordCaseEvents } from './history.js';
 
 /**
@@ -31,7 +32,7 @@ export async function changeCaseStatus(work, { id, reference, status: fromStatus
   const { db, now } = work;
   const tasks = await db
     .selectFrom('tasks')
-    .select(['id', 'status', 'dueAt'])
+    .select(['id', 'status', 'dueAt', 'assigneeId'])
     .where('caseId', '=', id)
     .execute();
   const unfinished = tasks.filter((task) => !isFinished(task.status));
@@ -44,6 +45,9 @@ export async function changeCaseStatus(work, { id, reference, status: fromStatus
   for (const task of unfinished) {
     const rank = rankOf({ status: task.status, caseStatus: status, dueAt: toIso(task.dueAt) });
     await db.updateTable('tasks').set({ rank, updatedAt: now }).where('id', '=', task.id).execute();
+  }
+  if (reopens !== isCaseActive(fromStatus)) {
+    await announceTasksOfCase(work, reopens ? 'case_reopened' : 'case_closed', unfinished);
   }
   const note = change.reason || undefined;
   await recordCaseEvents(work, [

@@ -13,6 +13,7 @@ import { statements as notifications } from './migrations/08-notifications.js';
 import { statements as privacy } from './migrations/09-privacy.js';
 import { statements as installation } from './migrations/10-installation.js';
 import { statements as lists } from './migrations/11-lists.js';
+import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
 import { snapshotSqlite } from './sqlite-file.js';
 
 /** A released migration is never edited: add the next one. */
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '09-privacy': privacy,
   '10-installation': installation,
   '11-lists': lists,
+  '14-late-field-work': lateFieldWork,
 };
 
 /** A database's format is the name of the last migration that it has had. */

@@ -1,10 +1,11 @@
 /** @import { Transaction } from '../db/transact.js' */
 /** @import { Work } from '../http/write.js' */
-/** @import { Happening } from './concerns.js' */
-/** @import { Notice } from './notify.js' */
+/** @import { Concern, Happening } from './concerns.js' */
+import uniqBy from 'lodash/uniqBy.js';
 import { audience, hint } from '../live/hints.js';
 import { concernsOf } from './concerns.js';
 import { notify } from './notify.js';
+import { listReferences } from './wording.js';
 
 /**
  * Called inside the transaction for every event on a task, with the task as it then stands.
@@ -15,8 +16,8 @@ import { notify } from './notify.js';
 export async function announceTaskEvents(work, happenings) {
   const { councilId, id: actorId } = work.actor;
   const watchers = new Set([audience.holders(councilId, 'task.view_all')]);
-  /** @type {Map<string, Notice>} */
-  const notices = new Map();
+  /** @type {Map<string, { concern: Concern, tasks: Happening['task'][] }>} */
+  const groups = new Map();
 
   for (const happening of happenings) {
     const { task, event, previousAssigneeId = task.assigneeId } = happening;
@@ -28,15 +29,49 @@ export async function announceTaskEvents(work, happenings) {
     }
     for (const concern of concernsOf(happening, work.actor)) {
       const key = Object.values(concern).join();
-      const like = notices.get(key);
-      const about = { councilId, actorId, targetId: task.id, count: 1 };
-      if (like) like.count += 1;
-      else notices.set(key, { ...concern, ...about, targetType: 'task' });
+      const like = groups.get(key);
+      if (like) like.tasks.push(task);
+      else groups.set(key, { concern, tasks: [task] });
     }
   }
 
   hint(work, [...watchers], ['tasks', 'cases']);
-  for (const notice of notices.values()) await notify(work, notice);
+  for (const { concern, tasks } of groups.values()) {
+    await notify(work, {
+      ...concern,
+      councilId,
+      actorId,
+      targetType: 'task',
+      targetId: tasks[0].id,
+      count: tasks.length,
+      ...(concern.detail === 'taken' && {
+        caseReferences: listReferences(tasks.map((task) => task.caseReference)),
+      }),
+    });
+  }
+}
+
+/**
+ * Tells each assignee, once, that a case's unfinished tasks have left her list or come back to it.
+ * @param {Work} work
+ * @param {'case_closed' | 'case_reopened'} detail
+ * @param {{ id: string, assigneeId: string }[]} tasks
+ */
+export async function announceTasksOfCase(work, detail, tasks) {
+  for (const { id, assigneeId } of uniqBy(tasks, 'assigneeId')) {
+    await notify(work, {
+      councilId: work.actor.councilId,
+      actorId: work.actor.id,
+      eventType: 'status_changed',
+      detail,
+      targetType: 'task',
+      targetId: id,
+      count: 1,
+      assigneeId,
+      followerId: null,
+      managers: false,
+    });
+  }
 }
 
 /**

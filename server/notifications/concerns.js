@@ -35,7 +35,7 @@ export function concernsOf({ task, event, previousAssigneeId }, actor) {
       if (!previousAssigneeId) return [{ ...assignee, eventType: 'task_assigned' }];
       return [
         { ...assignee, eventType: 'task_assigned' },
-        { ...NOBODY, followerId: previousAssigneeId, eventType: 'task_assigned', detail: 'taken' },
+        { ...NOBODY, assigneeId: previousAssigneeId, eventType: 'task_assigned', detail: 'taken' },
       ];
     case 'status':
       return event.toStatus === 'blocked'

@@ -8,11 +8,12 @@ import { enqueuePushes } from './push.js';
 
 /**
  * One event, and whom it concerns.
- * @typedef {Omit<Tables['notifications'], 'id' | 'userId' | 'read' | 'at'> & Concerned} Notice
+ * @typedef {Omit<Tables['notifications'], 'id' | 'userId' | 'read' | 'at' | 'caseReferences'> & Concerned} Notice
  * @typedef {object} Concerned
- * @property {string | null} assigneeId Sees the task by holding it.
+ * @property {string | null} assigneeId Holds the task, or did until this event.
  * @property {string | null} followerId Is told if they may see everyone's tasks.
  * @property {boolean} managers Those who assign tasks, and may see the record, are told too.
+ * @property {string} [caseReferences] Names the tasks, when they leave the assignee's list.
  */
 
 /** @param {Flag} flag */

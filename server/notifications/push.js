@@ -55,7 +55,7 @@ async function composePush({ database: { db }, now }, job) {
   const row = await selectNotifications(db, reader).where('n.id', '=', job.id).executeTakeFirst();
   if (!row || row.read || now() - row.at > LIFETIME) return undefined;
   const target = (await readTargets(db, reader, [row])).get(row.targetId);
-  if (!target && row.count === 1) return undefined;
+  if (!target && row.count === 1 && !row.caseReferences) return undefined;
 
   const { id, councilId, eventType, targetType, targetId, count } = row;
   const channelId = channelOf(eventType);

@@ -7,6 +7,8 @@ const en = {
     task_assigned: 'Task assigned to you',
     taken: 'Your task was reassigned',
     status_changed: 'Status changed',
+    case_closed: 'Your task’s case was closed',
+    case_reopened: 'Your task’s case was reopened',
     started: 'Task started',
     resumed: 'Task resumed',
     done: 'Task done',
@@ -44,6 +46,7 @@ const en = {
     case: 'You no longer have access to this case.',
   },
   formerMember: 'Former member',
+  workKept: 'What you recorded is kept.',
 };
 
 /** @type {typeof en} */
@@ -52,6 +55,8 @@ const fr = {
     task_assigned: 'Une tâche vous est attribuée',
     taken: 'Votre tâche a été réattribuée',
     status_changed: 'Statut modifié',
+    case_closed: 'Le dossier de votre tâche a été clos',
+    case_reopened: 'Le dossier de votre tâche a été rouvert',
     started: 'Tâche commencée',
     resumed: 'Tâche reprise',
     done: 'Tâche terminée',
@@ -89,19 +94,31 @@ const fr = {
     case: 'Vous n’avez plus accès à ce dossier.',
   },
   formerMember: 'Ancien membre',
+  workKept: 'Ce que vous avez saisi est conservé.',
 };
 
 /** @typedef {Exclude<keyof typeof en.one, EventType>} Detail Narrows an event type's title. */
 
+/** Keeps a push well within Firebase's 4 KB. */
+const MAX_REFERENCES = 20;
+
+/** @param {string[]} references */
+export function listReferences(references) {
+  const distinct = [...new Set(references)];
+  const listed = distinct.slice(0, MAX_REFERENCES).join(', ');
+  return distinct.length > MAX_REFERENCES ? `${listed}…` : listed;
+}
+
 /**
- * @param {{ eventType: EventType, detail: Detail | null, targetType: 'task' | 'case', count: number }} notification
+ * @param {{ eventType: EventType, detail: Detail | null, targetType: 'task' | 'case', count: number,
+ *   caseReferences: string | null }} notification
  * @param {{ reference: string, type?: keyof typeof en.taskType } | undefined} target
  *   Missing when the reader may not see it.
  * @param {Language} language
  * @param {{ fullName: string | null }} [actor] The colleague to name.
  */
 export function wordNotification(
-  { eventType, detail, targetType, count },
+  { eventType, detail, targetType, count, caseReferences },
   target,
   language,
   actor,
@@ -111,14 +128,17 @@ export function wordNotification(
   const by = actor && (actor.fullName ?? text.formerMember);
   /** @param {(string | undefined)[]} parts */
   const line = (parts) => parts.filter(Boolean).join(' · ');
+  const kept = detail === 'taken' || detail === 'case_closed' ? text.workKept : undefined;
 
   if (count > 1) {
     /** @type {Record<string, string | undefined>} */
     const several = text.several;
     const title = several[subject]?.replace('#', count.toLocaleString(language));
-    return { title: title ?? text.one[subject], body: line([text.openList[targetType], by]) };
+    const which = caseReferences ?? text.openList[targetType];
+    return { title: title ?? text.one[subject], body: line([which, by, kept]) };
   }
-  if (!target) return { title: text.one[eventType], body: text.hidden[targetType] };
-  const type = target.type && text.taskType[target.type];
-  return { title: text.one[subject], body: line([type, target.reference, by]) };
+  const reference = target?.reference ?? caseReferences;
+  if (!reference) return { title: text.one[eventType], body: text.hidden[targetType] };
+  const type = target?.type && text.taskType[target.type];
+  return { title: text.one[subject], body: line([type, reference, by, kept]) };
 }

@@ -32,8 +32,9 @@ const selectEvents = (db, councilId) =>
       'l.distanceM',
       'l.passed',
       'l.failure',
+      'l.arrivedVoid',
     ])
-    .select(['v.outcome', 'v.recipientName', 'v.recipientCapacity', 'v.checkId'])
+    .select(['v.outcome', 'v.recipientName', 'v.recipientCapacity', 'v.checkId', 'v.photosToCome'])
     .orderBy('e.taskId')
     .orderBy('e.id');
 
@@ -69,7 +70,7 @@ function presentEvent(row, actor, task) {
             distanceM: row.distanceM,
             passed: Boolean(row.passed),
             failure: row.failure,
-            voided: row.addressId !== task.addressId,
+            voided: Boolean(row.arrivedVoid) || row.addressId !== task.addressId,
           },
     visit: row.outcome && {
       id: row.id,
@@ -77,6 +78,7 @@ function presentEvent(row, actor, task) {
       recipientName: readable ? row.recipientName : null,
       recipientCapacity: readable ? row.recipientCapacity : null,
       checkId: row.checkId,
+      photosToCome: row.photosToCome ?? 0,
     },
   };
 }

@@ -13,6 +13,7 @@ import {
   managesTask,
 } from '../../domain/tasks/task-change.js';
 import { rankOf } from '../../domain/tasks/task-filter.js';
+import { formerPosition } from '../cases/addresses.js';
 import { markCaseStarted } from '../cases/history.js';
 import { newId } from '../db/rows.js';
 import { notFound, refuse } from '../http/refusal.js';
@@ -62,7 +63,12 @@ async function openTask(work, id, clocks) {
  */
 export async function appendRecord(work, id, change, clocks) {
   const { task, stamp } = await openTask(work, id, clocks);
-  const result = applyChange(task, change, work.actor, stamp);
+  // A caller that does not name the door it held is taken to have known the one of that time.
+  const judged =
+    change.kind === 'check_in' && !change.door
+      ? { ...change, door: await formerPosition(work, id, stamp.at) }
+      : change;
+  const result = applyChange(task, judged, work.actor, stamp);
   if ('refusal' in result) throw refuse(result.refusal);
   await saveFieldEvent(work, task, result.event, clocks.capturedAt);
   return result;

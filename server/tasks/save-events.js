@@ -34,7 +34,13 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
   if (event.check) {
     const { voided, passed, ...figures } = event.check;
     await insertRows(db, 'location_checks', [
-      { ...origin, ...figures, addressId: task.addressId, passed: bit(passed) },
+      {
+        ...origin,
+        ...figures,
+        addressId: task.addressId,
+        passed: bit(passed),
+        arrivedVoid: bit(voided),
+      },
     ]);
   }
   if (event.visit) await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);

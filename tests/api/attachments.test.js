@@ -141,6 +141,33 @@ test('uploads racing for the 20th place leave one winner, clear errors and no st
   assert.equal(await storedFiles(), filesBefore + 1);
 });
 
+test('a case’s 20 documents and each visit’s 20 photos are counted apart', async () => {
+  const task = await office.newTask();
+  const theCase = { id: task.caseId };
+  const agent = office.as('agent');
+  const visit = (photoCount) =>
+    agent.ok.post(`/tasks/${task.id}/visits`, { outcome: 'nobody_there', photoCount });
+  const addPhoto = ({ id }, key) =>
+    agent.post(`/tasks/${task.id}/photos?visitKey=${id}`, fileForm(photo), { key });
+  const toCome = async () =>
+    (await office.as('manager').ok.get(`/tasks/${task.id}`)).events.at(-1).visit.photosToCome;
+
+  const first = await visit();
+  for (let count = 0; count < 20; count += 1) assert.equal((await addPhoto(first)).status, 200);
+  assertRefused(await addPhoto(first), 422, 'visit_photos_full');
+  assert.equal(await toCome(), 0);
+  for (let count = 0; count < 20; count += 1) await attach(theCase, PDF_BYTES);
+  assertRefused(await attach(theCase, PDF_BYTES), 422, 'attachments_full');
+
+  const second = await visit(3);
+  assert.equal(await toCome(), 3);
+  const key = randomUUID();
+  await addPhoto(second, key);
+  await addPhoto(second, key);
+  assert.equal(await toCome(), 2);
+  assert.equal((await list(theCase)).items.length, 41);
+});
+
 test('files whose row was never saved, as after a crash, are removed an hour later', async (t) => {
   const record = await office.newCase();
   const { body: kept } = await attach(record, photo);

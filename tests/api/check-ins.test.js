@@ -112,6 +112,30 @@ test('moving an address voids its passes, and finished tasks keep the address th
   assert.deepEqual([kept.address.lat, kept.events[2].check.voided], [DOOR.lat, false]);
 });
 
+test('a check that arrives after its address moved is judged where it stood, and is void', async () => {
+  const task = await startedTask();
+  const moveBy = (metres) =>
+    manager.ok.post(`/tasks/${task.id}/position`, { ...metresFromDoor(metres), reason: 'Moved' });
+  clock.advance(HOUR);
+  const capturedAt = toIso(clock.now());
+  for (const metres of [2600, 5000]) {
+    clock.advance(HOUR);
+    await moveBy(metres);
+  }
+  const verdictOf = async (fix) => {
+    const { passed, distanceM, voided } = await checkIn(task, fix);
+    return [passed, Math.round(distanceM), voided];
+  };
+  assert.deepEqual(await verdictOf({ ...metresFromDoor(50), door: DOOR }), [true, 50, true]);
+  assert.deepEqual(await verdictOf({ ...metresFromDoor(50), capturedAt }), [true, 50, true]);
+  assert.deepEqual(await verdictOf({ ...metresFromDoor(300), door: DOOR }), [false, 300, true]);
+  assertRefused(await finish(task), 422, 'check_in_required');
+
+  const door = metresFromDoor(5000);
+  assert.deepEqual(await verdictOf({ ...door, door }), [true, 0, false]);
+  assert.equal((await finish(task)).status, 200);
+});
+
 test('a manager lifts the requirement with a reason, which is audited, and a waiting Done applies', async () => {
   const task = await startedTask();
   const path = `/tasks/${task.id}/lift-location`;

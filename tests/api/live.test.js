@@ -56,7 +56,7 @@ test('a reassignment reaches the former assignee, whose list loses the task', as
   const task = await office.newTask();
   const former = await listen('agent');
   await manager.ok.patch(`/tasks/${task.id}`, { version: 1, assigneeId: office.people.agent2.id });
-  assert.deepEqual(await topicsHeard(former), [['cases', 'tasks']]);
+  assert.deepEqual(await topicsHeard(former), [['cases', 'notifications', 'tasks']]);
 });
 
 test('a change to a case reaches its agent and the accountant, and no other agent', async () => {

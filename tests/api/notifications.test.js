@@ -88,7 +88,10 @@ test('the agent is told what a manager does to the task, and the manager is not'
 test('a record that arrives after a reassignment reaches every manager', async () => {
   const task = await quietTask();
   await manager.ok.patch(`/tasks/${task.id}`, { version: 1, assigneeId: office.people.agent2.id });
-  assert.deepEqual(await told(), { agent2: ['Task assigned to you'] });
+  assert.deepEqual(await told(), {
+    agent: ['Your task was reassigned'],
+    agent2: ['Task assigned to you'],
+  });
   await agent.ok.post('/location-checks', { taskId: task.id, ...metresFromDoor(5), accuracyM: 9 });
   await agent.ok.post(`/tasks/${task.id}/notes`, { note: 'Served this morning.' });
   const late = ['Check-in received late', 'Note added'];
@@ -104,11 +107,48 @@ test('a former assignee who still sees the task is told that it moved', async ()
   });
 });
 
+test('an agent whose tasks are taken away is told which, and that her work is kept', async () => {
+  const tasks = [];
+  for (const reference of ['T-1', 'T-2', 'T-3']) {
+    tasks.push(await quietTask({ caseId: (await office.newCase({ reference })).id }));
+  }
+  const assigneeId = office.people.agent2.id;
+  await manager.ok.patch(`/tasks/${tasks[0].id}`, { version: 1, assigneeId });
+  await manager.ok.post('/tasks/reassign', { tasks: tasks.slice(1), assigneeId });
+  // She knew it by its old reference, and may not learn the new one.
+  await manager.ok.patch(`/cases/${tasks[0].caseId}`, { version: 1, reference: 'T-9' });
+
+  assert.deepEqual(
+    (await inbox('agent')).map(({ title, body }) => [title, body]),
+    [
+      ['2 of your tasks were reassigned', 'T-2, T-3 · Marc Modèle · What you recorded is kept.'],
+      ['Your task was reassigned', 'T-1 · Marc Modèle · What you recorded is kept.'],
+    ],
+  );
+});
+
+test('closing a case tells those who had unfinished tasks on it, once, and so does reopening', async () => {
+  const { id: caseId } = await office.newCase({ reference: 'C-1' });
+  await office.advance(await quietTask({ caseId, assignee: 'agent2' }), ['cancelled'], 'manager');
+  await quietTask({ caseId });
+  await quietTask({ caseId });
+  async function setStatus(status) {
+    const { version } = await manager.ok.get(`/cases/${caseId}`);
+    await manager.ok.patch(`/cases/${caseId}`, { version, status, reason: 'Paid in full.' });
+  }
+  await setStatus('closed');
+  const [{ body }] = await inbox('agent');
+  assert.equal(body, 'Service · C-1 · Marc Modèle · What you recorded is kept.');
+  assert.deepEqual(await told(), { agent: ['Your task’s case was closed'] });
+  await setStatus('open');
+  assert.deepEqual(await told(), { agent: ['Your task’s case was reopened'] });
+});
+
 test('a notification says nothing about a task that its reader no longer sees', async () => {
   const task = await quietTask();
   await manager.ok.post(`/tasks/${task.id}/notes`, { note: 'Ring twice.' });
   await manager.ok.patch(`/tasks/${task.id}`, { version: 1, assigneeId: office.people.agent2.id });
-  const [{ body, visible }] = await inbox('agent');
+  const [, { body, visible }] = await inbox('agent');
   assert.deepEqual([body, visible], ['You no longer have access to this task.', false]);
 });
 

@@ -135,7 +135,7 @@ test('while Firebase is down the list still works, and a push is given up after 
   assert.deepEqual([firebase.delivered, await rows('jobs')], [[], []]);
 });
 
-test('a waiting push is dropped when its task goes to someone else', async (t) => {
+test('a waiting push is dropped when its task goes to someone else, which is pushed instead', async (t) => {
   const { office, firebase, wait } = await openPushingOffice(t);
   firebase.failNext(429, 'QUOTA_EXCEEDED');
   const task = await office.newTask();
@@ -143,7 +143,11 @@ test('a waiting push is dropped when its task goes to someone else', async (t) =
   const assigneeId = office.people.agent2.id;
   await office.as('manager').ok.patch(`/tasks/${task.id}`, { version: 1, assigneeId });
   await wait(2 * MINUTE);
-  assert.equal(firebase.attempts.length, 1);
+  assert.equal(firebase.attempts.length, 2);
+  assert.deepEqual((await firebase.nextMessage()).notification, {
+    title: 'Your task was reassigned',
+    body: `${task.caseReference} · What you recorded is kept.`,
+  });
 });
 
 test('a phone stops getting pushes when its sign-in ends, or someone else signs in on it', async (t) => {

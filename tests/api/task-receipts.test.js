@@ -132,7 +132,15 @@ test("times are corrected by the phone's clock, and marked where it cannot be tr
   assert.deepEqual(await noteFrom({ slowAtTap: 5 * MINUTE }), [0, false]);
   assert.deepEqual(await noteFrom({ slowAtTap: 5 * MINUTE + 1 }), [0, true]);
   assert.deepEqual(await noteFrom({ slowAtTap: 2 * DAY }), [0, true]);
-  assert.deepEqual(await noteFrom({ slowAtTap: HOUR, slowNow: 0 }), [-HOUR, true]);
+  assert.deepEqual(await noteFrom({ slowAtTap: 3 * HOUR, slowNow: 0 }), [0, true]);
+  // The request took twelve seconds to arrive.
+  assert.deepEqual(await noteFrom({ slowNow: 12_000 }), [0, false]);
+  // The phone knew no offset, or one that would put the tap in the future or before the task.
+  assert.deepEqual(await noteFrom({ slowAtTap: MINUTE, knownOffset: null }), [0, false]);
+  assert.deepEqual(await noteFrom({ knownOffset: 3 * HOUR }), [0, true]);
+  assert.deepEqual(await noteFrom({ knownOffset: -3 * HOUR }), [0, true]);
+  // Neither offset passes five minutes, but they differ by more.
+  assert.deepEqual(await noteFrom({ slowAtTap: 3 * MINUTE, slowNow: -3 * MINUTE }), [0, true]);
   assert.deepEqual(await noteFrom({ at: tapped + DAY }), [HOUR, true]);
   assert.deepEqual(await noteFrom({ at: tapped - DAY }), [-DAY, true]);
 });

@@ -34,7 +34,7 @@ export async function launchApp(person, { storage, now, adapter, url = '', onFai
     now,
     newKey: randomUUID,
     adapter,
-    onAnswer: (headers) => clock.observe(headers['x-server-time']),
+    onAnswer: (headers, sentAt) => clock.observe(headers['x-server-time'], sentAt),
     onFailure,
   });
   const work = createOfflineWork({

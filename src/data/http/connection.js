@@ -17,9 +17,9 @@ export function connect(credentials = {}, { onAnswer, onFailure } = {}) {
     credentials,
     now: () => Date.now(),
     newKey: randomUUID,
-    onAnswer(headers) {
+    onAnswer(headers, sentAt) {
       reportReachable(true);
-      onAnswer?.(headers);
+      onAnswer?.(headers, sentAt);
     },
     onFailure(failure, request) {
       // A large file can fail on a link that still carries records.

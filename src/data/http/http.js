@@ -55,7 +55,7 @@ function failureOf({ status, data, headers }) {
  * @param {Credentials} options.credentials
  * @param {() => number} options.now
  * @param {() => string} options.newKey
- * @param {(headers: AxiosResponse['headers']) => void} [options.onAnswer] any answer of our server
+ * @param {(headers: AxiosResponse['headers'], sentAt: number) => void} [options.onAnswer] any answer of our server
  * @param {(failure: ApiFailure, request: Request) => void} [options.onFailure]
  * @param {AxiosAdapter} [options.adapter] the transport, when it is not the platform's own
  */
@@ -93,8 +93,9 @@ export function createHttp({ baseUrl, credentials, now, newKey, onAnswer, onFail
 
   /** @param {Request} request */
   return async function http(request) {
+    const sentAt = now();
     const { response, failure } = await exchange(request);
-    if (response && failure?.kind !== 'offline') onAnswer?.(response.headers);
+    if (response && failure?.kind !== 'offline') onAnswer?.(response.headers, sentAt);
     if (!failure) return response?.data;
     onFailure?.(failure, request);
     throw failure;

@@ -1,14 +1,14 @@
 /** @import { Storage } from '../storage.js' */
+import clamp from 'lodash/clamp.js';
 import { readRow, tryToWrite } from '../storage.js';
 
 const ROW = 'clock-offset';
-const NETWORK_JITTER_MS = 5_000;
 
 /** @typedef {ReturnType<typeof createServerClock>} ServerClock */
 
 /**
- * What the phone last knew of the server's clock. Field records carry that offset, which lets the
- * server notice a clock that was changed between capture and sending.
+ * What the phone last knew of the server's clock. Field work carries that offset, by which the
+ * server corrects its time even if the phone's clock is set before it is sent.
  * @param {{storage: Storage, now: () => number}} device
  */
 export function createServerClock({ storage, now }) {
@@ -18,13 +18,19 @@ export function createServerClock({ storage, now }) {
       offsetMs = (await readRow(storage, ROW)) ?? 0;
     },
 
-    /** @param {unknown} serverTime an answer's X-Server-Time */
-    observe(serverTime) {
-      const measured = Date.parse(String(serverTime)) - now();
-      if (Math.abs(measured - offsetMs) > NETWORK_JITTER_MS) {
-        offsetMs = measured;
-        tryToWrite(storage, [[ROW, JSON.stringify(offsetMs)]]);
-      }
+    /**
+     * The server read its clock at some moment between the request's leaving and now. The offset
+     * moves only as far as that requires, so a slow exchange cannot spoil it.
+     * @param {unknown} serverTime an answer's X-Server-Time
+     * @param {number} sentAt the phone's clock when the request left
+     */
+    observe(serverTime, sentAt) {
+      const read = Date.parse(String(serverTime));
+      if (Number.isNaN(read)) return;
+      const fitted = clamp(offsetMs, read - now(), read - sentAt);
+      if (fitted === offsetMs) return;
+      offsetMs = fitted;
+      tryToWrite(storage, [[ROW, JSON.stringify(offsetMs)]]);
     },
 
     /** The best guess at the true time. */

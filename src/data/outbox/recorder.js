@@ -83,8 +83,9 @@ export function createRecorder({ outbox, clock, author, newKey }) {
 
     /** @param {{task: TaskView, fix: Fix}} input */
     async checkIn({ task, fix: { lat, lon, accuracyM, mocked } }) {
-      if (!positionOf(task.address)) throw refusalOf('address_not_verified');
-      const body = { taskId: task.id, lat, lon, accuracyM, mocked, ...clock.capture() };
+      const door = positionOf(task.address);
+      if (!door) throw refusalOf('address_not_verified');
+      const body = { taskId: task.id, lat, lon, accuracyM, mocked, door, ...clock.capture() };
       await outbox.add([checked(task, { ...envelope(task), kind: 'check_in', body })]);
       return judgeFix(body, task.address);
     },
@@ -99,7 +100,7 @@ export function createRecorder({ outbox, clock, author, newKey }) {
      */
     async recordVisit({ task, visit, photos = [], nextStatus, statusNote }) {
       const captured = clock.capture();
-      const body = { ...visit, ...captured };
+      const body = { ...visit, photoCount: photos.length, ...captured };
       const record = checked(task, { ...envelope(task), kind: 'visit', body });
       const reason = statusNote ?? (nextStatus === 'blocked' ? visit.note : null);
       /** @type {NewEntry[]} */

@@ -61,8 +61,8 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
   /** @type {unknown} */
   let knownRights;
   const http = connect(credentials, {
-    onAnswer(headers) {
-      clock.observe(headers['x-server-time']);
+    onAnswer(headers, sentAt) {
+      clock.observe(headers['x-server-time'], sentAt);
       const rights = headers['x-rights'];
       if (!rights || rights === knownRights) return;
       // The first fingerprint has nothing to differ from: a change made while the app was closed

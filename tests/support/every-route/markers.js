@@ -79,6 +79,8 @@ const RULES = {
   own: { ...ofCase('own'), ...ofTask('own') },
   beside: ofTask('beside'),
   foreign: { ...ofCase('foreign'), ...ofTask('foreign') },
+  // She is told which task was taken from her. All else on it is as on a foreign one.
+  former: { reference: always },
   office: {
     councilName: always,
     personName: anyOf(picksPeople, administers),

@@ -38,7 +38,10 @@ export async function openStage(options) {
 export function sceneMakers(office, council) {
   const reader = () => office.as('reader', council);
   const colleague = office.as(`${council}-colleague`);
-  const textsOf = (side) => markersOf(council, side === 'former' ? 'foreign' : side);
+  const textsOf = (side) => ({
+    ...(side === 'former' && markersOf(council, 'foreign')),
+    ...markersOf(council, side),
+  });
 
   function newCase(side, by = side === 'own' ? reader() : colleague) {
     const text = textsOf(side);
@@ -158,6 +161,7 @@ export async function plantScene(office, council) {
   const own = await plantSide(makers, 'own');
   const foreign = await plantSide(makers, 'foreign');
   const beside = { ...own, ...(await plantTask(makers, 'beside', own.record)) };
-  const former = { ...foreign, task: await makers.newTask('former', foreign.record) };
+  const workCase = await makers.newCase('former');
+  const former = { ...foreign, workCase, task: await makers.newTask('former', workCase) };
   return { ...makers, own, foreign, beside, former, ...(await plantOffice(makers)) };
 }
