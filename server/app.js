@@ -8,6 +8,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { LIMITS } from '../domain/limits.js';
+import { MINUTE } from '../domain/time.js';
 import manifest from '../package.json' with { type: 'json' };
 import { adminRoutes } from './admin/routes.js';
 import { attachmentRoutes } from './attachments/routes.js';
@@ -17,6 +18,8 @@ import { caseRoutes } from './cases/routes.js';
 import { councilRoutes } from './councils/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { financeRoutes } from './finance/routes.js';
+import { compressAnswers } from './http/compression.js';
+import { leaveOutHeldRows } from './http/digests.js';
 import { endConnections } from './http/end-connections.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
@@ -30,6 +33,8 @@ import { importRoutes } from './imports/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { fieldRoutes } from './tasks/field-routes.js';
 import { taskRoutes } from './tasks/routes.js';
+import { timelineRoutes } from './tasks/timeline-routes.js';
+import { uploadRoutes } from './uploads/routes.js';
 
 /**
  * @typedef {FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>} Api
@@ -44,8 +49,10 @@ const FEATURES = [
   councilRoutes,
   taskRoutes,
   fieldRoutes,
+  timelineRoutes,
   caseRoutes,
   attachmentRoutes,
+  uploadRoutes,
   importRoutes,
   financeRoutes,
   exportRoutes,
@@ -64,6 +71,8 @@ export async function buildApp(context, { logStream, rateLimits } = {}) {
     logger: loggerOptions(settings.logLevel, logStream),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
+    // Counts from the last byte either way, so a transfer that moves is never cut.
+    connectionTimeout: 2 * MINUTE,
     trustProxy: settings.trustedProxies ?? false,
     exposeHeadRoutes: false,
     frameworkErrors: sendError,
@@ -100,6 +109,8 @@ export async function buildApp(context, { logStream, rateLimits } = {}) {
   const routes = [];
   await app.register(
     async (api) => {
+      await compressAnswers(api);
+      leaveOutHeldRows(api);
       enforceSchemas(api, routes);
       guardRoutes(api, context);
       logRequests(api);

@@ -107,7 +107,11 @@ export const taskSchema = z.object({
 });
 
 /** Events stand in the order in which the server received them. */
-export const taskDetailSchema = taskSchema.extend({ events: z.array(taskEventSchema) });
+export const taskDetailSchema = taskSchema.extend({
+  events: z.array(taskEventSchema),
+  /** Some older events were left out. */
+  shortened: z.literal(true).optional(),
+});
 
 /** The answer to a write that was applied to a task which its author may no longer see. */
 export const outOfSightSchema = z.object({ id: z.string(), visible: z.literal(false) });

@@ -14,6 +14,7 @@ import { statements as privacy } from './migrations/09-privacy.js';
 import { statements as installation } from './migrations/10-installation.js';
 import { statements as lists } from './migrations/11-lists.js';
 import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
+import { statements as uploads } from './migrations/15-uploads.js';
 import { snapshotSqlite } from './sqlite-file.js';
 
 /** A released migration is never edited: add the next one. */
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '10-installation': installation,
   '11-lists': lists,
   '14-late-field-work': lateFieldWork,
+  '15-uploads': uploads,
 };
 
 /** A database's format is the name of the last migration that it has had. */

@@ -18,7 +18,7 @@ import { flush } from './flush.js';
 
 /**
  * Keys are ours and cannot be guessed; no part of one comes from a user.
- * @param {'logos' | 'attachments' | 'exports' | 'secrets'} folder
+ * @param {'logos' | 'attachments' | 'exports' | 'secrets' | 'uploads'} folder
  */
 export const newFileKey = (folder) => `${folder}/${randomBytes(20).toString('hex')}`;
 

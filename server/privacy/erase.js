@@ -16,6 +16,7 @@ import { removeExportsOf } from '../exports/remove.js';
 import { enqueue } from '../jobs/queue.js';
 import { announceAccess } from '../notifications/announce.js';
 import { forgetRecipient } from '../notifications/devices.js';
+import { removeUploads } from '../uploads/parts.js';
 import { moveHistory } from './move-history.js';
 
 const SWEEP_JOB = 'deletion.sweep';
@@ -28,6 +29,7 @@ const SWEEP_DELAY = MINUTE;
 async function eraseTraces(transaction, councilId, userId) {
   const { db } = transaction;
   await forgetRecipient(transaction, { councilId, userId });
+  await removeUploads(transaction, { userId });
   await db
     .updateTable('location_checks')
     .set({ lat: null, lon: null, accuracyM: null, distanceM: null })

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { builtExport, lineBody } from '../finance.js';
 import { caseBody, DOOR } from '../records.js';
 import { fileForm, PDF_BYTES } from '../uploads.js';
@@ -82,6 +83,17 @@ export const CASE_CALLS = {
     params: { id: (await scene.newCase(side)).id },
     file: PDF_BYTES,
   })),
+  // An upload belongs to its sender, who chooses its id, and to no council.
+  'GET /uploads/:id': { inBothCouncils: true, build: () => ({ params: { id: randomUUID() } }) },
+  'PUT /uploads/:id': {
+    inBothCouncils: true,
+    build: () => ({
+      params: { id: randomUUID() },
+      query: { offset: 0 },
+      payload: PDF_BYTES,
+      headers: { 'content-type': 'application/octet-stream' },
+    }),
+  },
   'DELETE /attachments/:id': onEachCase(
     { needs: edits, alsoSees: PARTIES },
     async (scene, side) => {

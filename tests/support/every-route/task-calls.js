@@ -70,6 +70,11 @@ export const TASK_CALLS = {
     sees: seesTask(side),
     build: (scene) => ({ params: ofTask(scene, side) }),
   })),
+  'GET /tasks/:id/events': SIDES.map((side) => ({
+    side,
+    sees: seesTask(side),
+    build: (scene) => ({ params: ofTask(scene, side) }),
+  })),
   'GET /offline/tasks': { build: () => ({ query: { limit: 12 } }) },
   'GET /tasks/:id/attachments': SIDES.map((side) => ({
     side,
