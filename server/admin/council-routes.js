@@ -3,11 +3,12 @@ import * as z from 'zod';
 import { councilSchema } from '../../domain/accounts/account-schemas.js';
 import { councilPatch, regionChoicesSchema } from '../../domain/accounts/admin-schemas.js';
 import { language } from '../../domain/fields.js';
+import { withUpload } from '../http/upload.js';
 import { withStoredFiles } from '../jobs/stored-files.js';
 import { newFileKey } from '../outside/files.js';
 import { administer } from './administer.js';
 import { changeCouncil, readCouncil } from './council.js';
-import { readLogo, setLogo } from './logo.js';
+import { LOGO_LIMIT, prepareLogo, setLogo } from './logo.js';
 import { regionChoices } from './region-choices.js';
 
 /** @type {FastifyContextConfig} */
@@ -56,17 +57,18 @@ export function councilSettingsRoutes(api, context) {
         response,
       },
     },
-    async (request) => {
-      const logo = await readLogo(request);
-      const key = newFileKey('logos');
-      return withStoredFiles(context, { [key]: logo }, (keep) =>
-        administer(context, request, {
-          upload: logo,
-          apply: (work) => keep(work).then(() => setLogo(work, key)),
-          answer,
-        }),
-      );
-    },
+    (request) =>
+      withUpload(context, request, LOGO_LIMIT, async ({ bytes }) => {
+        const logo = await prepareLogo(bytes);
+        const key = newFileKey('logos');
+        return withStoredFiles(context, { [key]: logo }, (keep) =>
+          administer(context, request, {
+            upload: logo,
+            apply: (work) => keep(work).then(() => setLogo(work, key)),
+            answer,
+          }),
+        );
+      }),
   );
 
   api.delete(

@@ -11,7 +11,7 @@ import { acknowledged, idParams } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { found } from '../http/refusal.js';
 import { fileAnswer, OK } from '../http/schemas.js';
-import { readUpload } from '../http/upload.js';
+import { withUpload } from '../http/upload.js';
 import { write } from '../http/write.js';
 import { removeUnusedFiles, withStoredFiles } from '../jobs/stored-files.js';
 import { prepareFile } from './prepare-file.js';
@@ -25,28 +25,27 @@ import {
   lockOwnVisit,
 } from './save.js';
 
+const UPLOAD_LIMIT = { maxBytes: LIMITS.attachmentBytes, tooLarge: fileTooLarge };
+
 /**
  * @param {Context} context
  * @param {FastifyRequest} request
  * @param {{ allowPdf: boolean, lockPlace: (work: Work) => Promise<Place> }} options
  */
-async function attach(context, request, { allowPdf, lockPlace }) {
-  const upload = await readUpload(request, {
-    maxBytes: LIMITS.attachmentBytes,
-    tooLarge: fileTooLarge,
+const attach = (context, request, { allowPdf, lockPlace }) =>
+  withUpload(context, request, UPLOAD_LIMIT, async (upload) => {
+    const { stored, contents } = assignKeys(await prepareFile(upload, { allowPdf }));
+    return withStoredFiles(context, contents, (keep) =>
+      write(context, request, {
+        upload: upload.bytes,
+        async apply(work) {
+          await keep(work);
+          return insertAttachment(work, await lockPlace(work), stored);
+        },
+        answer: (id) => readOwnUpload(context.database.db, request.actor, id),
+      }),
+    );
   });
-  const { stored, contents } = assignKeys(await prepareFile(upload, { allowPdf }));
-  return withStoredFiles(context, contents, (keep) =>
-    write(context, request, {
-      upload: upload.bytes,
-      async apply(work) {
-        await keep(work);
-        return insertAttachment(work, await lockPlace(work), stored);
-      },
-      answer: (id) => readOwnUpload(context.database.db, request.actor, id),
-    }),
-  );
-}
 
 /**
  * RFC 8187 also reserves four marks that URLs allow.

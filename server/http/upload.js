@@ -1,7 +1,14 @@
 /** @import { FastifyRequest } from 'fastify' */
+/** @import { Context } from '../context.js' */
 /** @import { Refusal } from './refusal.js' */
+import { randomUUID } from 'node:crypto';
+import { open, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Semaphore } from 'async-mutex';
 import { LIMITS } from '../../domain/limits.js';
 import { refuse } from './refusal.js';
+
+/** @typedef {{ bytes: Buffer, name: string }} Upload */
 
 /** Room for the boundaries and part headers around the file. */
 const ENVELOPE_BYTES = 64 * 1024;
@@ -9,21 +16,57 @@ const ENVELOPE_BYTES = 64 * 1024;
 /** Control characters, and direction marks that could make "fdp.exe" read as "exe.pdf". */
 const UNPRINTABLE = /[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
+const bytesInMemory = new Semaphore(LIMITS.importBytes + LIMITS.attachmentBytes);
+/** Working on a small file takes more memory than its size. */
+const LEAST_WEIGHT = 2 ** 20;
+
 /**
- * Reads the one file of a multipart request. Its name is only ever shown, never used as a path.
+ * Waits until the process has room for a file of this size. Read the file inside `work`.
+ * @type {<T>(size: number, work: () => Promise<T>) => Promise<T>}
+ */
+export const withRoomFor = (size, work) =>
+  bytesInMemory.runExclusive(work, Math.max(size, LEAST_WEIGHT));
+
+/**
+ * A file without a name on the disk: it goes when it is closed, or when the process dies.
+ * @param {string} folder
+ */
+async function openScratchFile(folder) {
+  const name = path.join(folder, `${randomUUID()}.upload`);
+  const file = await open(name, 'wx+', 0o600);
+  await rm(name);
+  return file;
+}
+
+/**
+ * Gives `work` the one file of a multipart request. It waits on disk until its turn, so a slow
+ * phone holds up nobody and a crowd takes no memory. Its name is only shown, never used as a path.
+ * @template T
+ * @param {Context} context
  * @param {FastifyRequest} request
  * @param {{ maxBytes: number, tooLarge: () => Refusal }} limit
+ * @param {(upload: Upload) => Promise<T>} work
  */
-export async function readUpload(request, { maxBytes, tooLarge }) {
+export async function withUpload({ settings }, request, { maxBytes, tooLarge }, work) {
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   const missing = refuse('required', 'file', 'Send one file, as the multipart field "file".');
-  const part = await request.file({ limits }).catch(() => undefined);
-  if (part?.fieldname !== 'file') throw missing;
-  const bytes = await part.toBuffer().catch(() => undefined);
-  // The library does not always throw when it cuts a file short.
-  if (part.file.truncated) throw tooLarge();
-  if (!bytes) throw missing;
-  const letters = [...(part.filename ?? '').normalize('NFC').replace(UNPRINTABLE, '').trim()];
-  return { bytes, name: letters.slice(0, LIMITS.name).join('') };
+  const file = await openScratchFile(settings.dataDir);
+  try {
+    const part = await request.file({ limits }).catch(() => undefined);
+    if (part?.fieldname !== 'file') throw missing;
+    const failure = await writeFile(file, part.file).catch((error) => error);
+    // The library does not always throw when it cuts a file short.
+    if (part.file.truncated) throw tooLarge();
+    if (failure) throw failure.syscall === 'write' ? failure : missing;
+
+    const letters = [...(part.filename ?? '').normalize('NFC').replace(UNPRINTABLE, '').trim()];
+    const { size } = await file.stat();
+    return await withRoomFor(size, async () => {
+      const { buffer: bytes } = await file.read(Buffer.alloc(size), 0, size, 0);
+      return work({ bytes, name: letters.slice(0, LIMITS.name).join('') });
+    });
+  } finally {
+    await file.close();
+  }
 }

@@ -16,7 +16,6 @@ export async function serveWebApp(app, root) {
     root,
     preCompressed: true,
     cacheControl: false,
-    suppressWarning: true,
     setHeaders: (response, file) =>
       response.setHeader(
         'cache-control',

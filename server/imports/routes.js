@@ -9,7 +9,7 @@ import {
 } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { MINUTE } from '../../domain/time.js';
-import { readUpload } from '../http/upload.js';
+import { withUpload } from '../http/upload.js';
 import { write } from '../http/write.js';
 import { commitImport } from './commit.js';
 import { deleteExpiredPreviews, insertPreview, readPreview, updateColumns } from './previews.js';
@@ -40,16 +40,16 @@ export function importRoutes(api, context) {
         ...previewing,
       },
     },
-    async (request) => {
-      const { actor, query } = request;
-      const { bytes, name } = await readUpload(request, UPLOAD_LIMIT);
-      const { sheet, columns } = await reader.read(bytes);
-      return write(context, request, {
-        upload: bytes,
-        apply: (work) => insertPreview(work, { fileName: name, sheet, columns }),
-        answer: (id) => readPreview(context, reader, { actor, id, ...query }),
-      });
-    },
+    (request) =>
+      withUpload(context, request, UPLOAD_LIMIT, async ({ bytes, name }) => {
+        const { actor, query } = request;
+        const { sheet, columns } = await reader.read(bytes);
+        return write(context, request, {
+          upload: bytes,
+          apply: (work) => insertPreview(work, { fileName: name, sheet, columns }),
+          answer: (id) => readPreview(context, reader, { actor, id, ...query }),
+        });
+      }),
   );
 
   api.patch(

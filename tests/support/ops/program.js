@@ -40,6 +40,7 @@ export function launch(file, args, { env, ...options } = {}) {
   });
   running.add(child);
   const program = {
+    pid: child.pid,
     output: '',
     ended: once(child, 'close')
       .then(([code]) => code)
