@@ -61,6 +61,7 @@ export const colleagueSchema = z.object({
   id: z.string(),
   fullName: z.string(),
   title: z.string(),
+  active: z.boolean(),
   /** Null for a reader who may not see other people's tasks. */
   openTasks: z.number().nullable(),
 });

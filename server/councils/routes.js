@@ -34,24 +34,32 @@ export function councilRoutes(api, { database, files }) {
       config: { flags: ['task.assign', 'task.view_all', 'finance.edit', 'admin.users'] },
       schema: {
         summary: 'Active members, with their open tasks counted',
+        querystring: z.object({
+          includeLeft: z.stringbool().optional().describe('Adds the deactivated members, last'),
+        }),
         response: { 200: pageOf(colleagueSchema) },
       },
     },
-    async ({ actor }) => {
+    async ({ actor, query }) => {
       const rows = await selectMembers(database.db)
         .leftJoin('open_tasks_by_assignee as o', (join) =>
           join.onRef('o.councilId', '=', 'm.councilId').onRef('o.assigneeId', '=', 'm.userId'),
         )
         .select('o.count as openTasks')
         .where('m.councilId', '=', actor.councilId)
-        .where('m.active', '=', 1)
+        .select('m.active')
+        .$if(!query.includeLeft, (members) => members.where('m.active', '=', 1))
         .execute();
       const items = rows
         .map((row) => ({
           ...row,
+          active: row.active === 1,
           openTasks: can(actor, 'task.view_all') ? (row.openTasks ?? 0) : null,
         }))
-        .sort((a, b) => (fold(a.fullName) < fold(b.fullName) ? -1 : 1));
+        .sort(
+          (a, b) =>
+            Number(b.active) - Number(a.active) || (fold(a.fullName) < fold(b.fullName) ? -1 : 1),
+        );
       return { items, next: null };
     },
   );

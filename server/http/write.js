@@ -23,7 +23,7 @@ export const findReceipt = (db, actor, key) =>
     .executeTakeFirst();
 
 /** @param {FastifyRequest} request */
-function keyOf({ headers }) {
+export function keyOf({ headers }) {
   if (headers['idempotency-key'] === undefined) return null;
   const { data } = idField.safeParse(headers['idempotency-key']);
   if (!data) throw refuse('invalid', 'Idempotency-Key', 'Give a UUID.');

@@ -1,4 +1,6 @@
 /** @import { BulkTaskInput } from '../../domain/tasks/task-inputs.js' */
+/** @import { Member } from '../auth/identify.js' */
+/** @import { Db } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
 import { caseRefusal } from '../../domain/cases/case-rules.js';
@@ -86,7 +88,10 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   return tasks;
 }
 
-/** @type {(work: Work, seen: { id: string, version?: number }[], assigneeId: string, note?: string | null) => Promise<void>} */
+/**
+ * Answers how many changed hands: a task that the assignee already has is left alone.
+ * @type {(work: Work, seen: { id: string, version?: number }[], assigneeId: string, note?: string | null) => Promise<number>}
+ */
 export async function reassignTasks(work, seen, assigneeId, note) {
   const versions = new Map(seen.map(({ id, version }) => [id, version]));
   const tasks = await takeTasks(work, [...versions.keys()]);
@@ -94,7 +99,7 @@ export async function reassignTasks(work, seen, assigneeId, note) {
   for (const task of tasks) refuseIf(overRefusal(task));
   const [assignee] = await findAssignees(work, [assigneeId]);
   const moving = tasks.filter((task) => task.assigneeId !== assigneeId);
-  if (moving.length === 0) return;
+  if (moving.length === 0) return 0;
 
   await work.db
     .updateTable('tasks')
@@ -113,4 +118,24 @@ export async function reassignTasks(work, seen, assigneeId, note) {
       previousAssigneeId: task.assigneeId,
     })),
   );
+  return moving.length;
+}
+
+/**
+ * How many of these tasks the request with this Idempotency-Key moved, for answering its replay.
+ * @type {(db: Db, actor: Member, key: string | null, tasks: { id: string }[]) => Promise<number>}
+ */
+export async function countReassigned(db, actor, key, tasks) {
+  const events = await db
+    .selectFrom('task_events')
+    .select('id')
+    .where(
+      'taskId',
+      'in',
+      tasks.map(({ id }) => id),
+    )
+    .where('userId', '=', actor.id)
+    .where('key', '=', key)
+    .execute();
+  return events.length;
 }

@@ -1,5 +1,6 @@
 /** @import { Member } from '../auth/identify.js' */
 import * as z from 'zod';
+import { caseQuery } from '../../domain/cases/case-schemas.js';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
 import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
@@ -12,14 +13,15 @@ import {
 } from '../../domain/tasks/task-schemas.js';
 import { forbidden, found } from '../http/refusal.js';
 import { unheldOnly } from '../http/unheld.js';
-import { write } from '../http/write.js';
-import { createTasks, reassignTasks } from './assign.js';
+import { keyOf, write } from '../http/write.js';
+import { countReassigned, createTasks, reassignTasks } from './assign.js';
 import { changeStatus, readClocks } from './field-work.js';
 import { countTasks } from './counts.js';
 import { listTasks } from './list.js';
 import { pageOfIds, tasksToCache } from './offline.js';
 import { ifVisible, readTaskUnchecked, readVisibleTasks, withEvents } from './read.js';
 import { correctPosition, liftLocation } from './remedies.js';
+import { readStaleAt } from './stale-at.js';
 
 const written = { 200: z.union([taskDetailSchema, outOfSightSchema]) };
 const unheld = unheldOnly(taskDetailSchema);
@@ -47,14 +49,30 @@ export function taskRoutes(api, context) {
         querystring: input.taskFilter.extend({
           ...pageQuery.shape,
           counts: z.stringbool().optional().describe("Adds the scope's counts to the first page"),
+          ids: caseQuery.shape.ids.describe('Just these tasks, whatever the other filters'),
         }),
-        response: { 200: pageOf(taskSchema).extend({ counts: taskCountsSchema.optional() }) },
+        response: {
+          200: pageOf(taskSchema).extend({
+            counts: taskCountsSchema.optional(),
+            staleAt: z
+              .string()
+              .optional()
+              .describe('With `counts` or `due`: when time alone outdates it'),
+          }),
+        },
       },
     },
     async ({ actor, query }) => {
-      const page = await listTasks(context, actor, query);
-      if (!query.counts || query.cursor) return page;
-      return { ...page, counts: await countTasks(context, actor, query.scope) };
+      const { ids, scope, counts, due, cursor } = query;
+      if (ids) return { items: await readVisibleTasks(db, actor, 't.id', ids), next: null };
+      if (cursor || !(counts || due)) return listTasks(context, actor, query);
+      // Read first, so that a task which falls due during the other two reads is not missed.
+      const staleAt = await readStaleAt(context, actor, scope);
+      return {
+        ...(await listTasks(context, actor, query)),
+        staleAt,
+        counts: counts ? await countTasks(context, actor, scope) : undefined,
+      };
     },
   );
 
@@ -140,7 +158,7 @@ export function taskRoutes(api, context) {
     {
       config: managers,
       schema: {
-        summary: 'Reassign tasks, all or none',
+        summary: 'Reassign tasks, all or none, and count those that changed hands',
         body: input.bulkReassignInput,
         response: counted,
       },
@@ -148,8 +166,13 @@ export function taskRoutes(api, context) {
     (request) => {
       const { tasks, assigneeId } = request.body;
       return write(context, request, {
-        apply: (work) => reassignTasks(work, tasks, assigneeId).then(() => ({ id: assigneeId })),
-        answer: () => ({ count: new Set(tasks.map(({ id }) => id)).size }),
+        async apply(work) {
+          const count = await reassignTasks(work, tasks, assigneeId);
+          return { id: assigneeId, answer: { count } };
+        },
+        answer: async () => ({
+          count: await countReassigned(db, request.actor, keyOf(request), tasks),
+        }),
       });
     },
   );

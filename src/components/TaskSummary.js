@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { isFinished, isOverdue } from '../../domain/tasks/task-filter.js';
+import { useNow } from '../i18n/clock';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
 import { StatusChip, TaskStatusChip } from './text/StatusChip';
 import { space } from './theme/theme';
-import { useNow } from './useNow';
 import { Muted } from './text/Muted';
 
 /**

@@ -5,6 +5,7 @@ import moment from 'moment-timezone';
 import 'moment/locale/fr';
 import { createContext, useContext } from 'react';
 import { addDays, dateAt } from '../../domain/time.js';
+import { useNow } from './clock';
 import { isolate } from './isolate';
 import { useLanguage } from './language';
 import { wording } from './translate';
@@ -21,16 +22,28 @@ const TIME = 'HH:mm';
 /** The council whose clock and money the screens show, wherever the phone is. */
 export const RegionContext = createContext({ timeZone: 'UTC', currency: 'EUR' });
 
+// Every row of a list asks for the formats, and Hermes is slow to build an Intl.NumberFormat.
+const numberFormats = memoize(
+  /** @param {Language} language @param {string} currency */
+  (language, currency) => {
+    // Amounts have two decimals in every currency, and must not be shown rounded.
+    const cents = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+    return {
+      money: new Intl.NumberFormat(language, { style: 'currency', currency, ...cents }),
+      plain: new Intl.NumberFormat(language),
+    };
+  },
+  (language, currency) => `${language} ${currency}`,
+);
+
 /**
  * @param {Language} language
  * @param {Region} region
+ * @param {number} now What "Today" and "an hour ago" are counted from.
  */
-export function formatsFor(language, { timeZone, currency }) {
+export function formatsFor(language, { timeZone, currency }, now = Date.now()) {
   const { t } = wording[language];
-  // Amounts have two decimals in every currency, and must not be shown rounded.
-  const cents = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
-  const money = new Intl.NumberFormat(language, { style: 'currency', currency, ...cents });
-  const plain = new Intl.NumberFormat(language);
+  const { money, plain } = numberFormats(language, currency);
   /** @param {When} when */
   const local = (when) => moment.tz(when, timeZone).locale(language);
   /** @param {string} pattern */
@@ -40,7 +53,7 @@ export function formatsFor(language, { timeZone, currency }) {
 
   /** @param {Moment} then */
   function dayOf(then) {
-    const today = dateAt(Date.now(), timeZone);
+    const today = dateAt(now, timeZone);
     const thatDay = then.format('YYYY-MM-DD');
     if (thatDay === today) return t('common.today');
     if (thatDay === addDays(today, 1)) return t('common.tomorrow');
@@ -74,10 +87,10 @@ export function formatsFor(language, { timeZone, currency }) {
     dateTime: (when) => `${date(when)}, ${time(when)}`,
     due,
     /**
-     * A phone whose clock is a little behind must not say "in a few seconds".
+     * What has happened since the clock last moved must not read "in a few seconds".
      * @param {When} when
      */
-    ago: (when) => moment.min(local(when), local(Date.now())).fromNow(),
+    ago: (when) => moment.min(local(when), local(now)).from(now),
     /** @param {string} decimal As the API gives it, such as "1250.50". */
     amount: (decimal) => money.format(Number(decimal)),
     /** @param {number} value */
@@ -87,14 +100,8 @@ export function formatsFor(language, { timeZone, currency }) {
   };
 }
 
-// Every row of a list asks for the formats, and Hermes is slow to build an Intl.NumberFormat.
-const sharedFormats = memoize(
-  formatsFor,
-  (language, { timeZone, currency }) => `${language} ${timeZone} ${currency}`,
-);
-
 export function useFormat() {
   const language = useLanguage();
   const region = useContext(RegionContext);
-  return sharedFormats(language, region);
+  return formatsFor(language, region, useNow());
 }

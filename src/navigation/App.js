@@ -16,6 +16,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { describePage } from './describePage';
 import { holdLaterLinks, holdOpeningLink } from './links';
 import { usePushTaps } from './pushTaps';
+import { ServerClock } from './ServerClock';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -39,7 +40,9 @@ function CurrentNavigator() {
   }
   return (
     <WorkspaceProvider>
-      <SignedInNavigator />
+      <ServerClock>
+        <SignedInNavigator />
+      </ServerClock>
     </WorkspaceProvider>
   );
 }

@@ -1,5 +1,4 @@
 /** @import { Selection } from '../components/lists/useSelection' */
-import isEqual from 'lodash/isEqual.js';
 import { LIMITS } from '../../domain/limits.js';
 import { showMessage } from '../components/layout/messages';
 import { useAllMatches } from '../data/queries/all-matches';
@@ -7,9 +6,9 @@ import { useErrorText, useT } from '../i18n/translate';
 
 /**
  * What Tasks and Records show while rows are being ticked: the count, the way out, and a button
- * that ticks the matches which are not loaded yet. `matches` holds those rows.
+ * that ticks the matches which are not loaded yet.
  * @template {{ id: string }} T
- * @param {Selection} selection
+ * @param {Selection<T>} selection
  * @param {object} list
  * @param {'/cases' | '/tasks'} list.path
  * @param {object} list.filter
@@ -25,23 +24,19 @@ export function useSelectionBar(selection, { path, filter, hasMore, qualifies })
   const selectAll = () =>
     all.mutate(filter, {
       onSuccess({ items, complete }) {
-        selection.set(items.filter(qualifies).map(({ id }) => id));
+        selection.add(items.filter(qualifies));
         if (!complete) showMessage(t('common.firstMatchesOnly', { limit: LIMITS.bulk }));
       },
       onError: (failure) => showMessage(errorText(failure)),
     });
 
   return {
-    matches: all.data && isEqual(all.variables, filter) ? all.data.items : [],
-    reloadMatches: () => all.data && all.mutate(filter),
-    bar: {
-      title: t('common.selected', { count: selection.ids.length }),
-      onBack: selection.stop,
-      secondaryAction: hasMore && {
-        label: t('common.selectEveryMatch'),
-        loading: all.isPending,
-        onPress: selectAll,
-      },
+    title: t('common.selected', { count: selection.ids.length }),
+    onBack: selection.stop,
+    secondaryAction: hasMore && {
+      label: t('common.selectEveryMatch'),
+      loading: all.isPending,
+      onPress: selectAll,
     },
   };
 }

@@ -170,3 +170,62 @@ test('a double click on Save makes one line', async () => {
   const { items } = await office.as('accountant').ok.get(`/finance/lines?caseId=${record.id}`);
   assert.equal(items.filter(({ amount }) => amount === '77.85').length, 1);
 });
+
+const SMALL = { width: 360, height: 740 };
+
+test('in dirhams on a small phone, each amount of a table stands by its own heading', async () => {
+  const { office, record } = await officeWithLines();
+  await office.as('admin').ok.patch('/council', { currency: 'MAD' });
+  const date = dateAt(Date.now(), 'Europe/Paris');
+  const line = lineBody(record, { kind: 'collection', amount: '123456.00', date });
+  await office.as('accountant').ok.post('/finance/lines', line);
+  const page = await openApp(office, 'accountant', { path: '/finance', viewport: SMALL });
+  await press(page, 'Table');
+
+  const row = page.getByRole('button', { name: /^No agent, Billed .* Costs/ });
+  const top = async (text) => Math.round((await row.getByText(text).boundingBox()).y);
+  assert.equal(await top('Collected'), await top(/123,756\.00/));
+  assert.equal(await top('Costs'), await top(/15\.05/));
+  await assertAccessible(page);
+});
+
+test('a reload keeps the period of Finance, and the choices of Export', async () => {
+  const { office } = await officeWithLines();
+  const page = await openApp(office, 'accountant', { path: '/finance' });
+  await press(page, /^Period,/);
+  await press(page, /Last year/, 'radio');
+  await page.waitForURL(/from=/);
+  const year = Number(dateAt(Date.now(), 'Europe/Paris').slice(0, 4)) - 1;
+  const lastYear = `1 Jan ${year} – 31 Dec ${year}`;
+  await page.reload();
+  await see(page, lastYear);
+
+  await press(page, 'Export');
+  await press(page, /in French/, 'radio');
+  await page.waitForURL(/dialect=/);
+  await page.reload();
+  await see(page, lastYear);
+  await page.getByRole('radio', { name: /in French/, checked: true }).waitFor();
+});
+
+test('the calendar shows a month’s sixth week whole, and its years open at the one shown', async () => {
+  const path = '/finance?from=2026-08-03&to=2026-08-04';
+  const page = await openApp(await startOffice(), 'accountant', { path, viewport: SMALL });
+  await press(page, /^Period,/);
+  await press(page, 'Other dates…', 'radio');
+  const isWhole = (control) =>
+    control.evaluate(
+      (element) =>
+        new Promise((resolve) => {
+          const observer = new IntersectionObserver(([seen]) =>
+            resolve(seen.intersectionRatio > 0.99),
+          );
+          observer.observe(element);
+        }),
+    );
+
+  assert.ok(await isWhole(page.getByTestId('react-native-paper-dates-day-2026-7-31')));
+  assert.ok(await isWhole(page.getByTestId('react-native-paper-dates-day-2026-7-30')));
+  await press(page, 'August 2026');
+  assert.ok(await isWhole(page.getByRole('button', { name: '2026', exact: true })));
+});

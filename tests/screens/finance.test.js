@@ -154,3 +154,32 @@ test('someone who may export but not see money is offered cases and tasks, for 3
   const calendar = within(await screen.findByTestId('dialog'));
   expect(calendar.getByText('1 Jan 2026 – 2 Jan 2027')).toBeTruthy();
 });
+
+test('a late collection can be given to an agent who has left', async () => {
+  const record = await office.newCase();
+  const { id, fullName } = office.people.agent2;
+  await office.as('admin').ok.patch(`/users/${id}`, { active: false });
+  await renderApp('accountant', { path: `/cases/${record.id}` });
+  await press('Add a line');
+  await type('Amount', '50');
+  await press('Agent, No agent');
+  expect(await screen.findByRole('radio', { name: fullName })).toHaveTextContent(/Has left/);
+  await press(fullName, 'radio');
+  await press('Save');
+
+  expect(await screen.findByTestId('finance-line')).toHaveTextContent(new RegExp(fullName));
+});
+
+test('an export says whose work it covers, before and after it is made', async () => {
+  await office.newTask();
+  await office.addPerson('clerk', ['data.export', 'case.view_all', 'case.view_parties']);
+  await renderApp('clerk', { path: '/export?scope=cases' });
+  await screen.findByText(/^The file covers the whole office/);
+
+  await press('Tasks', 'radio');
+  await screen.findByText(/only the tasks assigned to you: your role does not see/);
+  await press('Export CSV');
+
+  expect(await screen.findByTestId('export-row')).toHaveTextContent(/Your tasks only/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 30_000 });
+});

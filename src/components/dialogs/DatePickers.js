@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, en, fr, registerTranslation } from 'react-native-paper-dates';
+import { useNow } from '../../i18n/clock';
 import { useFormat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
@@ -13,6 +14,10 @@ import { useAppTheme } from '../theme/theme';
 
 registerTranslation('en', en);
 registerTranslation('fr', fr);
+
+// The library draws only its first 30 years at once, and cannot open its list on a later one.
+const YEARS_BEFORE = 20;
+const YEARS_AFTER = 9;
 
 /** @typedef {{ min?: string, max?: string }} DayLimits */
 /** @typedef {{ from: string, to: string }} DayRange */
@@ -26,6 +31,8 @@ const toDay = (date) => moment(date).format('YYYY-MM-DD');
 /** @param {{ day?: string, onPick: (day: string) => void, marks?: ComponentProps<typeof Calendar>['dayContent'] } & DayLimits} props */
 function MonthView({ day, onPick, marks, min, max }) {
   const theme = useAppTheme();
+  const now = useNow();
+  const [year] = useState(() => moment(day || now).year());
   // The library fades the month's name, which in the muted colour would lack contrast.
   const colors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
   return (
@@ -35,6 +42,8 @@ function MonthView({ day, onPick, marks, min, max }) {
           mode="single"
           locale={useLanguage()}
           startWeekOnMonday
+          startYear={year - YEARS_BEFORE}
+          endYear={year + YEARS_AFTER}
           validRange={{ startDate: toDate(min), endDate: toDate(max) }}
           date={toDate(day)}
           onChange={({ date }) => date && onPick(toDay(date))}
@@ -107,6 +116,6 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
 
 const styles = StyleSheet.create({
   // The calendar fills its parent: this is room for a month of six weeks.
-  calendar: { height: 410 },
+  calendar: { height: 440 },
   shade: { height: '100%', aspectRatio: 1, borderRadius: '50%', opacity: 0.2 },
 });

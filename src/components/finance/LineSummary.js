@@ -7,6 +7,7 @@ import { Muted } from '../text/Muted';
 import { Restricted } from '../text/Restricted';
 import { StatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
+import { useToday } from './useToday';
 
 /**
  * What a row says of one finance line.
@@ -15,6 +16,7 @@ import { space } from '../theme/theme';
 export function LineSummary({ line, showCase }) {
   const t = useT();
   const format = useFormat();
+  const isToCome = line.date > useToday();
   const kind = t(`finance.${line.reversesId ? 'reversalOf' : 'kind'}.${line.kind}`);
   const facts = [showCase && kind, format.date(line.date), line.agent && format.person(line.agent)];
   return (
@@ -29,6 +31,7 @@ export function LineSummary({ line, showCase }) {
       </View>
       <Muted>{facts.filter(Boolean).join(' · ')}</Muted>
       {line.reversesId && (line.reason === null ? <Restricted /> : <Text>{line.reason}</Text>)}
+      {isToCome && <StatusChip tone="warning" label={t('finance.line.toCome')} />}
       {line.reversedById && <StatusChip tone="neutral" label={t('finance.line.reversed')} />}
     </>
   );

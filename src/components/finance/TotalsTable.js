@@ -1,5 +1,6 @@
 /** @import { Totals } from '../../../domain/finance/finance-schemas.js' */
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 import { MEASURES } from '../../../domain/finance/finance-rules.js';
 import { useFormat } from '../../i18n/format';
@@ -11,33 +12,49 @@ import { useIsWide } from '../theme/useIsWide';
 
 /** @typedef {{ key: string, name: string, totals: Totals, onPress?: () => unknown }} TableRow */
 
+/** No character of an amount is wider than this on average, at the usual text size. */
+const CHARACTER_WIDTH = 8.5;
+/** The part of a wide row that the amounts take. */
+const AMOUNTS_SHARE = 0.6;
+
 /**
  * A chart's figures. On a phone each name stands above its amounts, so nothing scrolls sideways.
+ * Amounts too long for their columns go one to a line, each beside its own heading.
  * @param {{ rows: TableRow[], sum: Totals }} props
  */
 export function TotalsTable({ rows, sum }) {
   const t = useT();
   const format = useFormat();
   const isWide = useIsWide();
-  const cells = [styles.cells, isWide && styles.beside];
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(screen.width - 2 * space.lg);
   /** @type {TableRow[]} */
   const allRows = [...rows, { key: 'sum', name: t('finance.total'), totals: sum }];
+  const longest = Math.max(
+    ...allRows.flatMap(({ totals }) => MEASURES.map((it) => format.amount(totals[it]).length)),
+  );
+  const columnWidth = ((width - 2 * space.lg) * (isWide ? AMOUNTS_SHARE : 1)) / MEASURES.length;
+  const inColumns = longest * CHARACTER_WIDTH * screen.fontScale <= columnWidth;
+  const cells = [inColumns && styles.columns, isWide && styles.beside];
+
   return (
-    <View>
-      <View aria-hidden style={styles.heading}>
-        <View style={cells}>
-          {MEASURES.map((measure) => (
-            <Muted key={measure} variant="labelMedium" style={styles.cell}>
-              {t(`finance.${measure}`)}
-            </Muted>
-          ))}
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      {inColumns && (
+        <View aria-hidden style={styles.heading}>
+          <View style={cells}>
+            {MEASURES.map((measure) => (
+              <Muted key={measure} variant="labelMedium" style={styles.cell}>
+                {t(`finance.${measure}`)}
+              </Muted>
+            ))}
+          </View>
         </View>
-      </View>
-      {allRows.map(({ key, name, totals, onPress }) => {
+      )}
+      {allRows.map(({ key, name, totals, onPress }, index) => {
         const spoken = MEASURES.map((it) => `${t(`finance.${it}`)} ${format.amount(totals[it])}`);
         return (
           <View key={key}>
-            <Divider />
+            {(inColumns || index > 0) && <Divider />}
             <Row
               onPress={onPress}
               trailing={null}
@@ -50,9 +67,12 @@ export function TotalsTable({ rows, sum }) {
                 </Text>
                 <View style={cells}>
                   {MEASURES.map((measure) => (
-                    <Text key={measure} variant="bodyMedium" style={styles.cell}>
-                      {format.amount(totals[measure])}
-                    </Text>
+                    <View key={measure} style={inColumns ? styles.cell : styles.pair}>
+                      {!inColumns && <Muted>{t(`finance.${measure}`)}</Muted>}
+                      <Text variant="bodyMedium" style={styles.amount}>
+                        {format.amount(totals[measure])}
+                      </Text>
+                    </View>
                   ))}
                 </View>
               </View>
@@ -66,15 +86,11 @@ export function TotalsTable({ rows, sum }) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  columns: { flexDirection: 'row' },
   line: { flexDirection: 'row' },
   name: { flex: 1 },
-  beside: { width: '60%', alignSelf: 'flex-end' },
-  // Equal widths keep the columns straight. A longer amount takes the room that is left.
-  cell: {
-    minWidth: '31%',
-    paddingLeft: space.sm,
-    textAlign: 'right',
-    fontVariant: ['tabular-nums'],
-  },
+  beside: { width: `${100 * AMOUNTS_SHARE}%`, alignSelf: 'flex-end' },
+  cell: { flex: 1, textAlign: 'right' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  amount: { marginLeft: 'auto', maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

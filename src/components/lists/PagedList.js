@@ -65,7 +65,7 @@ const drawing = {
  * @param {(item: Item) => unknown} [props.onOpen]
  * @param {Empty} props.empty
  * @param {ReactElement} [props.header] Scrolls away with the list.
- * @param {Selection | false} [props.selection] A long press starts it.
+ * @param {Selection<Item> | false} [props.selection] A long press starts it.
  * @param {string} [props.rowTestID]
  */
 export function PagedList({ list, renderItem, onOpen, empty, header, selection, rowTestID }) {
@@ -80,7 +80,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const ticked = new Set(selecting ? selection.ids : []);
   const open = useLatestCallback((/** @type {Item} */ item) => onOpen?.(item));
   const toggle = useLatestCallback(
-    (/** @type {Item} */ { id }) => selection && selection.toggle(id),
+    (/** @type {Item} */ item) => selection && selection.toggle(item),
   );
 
   function footer() {
@@ -116,7 +116,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
               <CheckboxRow
                 title={t('common.selectShown', { count: items.length })}
                 checked={Boolean(allChosen)}
-                onChange={(all) => selection.set(all ? items.map((item) => item.id) : [])}
+                onChange={(all) => (all ? selection.add(items) : selection.remove(items))}
               />
             </View>
           )}

@@ -26,13 +26,16 @@ export function PersonChoices({ label, people, chosenIds, onChoose, several, rem
   const t = useT();
   const [query, setQuery] = useState('');
   const words = searchWords(query);
+
+  /** @param {Colleague} person */
+  function describe({ title, active, openTasks: count }) {
+    if (active === false) return `${title} · ${t('tasks.people.left')}`;
+    return count === null ? title : `${title} · ${t('tasks.people.load', { count })}`;
+  }
+
   const options = people
     .filter(({ fullName, title }) => matchesWords(searchText([fullName, title]), words))
-    .map(({ id, fullName, title, openTasks: count }) => ({
-      value: id,
-      label: fullName,
-      description: count === null ? title : `${title} · ${t('tasks.people.load', { count })}`,
-    }));
+    .map((person) => ({ value: person.id, label: person.fullName, description: describe(person) }));
 
   return (
     <View>

@@ -1,11 +1,11 @@
 /** @import { ExportInput, ExportJob } from '../../../domain/exports/export-schemas.js' */
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { MINUTE } from '../../../domain/time.js';
 import { handOverDownload } from '../../device/downloads';
 import { api } from '../http/api';
 import { ApiFailure } from '../http/failure';
 import { invalidate } from './queries';
 import { serverUrl } from '../http/server-address';
+import { useServerTime } from '../http/server-time';
 import { useWrite } from './write';
 
 const exportsKey = ['exports'];
@@ -14,13 +14,15 @@ const PROGRESS_POLL = 700;
 
 /** The person's exports of the past hour, followed closely while one is being built. */
 export function useExports() {
+  const now = useServerTime();
   return useQuery({
     queryKey: exportsKey,
     /** @returns {Promise<ExportJob[]>} */
     queryFn: async ({ signal }) => (await api.get('/exports', { signal })).items,
+    select: (jobs) => jobs.filter(({ expiresAt }) => !expiresAt || Date.parse(expiresAt) > now),
     staleTime: 0,
     refetchInterval: ({ state }) =>
-      state.data?.some((job) => job.status === 'queued') ? PROGRESS_POLL : MINUTE,
+      state.data?.some((job) => job.status === 'queued') ? PROGRESS_POLL : false,
   });
 }
 

@@ -1,20 +1,23 @@
 /** @import { Colleague } from '../../../domain/accounts/account-schemas.js' */
 import { useStoredQuery } from './queries';
+import { tasksKey } from './tasks';
 
-export const peopleKey = ['people'];
+/** Under the tasks' key, since whatever changes a task can change someone's load. */
+export const peopleKey = [...tasksKey, 'people'];
 // Here and not in users.js, since users and roles each outdate the other.
 export const usersKey = ['users'];
 
 /**
  * The council's active members with their open load. The server answers those who may assign
  * tasks, see the office's tasks, enter money or manage users, and signs anyone else out.
- * @param {{ enabled?: boolean }} [options]
+ * @param {{ enabled?: boolean, includeLeft?: true }} [options] `includeLeft` adds the deactivated.
  */
-export function usePeople({ enabled } = {}) {
+export function usePeople({ enabled, includeLeft } = {}) {
   /** @type {ReturnType<typeof useStoredQuery<{ items: Colleague[] }>>} */
   const { data, error, refetch } = useStoredQuery({
     queryKey: peopleKey,
     path: '/people',
+    params: { includeLeft },
     enabled,
   });
   return { data: data?.items, error, refetch };

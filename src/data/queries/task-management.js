@@ -1,17 +1,18 @@
 /** @import { input as Input } from 'zod' */
 /** @import * as inputs from '../../../domain/tasks/task-inputs.js' */
-/** @import { TaskDetail } from '../../../domain/tasks/task-schemas.js' */
+/** @import { Task, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Options } from '../http/api' */
+import { useMutation } from '@tanstack/react-query';
 import { api } from '../http/api';
 import { rememberRecord } from '../offline-copy/records';
 import { casesKey } from './cases';
-import { peopleKey } from './people';
 import { tasksKey } from './tasks';
+import { fetchByIds } from './by-ids';
 import { useWrite } from './write';
 
 // A manager's writes need a connection: they are decisions about the office as it stands now.
 
-const invalidates = [tasksKey, casesKey, peopleKey];
+const invalidates = [tasksKey, casesKey];
 
 /**
  * @template Body
@@ -44,6 +45,14 @@ export function useCreateTasks() {
     (input, options) => api.post('/tasks/bulk', input, options),
     { invalidates },
   );
+}
+
+/** Reads ticked tasks again, also those that the list no longer shows. */
+export function useRereadTasks() {
+  return useMutation({
+    /** @type {(ids: string[]) => Promise<Task[]>} */
+    mutationFn: (ids) => fetchByIds('/tasks', ids),
+  });
 }
 
 export function useReassignTasks() {

@@ -3,10 +3,11 @@
 /** @import { TaskView } from '../outbox/task-view.js' */
 import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { compareTasks, countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
 import { useActor, useCouncil } from '../session/actor';
 import { useStoreInBackground } from '../background-store';
+import { useServerTime } from '../http/server-time';
 import { isWaitingRecord } from '../outbox/outbox-entry.js';
 import { viewOf } from '../outbox/task-view.js';
 import { useRecord, useRecordList } from '../offline-copy/records';
@@ -18,12 +19,23 @@ export const tasksKey = ['tasks'];
 /** @typedef {Task & {unsent?: boolean}} ListedTask */
 
 function useViewpoint() {
-  const { clock, owner } = useWorkspace();
+  const { owner } = useWorkspace();
+  const now = useServerTime();
   const zone = useCouncil().timeZone;
-  return useCallback(
-    () => ({ userId: owner.userId, now: clock.now().getTime(), zone }),
-    [clock, owner, zone],
-  );
+  return useCallback(() => ({ userId: owner.userId, now, zone }), [now, owner, zone]);
+}
+
+/**
+ * Counts and due filters change with time alone. The answer says when, so nothing is polled.
+ * @param {{ firstPage?: { items: unknown[], staleAt?: string }, refetch: () => unknown }} list
+ */
+function useRefetchWhenStale({ firstPage, refetch }) {
+  const now = useServerTime();
+  const isStale = Date.parse(firstPage?.staleAt ?? '') <= now;
+  const askAgain = useEffectEvent(refetch);
+  useEffect(() => {
+    if (isStale) askAgain();
+  }, [isStale, now]);
 }
 
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
@@ -60,6 +72,7 @@ export function useTasks(filter) {
     [withLocalChanges, params, viewpoint],
   );
   const list = useRecordList('tasks', { params, select });
+  useRefetchWhenStale(list);
   const items = useMemo(
     () => (list.fromCache ? list.items : list.items.map(withLocalChanges)),
     [list.fromCache, list.items, withLocalChanges],

@@ -45,6 +45,7 @@ export const en = {
     entryOnly: 'Your role can add lines, but not read them.',
     earlier: 'Show earlier lines',
     reversed: 'Reversed',
+    toCome: 'Counts only from its date',
     added: {
       fee: 'Fee of {{amount}} added.',
       cost: 'Cost of {{amount}} added.',
@@ -64,10 +65,23 @@ export const en = {
     title: 'Export',
     content: 'Content',
     holds: {
-      finance: 'Every fee, cost, collection and reversal dated in this period.',
+      finance: 'The fees, costs, collections and reversals dated in this period.',
       cases: 'The cases opened in this period.',
       tasks: 'The tasks due in this period.',
     },
+    coversAll: 'The file covers the whole office, with every column.',
+    partial: 'This file will be partial',
+    ownOnlyBecause: {
+      finance:
+        'It holds only the lines of the cases that you created or have a task on: your role does not see the others.',
+      cases:
+        'It holds only the cases that you created or have a task on: your role does not see the others.',
+      tasks: 'It holds only the tasks assigned to you: your role does not see other people’s.',
+    },
+    withoutParties: 'Party names are left out: your role does not see them.',
+    withoutAmounts: 'So are the amounts due.',
+    wholeOffice: 'Whole office',
+    ownOnly: { finance: 'Your cases only', cases: 'Your cases only', tasks: 'Your tasks only' },
     format: 'Format',
     comma: 'For Excel in English',
     commaMeans: 'Comma-separated, 1250.50',
@@ -90,6 +104,7 @@ export const en = {
     line_already_reversed: 'This line has already been reversed.',
     line_is_a_reversal: 'A reversal cannot be reversed. Add the line again.',
     reversal_before_line: 'A reversal cannot be dated before its line.',
+    date_in_future: 'A line cannot be dated in the future.',
     exports_waiting: 'Wait for your earlier exports to finish.',
     export_expired: 'This file has expired. Export it again.',
     export_download_failed: 'The file could not be downloaded. Try again, or export it again.',
@@ -148,6 +163,7 @@ export const fr = {
     entryOnly: 'Votre rôle permet d’ajouter des écritures, mais pas de les lire.',
     earlier: 'Voir les écritures précédentes',
     reversed: 'Extournée',
+    toCome: 'Ne compte qu’à partir de sa date',
     added: {
       fee: 'Honoraires de {{amount}} ajoutés.',
       cost: 'Frais de {{amount}} ajoutés.',
@@ -167,9 +183,27 @@ export const fr = {
     title: 'Exporter',
     content: 'Contenu',
     holds: {
-      finance: 'Tous les honoraires, frais, encaissements et extournes datés de cette période.',
+      finance: 'Les honoraires, frais, encaissements et extournes datés de cette période.',
       cases: 'Les dossiers ouverts pendant cette période.',
       tasks: 'Les tâches dont l’échéance tombe dans cette période.',
+    },
+    coversAll: 'Le fichier couvre toute l’étude, avec toutes les colonnes.',
+    partial: 'Ce fichier sera partiel',
+    ownOnlyBecause: {
+      finance:
+        'Il ne contient que les écritures des dossiers que vous avez créés ou sur lesquels vous avez une tâche : votre rôle ne voit pas les autres.',
+      cases:
+        'Il ne contient que les dossiers que vous avez créés ou sur lesquels vous avez une tâche : votre rôle ne voit pas les autres.',
+      tasks:
+        'Il ne contient que les tâches qui vous sont attribuées : votre rôle ne voit pas celles des autres.',
+    },
+    withoutParties: 'Les noms des parties n’y figurent pas : votre rôle ne les voit pas.',
+    withoutAmounts: 'Les montants dus non plus.',
+    wholeOffice: 'Toute l’étude',
+    ownOnly: {
+      finance: 'Vos dossiers seulement',
+      cases: 'Vos dossiers seulement',
+      tasks: 'Vos tâches seulement',
     },
     format: 'Format',
     comma: 'Pour Excel en anglais',
@@ -193,6 +227,7 @@ export const fr = {
     line_already_reversed: 'Cette écriture a déjà été extournée.',
     line_is_a_reversal: 'Une extourne ne s’extourne pas. Saisissez de nouveau l’écriture.',
     reversal_before_line: 'Une extourne ne peut pas être antérieure à son écriture.',
+    date_in_future: 'Une écriture ne peut pas être datée dans le futur.',
     exports_waiting: 'Attendez la fin de vos exports précédents.',
     export_expired: 'Ce fichier a expiré. Exportez-le de nouveau.',
     export_download_failed:

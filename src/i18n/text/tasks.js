@@ -37,6 +37,7 @@ export const en = {
     search: 'Search for a colleague',
     nobody: 'Nobody matches.',
     unlisted: 'Inactive member',
+    left: 'Has left',
     load: { one: '{{count}} open task', other: '{{count}} open tasks' },
   },
   step: {
@@ -52,6 +53,7 @@ export const en = {
   reassign: {
     title: { one: 'Reassign the task', other: 'Reassign {{count}} tasks' },
     done: { one: 'Reassigned to {{name}}.', other: '{{count}} tasks reassigned to {{name}}.' },
+    kept: { one: '1 other was already theirs.', other: '{{count}} others were already theirs.' },
     reloaded: 'Nothing was reassigned. What you see is up to date: check it, then try again.',
   },
   detail: {
@@ -60,6 +62,7 @@ export const en = {
     timeline: 'Timeline',
     shortened: 'Older entries need a connection.',
     addNote: 'Add note',
+    checkInWasMissing: 'A check-in was missing then. You can try again.',
     note: 'Note',
     blockWhy: `Say what stands in the way, in at least ${MIN_NOTE_LENGTH} characters.`,
     cancelWhy: 'A cancelled task cannot be reopened. Say why it is cancelled.',
@@ -153,6 +156,7 @@ export const fr = {
     search: 'Rechercher un collègue',
     nobody: 'Personne ne correspond.',
     unlisted: 'Membre inactif',
+    left: 'A quitté l’étude',
     load: { one: '{{count}} tâche à faire', other: '{{count}} tâches à faire' },
   },
   step: {
@@ -168,6 +172,10 @@ export const fr = {
   reassign: {
     title: { one: 'Réattribuer la tâche', other: 'Réattribuer {{count}} tâches' },
     done: { one: 'Réattribuée à {{name}}.', other: '{{count}} tâches réattribuées à {{name}}.' },
+    kept: {
+      one: '1 autre lui était déjà attribuée.',
+      other: '{{count}} autres lui étaient déjà attribuées.',
+    },
     reloaded: 'Rien n’a été réattribué. L’affichage est à jour : vérifiez-le, puis réessayez.',
   },
   detail: {
@@ -176,6 +184,7 @@ export const fr = {
     timeline: 'Historique',
     shortened: 'Les entrées plus anciennes demandent une connexion.',
     addNote: 'Ajouter une note',
+    checkInWasMissing: 'Un pointage manquait alors. Vous pouvez réessayer.',
     note: 'Note',
     blockWhy: `Indiquez ce qui fait obstacle, en ${MIN_NOTE_LENGTH} caractères au moins.`,
     cancelWhy: 'Une tâche annulée ne peut pas être rouverte. Indiquez le motif.',

@@ -7,6 +7,7 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { Section } from '../../components/layout/Section';
 import { Segments } from '../../components/controls/Segments';
 import { useT } from '../../i18n/translate';
+import { ExportCoverage } from './ExportCoverage';
 
 /** @typedef {Period & { scope: ExportScope, dialect: CsvDialect }} Choices */
 
@@ -29,6 +30,7 @@ export function ExportChoices({ scopes, value, periodProblem, onChange }) {
         error={periodProblem}
         hint={t(`finance.export.holds.${value.scope}`)}
       />
+      <ExportCoverage scope={value.scope} />
       <FieldFrame label={t('finance.export.format')}>
         <Section>
           <ChoiceList

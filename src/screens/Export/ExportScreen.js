@@ -1,35 +1,43 @@
 /** @import { ExportInput } from '../../../domain/exports/export-schemas.js' */
 import { mdiTrayArrowDown } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { canExport, DIALECT_OF_LANGUAGE } from '../../../domain/exports/export-rules.js';
-import { EXPORT_SCOPES, exportInput } from '../../../domain/exports/export-schemas.js';
-import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
+import {
+  CSV_DIALECTS,
+  EXPORT_SCOPES,
+  exportInput,
+} from '../../../domain/exports/export-schemas.js';
 import { Callout, ErrorCallout } from '../../components/layout/Callout';
-import { useToday } from '../../components/finance/useToday';
 import { Screen } from '../../components/layout/Screen';
 import { useActor } from '../../data/session/actor';
 import { useDownloadExport, useExports, useRequestExport } from '../../data/queries/exports';
 import { useOnline } from '../../data/http/reachability';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
+import { usePeriod } from '../Finance/usePeriod';
 import { ExportChoices } from './ExportChoices';
 import { ExportProgress } from './ExportProgress';
 import { RecentExports } from './RecentExports';
 
-/** @param {{ route: { params?: Partial<Pick<ExportInput, 'scope' | 'from' | 'to'>> } }} props */
+/**
+ * The choices live in the address, so that a reload keeps them.
+ * @param {{ route: { params?: Partial<ExportInput> } }} props
+ */
 export function ExportScreen({ route: { params } }) {
   const t = useT();
+  const navigation = useNavigation();
   const actor = useActor();
   const language = useLanguage();
   const online = useOnline();
   const scopes = EXPORT_SCOPES.filter((scope) => canExport(actor, scope));
-  const usual = PERIOD_PRESETS.last12Months(useToday());
-  const [choices, setChoices] = useState({
+  const { period } = usePeriod(params);
+  const choices = {
     scope: scopes.find((scope) => scope === params?.scope) ?? scopes[0],
-    from: params?.from ?? usual.from,
-    to: params?.to ?? usual.to,
-    dialect: DIALECT_OF_LANGUAGE[language],
-  });
+    ...period,
+    dialect:
+      CSV_DIALECTS.find((dialect) => dialect === params?.dialect) ?? DIALECT_OF_LANGUAGE[language],
+  };
   const problem = exportInput.safeParse(choices).error?.issues[0].message;
 
   const exports = useExports();
@@ -70,7 +78,7 @@ export function ExportScreen({ route: { params } }) {
         scopes={scopes}
         value={choices}
         periodProblem={problem}
-        onChange={(change) => setChoices({ ...choices, ...change })}
+        onChange={(change) => navigation.dispatch(CommonActions.setParams(change))}
       />
       <RecentExports jobs={exports.data ?? []} onDownload={handOver} />
     </Screen>

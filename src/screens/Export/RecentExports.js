@@ -39,6 +39,9 @@ export function RecentExports({ jobs, onDownload }) {
     <Section title={t('finance.export.recent')}>
       {jobs.map((job) => {
         const name = `${t(`finance.scope.${job.scope}`)}, ${format.range(job)}`;
+        const covers = job.ownOnly
+          ? t(`finance.export.ownOnly.${job.scope}`)
+          : t('finance.export.wholeOffice');
         const download = job.fileUrl && (
           <IconAction
             icon={mdiTrayArrowDown}
@@ -49,6 +52,7 @@ export function RecentExports({ jobs, onDownload }) {
         );
         return (
           <Row key={job.id} title={name} trailing={download} testID="export-row">
+            <Muted>{`${covers} · ${t(`finance.export.${job.dialect}`)}`}</Muted>
             <ExportState job={job} />
           </Row>
         );

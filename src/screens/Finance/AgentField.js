@@ -10,7 +10,7 @@ import { useT } from '../../i18n/translate';
 /** @param {{ value?: string | null, onChange: (agentId: string | null) => void, error: unknown }} props */
 export function AgentField({ value, onChange, error }) {
   const t = useT();
-  const people = usePeople();
+  const people = usePeople({ includeLeft: true });
   const [open, setOpen] = useState(false);
   const label = t('finance.line.agent');
 

@@ -1,11 +1,8 @@
 /** @import { Period } from '../../../domain/finance/periods.js' */
 import { mdiTrayArrowDown } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { PeriodField } from '../../components/finance/PeriodField';
-import { useToday } from '../../components/finance/useToday';
 import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/layout/States';
 import { useIsWide } from '../../components/theme/useIsWide';
@@ -15,6 +12,7 @@ import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { Breakdowns } from './Breakdowns';
 import { PeriodTotals } from './PeriodTotals';
+import { usePeriod } from './usePeriod';
 
 /** @param {{ route: { params?: Partial<Period> } }} props */
 export function FinanceScreen({ route }) {
@@ -23,9 +21,7 @@ export function FinanceScreen({ route }) {
   const isWide = useIsWide();
   const online = useOnline();
   const canExport = useCan('data.export');
-  const usual = PERIOD_PRESETS.last12Months(useToday());
-  const [chosen, setChosen] = useState(route.params);
-  const period = { from: chosen?.from ?? usual.from, to: chosen?.to ?? usual.to };
+  const { period, setPeriod } = usePeriod(route.params);
   const report = useFinanceReport(period);
 
   return (
@@ -43,7 +39,7 @@ export function FinanceScreen({ route }) {
       }
     >
       <View style={isWide && styles.period}>
-        <PeriodField value={period} onChange={setChosen} />
+        <PeriodField value={period} onChange={setPeriod} />
       </View>
       <QueryState query={report}>
         {(figures) => (

@@ -17,6 +17,7 @@ import { AgentField } from './AgentField';
 export function LineDialog({ caseId, onDismiss }) {
   const t = useT();
   const format = useFormat();
+  const today = useToday();
   const addLine = useAddLine();
   const form = useForm({
     resolver: zodResolver(lineInput),
@@ -24,7 +25,7 @@ export function LineDialog({ caseId, onDismiss }) {
       caseId,
       kind: /** @type {LineKind} */ ('fee'),
       amount: '',
-      date: useToday(),
+      date: today,
       agentId: null,
     },
   });
@@ -57,7 +58,7 @@ export function LineDialog({ caseId, onDismiss }) {
         )}
       />
       <AmountField control={control} name="amount" label={t('finance.line.amount')} autoFocus />
-      <DateField control={control} name="date" label={t('finance.line.date')} />
+      <DateField control={control} name="date" label={t('finance.line.date')} max={today} />
       <Controller
         control={control}
         name="agentId"

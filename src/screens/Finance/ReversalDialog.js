@@ -18,9 +18,10 @@ import { useT } from '../../i18n/translate';
 export function ReversalDialog({ line, onDismiss }) {
   const t = useT();
   const reverse = useReverseLine(line.id);
+  const latest = defaultReversalDate(line, useToday());
   const form = useForm({
     resolver: zodResolver(reversalInput),
-    defaultValues: { reason: '', date: defaultReversalDate(line, useToday()) },
+    defaultValues: { reason: '', date: latest },
   });
   const { control } = form;
   return (
@@ -39,7 +40,13 @@ export function ReversalDialog({ line, onDismiss }) {
       </View>
       <Muted>{t('finance.reversal.explained')}</Muted>
       <TextField control={control} name="reason" label={t('common.reason')} multiline autoFocus />
-      <DateField control={control} name="date" label={t('finance.reversal.date')} min={line.date} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('finance.reversal.date')}
+        min={line.date}
+        max={latest}
+      />
     </FormDialog>
   );
 }

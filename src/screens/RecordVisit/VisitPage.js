@@ -26,10 +26,10 @@ import { space } from '../../components/theme/theme';
 import { useActor } from '../../data/session/actor';
 import { isFailure } from '../../data/http/failure';
 import { useRecordVisit } from '../../data/outbox/task-changes';
+import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
 import { CheckInNotice } from '../TaskDetail/TaskNotices';
 import { useBackToTask } from '../TaskDetail/useBackToTask';
-import { useOfficeTime } from '../TaskDetail/useOfficeTime';
 import { OutcomeFields } from './OutcomeFields';
 import { useVisitDraft } from './useVisitDraft';
 import { useVisitPhotos } from './useVisitPhotos';
@@ -38,7 +38,7 @@ import { useVisitPhotos } from './useVisitPhotos';
 function CheckInReminder({ task }) {
   const t = useT();
   const navigation = useNavigation();
-  const awaited = awaitsCheckIn(task, useActor(), useOfficeTime());
+  const awaited = awaitsCheckIn(task, useActor(), useNow());
   if (!awaited || !isOpen(task) || !positionOf(task.address)) return <CheckInNotice task={task} />;
   const onPress = () => navigation.navigate('CheckIn', { id: task.id });
   return (
@@ -53,7 +53,7 @@ export function VisitPage({ task, isOutOfSight, stored }) {
   const t = useT();
   const backToTask = useBackToTask(task.id);
   const actor = useActor();
-  const now = useOfficeTime();
+  const now = useNow();
   const record = useRecordVisit();
   const { form, saveNow, startOver } = useVisitDraft(stored, task);
   const { tiles, picker } = useVisitPhotos(form, task.id, saveNow);

@@ -1,3 +1,5 @@
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
+/** @import { Selection } from '../../components/lists/useSelection' */
 import { mdiFileSearchOutline, mdiFolderOutline, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
@@ -26,6 +28,7 @@ export function RecordsScreen() {
   const canAssign = useCan('task.assign');
   const { filter, criteria, search, clear, isFiltered } = useRecordFilter();
   const list = useCases(filter);
+  /** @type {Selection<Case>} */
   const selection = useSelection();
   const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
 

@@ -9,14 +9,14 @@ import { useSelectionBar } from '../useSelectionBar';
 
 /**
  * The title and buttons of Records while cases are being selected.
- * @param {Selection} selection
+ * @param {Selection<Case>} selection
  * @param {{ filter: CaseFilter, hasMore: boolean }} list
  */
 export function useBulkBar(selection, { filter, hasMore }) {
   const t = useT();
   const errorText = useErrorText();
   const navigation = useNavigation();
-  const { bar } = useSelectionBar(selection, {
+  const bar = useSelectionBar(selection, {
     path: '/cases',
     filter,
     hasMore,

@@ -8,21 +8,22 @@ import { AfterFirstPaint } from '../../components/layout/AfterFirstPaint';
 import { Callout } from '../../components/layout/Callout';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useActor } from '../../data/session/actor';
+import { useNow } from '../../i18n/clock';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useStoredVisit } from '../RecordVisit/useVisitDraft';
-import { useOfficeTime } from './useOfficeTime';
 
 /**
  * A change that the server did not take. A status change lives on in the timeline, so its notice
  * can be dismissed; anything else exists only on this device.
- * @param {{ entry: Entry, onDismiss: () => unknown }} props
+ * @param {{ entry: Entry, needsCheckIn?: boolean, onDismiss: () => unknown }} props
  */
-export function RefusedNotice({ entry, onDismiss }) {
+export function RefusedNotice({ entry, needsCheckIn, onDismiss }) {
   const t = useT();
   const errorText = useErrorText();
   const navigation = useNavigation();
-  const title = errorText(entry.refusal);
+  const isSettled = entry.refusal?.code === 'check_in_required' && !needsCheckIn;
+  const title = isSettled ? t('tasks.detail.checkInWasMissing') : errorText(entry.refusal);
   if (entry.kind !== 'status') {
     const action = { label: t('offline.title'), onPress: () => navigation.navigate('Unsent') };
     return (
@@ -52,7 +53,7 @@ export function CheckInNotice({ task }) {
   const errorText = useErrorText();
   const format = useFormat();
   const actor = useActor();
-  const now = useOfficeTime();
+  const now = useNow();
   const { distance, figures } = useCheckWords();
   if (!task.requiresLocation || !isOpen(task)) return null;
   if (!positionOf(task.address)) {

@@ -14,15 +14,16 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { recordRefusal } from '../../../domain/tasks/task-change.js';
-import { stepsOf } from '../../../domain/tasks/task-steps.js';
+import { awaitsCheckIn, stepsOf } from '../../../domain/tasks/task-steps.js';
 import { ErrorCallout } from '../../components/layout/Callout';
+import { isRefusal } from '../../data/http/failure';
 import { useActor } from '../../data/session/actor';
 import { useChangeStatus } from '../../data/outbox/task-changes';
+import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
 import { ReassignConflict, ReassignDialog } from '../Tasks/ReassignDialog';
 import { NoteDialog } from './NoteDialog';
 import { PositionDialog } from './PositionDialog';
-import { useOfficeTime } from './useOfficeTime';
 import { LiftDialog } from './Remedies';
 
 /** @typedef {{ step: 'note' | 'blocked' | 'cancelled' | 'reassign' | 'correct' | 'lift', task: TaskView }} Question */
@@ -62,7 +63,7 @@ export function useTaskActions(task) {
   const t = useT();
   const navigation = useNavigation();
   const actor = useActor();
-  const now = useOfficeTime();
+  const now = useNow();
   const changeStatus = useChangeStatus();
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
   const [hadConflict, setHadConflict] = useState(false);
@@ -100,7 +101,11 @@ export function useTaskActions(task) {
   if (!task) return { next: [], others: [], take, dialog };
 
   const { next, others } = stepsOf(task, actor, now);
-  const failure = changeStatus.error && <ErrorCallout error={changeStatus.error} />;
+  const { error } = changeStatus;
+  const needsCheckIn = awaitsCheckIn(task, actor, now);
+  // The check-in may have been made or lifted since it was asked for.
+  const isSettled = isRefusal(error) && error.code === 'check_in_required' && !needsCheckIn;
+  const failure = error && !isSettled ? <ErrorCallout error={error} /> : null;
   return {
     next: actionsFor(next, task),
     others: actionsFor(others, task),
@@ -110,6 +115,7 @@ export function useTaskActions(task) {
       onPress: () => take('note', task),
     },
     problem: hadConflict ? <ReassignConflict /> : failure,
+    needsCheckIn,
     take,
     dialog,
   };

@@ -22,8 +22,8 @@ import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { useCouncil } from '../../data/session/actor';
 import { usePeople } from '../../data/queries/people';
 import { useCreateTasks } from '../../data/queries/task-management';
+import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
-import { useOfficeTime } from '../TaskDetail/useOfficeTime';
 import { AddressWarnings, ChosenCases } from './ChosenCases';
 
 const USUAL_DAYS = 7;
@@ -33,7 +33,7 @@ const assignmentForm = bulkTaskInput.omit({ caseIds: true });
 export function AssignmentForm({ cases, leftOut }) {
   const t = useT();
   const navigation = useNavigation();
-  const today = dateAt(useOfficeTime(), useCouncil().timeZone);
+  const today = dateAt(useNow(), useCouncil().timeZone);
   const people = usePeople();
   const create = useCreateTasks();
   const form = useForm({

@@ -34,7 +34,10 @@ export function ReassignDialog({ tasks, onDismiss, onReassigned, onConflict }) {
       { assigneeId: chosenId, tasks: versions },
       {
         onSuccess() {
-          showMessage(t('tasks.reassign.done', { count, name: chosen?.fullName }));
+          const name = chosen?.fullName;
+          const kept = seen.filter(({ assigneeId }) => assigneeId === chosenId).length;
+          const moved = t('tasks.reassign.done', { count: count - kept, name });
+          showMessage(kept > 0 ? `${moved} ${t('tasks.reassign.kept', { count: kept })}` : moved);
           onDismiss();
           onReassigned?.();
         },

@@ -1,7 +1,7 @@
 /** @import { Task } from '../../../domain/tasks/task-schemas.js' */
+/** @import { Selection } from '../../components/lists/useSelection' */
 import { mdiAccountArrowRightOutline, mdiClipboardCheckOutline, mdiMagnify } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import uniqBy from 'lodash/uniqBy.js';
 import { useState } from 'react';
 import { isOver } from '../../../domain/tasks/task-steps.js';
 import { Muted } from '../../components/text/Muted';
@@ -11,6 +11,7 @@ import { TaskSummary } from '../../components/TaskSummary';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useSelection } from '../../components/lists/useSelection';
 import { useCan } from '../../data/session/actor';
+import { useRereadTasks } from '../../data/queries/task-management';
 import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
@@ -26,10 +27,12 @@ export function TasksScreen() {
   const assigns = useCan('task.assign');
   const { filter, isNarrowed, change, clear } = useTaskFilter();
   const list = useTasks(filter);
+  /** @type {Selection<Task>} */
   const selection = useSelection();
   const [reassigning, setReassigning] = useState(/** @type {'open' | 'conflict' | null} */ (null));
 
-  const { bar, matches, reloadMatches } = useSelectionBar(selection, {
+  const reread = useRereadTasks();
+  const bar = useSelectionBar(selection, {
     path: '/tasks',
     filter,
     hasMore: list.hasMore,
@@ -37,11 +40,8 @@ export function TasksScreen() {
   });
 
   const isOffice = filter.scope === 'office';
-  const ticked = new Set(selection.ids);
-  const selected = uniqBy(
-    [...list.items, ...matches].filter(({ id }) => ticked.has(id)),
-    'id',
-  );
+  const listed = new Map(list.items.map((task) => [task.id, task]));
+  const selected = selection.items.map((task) => listed.get(task.id) ?? task);
   const movable = selected.filter((task) => !isOver(task));
   const leftOut = selected.length - movable.length;
 
@@ -65,13 +65,13 @@ export function TasksScreen() {
 
   const whileSelecting = selection.active && {
     ...bar,
-    title: t('common.selected', { count: selected.length }),
     actions: null,
     onRefresh: undefined,
     onBack: stopSelecting,
     mainAction: {
       label: t('tasks.step.reassign'),
       icon: mdiAccountArrowRightOutline,
+      loading: reread.isPending,
       disabled: movable.length === 0,
       onPress: () => setReassigning('open'),
     },
@@ -108,7 +108,7 @@ export function TasksScreen() {
           onReassigned={stopSelecting}
           onConflict={() => {
             setReassigning('conflict');
-            reloadMatches();
+            reread.mutate(selection.ids, { onSuccess: selection.update });
           }}
         />
       )}

@@ -11,7 +11,8 @@ const { scope: _scope, ...criteria } = taskFilter.shape;
 /** The filter lives in the address, so that a link, a reload and Home's counts all open it. */
 export function useTaskFilter() {
   const navigation = useNavigation();
-  const params = Object(useRoute().params);
+  /** @type {Record<string, unknown>} */
+  const params = { ...useRoute().params };
   const seesOffice = useCan('task.view_all');
   // What a mistyped address gets wrong is left out; the rest still applies.
   const given = /** @type {Omit<TaskFilter, 'scope'>} */ (

@@ -1,0 +1,27 @@
+/** @import { ExportScope } from '../../../domain/exports/export-schemas.js' */
+import { exportsOwnOnly } from '../../../domain/exports/export-rules.js';
+import { can, canSeeAmountDue } from '../../../domain/permissions.js';
+import { Callout } from '../../components/layout/Callout';
+import { Muted } from '../../components/text/Muted';
+import { useActor } from '../../data/session/actor';
+import { useT } from '../../i18n/translate';
+
+/**
+ * Whose work the file will hold, and which columns this person's role leaves out of it.
+ * @param {{ scope: ExportScope }} props
+ */
+export function ExportCoverage({ scope }) {
+  const t = useT();
+  const actor = useActor();
+  const limits = [
+    exportsOwnOnly(actor, scope) && t(`finance.export.ownOnlyBecause.${scope}`),
+    !can(actor, 'case.view_parties') && t('finance.export.withoutParties'),
+    scope === 'cases' && !canSeeAmountDue(actor) && t('finance.export.withoutAmounts'),
+  ].filter(Boolean);
+  if (limits.length === 0) return <Muted>{t('finance.export.coversAll')}</Muted>;
+  return (
+    <Callout tone="warning" title={t('finance.export.partial')}>
+      {limits.join(' ')}
+    </Callout>
+  );
+}

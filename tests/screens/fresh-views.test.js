@@ -1,0 +1,124 @@
+import { DAY } from '../../domain/time.js';
+import {
+  fireEvent,
+  office,
+  phone,
+  press,
+  renderApp,
+  restartApp,
+  savedOnPhone,
+  screen,
+  type,
+  waitFor,
+} from '../support/screens/app';
+import { confirmReassignment, serverHas } from '../support/screens/tasks';
+
+const listed = () => screen.getByTestId('paged-list').props.data;
+
+async function searchFor(name, count = 1) {
+  await type('Reference, name or address', name);
+  await waitFor(() =>
+    expect(listed().map((row) => row.debtorName)).toEqual(Array(count).fill(name)),
+  );
+}
+
+async function taskOn(debtorName, assignee) {
+  return office.newTask({ caseId: (await office.newCase({ debtorName })).id, assignee });
+}
+
+async function tickUnderEachSearch(names) {
+  await press('Select tasks to reassign');
+  for (const name of names) {
+    await searchFor(name);
+    await press('Select all 1 shown', 'checkbox');
+  }
+}
+
+async function reassignTo({ fullName }) {
+  await press('Reassign');
+  await press(fullName, 'radio');
+  await confirmReassignment();
+}
+
+test('tasks ticked under three searches all move, and the message counts only those that did', async () => {
+  const tasks = [await taskOn('Abel'), await taskOn('Bodin'), await taskOn('Caron', 'agent2')];
+  const { agent2 } = office.people;
+  await renderApp('manager', { path: '/tasks' });
+  await tickUnderEachSearch(['Abel', 'Bodin', 'Caron']);
+  await screen.findByText('3 selected');
+
+  await reassignTo(agent2);
+
+  await screen.findByText(`2 tasks reassigned to ${agent2.fullName}. 1 other was already theirs.`);
+  for (const task of tasks) await serverHas(task, { assigneeId: agent2.id });
+});
+
+test('a ticked task that changed out of sight is a conflict once, and then moves', async () => {
+  const [hidden] = [await taskOn('Abel'), await taskOn('Bodin')];
+  const { agent2 } = office.people;
+  await renderApp('manager', { path: '/tasks' });
+  await tickUnderEachSearch(['Abel', 'Bodin']);
+  await office.advance(hidden, ['in_progress']);
+
+  await reassignTo(agent2);
+  await screen.findByText('Changed by someone else.');
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await reassignTo(agent2);
+
+  await serverHas(hidden, { assigneeId: agent2.id, status: 'in_progress' });
+});
+
+test('in Records, Select all adds to the earlier ticks, and unticks only what is shown', async () => {
+  for (const debtorName of ['Abel', 'Bodin', 'Bodin']) await office.newCase({ debtorName });
+  await renderApp('manager', { path: '/records' });
+  await searchFor('Abel');
+  fireEvent(screen.getByTestId('case-row'), 'longPress');
+  await searchFor('Bodin', 2);
+
+  await press('Select all 2 shown', 'checkbox');
+  await screen.findByText('3 selected');
+  await press('Select all 2 shown', 'checkbox');
+  await screen.findByText('1 selected');
+});
+
+test('people’s loads follow a colleague’s assignments', async () => {
+  await renderApp('manager', { path: '/tasks' });
+  await press('Assigned to');
+  await screen.findAllByText('0 open tasks');
+
+  await office.newTask();
+
+  await screen.findByText('1 open task');
+});
+
+test('the demand for a check-in goes when a manager lifts the requirement', async () => {
+  const task = await office.advance(await office.newTask({ requiresLocation: true }), [
+    'in_progress',
+  ]);
+  await renderApp('agent', { path: `/tasks/${task.id}` });
+  await press('Done');
+  await screen.findByText(/Check in at the address first/);
+
+  await office
+    .as('manager')
+    .ok.post(`/tasks/${task.id}/lift-location`, { reason: 'No signal there.' });
+
+  await waitFor(() => expect(screen.queryByText(/Check in at the address first/)).toBeNull());
+});
+
+test('a phone whose clock is days behind goes by the server’s, also without signal', async () => {
+  const task = await office.newTask();
+  await office.clock.advance(4 * DAY);
+  await renderApp('agent');
+  const hasChipAndCount = async () => {
+    await screen.findByLabelText('1 Overdue');
+    await waitFor(() => expect(screen.getAllByText('Overdue')).toHaveLength(2));
+    await screen.findByText(/^Yesterday/);
+  };
+  await hasChipAndCount();
+
+  await savedOnPhone(task.id);
+  phone.goOffline();
+  await restartApp();
+  await hasChipAndCount();
+});
