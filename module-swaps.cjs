@@ -1,23 +1,42 @@
 const path = require('node:path');
 
-const tabsPackage = path.join('@react-navigation', 'material-bottom-tabs');
-const webAnimation = /react-native-web.*(?:Timing|Spring|Decay)Animation\.js$/;
+/**
+ * Imports inside libraries that get a file of ours instead or, without a `standIn`, an empty module.
+ * Metro and jest both read this list, and tests/ops/module-swaps.test.js checks that it still matches.
+ * @type {{ library: string, request: RegExp, importer?: RegExp, standIn?: string }[]}
+ */
+const swaps = [
+  {
+    library: '@react-navigation/material-bottom-tabs',
+    request: /^@react-navigation\/native$/,
+    standIn: 'src/navigation/tabsAdapter.js',
+  },
+  // Paper draws every icon with this component, whose font alone weighs 592 KB.
+  {
+    library: 'react-native-paper',
+    request: /vector-icons\/MaterialCommunityIcons$/,
+    standIn: 'src/components/PathIcon.js',
+  },
+  {
+    library: 'react-native-web',
+    request: /\/NativeAnimatedHelper$/,
+    importer: /(?:Timing|Spring|Decay)Animation\.js$/,
+    standIn: 'src/components/animationDriver.js',
+  },
+  // Zod's messages in sixty languages weigh 40 KB compressed, and the app words its own.
+  { library: 'zod', request: /^\.\.\/locales\/index\./ },
+];
 
 /**
- * The file of ours that stands in for a library's import, if any. Metro and jest both ask here.
  * @param {string} request
- * @param {string} importer
+ * @param {string} importer The importing file or, from jest, its folder.
  */
-exports.swappedModule = (request, importer) => {
-  if (request === '@react-navigation/native' && importer.includes(tabsPackage)) {
-    return path.join(__dirname, 'src/navigation/tabsAdapter.js');
-  }
-  // Paper draws every icon with this component, whose font alone weighs 592 KB.
-  if (request.endsWith('vector-icons/MaterialCommunityIcons')) {
-    return path.join(__dirname, 'src/components/PathIcon.js');
-  }
-  if (request.endsWith('/NativeAnimatedHelper') && webAnimation.test(importer)) {
-    return path.join(__dirname, 'src/components/animationDriver.js');
-  }
-  return undefined;
-};
+const swapFor = (request, importer) =>
+  swaps.find(
+    (swap) =>
+      swap.request.test(request) &&
+      importer.includes(path.join('node_modules', swap.library, '/')) &&
+      (swap.importer?.test(importer) ?? true),
+  );
+
+module.exports = { swaps, swapFor };

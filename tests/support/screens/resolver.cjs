@@ -1,5 +1,8 @@
+const path = require('node:path');
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
-const { swappedModule } = require('../../../module-swaps.cjs');
+const { swapFor } = require('../../../module-swaps.cjs');
 
-module.exports = (request, options) =>
-  swappedModule(request, options.basedir) ?? resolveForReactNative(request, options);
+module.exports = (request, options) => {
+  const standIn = swapFor(request, options.basedir)?.standIn;
+  return standIn ? path.join(options.rootDir, standIn) : resolveForReactNative(request, options);
+};
