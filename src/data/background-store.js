@@ -12,7 +12,7 @@ export function useStoreInBackground(store) {
   const [, setSeen] = useState(state);
   useLayoutEffect(() => {
     const follow = () => setSeen(store.getState());
-    // A tab that was drawn ahead catches up before it shows.
+    // The store may have changed since this render read it.
     follow();
     return store.subscribe(() => startTransition(follow));
   }, [store]);

@@ -79,7 +79,8 @@ export function onPushTap(listener) {
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
       // iOS also offers Firebase's own copy here.
-      const isOurs = Object(request.trigger).type !== 'push';
+      const { trigger } = request;
+      const isOurs = !(trigger && 'type' in trigger && trigger.type === 'push');
       return {
         shouldShowBanner: isOurs,
         shouldShowList: isOurs,

@@ -21,7 +21,8 @@ i18n.pluralization.register('fr', (_, count) => [count < 2 ? 'one' : 'other']);
  */
 function problemOf(error) {
   if (typeof error === 'string') return readProblem(error);
-  const { code, message = '', details } = Object(error);
+  /** @type {{ code?: string, message?: string, details?: { field?: string, params?: TextParams } }} */
+  const { code, message = '', details } = error ?? {};
   // The API starts a message with its field's name, which means nothing to people.
   const cause = message.replace(`${details?.field}: `, '');
   if (code) return { code: String(code), message: cause, params: details?.params };

@@ -55,7 +55,8 @@ function hold(url) {
   const path = pathOf(url);
   if (leadsToScreen(url)) return useHeldLinks.setState({ path });
   const state = getStateFromPath(path, { screens: { SignIn: SIGN_IN_PATH } });
-  const { email, code } = Object(state?.routes[0].params);
+  /** @type {{ email?: unknown, code?: unknown }} */
+  const { email, code } = state?.routes[0].params ?? {};
   if (email) useHeldLinks.setState({ mail: { email: String(email), code: String(code ?? '') } });
 }
 

@@ -14,7 +14,8 @@ export function useSubmitOnEnter(multiline) {
   const submit = useContext(SubmitOnEnter);
   if (!submit || Platform.OS !== 'web') return undefined;
   return (event) => {
-    const { key, ctrlKey, metaKey, isComposing } = Object(event.nativeEvent);
+    /** @type {{ key: string, ctrlKey?: boolean, metaKey?: boolean, isComposing?: boolean }} */
+    const { key, ctrlKey, metaKey, isComposing } = event.nativeEvent;
     if (key !== 'Enter' || isComposing || (multiline && !ctrlKey && !metaKey)) return;
     event.preventDefault();
     submit();

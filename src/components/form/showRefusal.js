@@ -11,7 +11,7 @@ import has from 'lodash/has.js';
  */
 export function showRefusal(form, failure) {
   /** @type {{ field?: FieldPath<Values>, kind?: string, code?: string, message?: string, details?: object }} */
-  const { field, kind, code, message, details } = Object(failure);
+  const { field, kind, code, message, details } = failure ?? {};
   const error = { type: 'server', kind, code, message, details };
   if (field && has(form.getValues(), field)) form.setError(field, error, { shouldFocus: true });
   else form.setError('root', error);

@@ -46,7 +46,8 @@ export function EmptyState({ icon, title, body, action }) {
 export function ErrorState({ error, onRetry }) {
   const t = useT();
   const errorText = useErrorText();
-  const { kind } = Object(error);
+  /** @type {{ kind?: string }} */
+  const { kind } = error ?? {};
   const action = onRetry && { label: t('common.retry'), onPress: onRetry };
   if (kind === 'offline') {
     const title = t('common.connectionNeeded');

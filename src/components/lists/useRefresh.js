@@ -12,7 +12,8 @@ export function useRefresh(refetch) {
   async function onRefresh() {
     setRefreshing(true);
     try {
-      const { error } = Object(await refetch?.());
+      /** @type {{ error?: unknown }} */
+      const { error } = (await refetch?.()) ?? {};
       // What was loaded before stays on the screen, so nothing else would show the failure.
       if (error) showMessage(errorText(error));
     } finally {

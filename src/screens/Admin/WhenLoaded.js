@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
 import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/layout/States';
+import { isFailure } from '../../data/http/failure';
 
 /**
  * Stands in for a screen until the data that its title and actions depend on has come.
@@ -11,7 +12,7 @@ import { QueryState } from '../../components/layout/States';
  * @param {(data: Data) => ReactNode} props.children A whole Screen.
  */
 export function WhenLoaded({ title, query, children }) {
-  const isGone = Object(query.error).kind === 'not_found';
+  const isGone = isFailure(query.error, 'not_found');
   if (query.data !== undefined && !isGone) return children(query.data);
   return (
     <Screen title={title}>

@@ -1,3 +1,4 @@
+/** @import { FailureKind } from '../../data/http/failure' */
 /** @import { CaseForm } from './useCaseForm' */
 import { useFormState } from 'react-hook-form';
 import { Callout, ErrorCallout } from '../../components/layout/Callout';
@@ -11,15 +12,16 @@ export function SaveProblems({ caseForm: { form, conflict }, draftFailed }) {
   const t = useT();
   const errorText = useErrorText();
   const { root } = useFormState({ control: form.control }).errors;
+  const kind = /** @type {{ kind?: FailureKind } | undefined} */ (root)?.kind;
 
-  if (Object(root).kind === 'offline' && !draftFailed) {
+  if (kind === 'offline' && !draftFailed) {
     return (
       <Callout tone="warning" title={t('common.connectionNeeded')}>
         {t('cases.form.keptOffline')}
       </Callout>
     );
   }
-  if (conflict && (!root || Object(root).kind === 'conflict')) {
+  if (conflict && (!root || kind === 'conflict')) {
     const theirs = conflict.clashes.map((field) =>
       t('cases.form.theirs', {
         field: t(`cases.field.${field}`),
