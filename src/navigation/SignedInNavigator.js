@@ -9,6 +9,7 @@ import { useMembership } from '../data/session/actor';
 import { RegionContext } from '../i18n/format';
 import { BackgroundWork } from './BackgroundWork';
 import { CrashBoundary } from './CrashBoundary';
+import { guardTaps } from './guardTaps';
 import { linkingFor, openingState, releaseHeldLinks } from './links';
 import { navigationRef } from './navigationRef';
 import { routesFor } from './routeTable';
@@ -56,7 +57,7 @@ export function SignedInNavigator() {
       >
         <SaveStateProvider>
           <Portal.Host>
-            <Stack.Navigator screenOptions={stackOptions}>
+            <Stack.Navigator screenOptions={stackOptions} layout={guardTaps}>
               <Stack.Screen name="Tabs">{() => <Tabs routes={routes.tabs} />}</Stack.Screen>
               {routes.stack.map(({ name, screen }) => (
                 <Stack.Screen

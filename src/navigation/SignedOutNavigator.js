@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { CouncilPickerScreen } from '../screens/CouncilPickerScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { guardTaps } from './guardTaps';
 import { keepUntilSignIn, SIGN_IN_PATH, useHeldLinks } from './links';
 import { stackOptions, useContainerProps } from './useContainerProps';
 
@@ -34,7 +35,7 @@ export function SignedOutNavigator({ choosingCouncil }) {
       initialState={{ routes: [{ name }] }}
       {...useContainerProps()}
     >
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator screenOptions={stackOptions} layout={guardTaps}>
         <Stack.Screen
           name={name}
           component={choosingCouncil ? CouncilPickerScreen : SignInFromLink}

@@ -7,6 +7,7 @@ import {
   press,
   renderApp,
   screen,
+  tap,
   type,
   waitFor,
   within,
@@ -151,7 +152,7 @@ test('a rejection is confirmed, and keeps its reason', async () => {
   await renderApp('admin', { path: `/admin/deletions/${id}` });
   await press('Reject');
   await type('Reason', 'Still under contract');
-  fireEvent.press(within(screen.getByTestId('dialog')).getByRole('button', { name: 'Reject' }));
+  await tap(within(screen.getByTestId('dialog')).getByRole('button', { name: 'Reject' }));
   await screen.findByText('The request is rejected.');
   expect(await screen.findByText('Still under contract')).toBeOnTheScreen();
 });

@@ -1,6 +1,4 @@
-import { act } from '@testing-library/react-native';
 import {
-  fireEvent,
   office,
   phone,
   press,
@@ -8,6 +6,7 @@ import {
   restartApp,
   savedOnPhone,
   screen,
+  tap,
   type,
   waitFor,
   within,
@@ -62,7 +61,7 @@ test('a manager selects every case without a task, beyond the first page', async
 /** Presses the dialog's button, which has the same name as the one that opened it. */
 async function confirm(name) {
   const button = await within(screen.getByTestId('dialog')).findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await tap(button);
 }
 
 test('a manager closes a case over an unfinished task, archives it and reopens it', async () => {

@@ -114,7 +114,7 @@ test("a time picked for a summer day is the council's summer time, and can be ta
   }
   showOverList(Form);
   await press('Time, End of day');
-  fireEvent.press(screen.getByRole('radio', { name: '30' }));
+  await press('30', 'radio');
   await press('Apply');
   await press('Save');
   expect(onSave).toHaveBeenCalledWith('2027-07-01T07:30:00.000Z');

@@ -14,6 +14,7 @@ import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
+import { TapGuard } from '../layout/TapGuard';
 import { Muted } from '../text/Muted';
 import { darkTheme, limitedGrowth, space } from '../theme/theme';
 import { ZoomedPhoto } from './ZoomedPhoto';
@@ -41,55 +42,57 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
       onRequestClose={onClose}
     >
       <ThemeProvider theme={darkTheme}>
-        <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]} testID="viewer">
-          <View style={styles.bar}>
-            <IconAction icon={mdiClose} label={t('attachments.viewer.close')} onPress={onClose} />
-            <View style={styles.titles}>
-              <Text variant="titleMedium" role="heading" numberOfLines={1}>
-                {name}
-              </Text>
-              {caption ? <Muted variant="bodySmall">{caption}</Muted> : null}
-            </View>
-            <IconAction
-              icon={zoomed ? mdiMagnifyMinusOutline : mdiMagnifyPlusOutline}
-              label={t(zoomed ? 'attachments.viewer.zoomOut' : 'attachments.viewer.zoomIn')}
-              onPress={() => setZoomedKey(zoomed ? '' : key)}
-            />
-            {onDownload && (
-              <IconAction
-                icon={mdiTrayArrowDown}
-                label={t('attachments.viewer.save')}
-                onPress={onDownload}
-              />
-            )}
-          </View>
-          <ZoomedPhoto
-            key={key}
-            name={name}
-            source={picture ?? { uri: uri ?? '' }}
-            zoomed={zoomed}
-          />
-          {photos.length > 1 && (
+        <TapGuard>
+          <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]} testID="viewer">
             <View style={styles.bar}>
+              <IconAction icon={mdiClose} label={t('attachments.viewer.close')} onPress={onClose} />
+              <View style={styles.titles}>
+                <Text variant="titleMedium" role="heading" numberOfLines={1}>
+                  {name}
+                </Text>
+                {caption ? <Muted variant="bodySmall">{caption}</Muted> : null}
+              </View>
               <IconAction
-                icon={mdiChevronLeft}
-                label={t('attachments.viewer.previous')}
-                onPress={() => onShow((index || photos.length) - 1)}
+                icon={zoomed ? mdiMagnifyMinusOutline : mdiMagnifyPlusOutline}
+                label={t(zoomed ? 'attachments.viewer.zoomOut' : 'attachments.viewer.zoomIn')}
+                onPress={() => setZoomedKey(zoomed ? '' : key)}
               />
-              <Text variant="bodyMedium" aria-live="polite">
-                {t('attachments.viewer.position', { position: index + 1, total: photos.length })}
-              </Text>
-              <IconAction
-                icon={mdiChevronRight}
-                label={t('attachments.viewer.next')}
-                onPress={() => onShow((index + 1) % photos.length)}
-              />
+              {onDownload && (
+                <IconAction
+                  icon={mdiTrayArrowDown}
+                  label={t('attachments.viewer.save')}
+                  onPress={onDownload}
+                />
+              )}
             </View>
-          )}
-          <Muted variant="bodySmall" style={styles.notice} {...limitedGrowth}>
-            {t('common.notice')}
-          </Muted>
-        </View>
+            <ZoomedPhoto
+              key={key}
+              name={name}
+              source={picture ?? { uri: uri ?? '' }}
+              zoomed={zoomed}
+            />
+            {photos.length > 1 && (
+              <View style={styles.bar}>
+                <IconAction
+                  icon={mdiChevronLeft}
+                  label={t('attachments.viewer.previous')}
+                  onPress={() => onShow((index || photos.length) - 1)}
+                />
+                <Text variant="bodyMedium" aria-live="polite">
+                  {t('attachments.viewer.position', { position: index + 1, total: photos.length })}
+                </Text>
+                <IconAction
+                  icon={mdiChevronRight}
+                  label={t('attachments.viewer.next')}
+                  onPress={() => onShow((index + 1) % photos.length)}
+                />
+              </View>
+            )}
+            <Muted variant="bodySmall" style={styles.notice} {...limitedGrowth}>
+              {t('common.notice')}
+            </Muted>
+          </View>
+        </TapGuard>
       </ThemeProvider>
     </Modal>
   );

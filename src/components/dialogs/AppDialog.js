@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
 import { ActionButton } from '../controls/ActionButton';
 import { keepFocus } from '../keyboard/keepFocus';
+import { TapGuard } from '../layout/TapGuard';
 import { limitedGrowth, radius, space, useAppTheme, widths } from '../theme/theme';
 import { useIsZoomed } from '../theme/useIsZoomed';
 
@@ -61,47 +62,49 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
       {...staysDialog}
       onRequestClose={dismiss}
     >
-      <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={dismiss}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.centre,
-          { marginHorizontal: margin, marginTop: top + margin, marginBottom: bottom + margin },
-        ]}
-      >
-        <Surface
-          elevation={3}
-          mode="flat"
-          style={styles.dialog}
-          accessibilityViewIsModal
-          testID="dialog"
+      <TapGuard>
+        <View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismiss}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.centre,
+            { marginHorizontal: margin, marginTop: top + margin, marginBottom: bottom + margin },
+          ]}
         >
-          <Text
-            variant={isZoomed ? 'titleLarge' : 'headlineSmall'}
-            role="heading"
-            {...limitedGrowth}
-            style={[styles.title, sides]}
+          <Surface
+            elevation={3}
+            mode="flat"
+            style={styles.dialog}
+            accessibilityViewIsModal
+            testID="dialog"
           >
-            {title}
-          </Text>
-          {content.header && <View style={[styles.header, sides]}>{content.header}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-            {content.children}
-          </ScrollView>
-          <View style={[styles.actions, sides]}>
-            <ActionButton
-              label={dismissLabel ?? t('common.cancel')}
-              disabled={isBusy}
-              onPress={onDismiss}
-            />
-            {action && <ActionButton mode="contained" {...action} />}
-          </View>
-        </Surface>
-      </KeyboardAvoidingView>
+            <Text
+              variant={isZoomed ? 'titleLarge' : 'headlineSmall'}
+              role="heading"
+              {...limitedGrowth}
+              style={[styles.title, sides]}
+            >
+              {title}
+            </Text>
+            {content.header && <View style={[styles.header, sides]}>{content.header}</View>}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+              {content.children}
+            </ScrollView>
+            <View style={[styles.actions, sides]}>
+              <ActionButton
+                label={dismissLabel ?? t('common.cancel')}
+                disabled={isBusy}
+                onPress={onDismiss}
+              />
+              {action && <ActionButton mode="contained" {...action} />}
+            </View>
+          </Surface>
+        </KeyboardAvoidingView>
+      </TapGuard>
     </Modal>
   );
 }

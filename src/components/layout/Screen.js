@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenFoot } from './ScreenFoot';
 import { ScreenTop } from './ScreenTop';
+import { useTapPause } from './TapGuard';
 import { space, useAppTheme, widths } from '../theme/theme';
 import { useIsZoomed } from '../theme/useIsZoomed';
 import { useRefresh } from '../lists/useRefresh';
@@ -39,6 +40,7 @@ const roomForRows = { frame: { overflowX: 'hidden', overflowY: 'auto' }, body: {
  * @param {Action | false | null} [props.mainAction]
  * @param {Action | false | null} [props.secondaryAction]
  * @param {ReactNode} [props.footer] Stays in view, above the main action.
+ * @param {string} [props.stage] Changes when the screen's buttons take on other meanings.
  * @param {ReactNode} props.children
  */
 export function Screen({
@@ -54,6 +56,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isZoomed = useIsZoomed();
   const refresh = useRefresh(props.onRefresh);
+  useTapPause(props.stage);
   const column = wide ? styles.wide : styles.readable;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   // A browser has no pull gesture, and gets a button instead.

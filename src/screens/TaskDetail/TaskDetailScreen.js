@@ -58,6 +58,7 @@ export function TaskDetailScreen({ route }) {
       wide
       title={t(task ? `common.taskType.${task.type}` : 'tasks.task')}
       subtitle={task?.caseReference}
+      stage={[task?.status, next[0]?.label].join()}
       onRefresh={query.refetch}
       mainAction={next[0]}
       secondaryAction={next[1]}

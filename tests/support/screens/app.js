@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { resumeTaps } from '../../../src/components/layout/TapGuard';
 import { writeSession } from '../../../src/data/session/stored-session';
 import { setLanguage } from '../../../src/i18n/language';
 import { App } from '../../../src/navigation/App';
@@ -51,10 +52,16 @@ export function openLink(path) {
   return act(async () => linkListeners.forEach((listener) => listener({ url: appLink(path) })));
 }
 
+/** A deliberate tap: the moment for which a new screen ignores taps has passed. */
+export function tap(control) {
+  act(resumeTaps);
+  return act(async () => void fireEvent.press(control));
+}
+
 /** Waits for the control with this name, then presses it. A dialog's control comes first. */
 export async function press(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(controls.at(-1)));
+  await tap(controls.at(-1));
 }
 
 export async function type(label, text) {
@@ -68,7 +75,7 @@ export async function openTab(name) {
   fireEvent(await screen.findByTestId('bottom-navigation-bar'), 'layout', {
     nativeEvent: { layout },
   });
-  await act(async () => void fireEvent.press(screen.getByTestId(`tab-${name}`)));
+  await tap(screen.getByTestId(`tab-${name}`));
 }
 
 /** Waits until this task or case is in the offline copy, which is fetched in the background. */

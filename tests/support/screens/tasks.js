@@ -1,5 +1,4 @@
-import { act } from '@testing-library/react-native';
-import { fireEvent, office, press, renderApp, screen, waitFor, within } from './app';
+import { office, press, renderApp, screen, tap, waitFor, within } from './app';
 
 export const onServer = (task) => office.as('manager').ok.get(`/tasks/${task.id}`);
 
@@ -34,7 +33,7 @@ export const statusShown = (word) =>
 /** The dialog's button has the name of the one that opened it. */
 export function confirmReassignment() {
   const button = within(screen.getByTestId('dialog')).getByRole('button', { name: 'Reassign' });
-  return act(async () => void fireEvent.press(button));
+  return tap(button);
 }
 
 export async function checkIn() {
