@@ -8,6 +8,7 @@ const MESSAGES = {
   too_many: 'Choose at most {{limit}}.',
   control_characters: 'The text contains a control character.',
   email_invalid: 'Enter a valid e-mail address.',
+  phone_invalid: 'Enter one whole phone number. Start a foreign one with + and its country code.',
   code_format: 'Enter the six digits of the code.',
   date_invalid: 'Give a date that exists, as YYYY-MM-DD, between 1900 and 2199.',
   time_invalid: 'Give an ISO 8601 time with its offset, between 1900 and 2199.',

@@ -1,19 +1,11 @@
 /** @import { Address } from './address-schemas.js' */
+/** @import { CaseField, TextField } from './case-fields.js' */
 /** @import { Case } from './case-schemas.js' */
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
+import { FIELD_NAMES, mapOptional } from './case-fields.js';
 
-export const TEXT_FIELDS = /** @type {const} */ ([
-  'reference',
-  'court',
-  'creditorName',
-  'debtorName',
-  'amountDue',
-]);
-export const CASE_FIELDS = /** @type {const} */ ([...TEXT_FIELDS, 'address']);
-
-/** @typedef {(typeof CASE_FIELDS)[number]} CaseField */
-/** @typedef {Record<(typeof TEXT_FIELDS)[number], string> & { address: Address }} CaseValues */
+/** @typedef {Record<TextField, string> & { address: Address }} CaseValues */
 
 /**
  * An address as typed: whatever a suggestion said of an earlier text no longer holds.
@@ -37,12 +29,13 @@ export const valuesOf = (record) => ({
   creditorName: record?.creditorName ?? '',
   debtorName: record?.debtorName ?? '',
   amountDue: record?.amountDue ?? '',
+  ...mapOptional((name) => record?.[name] ?? ''),
   address: record?.address ?? typedAddress(''),
 });
 
 /** @type {(before: CaseValues, after: CaseValues) => CaseField[]} */
 export const changedFields = (before, after) =>
-  CASE_FIELDS.filter((field) => !isEqual(before[field], after[field]));
+  FIELD_NAMES.filter((field) => !isEqual(before[field], after[field]));
 
 /**
  * Lays what was typed over a colleague's newer version. `clashes` are the fields that both changed.

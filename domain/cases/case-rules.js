@@ -1,7 +1,5 @@
 /** @import { CaseStatus } from './case-schemas.js' */
-/** @import { Actor } from '../permissions.js' */
 import { isLongEnough } from '../limits.js';
-import { can, canSeeAmountDue } from '../permissions.js';
 import { asSeen, searchText } from '../text.js';
 
 /** @param {CaseStatus} status */
@@ -35,16 +33,6 @@ export const referenceKey = (reference) => asSeen(reference).normalize('NFC').to
  */
 export const caseSearchText = ({ reference, address, creditorName, debtorName }) =>
   searchText([reference, address.text, creditorName, debtorName]);
-
-/**
- * A field that someone may not read is also one that they cannot change.
- * @type {(actor: Pick<Actor, 'permissions'>, field: string) => boolean}
- */
-export function isRestrictedField(actor, field) {
-  if (field === 'amountDue') return !canSeeAmountDue(actor);
-  const namesParty = ['creditorName', 'debtorName', 'unverifiedReason'].includes(field);
-  return namesParty && !can(actor, 'case.view_parties');
-}
 
 /**
  * Why a case cannot be closed, archived or reopened, if so. Asking for either active status reopens.

@@ -1,28 +1,31 @@
+/** @import { TextField } from './case-fields.js' */
+import mapValues from 'lodash/mapValues.js';
 import * as z from 'zod';
 import { addressInput, addressSchema } from './address-schemas.js';
+import { CASE_FIELDS, mapOptional } from './case-fields.js';
 import * as field from '../fields.js';
-import { LIMITS, REFERENCE_LENGTH } from '../limits.js';
+import { LIMITS } from '../limits.js';
 
 export const CASE_STATUSES = /** @type {const} */ (['open', 'in_progress', 'closed', 'archived']);
 
 /** @typedef {(typeof CASE_STATUSES)[number]} CaseStatus */
 
-export const caseInput = z.object({
-  reference: field.text(REFERENCE_LENGTH.max, REFERENCE_LENGTH.min),
-  court: field.name,
-  creditorName: field.name,
-  debtorName: field.name,
-  amountDue: field.amount,
-  address: addressInput,
-});
+/** @typedef {{ [Name in TextField]: (typeof CASE_FIELDS)[Name]['input'] }} TextInputs */
+const { address, ...texts } = mapValues(CASE_FIELDS, ({ input }) => input);
 
-/** What is left out, null or restricted stays as it is. An address is checked only if it moves. */
-const caseEdits = z.object({
-  reference: caseInput.shape.reference.optional(),
-  court: caseInput.shape.court.optional(),
-  creditorName: caseInput.shape.creditorName.nullish(),
-  debtorName: caseInput.shape.debtorName.nullish(),
-  amountDue: caseInput.shape.amountDue.nullish(),
+// The address comes last, as in 1.1.0: a receipt's fingerprint depends on the order.
+export const caseInput = z.object({ .../** @type {TextInputs} */ (texts), address: addressInput });
+
+const { shape } = caseInput;
+
+/**
+ * What is left out or restricted stays as it is. Null or an empty text clears an optional field,
+ * and null leaves a required one. An address is checked only if it moves.
+ */
+const caseEdits = caseInput.partial().extend({
+  creditorName: shape.creditorName.nullish(),
+  debtorName: shape.debtorName.nullish(),
+  amountDue: shape.amountDue.nullish(),
   address: z.object(addressInput.shape).optional(),
 });
 
@@ -54,7 +57,7 @@ export const caseQuery = caseFilter.extend(field.pageQuery.shape).extend({
     .optional(),
 });
 
-/** Null stands for "Restricted". */
+/** Null stands for "Restricted" or, in an optional field, for nothing. */
 export const caseSchema = z.object({
   id: z.string(),
   reference: z.string(),
@@ -63,6 +66,7 @@ export const caseSchema = z.object({
   creditorName: z.string().nullable(),
   debtorName: z.string().nullable(),
   amountDue: z.string().nullable(),
+  ...mapOptional(() => z.string().nullable()),
   address: addressSchema,
   createdBy: z.string(),
   createdAt: z.string(),

@@ -1,33 +1,11 @@
-/** @import { Language } from '../fields.js' */
 /** @import { ImportColumns, ImportField } from './import-schemas.js' */
+import { REQUIRED_FIELDS } from '../cases/case-fields.js';
 import { IMPORT_FIELDS } from './import-schemas.js';
 import { fold } from '../text.js';
 
 /**
- * The headings that exports write, so that an export can be imported.
- * @type {Record<Language, Record<ImportField, string>>}
- */
-export const CASE_HEADINGS = {
-  en: {
-    reference: 'Reference',
-    court: 'Court',
-    creditorName: 'Creditor',
-    debtorName: 'Debtor',
-    address: 'Address',
-    amountDue: 'Amount due',
-  },
-  fr: {
-    reference: 'Référence',
-    court: 'Tribunal',
-    creditorName: 'Créancier',
-    debtorName: 'Débiteur',
-    address: 'Adresse',
-    amountDue: 'Montant dû',
-  },
-};
-
-/**
- * What offices write, in the form that `simplify` gives, the surest first.
+ * What offices write, in the form that `simplify` gives, the surest first. Each field's own
+ * labels are among them, so that an export can be imported.
  * @type {Record<ImportField, RegExp[]>}
  */
 const SPELLINGS = {
@@ -90,4 +68,5 @@ export function matchHeadings(headings) {
 }
 
 /** @param {ImportColumns} columns */
-export const missingFields = (columns) => IMPORT_FIELDS.filter((field) => !columns.includes(field));
+export const missingFields = (columns) =>
+  REQUIRED_FIELDS.filter((field) => !columns.includes(field));

@@ -15,9 +15,9 @@ export const IMPORT_MESSAGES = {
   import_wrong_format: 'This is not a CSV or XLSX file. Save it as one of these, with no password.',
   import_damaged: 'The workbook cannot be read. Open it and save it again as XLSX or CSV.',
   import_open_quote: 'A quotation mark on line {{line}} is never closed. Close it or remove it.',
-  import_columns_missing: 'Choose a column for every field.',
+  import_columns_missing: 'Choose a column for every required field.',
   import_expired: 'This preview has expired. Choose the file again.',
-  column_used_twice: 'The reference and the amount each take one column.',
+  column_used_twice: 'The reference, the amount and the phone each take one column.',
   duplicate_in_file: 'Line {{line}} has the same reference.',
   extra_cells:
     'The line has more cells than the headings. Put quotes around values with a separator.',

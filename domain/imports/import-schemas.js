@@ -1,14 +1,9 @@
+/** @import { CaseField } from '../cases/case-fields.js' */
 import * as z from 'zod';
+import { FIELD_NAMES, isPhone, mapOptional } from '../cases/case-fields.js';
 import { oneOf } from '../fields.js';
 
-export const IMPORT_FIELDS = /** @type {const} */ ([
-  'reference',
-  'court',
-  'creditorName',
-  'debtorName',
-  'address',
-  'amountDue',
-]);
+export const IMPORT_FIELDS = /** @type {[CaseField, ...CaseField[]]} */ (FIELD_NAMES);
 
 /** @typedef {(typeof IMPORT_FIELDS)[number]} ImportField */
 
@@ -18,7 +13,8 @@ export const MAX_IMPORT_COLUMNS = 256;
  * Names and addresses often come in several columns, which are joined from left to right.
  * @param {ImportField} field
  */
-export const takesSeveralColumns = (field) => field !== 'reference' && field !== 'amountDue';
+export const takesSeveralColumns = (field) =>
+  field !== 'reference' && field !== 'amountDue' && !isPhone(field);
 
 /** For each column of the file, the field that it fills, or null to leave it out. */
 export const importColumnsInput = z.object({
@@ -57,6 +53,8 @@ const importRow = z.object({
     creditorName: z.string(),
     debtorName: z.string(),
     amountDue: z.string(),
+    /** These are there when a column fills them. */
+    ...mapOptional(() => z.string().optional()),
     address: z.object({ text: z.string(), verified: z.boolean(), unverifiedReason: z.string() }),
   }),
   errors: z.array(rowError),

@@ -10,7 +10,7 @@ import { hashToken, SESSION_IDLE_LIMIT } from './sessions.js';
 /**
  * A person acting in one council.
  * @typedef {{ id: string, councilId: string, fullName: string, permissions: Flag[],
- *   timeZone: string, councilLanguage: Language }} Member
+ *   timeZone: string, country: string, councilLanguage: Language }} Member
  * @typedef {{ sessionId: string, userId: string, members: Member[] }} SignIn
  */
 
@@ -26,6 +26,7 @@ const readSignIn = (db, tokenHash) =>
     .leftJoin('roles as r', 'r.id', 'm.roleId')
     .select(['s.id', 's.userId', 's.ended', 's.lastSeenAt', 'm.councilId', 'm.fullName'])
     .select(['m.active', 'c.active as councilActive', 'c.timeZone', 'c.language', 'r.permissions'])
+    .select('c.country')
     .where('s.tokenHash', '=', tokenHash)
     .execute();
 
@@ -51,6 +52,7 @@ export async function identify(context, token) {
       fullName: row.fullName ?? '',
       permissions: JSON.parse(row.permissions ?? '[]'),
       timeZone: row.timeZone,
+      country: row.country,
       councilLanguage: row.language,
     }));
   if (members.length === 0) throw accessDisabled();

@@ -1,6 +1,10 @@
+/** @import { OptionalField } from '../../domain/cases/case-fields.js' */
 /** @import { CaseInput } from '../../domain/cases/case-schemas.js' */
+/** @import { Member } from '../auth/identify.js' */
 /** @import { Work } from '../http/write.js' */
+import { isPhone, mapOptional } from '../../domain/cases/case-fields.js';
 import { caseSearchText, referenceKey } from '../../domain/cases/case-rules.js';
+import { readPhone } from '../../domain/cases/phone.js';
 import { toCents } from '../../domain/finance/money.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit, insertRows, newId } from '../db/rows.js';
@@ -9,6 +13,14 @@ import { refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { addressRow } from './addresses.js';
 import { recordCaseEvents } from './history.js';
+
+/** @type {(actor: Member, field: OptionalField, text: string | null | undefined) => string | null} */
+export function storedText({ country }, field, text) {
+  if (!text) return null;
+  const stored = isPhone(field) ? readPhone(text, country) : text;
+  if (!stored) throw refuse('phone_invalid', field);
+  return stored;
+}
 
 /** @param {CaseInput} input */
 export const caseColumns = ({ address, amountDue, ...fields }) => ({
@@ -31,6 +43,7 @@ export async function insertCases(work, inputs) {
   const addresses = inputs.map(({ address }) => addressRow(actor.councilId, address));
   const cases = inputs.map((input, index) => ({
     ...caseColumns(input),
+    ...mapOptional((field) => storedText(actor, field, input[field])),
     id: newId(),
     councilId: actor.councilId,
     addressId: addresses[index].id,

@@ -4,14 +4,13 @@
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredChange } from './history.js' */
 import { addressInput } from '../../domain/cases/address-schemas.js';
-import { TEXT_FIELDS } from '../../domain/cases/case-form.js';
-import { archivedRefusal, isRestrictedField } from '../../domain/cases/case-rules.js';
-import { toDecimal } from '../../domain/finance/money.js';
+import { isOptional, isRestrictedField, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
+import { archivedRefusal } from '../../domain/cases/case-rules.js';
 import { refuse, refuseIf } from '../http/refusal.js';
 import { moveAddress } from './addresses.js';
-import { caseColumns, refuseTakenReference } from './create.js';
+import { caseColumns, refuseTakenReference, storedText } from './create.js';
 import { recordCaseEvents } from './history.js';
-import { addressOf, selectCases } from './read.js';
+import { addressOf, selectCases, textsOf } from './read.js';
 
 const PLACE = /** @type {const} */ (['text', 'lat', 'lon', 'verified']);
 
@@ -46,25 +45,23 @@ async function editAddress(work, record, before, after) {
  */
 export async function editCase(work, record, edits) {
   const { db, actor } = work;
-  const { id, reference, court, creditorName, debtorName } = record;
+  const { id } = record;
   const row = await selectCases(db, actor, [id]).executeTakeFirstOrThrow();
   const address = addressOf(row);
-  const fields = {
-    reference,
-    court,
-    creditorName,
-    debtorName,
-    amountDue: toDecimal(row.amountDue),
-  };
+  const before = textsOf(row);
+  const fields = { ...before };
+  for (const field of TEXT_FIELDS) {
+    if (edits[field] === undefined || isRestrictedField(actor, field)) continue;
+    if (isOptional(field)) fields[field] = storedText(actor, field, edits[field]);
+    else fields[field] = edits[field] ?? before[field];
+  }
 
   /** @type {StoredChange[]} */
-  const changes = [];
-  for (const field of TEXT_FIELDS) {
-    const to = edits[field];
-    if (!to || isRestrictedField(actor, field) || to === fields[field]) continue;
-    changes.push({ field, from: fields[field], to });
-    fields[field] = to;
-  }
+  const changes = TEXT_FIELDS.filter((field) => fields[field] !== before[field]).map((field) => ({
+    field,
+    from: before[field],
+    to: fields[field],
+  }));
   if (edits.address) changes.push(...(await editAddress(work, record, address, edits.address)));
   if (changes.length === 0) return false;
 

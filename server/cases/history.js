@@ -3,7 +3,7 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 import groupBy from 'lodash/groupBy.js';
-import { isRestrictedField } from '../../domain/cases/case-rules.js';
+import { isRestrictedField } from '../../domain/cases/case-fields.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { insertRows, newId } from '../db/rows.js';

@@ -2,7 +2,8 @@
 /** @import { Case } from '../../domain/cases/case-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
-import { isRestrictedField } from '../../domain/cases/case-rules.js';
+import pick from 'lodash/pick.js';
+import { restrict, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { toIso } from '../../domain/time.js';
 import { visibleCases } from './access.js';
@@ -11,8 +12,8 @@ import { visibleCases } from './access.js';
 export const withAddresses = (cases) =>
   cases
     .innerJoin('addresses as a', 'a.id', 'c.addressId')
-    .select(['c.id', 'c.reference', 'c.court', 'c.status', 'c.creditorName', 'c.debtorName'])
-    .select(['c.amountDue', 'c.createdBy', 'c.createdAt', 'c.updatedAt', 'c.version'])
+    .select(['c.id', 'c.status', 'c.createdBy', 'c.createdAt', 'c.updatedAt', 'c.version'])
+    .select(TEXT_FIELDS.map((name) => /** @type {const} */ (`c.${name}`)))
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
     .select(['a.verifyConfidence', 'a.unverifiedReason']);
 
@@ -33,19 +34,19 @@ export const addressOf = (row) => ({
   unverifiedReason: row.unverifiedReason,
 });
 
+/** @param {CaseRow} row */
+export const textsOf = (row) => ({
+  ...pick(row, TEXT_FIELDS),
+  amountDue: toDecimal(row.amountDue),
+});
+
 /** @type {(row: CaseRow, actor: Member) => Case} */
 export function presentCase(row, actor) {
-  const address = addressOf(row);
-  if (isRestrictedField(actor, 'unverifiedReason')) address.unverifiedReason = null;
   return {
     id: row.id,
-    reference: row.reference,
-    court: row.court,
     status: row.status,
-    creditorName: isRestrictedField(actor, 'creditorName') ? null : row.creditorName,
-    debtorName: isRestrictedField(actor, 'debtorName') ? null : row.debtorName,
-    amountDue: isRestrictedField(actor, 'amountDue') ? null : toDecimal(row.amountDue),
-    address,
+    ...restrict(actor, textsOf(row)),
+    address: restrict(actor, addressOf(row)),
     createdBy: row.createdBy,
     createdAt: toIso(row.createdAt),
     updatedAt: toIso(row.updatedAt),

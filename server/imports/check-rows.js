@@ -1,12 +1,22 @@
+/** @import { OptionalField } from '../../domain/cases/case-fields.js' */
 /** @import { ImportColumns, ImportField, ImportRow, ImportRowError } from '../../domain/imports/import-schemas.js' */
 /** @import { Cell, Row, Sheet } from './sheet.js' */
+import {
+  isOptional,
+  isPhone,
+  OPTIONAL_FIELDS,
+  REQUIRED_FIELDS,
+} from '../../domain/cases/case-fields.js';
 import { referenceKey } from '../../domain/cases/case-rules.js';
 import { caseInput } from '../../domain/cases/case-schemas.js';
+import { readPhone } from '../../domain/cases/phone.js';
 import { missingFields } from '../../domain/imports/import-headings.js';
 import { readImportProblem } from '../../domain/imports/import-problems.js';
 import { IMPORT_FIELDS } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { hasContent, textOf } from './sheet.js';
+
+/** @typedef {{ unverifiedReason: string, country: string }} Office */
 
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|REF!|VALUE!|VALEUR!|DIV\/0!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!|SPILL!|CALC!|#+)$/;
@@ -53,27 +63,42 @@ function damageTo(cells) {
 /**
  * @param {Row} row
  * @param {Map<ImportField, number[]>} positions
- * @param {string} unverifiedReason
+ * @param {Office} office
  * @returns {ImportRow}
  */
-function checkRow({ line, cells }, positions, unverifiedReason) {
+function checkRow({ line, cells }, positions, { unverifiedReason, country }) {
   /** @param {ImportField} field */
   const cellsOf = (field) => positions.get(field)?.map((at) => cells[at] ?? '') ?? [];
   // Cut just past the longest limit: too long stays too long, and the answer stays small.
   /** @param {ImportField} field */
-  const read = (field) => valueOf(field, cellsOf(field)).slice(0, LIMITS.address + 2);
+  const read = (field) =>
+    valueOf(field, cellsOf(field)).slice(0, (isOptional(field) ? LIMITS.note : LIMITS.address) + 2);
+  /** @type {Partial<Record<OptionalField, string>>} */
+  const optional = {};
+  /** @type {Partial<Record<ImportField, string>>} */
+  const problems = {};
+  const given = OPTIONAL_FIELDS.filter((field) => cellsOf(field).length > 0);
+  for (const field of given) {
+    const text = read(field);
+    const stored = text && isPhone(field) ? readPhone(text, country) : text;
+    if (stored === null) problems[field] = 'phone_invalid';
+    optional[field] = stored ?? text;
+  }
   const values = {
     reference: read('reference'),
     court: read('court'),
     creditorName: read('creditorName'),
     debtorName: read('debtorName'),
     amountDue: read('amountDue'),
+    ...optional,
     address: { text: read('address'), verified: false, unverifiedReason },
   };
   const { data, error } = caseInput.safeParse(values);
-  const errors = IMPORT_FIELDS.flatMap((field) => {
+  const errors = [...REQUIRED_FIELDS, ...given].flatMap((field) => {
     const problem =
-      damageTo(cellsOf(field)) ?? error?.issues.find(({ path }) => path[0] === field)?.message;
+      damageTo(cellsOf(field)) ??
+      problems[field] ??
+      error?.issues.find(({ path }) => path[0] === field)?.message;
     return problem ? [rowError(field, problem)] : [];
   });
   return { line, case: { ...values, amountDue: data?.amountDue ?? values.amountDue }, errors };
@@ -83,9 +108,9 @@ function checkRow({ line, cells }, positions, unverifiedReason) {
  * Checks every row against the rules of the case form, and against the rows above it.
  * @param {Sheet} sheet
  * @param {ImportColumns} columns
- * @param {string} unverifiedReason
+ * @param {Office} office
  */
-export function checkRows(sheet, columns, unverifiedReason) {
+export function checkRows(sheet, columns, office) {
   const positions = new Map(
     IMPORT_FIELDS.map((field) => [field, columns.flatMap((to, at) => (to === field ? [at] : []))]),
   );
@@ -96,12 +121,14 @@ export function checkRows(sheet, columns, unverifiedReason) {
 
   /** @param {Row} row */
   const countFilled = ({ cells }) =>
-    [...positions.values()].filter((group) => hasContent(group.map((at) => cells[at]))).length;
+    REQUIRED_FIELDS.filter((field) =>
+      hasContent(positions.get(field)?.map((at) => cells[at]) ?? []),
+    ).length;
   const complete = missingFields(columns).length === 0;
   const rows = complete ? sheet.rows.filter(countFilled) : sheet.rows;
 
   return rows.map((row) => {
-    const checked = checkRow(row, positions, unverifiedReason);
+    const checked = checkRow(row, positions, office);
     if (row.hidden) return { ...checked, errors: [rowError(null, 'row_hidden')] };
     if (complete && countFilled(row) <= MOST_FIELDS_OF_A_TOTAL) {
       return { ...checked, errors: [rowError(null, 'not_a_case')] };

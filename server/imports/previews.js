@@ -87,6 +87,7 @@ export const checkPreview = (reader, actor, { sheet, columns }) =>
     sheet,
     columns: JSON.parse(columns),
     unverifiedReason: UNVERIFIED_REASONS[actor.councilLanguage],
+    country: actor.country,
   });
 
 /**

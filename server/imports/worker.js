@@ -31,7 +31,7 @@ export async function read(bytes) {
   }
 }
 
-/** @param {{ sheet: string, columns: ImportColumns, unverifiedReason: string }} input */
+/** @param {{ sheet: string, columns: ImportColumns, unverifiedReason: string, country: string }} input */
 export function check(input) {
   /** @type {Sheet} */
   const sheet = JSON.parse(input.sheet);
@@ -54,6 +54,6 @@ export function check(input) {
       field,
     })),
     missingFields: missingFields(fields),
-    rows: checkRows(sheet, fields, input.unverifiedReason),
+    rows: checkRows(sheet, fields, input),
   };
 }

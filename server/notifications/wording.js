@@ -1,6 +1,7 @@
 // Notifications name a case by its reference alone: never a party, an address or a note.
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { EventType } from '../../domain/notification-schemas.js' */
+import { TASK_TYPE_LABELS } from '../../domain/tasks/task-labels.js';
 
 const en = {
   one: {
@@ -33,13 +34,7 @@ const en = {
     overdue: '# tasks overdue',
     case_created: '# new cases',
   },
-  taskType: {
-    service: 'Service',
-    seizure: 'Seizure',
-    inventory: 'Inventory',
-    report: 'Report',
-    other: 'Other',
-  },
+  taskType: TASK_TYPE_LABELS.en,
   openList: { task: 'See them in Tasks', case: 'See them in Records' },
   hidden: {
     task: 'You no longer have access to this task.',
@@ -81,13 +76,7 @@ const fr = {
     overdue: '# tâches en retard',
     case_created: '# nouveaux dossiers',
   },
-  taskType: {
-    service: 'Signification',
-    seizure: 'Saisie',
-    inventory: 'Inventaire',
-    report: 'Constat',
-    other: 'Autre',
-  },
+  taskType: TASK_TYPE_LABELS.fr,
   openList: { task: 'À voir dans Tâches', case: 'À voir dans Dossiers' },
   hidden: {
     task: 'Vous n’avez plus accès à cette tâche.',

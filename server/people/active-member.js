@@ -12,7 +12,7 @@ export async function findActiveMember(db, councilId, userId) {
     .innerJoin('roles as r', 'r.id', 'm.roleId')
     .innerJoin('councils as c', 'c.id', 'm.councilId')
     .select(['m.userId as id', 'm.councilId', 'r.permissions'])
-    .select(['c.timeZone', 'c.language as councilLanguage'])
+    .select(['c.timeZone', 'c.country', 'c.language as councilLanguage'])
     .select((eb) => eb.ref('m.fullName').$notNull().as('fullName'))
     .where('m.councilId', '=', councilId)
     .where('m.userId', '=', userId)

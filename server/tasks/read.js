@@ -3,7 +3,8 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
-import { can, canSeeTask } from '../../domain/permissions.js';
+import { restrict } from '../../domain/cases/case-fields.js';
+import { canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { inCouncil } from '../db/in-council.js';
 import { readEventsOfTask, readEventsOfTasks } from './events.js';
@@ -49,14 +50,12 @@ export const selectTasksById = (db, councilId) =>
 
 /** @type {(row: InferResult<ReturnType<typeof selectTasks>>[number], actor: Member) => StoredTask} */
 export function presentTask(row, actor) {
-  const seesParties = can(actor, 'case.view_parties');
   return {
     id: row.id,
     caseId: row.caseId,
     caseReference: row.reference,
     caseStatus: row.caseStatus,
-    creditorName: seesParties ? row.creditorName : null,
-    debtorName: seesParties ? row.debtorName : null,
+    ...restrict(actor, { creditorName: row.creditorName, debtorName: row.debtorName }),
     addressId: row.addressId,
     address: {
       text: row.text,

@@ -2,12 +2,12 @@
 /** @import { Order, Sheet } from '../sheet.js' */
 import { can, canReadWorkOf } from '../../../domain/permissions.js';
 import { visibleLines, withAgent } from '../../finance/access.js';
+import { columnsOfCase } from './case-columns.js';
 import { WORDS } from './words.js';
 
 /** @param {Db} db @param {Order} order */
 export function openSheet(db, { actor, from, to, language }) {
   const words = WORDS[language];
-  const seesParties = can(actor, 'case.view_parties');
   const lines = visibleLines(db, actor).where('l.date', '<=', to);
   // For someone who sees every case, counting the lines needs no join.
   const councilLines = db
@@ -32,9 +32,7 @@ export function openSheet(db, { actor, from, to, language }) {
         : rows.where('l.date', '>=', from),
     columns: [
       [words.date, (line) => line.date],
-      [words.reference, (line) => line.reference],
-      seesParties && [words.creditorName, (line) => line.creditorName],
-      seesParties && [words.debtorName, (line) => line.debtorName],
+      ...columnsOfCase({ actor, language }, ['reference', 'creditorName', 'debtorName']),
       [words.kind, (line) => words.kinds[line.kind]],
       [words.amount, (line) => line.amount],
       [words.agent, (line) => line.agentId && (line.agentName ?? words.formerMember)],

@@ -2,6 +2,7 @@
 /** @import { Order, Sheet } from '../sheet.js' */
 import { can } from '../../../domain/permissions.js';
 import { endOfDay, startOfDay } from '../../../domain/time.js';
+import { columnsOfCase } from './case-columns.js';
 import { localTimeIn } from './local-time.js';
 import { WORDS } from './words.js';
 
@@ -9,7 +10,6 @@ import { WORDS } from './words.js';
 export function openSheet(db, { actor, from, to, language }) {
   const words = WORDS[language];
   const localTime = localTimeIn(actor.timeZone);
-  const seesParties = can(actor, 'case.view_parties');
   // Walking the cases by reference follows an index, so no page has to sort the whole period.
   const tasks = db
     .selectFrom('cases as c')
@@ -39,9 +39,7 @@ export function openSheet(db, { actor, from, to, language }) {
             .where((eb) => eb('c.referenceKey', '>', last.referenceKey).or('t.id', '>', last.id))
         : rows,
     columns: [
-      [words.reference, (task) => task.reference],
-      seesParties && [words.creditorName, (task) => task.creditorName],
-      seesParties && [words.debtorName, (task) => task.debtorName],
+      ...columnsOfCase({ actor, language }, ['reference', 'creditorName', 'debtorName']),
       [words.address, (task) => task.text],
       [words.type, (task) => words.taskTypes[task.type]],
       [words.dueAt, (task) => localTime(task.dueAt)],

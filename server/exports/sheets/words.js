@@ -1,8 +1,7 @@
+import { TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
+
 const en = {
   id: 'Id',
-  reference: 'Reference',
-  creditorName: 'Creditor',
-  debtorName: 'Debtor',
   address: 'Address',
   addressVerified: 'Verified',
   status: 'Status',
@@ -38,21 +37,12 @@ const en = {
     done: 'Done',
     cancelled: 'Cancelled',
   },
-  taskTypes: {
-    service: 'Service',
-    seizure: 'Seizure',
-    inventory: 'Inventory',
-    report: 'Report',
-    other: 'Other',
-  },
+  taskTypes: TASK_TYPE_LABELS.en,
 };
 
 /** @type {typeof en} */
 const fr = {
   id: 'Identifiant',
-  reference: 'Référence',
-  creditorName: 'Créancier',
-  debtorName: 'Débiteur',
   address: 'Adresse',
   addressVerified: 'Vérifiée',
   status: 'Statut',
@@ -83,13 +73,7 @@ const fr = {
     done: 'Terminée',
     cancelled: 'Annulée',
   },
-  taskTypes: {
-    service: 'Signification',
-    seizure: 'Saisie',
-    inventory: 'Inventaire',
-    report: 'Constat',
-    other: 'Autre',
-  },
+  taskTypes: TASK_TYPE_LABELS.fr,
 };
 
 export const WORDS = { en, fr };

@@ -1,3 +1,4 @@
+import { hintsIn, labelsIn } from '../../../domain/cases/case-fields.js';
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
 
 const SOURCES = '© Stadia Maps, © OpenStreetMap';
@@ -18,6 +19,7 @@ export const en = {
   noMatch: 'No case matches',
   noMatchHint: 'Try fewer words, or take off a filter.',
   parties: 'Parties and amount',
+  reaching: 'Reaching the debtor',
   place: 'Place of the visit',
   tasks: 'Tasks',
   newTask: 'New task',
@@ -28,13 +30,12 @@ export const en = {
   bulk: {
     createTasks: 'Create tasks',
   },
+  hint: hintsIn('en'),
+  call: 'Call {{number}}',
+  callFailed: 'This device cannot make calls.',
+  empty: '(empty)',
   field: {
-    reference: 'Reference',
-    court: 'Court',
-    creditorName: 'Creditor',
-    debtorName: 'Debtor',
-    amountDue: 'Amount due',
-    address: 'Address',
+    ...labelsIn('en'),
     unverifiedReason: 'Why it is not verified',
   },
   form: {
@@ -126,6 +127,7 @@ export const fr = {
   noMatch: 'Aucun dossier ne correspond',
   noMatchHint: 'Essayez avec moins de mots, ou retirez un filtre.',
   parties: 'Parties et montant',
+  reaching: 'Joindre le débiteur',
   place: 'Lieu de la visite',
   tasks: 'Tâches',
   newTask: 'Nouvelle tâche',
@@ -136,13 +138,12 @@ export const fr = {
   bulk: {
     createTasks: 'Créer les tâches',
   },
+  hint: hintsIn('fr'),
+  call: 'Appeler le {{number}}',
+  callFailed: 'Cet appareil ne peut pas téléphoner.',
+  empty: '(vide)',
   field: {
-    reference: 'Référence',
-    court: 'Tribunal',
-    creditorName: 'Créancier',
-    debtorName: 'Débiteur',
-    amountDue: 'Montant dû',
-    address: 'Adresse',
+    ...labelsIn('fr'),
     unverifiedReason: 'Motif de non-vérification',
   },
   form: {

@@ -2,6 +2,7 @@
 /** @import { en as finance } from './finance' */
 /** @import { en as signIn } from './signIn' */
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
+import { TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
 
 export const en = {
   productName: 'Organization Workflow Management',
@@ -77,13 +78,7 @@ export const en = {
     done: 'Done',
     cancelled: 'Cancelled',
   },
-  taskType: {
-    service: 'Service',
-    seizure: 'Seizure',
-    inventory: 'Inventory',
-    report: 'Report',
-    other: 'Other',
-  },
+  taskType: TASK_TYPE_LABELS.en,
   caseStatus: { open: 'Open', in_progress: 'In progress', closed: 'Closed', archived: 'Archived' },
   // The codes in domain/refusals.js keep their English from there, unless they are reworded here.
   errors: {
@@ -190,13 +185,7 @@ export const fr = {
     done: 'Terminée',
     cancelled: 'Annulée',
   },
-  taskType: {
-    service: 'Signification',
-    seizure: 'Saisie',
-    inventory: 'Inventaire',
-    report: 'Constat',
-    other: 'Autre',
-  },
+  taskType: TASK_TYPE_LABELS.fr,
   caseStatus: { open: 'Ouvert', in_progress: 'En cours', closed: 'Clos', archived: 'Archivé' },
   errors: {
     unexpected: 'Une erreur est survenue. Réessayez.',
@@ -213,6 +202,8 @@ export const fr = {
     signed_out: 'Votre session a pris fin. Reconnectez-vous.',
     already_saved:
       'Votre enregistrement précédent a bien abouti : celui-ci n’a donc pas été envoyé. Vérifiez avant d’enregistrer à nouveau.',
+    phone_invalid:
+      'Saisissez un seul numéro, en entier. Un numéro étranger commence par + et son indicatif.',
     key_reused: 'Cet envoi a déjà été fait avec d’autres valeurs. Actualisez et vérifiez.',
     required: 'Ce champ est obligatoire.',
     too_short: 'Saisissez au moins {{limit}} caractères.',

@@ -1,4 +1,4 @@
-import { CASE_HEADINGS } from '../../../domain/imports/import-headings.js';
+import { hintsIn, labelsIn } from '../../../domain/cases/case-fields.js';
 import { IMPORT_MESSAGES } from '../../../domain/imports/import-problems.js';
 import { LIMITS } from '../../../domain/limits.js';
 
@@ -11,17 +11,18 @@ export const en = {
   another: 'Another file',
   import: 'Import',
   commit: { one: 'Import 1 case', other: 'Import {{count}} cases' },
-  fields: CASE_HEADINGS.en,
+  fields: labelsIn('en'),
   guide: {
     intro:
       'Choose a CSV or Excel (XLSX) file with one case per row. You check the rows before anything is saved.',
-    columns: 'Columns it needs',
+    columns: 'Columns it reads',
     reference: 'Not yet used in this council, such as 00123',
     court: 'The court’s name',
     creditorName: 'A person or a company',
     debtorName: 'First and last names may be in two columns',
     address: 'Postcode and town may have their own columns',
     amountDue: 'Such as 1,250.50 or 1 250,50 €',
+    ...hintsIn('en'),
     limits: `Headings may be in English or French, in any order. Other columns are left out. Up to {{rows}} rows and ${megabytes} MB.`,
   },
   summary: {
@@ -73,17 +74,18 @@ export const fr = {
   another: 'Autre fichier',
   import: 'Importer',
   commit: { one: 'Importer 1 dossier', other: 'Importer {{count}} dossiers' },
-  fields: CASE_HEADINGS.fr,
+  fields: labelsIn('fr'),
   guide: {
     intro:
       'Choisissez un fichier CSV ou Excel (XLSX) avec un dossier par ligne. Vous vérifiez les lignes avant tout enregistrement.',
-    columns: 'Colonnes nécessaires',
+    columns: 'Colonnes lues',
     reference: 'Pas encore utilisée dans ce conseil, par exemple 00123',
     court: 'Le nom du tribunal ou de la cour',
     creditorName: 'Une personne ou une société',
     debtorName: 'Nom et prénom peuvent occuper deux colonnes',
     address: 'Code postal et ville peuvent avoir leur colonne',
     amountDue: 'Par exemple 1 250,50 € ou 1250.50',
+    ...hintsIn('fr'),
     limits: `Les en-têtes peuvent être en français ou en anglais, dans n’importe quel ordre. Les autres colonnes sont ignorées. Jusqu’à {{rows}} lignes et ${megabytes} Mo.`,
   },
   summary: {
@@ -140,9 +142,9 @@ export const fr = {
     import_damaged: 'Le classeur est illisible. Ouvrez-le et réenregistrez-le en XLSX ou en CSV.',
     import_open_quote:
       'Un guillemet de la ligne {{line}} n’est jamais refermé. Fermez-le ou retirez-le.',
-    import_columns_missing: 'Choisissez une colonne pour chaque champ.',
+    import_columns_missing: 'Choisissez une colonne pour chaque champ obligatoire.',
     import_expired: 'Cet aperçu a expiré. Choisissez à nouveau le fichier.',
-    column_used_twice: 'La référence et le montant n’occupent chacun qu’une colonne.',
+    column_used_twice: 'La référence, le montant et le téléphone n’occupent chacun qu’une colonne.',
     duplicate_in_file: 'La ligne {{line}} porte la même référence.',
     extra_cells:
       'La ligne a plus de cellules que d’en-têtes. Mettez entre guillemets les valeurs qui contiennent un séparateur.',

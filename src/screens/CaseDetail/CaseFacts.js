@@ -13,6 +13,7 @@ import { limitedGrowth } from '../../components/theme/theme';
 import { Muted } from '../../components/text/Muted';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { optionalFacts } from './OptionalFacts';
 
 /** @param {{ record: Case, canEdit: boolean }} props */
 export function CaseFacts({ record, canEdit }) {
@@ -53,6 +54,7 @@ export function CaseFacts({ record, canEdit }) {
           <AddressChip address={address} />
           {address.unverifiedReason && <Muted>{address.unverifiedReason}</Muted>}
         </DetailRow>
+        {optionalFacts(record)}
         <DetailRow label={t('cases.field.creditorName')}>
           {record.creditorName ?? <Restricted />}
         </DetailRow>

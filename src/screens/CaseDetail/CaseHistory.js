@@ -31,7 +31,8 @@ export function CaseHistory({ history }) {
   function describe({ field, from, to, restricted }) {
     if (field === 'position' || field === 'verification') return t(`cases.history.${field}`);
     /** @param {string | null} value */
-    const word = (value) => (value && field === 'amountDue' ? format.amount(value) : value);
+    const word = (value) =>
+      value && field === 'amountDue' ? format.amount(value) : (value ?? t('cases.empty'));
     const values = { field: t(`cases.field.${field}`), from: word(from), to: word(to) };
     return t(restricted ? 'cases.history.restrictedChange' : 'cases.history.change', values);
   }

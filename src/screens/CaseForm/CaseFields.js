@@ -1,14 +1,24 @@
 /** @import { LayoutChangeEvent } from 'react-native' */
+/** @import { TextField as FieldName } from '../../../domain/cases/case-fields.js' */
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
 /** @import { CaseForm } from './useCaseForm' */
 import { View } from 'react-native';
+import {
+  isOptional,
+  isPhone,
+  isRestrictedField,
+  OPTIONAL_FIELDS,
+} from '../../../domain/cases/case-fields.js';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { AmountField, TextField } from '../../components/form/TextField';
 import { Restricted } from '../../components/text/Restricted';
 import { Section } from '../../components/layout/Section';
+import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { AddressField } from './AddressField';
 import { CourtField } from './CourtField';
+
+const PHONE_INPUT = /** @type {const} */ ({ inputMode: 'tel', autoComplete: 'off' });
 
 /**
  * @param {object} props
@@ -19,17 +29,22 @@ import { CourtField } from './CourtField';
  */
 export function CaseFields({ form, record, opensAtAddress, onAddressLayout }) {
   const t = useT();
+  const actor = useActor();
   const { control } = form;
 
-  /** @param {'debtorName' | 'creditorName' | 'amountDue'} name */
+  /** @param {FieldName} name */
   function unlessRestricted(name) {
     const field = { control, name, label: t(`cases.field.${name}`) };
-    if (record?.[name] === null) {
+    if (record && isRestrictedField(actor, name)) {
       return (
-        <FieldFrame label={field.label}>
+        <FieldFrame key={name} label={field.label}>
           <Restricted />
         </FieldFrame>
       );
+    }
+    if (isOptional(name)) {
+      const input = isPhone(name) ? PHONE_INPUT : { multiline: true };
+      return <TextField key={name} {...field} hint={t(`cases.hint.${name}`)} {...input} />;
     }
     if (name === 'amountDue') return <AmountField {...field} />;
     return <TextField {...field} autoCapitalize="words" autoCorrect={false} />;
@@ -57,6 +72,9 @@ export function CaseFields({ form, record, opensAtAddress, onAddressLayout }) {
           <AddressField form={form} suggestsAtOnce={opensAtAddress} />
         </Section>
       </View>
+      <Section title={t('cases.reaching')} padded>
+        {OPTIONAL_FIELDS.map(unlessRestricted)}
+      </Section>
     </>
   );
 }

@@ -7,12 +7,8 @@ import pick from 'lodash/pick.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import {
-  CASE_FIELDS,
-  changedFields,
-  mergeValues,
-  valuesOf,
-} from '../../../domain/cases/case-form.js';
+import { changedFields, mergeValues, valuesOf } from '../../../domain/cases/case-form.js';
+import { FIELD_NAMES } from '../../../domain/cases/case-fields.js';
 import { caseInput } from '../../../domain/cases/case-schemas.js';
 import { showRefusal } from '../../components/form/showRefusal';
 import { useSaveCase } from '../../data/queries/cases';
@@ -34,7 +30,7 @@ export const useCaseDraft = (id) => useDraft(`case/${id ?? 'new'}`);
  * @type {(base: Base) => Resolver<CaseValues, unknown, CaseEdits>}
  */
 const resolverFor = (base) => (values, context, options) => {
-  const fields = base.version ? changedFields(base.values, values) : CASE_FIELDS;
+  const fields = base.version ? changedFields(base.values, values) : FIELD_NAMES;
   /** @type {z.ZodType} */
   const schema = z.object(pick(caseInput.shape, fields));
   return zodResolver(/** @type {z.ZodType<CaseEdits, CaseValues>} */ (schema))(

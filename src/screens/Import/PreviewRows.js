@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { OPTIONAL_FIELDS } from '../../../domain/cases/case-fields.js';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { Muted } from '../../components/text/Muted';
 import { Row } from '../../components/layout/Row';
@@ -66,6 +67,9 @@ function PreviewRow({ row: { line, case: values, errors } }) {
         <View style={column}>
           <Text variant="bodyMedium">{values.debtorName}</Text>
           <Muted>{values.address.text}</Muted>
+          {OPTIONAL_FIELDS.filter((name) => values[name]).map((name) => (
+            <Muted key={name}>{values[name]}</Muted>
+          ))}
         </View>
         <View style={column}>
           <Muted>

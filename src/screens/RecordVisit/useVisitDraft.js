@@ -5,6 +5,7 @@ import isEqual from 'lodash/isEqual.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { restrict } from '../../../domain/cases/case-fields.js';
 import { visitInput } from '../../../domain/tasks/task-inputs.js';
 import { useDraft } from '../../data/drafts';
 import { discardPhoto } from '../../data/outbox/photos';
@@ -29,9 +30,7 @@ const BLANK = { recipientName: '', recipientCapacity: '', note: '', photos: [], 
  * @returns {TaskDetail}
  */
 const outlineOf = (task) => ({
-  ...task,
-  creditorName: null,
-  debtorName: null,
+  ...restrict({ permissions: [] }, task),
   address: { text: '', lat: null, lon: null, verified: false, approximate: false },
   events: [],
 });
