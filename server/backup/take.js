@@ -6,33 +6,14 @@ import { rm, writeFile } from 'node:fs/promises';
 import difference from 'lodash/difference.js';
 import pick from 'lodash/pick.js';
 import packageJson from '../../package.json' with { type: 'json' };
-import { applyMigrations, readFormat } from '../db/migrate.js';
-import { reachDatabase } from '../db/reach.js';
-import { checkSqlite, sealSqlite, snapshotSqlite } from '../db/sqlite-file.js';
+import { readSqlite, snapshotDatabase } from '../db/copy/snapshot.js';
+import { listTables, tally } from '../db/copy/tables.js';
+import { checkSqlite } from '../db/sqlite-file.js';
 import { flush } from '../outside/flush.js';
 import { copyFiles, forEachFile, listFileKeys } from './copy-files.js';
-import { copyRows } from './copy-rows.js';
-import { BACKUP_FORMAT, hashFile, partsOf, readSqlite } from './manifest.js';
-import { listTables, tally } from './tables.js';
+import { BACKUP_FORMAT, hashFile, partsOf } from './manifest.js';
 
 /** @typedef {{ settings: Settings, database: Database, files: FileStore }} Office */
-
-/** @type {(postgres: Database, databaseFile: string) => Promise<void>} */
-async function snapshotPostgres(postgres, databaseFile) {
-  const copy = await reachDatabase({ databaseFile });
-  await postgres.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute((source) =>
-      copy.transaction(async (target) => {
-        await applyMigrations(target, copy, await readFormat(source, 'postgres'));
-        await copyRows({ db: source, kind: 'postgres' }, { db: target, kind: 'sqlite' });
-      }),
-    )
-    .finally(copy.close);
-  await sealSqlite(databaseFile);
-}
 
 /**
  * Saves the database as of one instant, and the files that it names. A file that is gone may have
@@ -48,8 +29,7 @@ async function saveContents({ settings, database, files }, folder) {
   for (;;) {
     const createdAt = new Date().toISOString();
     await rm(backup.databaseFile, { force: true });
-    if (database.kind === 'postgres') await snapshotPostgres(database, backup.databaseFile);
-    else await snapshotSqlite(settings.databaseFile, backup.databaseFile);
+    await snapshotDatabase(database, settings, backup.databaseFile);
 
     const keys = await readSqlite(backup.databaseFile, listFileKeys);
     Object.assign(

@@ -21,12 +21,22 @@ export const caseHolder = (actor) => (can(actor, 'case.view_all') ? undefined : 
 export const heldBy = (userId) => sql`(c."createdBy" = ${userId} or exists (
   select 1 from tasks where "caseId" = c.id and "assigneeId" = ${userId} limit 1 offset 0))`;
 
+/** @type {(userId: string, councilId: string) => RawBuilder<unknown>} */
+const assignedCaseIds = (userId, councilId) =>
+  sql`select "caseId" as id from tasks where "assigneeId" = ${userId} and "councilId" = ${councilId}`;
+
 /**
- * The ids of the same cases, found from the person's side: for reading all of them.
+ * The same condition, for going through many cases: it reads the person's tasks once.
+ * @type {(userId: string, councilId: string) => RawBuilder<boolean>}
+ */
+export const amongCasesOf = (userId, councilId) =>
+  sql`(c."createdBy" = ${userId} or c.id in (${assignedCaseIds(userId, councilId)}))`;
+
+/**
+ * The ids of the same cases, for reading all of them.
  * @type {(userId: string, councilId: string) => RawBuilder<{ id: string }>}
  */
-export const caseIdsOf = (userId, councilId) => sql`(
-  select "caseId" as id from task_texts where "assigneeId" = ${userId} and "councilId" = ${councilId}
+export const caseIdsOf = (userId, councilId) => sql`(${assignedCaseIds(userId, councilId)}
   union select id from cases where "createdBy" = ${userId} and "councilId" = ${councilId})`;
 
 /**

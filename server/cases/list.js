@@ -1,103 +1,67 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { CaseFilter } from '../../domain/cases/case-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
-/** @import { Db } from '../db/tables.js' */
-/** @import { Page, Values } from './page.js' */
+/** @import { Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
-import range from 'lodash/range.js';
-import { NIL } from 'uuid';
 import * as z from 'zod';
 import { openingRange } from '../../domain/cases/case-filter.js';
 import { id as idField } from '../../domain/fields.js';
-import { inPeriods, periodAt } from '../db/search-index.js';
+import { searchWords } from '../../domain/text.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { caseHolder } from './access.js';
-import { filtersOf, readPage } from './page.js';
-import { presentCase } from './read.js';
-import { planSearch } from './plan-search.js';
-
-const MANY_TASKS = 1000;
-const MOST_PERIODS = 40;
+import { amongCasesOf, caseHolder } from './access.js';
+import { presentCase, withAddresses } from './read.js';
+import { holdsWords } from './search.js';
 
 const position = z.tuple([z.int(), idField]);
 
-/** @param {Db} db @param {{ councilId: string, holderId: string }} values */
-const readTaskPastMany = (db, { councilId, holderId }) =>
-  db
-    .selectFrom('tasks')
-    .select('rank')
-    .where('assigneeId', '=', holderId)
-    .where('councilId', '=', councilId)
-    .limit(sql.lit(1))
-    .offset(sql.lit(MANY_TASKS))
-    .execute();
+/**
+ * Word for word the condition of the index `cases_to_verify`, which is not used otherwise.
+ * @type {RawBuilder<boolean>}
+ */
+const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progress')`;
+
+/** @type {RawBuilder<boolean>} */
+const WITHOUT_TASK = sql`c.status = 'open' and not exists (select 1 from tasks where "caseId" = c.id)`;
 
 /**
- * Someone who sees only their own cases starts from those, unless they are many and a filter has
- * an index to offer.
- * @type {(db: Db, page: Pick<Page, 'councilId' | 'holderId'>, unfiltered: boolean) => Promise<boolean>}
+ * The cases (`c`) that a person may see and a filter keeps, in no order.
+ * @param {Database} database @param {Member} actor @param {CaseFilter} filter
  */
-async function startsFromHolder(db, { councilId, holderId }, unfiltered) {
-  if (!holderId) return false;
-  if (unfiltered) return true;
-  return (await readTaskPastMany(db, { councilId, holderId })).length === 0;
-}
+function filteredCases({ db, throughIndex }, actor, filter) {
+  const words = searchWords(filter.q);
+  const holderId = caseHolder(actor);
+  const [since, until] = openingRange(filter, actor.timeZone);
+  // On SQLite this index holds the text and the author, so it passes over a case without reading it.
+  /** @type {RawBuilder<Tables['cases']>} */
+  const cases = words.length > 0 || holderId ? throughIndex('cases', 'cases_by_age') : sql`cases`;
 
-/** @param {Db} db @param {{ councilId: string, beforeTime: number }} values */
-const readNewest = (db, { councilId, beforeTime }) =>
-  db
-    .selectFrom('cases')
-    .select('createdAt')
-    .where('councilId', '=', councilId)
-    .where('createdAt', '<=', beforeTime)
-    .orderBy('createdAt', 'desc')
-    .limit(sql.lit(1))
-    .execute();
-
-/**
- * A search's page, if the cases opened since a period are enough to fill it.
- * @param {Database} database @param {Values} values @param {number | undefined} firstPeriod
- */
-async function readFromLatest({ db, kind }, values, firstPeriod) {
-  const { councilId, beforeTime, keys, limit } = values;
-  if (!keys || firstPeriod === undefined) return undefined;
-  const [newest] = await readNewest(db, { councilId, beforeTime });
-  const count = periodAt(newest?.createdAt ?? 0) - firstPeriod + 1;
-  if (count < 1 || count > MOST_PERIODS) return undefined;
-  const latest = inPeriods(kind, keys, councilId, range(firstPeriod, firstPeriod + count));
-  const rows = await readPage(db, { ...values, keys: latest });
-  return rows.length === limit ? rows : undefined;
+  let query = db.selectFrom(cases.as('c')).where('c.councilId', '=', actor.councilId);
+  if (words.length > 0) query = query.where(holdsWords(actor, words));
+  if (holderId) query = query.where(amongCasesOf(holderId, actor.councilId));
+  if (filter.from) query = query.where('c.createdAt', '>=', since);
+  if (filter.to) query = query.where('c.createdAt', '<=', until);
+  if (filter.status) query = query.where('c.status', '=', filter.status);
+  if (filter.court) query = query.where('c.court', '=', filter.court);
+  if (filter.addressToVerify) query = query.where(TO_VERIFY);
+  if (filter.withoutTask) query = query.where(WITHOUT_TASK);
+  return query;
 }
 
 /** @param {Database} database @param {Member} actor @param {CaseFilter & { cursor?: string, limit: number }} filter */
 export async function listCases(database, actor, filter) {
-  const { limit } = filter;
-  const [since, until] = openingRange(filter, actor.timeZone);
   const after = readCursor(filter.cursor, position);
-  const [beforeTime, beforeId] = after && after[0] <= until ? after : [until + 1, NIL];
-  const page = {
-    councilId: actor.councilId,
-    holderId: caseHolder(actor),
-    status: filter.status,
-    court: filter.court,
-    addressToVerify: Boolean(filter.addressToVerify),
-    withoutTask: Boolean(filter.withoutTask),
-    since,
-    beforeTime,
-    beforeId,
-    limit: limit + 1,
-  };
-  const unfiltered = filtersOf(page).length === 0;
-  const { search, firstPeriod } = await planSearch(database, actor, filter, {
-    // Only on SQLite does the index of all cases by age hold their text.
-    hasText: unfiltered && (!!page.holderId || database.kind === 'sqlite'),
-    needsTasks: !!page.holderId,
-    allBefore: unfiltered && !page.holderId ? beforeTime : undefined,
-  });
-  const fromHolder = !search.keys && (await startsFromHolder(database.db, page, unfiltered));
-  const values = { ...page, ...search, fromHolder };
-  const rows =
-    (await readFromLatest(database, values, firstPeriod)) ?? (await readPage(database.db, values));
-  const { items, next } = toPage(rows, limit, (row) => [row.createdAt, row.id]);
+  let cases = filteredCases(database, actor, filter);
+  if (after) {
+    cases = cases.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('c.createdAt', 'c.id'), '<', tuple(after[0], after[1])),
+    );
+  }
+  const rows = await withAddresses(cases)
+    .orderBy('c.createdAt', 'desc')
+    .orderBy('c.id', 'desc')
+    .limit(filter.limit + 1)
+    .execute();
+  const { items, next } = toPage(rows, filter.limit, (row) => [row.createdAt, row.id]);
   return { items: items.map((row) => presentCase(row, actor)), next };
 }

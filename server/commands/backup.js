@@ -2,9 +2,10 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { verifyBackup } from '../backup/manifest.js';
-import { describeTally } from '../backup/tables.js';
 import { takeBackup } from '../backup/take.js';
+import { describeTally } from '../db/copy/tables.js';
 import { readFormat } from '../db/migrate.js';
+import { isMissing } from '../db/place.js';
 import { reachDatabase } from '../db/reach.js';
 import { openFileStore } from '../outside/files.js';
 import { readSettings } from '../settings.js';
@@ -20,7 +21,7 @@ export const describeLostFiles = (keys) =>
 /** @param {string} folder */
 export async function backup(folder) {
   const settings = readSettings(process.env);
-  if (!settings.databaseUrl && !existsSync(settings.databaseFile)) {
+  if (isMissing(settings)) {
     throw new Error(`DATA_DIR: there is no office in ${settings.dataDir} to back up.`);
   }
   if (existsSync(folder) && (await readdir(folder)).length > 0) {
@@ -39,7 +40,8 @@ export async function backup(folder) {
   } catch (error) {
     for (const name of await readdir(folder))
       await rm(path.join(folder, name), { recursive: true });
-    throw new Error(`No backup was made: ${Object(error).message}`, { cause: error });
+    const { message } = /** @type {Error} */ (error);
+    throw new Error(`No backup was made: ${message}`, { cause: error });
   } finally {
     await database.close();
   }

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { copyFiles, listFileKeys, readWhole } from '../backup/copy-files.js';
-import { loadPostgres } from '../backup/load-postgres.js';
-import { readSqlite } from '../backup/manifest.js';
-import { describeTally } from '../backup/tables.js';
+import { loadPostgres } from '../db/copy/load-postgres.js';
+import { readSqlite } from '../db/copy/snapshot.js';
+import { describeTally } from '../db/copy/tables.js';
 import { readFormat } from '../db/migrate.js';
 import { reachDatabase } from '../db/reach.js';
 import { openFileStore } from '../outside/files.js';

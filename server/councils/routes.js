@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { colleagueSchema } from '../../domain/accounts/account-schemas.js';
 import { pageOf } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
+import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { fold } from '../../domain/text.js';
 import { found } from '../http/refusal.js';
 import { fileAnswer } from '../http/schemas.js';
@@ -42,10 +43,15 @@ export function councilRoutes(api, { database, files }) {
     },
     async ({ actor, query }) => {
       const rows = await selectMembers(database.db)
-        .leftJoin('open_tasks_by_assignee as o', (join) =>
-          join.onRef('o.councilId', '=', 'm.councilId').onRef('o.assigneeId', '=', 'm.userId'),
+        .select((eb) =>
+          eb
+            .selectFrom('tasks as t')
+            .select(({ fn }) => fn.countAll().as('count'))
+            .whereRef('t.assigneeId', '=', 'm.userId')
+            .whereRef('t.councilId', '=', 'm.councilId')
+            .where('t.rank', '<=', LAST_OPEN_RANK)
+            .as('openTasks'),
         )
-        .select('o.count as openTasks')
         .where('m.councilId', '=', actor.councilId)
         .select('m.active')
         .$if(!query.includeLeft, (members) => members.where('m.active', '=', 1))
@@ -54,7 +60,7 @@ export function councilRoutes(api, { database, files }) {
         .map((row) => ({
           ...row,
           active: row.active === 1,
-          openTasks: can(actor, 'task.view_all') ? (row.openTasks ?? 0) : null,
+          openTasks: can(actor, 'task.view_all') ? Number(row.openTasks) : null,
         }))
         .sort(
           (a, b) =>

@@ -5,7 +5,6 @@ import { constants, getPriority, setPriority } from 'node:os';
 import { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import { parentPort, workerData } from 'node:worker_threads';
-import { sql } from 'kysely';
 import { openDatabase } from '../db/dialect.js';
 import { openFileStore } from '../outside/files.js';
 import { countRows, csvPages } from './sheet.js';
@@ -28,17 +27,15 @@ if (process.platform === 'linux') {
 
 /** @type {Commission & { load: Int32Array }} */
 const { settings, order, fileKey, load } = workerData;
-const { kind, db, close } = openDatabase(settings, { readOnly: true });
+const { db, close } = openDatabase(settings, { readOnly: true });
 
 /**
- * PostgreSQL does its part of a page at full priority, so a busy server's export also pauses
+ * A database server does its part of a page at full priority, so a busy server's export also pauses
  * between pages, for twice as long as the last one took.
  * @param {number} pageTime
  */
 async function giveWay(pageTime) {
-  const serverLoad = Atomics.load(load, 0);
-  if (kind === 'postgres' && serverLoad > BUSY)
-    await setTimeout(Math.min(2 * pageTime, LONGEST_PAUSE));
+  if (Atomics.load(load, 0) > BUSY) await setTimeout(Math.min(2 * pageTime, LONGEST_PAUSE));
 }
 
 /** @param {Sheet<any>} sheet @param {Progress} progress */
@@ -58,8 +55,6 @@ async function* reportedPages(sheet, progress) {
 }
 
 try {
-  // An export reads most pages once, so SQLite's usual cache would only take memory.
-  if (kind === 'sqlite') await sql`pragma cache_size = -4000`.execute(db);
   const { openSheet } = await SHEETS[order.scope]();
   const sheet = openSheet(db, order);
   const progress = { rowsWritten: 0, rowCount: await countRows(sheet) };

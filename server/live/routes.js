@@ -7,7 +7,6 @@ import { serveSocket } from './socket.js';
 
 /** @type {import('../app.js').Routes} */
 export function liveRoutes(api, context) {
-  const { databaseUrl } = context.settings;
   const hub = createHub();
   /** @type {Awaited<ReturnType<typeof openRelay>> | undefined} */
   let relay;
@@ -17,7 +16,7 @@ export function liveRoutes(api, context) {
     hub.deliver(hints);
   });
   api.addHook('onReady', async () => {
-    if (databaseUrl) relay = await openRelay(databaseUrl, hub.deliver, api.log);
+    relay = await openRelay(context.database, hub.deliver, api.log);
   });
   api.addHook('onClose', async () => {
     stopGathering();

@@ -1,27 +1,28 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Database } from '../db/dialect.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
 /** @import { StoredTask } from './read.js' */
-/** @import { Stretch } from './stretch.js' */
+import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import * as z from 'zod';
 import { id as idField } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
-import {
-  compareTasks,
-  isFinished,
-  rankOf,
-  rankRanges,
-  taskMatcher,
-} from '../../domain/tasks/task-filter.js';
-import { planSearch } from '../cases/plan-search.js';
+import { isFinished, rankOf, rankRanges } from '../../domain/tasks/task-filter.js';
+import { searchWords } from '../../domain/text.js';
+import { holdsWords } from '../cases/search.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { presentTask, readVisibleTasks, selectTasks } from './read.js';
-import { searchStretch } from './search.js';
-import { inStretch, tasksInOrder } from './stretch.js';
+import { presentTask, selectTasks } from './read.js';
 
 const position = z.tuple([z.int(), idField]);
+
+/**
+ * Up to this many cases, it is quicker to fetch their tasks and sort them. Words that more cases
+ * hold soon fill a page when the list is read in its own order.
+ */
+export const FEW_CASES = 2000;
 
 /**
  * Whose tasks a scope covers: everyone's only for those who may see them.
@@ -30,59 +31,82 @@ const position = z.tuple([z.int(), idField]);
 export const holderIn = (actor, scope) =>
   scope === 'office' && can(actor, 'task.view_all') ? undefined : actor.id;
 
-/** @param {Db} db @param {Stretch} values */
-const readStretch = (db, values) =>
-  inStretch(selectTasks(db, values.councilId, tasksInOrder(values)), values).execute();
-
-/**
- * @typedef {TaskFilter & { limit: number, after?: z.infer<typeof position> }} Query
- * @typedef {(context: Context, actor: Member, query: Query) => Promise<StoredTask[]>} Finder
- */
-
-/** @type {Finder} */
-async function walkList({ database, now }, actor, query) {
-  const { status, type, assigneeId, limit, after } = query;
-  const { search } = await planSearch(database, actor, query, {
-    hasText: !status && !type,
-    needsTasks: true,
-  });
-  const ofFinished = status !== undefined && isFinished(status);
-  const scope = { councilId: actor.councilId, holderId: holderIn(actor, query.scope) };
-  const read = search.words.length > 0 ? searchStretch : readStretch;
-  /** @type {StoredTask[]} */
-  const tasks = [];
-  for (const [firstRank, lastRank] of rankRanges(query, now(), actor.timeZone)) {
-    if (tasks.length > limit) break;
-    const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
-    const stretch = { afterRank, afterId, lastRank, limit: limit + 1 - tasks.length };
-    const values = { ...scope, ...search, status, ofFinished, type, assigneeId, ...stretch };
-    for (const row of await read(database.db, values)) tasks.push(presentTask(row, actor));
-  }
-  return tasks;
+/** @type {(db: Db, actor: Member, words: string[]) => Promise<string[] | undefined>} */
+async function matchingCasesIfFew(db, actor, words) {
+  if (words.length === 0) return undefined;
+  const cases = await db
+    .selectFrom('cases as c')
+    .select('c.id')
+    .where('c.councilId', '=', actor.councilId)
+    .where(holdsWords(actor, words))
+    .limit(FEW_CASES + 1)
+    .execute();
+  return cases.length > FEW_CASES ? undefined : cases.map(({ id }) => id);
 }
 
 /**
- * A case has few tasks, and a planner that is asked for them in order walks the council's instead.
- * @type {(caseId: string) => Finder}
+ * Materialized, or the database would read the council's tasks in order and look for these.
+ * @type {(caseIds: string[]) => RawBuilder<Tables['tasks']>}
  */
-const siftCase =
-  (caseId) =>
-  async ({ database, now }, actor, query) => {
-    const [afterRank, afterId] = query.after ?? [0, NIL];
-    return (await readVisibleTasks(database.db, actor, 't.caseId', [caseId]))
-      .filter(taskMatcher(query, { userId: actor.id, now: now(), zone: actor.timeZone }))
-      .filter(
-        (task) => rankOf(task) > afterRank || (rankOf(task) === afterRank && task.id > afterId),
-      )
-      .sort(compareTasks);
-  };
+const tasksOfCases = (caseIds) => sql`(
+  with found as materialized (select * from tasks where "caseId" in (${sql.join([NIL, ...caseIds])}))
+  select * from found)`;
+
+/**
+ * Most tasks are finished, so a type narrows the list more than such a status does.
+ * @type {(filter: TaskFilter, holderId?: string) => string}
+ */
+function indexFor({ assigneeId, status, type }, holderId) {
+  if (holderId || assigneeId) return status ? 'tasks_by_assignee_status' : 'tasks_by_assignee';
+  if (type && (!status || isFinished(status))) return 'tasks_by_type';
+  return status ? 'tasks_by_status' : 'tasks_by_council';
+}
+
+/**
+ * The tasks (`t`) that a person may see and a filter keeps, apart from its due times, in no order.
+ * @param {Database} database @param {Member} actor @param {TaskFilter} filter
+ */
+async function filteredTasks({ db, throughIndex }, actor, filter) {
+  const words = searchWords(filter.q);
+  const holderId = holderIn(actor, filter.scope);
+  const caseIds = filter.caseId ? [filter.caseId] : await matchingCasesIfFew(db, actor, words);
+  const tasks = caseIds ? tasksOfCases(caseIds) : throughIndex('tasks', indexFor(filter, holderId));
+
+  let query = db.selectFrom(tasks.as('t')).where('t.councilId', '=', actor.councilId);
+  if (holderId) query = query.where('t.assigneeId', '=', holderId);
+  if (filter.assigneeId) query = query.where('t.assigneeId', '=', filter.assigneeId);
+  if (filter.status) query = query.where('t.status', '=', filter.status);
+  if (filter.type) query = query.where('t.type', '=', filter.type);
+  if (words.length > 0 && (filter.caseId || !caseIds)) {
+    const matches = sql`(select ${holdsWords(actor, words)} from cases as c where c.id = t."caseId")`;
+    query = query.where(matches.$castTo());
+  }
+  return query;
+}
 
 /** @param {Context} context @param {Member} actor @param {TaskFilter & { cursor?: string, limit: number }} filter */
-export async function listTasks(context, actor, filter) {
-  const find = filter.caseId ? siftCase(filter.caseId) : walkList;
-  const tasks = await find(context, actor, {
-    ...filter,
-    after: readCursor(filter.cursor, position),
-  });
+export async function listTasks({ database, now }, actor, filter) {
+  const after = readCursor(filter.cursor, position);
+  const filtered = await filteredTasks(database, actor, filter);
+  /** @type {StoredTask[]} */
+  const tasks = [];
+  for (const [firstRank, lastRank] of rankRanges(filter, now(), actor.timeZone)) {
+    if (tasks.length > filter.limit) break;
+    const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
+    const page = filtered
+      .selectAll('t')
+      .where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('t.rank', 't.id'), '>', tuple(afterRank, afterId)),
+      )
+      .where('t.rank', '<=', lastRank)
+      .orderBy('t.rank')
+      .orderBy('t.id')
+      .limit(filter.limit + 1 - tasks.length);
+    const rows = await selectTasks(database.db, actor.councilId, sql`${page}`)
+      .orderBy('t.rank')
+      .orderBy('t.id')
+      .execute();
+    tasks.push(...rows.map((row) => presentTask(row, actor)));
+  }
   return toPage(tasks, filter.limit, (task) => [rankOf(task), task.id]);
 }

@@ -1,5 +1,5 @@
 /** @import { CaseStatus } from '../../../domain/cases/case-schemas.js' */
-import { searchIndex } from '../search-index.js';
+import { SEARCH_INDEX } from './03-search-keys.js';
 
 /**
  * Moving an address makes a new row, so finished tasks keep the old one.
@@ -11,8 +11,7 @@ import { searchIndex } from '../search-index.js';
  *   court: string, status: CaseStatus, creditorName: string, debtorName: string, addressId: string,
  *   addressVerified: 0 | 1, amountDue: number, searchAll: string, searchRestricted: string, createdBy: string,
  *   createdAt: number, updatedAt: number, version: number }} cases
- *   `searchRestricted` is `searchAll` without the parties. SQLite adds `seq`, the search index's
- *   key: it is declared because VACUUM renumbers an implicit rowid.
+ *   `searchRestricted` is `searchAll` without the parties. SQLite adds `seq`, its row number.
  * @property {{ id: string, caseId: string, userId: string, kind: 'created' | 'edited' | 'status',
  *   fromStatus: CaseStatus | null, toStatus: CaseStatus | null, changes: string | null,
  *   note: string | null, at: number }} case_events
@@ -43,7 +42,7 @@ export const statements = ({ kind, uuid }) => [
   `create index cases_by_author on cases ("createdBy")`,
   `create index cases_to_verify on cases ("councilId", "createdAt", id)
     where "addressVerified" = 0 and status in ('open', 'in_progress')`,
-  ...searchIndex[kind].statements,
+  ...SEARCH_INDEX[kind],
   `create table case_events (
     id ${uuid} not null, "caseId" ${uuid} not null references cases (id), "userId" ${uuid} not null,
     kind text not null, "fromStatus" text, "toStatus" text, changes text, note text,

@@ -1,26 +1,35 @@
-// What keeps lists, searches and counts as quick in a large office as in a small one.
+// Indexes for the lists. Its triggers, their tables and the search index last only until format 12.
 /** @import { Dialect } from '../tables.js' */
-import { LAST_OPEN_RANK } from '../../../domain/tasks/task-filter.js';
-import { DAY } from '../../../domain/time.js';
-import { searchIndex } from '../search-index.js';
+import { SQLITE_KEYS, sqliteTriggers } from './03-search-keys.js';
 
-/**
- * Triggers keep these up to date, so nothing else writes to them.
- * @typedef {object} Tables
- * @property {{ councilId: string, rank: number, id: string, assigneeId: string, caseId: string,
- *   caseCreatedAt: number, text: string | null }} task_texts
- *   Each task with its case's `searchAll`, so that a search reads a list without visiting the
- *   cases. The text is null when it is too long for an index.
- * @property {{ councilId: string, day: number, count: number }} open_tasks_by_day
- *   `day` is the due time in whole days since 1970, in UTC.
- * @property {{ councilId: string, assigneeId: string, count: number }} open_tasks_by_assignee
- */
+/** @typedef {{}} Tables */
 
-export const TABLES_KEPT_BY_TRIGGERS = [
-  'task_texts',
-  'open_tasks_by_day',
-  'open_tasks_by_assignee',
-];
+const LAST_OPEN_RANK = 1e14;
+const DAY = 86_400_000;
+const PERIOD = 30 * DAY;
+
+const SQLITE_ALL_KEYS = `${SQLITE_KEYS} || ' ' || substr(new."councilId", -4) || 't'
+  || (new."createdAt" / ${PERIOD})`;
+
+const POSTGRES_ALL_KEYS = `(case_search_keys("councilId", "searchAll", "searchRestricted")
+  || array_to_tsvector(array[right("councilId"::text, 4) || 't' || ("createdAt" / ${PERIOD})::text]))`;
+
+const INDEX_WITH_PERIODS = {
+  sqlite: [
+    `drop trigger case_search_insert`,
+    `drop trigger case_search_update`,
+    `insert into case_search (case_search) values ('delete-all')`,
+    `insert into case_search (rowid, keys) select seq, ${SQLITE_ALL_KEYS} from cases as new`,
+    ...sqliteTriggers(SQLITE_ALL_KEYS),
+  ],
+  postgres: [
+    `drop index case_search`,
+    `create index case_search on cases using gin (${POSTGRES_ALL_KEYS})
+        with (gin_pending_list_limit = 512)`,
+  ],
+};
+
+const END_OF_ID = { sqlite: 'substr(id, -8)', postgres: 'right(id::text, 8)' };
 
 /** @typedef {(dialect: Dialect, trigger: { name: string, after: string, when: string, run: string }) => string[]} Trigger */
 
@@ -153,6 +162,6 @@ export const statements = (dialect) => [
   `drop index cases_by_author`,
   `create index cases_by_author on cases ("createdBy", "councilId", "createdAt", id)`,
   `create index cases_by_court_status on cases ("councilId", court, status, "createdAt", id)`,
-  ...searchIndex[dialect.kind].addPeriods,
-  `create index cases_by_lot on cases ("councilId", (${searchIndex[dialect.kind].lot}))`,
+  ...INDEX_WITH_PERIODS[dialect.kind],
+  `create index cases_by_lot on cases ("councilId", (${END_OF_ID[dialect.kind]}))`,
 ];

@@ -1,14 +1,17 @@
-/** @import { Database } from '../db/dialect.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Database } from '../dialect.js' */
+/** @import { Db } from '../tables.js' */
 /** @import { Table, Tally } from './tables.js' */
 import { CompiledQuery, sql } from 'kysely';
 import { checkTally, listTables, tally } from './tables.js';
 
 /** @typedef {{ db: Db, kind: Database['kind'] }} End */
 
+/** @typedef {Record<string, unknown>} Row */
+
 const BATCH = 500;
 
-/** @type {(source: End, table: Table) => AsyncGenerator<unknown[]>} */
+/** @type {(source: End, table: Table) => AsyncGenerator<Row[]>} */
 async function* readBatches({ db, kind }, { name, columns }) {
   // Integers travel as text, since sums of cents can pass 2^53.
   const values = columns.map(({ name: column, type }) =>
@@ -18,7 +21,9 @@ async function* readBatches({ db, kind }, { name, columns }) {
 
   if (kind === 'postgres') {
     await sql`declare copied cursor for ${query}`.execute(db);
-    const fetch = async () => (await sql`fetch ${sql.lit(BATCH)} from copied`.execute(db)).rows;
+    /** @type {RawBuilder<Row>} */
+    const next = sql`fetch ${sql.lit(BATCH)} from copied`;
+    const fetch = async () => (await next.execute(db)).rows;
     for (let rows = await fetch(); rows.length > 0; rows = await fetch()) yield rows;
     await sql`close copied`.execute(db);
     return;
@@ -32,14 +37,14 @@ async function* readBatches({ db, kind }, { name, columns }) {
 
 /**
  * Written as text because the query builder would take longer than the database.
- * @type {(target: End, table: Table, rows: unknown[]) => Promise<unknown>}
+ * @type {(target: End, table: Table, rows: Row[]) => Promise<unknown>}
  */
 function insertBatch({ db, kind }, { name, columns }, rows) {
   let count = 0;
   const placeholder = () => (kind === 'postgres' ? `$${(count += 1)}` : '?');
   const names = columns.map((column) => `"${column.name}"`);
   const tuples = rows.map(() => `(${columns.map(placeholder)})`);
-  const values = rows.flatMap((row) => columns.map((column) => Object(row)[column.name]));
+  const values = rows.flatMap((row) => columns.map((column) => row[column.name]));
   return db.executeQuery(
     CompiledQuery.raw(`insert into "${name}" (${names}) values ${tuples}`, values),
   );

@@ -1,6 +1,9 @@
-/** @import { Db } from '../db/tables.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Db } from '../tables.js' */
 import { sql } from 'kysely';
-import { TABLES_KEPT_BY_TRIGGERS } from '../db/migrations/11-lists.js';
+
+/** Format 11 has these, and each database fills its own. */
+const TABLES_KEPT_BY_TRIGGERS = ['task_texts', 'open_tasks_by_day', 'open_tasks_by_assignee'];
 
 /**
  * @typedef {{ name: string, type: 'integer' | 'real' | 'text' }} Column
@@ -17,26 +20,32 @@ function typeOf(declared) {
 /** @type {(sqlite: Db, name: string) => Promise<Table>} */
 async function describeTable(sqlite, name) {
   // An `integer primary key` is SQLite's own row number, which PostgreSQL has no column for.
-  const columns = await sql`select name, type from pragma_table_info(${name})
-    where not (pk and lower(type) = 'integer')`.execute(sqlite);
-  const keys = await sql`select "table" from pragma_foreign_key_list(${name})`.execute(sqlite);
+  /** @type {RawBuilder<{ name: string, type: string }>} */
+  const columns = sql`select name, type from pragma_table_info(${name})
+    where not (pk and lower(type) = 'integer')`;
+  /** @type {RawBuilder<{ table: string }>} */
+  const parents = sql`select "table" from pragma_foreign_key_list(${name}) where "table" <> ${name}`;
   return {
     name,
-    columns: columns.rows.map(Object).map((row) => ({ name: row.name, type: typeOf(row.type) })),
-    parents: keys.rows.map((row) => Object(row).table).filter((parent) => parent !== name),
+    columns: (await columns.execute(sqlite)).rows.map((row) => ({
+      ...row,
+      type: typeOf(row.type),
+    })),
+    parents: (await parents.execute(sqlite)).rows.map(({ table }) => table),
   };
 }
 
 /**
  * The tables that hold an office, each after those that it refers to. Every copy has SQLite at one
- * end, so that end is asked. What triggers keep is left out: each database fills its own.
+ * end, so that end is asked.
  * @param {Db} sqlite
  */
 export async function listTables(sqlite) {
-  const { rows } = await sql`select name from pragma_table_list
+  /** @type {RawBuilder<{ name: string }>} */
+  const names = sql`select name from pragma_table_list
     where schema = 'main' and type = 'table' and name not like 'sqlite%' and name <> 'migrations'
       and name not in (${sql.join(TABLES_KEPT_BY_TRIGGERS)})
-    order by name`.execute(sqlite);
+    order by name`;
   /** @type {Map<string, Table>} */
   const ordered = new Map();
 
@@ -48,7 +57,7 @@ export async function listTables(sqlite) {
     ordered.set(name, table);
   }
 
-  for (const row of rows) await add(Object(row).name);
+  for (const { name } of (await names.execute(sqlite)).rows) await add(name);
   return [...ordered.values()];
 }
 
@@ -77,8 +86,9 @@ export async function tally(db, tables) {
       (measure, index) => sql`cast(sum(${measure} / ${half}) as text) as ${sql.id(`high${index}`)},
         cast(sum(${measure} % ${half}) as text) as ${sql.id(`low${index}`)}`,
     );
+    /** @type {RawBuilder<{ count: number } & Record<`${'high' | 'low'}${number}`, string | null>>} */
     const query = sql`select count(*) as count, ${sql.join(sums)} from ${sql.id(name)}`;
-    const found = Object((await query.execute(db)).rows[0]);
+    const [found] = (await query.execute(db)).rows;
     const totals = columns.map((column, index) => [
       column.name,
       String(BigInt(found[`high${index}`] ?? 0) * HALF + BigInt(found[`low${index}`] ?? 0)),

@@ -1,9 +1,11 @@
-/** @import { Database } from '../db/dialect.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Database } from '../dialect.js' */
+/** @import { Db } from '../tables.js' */
 import { sql } from 'kysely';
-import { applyMigrations, readFormat } from '../db/migrate.js';
-import { copyRows } from './copy-rows.js';
-import { readSqlite } from './manifest.js';
+import { applyMigrations, readFormat } from '../migrate.js';
+import { CHANNEL } from '../postgres-channel.js';
+import { copyRows } from './rows.js';
+import { readSqlite } from './snapshot.js';
 
 /**
  * Each server keeps a connection of this name open, for live hints.
@@ -11,21 +13,22 @@ import { readSqlite } from './manifest.js';
  */
 export async function refuseRunningServers({ db }) {
   const { rows } = await sql`select 1 from pg_stat_activity
-    where datname = current_database() and application_name = 'owm_hints'`.execute(db);
+    where datname = current_database() and application_name = ${CHANNEL}`.execute(db);
   if (rows.length > 0) throw new Error('An owm server is running on DATABASE_URL. Stop it first.');
 }
 
 /** @type {(db: Db, schema: string) => Promise<void>} */
 async function moveToSchema(db, schema) {
   await sql`create schema ${sql.id(schema)}`.execute(db);
-  const { rows } = await sql`
+  /** @type {RawBuilder<{ name: string }>} */
+  const contents = sql`
     select format('table %I', tablename) as name from pg_tables where schemaname = current_schema
     union all
     select format('function %s', oid::regprocedure) from pg_proc
     where pronamespace = to_regnamespace(quote_ident(current_schema))
-      and oid not in (select objid from pg_depend where deptype = 'e')`.execute(db);
-  for (const row of rows) {
-    await sql`alter ${sql.raw(Object(row).name)} set schema ${sql.id(schema)}`.execute(db);
+      and oid not in (select objid from pg_depend where deptype = 'e')`;
+  for (const { name } of (await contents.execute(db)).rows) {
+    await sql`alter ${sql.raw(name)} set schema ${sql.id(schema)}`.execute(db);
   }
 }
 
@@ -34,8 +37,9 @@ async function moveToSchema(db, schema) {
  * @param {Db} db
  */
 async function analyzeTables(db) {
+  /** @type {RawBuilder<{ tablename: string }>} */
   const tables = sql`select tablename from pg_tables where schemaname = current_schema`;
-  const names = (await tables.execute(db)).rows.map((row) => sql.id(Object(row).tablename));
+  const names = (await tables.execute(db)).rows.map(({ tablename }) => sql.id(tablename));
   await sql`analyze ${sql.join(names)}`.execute(db);
 }
 
@@ -47,7 +51,7 @@ async function analyzeTables(db) {
  */
 export const loadPostgres = (postgres, sqliteFile, asideSchema) =>
   readSqlite(sqliteFile, (source) =>
-    postgres.transaction(async (target) => {
+    postgres.longTransaction(async (target) => {
       if (asideSchema) await moveToSchema(target, asideSchema);
       await applyMigrations(target, postgres, await readFormat(source, 'sqlite'));
       const tallies = await copyRows(

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import times from 'lodash/times.js';
+import { DAY, toIso } from '../../domain/time.js';
+import { insertCases } from '../../server/cases/create.js';
+import { transact } from '../../server/db/transact.js';
+import { FEW_CASES } from '../../server/tasks/list.js';
+import { openOffice } from '../support/office.js';
+import { caseBody } from '../support/records.js';
+
+const office = await openOffice();
+after(office.close);
+
+// Too many are named Martin for a search of tasks to start from their cases.
+const actor = { id: office.people.secretary.id, councilId: office.councils.first.id };
+const martins = await transact(office.context, (work) =>
+  insertCases(
+    { ...work, actor },
+    times(FEW_CASES + 2, (n) => caseBody({ reference: `M-${n}`, debtorName: 'Jean Martin' })),
+  ),
+);
+const petit = await office.newCase({ debtorName: 'Nora Petit' });
+const tasks = [];
+for (const caseId of [martins.at(-1), petit.id, martins[0], martins[7]]) {
+  const dueAt = toIso(office.clock.now() + (1 + tasks.length) * DAY);
+  const assignee = tasks.length < 3 ? 'agent' : 'agent2';
+  tasks.push((await office.newTask({ caseId, dueAt, assignee })).id);
+}
+
+const search = (name, query) => office.as(name).ok.get(`/tasks?scope=office&${query}`);
+const idsOf = ({ items }) => items.map(({ id }) => id);
+
+test('a very common name finds all its tasks and no others, page by page', async () => {
+  const first = await search('manager', 'q=martin&limit=2');
+  const second = await search('manager', `q=martin&limit=2&cursor=${first.next}`);
+  assert.deepEqual([idsOf(first), idsOf(second)], [[tasks[0], tasks[2]], [tasks[3]]]);
+  assert.equal(second.next, null);
+});
+
+test('it finds nothing that its reader may not see', async () => {
+  assert.deepEqual(idsOf(await search('agent', 'q=martin')), [tasks[0], tasks[2]]);
+  assert.deepEqual(idsOf(await search('admin', 'q=martin')), []);
+});
+
+test("a search within one case's tasks still needs its words", async () => {
+  assert.deepEqual(idsOf(await search('manager', `caseId=${petit.id}&q=petit`)), [tasks[1]]);
+  assert.deepEqual(idsOf(await search('manager', `caseId=${petit.id}&q=martin`)), []);
+  assert.deepEqual(idsOf(await search('agent2', `caseId=${petit.id}`)), []);
+});
