@@ -5,7 +5,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as z from 'zod';
 import { openDatabase } from '../db/dialect.js';
-import { diskStore } from '../outside/files.js';
+import { diskStore } from '../outside/disk.js';
 import { forEachFile, readWhole, sha256 } from './copy-files.js';
 
 export const BACKUP_FORMAT = 1;
