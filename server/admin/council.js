@@ -7,6 +7,7 @@ import { audit } from '../audit/record.js';
 import { presentCouncil } from '../councils/councils.js';
 import { refreshCouncilOutstanding } from '../finance/rebuild.js';
 import { announceAccess } from '../notifications/announce.js';
+import { regionRefusal } from './region-choices.js';
 
 /** @type {(db: Db, id: string) => Promise<Council>} */
 export const readCouncil = async (db, id) =>
@@ -21,6 +22,8 @@ export async function changeCouncil(work, patch) {
   const council = await readCouncil(db, actor.councilId);
   const wanted = patch.supportContact === '' ? { ...patch, supportContact: null } : patch;
   const changes = pickBy(wanted, (value, key) => value !== council[key]);
+  const refusal = regionRefusal(changes);
+  if (refusal) throw refusal;
   const fields = Object.keys(changes);
   if (fields.length > 0) {
     await db.updateTable('councils').set(changes).where('id', '=', actor.councilId).execute();

@@ -1,10 +1,12 @@
 // Phones cannot name countries or currencies by themselves: Hermes has no Intl.DisplayNames.
 /** @import { Choice, RegionChoices } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Language } from '../../domain/fields.js' */
+/** @import { Refusal } from '../http/refusal.js' */
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import moment from 'moment-timezone';
 import { fold } from '../../domain/text.js';
+import { refuse } from '../http/refusal.js';
 
 /** @param {Choice[]} choices */
 const byLabel = (choices) => sortBy(choices, ({ label }) => fold(label));
@@ -41,4 +43,18 @@ export function regionChoices(language, now) {
     currency: byLabel(currencies.filter(({ label }) => !/\d{4}/.test(label))),
     country: byLabel(countries),
   };
+}
+
+/**
+ * A well-formed code may still name nothing, like EUE, or UK where the standard says GB.
+ * @type {(region: { currency?: string, country?: string }) => Refusal | undefined}
+ */
+export function regionRefusal({ currency, country }) {
+  if (currency && !Intl.supportedValuesOf('currency').includes(currency)) {
+    return refuse('currency_invalid', 'currency', 'Give an ISO 4217 code, such as EUR or MAD.');
+  }
+  if (country && !moment.tz.countries().includes(country)) {
+    return refuse('country_invalid', 'country', 'Give an ISO 3166 code, such as FR or GB.');
+  }
+  return undefined;
 }

@@ -6,7 +6,6 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '../http/refusal.js';
 import { isLoopback } from '../loopback.js';
-import { smtpMailer } from '../outside/mail.js';
 import { wrongSettings } from '../settings.js';
 
 export const NO_WEB_APP =
@@ -29,14 +28,8 @@ const CHECKS = [
   },
 
   async function mail(settings) {
-    if (!facesNetwork(settings)) return;
-    if (!settings.smtpUrl) return 'SMTP_URL: a server that faces a network needs it to send codes';
-    return smtpMailer(settings)
-      .verify()
-      .then(
-        () => undefined,
-        ({ message }) => `SMTP_URL: the mail server cannot be used (${message})`,
-      );
+    if (!facesNetwork(settings) || settings.smtpUrl) return;
+    return 'SMTP_URL: a server that faces a network needs it to send codes';
   },
 
   async function firebase({ firebaseCredentials }) {

@@ -1,5 +1,6 @@
 import { councilInput } from '../../domain/accounts/account-schemas.js';
 import { email, gender, name } from '../../domain/fields.js';
+import { regionRefusal } from '../admin/region-choices.js';
 import { audit } from '../audit/record.js';
 import { openContext } from '../context.js';
 import { createCouncil } from '../councils/councils.js';
@@ -14,6 +15,8 @@ const initOptions = councilInput.extend({ council: name, email, gender });
 /** @param {Record<string, string>} options */
 export async function init(options) {
   const { council, name: fullName, email, gender, ...region } = readOptions(initOptions, options);
+  const refusal = regionRefusal(region);
+  if (refusal) throw new Error(`--${refusal.message}`);
   const settings = readSettings(process.env);
   refuseDemoFolder(settings);
   const context = await openContext(settings);

@@ -5,6 +5,10 @@ import { checkSettings, hasWebApp, NO_WEB_APP, refuseProxies } from './checks.js
 import { holdDataFolder, refuseDemoFolder } from './data-folder.js';
 import { closeOnSignal } from './shutdown.js';
 
+/** @param {Error} failure */
+const mailIsDown = ({ message }) =>
+  `SMTP_URL: the mail server cannot be used (${message}). Nobody gets a sign-in code until it can.`;
+
 export async function serve() {
   const settings = readSettings(process.env);
   refuseDemoFolder(settings);
@@ -20,7 +24,10 @@ export async function serve() {
     const place = settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir;
     app.log.warn(`There is no council in ${place} yet. Run \`owm init\` with the same settings.`);
   }
-  if (!settings.smtpUrl) app.log.warn('SMTP_URL is not set, so nobody can get a sign-in code.');
+  // Not awaited, and never fatal: people who are signed in work without mail.
+  if (settings.smtpUrl)
+    context.mail.verify().catch((failure) => app.log.error(mailIsDown(failure)));
+  else app.log.warn('SMTP_URL is not set, so nobody can get a sign-in code.');
   if (!hasWebApp(settings)) app.log.warn(NO_WEB_APP);
 
   closeOnSignal(app, context);

@@ -104,3 +104,8 @@ test('the operator gives a council without administrators one, and promotes nobo
   assert.equal((await other.ok.get('/users?q=neuf')).items[0].title, 'Administrateur');
   await assert.rejects(recover('--council', 'Nowhere', '--email', 'a@test.example'), /Port-Fictif/);
 });
+
+test('a currency or a country that does not exist is refused', async () => {
+  assertRefused(await admin.patch('/council', { currency: 'EUE' }), 422, 'currency_invalid');
+  assertRefused(await admin.patch('/council', { country: 'UK' }), 422, 'country_invalid');
+});
