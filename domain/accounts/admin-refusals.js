@@ -6,6 +6,8 @@ export const ADMIN_REFUSALS = {
     'The council must keep an active person who manages both users and roles. Name another one first.',
   own_membership: 'You cannot change your own account. Ask another administrator.',
   role_beyond_own: 'You can only give a role whose permissions you hold yourself.',
+  member_above_own:
+    'This person manages roles. Only someone who does too can change their role or end their access.',
   role_unknown: 'This council has no such role.',
   role_name_taken: 'Another role already has this name.',
   role_in_use: 'Someone still has this role. Give them another one first.',

@@ -18,6 +18,12 @@ export const canChangeMember = (actor, memberId) =>
   can(actor, 'admin.roles') || memberId !== actor.id;
 
 /**
+ * Whether the actor may take a role away from someone: by another role, deactivation or deletion.
+ * @type {(actor: Rights, role: Rights) => boolean}
+ */
+export const canUnseat = (actor, role) => can(actor, 'admin.roles') || !can(role, 'admin.roles');
+
+/**
  * Whoever sets an address can sign in with it, so this takes full trust.
  * @param {Rights} actor
  */

@@ -2,14 +2,16 @@
 import chunk from 'lodash/chunk.js';
 import { canHandOver } from '../../domain/accounts/admin-rules.js';
 import { LIMITS } from '../../domain/limits.js';
-import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
+import { FINISHED_STATUSES } from '../../domain/tasks/task-filter.js';
+import { isOver } from '../../domain/tasks/task-steps.js';
 import { refuse } from '../http/refusal.js';
 import { reassignTasks } from '../tasks/assign.js';
 import { readUsers } from './read-users.js';
 import { refuseChange } from './refuse.js';
 
 /**
- * Gives all of a person's open tasks to a colleague, and answers how many there were.
+ * Gives a colleague all of a person's unfinished tasks, on closed cases too, and answers how many
+ * there were. The caller holds both memberships, so no task is being given to the person meanwhile.
  * @type {(work: Work, fromId: string, toId: string | undefined) => Promise<number>}
  */
 export async function handOverTasks(work, fromId, toId) {
@@ -19,20 +21,23 @@ export async function handOverTasks(work, fromId, toId) {
   const [successor] = await readUsers(db, actor.councilId, toId);
   if (!successor?.active || toId === fromId) throw refuseChange('hand_over_unknown', 'handOverTo');
 
-  // Waits for any task that is being given to them at this moment.
-  const leaver = db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('councilId', '=', actor.councilId)
-    .where('userId', '=', fromId);
-  await context.database.forUpdate(leaver).execute();
-  const tasks = await db
-    .selectFrom('tasks')
-    .select(['id', 'version'])
-    .where('assigneeId', '=', fromId)
-    .where('councilId', '=', actor.councilId)
-    .where('rank', '<=', LAST_OPEN_RANK)
+  const unfinished = db
+    .selectFrom('tasks as t')
+    .where('t.assigneeId', '=', fromId)
+    .where('t.councilId', '=', actor.councilId)
+    .where('t.status', 'not in', FINISHED_STATUSES);
+  // All the cases at once, in order, and only then the versions: the person may still be at work.
+  const cases = db
+    .selectFrom('cases')
+    .select('id')
+    .where('id', 'in', unfinished.select('t.caseId'));
+  await context.database.forUpdate(cases.orderBy('id')).execute();
+  const rows = await unfinished
+    .innerJoin('cases as c', 'c.id', 't.caseId')
+    .select(['t.id', 't.version', 't.status', 'c.status as caseStatus'])
     .execute();
+
+  const tasks = rows.filter((task) => !isOver(task));
   for (const some of chunk(tasks, LIMITS.bulk)) await reassignTasks(work, some, toId);
   return tasks.length;
 }

@@ -1,13 +1,19 @@
 /** @import { User, UserInput, UserPatch } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Work } from '../http/write.js' */
-import { canChangeEmail, canChangeMember, canGiveRole } from '../../domain/accounts/admin-rules.js';
+import compact from 'lodash/compact.js';
+import {
+  canChangeEmail,
+  canChangeMember,
+  canGiveRole,
+  canUnseat,
+} from '../../domain/accounts/admin-rules.js';
 import { audit } from '../audit/record.js';
 import { endSignIns } from '../auth/sessions.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit } from '../db/rows.js';
 import { refuse } from '../http/refusal.js';
 import { announceAccess } from '../notifications/announce.js';
-import { addMember } from '../people/members.js';
+import { addMember, lockMembers } from '../people/members.js';
 import { endSignInsOnLeaving, lockOtherMemberships } from './accounts.js';
 import { handOverTasks } from './hand-over.js';
 import { invite } from './invitations.js';
@@ -21,6 +27,12 @@ async function findRoleToGive({ db, actor }, roleId) {
   if (!role) throw refuseChange('role_unknown', 'roleId');
   if (!canGiveRole(actor, role)) throw refuseChange('role_beyond_own', 'roleId');
   return role;
+}
+
+/** @type {(work: Work, user: User) => Promise<void>} */
+export async function checkMayUnseat({ db, actor }, { roleId }) {
+  const role = (await readRoles(db, actor.councilId)).find(({ id }) => id === roleId);
+  if (role && !canUnseat(actor, role)) throw refuseChange('member_above_own');
 }
 
 /** @type {(code: 'already_member' | 'email_taken') => (error: unknown) => never} */
@@ -62,9 +74,8 @@ async function changeRole(work, user, roleId) {
   await audit(work, 'user.role_changed', { targetId: user.id, details });
 }
 
-/** @param {Work} work @param {string} id @param {string | undefined} handOverTo */
-async function deactivate(work, id, handOverTo) {
-  const tasks = await handOverTasks(work, id, handOverTo);
+/** @param {Work} work @param {string} id @param {number} tasks How many were handed over. */
+async function deactivate(work, id, tasks) {
   await endSignInsOnLeaving(work, id, work.actor.councilId);
   await audit(work, 'user.deactivated', { targetId: id, details: tasks ? { tasks } : {} });
 }
@@ -83,14 +94,17 @@ export async function changeUser(work, id, { handOverTo, ...patch }) {
   if (!canChangeMember(actor, id)) throw refuseChange('own_membership');
   const next = { ...user, ...patch };
   const { fullName, gender, roleId, active } = next;
+  const isLeaving = user.active && !active;
+  if (isLeaving || roleId !== user.roleId) await checkMayUnseat(work, user);
 
+  await lockMembers(work, compact([id, handOverTo]));
+  const tasks = await handOverTasks(work, id, handOverTo);
   if (next.email !== user.email) await changeEmail(work, id, next.email);
   if (roleId !== user.roleId) await changeRole(work, user, roleId);
   if (fullName !== user.fullName || gender !== user.gender) {
     await audit(work, 'user.edited', { targetId: id });
   }
-  if (user.active && !active) await deactivate(work, id, handOverTo);
-  else await handOverTasks(work, id, handOverTo);
+  if (isLeaving) await deactivate(work, id, tasks);
   if (!user.active && active) await reactivate(work, next);
 
   await db

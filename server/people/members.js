@@ -22,6 +22,22 @@ export const selectMembers = (db) =>
     ]);
 
 /**
+ * Holds memberships until the commit. Call it once, before any case is held: see "Locks" in
+ * docs/architecture.md.
+ * @param {Transaction & { actor: { councilId: string } }} work
+ * @param {string[]} userIds
+ */
+export function lockMembers({ context, db, actor }, userIds) {
+  const members = db
+    .selectFrom('memberships')
+    .select(['userId as id', 'fullName', 'active'])
+    .where('councilId', '=', actor.councilId)
+    .where('userId', 'in', userIds)
+    .orderBy('userId');
+  return context.database.forUpdate(members).execute();
+}
+
+/**
  * Gives an e-mail address a membership, and an account if it has none. Answers the person's id.
  * @param {Transaction} transaction
  * @param {{ councilId: string, email: string, fullName: string, gender: Gender, roleId: string }} member

@@ -4,7 +4,6 @@
 /** @import { Transaction } from '../db/transact.js' */
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
-import { fold } from '../../domain/text.js';
 import { MINUTE } from '../../domain/time.js';
 import { endSignInsOnLeaving, lockOtherMemberships } from '../admin/accounts.js';
 import { lockCouncil } from '../admin/administer.js';
@@ -13,10 +12,12 @@ import { readUser, readUsers } from '../admin/read-users.js';
 import { insertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { removeExportsOf } from '../exports/remove.js';
+import { lockFinance } from '../finance/outstanding.js';
 import { enqueue } from '../jobs/queue.js';
 import { announceAccess } from '../notifications/announce.js';
 import { forgetRecipient } from '../notifications/devices.js';
 import { removeUploads } from '../uploads/parts.js';
+import { mentions } from './mentions.js';
 import { moveHistory } from './move-history.js';
 
 const SWEEP_JOB = 'deletion.sweep';
@@ -44,9 +45,8 @@ async function eraseTraces(transaction, councilId, userId) {
 }
 
 /** @param {Db} db @param {string} councilId @param {User} user */
-async function eraseMentions(db, councilId, { id, email, fullName }) {
-  const contact = fold((await readCouncil(db, councilId)).supportContact ?? '');
-  if (contact.includes(email) || contact.includes(fold(fullName))) {
+async function eraseMentions(db, councilId, user) {
+  if (mentions((await readCouncil(db, councilId)).supportContact ?? '', user)) {
     const council = db.updateTable('councils').where('id', '=', councilId);
     await council.set({ supportContact: null }).execute();
   }
@@ -55,7 +55,7 @@ async function eraseMentions(db, councilId, { id, email, fullName }) {
     .updateTable('receipts')
     .set({ fingerprint: '' })
     .where('councilId', '=', councilId)
-    .where('recordId', '=', id)
+    .where('recordId', '=', user.id)
     .execute();
 }
 
@@ -79,6 +79,30 @@ async function detachAccount({ db, now }, councilId, userId) {
   const memberships = db.deleteFrom('memberships').where('councilId', '=', councilId);
   await memberships.where('userId', '=', userId).execute();
   return formerId;
+}
+
+/**
+ * Holds, at once and in order, what handing over and moving a person's history will write to.
+ * @type {(transaction: Transaction, councilId: string, userId: string) => Promise<void>}
+ */
+export async function lockCasesOf(transaction, councilId, userId) {
+  const { context, db } = transaction;
+  const withTheirTasks = db
+    .selectFrom('tasks')
+    .select('caseId')
+    .where('councilId', '=', councilId)
+    .where((eb) => eb('assigneeId', '=', userId).or('createdBy', '=', userId));
+  const theirOwn = db
+    .selectFrom('cases')
+    .select('id as caseId')
+    .where('councilId', '=', councilId)
+    .where('createdBy', '=', userId);
+  const cases = db
+    .selectFrom('cases')
+    .select('id')
+    .where('id', 'in', withTheirTasks.union(theirOwn));
+  await context.database.forUpdate(cases.orderBy('id')).execute();
+  await lockFinance(transaction, councilId);
 }
 
 /**

@@ -1,17 +1,20 @@
 /** @import { DeletionAnswer, DeletionRequest, DeletionStatus } from '../../domain/accounts/privacy-schemas.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
+import compact from 'lodash/compact.js';
 import { canChangeMember } from '../../domain/accounts/admin-rules.js';
 import { id as idField } from '../../domain/fields.js';
 import { toIso } from '../../domain/time.js';
 import { handOverTasks } from '../admin/hand-over.js';
 import { readUser } from '../admin/read-users.js';
 import { refuseChange } from '../admin/refuse.js';
+import { checkMayUnseat } from '../admin/users.js';
 import { audit } from '../audit/record.js';
 import { insertRows, newId } from '../db/rows.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { found } from '../http/refusal.js';
-import { eraseMember } from './erase.js';
+import { lockMembers } from '../people/members.js';
+import { eraseMember, lockCasesOf } from './erase.js';
 
 /** @param {Db} db @param {string} councilId */
 const selectRequests = (db, councilId) =>
@@ -93,6 +96,9 @@ export async function answerRequest(work, id, answer) {
     await audit(work, 'deletion.rejected', { targetId: userId });
     return id;
   }
+  await checkMayUnseat(work, await readUser(db, actor.councilId, userId));
+  await lockMembers(work, compact([userId, answer.handOverTo]));
+  await lockCasesOf(work, actor.councilId, userId);
   const tasks = await handOverTasks(work, userId, answer.handOverTo);
   await eraseMember(work, actor.councilId, userId);
   await audit(work, 'deletion.completed', { targetId: userId, details: tasks ? { tasks } : {} });

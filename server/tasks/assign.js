@@ -11,6 +11,7 @@ import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
+import { lockMembers } from '../people/members.js';
 import { lockTasks } from './lock.js';
 import { readTasksUnchecked, readVisibleTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
@@ -19,18 +20,10 @@ import { saveOfficeEvents } from './save-events.js';
  * Holds their memberships, so that a deactivation at the same moment hands these tasks over too.
  * @param {Work} work @param {string[]} ids
  */
-async function findAssignees({ context, db, actor }, ids) {
-  const members = db
-    .selectFrom('memberships')
-    .select(['userId as id', 'fullName'])
-    .where('councilId', '=', actor.councilId)
-    .where('userId', 'in', ids)
-    .where('active', '=', 1)
-    .orderBy('userId');
-  const assignees = await context.database.forUpdate(members).execute();
-  if (assignees.length < new Set(ids).size) throw refuse('assignee_unknown', 'assigneeId');
-  return assignees;
-}
+const lockAssignees = async (work, ids) =>
+  (await lockMembers(work, ids))
+    .filter(({ active }) => active)
+    .map(({ id, fullName }) => ({ id, fullName }));
 
 /**
  * Locks and reads tasks that a manager is about to change, all or none.
@@ -48,8 +41,9 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   const { db, actor, now } = work;
   const dueAt = dueTime(input.dueAt, actor.timeZone);
   if (dueAt < now) throw refuse('due_in_past', 'dueAt');
+  const assignees = await lockAssignees(work, assigneeIds);
   const cases = await lockCases(work, caseIds);
-  await findAssignees(work, assigneeIds);
+  if (assignees.length < new Set(assigneeIds).size) throw refuse('assignee_unknown', 'assigneeId');
   const shares = shareOut(caseIds, assigneeIds);
   const assigneeOf = Object.fromEntries(
     shares.flatMap((share) => share.caseIds.map((id) => [id, share.assigneeId])),
@@ -94,10 +88,11 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
  */
 export async function reassignTasks(work, seen, assigneeId, note) {
   const versions = new Map(seen.map(({ id, version }) => [id, version]));
+  const [assignee] = await lockAssignees(work, [assigneeId]);
   const tasks = await takeTasks(work, [...versions.keys()]);
   if (tasks.some((task) => task.version !== versions.get(task.id))) throw conflict();
   for (const task of tasks) refuseIf(overRefusal(task));
-  const [assignee] = await findAssignees(work, [assigneeId]);
+  if (!assignee) throw refuse('assignee_unknown', 'assigneeId');
   const moving = tasks.filter((task) => task.assigneeId !== assigneeId);
   if (moving.length === 0) return 0;
 

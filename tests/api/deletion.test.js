@@ -212,3 +212,21 @@ test('a request is recorded for someone who has left, and nobody with half the t
   assert.equal((await complete(recorded)).status, 200);
   assertRefused(await admin.get(path), 404, 'not_found');
 });
+
+test('the support contact goes only if it names the deleted person in whole words', async (t) => {
+  const { office, admin } = await start(t);
+  const contacts = {
+    'Test duo1day, 03 00 00 00 00': true,
+    'Test duo2-Martin': true,
+    'Write to aduo3@test.example or duo3@test.example.org': true,
+    'Ask DUO4 Test.': false,
+    'Help desk (duo5@test.example).': false,
+  };
+  for (const [index, [supportContact, stays]] of Object.entries(contacts).entries()) {
+    const person = await office.addPerson(`duo${index + 1}`, []);
+    await admin.ok.patch('/council', { supportContact });
+    const { id } = await person.ok.post('/deletion-requests', {});
+    await admin.ok.patch(`/deletion-requests/${id}`, { status: 'done' });
+    assert.equal((await admin.ok.get('/council')).supportContact, stays ? supportContact : null);
+  }
+});

@@ -4,7 +4,9 @@ import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { MINUTE } from '../../domain/time.js';
 import { changeUser } from '../../server/admin/users.js';
+import { isDeadlock } from '../../server/db/dialect.js';
 import { transact } from '../../server/db/transact.js';
+import { lockTasks } from '../../server/tasks/lock.js';
 import { reassignTasks } from '../../server/tasks/assign.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
@@ -13,10 +15,10 @@ const office = await openOffice({ startAt: '2031-03-10T09:00:00Z' });
 after(office.close);
 const onPostgres = { skip: !process.env.TEST_DATABASE_URL && 'SQLite has one writer' };
 
-async function someoneWaitsForALock() {
+async function someoneWaitsForALock(atLeast = 1) {
   const waiting = sql`select 1 from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`;
-  return (await waiting.execute(office.db)).rows.length > 0;
+  return (await waiting.execute(office.db)).rows.length >= atLeast;
 }
 
 test(
@@ -88,4 +90,68 @@ test('reassignments in opposite directions do not wait for each other', onPostgr
     assert.equal(answer.status, 200);
   });
   assert.deepEqual(await loads(), before);
+});
+
+/** Counts the deadlocks that PostgreSQL breaks, which a second attempt would otherwise hide. */
+function countDeadlocks(t) {
+  const { database } = office.context;
+  const { transaction } = database;
+  const seen = [];
+  t.mock.method(database, 'transaction', (work) =>
+    transaction(work).catch((error) => {
+      if (isDeadlock(error)) seen.push(error);
+      throw error;
+    }),
+  );
+  return () => seen.length;
+}
+
+async function untilWaiting(count) {
+  while (!(await someoneWaitsForALock(count))) await setTimeout(5);
+}
+
+const DEPARTURES = {
+  deactivation: (leaver, handOverTo) =>
+    office.as('admin').patch(`/users/${leaver.id}`, { active: false, handOverTo }),
+  async deletion(leaver, handOverTo) {
+    const { id } = await leaver.ok.post('/deletion-requests', {});
+    return office.as('admin').patch(`/deletion-requests/${id}`, { status: 'done', handOverTo });
+  },
+};
+
+for (const [name, depart] of Object.entries(DEPARTURES)) {
+  test(`a ${name} and a task for the leaver take turns, and both hold`, onPostgres, async (t) => {
+    const deadlocks = countDeadlocks(t);
+    const leaver = await office.addPerson(name, []);
+    const first = await office.newTask({ assignee: name });
+    const successorId = office.people.agent2.id;
+    let assigning, departing;
+    // Someone else holds the case, so that both have begun before either has it.
+    await transact(office.context, async (work) => {
+      await lockTasks({ ...work, actor: office.people.manager }, [first.id]);
+      assigning = office.newTask({ assignee: name, caseId: first.caseId });
+      await untilWaiting(1);
+      departing = depart(leaver, successorId);
+      await untilWaiting(2);
+    });
+    assert.equal((await departing).status, 200);
+    for (const { id } of [first, await assigning]) {
+      assert.equal((await office.as('manager').ok.get(`/tasks/${id}`)).assigneeId, successorId);
+    }
+    assert.equal(deadlocks(), 0);
+  });
+}
+
+test('a hand-over takes a task that the leaver starts at that moment', onPostgres, async () => {
+  const leaver = await office.addPerson('busy', []);
+  const { id, version } = await office.newTask({ assignee: 'busy' });
+  let starting, departing;
+  await transact(office.context, async (work) => {
+    await lockTasks({ ...work, actor: office.people.manager }, [id]);
+    starting = leaver.patch(`/tasks/${id}`, { version, status: 'in_progress' });
+    await untilWaiting(1);
+    departing = DEPARTURES.deactivation(leaver, office.people.agent2.id);
+    await untilWaiting(2);
+  });
+  assert.deepEqual([(await starting).status, (await departing).status], [200, 200]);
 });

@@ -169,6 +169,8 @@ export const fr = {
       'Le conseil doit garder une personne active qui gère à la fois les utilisateurs et les rôles. Désignez-en d’abord une autre.',
     own_membership:
       'Vous ne pouvez pas modifier votre propre compte. Demandez à un autre membre de l’administration.',
+    member_above_own:
+      'Cette personne gère les rôles. Seul quelqu’un qui les gère aussi peut changer son rôle ou mettre fin à son accès.',
     role_beyond_own: 'Vous ne pouvez attribuer qu’un rôle dont vous détenez tous les droits.',
     role_unknown: 'Ce rôle n’existe pas dans ce conseil.',
     role_name_taken: 'Un autre rôle porte déjà ce nom.',
