@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
-const storageKey = 'language';
+const LANGUAGE_ROW = 'language';
+const UNSAVED_ROW = 'language-unsaved';
 
 /** Each language under its own name, so that a reader who is lost can find theirs. */
 export const languageNames = { en: 'English', fr: 'Français' };
@@ -14,18 +15,38 @@ export const languageNames = { en: 'English', fr: 'Français' };
  */
 const supported = (code) => (code === 'fr' ? 'fr' : 'en');
 
-const useLanguageStore = create(() => ({ language: supported(getLocales()[0]?.languageCode) }));
+const useLanguageStore = create(() => ({
+  language: supported(getLocales()[0]?.languageCode),
+  isUnsaved: false,
+}));
 
 export const useLanguage = () => useLanguageStore().language;
 
-/** @param {Language} language */
-export function setLanguage(language) {
-  useLanguageStore.setState({ language });
-  return AsyncStorage.setItem(storageKey, language);
+/** @param {Language} language @param {boolean} isUnsaved */
+async function keep(language, isUnsaved) {
+  useLanguageStore.setState({ language, isUnsaved });
+  await AsyncStorage.multiSet([
+    [LANGUAGE_ROW, language],
+    [UNSAVED_ROW, String(isUnsaved)],
+    // With a full disk, the language still holds until the app closes.
+  ]).catch(() => {});
 }
 
-/** Applies the language last chosen on this device. Without one, the device's own stays. */
+/** @param {Language} language */
+export const setLanguage = (language) => keep(language, false);
+
+/** @param {Language} language The person's own choice, which their account has yet to learn. */
+export const chooseLanguage = (language) => keep(language, true);
+
+export const forgetChoice = () => setLanguage(useLanguageStore.getState().language);
+
+export function unsavedChoice() {
+  const { language, isUnsaved } = useLanguageStore.getState();
+  return isUnsaved ? language : null;
+}
+
+/** Applies the language last used on this device. Without one, the device's own stays. */
 export async function restoreLanguage() {
-  const chosen = await AsyncStorage.getItem(storageKey);
-  if (chosen) useLanguageStore.setState({ language: supported(chosen) });
+  const [[, last], [, unsaved]] = await AsyncStorage.multiGet([LANGUAGE_ROW, UNSAVED_ROW]);
+  if (last) useLanguageStore.setState({ language: supported(last), isUnsaved: unsaved === 'true' });
 }

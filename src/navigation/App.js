@@ -19,12 +19,14 @@ import { usePushTaps } from './pushTaps';
 import { ServerClock } from './ServerClock';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+import { useAccountLanguage } from './useAccountLanguage';
 
 function CurrentNavigator() {
   const { status } = useSession();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const [restored, setRestored] = useState(false);
   usePushTaps();
+  useAccountLanguage(restored);
   useEffect(() => startEndingOnServer(), []);
 
   useEffect(() => {

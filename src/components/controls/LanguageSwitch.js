@@ -1,6 +1,6 @@
 /** @import { Language } from '../../../domain/fields.js' */
 import { LANGUAGES } from '../../../domain/fields.js';
-import { languageNames, setLanguage, useLanguage } from '../../i18n/language';
+import { chooseLanguage, languageNames, useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { Segments } from './Segments';
 
@@ -16,7 +16,7 @@ export function LanguageSwitch({ onChange }) {
       options={options}
       value={language}
       onChange={(chosen) => {
-        setLanguage(chosen);
+        chooseLanguage(chosen);
         onChange?.(chosen);
       }}
     />

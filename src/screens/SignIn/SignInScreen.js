@@ -7,7 +7,8 @@ export function SignInScreen({ link }) {
   const [{ email, code, asksForCode }, setStep] = useState({
     email: link?.email ?? '',
     code: link?.code ?? '',
-    asksForCode: link !== null,
+    // An invitation's link carries no code, and none has been sent.
+    asksForCode: Boolean(link?.code),
   });
   if (asksForCode) {
     const back = () => setStep({ email, code: '', asksForCode: false });
