@@ -13,7 +13,7 @@ const allOf = (text, pattern) => fold(text).match(pattern) ?? [];
  */
 export function mentions(text, { email, fullName }) {
   const name = allOf(fullName, WORD).sort();
-  const words = allOf(text, WORD);
+  const words = allOf(text.replace(/@\S+/g, ''), WORD);
   /** @param {number} start */
   const isNameAt = (start) => `${words.slice(start, start + name.length).sort()}` === `${name}`;
   if (allOf(text, ADDRESS).includes(fold(email))) return true;
