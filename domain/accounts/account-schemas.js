@@ -42,6 +42,8 @@ const membershipSchema = z.object({
   roleId: z.string(),
   roleName: z.string(),
   permissions: z.array(z.enum(FLAGS)),
+  /** How many people's data the council has deleted. When it rises, an app drops what names them. */
+  erasures: z.number(),
 });
 
 /** `fullName`, `gender` and `roleId` repeat those of the first membership. */

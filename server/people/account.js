@@ -13,6 +13,14 @@ export async function readAccount(db, userId) {
     .innerJoin('councils as c', 'c.id', 'm.councilId')
     .select(['u.email', 'u.language as spoken', 'm.councilId', 'c.name', 'c.logoKey', 'c.timeZone'])
     .select(['c.currency', 'c.country', 'c.language', 'c.supportContact'])
+    .select((eb) =>
+      eb
+        .selectFrom('memberships as erased')
+        .select(eb.fn.countAll().as('count'))
+        .whereRef('erased.councilId', '=', 'm.councilId')
+        .where('erased.roleId', 'is', null)
+        .as('erasures'),
+    )
     .where('m.userId', '=', userId)
     .where('m.active', '=', 1)
     .where('c.active', '=', 1)
@@ -31,6 +39,7 @@ export async function readAccount(db, userId) {
     memberships: rows.map((row) => ({
       ...row,
       council: presentCouncil({ ...row, id: row.councilId }),
+      erasures: Number(row.erasures),
       permissions: JSON.parse(row.permissions),
     })),
   };

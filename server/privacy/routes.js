@@ -92,7 +92,12 @@ export function deletionRoutes(api, context) {
     },
     (request) =>
       administer(context, request, {
-        apply: (work) => answerRequest(work, request.params.id, request.body),
+        apply(work) {
+          // Every colleague's app reads its account again, and so learns of a deletion.
+          if (request.body.status === 'done')
+            announceAccess(work, { councilId: work.actor.councilId });
+          return answerRequest(work, request.params.id, request.body);
+        },
         answer: (id) => readRequest(db, request.actor.councilId, id),
       }),
   );

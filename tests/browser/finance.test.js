@@ -189,6 +189,26 @@ test('in dirhams on a small phone, each amount of a table stands by its own head
   await assertAccessible(page);
 });
 
+test('an agent whose total is negative has no bar, and the others start at the margin', async () => {
+  const { office, record } = await officeWithLines();
+  const { ok } = office.as('accountant');
+  const old = { amount: '9000.00', date: '2020-01-01', agentId: office.as('agent2').id };
+  const { id } = await ok.post('/finance/lines', lineBody(record, old));
+  await ok.post(`/finance/lines/${id}/reversal`, { reason: 'Typed twice' });
+  const page = await openApp(office, 'accountant', { path: '/finance', viewport: SMALL });
+  await see(page, '-€9,000.00');
+
+  const drawn = await page.waitForFunction(() => {
+    const bars = [...document.querySelectorAll('[data-testid="chart-by-agent"] div')]
+      .filter((part) => getComputedStyle(part).backgroundColor === 'rgb(27, 58, 111)')
+      .map((bar) => bar.getBoundingClientRect())
+      .filter(({ width }) => width > 1);
+    return bars.length > 0 && bars.map(({ x }) => Math.round(x));
+  });
+  const { x } = await page.getByText('No agent').boundingBox();
+  assert.deepEqual(await drawn.jsonValue(), [x, x]);
+});
+
 test('a reload keeps the period of Finance, and the choices of Export', async () => {
   const { office } = await officeWithLines();
   const page = await openApp(office, 'accountant', { path: '/finance' });

@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY } from '../../domain/time.js';
+import { DOOR } from '../support/records';
 import {
   fireEvent,
   office,
@@ -30,7 +32,7 @@ async function tickUnderEachSearch(names) {
   await press('Select tasks to reassign');
   for (const name of names) {
     await searchFor(name);
-    await press('Select all 1 shown', 'checkbox');
+    await press('Select the one shown', 'checkbox');
   }
 }
 
@@ -89,6 +91,60 @@ test('people’s loads follow a colleague’s assignments', async () => {
   await office.newTask();
 
   await screen.findByText('1 open task');
+});
+
+test('a colleague’s new name reaches an open list', async () => {
+  await office.newTask();
+  await renderApp('manager', { path: '/tasks' });
+  await screen.findByText(office.people.agent.fullName);
+
+  await office
+    .as('admin')
+    .ok.patch(`/users/${office.people.agent.id}`, { fullName: 'Amina Neuve' });
+
+  await screen.findByText('Amina Neuve');
+});
+
+async function deleteDataOf(name) {
+  const { id } = await office.as(name).ok.post('/deletion-requests', {});
+  await office.as('admin').ok.patch(`/deletion-requests/${id}`, { status: 'done' });
+}
+
+/** The manager's phone has the agent's name in its lists, and her check-in in a task never opened. */
+async function managerWhoKnowsTheAgent() {
+  const task = await office.advance(await office.newTask(), ['in_progress']);
+  const fix = { taskId: task.id, ...DOOR, lat: 48.692123, accuracyM: 12 };
+  await office.as('agent').ok.post('/location-checks', fix);
+  await office.advance(task, ['done']);
+  const traces = new RegExp(`${office.people.agent.fullName}|48\\.692123`, 'g');
+  const tracesOnDisk = async () =>
+    new Set(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).match(traces));
+  await renderApp('manager', { path: '/tasks' });
+  await screen.findByText(office.people.agent.fullName);
+  await waitFor(async () => expect((await tracesOnDisk()).size).toBe(2));
+  return {
+    hasForgotten: () => waitFor(async () => expect([...(await tracesOnDisk())]).toEqual([])),
+  };
+}
+
+test('a deleted person’s name and position leave a colleague’s open screen and storage', async () => {
+  const { hasForgotten } = await managerWhoKnowsTheAgent();
+
+  await deleteDataOf('agent');
+
+  await screen.findByText('Former member');
+  await hasForgotten();
+});
+
+test('an app that was closed during the deletion forgets too, even lists that it does not open', async () => {
+  const { hasForgotten } = await managerWhoKnowsTheAgent();
+  phone.goOffline();
+  await restartApp({ path: '/profile' });
+
+  await deleteDataOf('agent');
+  phone.goOnline();
+
+  await hasForgotten();
 });
 
 test('the demand for a check-in goes when a manager lifts the requirement', async () => {

@@ -6,12 +6,6 @@ import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import moment from 'moment-timezone';
 
-/**
- * @typedef {object} Tables
- * @property {{ erasures: import('kysely').Generated<number> }} councils
- *   How many people's data the council has deleted. An app that sees it rise drops what it had kept.
- */
-
 /** @typedef {{ date: string, cents: bigint, active?: boolean }} Move */
 
 /** @param {string} decimal */
@@ -130,7 +124,4 @@ export async function recountCorrectedCases(db) {
 }
 
 /** @type {import('../tables.js').Statements} */
-export const statements = () => [
-  recountCorrectedCases,
-  'alter table councils add column erasures integer not null default 0',
-];
+export const statements = () => [recountCorrectedCases];

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
 import { ActionButton } from '../controls/ActionButton';
 import { pictureOnly } from '../pictureOnly';
-import { space } from '../theme/theme';
+import { space, useAppTheme } from '../theme/theme';
 import { useArrowKeys } from '../keyboard/useArrowKeys';
 import { BarButton } from './BarButton';
 import { LazyBars } from './LazyBars';
@@ -24,18 +24,21 @@ const BAR_WIDTH = 10;
  */
 
 /**
- * Bars that lie under their names, which keeps fifty long names readable on a phone.
+ * Bars that lie under their names, which keeps fifty long names readable on a phone. They have no
+ * axis, so a negative value gets no bar, which would read as a large one: its figure stands out instead.
  * @param {{ bars: Bar[], label: string, testID?: string }} props
  */
 export function RowChart({ bars, label, testID }) {
   const t = useT();
+  const { colors } = useAppTheme();
   const [width, setWidth] = useState(0);
   // The drawing spaces its bars evenly, so every row is as tall as the one with the longest name.
   const [captionHeights, setCaptionHeights] = useState(/** @type {Record<string, number>} */ ({}));
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? bars : bars.slice(0, FIRST_SHOWN);
   const arrowKeys = useArrowKeys(shown.length);
-  const scale = scaleFor(bars.map(({ value }) => value));
+  const lengths = shown.map(({ value }) => Math.max(0, value));
+  const scale = scaleFor(lengths);
   const barTop =
     space.sm + Math.ceil(Math.max(...shown.map(({ key }) => captionHeights[key] ?? 0))) + space.xs;
   const slot = barTop + BAR_WIDTH + space.sm;
@@ -59,11 +62,11 @@ export function RowChart({ bars, label, testID }) {
         {width > 0 && (
           <View {...pictureOnly} style={[styles.drawing, drawing]}>
             <LazyBars
-              values={shown.map(({ value }) => value)}
+              values={lengths}
               scale={scale}
               slot={slot}
               barWidth={BAR_WIDTH}
-              stepHeight={length / (scale.above + scale.below)}
+              stepHeight={length / scale.above}
             />
           </View>
         )}
@@ -83,7 +86,10 @@ export function RowChart({ bars, label, testID }) {
               <Text variant="bodyMedium" style={styles.label}>
                 {bar.label}
               </Text>
-              <Text variant="titleSmall" style={styles.figure}>
+              <Text
+                variant="titleSmall"
+                style={[styles.figure, bar.value < 0 && { color: colors.error }]}
+              >
                 {bar.figure}
               </Text>
             </View>

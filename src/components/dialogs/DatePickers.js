@@ -10,7 +10,8 @@ import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { AppDialog } from './AppDialog';
 import { Muted } from '../text/Muted';
-import { useAppTheme } from '../theme/theme';
+import { space, useAppTheme } from '../theme/theme';
+import { useIsZoomed } from '../theme/useIsZoomed';
 
 registerTranslation('en', en);
 registerTranslation('fr', fr);
@@ -31,13 +32,14 @@ const toDay = (date) => moment(date).format('YYYY-MM-DD');
 /** @param {{ day?: string, onPick: (day: string) => void, marks?: ComponentProps<typeof Calendar>['dayContent'] } & DayLimits} props */
 function MonthView({ day, onPick, marks, min, max }) {
   const theme = useAppTheme();
+  const isZoomed = useIsZoomed();
   const now = useNow();
   const [year] = useState(() => moment(day || now).year());
   // The library fades the month's name, which in the muted colour would lack contrast.
   const colors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
   return (
     <ThemeProvider theme={{ ...theme, colors }}>
-      <View style={styles.calendar}>
+      <View style={[styles.calendar, !isZoomed && styles.edgeToEdge]}>
         <Calendar
           mode="single"
           locale={useLanguage()}
@@ -117,5 +119,7 @@ export function DateRangePicker({ title, range, onPick, onDismiss, ...limits }) 
 const styles = StyleSheet.create({
   // The calendar fills its parent: this is room for a month of six weeks.
   calendar: { height: 440 },
+  // Seven days need the whole width of a dialog on a small phone.
+  edgeToEdge: { marginHorizontal: -space.sm },
   shade: { height: '100%', aspectRatio: 1, borderRadius: '50%', opacity: 0.2 },
 });

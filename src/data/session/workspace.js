@@ -4,6 +4,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
 import { connect } from '../http/connection';
@@ -99,6 +100,26 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     markOutdated();
   }
 
+  /**
+   * A deleted person's name and positions must leave this device too. What is on screen and the
+   * offline copy are replaced, not emptied, so that nobody is left without their tasks.
+   */
+  async function forgetErased() {
+    markOutdated();
+    queryClient.removeQueries({ type: 'inactive' });
+    const prefix = `${prefixOf('cache', owner)}queries/`;
+    const inUse = queryClient
+      .getQueryCache()
+      .getAll()
+      .map(({ queryHash }) => prefix + queryHash);
+    const rows = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    await Promise.all([
+      AsyncStorage.multiRemove(difference(rows, inUse)),
+      queryClient.invalidateQueries(),
+      work.fetchAhead(),
+    ]);
+  }
+
   return {
     ...work,
     id: randomUUID(),
@@ -124,6 +145,8 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
       if (isEqual(known.user, nextUser)) return;
       store.setState({ user: nextUser, membership: next, author: authorOf(nextUser, next) });
       if (!isEqual(known.membership.permissions, next.permissions)) dropCache();
+      // If this fails, the copy stays marked as outdated, and its next refresh does the rest.
+      else if (next.erasures !== known.membership.erasures) forgetErased().catch(() => {});
     },
 
     async close() {
