@@ -24,5 +24,5 @@ export const MIN_NOTE_LENGTH = 5;
 export const isLongEnough = (note) => [...(note ?? '').trim()].length >= MIN_NOTE_LENGTH;
 
 export const REFERENCE_LENGTH = Object.freeze({ min: 3, max: 30 });
-/** Characters in the fingerprint by which the server knows that a phone holds a record. */
+/** Characters in the fingerprint by which the server knows that a phone holds a task or case. */
 export const DIGEST_LENGTH = 8;

@@ -1,4 +1,4 @@
-// Soft hyphens, zero-width spaces, direction marks and their kin, which come along with a paste.
+// Soft hyphens, zero-width spaces, direction marks and the like, which pasted text often carries.
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const DASHES = /[\p{Dash}\u2043]/gu;
 const APOSTROPHES = /[’‘‛ʼʻʾʿ`´′]/g;
@@ -8,7 +8,7 @@ const MARKS = /[\u0300-\u036f]|[\u0610-\u061a\u064b-\u065f\u0670]|\u0640/g;
 
 const QUOTES = /['"“”„«»‹›()]/g;
 const SEPARATOR = '[-.,;:/·،؛]';
-// Between digits it stays, or the reference 2027-1 would find 202-71.
+// Punctuation between digits stays, or the reference 2027-1 would find 202-71.
 const SEPARATOR_OUTSIDE_NUMBERS = new RegExp(`(?<!\\d)${SEPARATOR}|${SEPARATOR}(?!\\d)`, 'g');
 const SEPARATOR_BEFORE_WORD = new RegExp(`(?<=\\p{L})${SEPARATOR}(?=\\p{L}{2})`, 'gu');
 
@@ -60,8 +60,8 @@ const dropPunctuation = (folded) =>
 export const searchText = (parts) => dropPunctuation(fold(parts.filter(Boolean).join(' ')));
 
 /**
- * A record matches when each of these words stands somewhere in its search text. "Jean-Luc" gives
- * two, so that it finds "Jean Luc" too, whereas "S.A.R.L." and "A-101" each stay one.
+ * A task or case matches when each of these words stands somewhere in its search text.
+ * "Jean-Luc" gives two, so that it finds "Jean Luc" too; "S.A.R.L." and "A-101" each stay one.
  * @param {string | undefined} query
  */
 export function searchWords(query) {

@@ -24,7 +24,7 @@ export const deletionRequestSchema = z.object({
 export const deviceSchema = z.object({
   id: z.string(),
   name: z.string().nullable(),
-  /** The one that is asking. */
+  /** Whether this is the device that made the request. */
   current: z.boolean(),
   createdAt: z.string(),
   lastSeenAt: z.string(),

@@ -15,11 +15,11 @@ export const openingRange = ({ from, to }, zone) => [
   to ? endOfDay(to, zone) : END_OF_TIME,
 ];
 
-/** @param {Pick<Case, 'address' | 'status'>} record */
+/** @param {Pick<Case, 'address' | 'status'>} theCase */
 export const hasAddressToVerify = ({ address, status }) =>
   !address.verified && isCaseActive(status);
 
-/** @param {CaseDetail} record */
+/** @param {CaseDetail} theCase */
 const awaitsTask = ({ status, tasks, hasHiddenTasks }) =>
   status === 'open' && tasks.length === 0 && !hasHiddenTasks;
 
@@ -31,28 +31,28 @@ export const compareCases = (a, b) =>
 const searchTexts = new WeakMap();
 
 /**
- * Folding is the slow part of a search, so it is done once for each cached record.
- * @param {Case} record
+ * Folding is the slow part of a search, so it is done once for each cached case.
+ * @param {Case} theCase
  */
-export function keptSearchText(record) {
-  const text = searchTexts.get(record) ?? caseSearchText(record);
-  searchTexts.set(record, text);
+export function keptSearchText(theCase) {
+  const text = searchTexts.get(theCase) ?? caseSearchText(theCase);
+  searchTexts.set(theCase, text);
   return text;
 }
 
 /**
  * The offline twin of the server's list query.
- * @type {(filter: CaseFilter, zone: string) => (record: CaseDetail) => boolean}
+ * @type {(filter: CaseFilter, zone: string) => (theCase: CaseDetail) => boolean}
  */
 export function caseMatcher(filter, zone) {
   const words = searchWords(filter.q);
   const [since, until] = openingRange(filter, zone);
-  return (record) =>
-    (!filter.status || record.status === filter.status) &&
-    (!filter.court || record.court === filter.court) &&
-    (!filter.addressToVerify || hasAddressToVerify(record)) &&
-    (!filter.withoutTask || awaitsTask(record)) &&
-    (!filter.from || Date.parse(record.createdAt) >= since) &&
-    (!filter.to || Date.parse(record.createdAt) <= until) &&
-    (words.length === 0 || matchesWords(keptSearchText(record), words));
+  return (theCase) =>
+    (!filter.status || theCase.status === filter.status) &&
+    (!filter.court || theCase.court === filter.court) &&
+    (!filter.addressToVerify || hasAddressToVerify(theCase)) &&
+    (!filter.withoutTask || awaitsTask(theCase)) &&
+    (!filter.from || Date.parse(theCase.createdAt) >= since) &&
+    (!filter.to || Date.parse(theCase.createdAt) <= until) &&
+    (words.length === 0 || matchesWords(keptSearchText(theCase), words));
 }

@@ -8,7 +8,7 @@ import { FIELD_NAMES, mapOptional } from './case-fields.js';
 /** @typedef {Record<TextField, string> & { address: Address }} CaseValues */
 
 /**
- * An address as typed: whatever a suggestion said of an earlier text no longer holds.
+ * A typed address is unverified and has no position, even if a suggestion was picked before.
  * @type {(text: string, unverifiedReason?: string | null) => Address}
  */
 export const typedAddress = (text, unverifiedReason = null) => ({
@@ -22,15 +22,15 @@ export const typedAddress = (text, unverifiedReason = null) => ({
   unverifiedReason,
 });
 
-/** @type {(record?: Case) => CaseValues} */
-export const valuesOf = (record) => ({
-  reference: record?.reference ?? '',
-  court: record?.court ?? '',
-  creditorName: record?.creditorName ?? '',
-  debtorName: record?.debtorName ?? '',
-  amountDue: record?.amountDue ?? '',
-  ...mapOptional((name) => record?.[name] ?? ''),
-  address: record?.address ?? typedAddress(''),
+/** @type {(theCase?: Case) => CaseValues} */
+export const valuesOf = (theCase) => ({
+  reference: theCase?.reference ?? '',
+  court: theCase?.court ?? '',
+  creditorName: theCase?.creditorName ?? '',
+  debtorName: theCase?.debtorName ?? '',
+  amountDue: theCase?.amountDue ?? '',
+  ...mapOptional((name) => theCase?.[name] ?? ''),
+  address: theCase?.address ?? typedAddress(''),
 });
 
 /** @type {(before: CaseValues, after: CaseValues) => CaseField[]} */

@@ -29,21 +29,21 @@ export const referenceKey = (reference) => asSeen(reference).normalize('NFC').to
 /**
  * What a search looks in. Restricted names are null, so they give no hit.
  * The names come last: the server's index tells them from the rest by that.
- * @param {{ reference: string, address: { text: string }, creditorName?: string | null, debtorName?: string | null }} record
+ * @param {{ reference: string, address: { text: string }, creditorName?: string | null, debtorName?: string | null }} theCase
  */
 export const caseSearchText = ({ reference, address, creditorName, debtorName }) =>
   searchText([reference, address.text, creditorName, debtorName]);
 
 /**
  * Why a case cannot be closed, archived or reopened, if so. Asking for either active status reopens.
- * @param {{ status: CaseStatus, unfinishedTasks: number }} record
+ * @param {{ status: CaseStatus, unfinishedTasks: number }} theCase
  * @param {{ status: CaseStatus, reason?: string | null }} change
  */
-export function statusRefusal(record, { status, reason }) {
+export function statusRefusal(theCase, { status, reason }) {
   if (isCaseActive(status)) return null;
-  if (!isCaseActive(record.status)) {
-    const archivesClosed = record.status === 'closed' && status === 'archived';
-    return archivesClosed ? null : caseRefusal(record.status);
+  if (!isCaseActive(theCase.status)) {
+    const archivesClosed = theCase.status === 'closed' && status === 'archived';
+    return archivesClosed ? null : caseRefusal(theCase.status);
   }
-  return record.unfinishedTasks > 0 && !isLongEnough(reason) ? 'closing_needs_a_reason' : null;
+  return theCase.unfinishedTasks > 0 && !isLongEnough(reason) ? 'closing_needs_a_reason' : null;
 }

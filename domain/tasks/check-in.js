@@ -48,7 +48,7 @@ function failureOf({ accuracyM, mocked }, distance) {
  */
 export function judgeFix(fix, address) {
   const door = positionOf(address);
-  // To the centimetre, so that the figure shown is the figure judged.
+  // Rounded to the centimetre first, so that the stored distance agrees with the verdict.
   const distance = door && Math.round(distanceM(fix, door) * 100) / 100;
   const failure = failureOf(fix, distance);
   return { distanceM: distance, failure, passed: failure === null };

@@ -58,7 +58,7 @@ function statusRefusal(task, { status, note }, actor, time) {
 
 /**
  * Why this person may not add a note, check-in or visit, if so. Whoever once held the task always
- * may: their record can arrive days after the task has moved on.
+ * may: their field work can arrive days after the task has moved on.
  * @type {(task: TaskDetail, kind: Change['kind'], actor: Actor) => RefusalCode | null}
  */
 export function recordRefusal(task, kind, actor) {
@@ -69,7 +69,7 @@ export function recordRefusal(task, kind, actor) {
 }
 
 /**
- * The status buttons to show: those which at most a note or a check-in stands in the way of.
+ * The status buttons to show: the allowed ones, and those that only lack a note or a check-in.
  * @type {(task: TaskDetail, actor: Actor) => TaskStatus[]}
  */
 export const offeredStatuses = (task, actor) =>
@@ -120,7 +120,7 @@ function factsOf(task, change, actor, { id, at }) {
     case 'note':
       return { note: change.note };
     case 'check_in': {
-      // Judged against the door that its author was sent to. If that has moved, it no longer counts.
+      // A check-in is measured from the address that its author saw, and stops counting if that moves.
       const { lat, lon, accuracyM = null, door = task.address } = change;
       const voided = door.lat !== task.address.lat || door.lon !== task.address.lon;
       return { check: { id, lat, lon, accuracyM, voided, ...judgeFix(change, door) } };
@@ -142,7 +142,7 @@ function factsOf(task, change, actor, { id, at }) {
 
 /**
  * The one rule for field work. It decides what the phone shows offline and what the server accepts.
- * Versions are the server's business: it checks and raises them around this call.
+ * It ignores versions: the server checks and raises them around this call.
  * @param {TaskDetail} task
  * @param {Change} change
  * @param {Author} actor

@@ -41,7 +41,7 @@ export function dueRanks(due, now, zone) {
 }
 
 /**
- * The stretches of the list that a filter can keep, in order, both ends included.
+ * The ranges of ranks that a filter can keep, in order, both ends included.
  * @type {(filter: Partial<TaskFilter>, now: number, zone: string) => [number, number][]}
  */
 export function rankRanges({ due, dueFrom, dueTo, status }, now, zone) {

@@ -59,11 +59,11 @@ function likeliestFirst(task, actor, time) {
  * @type {(task: TaskDetail, actor: Actor, time: number) => { next: Step[], others: Step[] }}
  */
 export function stepsOf(task, actor, time) {
-  const records = isOpen(task) && !recordRefusal(task, 'visit', actor);
+  const takesVisits = isOpen(task) && !recordRefusal(task, 'visit', actor);
   /** @type {Step[]} */
   const steps = [];
-  if (records && task.requiresLocation) steps.push('check_in');
-  if (records) steps.push('visit');
+  if (takesVisits && task.requiresLocation) steps.push('check_in');
+  if (takesVisits) steps.push('visit');
   steps.push(...offeredStatuses(task, actor).filter((status) => status !== 'assigned'));
   if (mayDirect(task, actor)) steps.push('reassign');
   const next = likeliestFirst(task, actor, time).filter((step) => steps.includes(step));

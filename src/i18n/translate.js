@@ -2,7 +2,6 @@
 /** @import { TextKey } from './catalogue' */
 import { I18n } from 'i18n-js';
 import mapValues from 'lodash/mapValues.js';
-import memoize from 'lodash/memoize.js';
 import { readProblem } from '../../domain/refusals.js';
 import { catalogue } from './catalogue';
 import { isolate } from './isolate';
@@ -39,12 +38,8 @@ const isolateText = (value) => (typeof value === 'string' ? isolate(value) : val
  * @param {Language} locale
  */
 function wordingIn(locale) {
-  // Every row of a list asks for the same few labels.
-  const fixedText = memoize((/** @type {TextKey} */ key) => i18n.t(key, { locale }));
-
   /** @type {Translate} */
-  const t = (key, params) =>
-    params ? i18n.t(key, { ...mapValues(params, isolateText), locale }) : fixedText(key);
+  const t = (key, params) => i18n.t(key, { ...mapValues(params, isolateText), locale });
 
   /**
    * Words a refusal code, a field's error (whose message is a code) or a failed call.

@@ -40,7 +40,7 @@ export function SignedInNavigator() {
   const linking = useMemo(() => linkingFor(routes), [routes]);
   const [initialState] = useState(() => openingState(linking));
   const [ready, setReady] = useState(false);
-  // A message may name a record, so it must not outlast the sign-in.
+  // A message may name a case or a party, so it must not outlast the sign-in.
   useEffect(() => clearMessage, []);
 
   return (
@@ -64,8 +64,8 @@ export function SignedInNavigator() {
                   key={name}
                   name={name}
                   getComponent={screen}
-                  // Another record gets its own screen, and never inherits this one's typed text.
-                  getId={({ params }) => Object(params).id}
+                  // Another task or case gets its own screen, and never inherits this one's typed text.
+                  getId={({ params }) => (params && 'id' in params ? String(params.id) : undefined)}
                   layout={({ children }) => <StackChrome>{children}</StackChrome>}
                 />
               ))}

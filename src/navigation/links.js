@@ -64,7 +64,7 @@ export async function holdOpeningLink() {
   useHeldLinks.setState(nothingHeld);
   hold(await Linking.getInitialURL());
   const { path } = useHeldLinks.getState();
-  // Whoever is about to pick a council does not want the picker again afterwards.
+  // A link to the council picker is dropped, or it would open again once a council is picked.
   if (path && path !== '/councils') return;
   const kept = await readRow(AsyncStorage, WAITING_ROW);
   useHeldLinks.setState({ path: kept?.until > Date.now() ? kept.path : null });

@@ -11,31 +11,31 @@ import { AddressChip } from './AddressChip';
 
 /**
  * What a row says about a case.
- * @param {{ record: Case, columns?: boolean }} props `columns` is for a wide screen.
+ * @param {{ theCase: Case, columns?: boolean }} props `columns` is for a wide screen.
  */
-export function CaseSummary({ record, columns }) {
+export function CaseSummary({ theCase, columns }) {
   const format = useFormat();
   const reference = (
     <Text variant="titleMedium" style={!columns && styles.fill}>
-      {record.reference}
+      {theCase.reference}
     </Text>
   );
   const debtor =
-    record.debtorName === null ? (
+    theCase.debtorName === null ? (
       <Restricted />
     ) : (
-      <Text variant="bodyMedium">{record.debtorName}</Text>
+      <Text variant="bodyMedium">{theCase.debtorName}</Text>
     );
   const address = (
     <>
-      <Muted>{record.address.text}</Muted>
-      {hasAddressToVerify(record) && <AddressChip address={record.address} />}
+      <Muted>{theCase.address.text}</Muted>
+      {hasAddressToVerify(theCase) && <AddressChip address={theCase.address} />}
     </>
   );
-  const amount = record.amountDue && (
-    <Text variant="bodyMedium">{format.amount(record.amountDue)}</Text>
+  const amount = theCase.amountDue && (
+    <Text variant="bodyMedium">{format.amount(theCase.amountDue)}</Text>
   );
-  const status = <CaseStatusChip status={record.status} />;
+  const status = <CaseStatusChip status={theCase.status} />;
 
   if (!columns) {
     return (
@@ -56,14 +56,14 @@ export function CaseSummary({ record, columns }) {
     <View style={styles.columns}>
       <View style={styles.minor}>
         {reference}
-        <Muted>{format.date(record.createdAt)}</Muted>
+        <Muted>{format.date(theCase.createdAt)}</Muted>
       </View>
       <View style={styles.major}>
         {debtor}
-        {record.creditorName && <Muted>{record.creditorName}</Muted>}
+        {theCase.creditorName && <Muted>{theCase.creditorName}</Muted>}
       </View>
       <View style={styles.major}>{address}</View>
-      <Muted style={styles.minor}>{record.court}</Muted>
+      <Muted style={styles.minor}>{theCase.court}</Muted>
       <View style={styles.end}>
         <View>{status}</View>
         {amount}

@@ -34,7 +34,7 @@ export function Bell({ unread, onPress }) {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    // From the middle of the bell outwards, so that a larger figure never covers it.
+    // The badge grows to the right from the bell's middle, so a larger number never covers it.
     top: space.xs,
     left: touchTarget / 2,
     minWidth: 20,

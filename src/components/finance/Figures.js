@@ -50,7 +50,7 @@ export function Figures({ figures, perLine, large }) {
 }
 
 const styles = StyleSheet.create({
-  // The outer rules slip under the section's own border.
+  // Hides the outer cells' borders under the section's, which would otherwise look doubled.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginRight: -1, marginBottom: -1 },
   cell: { flexGrow: 1, maxWidth: '100%', borderRightWidth: 1, borderBottomWidth: 1 },
   content: { paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },

@@ -1,7 +1,7 @@
 /** Controls that have held the focus, the latest last. @type {Set<HTMLElement>} */
 const trail = new Set();
 
-// A tab belongs to no one screen, and a text box would bring a phone's keyboard back up.
+// Focus never returns to a tab, which all screens share, or a text box, which raises the keyboard.
 const NOT_RETURNED_TO = '[role=tab], input, textarea, [aria-modal] *';
 
 document.addEventListener('focusin', ({ target }) => {
@@ -35,7 +35,7 @@ export function keepFocus() {
   requestAnimationFrame(() => setTimeout(recover));
 }
 
-// A control may go away once it is pressed. Only those who use the Tab key pay for watching that.
+// A control may go away once it is pressed. Watching for that starts with the first Tab key.
 const removals = new MutationObserver(() => {
   if ([...trail].at(-1)?.isConnected === false) keepFocus();
 });

@@ -2,7 +2,7 @@
 import { useDeferredValue } from 'react';
 
 /**
- * Holds back what lies below the fold or has yet to be read, so that the rest shows sooner.
+ * Draws its children one frame later, so that the top of a screen shows sooner.
  * @param {{ children: ReactNode }} props
  */
 export function AfterFirstPaint({ children }) {

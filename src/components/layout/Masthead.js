@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   titles: { paddingVertical: space.xs, paddingRight: space.xs },
-  // Keeps the subtitle out of the measure of the longest word. A phone would lay its text out in no width at all.
+  // A browser must size the titles by the title alone. On a phone, zero width would hide the text.
   asksNoRoom: { width: 0, minWidth: '100%' },
   // The title takes the focus only to mark where the screen starts.
   title: { lineHeight: 25, outlineWidth: 0, outlineStyle: 'solid' },

@@ -73,7 +73,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const isWide = useIsWide();
   const refresh = useRefresh(list.refetch);
   const { items, error } = list;
-  // A new search would otherwise draw as many rows at once as the last one had come to.
+  // A new search starts with one screenful, or it would redraw as many rows as were mounted.
   const isNewList = useDeferredValue(list.asked) !== list.asked;
   const selecting = selection && selection.active;
   const failure = error ? <ErrorState error={error} onRetry={list.refetch} /> : null;

@@ -40,7 +40,7 @@ export function CaseDetailScreen({ route: { params } }) {
   const canEdit = useCan('case.create') && status !== undefined && !archivedRefusal(status);
   const canManage = useCan('task.assign');
   const entry = useLineEntry(query.data);
-  // Someone who can change nothing else on a case has come for its money.
+  // For someone who can only add finance lines, that is the main action.
   const isAboutMoney = Boolean(entry.action) && !canEdit && !canManage;
   const [step, setStep] = useState(/** @type {Step | null} */ (null));
 
@@ -88,25 +88,31 @@ export function CaseDetailScreen({ route: { params } }) {
       {...buttons()}
     >
       <QueryState query={query}>
-        {(record) => (
+        {(theCase) => (
           <View style={[styles.stack, isWide && styles.sideBySide]}>
             <View style={column}>
-              {record.status === 'closed' && <Callout>{t('cases.status.closeEffect')}</Callout>}
-              {record.status === 'archived' && <Callout>{t('cases.status.archiveEffect')}</Callout>}
-              {record.shortened && <Callout>{t('cases.shortened')}</Callout>}
-              <CaseFacts record={record} canEdit={canEdit} />
+              {theCase.status === 'closed' && <Callout>{t('cases.status.closeEffect')}</Callout>}
+              {theCase.status === 'archived' && (
+                <Callout>{t('cases.status.archiveEffect')}</Callout>
+              )}
+              {theCase.shortened && <Callout>{t('cases.shortened')}</Callout>}
+              <CaseFacts theCase={theCase} canEdit={canEdit} />
               {showsMoneyFirst && finance}
-              <CaseTasks record={record} />
+              <CaseTasks theCase={theCase} />
             </View>
             <View style={column}>
               <AfterFirstPaint>
-                <CaseAttachments caseId={record.id} reference={record.reference} canAdd={canEdit} />
+                <CaseAttachments
+                  caseId={theCase.id}
+                  reference={theCase.reference}
+                  canAdd={canEdit}
+                />
                 {!showsMoneyFirst && finance}
-                <CaseHistory history={record.history} />
+                <CaseHistory history={theCase.history} />
               </AfterFirstPaint>
             </View>
             {entry.dialog}
-            {step && <StatusDialog record={record} step={step} onDismiss={() => setStep(null)} />}
+            {step && <StatusDialog theCase={theCase} step={step} onDismiss={() => setStep(null)} />}
           </View>
         )}
       </QueryState>

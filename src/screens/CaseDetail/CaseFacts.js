@@ -15,12 +15,12 @@ import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { optionalFacts } from './OptionalFacts';
 
-/** @param {{ record: Case, canEdit: boolean }} props */
-export function CaseFacts({ record, canEdit }) {
+/** @param {{ theCase: Case, canEdit: boolean }} props */
+export function CaseFacts({ theCase, canEdit }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, address, amountDue, debtorName } = record;
+  const { id, address, amountDue, debtorName } = theCase;
   const verify = {
     label: t('cases.address.verify'),
     onPress: () => navigation.navigate('CaseForm', { id, at: 'address' }),
@@ -28,7 +28,7 @@ export function CaseFacts({ record, canEdit }) {
 
   return (
     <>
-      {hasAddressToVerify(record) && (
+      {hasAddressToVerify(theCase) && (
         <Callout tone="warning" title={t('cases.address.notVerified')} action={canEdit && verify}>
           {t('cases.address.consequence')}
         </Callout>
@@ -37,7 +37,7 @@ export function CaseFacts({ record, canEdit }) {
         <Row>
           <View style={styles.heading}>
             <Muted variant="bodySmall">{t('cases.field.debtorName')}</Muted>
-            <CaseStatusChip status={record.status} />
+            <CaseStatusChip status={theCase.status} />
           </View>
           {debtorName === null ? (
             <Restricted />
@@ -54,14 +54,14 @@ export function CaseFacts({ record, canEdit }) {
           <AddressChip address={address} />
           {address.unverifiedReason && <Muted>{address.unverifiedReason}</Muted>}
         </DetailRow>
-        {optionalFacts(record)}
+        {optionalFacts(theCase)}
         <DetailRow label={t('cases.field.creditorName')}>
-          {record.creditorName ?? <Restricted />}
+          {theCase.creditorName ?? <Restricted />}
         </DetailRow>
         <DetailRow label={t('cases.field.amountDue')}>
           {amountDue === null ? <Restricted /> : format.amount(amountDue)}
         </DetailRow>
-        <DetailRow label={t('cases.field.court')}>{record.court}</DetailRow>
+        <DetailRow label={t('cases.field.court')}>{theCase.court}</DetailRow>
       </Section>
     </>
   );

@@ -11,8 +11,8 @@ import { useLocalChanges } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
 
-/** @param {{ record: CaseDetail }} props */
-export function CaseTasks({ record: { tasks } }) {
+/** @param {{ theCase: CaseDetail }} props */
+export function CaseTasks({ theCase: { tasks } }) {
   const t = useT();
   const navigation = useNavigation();
   const seesAll = useCan('task.view_all');

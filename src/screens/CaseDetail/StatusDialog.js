@@ -15,8 +15,8 @@ const STATUS_AFTER = /** @type {const} */ ({
 
 /** @typedef {keyof typeof STATUS_AFTER} Step */
 
-/** @param {{ record: CaseDetail, step: Step, onDismiss: () => void }} props */
-export function StatusDialog({ record: { id, version, tasks }, step, onDismiss }) {
+/** @param {{ theCase: CaseDetail, step: Step, onDismiss: () => void }} props */
+export function StatusDialog({ theCase: { id, version, tasks }, step, onDismiss }) {
   const t = useT();
   const save = useSaveCase();
   const count = tasks.filter(isOpen).length;

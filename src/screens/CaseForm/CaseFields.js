@@ -23,11 +23,11 @@ const PHONE_INPUT = /** @type {const} */ ({ inputMode: 'tel', autoComplete: 'off
 /**
  * @param {object} props
  * @param {CaseForm['form']} props.form
- * @param {Case} [props.record]
+ * @param {Case} [props.theCase]
  * @param {boolean} props.opensAtAddress
  * @param {(event: LayoutChangeEvent) => void} props.onAddressLayout
  */
-export function CaseFields({ form, record, opensAtAddress, onAddressLayout }) {
+export function CaseFields({ form, theCase, opensAtAddress, onAddressLayout }) {
   const t = useT();
   const actor = useActor();
   const { control } = form;
@@ -35,7 +35,7 @@ export function CaseFields({ form, record, opensAtAddress, onAddressLayout }) {
   /** @param {FieldName} name */
   function unlessRestricted(name) {
     const field = { control, name, label: t(`cases.field.${name}`) };
-    if (record && isRestrictedField(actor, name)) {
+    if (theCase && isRestrictedField(actor, name)) {
       return (
         <FieldFrame key={name} label={field.label}>
           <Restricted />

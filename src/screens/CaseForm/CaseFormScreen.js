@@ -27,18 +27,18 @@ export function CaseFormScreen({ route }) {
   const t = useT();
   const errorText = useErrorText();
   const id = route.params?.id;
-  const { data: record, error, refetch } = useCase(id);
+  const { data: theCase, error, refetch } = useCase(id);
   const drafts = useCaseDraft(id);
   const title = t(id ? 'cases.edit' : 'cases.new');
 
-  if (record && archivedRefusal(record.status)) {
+  if (theCase && archivedRefusal(theCase.status)) {
     return (
-      <Screen title={title} subtitle={record.reference}>
+      <Screen title={title} subtitle={theCase.reference}>
         <EmptyState icon={mdiArchiveOutline} title={errorText('case_archived')} />
       </Screen>
     );
   }
-  if (!drafts.ready || (id && !record)) {
+  if (!drafts.ready || (id && !theCase)) {
     return (
       <Screen title={title}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
@@ -48,30 +48,30 @@ export function CaseFormScreen({ route }) {
   return (
     <Editor
       title={title}
-      record={record}
+      theCase={theCase}
       drafts={drafts}
       opensAtAddress={route.params?.at === 'address'}
     />
   );
 }
 
-/** @param {{ title: string, record?: CaseDetail, drafts: DraftStore, opensAtAddress: boolean }} props */
-function Editor({ title, record, drafts, opensAtAddress }) {
+/** @param {{ title: string, theCase?: CaseDetail, drafts: DraftStore, opensAtAddress: boolean }} props */
+function Editor({ title, theCase, drafts, opensAtAddress }) {
   const t = useT();
   const navigation = useNavigation();
   const pending = usePendingFiles();
-  // Leaving loses nothing while the draft can be stored, so only then is there no question.
+  // The draft keeps what was typed, so leaving asks first only when the draft cannot be stored.
   const guard = useLeaveGuard(drafts.failed);
 
   /** @param {CaseDetail} saved */
   async function onSaved({ id, reference, address }) {
-    if (!record) await pending.uploadTo({ id, reference });
+    if (!theCase) await pending.uploadTo({ id, reference });
     guard.allowLeaving();
     showMessage(t(address.verified ? 'cases.form.saved' : 'cases.form.savedUnverified'));
     navigation.dispatch(StackActions.popTo('CaseDetail', { id }));
   }
 
-  const caseForm = useCaseForm({ record, drafts, onSaved });
+  const caseForm = useCaseForm({ theCase, drafts, onSaved });
   const { form, submit, keepDraft, startAgain } = caseForm;
   const { page, onAddressLayout } = useAddressInView(form, opensAtAddress);
 
@@ -85,13 +85,13 @@ function Editor({ title, record, drafts, opensAtAddress }) {
 
   function discardDraft() {
     setDiscarding(false);
-    return Promise.all([startAgain(), !record && pending.discard()]);
+    return Promise.all([startAgain(), !theCase && pending.discard()]);
   }
 
   return (
     <Screen
       title={title}
-      subtitle={record?.reference}
+      subtitle={theCase?.reference}
       scrollRef={page}
       footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
       mainAction={{
@@ -104,15 +104,15 @@ function Editor({ title, record, drafts, opensAtAddress }) {
       <SubmitOnEnter value={submit}>
         <CaseFields
           form={form}
-          record={record}
+          theCase={theCase}
           opensAtAddress={opensAtAddress}
           onAddressLayout={onAddressLayout}
         />
       </SubmitOnEnter>
-      {record ? (
+      {theCase ? (
         <CaseAttachments
-          caseId={record.id}
-          reference={record.reference}
+          caseId={theCase.id}
+          reference={theCase.reference}
           canAdd
           beforeCamera={keepDraft}
         />

@@ -12,7 +12,7 @@ import { Section } from '../../components/layout/Section';
 import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
 import { useCase, useCases } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
-import { useRecordFilter } from '../Records/useRecordFilter';
+import { useCaseFilter } from '../Records/useCaseFilter';
 import { AddressField } from './AddressField';
 import { SaveProblems } from './SaveProblems';
 import { useCaseDraft, useCaseForm } from './useCaseForm';
@@ -21,12 +21,12 @@ import { useCaseDraft, useCaseForm } from './useCaseForm';
 export function VerifyAddressesScreen() {
   const t = useT();
   const navigation = useNavigation();
-  const { filter } = useRecordFilter();
+  const { filter } = useCaseFilter();
   const list = useCases(useMemo(() => ({ ...filter, addressToVerify: true }), [filter]));
   const [passed, setPassed] = useState(/** @type {{ id: string, verified: boolean }[]} */ ([]));
   const waiting = list.items.filter(({ id }) => !passed.some((step) => step.id === id));
 
-  // Held, so that a colleague's new case cannot take the place of the one being typed.
+  // Kept in state, so that a colleague's new case cannot take the place of the one being typed.
   const [current, setCurrent] = useState(/** @type {Case | null} */ (null));
   if (!current && waiting.length > 0) setCurrent(waiting[0]);
 
@@ -35,18 +35,18 @@ export function VerifyAddressesScreen() {
     if (needsMore) list.loadMore();
   });
 
-  const record = useCase(current?.id).data ?? current;
+  const theCase = useCase(current?.id).data ?? current;
   const drafts = useCaseDraft(current?.id);
 
-  if (record && drafts.ready) {
+  if (theCase && drafts.ready) {
     /** @param {boolean} verified */
     const next = (verified) => {
-      setPassed([...passed, { id: record.id, verified }]);
+      setPassed([...passed, { id: theCase.id, verified }]);
       setCurrent(null);
     };
     const count = Math.max(waiting.length, 1);
     const left = t(list.hasMore ? 'cases.verify.leftAtLeast' : 'cases.verify.left', { count });
-    return <Step key={record.id} record={record} drafts={drafts} left={left} onNext={next} />;
+    return <Step key={theCase.id} theCase={theCase} drafts={drafts} left={left} onNext={next} />;
   }
 
   const verified = passed.filter((step) => step.verified).length;
@@ -63,15 +63,15 @@ export function VerifyAddressesScreen() {
   ) : (
     <Loading />
   );
-  const isFinished = !record && !list.isPending && !list.hasMore && !list.error;
+  const isFinished = !theCase && !list.isPending && !list.hasMore && !list.error;
   return <Screen title={t('cases.verify.title')}>{isFinished ? finished : pending}</Screen>;
 }
 
-/** @param {{ record: Case, drafts: DraftStore, left: string, onNext: (verified: boolean) => void }} props */
-function Step({ record, drafts, left, onNext }) {
+/** @param {{ theCase: Case, drafts: DraftStore, left: string, onNext: (verified: boolean) => void }} props */
+function Step({ theCase, drafts, left, onNext }) {
   const t = useT();
   const caseForm = useCaseForm({
-    record,
+    theCase,
     drafts,
     onSaved: (saved) => onNext(saved.address.verified),
   });
@@ -85,7 +85,7 @@ function Step({ record, drafts, left, onNext }) {
       footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
       secondaryAction={{
         label: t('cases.verify.skip'),
-        onPress: () => onNext(record.address.verified),
+        onPress: () => onNext(theCase.address.verified),
       }}
       mainAction={{
         label: t('cases.verify.saveAndNext'),
@@ -95,8 +95,8 @@ function Step({ record, drafts, left, onNext }) {
       }}
     >
       <Section>
-        <DetailRow label={record.reference}>{record.debtorName ?? <Restricted />}</DetailRow>
-        <DetailRow label={t('cases.verify.onFile')}>{record.address.text}</DetailRow>
+        <DetailRow label={theCase.reference}>{theCase.debtorName ?? <Restricted />}</DetailRow>
+        <DetailRow label={t('cases.verify.onFile')}>{theCase.address.text}</DetailRow>
       </Section>
       <Section padded>
         <SubmitOnEnter value={caseForm.hasChanges() ? submit : null}>

@@ -43,16 +43,16 @@ const resolverFor = (base) => (values, context, options) => {
 /**
  * The state of a case's form: validation, the draft on the device, and colleagues' changes.
  * @param {object} options
- * @param {Case} [options.record] The latest version known; absent for a new case.
+ * @param {Case} [options.theCase] The latest version known; absent for a new case.
  * @param {DraftStore} options.drafts Ready.
  * @param {(saved: CaseDetail) => unknown} options.onSaved
  */
-export function useCaseForm({ record, drafts, onSaved }) {
+export function useCaseForm({ theCase, drafts, onSaved }) {
   const save = useSaveCase();
   const [, decimalMark] = useFormat().number(0.5);
-  const stored = valuesOf(record);
+  const stored = valuesOf(theCase);
   const amountDue = stored.amountDue.replace('.', decimalMark);
-  const latest = { version: record?.version, values: { ...stored, amountDue } };
+  const latest = { version: theCase?.version, values: { ...stored, amountDue } };
   const [base, setBase] = useState(drafts.draft?.base ?? latest);
   const [merged, setMerged] = useState(/** @type {ReturnType<typeof mergeValues> | null} */ (null));
   const form = useForm({
@@ -93,7 +93,7 @@ export function useCaseForm({ record, drafts, onSaved }) {
   async function send(edits) {
     const { version } = base;
     try {
-      const input = record && version ? { ...edits, id: record.id, version } : edits;
+      const input = theCase && version ? { ...edits, id: theCase.id, version } : edits;
       const saved = await save.mutateAsync(input);
       isSaved.current = true;
       await drafts.discard();

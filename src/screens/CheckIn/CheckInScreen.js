@@ -28,7 +28,7 @@ export function CheckInScreen({ route }) {
   async function takeCheckIn() {
     checkIn.reset();
     const fix = await locator.locate();
-    // Whoever left while the phone was searching has changed their mind.
+    // Leaving the screen while the phone looks for a position cancels the check-in.
     if (!fix || !task || !navigation.isFocused()) return;
     checkIn.mutate(
       { task, fix },

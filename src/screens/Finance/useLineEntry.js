@@ -9,13 +9,13 @@ import { LineDialog } from './LineDialog';
 
 /**
  * The button that adds a line to a case, or false for someone who may not, and its dialog.
- * @param {Case | undefined} record
+ * @param {Case | undefined} theCase
  */
-export function useLineEntry(record) {
+export function useLineEntry(theCase) {
   const t = useT();
   const online = useOnline();
   const canEnter =
-    useCan('finance.edit') && record !== undefined && !archivedRefusal(record.status);
+    useCan('finance.edit') && theCase !== undefined && !archivedRefusal(theCase.status);
   const [adding, setAdding] = useState(false);
   return {
     action: canEnter && {
@@ -24,8 +24,8 @@ export function useLineEntry(record) {
       disabled: !online,
       onPress: () => setAdding(true),
     },
-    dialog: adding && record && (
-      <LineDialog caseId={record.id} onDismiss={() => setAdding(false)} />
+    dialog: adding && theCase && (
+      <LineDialog caseId={theCase.id} onDismiss={() => setAdding(false)} />
     ),
   };
 }

@@ -12,7 +12,7 @@ import { useT } from '../../i18n/translate';
 
 const shown = 3;
 
-/** Where someone with no tasks most likely has their work. The first that their flags open wins. */
+/** Shortcuts for someone with no tasks. The first one that their flags allow is shown. */
 const OTHER_WORK = /** @type {const} */ ([
   { flag: 'case.create', screen: 'CaseForm' },
   { flag: 'finance.view', screen: 'Finance' },

@@ -10,7 +10,7 @@ import { useT } from '../../i18n/translate';
  * @typedef {Pick<Notification, 'targetType' | 'targetId' | 'count'> & Partial<Notification>} Opened
  */
 
-/** Marks a notification read and opens its record, or the list that holds its several records. */
+/** Marks a notification read and opens its task or case, or their list when there are several. */
 export function useOpenNotification() {
   const t = useT();
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ export function useOpenNotification() {
   return (opened) => {
     const { id, read, visible, count, targetType, targetId } = opened;
     if (id && !read) {
-      // A push cannot know whether its record has since gone out of sight; the answer does.
+      // A push may be older than a loss of access, so the server's answer decides.
       markRead.mutate({ id }, { onSuccess: (now) => now.visible || sayOutOfSight() });
     }
     if (visible === false) sayOutOfSight();

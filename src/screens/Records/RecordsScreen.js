@@ -15,9 +15,9 @@ import { useCases } from '../../data/queries/cases';
 import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
-import { RecordFilters } from './RecordFilters';
+import { CaseFilters } from './CaseFilters';
 import { useBulkBar } from './useBulkBar';
-import { useRecordFilter } from './useRecordFilter';
+import { useCaseFilter } from './useCaseFilter';
 
 export function RecordsScreen() {
   const t = useT();
@@ -26,7 +26,7 @@ export function RecordsScreen() {
   const online = useOnline();
   const canCreate = useCan('case.create');
   const canAssign = useCan('task.assign');
-  const { filter, criteria, search, clear, isFiltered } = useRecordFilter();
+  const { filter, criteria, search, clear, isFiltered } = useCaseFilter();
   const list = useCases(filter);
   /** @type {Selection<Case>} */
   const selection = useSelection();
@@ -71,7 +71,7 @@ export function RecordsScreen() {
 
   return (
     <Screen wide scroll={false} {...(selection.active ? bulkBar : usualBar)}>
-      <RecordFilters criteria={criteria} q={filter.q} onSearch={search} />
+      <CaseFilters criteria={criteria} q={filter.q} onSearch={search} />
       {list.fromCache && !online && isFiltered && (
         <Muted variant="bodySmall" style={styles.note}>
           {t('cases.searchingOffline')}
@@ -79,7 +79,7 @@ export function RecordsScreen() {
       )}
       <PagedList
         list={list}
-        renderItem={(record) => <CaseSummary record={record} columns={isWide} />}
+        renderItem={(theCase) => <CaseSummary theCase={theCase} columns={isWide} />}
         onOpen={({ id }) => navigation.navigate('CaseDetail', { id })}
         empty={isFiltered ? noMatch : noCases}
         selection={canAssign && selection}

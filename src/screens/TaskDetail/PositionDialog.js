@@ -27,7 +27,7 @@ const SHOWN_CHECKS = 3;
 const positionForm = liftLocationInput.extend({ coordinates });
 
 /**
- * Only a fix that would pass at its own spot tells where someone stood.
+ * A check-in's position is offered only if it is accurate enough and was not mocked.
  * @param {Fix} fix
  */
 const isReliable = (fix) => judgeFix(fix, fix).passed;

@@ -3,7 +3,7 @@ import { useTask } from '../../data/queries/tasks';
 
 /**
  * A task that stays in hand if it is reassigned while its check-in or visit is being recorded.
- * The server keeps those records all the same.
+ * The server accepts that field work all the same.
  * @param {string} id
  */
 export function useTaskInHand(id) {

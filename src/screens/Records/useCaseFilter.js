@@ -8,7 +8,7 @@ import { caseFilter } from '../../../domain/cases/case-schemas.js';
  * The filters live in the route, so that links and Back keep them. The search does not: it may be
  * a party's name, which has no place in a browser's history.
  */
-export function useRecordFilter() {
+export function useCaseFilter() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const [typed, setTyped] = useState('');

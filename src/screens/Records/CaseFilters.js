@@ -61,7 +61,7 @@ function Chips({ filter }) {
 }
 
 /** @param {{ criteria: CaseFilter, q?: string, onSearch: (q: string) => void }} props */
-export function RecordFilters({ criteria, q = '', onSearch }) {
+export function CaseFilters({ criteria, q = '', onSearch }) {
   const label = useSearchLabel();
   const chips = useMemo(() => <Chips filter={criteria} />, [criteria]);
   return (
