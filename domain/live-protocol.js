@@ -9,6 +9,7 @@ export const TOPICS = /** @type {const} */ ([
   'attachments',
   'finance',
   'notifications',
+  'held',
 ]);
 
 /** The server speaks at least this often, which also keeps a proxy from closing the connection. */

@@ -9,6 +9,7 @@ export const EVENT_TYPES = /** @type {const} */ ([
   'visit_recorded',
   'check_in_failed',
   'change_not_applied',
+  'record_held',
   'due_soon',
   'overdue',
   'case_created',
@@ -18,7 +19,7 @@ export const EVENT_TYPES = /** @type {const} */ ([
 export const MAX_UNREAD_COUNT = 1000;
 
 const eventType = oneOf(EVENT_TYPES);
-const targetType = oneOf(['task', 'case']);
+const targetType = oneOf(['task', 'case', 'held_record']);
 
 export const notificationSchema = z.object({
   id: z.string(),
@@ -74,6 +75,7 @@ export const channelOf = (type) =>
   type === 'due_soon' || type === 'overdue' ? 'reminders' : 'activity';
 
 /** @typedef {(typeof EVENT_TYPES)[number]} EventType */
+/** @typedef {z.infer<typeof targetType>} TargetType */
 /** @typedef {z.infer<typeof notificationSchema>} Notification */
 /** @typedef {z.infer<typeof notificationPage>} NotificationPage */
 /** @typedef {z.infer<typeof ruleSchema>} NotificationRule */

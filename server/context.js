@@ -10,6 +10,7 @@ import { reachDatabase } from './db/reach.js';
 import { createJobs } from './jobs/runner.js';
 import { openFileStore } from './outside/files.js';
 import { smtpMailer } from './outside/mail.js';
+import { readEpoch } from './restore/epoch.js';
 
 /**
  * What routes, jobs and commands work with.
@@ -20,6 +21,7 @@ import { smtpMailer } from './outside/mail.js';
  * @property {Mailer} mail
  * @property {Jobs} jobs
  * @property {string} secret
+ * @property {number} epoch Changes only at a restore, when no server runs.
  * @property {() => number} now The only clock that rules may read.
  * @property {import('node:https').Agent} [pushAgent] Carries the connections to Firebase.
  */
@@ -42,6 +44,7 @@ export async function openContext(settings, outside = {}) {
       mail: smtpMailer(settings),
       jobs: createJobs(),
       secret: await loadSecret(database, files),
+      epoch: await readEpoch(database.db),
       now: Date.now,
       ...outside,
     };

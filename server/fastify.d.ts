@@ -1,5 +1,6 @@
 import type { Flag } from '../domain/permissions.js';
 import type { Member, SignIn } from './auth/identify.js';
+import type { Sender } from './held/sender.js';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -7,11 +8,14 @@ declare module 'fastify' {
     signIn: SignIn;
     /** Set on every route that has no `access`. */
     actor: Member;
+    /** Set where `access` is `sender`, which also lets in a leaver who may still hand in. */
+    sender: Sender;
   }
 
   interface FastifyContextConfig {
     /** Without it, the caller must be an active member of the council. */
-    access?: 'public' | 'account';
+    access?: 'public' | 'account' | 'sender';
+    spendsHandIn?: true;
     /** The member must hold at least one of these. */
     flags?: Flag[];
   }

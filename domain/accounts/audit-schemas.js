@@ -35,6 +35,7 @@ export const AUDIT_ACTIONS = /** @type {const} */ ({
     'attachment.deleted',
   ],
   cases: ['case.closed', 'case.archived', 'case.reopened'],
+  held: ['held.filed', 'held.dismissed'],
   location: ['task.position_corrected', 'task.location_lifted'],
   finance: ['finance.line_added', 'finance.line_reversed'],
 });

@@ -48,6 +48,8 @@ export const taskPatchInput = captured
   .extend({
     version: field.version.optional(),
     after: field.id.optional(),
+    /** Beside `version`: the key of the sender's own change that gave it, if one did. */
+    follows: field.id.optional(),
     status: field.oneOf(TASK_STATUSES).optional(),
     note: field.optionalText(LIMITS.note),
     assigneeId: field.id.optional(),

@@ -1,6 +1,7 @@
 // An account spans councils, so what one council does to it depends on the others.
 /** @import { Transaction } from '../db/transact.js' */
 import { endSignIns } from '../auth/sessions.js';
+import { grantHandIns } from '../held/hand-ins.js';
 
 /**
  * Holds the account until the commit, and answers the memberships that it has elsewhere.
@@ -24,5 +25,6 @@ export async function lockOtherMemberships({ context, db }, userId, councilId) {
  */
 export async function endSignInsOnLeaving(transaction, userId, councilId) {
   const others = await lockOtherMemberships(transaction, userId, councilId);
+  await grantHandIns(transaction, userId, councilId);
   if (!others.some(({ active }) => active)) await endSignIns(transaction.db, userId);
 }

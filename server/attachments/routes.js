@@ -9,6 +9,7 @@ import {
 } from '../../domain/cases/attachment-schemas.js';
 import { acknowledged, idParams } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
+import { findHeldPhoto } from '../held/read.js';
 import { found } from '../http/refusal.js';
 import { fileAnswer, OK } from '../http/schemas.js';
 import { withUpload } from '../http/upload.js';
@@ -128,7 +129,9 @@ export function attachmentRoutes(api, context) {
         },
       },
       async ({ actor, params }, reply) => {
-        const attachment = await findAttachment(db, actor, params.id);
+        const attachment =
+          (await findHeldPhoto(db, actor, params.id)) ??
+          (await findAttachment(db, actor, params.id));
         const content = found(await context.files.read(found(attachment[`${size}Key`])));
         return reply.type(attachment.mime).headers(downloadHeaders(attachment.name)).send(content);
       },

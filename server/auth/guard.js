@@ -2,6 +2,7 @@
 /** @import { Context } from '../context.js' */
 import { can, FLAGS } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
+import { identifySender } from '../held/sender.js';
 import { forbidden } from '../http/refusal.js';
 import { identify, memberOf } from './identify.js';
 
@@ -12,12 +13,14 @@ import { identify, memberOf } from './identify.js';
 export function guardRoutes(api, context) {
   api.decorateRequest('signIn');
   api.decorateRequest('actor');
+  api.decorateRequest('sender');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-server-time', toIso(context.now()));
     const { access, flags } = request.routeOptions.config;
     if (access === 'public') return;
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (access === 'sender') return identifySender(context, request, token);
     request.signIn = await identify(context, token);
     if (access === 'account') return;
 

@@ -4,6 +4,7 @@
 /** @import { Db } from '../db/tables.js' */
 import { MINUTE } from '../../domain/time.js';
 import { transact } from '../db/transact.js';
+import { findHandIns } from '../held/hand-ins.js';
 import { Refusal, refuse } from '../http/refusal.js';
 import { hashToken, SESSION_IDLE_LIMIT } from './sessions.js';
 
@@ -42,7 +43,11 @@ export async function identify(context, token) {
   const rows = await readSignIn(context.database.db, hashToken(token));
   const [session] = rows;
   const idleFor = session && context.now() - session.lastSeenAt;
-  if (!session || idleFor > SESSION_IDLE_LIMIT) throw signedOut();
+  if (!session || idleFor > SESSION_IDLE_LIMIT) {
+    // The sign-in is gone, as after a deletion. `params` tells a leaver's phone to hand in.
+    const hasLeft = (await findHandIns(context, token)).length > 0;
+    throw Object.assign(signedOut(), hasLeft && { params: { handIn: 'open' } });
+  }
 
   const members = rows
     .filter((row) => row.active && row.councilActive)

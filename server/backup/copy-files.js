@@ -20,7 +20,12 @@ export async function listFileKeys(db) {
     .unionAll(db.selectFrom('attachments').select('thumbnailKey as key'))
     .unionAll(db.selectFrom('installation').select('secretKey as key'))
     .execute();
-  return rows.flatMap(({ key }) => key ?? []);
+  // A backup can be of a database from before there were held records.
+  const tables = await db.introspection.getTables();
+  const held = tables.some(({ name }) => name === 'held_entries')
+    ? await db.selectFrom('held_entries').select(['fileKey', 'thumbnailKey']).execute()
+    : [];
+  return [...rows, ...held].flatMap(Object.values).filter(Boolean);
 }
 
 /** @type {(store: FileStore, key: string) => Promise<Buffer | undefined>} */

@@ -7,6 +7,7 @@ import { isRestrictedField } from '../../domain/cases/case-fields.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { insertRows, newId } from '../db/rows.js';
+import { raisedVersion } from '../restore/epoch.js';
 
 /** @typedef {Pick<Tables['case_events'], 'caseId' | 'kind'> & Partial<Tables['case_events']>} CaseEvent */
 /** @typedef {{ field: FieldChange['field'], from?: string | null, to?: string | null }} StoredChange */
@@ -37,7 +38,7 @@ export async function markCaseStarted(work, caseId) {
 export async function markPositionCorrected(work, caseId, reason) {
   await work.db
     .updateTable('cases')
-    .set((eb) => ({ version: eb('version', '+', 1) }))
+    .set({ version: raisedVersion(work.context) })
     .where('id', '=', caseId)
     .execute();
   const changes = JSON.stringify([{ field: 'position' }]);

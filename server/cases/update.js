@@ -5,6 +5,7 @@ import { can } from '../../domain/permissions.js';
 import { refreshOutstanding } from '../finance/outstanding.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
+import { nextVersion } from '../restore/epoch.js';
 import { lockCases } from './access.js';
 import { editCase } from './edit.js';
 import { changeCaseStatus } from './status.js';
@@ -26,7 +27,7 @@ export async function updateCase(work, id, { version, status: asked, reason, ...
   if (!wasEdited && !changesStatus) return;
   const changed = await work.db
     .updateTable('cases')
-    .set({ version: version + 1, updatedAt: work.now })
+    .set({ version: nextVersion(work.context, version), updatedAt: work.now })
     .where('id', '=', id)
     .returning(['id', 'reference'])
     .execute();

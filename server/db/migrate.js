@@ -13,6 +13,7 @@ import { statements as notifications } from './migrations/08-notifications.js';
 import { statements as privacy } from './migrations/09-privacy.js';
 import { statements as installation } from './migrations/10-installation.js';
 import { statements as lists } from './migrations/11-lists.js';
+import { statements as held } from './migrations/13-held.js';
 import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
 import { statements as uploads } from './migrations/15-uploads.js';
 import { snapshotSqlite } from './sqlite-file.js';
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '09-privacy': privacy,
   '10-installation': installation,
   '11-lists': lists,
+  '13-held': held,
   '14-late-field-work': lateFieldWork,
   '15-uploads': uploads,
 };

@@ -8,6 +8,7 @@ import { id as idField } from '../../domain/fields.js';
 import { MAX_UNREAD_COUNT } from '../../domain/notification-schemas.js';
 import { toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';
+import { readHeldTargets } from '../held/read.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { languageOf } from '../people/active-member.js';
 import { readVisibleTasks } from '../tasks/read.js';
@@ -42,7 +43,12 @@ export async function readTargets(db, reader, rows) {
   const visible = visibleCases(db, reader, caseIds).select(['c.id', 'c.reference']);
   const cases = caseIds.length > 0 ? await visible.execute() : [];
   const tasks = await readVisibleTasks(db, reader, 't.id', idsOf('task'));
-  const targets = [...cases, ...tasks.map((task) => ({ ...task, reference: task.caseReference }))];
+  const held = await readHeldTargets(db, reader, idsOf('held_record'));
+  const targets = [
+    ...cases,
+    ...held,
+    ...tasks.map((task) => ({ ...task, reference: task.caseReference })),
+  ];
   return new Map(targets.map((target) => [target.id, target]));
 }
 

@@ -1,6 +1,6 @@
 // Notifications name a case by its reference alone: never a party, an address or a note.
 /** @import { Language } from '../../domain/fields.js' */
-/** @import { EventType } from '../../domain/notification-schemas.js' */
+/** @import { EventType, TargetType } from '../../domain/notification-schemas.js' */
 import { TASK_TYPE_LABELS } from '../../domain/tasks/task-labels.js';
 
 const en = {
@@ -22,6 +22,7 @@ const en = {
     late_check_in: 'Check-in received late',
     check_in_failed: 'Check-in failed',
     change_not_applied: 'Change not applied',
+    record_held: 'Field work to file',
     due_soon: 'Task due soon',
     overdue: 'Task overdue',
     case_created: 'New case',
@@ -35,10 +36,15 @@ const en = {
     case_created: '# new cases',
   },
   taskType: TASK_TYPE_LABELS.en,
-  openList: { task: 'See them in Tasks', case: 'See them in Records' },
+  openList: {
+    task: 'See them in Tasks',
+    case: 'See them in Records',
+    held_record: 'See them in Held records',
+  },
   hidden: {
     task: 'You no longer have access to this task.',
     case: 'You no longer have access to this case.',
+    held_record: 'You no longer have access to held records.',
   },
   formerMember: 'Former member',
   workKept: 'What you recorded is kept.',
@@ -64,6 +70,7 @@ const fr = {
     late_check_in: 'Pointage reçu tardivement',
     check_in_failed: 'Pointage échoué',
     change_not_applied: 'Modification non appliquée',
+    record_held: 'Travail de terrain à classer',
     due_soon: 'Échéance proche',
     overdue: 'Tâche en retard',
     case_created: 'Nouveau dossier',
@@ -77,10 +84,15 @@ const fr = {
     case_created: '# nouveaux dossiers',
   },
   taskType: TASK_TYPE_LABELS.fr,
-  openList: { task: 'À voir dans Tâches', case: 'À voir dans Dossiers' },
+  openList: {
+    task: 'À voir dans Tâches',
+    case: 'À voir dans Dossiers',
+    held_record: 'À voir dans Éléments en suspens',
+  },
   hidden: {
     task: 'Vous n’avez plus accès à cette tâche.',
     case: 'Vous n’avez plus accès à ce dossier.',
+    held_record: 'Vous n’avez plus accès aux éléments en suspens.',
   },
   formerMember: 'Ancien membre',
   workKept: 'Ce que vous avez saisi est conservé.',
@@ -99,7 +111,7 @@ export function listReferences(references) {
 }
 
 /**
- * @param {{ eventType: EventType, detail: Detail | null, targetType: 'task' | 'case', count: number,
+ * @param {{ eventType: EventType, detail: Detail | null, targetType: TargetType, count: number,
  *   caseReferences: string | null }} notification
  * @param {{ reference: string, type?: keyof typeof en.taskType } | undefined} target
  *   Missing when the reader may not see it.

@@ -14,6 +14,8 @@ const MEMBER_COLUMNS = {
   finance_lines: ['agentId', 'createdBy'],
   finance_sums: ['agentId'],
   notifications: ['actorId'],
+  held_records: ['userId', 'settledBy'],
+  hand_ins: ['userId'],
   deletion_requests: ['userId'],
 };
 

@@ -18,6 +18,7 @@ import { markCaseStarted } from '../cases/history.js';
 import { newId } from '../db/rows.js';
 import { notFound, refuse } from '../http/refusal.js';
 import { findReceipt } from '../http/write.js';
+import { nextVersion } from '../restore/epoch.js';
 import { holdTask } from './lock.js';
 import { saveFieldEvent } from './save-events.js';
 
@@ -74,14 +75,18 @@ export async function appendRecord(work, id, change, clocks) {
   return result;
 }
 
-/** @typedef {{ version?: number, after?: string }} Basis What the author had seen of the task. */
+/** @typedef {{ version?: number, after?: string, follows?: string }} Basis What the author had seen of the task. */
 
 /** @type {(work: Work, task: StoredTaskDetail, basis: Basis) => Promise<string | null>} */
-async function staleness({ db, actor }, task, { version, after }) {
-  if (!after) return version === task.version ? null : 'conflict';
-  const earlier = await findReceipt(db, actor, after);
-  if (earlier?.recordId !== task.id || earlier.version === null) return 'earlier_change_refused';
-  return earlier.version === task.version ? null : 'conflict';
+async function staleness({ db, actor }, task, { version, after, follows }) {
+  if (!after && version === task.version) return null;
+  // Sent again after a restore, the change that this one follows has another version than it had.
+  const key = after ?? follows;
+  const earlier = key ? await findReceipt(db, actor, key) : undefined;
+  if (earlier?.recordId === task.id && earlier.version !== null) {
+    return earlier.version === task.version ? null : 'conflict';
+  }
+  return after ? 'earlier_change_refused' : 'conflict';
 }
 
 /**
@@ -109,7 +114,7 @@ export async function changeStatus(work, id, change, clocks) {
     return result;
   }
 
-  const next = { ...task, ...result.task, version: task.version + 1 };
+  const next = { ...task, ...result.task, version: nextVersion(work.context, task.version) };
   const { status, version } = next;
   await work.db
     .updateTable('tasks')

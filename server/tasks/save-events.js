@@ -30,7 +30,7 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
   const row = eventRow(event, capturedAt);
   await insertRows(db, 'task_events', [row]);
   await announceTaskEvents(work, [{ task, event }]);
-  const origin = { councilId: actor.councilId, taskId: task.id, userId: actor.id, at: row.at };
+  const origin = { councilId: actor.councilId, taskId: task.id, userId: event.userId, at: row.at };
   if (event.check) {
     const { voided, passed, ...figures } = event.check;
     await insertRows(db, 'location_checks', [

@@ -1,4 +1,4 @@
-/** @import { EventType } from '../../../domain/notification-schemas.js' */
+/** @import { EventType, TargetType } from '../../../domain/notification-schemas.js' */
 /** @import { Detail } from '../../notifications/wording.js' */
 
 /**
@@ -6,7 +6,7 @@
  * reader's rights of that day. Everyone who is told of one event has it under the same id.
  * @typedef {object} Tables
  * @property {{ userId: string, councilId: string, id: string, eventType: EventType,
- *   detail: Detail | null, targetType: 'task' | 'case', targetId: string, count: number,
+ *   detail: Detail | null, targetType: TargetType, targetId: string, count: number,
  *   actorId: string | null, read: 0 | 1, at: number }} notifications
  * @property {{ councilId: string, eventType: EventType, enabled: 0 | 1 }} notification_rules
  *   An event type without a row is on.

@@ -35,6 +35,7 @@ export const en = {
     visit_recorded: { name: 'Visit recorded', who: 'To the assignee and the task’s creator' },
     check_in_failed: { name: 'Check-in failed', who: 'To all managers' },
     change_not_applied: { name: 'Change not applied', who: 'To all managers' },
+    record_held: { name: 'Field work to file', who: 'To all managers' },
     due_soon: { name: 'Due soon', who: 'To the assignee, 24 hours ahead' },
     overdue: { name: 'Overdue', who: 'To the assignee and all managers' },
     case_created: { name: 'Case created', who: 'To all managers, once for a whole import' },
@@ -92,6 +93,7 @@ export const fr = {
     },
     check_in_failed: { name: 'Pointage échoué', who: 'Aux responsables' },
     change_not_applied: { name: 'Modification non appliquée', who: 'Aux responsables' },
+    record_held: { name: 'Travail de terrain à classer', who: 'Aux responsables' },
     due_soon: {
       name: 'Échéance proche',
       who: 'À la personne chargée de la tâche, 24\u00a0heures avant',

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import * as field from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { can } from '../permissions.js';
+import { checkInInput, noteInput, taskPatchInput, visitInput } from '../tasks/task-inputs.js';
+import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from '../tasks/task-schemas.js';
+
+const HELD_CAUSES = /** @type {const} */ (['task_unknown', 'author_unknown', 'author_left']);
+export const HELD_STATUSES = /** @type {const} */ (['held', 'filed', 'dismissed']);
+const HELD_KINDS = /** @type {const} */ (['status', 'note', 'check_in', 'visit', 'photo']);
+
+/**
+ * Held records are other people's work, on any task.
+ * @param {Parameters<typeof can>[0]} actor
+ */
+export const reviewsHeldRecords = (actor) =>
+  can(actor, 'task.assign') && can(actor, 'task.view_all');
+
+/** The task as the phone knew it. `formerId` is the author's id in a history that a restore undid. */
+export const heldOrigin = z.object({
+  key: field.id,
+  taskId: field.id,
+  caseReference: field.text(LIMITS.name),
+  taskType: field.oneOf(TASK_TYPES),
+  formerId: field.id.optional(),
+});
+
+/** `body` is what the entry's own call takes. */
+export const heldEntryInput = z.discriminatedUnion('kind', [
+  heldOrigin.extend({
+    kind: z.literal('status'),
+    body: taskPatchInput.refine(({ status }) => status, { path: ['status'], error: 'required' }),
+  }),
+  heldOrigin.extend({ kind: z.literal('note'), body: noteInput }),
+  heldOrigin.extend({ kind: z.literal('check_in'), body: checkInInput }),
+  heldOrigin.extend({ kind: z.literal('visit'), body: visitInput }),
+]);
+
+export const heldPhotoQuery = heldOrigin.extend({ visitKey: field.id });
+
+/** False when the entry had reached its task after all. */
+export const heldAnswer = z.object({ held: z.boolean() });
+
+export const heldQuery = field.pageQuery.extend({
+  status: field.oneOf(HELD_STATUSES).default('held'),
+});
+
+/** `entryCount` is how many entries the manager saw: more may have arrived since. */
+const seen = z.object({ entryCount: z.int().positive() });
+export const fileHeldInput = seen.extend({ taskId: field.id });
+export const dismissHeldInput = seen.extend({ reason: field.reason });
+
+const heldEntrySchema = z.object({
+  id: z.string(),
+  kind: z.enum(HELD_KINDS),
+  at: z.string(),
+  timeUnconfirmed: z.boolean(),
+  status: z.enum(TASK_STATUSES).nullable(),
+  outcome: z.enum(VISIT_OUTCOMES).nullable(),
+  note: z.string().nullable(),
+  recipientName: z.string().nullable(),
+  recipientCapacity: z.string().nullable(),
+  /** A photo's name. Its bytes are at `/attachments/:id/file`. */
+  name: z.string().nullable(),
+  /** A note, a recipient or a photo exists but is not for this reader. */
+  restricted: z.boolean(),
+});
+
+export const heldRecordSchema = z.object({
+  id: z.string(),
+  user: field.person,
+  cause: z.enum(HELD_CAUSES),
+  caseReference: z.string(),
+  taskType: z.enum(TASK_TYPES),
+  status: z.enum(HELD_STATUSES),
+  /** Where it was filed; until then, the task it was made for, if that exists. */
+  taskId: z.string().nullable(),
+  reason: z.string().nullable(),
+  entries: z.array(heldEntrySchema),
+});
+
+/** @typedef {(typeof HELD_CAUSES)[number]} HeldCause */
+/** @typedef {(typeof HELD_STATUSES)[number]} HeldStatus */
+/** @typedef {(typeof HELD_KINDS)[number]} HeldKind */
+/** @typedef {z.output<typeof heldOrigin>} HeldOrigin */
+/** @typedef {z.output<typeof heldRecordSchema>} HeldRecord */

@@ -1,0 +1,78 @@
+// What is left of a leaver's sign-in: the right to hand in, once, the work that was waiting.
+/** @import { SignIn } from '../auth/identify.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Transaction } from '../db/transact.js' */
+import { DAY } from '../../domain/time.js';
+import { hashToken, SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+
+const HAND_IN_PERIOD = 30 * DAY;
+
+/**
+ * Someone who still works in another council may sign in later. No token has this hash.
+ * @param {string} userId
+ */
+const laterSignInOf = (userId) => `account ${hashToken(userId)}`;
+
+/**
+ * Called before the membership and its sign-ins end. Deleting someone who was already deactivated
+ * grants nothing new.
+ * @type {(transaction: Transaction, userId: string, councilId: string) => Promise<void>}
+ */
+export async function grantHandIns({ db, now }, userId, councilId) {
+  const membership = await db
+    .selectFrom('memberships')
+    .select('active')
+    .where('userId', '=', userId)
+    .where('councilId', '=', councilId)
+    .executeTakeFirst();
+  if (!membership?.active) return;
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .where('ended', '=', 0)
+    .where('lastSeenAt', '>=', now - SESSION_IDLE_LIMIT)
+    .execute();
+  const holders = [laterSignInOf(userId), ...sessions.map(({ tokenHash }) => tokenHash)];
+  const grant = /** @type {const} */ ({ userId, until: now + HAND_IN_PERIOD, spent: 0 });
+  await db
+    .insertInto('hand_ins')
+    .values(holders.map((holder) => ({ holder, councilId, ...grant })))
+    .onConflict((clash) => clash.columns(['holder', 'councilId']).doUpdateSet(grant))
+    .execute();
+}
+
+/**
+ * This token's hand-ins, spent or not, in the councils that its owner has not come back to.
+ * @param {Context} context
+ * @param {string} token
+ * @param {SignIn} [signIn] When the token still opens another council.
+ */
+export function findHandIns({ database, now }, token, signIn) {
+  const holders = [hashToken(token), ...(signIn ? [laterSignInOf(signIn.userId)] : [])];
+  return database.db
+    .selectFrom('hand_ins as h')
+    .innerJoin('memberships as m', (join) =>
+      join.onRef('m.councilId', '=', 'h.councilId').onRef('m.userId', '=', 'h.userId'),
+    )
+    .selectAll('h')
+    .where('h.holder', 'in', holders)
+    .where('h.until', '>=', now())
+    .where('m.active', '=', 0)
+    .execute();
+}
+
+/** @typedef {Awaited<ReturnType<typeof findHandIns>>[number]} HandIn */
+
+/** @type {(transaction: Transaction, handIns: HandIn[]) => Promise<void>} */
+export async function spendHandIns({ db }, handIns) {
+  for (const { holder, councilId } of handIns) {
+    const own = db.updateTable('hand_ins').where('holder', '=', holder);
+    await own.where('councilId', '=', councilId).set({ spent: 1 }).execute();
+  }
+}
+
+/** @param {Transaction} transaction */
+export async function forgetExpiredHandIns({ db, now }) {
+  await db.deleteFrom('hand_ins').where('until', '<', now).execute();
+}

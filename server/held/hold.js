@@ -1,0 +1,146 @@
+/** @import { HeldOrigin } from '../../domain/held/held-schemas.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
+/** @import { Sender } from './sender.js' */
+import { lockCouncil } from '../admin/administer.js';
+import { bit, insertRows, newId } from '../db/rows.js';
+import { Refusal } from '../http/refusal.js';
+import { audience, hint } from '../live/hints.js';
+import { notify } from '../notifications/notify.js';
+import { withoutPosition } from './positions.js';
+
+/**
+ * @typedef {Pick<Tables['held_entries'], 'kind' | 'at' | 'receivedAt'>
+ *   & Partial<Pick<Tables['held_entries'], 'fileKey' | 'thumbnailKey'>>
+ *   & { body: object, timeUnconfirmed: boolean }} Content
+ */
+
+/** @type {(transaction: Transaction, councilId: string) => void} */
+export const announceHeld = (transaction, councilId) =>
+  hint(transaction, [audience.holders(councilId, 'task.assign')], ['held']);
+
+/**
+ * Where an entry went when it came before, if it did. A deletion takes its author's receipts, so
+ * the timeline and the held entries are asked too.
+ * @type {(db: Db, sender: Sender, origin: HeldOrigin) => Promise<{ held: boolean } | undefined>}
+ */
+async function earlierArrival(db, { id, councilId }, { key, taskId, formerId }) {
+  const authors = [id, formerId ?? id];
+  const receipt = await db
+    .selectFrom('receipts')
+    .select('refusal')
+    .where('userId', 'in', authors)
+    .where('councilId', '=', councilId)
+    .where('key', '=', key)
+    .executeTakeFirst();
+  if (receipt) return { held: receipt.refusal === 'held' };
+
+  const held = db
+    .selectFrom('held_records as r')
+    .innerJoin('held_entries as e', 'e.recordId', 'r.id')
+    .select('e.id')
+    .where('r.userId', 'in', authors)
+    .where('r.originId', '=', taskId)
+    .where('r.councilId', '=', councilId)
+    .where('e.key', '=', key);
+  if (await held.executeTakeFirst()) return { held: true };
+
+  const applied = db
+    .selectFrom('task_events')
+    .select('id')
+    .where('taskId', '=', taskId)
+    .where('userId', 'in', authors)
+    .where('key', '=', key);
+  return (await applied.executeTakeFirst()) && { held: false };
+}
+
+/**
+ * One person's entries for one task wait together, so that a manager files them in one go.
+ * @type {(transaction: Transaction, sender: Sender, origin: HeldOrigin) => Promise<string>}
+ */
+async function openRecord(transaction, { id: userId, councilId, handIns }, origin) {
+  const { db } = transaction;
+  const open = await db
+    .selectFrom('held_records')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('originId', '=', origin.taskId)
+    .where('councilId', '=', councilId)
+    .where('status', '=', 'held')
+    .executeTakeFirst();
+  if (open) return open.id;
+
+  const id = newId();
+  const unknown = origin.formerId ? 'author_unknown' : 'task_unknown';
+  await insertRows(db, 'held_records', [
+    {
+      id,
+      councilId,
+      userId,
+      cause: handIns.length > 0 ? 'author_left' : unknown,
+      originId: origin.taskId,
+      caseReference: origin.caseReference,
+      taskType: origin.taskType,
+      status: 'held',
+    },
+  ]);
+  await notify(transaction, {
+    councilId,
+    actorId: userId,
+    eventType: 'record_held',
+    detail: null,
+    targetType: 'held_record',
+    targetId: id,
+    count: 1,
+    assigneeId: null,
+    followerId: null,
+    managers: true,
+  });
+  return id;
+}
+
+/**
+ * Keeps an entry for a manager, unless it has arrived before. Its receipt stops a late copy of the
+ * original call from applying it as well.
+ * @param {Transaction} transaction
+ * @param {Sender} sender
+ * @param {HeldOrigin} origin
+ * @param {Content} content
+ * @returns {Promise<{ held: boolean, isNew?: true }>}
+ */
+export async function holdEntry(transaction, sender, origin, content) {
+  const { db } = transaction;
+  const { id: userId, councilId } = sender;
+  await lockCouncil(transaction, councilId);
+  const earlier = await earlierArrival(db, sender, origin);
+  if (earlier) return earlier;
+
+  const author = await db
+    .selectFrom('memberships')
+    .select('fullName')
+    .where('councilId', '=', councilId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  // A deletion has just given the author another id here. The phone will try again.
+  if (!author) throw new Refusal(503, 'unavailable');
+
+  const { key } = origin;
+  const recordId = await openRecord(transaction, sender, origin);
+  const body = author.fullName === null ? withoutPosition(content) : content.body;
+  await insertRows(db, 'held_entries', [
+    {
+      ...content,
+      id: newId(),
+      councilId,
+      recordId,
+      key,
+      body: JSON.stringify(body),
+      timeUnconfirmed: bit(content.timeUnconfirmed),
+    },
+  ]);
+  await insertRows(db, 'receipts', [
+    { councilId, userId, key, fingerprint: '', recordId, refusal: 'held' },
+  ]);
+  announceHeld(transaction, councilId);
+  return { held: true, isNew: true };
+}

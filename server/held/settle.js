@@ -1,0 +1,101 @@
+/** @import { Tables } from '../db/tables.js' */
+/** @import { Work } from '../http/write.js' */
+/** @import { StoredTaskDetail } from '../tasks/read.js' */
+/** @import { HeldRow } from './read.js' */
+import partition from 'lodash/partition.js';
+import { applyChange, makeEvent } from '../../domain/tasks/task-change.js';
+import { lockCouncil } from '../admin/administer.js';
+import { audit } from '../audit/record.js';
+import { insertRows, newId } from '../db/rows.js';
+import { conflict, found, refuse } from '../http/refusal.js';
+import { announceCases } from '../notifications/announce.js';
+import { holdTask } from '../tasks/lock.js';
+import { saveFieldEvent } from '../tasks/save-events.js';
+import { announceHeld } from './hold.js';
+import { readHeldEntries, selectHeldRecords } from './read.js';
+
+/** @typedef {Tables['held_entries']} Entry */
+
+/** @param {Work} work @param {string} id @param {number} entryCount */
+async function takeRecord(work, id, entryCount) {
+  const { db, actor } = work;
+  await lockCouncil(work, actor.councilId);
+  const query = selectHeldRecords(db, actor.councilId).where('r.id', '=', id);
+  const record = found(await query.executeTakeFirst());
+  const entries = await readHeldEntries(db, [id]);
+  if (record.status !== 'held' || entries.length !== entryCount) throw conflict();
+  announceHeld(work, actor.councilId);
+  return { record, entries };
+}
+
+/**
+ * An entry as an event under its author's name. A status change is kept as not applied: the task
+ * that it was meant for has been elsewhere since. A check-in without a position makes none.
+ * @param {StoredTaskDetail} task @param {HeldRow} record @param {Entry} entry
+ */
+function eventOf(task, { userId, fullName }, { kind, key, at, receivedAt, ...entry }) {
+  const body = JSON.parse(entry.body);
+  const author = { id: userId, fullName: fullName ?? '', permissions: [] };
+  const timeUnconfirmed = Boolean(entry.timeUnconfirmed);
+  const stamp = { id: newId(), key, at, receivedAt, timeUnconfirmed };
+  if (kind === 'status') {
+    const facts = { toStatus: body.status, note: body.note || null, refusal: 'held' };
+    return makeEvent(task.id, author, stamp, { kind: 'not_applied', ...facts });
+  }
+  if (kind === 'check_in' && body.lat === undefined) return null;
+  // The manager's filing stands in for the author's right to add to this task.
+  const result = applyChange({ ...task, assigneeId: userId }, { ...body, kind }, author, stamp);
+  if ('refusal' in result) throw refuse(result.refusal);
+  return result.event;
+}
+
+/**
+ * The photo joins its visit on this task. Without one, it becomes a file of the case.
+ * @type {(work: Work, task: StoredTaskDetail, userId: string, entry: Entry) => Promise<void>}
+ */
+async function filePhoto({ db }, task, userId, { id, body, fileKey, thumbnailKey, receivedAt }) {
+  const { visitKey, name, mime, size } = JSON.parse(body);
+  const visit = await db
+    .selectFrom('visits')
+    .select(['taskId', 'id as visitId'])
+    .where('taskId', '=', task.id)
+    .where('key', '=', visitKey)
+    .executeTakeFirst();
+  const file = { id, name, mime, size, fileKey: found(fileKey), thumbnailKey };
+  await insertRows(db, 'attachments', [
+    { ...file, ...visit, caseId: task.caseId, userId, createdAt: receivedAt },
+  ]);
+  const entry = db.updateTable('held_entries').where('id', '=', id);
+  await entry.set({ fileKey: null, thumbnailKey: null }).execute();
+}
+
+/** @type {(work: Work, id: string, input: { taskId: string, entryCount: number }) => Promise<{ id: string }>} */
+export async function fileRecord(work, id, { taskId, entryCount }) {
+  const { record, entries } = await takeRecord(work, id, entryCount);
+  const task = await holdTask(work, taskId);
+  const [photos, others] = partition(entries, { kind: 'photo' });
+  for (const entry of others) {
+    const event = eventOf(task, record, entry);
+    if (!event) continue;
+    await saveFieldEvent(work, task, event);
+    // A visit looks back for its check-in.
+    task.events.push(event);
+  }
+  for (const photo of photos) await filePhoto(work, task, record.userId, photo);
+
+  const settled = work.db.updateTable('held_records').where('id', '=', id);
+  await settled.set({ status: 'filed', taskId, settledBy: work.actor.id }).execute();
+  await announceCases(work, 'changed', [{ id: task.caseId, reference: task.caseReference }]);
+  await audit(work, 'held.filed', { targetId: id, details: { caseId: task.caseId } });
+  return { id };
+}
+
+/** @type {(work: Work, id: string, input: { reason: string, entryCount: number }) => Promise<{ id: string }>} */
+export async function dismissRecord(work, id, { reason, entryCount }) {
+  const { record } = await takeRecord(work, id, entryCount);
+  const settled = work.db.updateTable('held_records').where('id', '=', id);
+  await settled.set({ status: 'dismissed', reason, settledBy: work.actor.id }).execute();
+  const details = { reference: record.caseReference };
+  await audit(work, 'held.dismissed', { targetId: id, details, note: reason });
+  return { id };
+}
