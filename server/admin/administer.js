@@ -10,7 +10,6 @@ import { can } from '../../domain/permissions.js';
 import { accessDisabled } from '../auth/identify.js';
 import { forbidden } from '../http/refusal.js';
 import { write } from '../http/write.js';
-import { audience, hint } from '../live/hints.js';
 import { findActiveMember } from '../people/active-member.js';
 import { refuseChange } from './refuse.js';
 
@@ -46,17 +45,6 @@ async function rereadActor({ db, actor }, flags) {
 }
 
 /**
- * Names, titles and who is active show in the lists of those who follow the whole office.
- * @param {Work} work
- */
-function announcePeople(work) {
-  const holders = (/** @type {Flag} */ flag) => [audience.holders(work.actor.councilId, flag)];
-  hint(work, holders('task.view_all'), ['tasks']);
-  hint(work, holders('case.view_all'), ['cases']);
-  hint(work, holders('finance.view'), ['finance']);
-}
-
-/**
  * A `write` to people, roles or settings. It is undone if it removes the last administrator.
  * @template Answer
  * @param {Context} context
@@ -78,7 +66,6 @@ export const administer = (context, request, { apply, ...steps }) =>
       if (hadOne && !(await hasAdministrator(work.db, councilId))) {
         throw refuseChange('last_administrator');
       }
-      announcePeople(work);
       return { id };
     },
   });

@@ -6,6 +6,7 @@ import {
   deletionRequestSchema,
 } from '../../domain/accounts/privacy-schemas.js';
 import { administer } from '../admin/administer.js';
+import { announceAccess } from '../notifications/announce.js';
 import { sweepAfterDeletions } from './erase.js';
 import {
   answerRequest,
