@@ -1,10 +1,45 @@
+/** @import { QueryClient } from '@tanstack/react-query' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { useCallback, useEffect, useState } from 'react';
-import { prefixOf, readRow, removeRows, saveWork } from './storage.js';
+import { parseRow, prefixOf, readRow, removeRows, rowsUnder, saveWork } from './storage.js';
 import { useWorkspace } from './session/WorkspaceProvider';
 
 const inOrder = new Mutex();
+
+export const draftsKey = ['drafts'];
+
+/** @typedef {{ key: string, councilId: string, name: string, value: unknown }} DraftRow */
+
+/** @type {(key: string, value: unknown) => DraftRow} */
+function toRow(key, value) {
+  const [, , councilId, ...name] = key.split('/');
+  return { key, councilId, name: name.join('/'), value };
+}
+
+/**
+ * A person's drafts in all councils.
+ * @param {string} userId
+ */
+export async function readDrafts(userId) {
+  const rows = await inOrder.runExclusive(() => rowsUnder(AsyncStorage, `draft/${userId}/`));
+  return rows.map(([key, text]) => toRow(key, parseRow(text))).filter(({ value }) => value);
+}
+
+/**
+ * Saves a draft, or deletes it when the value is null, and keeps the list of drafts in step.
+ * @type {(queryClient: QueryClient, key: string, value: unknown) => Promise<void>}
+ */
+export async function writeDraft(queryClient, key, value) {
+  await inOrder.runExclusive(() =>
+    value === null
+      ? removeRows(AsyncStorage, [key])
+      : saveWork(AsyncStorage, [[key, JSON.stringify(value)]]),
+  );
+  queryClient.setQueryData(draftsKey, (/** @type {DraftRow[] | undefined} */ rows) =>
+    rows?.filter((row) => row.key !== key).concat(value === null ? [] : toRow(key, value)),
+  );
+}
 
 /**
  * What someone typed into a form, kept on the device for that person and council alone. It
@@ -14,7 +49,8 @@ const inOrder = new Mutex();
  * @param {string} name such as `visit/${taskId}`
  */
 export function useDraft(name) {
-  const key = prefixOf('draft', useWorkspace().owner) + name;
+  const { owner, queryClient } = useWorkspace();
+  const key = prefixOf('draft', owner) + name;
   const [loaded, setLoaded] = useState({ key: '', draft: /** @type {T | null} */ (null) });
   const [failed, setFailed] = useState(false);
 
@@ -32,19 +68,17 @@ export function useDraft(name) {
   const save = useCallback(
     /** @param {T} value */
     (value) =>
-      inOrder
-        .runExclusive(() => saveWork(AsyncStorage, [[key, JSON.stringify(value)]]))
-        .then(
-          () => setFailed(false),
-          () => setFailed(true),
-        ),
-    [key],
+      writeDraft(queryClient, key, value).then(
+        () => setFailed(false),
+        () => setFailed(true),
+      ),
+    [queryClient, key],
   );
 
   const discard = useCallback(async () => {
-    await inOrder.runExclusive(() => removeRows(AsyncStorage, [key]));
+    await writeDraft(queryClient, key, null);
     setLoaded({ key, draft: null });
-  }, [key]);
+  }, [queryClient, key]);
 
   const ready = loaded.key === key;
   return { ready, draft: ready ? loaded.draft : null, save, discard, failed };

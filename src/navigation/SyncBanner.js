@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { SyncStrip } from '../components/layout/SyncStrip';
 import { useSyncStatus } from '../data/outbox/sync-status';
+import { useDraftCount } from '../data/queries/unfinished-work';
 
 /** On a good connection a change is gone long before this, and the page should not jump for it. */
 const QUIET_MS = 1_500;
@@ -16,6 +17,9 @@ const WORK_OFFLINE = [
   'Records',
   'CaseDetail',
 ];
+
+/** Elsewhere the line would appear, and move the page, as soon as someone began to type. */
+const SHOW_DRAFTS = ['Home', 'Tasks', 'Records'];
 
 /** @param {boolean} isBusy */
 function useLingers(isBusy) {
@@ -36,10 +40,12 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const { name } = useRoute();
   const status = useSyncStatus();
+  const drafts = useDraftCount().data;
   const lingers = useLingers(status.waiting > 0);
   return (
     <SyncStrip
       {...status}
+      drafts={SHOW_DRAFTS.includes(name) ? drafts : 0}
       showsCopy={WORK_OFFLINE.includes(name)}
       waiting={lingers || !status.online ? status.waiting : 0}
       onPress={name === 'Unsent' ? undefined : () => navigation.navigate('Unsent')}

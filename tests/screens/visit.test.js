@@ -162,3 +162,22 @@ test('a draft can still be saved after its task was reassigned, and holds no par
   await press('Save visit');
   expect((await serverRecords(task, 'visit')).visit.outcome).toBe('handed_to_person');
 });
+
+test('a recipient that is too long does not hold up another outcome', async () => {
+  const task = await openTask(await startedTask());
+  await press('Record visit');
+  await press('Handed to someone else', 'radio');
+  await type('Name of the recipient', 'x'.repeat(250));
+  await press('Nobody there', 'radio');
+  await press('Save visit');
+  const { visit } = await serverRecords(task, 'visit');
+  expect(visit).toMatchObject({ outcome: 'nobody_there', recipientName: null });
+});
+
+test('the timeline tells a manager that a visit’s photos are still to come', async () => {
+  const task = await startedTask();
+  const visit = { outcome: 'nobody_there', photoCount: 3 };
+  await office.as('agent').ok.post(`/tasks/${task.id}/visits`, visit);
+  await openTask(task, 'manager');
+  expect(await screen.findByText('3 photos still to come')).toBeOnTheScreen();
+});

@@ -29,7 +29,7 @@ export function FormDialog({ form, submitLabel, onSubmit, onDismiss, children, .
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [asking, setAsking] = useState(false);
   // A browser's Back and Reload stay within reach while a dialog is open.
-  const guard = useLeaveGuard(isDirty && !isSubmitting);
+  const guard = useLeaveGuard(isDirty && !isSubmitting, onDismiss);
 
   const submit = form.handleSubmit(async (values) => {
     try {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { reason as reasonSchema } from '../../../domain/fields.js';
@@ -14,18 +15,31 @@ import { Muted } from '../text/Muted';
  * @param {string} [props.message]
  * @param {string} [props.label]
  * @param {z.ZodType<string, string>} [props.schema] Replaces the usual rule for a reason.
+ * @param {{ text: string, save: (text: string) => unknown }} [props.draft] Keeps what is typed.
  * @param {string} props.submitLabel
  * @param {(reason: string) => unknown} props.onSubmit
  * @param {() => void} props.onDismiss
  * @param {string} [props.dismissLabel]
  * @param {boolean} [props.destructive]
  */
-export function ReasonDialog({ message, label, schema = reasonSchema, onSubmit, ...dialog }) {
+export function ReasonDialog({ message, label, schema = reasonSchema, draft, ...props }) {
+  const { onSubmit, ...dialog } = props;
   const t = useT();
+  const [restored] = useState(draft?.text ?? '');
   const form = useForm({
     resolver: zodResolver(z.object({ reason: schema })),
     defaultValues: { reason: '' },
+    // A draft's text counts as typed, so closing asks before it goes.
+    values: { reason: restored },
+    resetOptions: { keepDefaultValues: true },
   });
+  const onTyping = useEffectEvent(() => draft?.save(form.getValues('reason')));
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ name }) => name && onTyping() }),
+    [form],
+  );
+
   return (
     <FormDialog form={form} onSubmit={({ reason }) => onSubmit(reason)} {...dialog}>
       {message ? <Muted variant="bodyLarge">{message}</Muted> : null}

@@ -3,17 +3,20 @@ import {
   mdiChevronRight,
   mdiCloudOffOutline,
   mdiCloudUploadOutline,
+  mdiPencilOutline,
 } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
 import { limitedGrowth, space, touchTarget, useAppTheme, widths } from '../theme/theme';
 
-/** @typedef {{online: boolean, sending: boolean, waiting: number, refused: number}} SyncStatus */
+/** @typedef {{online: boolean, sending: boolean, waiting: number, refused: number, drafts?: number}} SyncStatus */
 
 /** @param {SyncStatus} status */
 function lookOf({ online, waiting, refused }) {
   if (refused > 0) return /** @type {const} */ ({ tone: 'danger', icon: mdiAlertCircleOutline });
+  if (online && waiting === 0)
+    return /** @type {const} */ ({ tone: 'neutral', icon: mdiPencilOutline });
   return /** @type {const} */ ({
     tone: waiting > 0 ? 'warning' : 'neutral',
     icon: online ? mdiCloudUploadOutline : mdiCloudOffOutline,
@@ -26,10 +29,10 @@ function lookOf({ online, waiting, refused }) {
  */
 export function SyncStrip({ showsCopy, onPress, ...status }) {
   const t = useT();
-  const { online, sending, waiting, refused } = status;
+  const { online, sending, waiting, refused, drafts = 0 } = status;
   const { tone, icon } = lookOf(status);
   const { text: color, ground } = useAppTheme().tones[tone];
-  const hasWork = waiting + refused > 0;
+  const hasWork = waiting + refused + drafts > 0;
   if (online && !hasWork) return null;
 
   const progress = online && sending ? 'offline.banner.sending' : 'offline.banner.waiting';
@@ -38,6 +41,7 @@ export function SyncStrip({ showsCopy, onPress, ...status }) {
     !hasWork && showsCopy && t('offline.banner.savedCopy'),
     waiting > 0 && t(progress, { count: waiting }),
     refused > 0 && t('offline.banner.refused', { count: refused }),
+    drafts > 0 && t('offline.banner.drafts', { count: drafts }),
   ];
   const opens = hasWork && onPress;
   const line = (

@@ -54,7 +54,7 @@ export function useEventWords({ kind, toStatus, assignee, refusal, check, visit 
       lines: [
         figures(check),
         check.failure && t(`tasks.check.failure.${check.failure}`),
-        check.voided && check.passed && t('tasks.check.voided'),
+        check.voided && t('tasks.check.voided'),
       ],
     };
   }
@@ -63,7 +63,10 @@ export function useEventWords({ kind, toStatus, assignee, refusal, check, visit 
       icon: mdiDoor,
       tone: 'info',
       title: t('tasks.event.visit', { outcome: t(`tasks.outcome.${visit.outcome}`) }),
-      lines: [visit.recipientName && `${visit.recipientName}, ${visit.recipientCapacity}`],
+      lines: [
+        visit.recipientName && `${visit.recipientName}, ${visit.recipientCapacity}`,
+        visit.photosToCome > 0 && t('tasks.visit.photosToCome', { count: visit.photosToCome }),
+      ],
     };
   }
   if (kind === 'note' || kind === 'position_corrected' || kind === 'location_lifted') {

@@ -1,4 +1,3 @@
-/** @import { ZodType } from 'zod' */
 /** @import { Fix } from '../../../domain/tasks/check-in.js' */
 /** @import { Author } from '../../../domain/tasks/task-change.js' */
 /** @import { VisitInput } from '../../../domain/tasks/task-inputs.js' */
@@ -9,22 +8,9 @@
 /** @import { NewRecord, TaskView } from './task-view.js' */
 import { judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import { readProblem } from '../../../domain/refusals.js';
-import {
-  checkInInput,
-  noteInput,
-  taskPatchInput,
-  visitInput,
-} from '../../../domain/tasks/task-inputs.js';
 import { ApiFailure } from '../http/failure.js';
+import { kindOf } from './kinds.js';
 import { applyEntry } from './task-view.js';
-
-/** @type {Record<NewRecord['kind'], ZodType>} */
-const SCHEMAS = {
-  status: taskPatchInput,
-  note: noteInput,
-  check_in: checkInInput,
-  visit: visitInput,
-};
 
 /**
  * @param {string} problem
@@ -50,7 +36,7 @@ export function createRecorder({ outbox, clock, author, newKey }) {
    * @param {NewRecord} entry
    */
   function checked(task, entry) {
-    const issue = SCHEMAS[entry.kind].safeParse(entry.body).error?.issues[0];
+    const issue = kindOf(entry).schema?.safeParse(entry.body).error?.issues[0];
     if (issue) throw refusalOf(issue.message, issue.path.join('.'));
     const result = applyEntry(task, entry, author());
     if ('refusal' in result) throw refusalOf(result.refusal);

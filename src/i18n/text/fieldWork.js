@@ -54,6 +54,7 @@ export const en = {
     recipientCapacity: 'Capacity',
     capacityHint: 'Such as spouse, employee or caretaker.',
     photos: 'Photos',
+    photosToCome: { one: '{{count}} photo still to come', other: '{{count}} photos still to come' },
     next: 'Status after the visit',
     keep: 'Unchanged',
     checkInFirst: 'Check in to be able to finish the task.',
@@ -164,6 +165,10 @@ export const fr = {
     recipientName: 'Nom du tiers',
     recipientCapacity: 'Qualité',
     capacityHint: 'Par exemple conjoint, employé ou gardien.',
+    photosToCome: {
+      one: '{{count}}\u00a0photo encore attendue',
+      other: '{{count}}\u00a0photos encore attendues',
+    },
     photos: 'Photos',
     next: 'Statut après la visite',
     keep: 'Inchangé',

@@ -2,6 +2,7 @@ export const en = {
   banner: {
     offline: 'Offline',
     savedCopy: 'Showing the saved copy',
+    drafts: { one: '{{count}} draft to finish', other: '{{count}} drafts to finish' },
     waiting: { one: '{{count}} change waiting', other: '{{count}} changes waiting' },
     sending: { one: 'Sending {{count}} change…', other: 'Sending {{count}} changes…' },
     refused: { one: '{{count}} change not applied', other: '{{count}} changes not applied' },
@@ -13,6 +14,20 @@ export const en = {
   waiting: 'Waiting to be sent',
   waitingHint: 'Saved on this device. It goes by itself once the server can be reached.',
   notApplied: 'Not applied',
+  drafts: {
+    title: 'Drafts',
+    hint: 'A draft stays on this device, and is not sent until you save it.',
+    files: { one: '{{count}} file', other: '{{count}} files' },
+    unfinishedNote: 'You have an unfinished note',
+    kind: {
+      visit: 'Visit',
+      note: 'Note',
+      blocked: 'Reason for blocking',
+      cancelled: 'Reason for cancelling',
+      newCase: 'New case',
+      case: 'Changes to a case',
+    },
+  },
   kind: {
     status: 'Status: {{status}}',
     note: 'Note',
@@ -41,6 +56,10 @@ export const fr = {
   banner: {
     offline: 'Hors ligne',
     savedCopy: 'Copie enregistrée affichée',
+    drafts: {
+      one: '{{count}}\u00a0brouillon à terminer',
+      other: '{{count}}\u00a0brouillons à terminer',
+    },
     waiting: {
       one: '{{count}}\u00a0modification en attente',
       other: '{{count}}\u00a0modifications en attente',
@@ -61,6 +80,20 @@ export const fr = {
   waiting: 'En attente d’envoi',
   waitingHint: 'Enregistré sur cet appareil. L’envoi se fera dès que le serveur sera joignable.',
   notApplied: 'Non appliqué',
+  drafts: {
+    title: 'Brouillons',
+    hint: 'Un brouillon reste sur cet appareil, et ne part qu’une fois enregistré.',
+    files: { one: '{{count}}\u00a0fichier', other: '{{count}}\u00a0fichiers' },
+    unfinishedNote: 'Vous avez une note inachevée',
+    kind: {
+      visit: 'Visite',
+      note: 'Note',
+      blocked: 'Motif du blocage',
+      cancelled: 'Motif de l’annulation',
+      newCase: 'Nouveau dossier',
+      case: 'Modifications d’un dossier',
+    },
+  },
   kind: {
     status: 'Statut : {{status}}',
     note: 'Note',

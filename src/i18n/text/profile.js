@@ -11,6 +11,7 @@ export const en = {
   yourData: 'Your data',
   privacyNote: 'Your position is read only when you check in, and is never used for advertising.',
   unsent: {
+    drafts: { one: '{{count}} draft is not finished', other: '{{count}} drafts are not finished' },
     title: { one: '{{count}} change is not sent yet', other: '{{count}} changes are not sent yet' },
     message:
       'Unsent work stays on this device. The office will not see it until you sign in here again.',
@@ -65,6 +66,7 @@ export const fr = {
   yourData: 'Vos données',
   privacyNote: 'Votre position n’est lue que lors d’un pointage, et ne sert jamais à la publicité.',
   unsent: {
+    drafts: { one: '{{count}} brouillon inachevé', other: '{{count}} brouillons inachevés' },
     title: {
       one: '{{count}} modification non envoyée',
       other: '{{count}} modifications non envoyées',

@@ -13,10 +13,13 @@ import { useMembership } from '../../data/session/actor';
 import { deletionRequestsKey } from '../../data/queries/deletion-requests';
 import { devicesKey } from '../../data/queries/devices';
 import { invalidate } from '../../data/queries/queries';
+import { useDraftCount } from '../../data/queries/unfinished-work';
 import { countUnsentWork, saveLanguage, signOut, useSession } from '../../data/session/session';
 import { useT } from '../../i18n/translate';
 import { Devices } from './Devices';
 import { PersonalData } from './PersonalData';
+
+const NOTHING_LEFT = { changes: 0, drafts: 0 };
 
 function Language() {
   const t = useT();
@@ -46,13 +49,20 @@ export function ProfileScreen() {
   const { user } = useSession();
   const membership = useMembership();
   const { council } = membership;
-  const [unsent, setUnsent] = useState(0);
+  const draftCount = useDraftCount();
+  const [left, setLeft] = useState(NOTHING_LEFT);
 
   async function leave() {
-    const count = await countUnsentWork();
-    if (count > 0) setUnsent(count);
+    const changes = await countUnsentWork();
+    const drafts = (await draftCount.refetch()).data ?? 0;
+    if (changes + drafts > 0) setLeft({ changes, drafts });
     else await signOut();
   }
+
+  const warnings = [
+    left.changes > 0 && t('profile.unsent.title', { count: left.changes }),
+    left.drafts > 0 && t('profile.unsent.drafts', { count: left.drafts }),
+  ].filter(Boolean);
 
   const switchCouncil = (user?.memberships.length ?? 0) > 1 && (
     <ActionButton
@@ -88,14 +98,14 @@ export function ProfileScreen() {
       <Devices />
       <PersonalData />
       <ConfirmDialog
-        visible={unsent > 0}
-        title={t('profile.unsent.title', { count: unsent })}
+        visible={warnings.length > 0}
+        title={warnings.join(', ')}
         message={t('profile.unsent.message')}
         confirmLabel={t('profile.unsent.confirm')}
         dismissLabel={t('profile.unsent.stay')}
         destructive
         onConfirm={signOut}
-        onDismiss={() => setUnsent(0)}
+        onDismiss={() => setLeft(NOTHING_LEFT)}
       />
     </Screen>
   );

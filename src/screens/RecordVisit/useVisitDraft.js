@@ -1,3 +1,4 @@
+/** @import { Resolver } from 'react-hook-form' */
 /** @import { TaskDetail, TaskStatus } from '../../../domain/tasks/task-schemas.js' */
 /** @import { KeptPhoto } from '../../data/outbox/outbox-entry.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -5,10 +6,10 @@ import isEqual from 'lodash/isEqual.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { restrict } from '../../../domain/cases/case-fields.js';
 import { visitInput } from '../../../domain/tasks/task-inputs.js';
 import { useDraft } from '../../data/drafts';
 import { discardPhoto } from '../../data/outbox/photos';
+import { outlineOf } from '../../data/queries/unfinished-work';
 
 /** @typedef {TaskStatus | 'keep'} NextStatus */
 
@@ -24,16 +25,14 @@ const visitForm = visitInput.safeExtend({
 const BLANK = { recipientName: '', recipientCapacity: '', note: '', photos: [], next: null };
 
 /**
- * Enough of a task to send its visit if it is reassigned meanwhile. A draft outlasts sign-out, so
- * the parties, the address and the history stay out of it.
- * @param {TaskDetail} task
- * @returns {TaskDetail}
+ * A recipient typed under another outcome is out of sight, so it is neither checked nor saved.
+ * @type {Resolver<Values, unknown, z.output<typeof visitForm>>}
  */
-const outlineOf = (task) => ({
-  ...restrict({ permissions: [] }, task),
-  address: { text: '', lat: null, lon: null, verified: false, approximate: false },
-  events: [],
-});
+const resolver = (values, ...rest) => {
+  const isToOther = values.outcome === 'handed_to_other';
+  const shown = isToOther ? values : { ...values, recipientName: '', recipientCapacity: '' };
+  return zodResolver(visitForm)(shown, ...rest);
+};
 
 /**
  * @param {string} taskId
@@ -48,7 +47,7 @@ export const useStoredVisit = (taskId) => useDraft(`visit/${taskId}`);
  * @param {TaskDetail} task
  */
 export function useVisitDraft({ draft, save, discard }, task) {
-  const form = useForm({ resolver: zodResolver(visitForm), defaultValues: draft?.values ?? BLANK });
+  const form = useForm({ resolver, defaultValues: draft?.values ?? BLANK });
   const { subscribe } = form;
 
   function saveNow() {

@@ -17,7 +17,8 @@ export function useVisitPhotos(form, taskId, saveDraft) {
   const tiles = useKeptTiles(photos);
   const picker = usePhotoPicker({
     owner: `visit/${taskId}`,
-    room: LIMITS.attachmentsPerCase - photos.length,
+    room: LIMITS.photosPerVisit - photos.length,
+    whenFull: 'visit_photos_full',
     beforeCamera: saveDraft,
     async onPicked(files) {
       for (const file of files) {

@@ -1,18 +1,43 @@
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
+/** @import { NoteDraft, NotePurpose } from '../../data/queries/unfinished-work' */
 import { noteInput } from '../../../domain/tasks/task-inputs.js';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { useDraft } from '../../data/drafts';
 import { useAddNote, useChangeStatus } from '../../data/outbox/task-changes';
+import { outlineOf } from '../../data/queries/unfinished-work';
 import { useT } from '../../i18n/translate';
 
 /**
- * A note by itself, or the one that blocking or cancelling needs.
- * @param {{ purpose: 'note' | 'blocked' | 'cancelled', task: TaskView, onDismiss: () => void }} props
+ * A note by itself, or the one that blocking or cancelling needs. What is typed stays on the
+ * device until it is saved or discarded, so it outlives the app and the sign-in.
+ * @param {object} props
+ * @param {NotePurpose} props.purpose
+ * @param {NotePurpose} [props.draftedAs] What the draft to go on with was first meant for.
+ * @param {TaskView} props.task
+ * @param {() => void} props.onDismiss
  */
-export function NoteDialog({ purpose, task, onDismiss }) {
+export function NoteDialog({ purpose, draftedAs = purpose, task, onDismiss }) {
   const t = useT();
   const addNote = useAddNote();
   const changeStatus = useChangeStatus();
-  const shared = { label: t('tasks.detail.note'), submitLabel: t('common.save'), onDismiss };
+  /** @type {ReturnType<typeof useDraft<NoteDraft>>} */
+  const stored = useDraft(`note/${task.id}/${draftedAs}`);
+  if (!stored.ready) return null;
+
+  /** @param {string} text */
+  const save = (text) =>
+    text.trim()
+      ? stored.save({ purpose: draftedAs, text, task: outlineOf(task) })
+      : stored.discard();
+  const shared = {
+    label: t('tasks.detail.note'),
+    submitLabel: t('common.save'),
+    draft: { text: stored.draft?.text ?? '', save },
+    onDismiss() {
+      stored.discard();
+      onDismiss();
+    },
+  };
 
   if (purpose === 'note') {
     return (

@@ -2,6 +2,7 @@
 import { mdiEyeOffOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isStuckAtCheckIn, mayDirect } from '../../../domain/tasks/task-steps.js';
 import { ActionButton } from '../../components/controls/ActionButton';
@@ -14,7 +15,7 @@ import { isFailure } from '../../data/http/failure';
 import { useTask } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { TaskFacts } from './TaskFacts';
-import { CheckInNotice, DraftNotice, RefusedNotice } from './TaskNotices';
+import { CheckInNotice, DraftNotices, RefusedNotice } from './TaskNotices';
 import { Timeline } from './Timeline';
 import { useTaskActions } from './useTaskActions';
 import { Remedies } from './Remedies';
@@ -27,7 +28,10 @@ export function TaskDetailScreen({ route }) {
   const isWide = useIsWide();
   const query = useTask(route.params.id);
   const task = query.data;
-  const { next, others, addNote, take, problem, dialog } = useTaskActions(task);
+  // Stays in the masthead if the task is reassigned while it is open.
+  const [reference, setReference] = useState(task?.caseReference);
+  if (task && task.caseReference !== reference) setReference(task.caseReference);
+  const { next, others, addNote, take, continueNote, problem, dialog } = useTaskActions(task);
 
   // A refused status change answers a tap, so it stands by the buttons, where it cannot scroll away.
   const [refusedChanges, refusedRecords] = partition(query.refused, { kind: 'status' });
@@ -57,7 +61,7 @@ export function TaskDetailScreen({ route }) {
     <Screen
       wide
       title={t(task ? `common.taskType.${task.type}` : 'tasks.task')}
-      subtitle={task?.caseReference}
+      subtitle={reference}
       stage={[task?.status, next[0]?.label].join()}
       onRefresh={query.refetch}
       mainAction={next[0]}
@@ -65,7 +69,9 @@ export function TaskDetailScreen({ route }) {
       footer={problem ?? refusedChanges.map(refusal).at(0)}
     >
       {refusedRecords.map(refusal)}
-      <DraftNotice taskId={route.params.id} />
+      {!dialog && !query.isPending && (
+        <DraftNotices taskId={route.params.id} onContinueNote={continueNote} />
+      )}
       {gone || (
         <QueryState query={query}>
           {(shown) => (

@@ -1,17 +1,17 @@
 /** @import { Entry } from '../../data/outbox/outbox-entry.js' */
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+/** @import { NoteDraft } from '../../data/queries/unfinished-work' */
+import { useNavigation } from '@react-navigation/native';
 import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/tasks/check-in.js';
 import { isOpen } from '../../../domain/tasks/task-filter.js';
 import { lastFailedCheck } from '../../../domain/tasks/task-steps.js';
-import { AfterFirstPaint } from '../../components/layout/AfterFirstPaint';
 import { Callout } from '../../components/layout/Callout';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
+import { useDraftsOfTask } from '../../data/queries/unfinished-work';
 import { useActor } from '../../data/session/actor';
 import { useNow } from '../../i18n/clock';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
-import { useStoredVisit } from '../RecordVisit/useVisitDraft';
 
 /**
  * A change that the server did not take. A status change lives on in the timeline, so its notice
@@ -83,31 +83,24 @@ export function CheckInNotice({ task }) {
   );
 }
 
-/** @param {{ taskId: string }} props */
-function StoredDraft({ taskId }) {
+/**
+ * The task's unfinished visit and notes. They can be finished even once it is out of sight.
+ * @param {{ taskId: string, onContinueNote: (draft: NoteDraft) => void }} props
+ */
+export function DraftNotices({ taskId, onContinueNote }) {
   const t = useT();
   const navigation = useNavigation();
-  const { draft } = useStoredVisit(taskId);
-  const open = () => navigation.navigate('RecordVisit', { id: taskId });
-  if (!draft) return null;
-  return (
+  return useDraftsOfTask(taskId).map((draft) => (
     <Callout
-      title={t('tasks.visit.draft')}
-      action={{ label: t('tasks.visit.continueDraft'), onPress: open }}
+      key={draft.id}
+      title={t(draft.kind === 'note' ? 'offline.drafts.unfinishedNote' : 'tasks.visit.draft')}
+      action={{
+        label: t('tasks.visit.continueDraft'),
+        onPress: () =>
+          draft.kind === 'note'
+            ? onContinueNote(draft)
+            : navigation.navigate('RecordVisit', { id: taskId }),
+      }}
     />
-  );
-}
-
-/**
- * Reads the draft anew each time that the screen comes back into view.
- * @param {{ taskId: string }} props
- */
-export function DraftNotice({ taskId }) {
-  return (
-    useIsFocused() && (
-      <AfterFirstPaint>
-        <StoredDraft taskId={taskId} />
-      </AfterFirstPaint>
-    )
-  );
+  ));
 }

@@ -1,6 +1,7 @@
 /** @import { Step } from '../../../domain/tasks/task-steps.js' */
 /** @import { Action } from '../../components/controls/ActionButton' */
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
+/** @import { NoteDraft, NotePurpose } from '../../data/queries/unfinished-work' */
 import {
   mdiAccountArrowRightOutline,
   mdiCheck,
@@ -13,7 +14,7 @@ import {
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { recordRefusal } from '../../../domain/tasks/task-change.js';
+import { offeredStatuses, recordRefusal } from '../../../domain/tasks/task-change.js';
 import { awaitsCheckIn, stepsOf } from '../../../domain/tasks/task-steps.js';
 import { ErrorCallout } from '../../components/layout/Callout';
 import { isRefusal } from '../../data/http/failure';
@@ -26,7 +27,7 @@ import { NoteDialog } from './NoteDialog';
 import { PositionDialog } from './PositionDialog';
 import { LiftDialog } from './Remedies';
 
-/** @typedef {{ step: 'note' | 'blocked' | 'cancelled' | 'reassign' | 'correct' | 'lift', task: TaskView }} Question */
+/** @typedef {{ step: NotePurpose | 'reassign' | 'correct' | 'lift', task: TaskView, draftedAs?: NotePurpose }} Question */
 
 /** @type {Record<Step, string>} */
 const ICONS = {
@@ -40,7 +41,7 @@ const ICONS = {
 };
 
 /** @param {Question & { onDismiss: () => void, onConflict: () => void }} props */
-function QuestionDialog({ step, task, onDismiss, onConflict }) {
+function QuestionDialog({ step, task, draftedAs, onDismiss, onConflict }) {
   switch (step) {
     case 'reassign':
       return <ReassignDialog tasks={[task]} onDismiss={onDismiss} onConflict={onConflict} />;
@@ -49,7 +50,7 @@ function QuestionDialog({ step, task, onDismiss, onConflict }) {
     case 'lift':
       return <LiftDialog taskId={task.id} onDismiss={onDismiss} />;
     default:
-      return <NoteDialog purpose={step} task={task} onDismiss={onDismiss} />;
+      return <NoteDialog purpose={step} draftedAs={draftedAs} task={task} onDismiss={onDismiss} />;
   }
 }
 
@@ -79,6 +80,12 @@ export function useTaskActions(task) {
     else setQuestion({ step, task: seen });
   }
 
+  /** @param {NoteDraft} draft A reason whose status can no longer be set is kept as a plain note. */
+  function continueNote({ purpose, task: outline }) {
+    const isOffered = task && offeredStatuses(task, actor).some((status) => status === purpose);
+    setQuestion({ step: isOffered ? purpose : 'note', task: task ?? outline, draftedAs: purpose });
+  }
+
   /** @type {(steps: Step[], seen: TaskView) => Action[]} */
   const actionsFor = (steps, seen) =>
     steps.map((step) => ({
@@ -98,7 +105,7 @@ export function useTaskActions(task) {
       onConflict={() => setHadConflict(true)}
     />
   );
-  if (!task) return { next: [], others: [], take, dialog };
+  if (!task) return { next: [], others: [], take, continueNote, dialog };
 
   const { next, others } = stepsOf(task, actor, now);
   const { error } = changeStatus;
@@ -117,6 +124,7 @@ export function useTaskActions(task) {
     problem: hadConflict ? <ReassignConflict /> : failure,
     needsCheckIn,
     take,
+    continueNote,
     dialog,
   };
 }

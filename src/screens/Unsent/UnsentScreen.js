@@ -12,7 +12,9 @@ import { Section } from '../../components/layout/Section';
 import { EmptyState } from '../../components/layout/States';
 import { isWaiting } from '../../data/outbox/outbox-entry.js';
 import { useOutboxEntries, useSendNow, useSyncStatus } from '../../data/outbox/sync-status';
+import { useUnfinishedWork } from '../../data/queries/unfinished-work';
 import { useT } from '../../i18n/translate';
+import { DraftRow } from './DraftRow';
 import { EntrySummary } from './EntrySummary';
 import { RefusedEntry } from './RefusedEntry';
 
@@ -23,6 +25,7 @@ export function UnsentScreen() {
   const navigation = useNavigation();
   const [waiting, refused] = partition(useOutboxEntries(), isWaiting);
   const { online, sending } = useSyncStatus();
+  const { data: drafts = [], isPending } = useUnfinishedWork();
   const sendNow = useSendNow();
   const [hasTried, setTried] = useState(false);
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
@@ -47,7 +50,7 @@ export function UnsentScreen() {
         waiting.length > 0 && { label: t('offline.sendNow'), onPress: tryNow, loading: sending }
       }
     >
-      {waiting.length + refused.length === 0 && (
+      {!isPending && waiting.length + refused.length + drafts.length === 0 && (
         <EmptyState
           icon={mdiCloudCheckOutline}
           title={t('offline.allSent')}
@@ -60,6 +63,16 @@ export function UnsentScreen() {
             <RefusedEntry key={entry.key} entry={entry} onOpen={() => open(entry)} />
           ))}
         </Section>
+      )}
+      {drafts.length > 0 && (
+        <>
+          <Section title={t('offline.drafts.title')}>
+            {drafts.map((draft) => (
+              <DraftRow key={draft.id} draft={draft} />
+            ))}
+          </Section>
+          <Muted>{t('offline.drafts.hint')}</Muted>
+        </>
       )}
       {waiting.length > 0 && (
         <>

@@ -40,7 +40,8 @@ export function CaseAttachments({ caseId, reference, canAdd = false, beforeCamer
   const [toDelete, setToDelete] = useState(/** @type {Attachment | null} */ (null));
 
   const { items = [], restricted = 0 } = data ?? {};
-  const used = items.length + restricted + uploads.length;
+  // Visit photos do not count. Restricted files may be either, which only the server can tell.
+  const used = items.filter(({ visitId }) => visitId === null).length + uploads.length;
   const room = LIMITS.attachmentsPerCase - used;
   const picker = usePhotoPicker({
     owner: `case/${caseId}`,
@@ -76,7 +77,9 @@ export function CaseAttachments({ caseId, reference, canAdd = false, beforeCamer
           {isOffline(error) ? t('attachments.offline') : errorText(error)}
         </Callout>
       )}
-      {data && used === 0 && <Muted>{t('attachments.none')}</Muted>}
+      {data && items.length + restricted + uploads.length === 0 && (
+        <Muted>{t('attachments.none')}</Muted>
+      )}
       <FileGrid tiles={[...saved, ...unsent]} />
       {restricted > 0 && <Muted>{t('attachments.restricted', { count: restricted })}</Muted>}
       {failed.map((upload) => (
@@ -89,7 +92,9 @@ export function CaseAttachments({ caseId, reference, canAdd = false, beforeCamer
         </Callout>
       ))}
       {canAdd && <AddFileButtons {...picker} disabled={room <= 0} />}
-      {canAdd && <Muted variant="bodySmall">{t('attachments.limits', { used })}</Muted>}
+      {canAdd && restricted === 0 && (
+        <Muted variant="bodySmall">{t('attachments.limits', { used })}</Muted>
+      )}
       {toDelete && <DeleteDialog attachment={toDelete} onDismiss={() => setToDelete(null)} />}
     </Section>
   );

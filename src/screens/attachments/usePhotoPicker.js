@@ -18,8 +18,10 @@ const PICKERS = { camera: takePhoto, gallery: choosePhotos, pdf: choosePdfs };
  * @param {() => unknown} [options.beforeCamera] Saves the form's draft.
  * @param {boolean} [options.withPdf]
  * @param {number} [options.room] How many more files may be added.
+ * @param {string} [options.whenFull] The refusal of any beyond that.
  */
-export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room }) {
+export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, ...limit }) {
+  const { room = LIMITS.attachmentsPerCase, whenFull = 'attachments_full' } = limit;
   const opener = useDraft('open-picker');
   const [busy, setBusy] = useState(/** @type {FileOrigin | null} */ (null));
   const [problem, setProblem] = useState(/** @type {string | null} */ (null));
@@ -33,9 +35,9 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, room })
   /** @param {PickedFile[]} picked */
   async function accept(picked) {
     const small = picked.filter(({ size = 0 }) => size <= LIMITS.attachmentBytes);
-    const taken = small.slice(0, Math.max(0, room ?? LIMITS.attachmentsPerCase));
+    const taken = small.slice(0, Math.max(0, room));
     if (small.length < picked.length) setProblem('file_too_large');
-    else if (taken.length < small.length) setProblem('attachments_full');
+    else if (taken.length < small.length) setProblem(whenFull);
     if (taken.length > 0) await deliver.current(taken);
   }
 
