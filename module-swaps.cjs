@@ -6,6 +6,7 @@ const path = require('node:path');
  * @type {{ library: string, request: RegExp, importer?: RegExp, standIn?: string }[]}
  */
 const swaps = [
+  // The tabs are written for React Navigation 6.
   {
     library: '@react-navigation/material-bottom-tabs',
     request: /^@react-navigation\/native$/,
@@ -17,6 +18,7 @@ const swaps = [
     request: /vector-icons\/MaterialCommunityIcons$/,
     standIn: 'src/components/PathIcon.js',
   },
+  // The web has no native animation driver, and would warn of that on every page.
   {
     library: 'react-native-web',
     request: /\/NativeAnimatedHelper$/,

@@ -35,7 +35,7 @@ export function holdDataFolder({ dataDir }) {
     held.add(lock);
     return { release: () => held.delete(lock.close()) };
   } catch (error) {
-    const { code, message } = Object(error);
+    const { code, message } = /** @type {NodeJS.ErrnoException} */ (error);
     if (code !== 'SQLITE_BUSY') {
       throw wrongSettings([`DATA_DIR: ${dataDir} cannot be written to (${message})`]);
     }

@@ -36,7 +36,8 @@ export function createReader() {
     try {
       return await pool.run(input, { name, signal });
     } catch (error) {
-      if (!signal.aborted && Object(error).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+      const { code } = /** @type {NodeJS.ErrnoException} */ (error);
+      if (!signal.aborted && code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
       throw fileRefusal(readImportProblem('import_too_complex'));
     }
   }
