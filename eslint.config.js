@@ -78,6 +78,8 @@ const missingOnHermes = Object.entries({
   message: `Hermes lacks it. ${instead}`,
 }));
 
+const frozen = 'A released migration must always make the same thing: copy what it needs into it.';
+
 export default defineConfig([
   globalIgnores(['dist', 'data', '.demo', '.expo', 'android', 'ios', 'screenshots']),
   expo,
@@ -108,6 +110,12 @@ export default defineConfig([
       'no-restricted-imports': ['error', phoneImports],
       'no-restricted-globals': ['error', ...nodeGlobals, ...domGlobals],
       'no-restricted-properties': ['error', ...missingOnHermes],
+    },
+  },
+  {
+    files: ['server/db/migrations/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ group: ['../*'], message: frozen }] }],
     },
   },
   { files: ['src/**/*.web.js'], rules: { 'no-restricted-globals': ['error', ...nodeGlobals] } },

@@ -1,10 +1,8 @@
-/** @import { Db } from '../db/tables.js' */
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as z from 'zod';
-import { openDatabase } from '../db/dialect.js';
 import { diskStore } from '../outside/disk.js';
 import { forEachFile, readWhole, sha256 } from './copy-files.js';
 
@@ -43,16 +41,6 @@ export async function hashFile(file) {
   const digest = createHash('sha256');
   for await (const chunk of createReadStream(file)) digest.update(chunk);
   return digest.digest('hex');
-}
-
-/**
- * @template T
- * @param {string} databaseFile
- * @param {(db: Db) => Promise<T>} read
- */
-export function readSqlite(databaseFile, read) {
-  const { db, close } = openDatabase({ databaseFile }, { readOnly: true });
-  return read(db).finally(close);
 }
 
 /** @param {string} file */

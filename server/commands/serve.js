@@ -1,5 +1,6 @@
 import { buildApp, listen } from '../app.js';
 import { openContext } from '../context.js';
+import { isInDataFolder, nameOfPlace } from '../db/place.js';
 import { readSettings } from '../settings.js';
 import { checkSettings, hasWebApp, NO_WEB_APP, refuseProxies } from './checks.js';
 import { holdDataFolder, refuseDemoFolder } from './data-folder.js';
@@ -13,15 +14,14 @@ export async function serve() {
   const settings = readSettings(process.env);
   refuseDemoFolder(settings);
   await checkSettings(settings);
-  // Live hints cross processes only through PostgreSQL.
-  if (!settings.databaseUrl) holdDataFolder(settings);
+  if (isInDataFolder(settings)) holdDataFolder(settings);
 
   const context = await openContext(settings);
   const { app } = await buildApp(context);
   if (!settings.trustedProxies) refuseProxies(app);
 
   if (!(await context.database.db.selectFrom('councils').select('id').executeTakeFirst())) {
-    const place = settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir;
+    const place = nameOfPlace(settings);
     app.log.warn(`There is no council in ${place} yet. Run \`owm init\` with the same settings.`);
   }
   // Not awaited, and never fatal: people who are signed in work without mail.

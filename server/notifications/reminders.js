@@ -13,12 +13,12 @@ const DUE_SOON = DAY;
 const LOOK_BACK = 30 * DAY;
 const BATCH = 1000;
 
-/** @typedef {{ councilId: string, eventType: 'due_soon' | 'overdue', from: number, to: number }} Stretch */
+/** @typedef {{ councilId: string, eventType: 'due_soon' | 'overdue', from: number, to: number }} DueRange */
 
 /**
- * An open task's rank is its due time, so this reads one stretch of an index.
+ * An open task's rank is its due time, so this reads one range of an index.
  * @param {Db} db
- * @param {Stretch} stretch
+ * @param {DueRange} dueRange
  */
 const unannounced = (db, { councilId, eventType, from, to }) =>
   db
@@ -41,12 +41,12 @@ const unannounced = (db, { councilId, eventType, from, to }) =>
     .orderBy('t.rank')
     .limit(BATCH);
 
-/** @type {(transaction: Transaction, stretch: Stretch) => Promise<void>} */
-async function remind(transaction, stretch) {
+/** @type {(transaction: Transaction, dueRange: DueRange) => Promise<void>} */
+async function remind(transaction, dueRange) {
   const { context, db } = transaction;
-  const { councilId, eventType } = stretch;
+  const { councilId, eventType } = dueRange;
   await context.database.lock(db, `reminders ${councilId}`);
-  const tasks = await unannounced(db, stretch).execute();
+  const tasks = await unannounced(db, dueRange).execute();
   if (tasks.length === 0) return;
   await db
     .insertInto('task_reminders')
@@ -87,15 +87,15 @@ export async function sendReminders(context) {
   const now = context.now();
   const councils = await db.selectFrom('councils').select('id').where('active', '=', 1).execute();
   for (const { id: councilId } of councils) {
-    /** @type {Stretch[]} */
-    const stretches = [
+    /** @type {DueRange[]} */
+    const dueRanges = [
       { councilId, eventType: 'due_soon', from: now, to: now + DUE_SOON },
       { councilId, eventType: 'overdue', from: now - LOOK_BACK, to: now },
     ];
-    for (const stretch of stretches) {
+    for (const dueRange of dueRanges) {
       // Looking first keeps an idle server from writing.
-      while (await unannounced(db, stretch).executeTakeFirst()) {
-        await transact(context, (transaction) => remind(transaction, stretch));
+      while (await unannounced(db, dueRange).executeTakeFirst()) {
+        await transact(context, (transaction) => remind(transaction, dueRange));
         await setImmediate();
       }
     }
