@@ -28,7 +28,6 @@ export const referenceKey = (reference) => asSeen(reference).normalize('NFC').to
 
 /**
  * What a search looks in. Restricted names are null, so they give no hit.
- * The names come last: the server's index tells them from the rest by that.
  * @param {{ reference: string, address: { text: string }, creditorName?: string | null, debtorName?: string | null }} theCase
  */
 export const caseSearchText = ({ reference, address, creditorName, debtorName }) =>

@@ -5,6 +5,7 @@
 /** @import { Transaction } from '../db/transact.js' */
 import { createHash } from 'node:crypto';
 import { id as idField } from '../../domain/fields.js';
+import { isUnavailable } from '../db/dialect.js';
 import { transact } from '../db/transact.js';
 import { Refusal, refuse } from './refusal.js';
 
@@ -82,6 +83,7 @@ export async function write(context, request, { apply, answer, upload }) {
   const outcome =
     (await earlierOutcome()) ??
     (await applyWithReceipt().catch(async (error) => {
+      if (isUnavailable(error)) throw error;
       // The same request may have been running twice, and its twin won.
       const twin = await earlierOutcome();
       if (!twin) throw error;
