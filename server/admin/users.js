@@ -12,7 +12,7 @@ import { endSignIns } from '../auth/sessions.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit } from '../db/rows.js';
 import { refuse } from '../http/refusal.js';
-import { announceAccess } from '../notifications/announce.js';
+import { announceAccess, announcePeople } from '../notifications/announce.js';
 import { addMember, lockMembers } from '../people/members.js';
 import { endSignInsOnLeaving, lockOtherMemberships } from './accounts.js';
 import { handOverTasks } from './hand-over.js';
@@ -50,6 +50,7 @@ export async function createUser(work, input) {
   const id = await addMember(work, { ...input, councilId }).catch(refuseClash('already_member'));
   await invite(work, id);
   announceAccess(work, { userId: id });
+  announcePeople(work);
   await audit(work, 'user.created', { targetId: id, details: { role: role.name } });
   return id;
 }
@@ -114,6 +115,7 @@ export async function changeUser(work, id, { handOverTo, ...patch }) {
     .where('userId', '=', id)
     .execute();
   announceAccess(work, { userId: id });
+  announcePeople(work);
   return id;
 }
 

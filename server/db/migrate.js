@@ -16,6 +16,7 @@ import { statements as lists } from './migrations/11-lists.js';
 import { statements as held } from './migrations/13-held.js';
 import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
 import { statements as uploads } from './migrations/15-uploads.js';
+import { statements as money } from './migrations/17-money.js';
 import { snapshotSqlite } from './sqlite-file.js';
 
 /** A released migration is never edited: add the next one. */
@@ -34,6 +35,7 @@ const MIGRATIONS = {
   '13-held': held,
   '14-late-field-work': lateFieldWork,
   '15-uploads': uploads,
+  '17-money': money,
 };
 
 /** A database's format is the name of the last migration that it has had. */

@@ -138,3 +138,15 @@ export function announceAccess(transaction, whose) {
         : audience.council(whose.councilId);
   hint(transaction, [name], ['account']);
 }
+
+/**
+ * Called inside the transaction that adds, renames or deactivates someone, whose name stands in
+ * the lists of those who follow the whole office.
+ * @param {Work} work
+ */
+export function announcePeople(work) {
+  const { councilId } = work.actor;
+  hint(work, [audience.holders(councilId, 'task.view_all')], ['tasks']);
+  hint(work, [audience.holders(councilId, 'case.view_all')], ['cases']);
+  hint(work, [audience.holders(councilId, 'finance.view')], ['finance']);
+}

@@ -31,13 +31,19 @@ export function TaskDetailScreen({ route }) {
   // Stays in the masthead if the task is reassigned while it is open.
   const [reference, setReference] = useState(task?.caseReference);
   if (task && task.caseReference !== reference) setReference(task.caseReference);
-  const { next, others, addNote, take, continueNote, problem, dialog } = useTaskActions(task);
+  const { next, others, addNote, take, continueNote, problem, needsCheckIn, dialog } =
+    useTaskActions(task);
 
   // A refused status change answers a tap, so it stands by the buttons, where it cannot scroll away.
   const [refusedChanges, refusedRecords] = partition(query.refused, { kind: 'status' });
   /** @param {Entry} entry */
   const refusal = (entry) => (
-    <RefusedNotice key={entry.key} entry={entry} onDismiss={() => query.dismiss(entry.key)} />
+    <RefusedNotice
+      key={entry.key}
+      entry={entry}
+      needsCheckIn={needsCheckIn}
+      onDismiss={() => query.dismiss(entry.key)}
+    />
   );
 
   const remedyList = task?.requiresLocation && mayDirect(task, actor) && (
