@@ -1,9 +1,10 @@
 // Lets the web app open without a network. The page fills the cache (src/device/keep-app-files.web.js)
 // with the app's own files only: no answer of the API ever passes through here.
 
-const PATIENCE_MS = 4000;
+/** On a link that is up and carries nothing, the saved copy waits this long to show. */
+const PATIENCE_MS = 400;
 
-/** The server's page comes first, so that a new release is picked up by the next reload. */
+/** The server's page comes first if it is prompt, so that a reload picks up a new release. */
 async function page(request) {
   const kept = await caches.match('/', { ignoreVary: true });
   const fresh = fetch(request);

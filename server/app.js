@@ -31,6 +31,7 @@ import { refuseUnreadable } from './http/unreadable-request.js';
 import { serveWebApp } from './http/web-app.js';
 import { importRoutes } from './imports/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
+import { offlineRoutes } from './offline/routes.js';
 import { fieldRoutes } from './tasks/field-routes.js';
 import { taskRoutes } from './tasks/routes.js';
 import { timelineRoutes } from './tasks/timeline-routes.js';
@@ -51,6 +52,7 @@ const FEATURES = [
   fieldRoutes,
   timelineRoutes,
   caseRoutes,
+  offlineRoutes,
   attachmentRoutes,
   uploadRoutes,
   importRoutes,

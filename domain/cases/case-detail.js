@@ -40,6 +40,8 @@ export const caseDetailSchema = caseSchema.extend({
   /** The case has tasks that are not for this reader. */
   hasHiddenTasks: z.literal(true).optional(),
   history: z.array(caseEventSchema),
+  /** In the offline copy, some of its visits, history or tasks were left out. */
+  shortened: z.literal(true).optional(),
 });
 
 /** @typedef {z.infer<typeof fieldChangeSchema>} FieldChange */

@@ -10,15 +10,15 @@ const TASKS_PER_CASE = 3;
 
 /**
  * The cases that a phone keeps, by priority: those of the person's tasks, then the newest others.
- * @type {(db: Db, actor: Member) => Promise<string[]>}
+ * @type {(db: Db, actor: Member, now: number) => Promise<string[]>}
  */
-export async function casesToCache(db, actor) {
+export async function casesToCache(db, actor, now) {
   const most = LIMITS.cachedRecords;
   const holderId = caseHolder(actor);
   // Seeing everyone's tasks does not show their cases.
   const tasks = holderId
-    ? await tasksToCache(db, actor, 'mine', most * TASKS_PER_CASE)
-    : await tasksToCache(db, actor);
+    ? await tasksToCache(db, actor, now, 'mine', most * TASKS_PER_CASE)
+    : await tasksToCache(db, actor, now);
   const ids = new Set(tasks.map(({ caseId }) => caseId));
   if (ids.size < most) {
     const latest = db

@@ -3,20 +3,15 @@ import { caseDetailSchema } from '../../domain/cases/case-detail.js';
 import { caseInput, casePatch, caseQuery, caseSchema } from '../../domain/cases/case-schemas.js';
 import { idParams, pageOf } from '../../domain/fields.js';
 import { geocoderSchema } from '../../domain/cases/geocoder.js';
-import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
-import { unheldOnly } from '../http/unheld.js';
 import { write } from '../http/write.js';
-import { pageOfIds } from '../tasks/offline.js';
 import { listCourts } from './courts.js';
 import { insertCases } from './create.js';
-import { casesToCache } from './offline.js';
-import { readCase, readCaseDetails } from './detail.js';
+import { readCase } from './detail.js';
 import { listCases } from './list.js';
 import { readVisibleCases } from './read.js';
 import { updateCase } from './update.js';
 
 const detail = { 200: caseDetailSchema };
-const unheld = unheldOnly(caseDetailSchema);
 
 /** @type {import('../app.js').Routes} */
 export function caseRoutes(api, context) {
@@ -59,21 +54,6 @@ export function caseRoutes(api, context) {
       },
     },
     ({ actor, params }) => readCase(db, actor, params.id),
-  );
-
-  api.get(
-    '/offline/cases',
-    {
-      schema: {
-        summary: 'The cases that a phone keeps, with their tasks and history',
-        querystring: copyQuery,
-        response: { 200: copyPageOf(caseDetailSchema) },
-      },
-    },
-    async ({ actor, query }) => {
-      const { items, next } = pageOfIds(await casesToCache(db, actor), query);
-      return { ...unheld(await readCaseDetails(db, actor, items), query.have), next };
-    },
   );
 
   api.post(

@@ -6,6 +6,8 @@ import { open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Semaphore } from 'async-mutex';
 import { LIMITS } from '../../domain/limits.js';
+import { uploadReference } from '../../domain/uploads.js';
+import { joinParts } from '../uploads/parts.js';
 import { refuse } from './refusal.js';
 
 /** @typedef {{ bytes: Buffer, name: string }} Upload */
@@ -38,20 +40,35 @@ async function openScratchFile(folder) {
   return file;
 }
 
+function printableName(name = '') {
+  const letters = [...name.normalize('NFC').replace(UNPRINTABLE, '').trim()];
+  return letters.slice(0, LIMITS.name).join('');
+}
+
 /**
- * Gives `work` the one file of a multipart request. It waits on disk until its turn, so a slow
- * phone holds up nobody and a crowd takes no memory. Its name is only shown, never used as a path.
+ * Gives `work` the one file of a multipart request, or the one sent in parts that a JSON body names.
+ * It waits on disk until its turn, so a slow phone holds up nobody and a crowd takes no memory. Its
+ * name is only shown, never used as a path.
  * @template T
  * @param {Context} context
  * @param {FastifyRequest} request
  * @param {{ maxBytes: number, tooLarge: () => Refusal }} limit
  * @param {(upload: Upload) => Promise<T>} work
  */
-export async function withUpload({ settings }, request, { maxBytes, tooLarge }, work) {
+export async function withUpload(context, request, { maxBytes, tooLarge }, work) {
+  const sent = uploadReference.safeParse(request.body).data;
+  if (sent) {
+    if (sent.size > maxBytes) throw tooLarge();
+    const upload = { userId: request.signIn.userId, uploadId: sent.uploadId };
+    return withRoomFor(sent.size, async () =>
+      work({ bytes: await joinParts(context, upload, sent.size), name: printableName(sent.name) }),
+    );
+  }
+
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   const missing = refuse('required', 'file', 'Send one file, as the multipart field "file".');
-  const file = await openScratchFile(settings.dataDir);
+  const file = await openScratchFile(context.settings.dataDir);
   try {
     const part = await request.file({ limits }).catch(() => undefined);
     if (part?.fieldname !== 'file') throw missing;
@@ -60,11 +77,10 @@ export async function withUpload({ settings }, request, { maxBytes, tooLarge }, 
     if (part.file.truncated) throw tooLarge();
     if (failure) throw failure.syscall === 'write' ? failure : missing;
 
-    const letters = [...(part.filename ?? '').normalize('NFC').replace(UNPRINTABLE, '').trim()];
     const { size } = await file.stat();
     return await withRoomFor(size, async () => {
       const { buffer: bytes } = await file.read(Buffer.alloc(size), 0, size, 0);
-      return work({ bytes, name: letters.slice(0, LIMITS.name).join('') });
+      return work({ bytes, name: printableName(part.filename) });
     });
   } finally {
     await file.close();

@@ -2,17 +2,17 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import uniqBy from 'lodash/uniqBy.js';
-import { id as idField } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
-import { readCursor, toPage } from '../http/paging.js';
+import { dateAt, endOfDay, startOfDay } from '../../domain/time.js';
 import { holderIn } from './list.js';
 
 /**
- * The tasks that a phone keeps, by priority: the person's own open ones, then the head of their list.
- * @type {(db: Db, actor: Member, scope?: TaskFilter['scope'], most?: number) => Promise<{ id: string, caseId: string }[]>}
+ * The tasks that a phone keeps, by priority: the person's own for today, their other open ones,
+ * then the head of their list.
+ * @type {(db: Db, actor: Member, now: number, scope?: TaskFilter['scope'], most?: number) => Promise<{ id: string, caseId: string }[]>}
  */
-export async function tasksToCache(db, actor, scope = 'office', most = LIMITS.cachedRecords) {
+export async function tasksToCache(db, actor, now, scope = 'office', most = LIMITS.cachedRecords) {
   const head = db
     .selectFrom('tasks')
     .select(['id', 'caseId'])
@@ -21,17 +21,11 @@ export async function tasksToCache(db, actor, scope = 'office', most = LIMITS.ca
     .orderBy('id')
     .limit(most);
   const own = head.where('assigneeId', '=', actor.id);
-  if (holderIn(actor, scope)) return own.execute();
-  const ownOpen = await own.where('rank', '<=', LAST_OPEN_RANK).execute();
-  return uniqBy([...ownOpen, ...(await head.execute())], 'id').slice(0, most);
-}
-
-/**
- * Pages by id, so that a record which changes between two pages is neither missed nor repeated.
- * @param {string[]} ids
- * @param {{ cursor?: string, limit: number }} page
- */
-export function pageOfIds(ids, { cursor, limit }) {
-  const after = readCursor(cursor, idField) ?? '';
-  return toPage(ids.filter((id) => id > after).sort(), limit, (id) => id);
+  const today = dateAt(now, actor.timeZone);
+  const ownToday = own
+    .where('rank', '>=', startOfDay(today, actor.timeZone))
+    .where('rank', '<=', endOfDay(today, actor.timeZone));
+  const others = holderIn(actor, scope) ? [own] : [own.where('rank', '<=', LAST_OPEN_RANK), head];
+  const lists = await Promise.all([ownToday, ...others].map((query) => query.execute()));
+  return uniqBy(lists.flat(), 'id').slice(0, most);
 }

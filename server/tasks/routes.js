@@ -2,7 +2,6 @@
 import * as z from 'zod';
 import { caseQuery } from '../../domain/cases/case-schemas.js';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
-import { copyPageOf, copyQuery } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
 import * as input from '../../domain/tasks/task-inputs.js';
 import {
@@ -12,19 +11,16 @@ import {
   taskSchema,
 } from '../../domain/tasks/task-schemas.js';
 import { forbidden, found } from '../http/refusal.js';
-import { unheldOnly } from '../http/unheld.js';
 import { keyOf, write } from '../http/write.js';
 import { countReassigned, createTasks, reassignTasks } from './assign.js';
 import { changeStatus, readClocks } from './field-work.js';
 import { countTasks } from './counts.js';
 import { listTasks } from './list.js';
-import { pageOfIds, tasksToCache } from './offline.js';
-import { ifVisible, readTaskUnchecked, readVisibleTasks, withEvents } from './read.js';
+import { ifVisible, readTaskUnchecked, readVisibleTasks } from './read.js';
 import { correctPosition, liftLocation } from './remedies.js';
 import { readStaleAt } from './stale-at.js';
 
 const written = { 200: z.union([taskDetailSchema, outOfSightSchema]) };
-const unheld = unheldOnly(taskDetailSchema);
 const counted = { 200: z.object({ count: z.number() }) };
 
 /** @type {import('fastify').FastifyContextConfig} */
@@ -99,25 +95,6 @@ export function taskRoutes(api, context) {
     },
     async ({ actor, params }) =>
       found(ifVisible(await readTaskUnchecked(db, actor, params.id), actor)),
-  );
-
-  api.get(
-    '/offline/tasks',
-    {
-      schema: {
-        summary: 'The tasks that a phone keeps, with their events',
-        querystring: copyQuery,
-        response: { 200: copyPageOf(taskDetailSchema) },
-      },
-    },
-    async ({ actor, query }) => {
-      const { items, next } = pageOfIds(
-        (await tasksToCache(db, actor)).map(({ id }) => id),
-        query,
-      );
-      const tasks = await withEvents(db, actor, await readVisibleTasks(db, actor, 't.id', items));
-      return { ...unheld(tasks, query.have), next };
-    },
   );
 
   api.post(

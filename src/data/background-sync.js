@@ -2,19 +2,22 @@
 import { focusManager } from '@tanstack/react-query';
 import debounce from 'lodash/debounce.js';
 import { AppState } from 'react-native';
-import { MINUTE } from '../../domain/time.js';
+import { HOUR } from '../../domain/time.js';
 import { onNetworkChange } from '../device/network-changes';
 import { onOtherTabWrite } from '../device/other-tabs';
 import { connect } from './http/connection';
+import { createPace } from './http/pace.js';
 import { retrying } from './http/retrying.js';
 import { isOnline, onReachabilityChange } from './http/reachability';
 import { startSending } from './outbox/sending';
 
-const REFRESH_EVERY_MS = 5 * MINUTE;
+/** The server tells of every change, so this only guards against a hint that was never sent. */
+const REFRESH_EVERY_MS = HOUR;
 /** Lets the first screen, or a burst of changes, have the network and the processor first. */
 const REFRESH_DELAY_MS = 1_500;
-/** A large offline copy is fetched less often: every 6 s at most for 30 records, 200 s for 1,000. */
-const REST_PER_RECORD_MS = 200;
+const PROMPT_REFRESHES = 8;
+/** Comparing a large copy costs more, so under constant change a full one waits 15 minutes. */
+const PACE_PER_ITEM_MS = 900;
 
 /**
  * Keeps the account and the offline copy fresh.
@@ -22,16 +25,18 @@ const REST_PER_RECORD_MS = 200;
  */
 function startRefreshing(workspace) {
   const { caches, store } = workspace;
-  let restUntil = 0;
+  const waitForTurn = createPace(PROMPT_REFRESHES);
+  let isUnfinished = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
 
   const size = () => caches.tasks.records().size + caches.cases.records().size;
 
   const refresh = retrying(async () => {
+    isUnfinished = true;
     await workspace.refreshUser();
     await workspace.fetchAhead();
-    restUntil = Date.now() + size() * REST_PER_RECORD_MS;
+    isUnfinished = false;
   });
 
   function refreshNow() {
@@ -41,23 +46,25 @@ function startRefreshing(workspace) {
   }
 
   function schedule() {
-    const rest = size() === 0 ? 0 : Math.min(restUntil - Date.now(), REFRESH_EVERY_MS);
-    timer ??= setTimeout(refreshNow, Math.max(REFRESH_DELAY_MS, rest));
+    // An emptied copy, as after a change of rights, does not wait for its turn.
+    if (timer && size() > 0) return;
+    clearTimeout(timer);
+    const waitMs = waitForTurn(size() * PACE_PER_ITEM_MS);
+    timer = setTimeout(refreshNow, Math.max(REFRESH_DELAY_MS, waitMs));
   }
 
   schedule();
   // Someone who has just signed in may be about to walk out of reach.
   workspace.loaded.then(() => size() === 0 && refreshNow(), refreshNow);
   const interval = setInterval(schedule, REFRESH_EVERY_MS);
-  const unsubscribe = store.subscribe(
-    (now, before) => now.outdated > before.outdated && schedule(),
-  );
-  return () => {
-    refresh.stop();
-    unsubscribe();
-    clearTimeout(timer);
-    clearInterval(interval);
-  };
+  const stops = [
+    store.subscribe((now, before) => now.outdated > before.outdated && schedule()),
+    onReachabilityChange((online) => online && isUnfinished && refreshNow()),
+    refresh.stop,
+    () => clearTimeout(timer),
+    () => clearInterval(interval),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 /**

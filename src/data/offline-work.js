@@ -5,13 +5,13 @@
 /** @import { Owner, Storage } from './storage.js' */
 import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { LIMITS } from '../../domain/limits.js';
+import { shortenCase, shortenTask } from '../../domain/offline-copy.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
 import { fetchAhead } from './offline-copy/fetch-records.js';
 import { createOutbox } from './outbox/outbox.js';
 import { createRecordCache } from './offline-copy/record-cache.js';
 import { createRecorder } from './outbox/recorder.js';
 import { sendRecords } from './outbox/send-records.js';
-import { shortenCase, shortenTask } from './offline-copy/shorten.js';
 import { prefixOf } from './storage.js';
 
 /** Together half of Android's default 6 MB, and within a browser's 5 MB. */
@@ -52,11 +52,13 @@ export function createOfflineWork({
     ...cacheOptions('tasks'),
     shorten: shortenTask,
     byNeed: compareTasks,
+    noDetails: { events: [], shortened: true },
   });
   const cases = createRecordCache({
     ...cacheOptions('cases'),
     shorten: shortenCase,
     byNeed: activeFirst,
+    noDetails: { tasks: [], history: [], shortened: true },
   });
   const outbox = createOutbox({ storage, owner });
   let open = true;

@@ -1,4 +1,5 @@
 const BUNDLED_FILE = /^\/(?:_expo|assets)\//;
+const SCRIPT = /\/_expo\/[^"]+\.js/g;
 
 /** Keeps the page and the files that it loaded, so that a reload works without a network. */
 export async function keepAppFiles() {
@@ -12,13 +13,16 @@ export async function keepAppFiles() {
     .filter((path) => BUNDLED_FILE.test(path));
   const page = await fetch('/');
   const html = await page.clone().text();
-  // After an upgrade of the server, its page names a script that this tab has not loaded.
-  if (!files.some((path) => path.endsWith('.js') && html.includes(path))) return;
+  // After an upgrade of the server, its page names scripts that this tab has not loaded. They are
+  // kept too: on a slow link, the next start opens the kept page without waiting for the server's.
+  const scripts = html.match(SCRIPT) ?? [];
+  if (scripts.length === 0) return;
 
   const cache = await caches.open('app');
   const kept = (await cache.keys()).map(({ url }) => new URL(url).pathname);
-  await cache.addAll([...new Set(files)].filter((path) => !kept.includes(path)));
+  const wanted = [...new Set([...files, ...scripts])];
+  await cache.addAll(wanted.filter((path) => !kept.includes(path)));
   await cache.put('/', page);
-  const outdated = kept.filter((path) => path.endsWith('.js') && !files.includes(path));
+  const outdated = kept.filter((path) => path.endsWith('.js') && !wanted.includes(path));
   await Promise.all(outdated.map((path) => cache.delete(path)));
 }

@@ -1,4 +1,4 @@
-/** @import { LocalFile } from './file-form' */
+/** @import { LocalFile } from './local-file' */
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 

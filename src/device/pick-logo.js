@@ -1,4 +1,4 @@
-/** @import { LocalFile } from './file-form' */
+/** @import { LocalFile } from './local-file' */
 import * as ImagePicker from 'expo-image-picker';
 
 /**

@@ -22,6 +22,7 @@ for (let index = 0; index < 12; index += 1) {
   await leaver.ok.post('/deletion-requests');
 }
 
+const { id: taskId } = await office.newTask({ assignee: 'owner' });
 const lists = office.routes.filter(
   ({ method, schema }) => method === 'GET' && schema.querystring?.shape.cursor,
 );
@@ -31,10 +32,11 @@ test('no list makes more queries for a longer page', async (t) => {
   const grown = [];
   for (const { url } of lists) {
     const period = url.includes('finance') ? `&from=${today}&to=${today}` : '';
+    const path = url.slice('/api'.length).replace(':id', taskId);
     const pages = [];
     for (const limit of [2, 10]) {
       mock.resetCalls();
-      const { items } = await owner.ok.get(`${url.slice('/api'.length)}?limit=${limit}${period}`);
+      const { items } = await owner.ok.get(`${path}?limit=${limit}${period}`);
       const queries = mock.calls.filter(({ arguments: [query] }) => !query.sql.includes('"jobs"'));
       pages.push({ items: items.length, queries: queries.length });
     }

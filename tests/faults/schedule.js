@@ -119,7 +119,7 @@ export async function runSchedule(office, seed, tally, sabotage = {}) {
     await runNetworkDry();
     await phone.restart();
     for (const [resource, cache] of Object.entries(phone.app.caches)) {
-      const { items } = await ask(phone.person.token, `/offline/${resource}`);
+      const { items } = await ask(phone.person.token, `/offline/${resource}?missing=true`);
       const served = new Map(items.map((item) => [item.id, item]));
       const kept = new Map([...cache.records()].map(([id, { digest, ...record }]) => [id, record]));
       if (!isDeepStrictEqual(kept, served)) faults.push(`stale: cached ${resource}`);

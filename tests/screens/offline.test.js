@@ -9,6 +9,7 @@ import {
   press,
   renderApp,
   restartApp,
+  savedOnPhone,
   screen,
   type,
   waitFor,
@@ -18,13 +19,10 @@ import { onServer, serverHas, startedTask } from '../support/screens/tasks';
 const rowsOn = async (area) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(area));
 
-const isCached = (task) =>
-  waitFor(async () => expect((await rowsOn('cache/')).join()).toContain(`tasks/${task.id}`));
-
 /** Opens the task only once the signal is gone, so that it can only come from the offline copy. */
 async function openOffline(task, name = 'agent', options = {}) {
   await renderApp(name, options);
-  await isCached(task);
+  await savedOnPhone(task.id);
   await act(async () => phone.goOffline());
   await openLink(`/tasks/${task.id}`);
 }
@@ -116,7 +114,7 @@ test('after a 403 the cache is gone; the waiting change is hidden from a colleag
   expect(await rowsOn('cache/')).toEqual([]);
 
   await signIn('manager@demo.example');
-  await isCached(task);
+  await savedOnPhone(task.id);
   await openLink('/unsent');
   await screen.findByText('Everything is sent');
   expect((await onServer(task)).status).toBe('assigned');
@@ -155,7 +153,7 @@ test('when a role loses the right to see parties, their names leave the screen a
   const task = await office.newTask();
   await renderApp('agent', { path: `/tasks/${task.id}` });
   await screen.findAllByText(task.debtorName);
-  await isCached(task);
+  await savedOnPhone(task.id);
 
   const { roleId } = await office.as('agent').ok.get('/me');
   await office.as('admin').ok.patch(`/roles/${roleId}`, { permissions: [] });

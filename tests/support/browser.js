@@ -85,10 +85,13 @@ export const see = (page, text) => shown(page, text).first().waitFor();
 export const press = (page, name, role = 'button') =>
   page.getByRole(role, { name, exact: true }).last().click();
 
-/** Waits until this task or case is in the offline copy, which is fetched in the background. */
+/** Waits until this task or case is whole in the offline copy, which is fetched in the background. */
 export const isCached = (page, resource, id) =>
   page.waitForFunction(
-    (end) => Object.keys(localStorage).some((key) => key.endsWith(end)),
+    (end) =>
+      Object.entries(localStorage).some(
+        ([key, row]) => key.endsWith(end) && !JSON.parse(row).shortened,
+      ),
     `/${resource}/${id}`,
   );
 

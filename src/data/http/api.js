@@ -1,4 +1,4 @@
-/** @import { LocalFile } from '../../device/file-form' */
+/** @import { LocalFile } from '../../device/local-file' */
 /** @import { Request } from './http.js' */
 import { credentialHeaders } from './http.js';
 import { lostAnswersOf } from './lost-answers';

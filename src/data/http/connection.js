@@ -22,8 +22,8 @@ export function connect(credentials = {}, { onAnswer, onFailure } = {}) {
       onAnswer?.(headers, sentAt);
     },
     onFailure(failure, request) {
-      // A large file can fail on a link that still carries records.
-      const isUpload = request.data instanceof FormData;
+      // A part of a file can fail on a link that still carries smaller calls.
+      const isUpload = request.data instanceof ArrayBuffer;
       if (failure.kind === 'offline' && !isUpload) reportReachable(false);
       onFailure?.(failure, request);
     },

@@ -1,8 +1,11 @@
 /** @import { AxiosAdapter, AxiosRequestConfig, AxiosResponse } from 'axios' */
 /** @import { FailureKind } from './failure.js' */
 import axios from 'axios';
+import { LATEST_EVENTS_ONLY } from '../../../domain/tasks/timeline.js';
 import { ApiFailure } from './failure.js';
+import { untilStalled } from './until-stalled.js';
 
+// How long a call may go without a byte moving.
 const READ_TIMEOUT_MS = 8_000;
 const WRITE_TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -62,7 +65,8 @@ function failureOf({ status, data, headers }) {
 export function createHttp({ baseUrl, credentials, now, newKey, onAnswer, onFailure, adapter }) {
   const client = axios.create({
     baseURL: baseUrl,
-    adapter,
+    adapter: adapter ?? untilStalled,
+    headers: { Prefer: LATEST_EVENTS_ONLY },
     allowAbsoluteUrls: false,
     proxy: false,
     validateStatus: null,

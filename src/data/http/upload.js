@@ -1,25 +1,18 @@
-/** @import { LocalFile } from '../../device/file-form' */
-/** @import { Http, Request } from './http.js' */
-import { fileForm } from '../../device/file-form';
-
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+/** @import { LocalFile } from '../../device/local-file' */
+/** @import { Http } from './http.js' */
+/** @import { UploadOptions } from './resumable-upload.js' */
+import { randomUUID } from 'expo-crypto';
+import { readBytes } from '../../device/local-file';
+import { uploadBytes } from './resumable-upload.js';
 
 /**
+ * Called again with the same `key`, even after a restart, it sends only what has not arrived.
  * @param {Http} http
  * @param {string} url
  * @param {LocalFile} file
- * @param {Pick<Request, 'params' | 'signal' | 'key' | 'method'>
- *   & {onProgress?: (fraction: number) => void}} [options]
+ * @param {UploadOptions} [options]
  */
-export async function uploadFile(http, url, file, { onProgress, ...options } = {}) {
-  return http({
-    method: 'post',
-    ...options,
-    url,
-    data: await fileForm(file),
-    // Without this, axios labels the body as a URL-encoded form on React Native.
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
-  });
+export async function uploadFile(http, url, { uri, name }, options = {}) {
+  const uploadId = options.key ?? randomUUID();
+  return uploadBytes(http, url, { uploadId, name, bytes: await readBytes(uri) }, options);
 }

@@ -20,6 +20,7 @@ const HEAD_START_MS = 500;
 export function keepSocketOpen(credentials, onHint) {
   const fetchedAt = Date.now() - HEAD_START_MS;
   let hadGap = false;
+  let isReady = false;
   /** @type {(() => void) | undefined} */
   let hangUp;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
@@ -28,7 +29,6 @@ export function keepSocketOpen(credentials, onHint) {
   /** @type {(onReady: () => void, onFailure: () => void) => void} */
   function open(onReady, onFailure) {
     const socket = new WebSocket(serverUrl('/api/live').replace(/^http/, 'ws'));
-    let isReady = false;
 
     function drop() {
       clearTimeout(timer);
@@ -38,6 +38,7 @@ export function keepSocketOpen(credentials, onHint) {
       hadGap = true;
       if (isReady) timer = setTimeout(attempts.run, Math.random() * RETURN_SPREAD_MS);
       else onFailure();
+      isReady = false;
     }
 
     /** @param {number} limit */
@@ -77,6 +78,7 @@ export function keepSocketOpen(credentials, onHint) {
   return {
     /** Skips the wait, when there is a reason to think that the server is back. */
     retryNow: attempts.run,
+    isReady: () => isReady,
     stop() {
       attempts.stop();
       hangUp?.();

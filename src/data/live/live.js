@@ -2,58 +2,85 @@
 /** @import { Workspace } from '../session/workspace' */
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { TOPICS } from '../../../domain/live-protocol.js';
+import { MINUTE } from '../../../domain/time.js';
 import { keepSocketOpen } from './live-socket';
+import { isOnScreen } from './on-screen';
+import { createPace } from '../http/pace.js';
 import { onReachabilityChange } from '../http/reachability';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
 const SHORTEST_REST_MS = 1_000;
 const LONGEST_REST_MS = 5_000;
+const PROMPT_ROUNDS = 30;
+/** An office that never stops changing would otherwise use up a manager's data plan. */
+const STEADY_PACE_MS = 90_000;
+/** For networks that let calls through, but no socket. */
+const POLL_EVERY_MS = 5 * MINUTE;
 
 /**
  * Refetches at once for a lone hint. In a burst it refetches one round at a time and rests in
- * between, the longer the slower the network is.
+ * between, the longer the slower the network is. When hints never stop, it slows to a steady pace.
  * @param {Workspace} workspace
  */
 function refetchOnHints(workspace) {
+  const { queryClient } = workspace;
+  const waitForTurn = createPace(PROMPT_ROUNDS);
   /** @type {Set<Topic>} */
   const waiting = new Set();
   let isBusy = false;
   let isStopped = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
-  let rest;
+  let timer;
+
+  /**
+   * A screen that is opened before the next round then fetches for itself.
+   * @param {Topic} topic
+   */
+  const markStale = (topic) =>
+    queryClient.invalidateQueries({ queryKey: [topic], refetchType: 'none' });
 
   /** @param {Topic} topic */
   function refetch(topic) {
-    if (topic === 'account') return workspace.refreshUser();
     // A query's first fetch cannot be restarted, and may have been answered before the change.
-    const firstFetches = workspace.queryClient.isFetching({
+    const firstFetches = queryClient.isFetching({
       queryKey: [topic],
       predicate: ({ state }) => state.data === undefined,
     });
     if (firstFetches > 0) waiting.add(topic);
-    return workspace.invalidate([[topic]]);
+    markStale(topic);
+    return queryClient.refetchQueries({ queryKey: [topic], type: 'active', predicate: isOnScreen });
   }
 
   async function runRound() {
-    isBusy = waiting.size > 0;
-    if (!isBusy) return;
     const topics = [...waiting];
     waiting.clear();
     const began = Date.now();
     await Promise.allSettled(topics.map(refetch));
-    const pause = Math.min(LONGEST_REST_MS, Math.max(SHORTEST_REST_MS, Date.now() - began));
-    if (!isStopped) rest = setTimeout(runRound, pause);
+    const rest = Math.min(LONGEST_REST_MS, Math.max(SHORTEST_REST_MS, Date.now() - began));
+    if (!isStopped) timer = setTimeout(planRound, rest);
+  }
+
+  function planRound() {
+    isBusy = waiting.size > 0;
+    if (isBusy) timer = setTimeout(runRound, waitForTurn(STEADY_PACE_MS));
   }
 
   return {
     /** @param {readonly Topic[]} topics */
     hear(topics) {
-      topics.forEach((topic) => waiting.add(topic));
-      if (!isBusy) runRound();
+      for (const topic of topics) {
+        if (topic in workspace.caches) workspace.markOutdated();
+        // A change of rights never waits for a round.
+        if (topic === 'account') workspace.refreshUser().catch(() => {});
+        else waiting.add(topic);
+        markStale(topic);
+      }
+      if (!isBusy) planRound();
     },
     stop() {
       isStopped = true;
-      clearTimeout(rest);
+      clearTimeout(timer);
     },
   };
 }
@@ -68,7 +95,9 @@ export function useLiveUpdates() {
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') socket.retryNow();
     });
+    const poll = setInterval(() => socket.isReady() || refetching.hear(TOPICS), POLL_EVERY_MS);
     return () => {
+      clearInterval(poll);
       appState?.remove();
       stopWatching();
       socket.stop();

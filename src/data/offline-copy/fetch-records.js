@@ -1,10 +1,11 @@
 /** @import { Http } from '../http/http.js' */
 /** @import { RecordCache } from './record-cache.js' */
+import uniqBy from 'lodash/uniqBy.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { isFailure } from '../http/failure.js';
 
-/** A page of 200 records with their history is far larger than any answer that a screen waits for. */
-const PAGE_TIMEOUT_MS = 60_000;
+/** Nobody waits for these pages, and the server has up to 500 items to compare for each. */
+const PAGE_TIMEOUT_MS = 20_000;
 
 /** @typedef {'tasks' | 'cases'} Resource */
 
@@ -30,34 +31,32 @@ export async function fetchRecord(http, cache, resource, id) {
 }
 
 /**
- * Replaces the cache with the records that the server says are most needed offline. Only those
- * that differ travel: each kept record bears the digest that the server gave it.
+ * Brings the offline copy up to date, the most urgent items first. Each bears the digest that the
+ * server gave it, and each page is kept as it comes, so an attempt goes on where the last one ended.
  * @template {{id: string, digest?: string}} T
  * @param {Http} http
  * @param {RecordCache<T>} cache
  * @param {Resource} resource
  */
 export async function fetchAhead(http, cache, resource) {
-  const askedAt = cache.mark();
-  const digested = [...cache.records().values()].filter(({ digest }) => digest);
-  const held = new Map(digested.slice(0, LIMITS.cachedRecords).map((each) => [each.digest, each]));
-  /** @type {T[]} */
-  const records = [];
-  /** @type {string | null} */
-  let cursor = null;
-  do {
-    /** @type {{items: T[], digests: string[], next: string | null}} */
+  let held = [...cache.records().values()].filter(({ digest }) => digest);
+  while (!cache.isClosed()) {
+    held = held.slice(0, LIMITS.cachedRecords);
+    const have = held.map(({ digest }) => digest).join('');
+    const askedAt = cache.mark();
+    /** @type {{items: T[], digests: string[], outdated?: string[]}} */
     const page = await http({
       url: `/offline/${resource}`,
-      params: { limit: LIMITS.pageSize, cursor, have: [...held.keys()].join('') },
+      params: { missing: true, limit: LIMITS.pageSize, have },
       timeout: PAGE_TIMEOUT_MS,
     });
-    const sent = page.items.values();
-    for (const digest of page.digests) {
-      records.push(held.get(digest) ?? /** @type {T} */ ({ ...sent.next().value, digest }));
-      held.delete(digest);
+    const received = page.items.map((item, index) => ({ ...item, digest: page.digests[index] }));
+    held = uniqBy([...received, ...held], 'id');
+    if (page.outdated) {
+      const outdated = new Set(page.outdated);
+      const current = held.filter(({ digest = '' }) => !outdated.has(digest));
+      return cache.replaceAll(current, askedAt);
     }
-    cursor = page.next;
-  } while (cursor && records.length < LIMITS.cachedRecords);
-  await cache.replaceAll(records.slice(0, LIMITS.cachedRecords), askedAt);
+    await cache.putPage(received, askedAt);
+  }
 }

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import pick from 'lodash/pick.js';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createRecordRows } from './record-rows.js';
@@ -8,16 +9,17 @@ import { createRecordRows } from './record-rows.js';
  * @typedef {ReturnType<typeof createRecordCache<T>>} RecordCache
  */
 
-/** @param {object | null | undefined} record */
-const contentOf = (record) => (record ? { ...record, digest: undefined } : null);
+/** @param {object | null | undefined} item */
+const contentOf = (item) => (item ? { ...item, digest: undefined } : null);
 
 /**
- * The records kept for reading offline, in memory and on disk.
+ * The tasks, or the cases, kept for reading offline, in memory and on disk.
  *
  * Answers can arrive out of order. A reader takes a `mark()` before it asks and hands it back with
  * the answer, so that a slow answer never replaces what was learned after it was asked for.
  * @template {{id: string}} T
- * @param {Parameters<typeof createRecordRows<T>>[0]} options
+ * @param {Parameters<typeof createRecordRows<T>>[0] & {noDetails: Partial<NoInfer<T>>}} options
+ *   `noDetails` completes an item that is known only from its row in a list
  */
 export function createRecordCache(options) {
   const rows = createRecordRows(options);
@@ -31,22 +33,82 @@ export function createRecordCache(options) {
   let wholeCacheMark = 0;
   /** @type {Map<string, number>} */
   const markById = new Map();
+  /** @type {Map<string, {row: T, askedAt: number}>} */
+  const listedById = new Map();
   const mark = () => ++latestMark;
+
+  /** @type {(id: string, askedAt: number) => boolean} */
+  const isOvertaken = (id, askedAt) => askedAt < Math.max(wholeCacheMark, markById.get(id) ?? 0);
+
+  /** @type {(item: T | null | undefined, row: T) => T} */
+  function withRow(item, row) {
+    if (item && isEqual(pick(item, Object.keys(row)), row)) return item;
+    return { ...(item ?? options.noDetails), ...row, digest: undefined };
+  }
+
+  /**
+   * A list's row never keeps an older answer's details out: it is laid over them.
+   * @type {(item: T, askedAt: number) => T}
+   */
+  function withLaterRow(item, askedAt) {
+    const listed = listedById.get(item.id);
+    return listed && listed.askedAt > askedAt ? withRow(item, listed.row) : item;
+  }
+
+  /** @param {Map<string, T>} next */
+  async function save(next) {
+    if (!shallow(records(), next)) store.setState({ records: next });
+    await rows.replace([...next.values()]);
+  }
+
+  /** @param {T[]} items */
+  async function add(items) {
+    if (items.length === 0) return;
+    const next = new Map(records());
+    for (const item of items) next.set(item.id, item);
+    await save(next);
+  }
 
   /**
    * @param {string} id
-   * @param {T | null} record null when it is gone, or no longer this person's to see
+   * @param {T | null} fetched null when it is gone, or no longer this person's to see
    * @param {number} askedAt
    */
-  async function put(id, record, askedAt = mark()) {
-    if (askedAt < (markById.get(id) ?? 0) || askedAt < wholeCacheMark) return;
+  async function put(id, fetched, askedAt = mark()) {
+    if (isOvertaken(id, askedAt)) return;
     markById.set(id, askedAt);
-    if (isEqual(contentOf(records().get(id)), contentOf(record))) return;
+    const item = fetched && withLaterRow(fetched, askedAt);
+    if (isEqual(contentOf(records().get(id)), contentOf(item))) return;
     const next = new Map(records());
-    if (record) next.set(id, record);
+    if (item) next.set(id, item);
     else next.delete(id);
     store.setState({ records: next });
-    await (record ? rows.write(record) : rows.remove(id));
+    await (item ? rows.write(item) : rows.remove(id));
+  }
+
+  /** @type {(fetched: T[], askedAt: number) => Promise<void>} */
+  function putPage(fetched, askedAt) {
+    const news = fetched.filter(({ id }) => !isOvertaken(id, askedAt));
+    for (const { id } of news) markById.set(id, askedAt);
+    return add(news.map((item) => withLaterRow(item, askedAt)));
+  }
+
+  /**
+   * Keeps what a list has shown, until the details come. A full copy takes only the rows that are
+   * more needed than its last.
+   * @type {(listed: T[], askedAt: number) => Promise<void>}
+   */
+  function putListed(listed, askedAt) {
+    const { maxRecords, byNeed } = options;
+    const held = records();
+    const leastNeeded = [...held.values()].sort(byNeed)[maxRecords - 1];
+    const news = listed
+      .filter((row) => held.has(row.id) || !leastNeeded || byNeed(row, leastNeeded) < 0)
+      .filter(({ id }) => !isOvertaken(id, askedAt))
+      .filter(({ id }) => askedAt > (listedById.get(id)?.askedAt ?? 0));
+    for (const row of news) listedById.set(row.id, { row, askedAt });
+    const items = news.map((row) => withRow(held.get(row.id), row));
+    return add(items.filter((item) => item !== held.get(item.id)));
   }
 
   /**
@@ -56,15 +118,18 @@ export function createRecordCache(options) {
   async function replaceAll(fetched, askedAt = mark()) {
     if (askedAt < wholeCacheMark) return;
     wholeCacheMark = askedAt;
-    const next = new Map(fetched.map((record) => [record.id, record]));
+    const next = new Map(fetched.map((item) => [item.id, item]));
+    for (const [id, listed] of listedById) {
+      if (listed.askedAt < askedAt) listedById.delete(id);
+      else next.set(id, withRow(next.get(id), listed.row));
+    }
     for (const [id, learnedAt] of markById) {
       const newer = records().get(id);
       if (learnedAt < askedAt) markById.delete(id);
       else if (newer) next.set(id, newer);
       else next.delete(id);
     }
-    if (!shallow(records(), next)) store.setState({ records: next });
-    await rows.replace([...next.values()]);
+    await save(next);
   }
 
   return {
@@ -72,14 +137,18 @@ export function createRecordCache(options) {
     records,
     mark,
     put,
+    putPage,
+    putListed,
     replaceAll,
 
     async load() {
       const stored = await rows.read();
       const unheardOf = wholeCacheMark > 0 ? [] : stored.filter(({ id }) => !markById.has(id));
-      const loaded = new Map(unheardOf.map((record) => [record.id, record]));
+      const loaded = new Map(unheardOf.map((item) => [item.id, item]));
       store.setState({ records: new Map([...loaded, ...records()]), isLoaded: true });
     },
+
+    isClosed: () => wholeCacheMark === Infinity,
 
     /** Ignores every later answer, so that nothing is written after a sign-out has cleared the disk. */
     async close() {

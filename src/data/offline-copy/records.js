@@ -2,11 +2,14 @@
 /** @import { RecordCache } from './record-cache.js' */
 /** @import { Workspace } from '../session/workspace' */
 import { hashKey, useQuery } from '@tanstack/react-query';
+import unionBy from 'lodash/unionBy.js';
 import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { LIMITS } from '../../../domain/limits.js';
 import { useStoreInBackground } from '../background-store';
 import { fetchRecord } from './fetch-records.js';
 import { isFailure, isRefusal } from '../http/failure';
+import { useLiveWhileOnScreen } from '../live/on-screen';
 import { usePagedQuery } from '../queries/queries';
 import { useOnline } from '../http/reachability';
 import { currentWorkspace } from '../session/session-store';
@@ -77,7 +80,7 @@ export function useRecord(resource, id = '') {
 
 /**
  * A list from the server. Until it answers, and whenever it cannot, `select` gives the same list
- * from the offline copy.
+ * from the offline copy, which also takes in the rows that the server lists.
  * @template {{id: string}} T
  * @param {Resource} resource
  * @param {object} options
@@ -91,19 +94,29 @@ export function useRecordList(resource, { params, select }) {
   const { records, isLoaded } = useCachedRecords(resource);
   // Offline, the copy answers a new search. Trying the server can wait until that is on screen.
   const laterParams = useDeferredValue(params);
+  const meta = useLiveWhileOnScreen(resource);
   /** @type {ReturnType<typeof usePagedQuery<T>>} */
   const list = usePagedQuery({
     queryKey: [resource, 'list'],
     path: `/${resource}`,
     params: online ? params : laterParams,
+    meta,
+    async onRequest(answer) {
+      const cache = cacheOf(workspace, resource);
+      const askedAt = cache.mark();
+      const [{ items }] = await Promise.all([answer, workspace.loaded]);
+      await cache.putListed(items, askedAt);
+    },
   });
 
   const serverFailed = !online || list.error !== null;
   const hasCopy = records.size > 0 && !isRefusal(list.error);
   const fromCache = hasCopy && (serverFailed || list.isPending);
+  // A full copy has no room for all that the server listed, and those rows must stay on screen too.
+  const listed = records.size >= LIMITS.cachedRecords ? list.items : null;
   const cachedItems = useMemo(
-    () => (fromCache ? select([...records.values()]) : []),
-    [fromCache, select, records],
+    () => (fromCache ? select(unionBy([...records.values()], listed, 'id')) : []),
+    [fromCache, select, records, listed],
   );
 
   function refetch() {

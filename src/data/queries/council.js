@@ -1,7 +1,7 @@
 /** @import { Council } from '../../../domain/accounts/account-schemas.js' */
 /** @import { CouncilPatch, RegionChoices } from '../../../domain/accounts/admin-schemas.js' */
 /** @import { Language } from '../../../domain/fields.js' */
-/** @import { LocalFile } from '../../device/file-form' */
+/** @import { LocalFile } from '../../device/local-file' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
 import { refreshUser } from '../session/session';

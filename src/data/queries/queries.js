@@ -1,8 +1,9 @@
-/** @import { InfiniteData, QueryKey } from '@tanstack/react-query' */
+/** @import { InfiniteData, QueryKey, QueryMeta } from '@tanstack/react-query' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy.js';
 import { useEffect, useMemo, useState } from 'react';
+import { fetchChangedRows } from './held-rows';
 import { MAX_ROW_BYTES } from '../offline-copy/fit-rows.js';
 import { prefixOf, readRow, tryToWrite } from '../storage.js';
 import { sessionStore } from '../session/session-store';
@@ -76,18 +77,33 @@ export function useStoredQuery({ queryKey, path, params = {}, enabled = true }) 
 }
 
 /**
+ * @template T
+ * @typedef {object} PagingOptions
+ * @property {boolean} [persist] keeps the first page for reading offline
+ * @property {QueryMeta} [meta]
+ * @property {(answer: Promise<Page<T>>) => Promise<void>} [onRequest] its failure is ignored
+ */
+
+/**
  * A list that the server pages by cursor.
  * @template {{id: string | number}} T
- * @param {Source & {persist?: boolean}} source `persist` keeps the first page for reading offline
+ * @param {Source & PagingOptions<T>} source
  */
-export function usePagedQuery({ queryKey, path, params = {}, enabled = true, persist = false }) {
+export function usePagedQuery(source) {
+  const { queryKey, path, params = {}, enabled = true, persist = false, meta, onRequest } = source;
   const { http } = useWorkspace();
   const fullKey = [...queryKey, params];
   const query = useInfiniteQuery({
     queryKey: fullKey,
-    /** @returns {Promise<Page<T>>} */
-    queryFn: ({ pageParam, signal }) =>
-      http({ url: path, params: { ...params, cursor: pageParam }, signal }),
+    queryFn({ pageParam, signal, client }) {
+      const request = { url: path, params: { ...params, cursor: pageParam }, signal };
+      const list = client.getQueryCache().find({ queryKey: fullKey });
+      /** @type {Promise<Page<T>>} */
+      const answer = list && !pageParam ? fetchChangedRows(http, request, list) : http(request);
+      onRequest?.(answer).catch(() => {});
+      return answer;
+    },
+    meta,
     initialPageParam: /** @type {string | null} */ (null),
     getNextPageParam: (page) => page.next,
     enabled,
@@ -102,16 +118,16 @@ export function usePagedQuery({ queryKey, path, params = {}, enabled = true, per
   // A record that moved between two page requests comes twice.
   const items = useMemo(() => uniqBy(pages?.flatMap((page) => page.items) ?? [], 'id'), [pages]);
 
-  // A live hint's refetch displaces a request for the next page, so the wish outlasts it.
+  // A refetch cancels the request for a further page, so that page is asked for again afterwards.
   const asked = hashKey(fullKey);
-  const [wish, setWish] = useState({ asked, pages: 0 });
+  const [wanted, setWanted] = useState({ asked, pages: 0 });
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
   const loaded = pages?.length ?? 0;
-  const isOwed =
-    wish.asked === asked && wish.pages > loaded && hasNextPage && !isFetching && !error;
+  const lacksPage =
+    wanted.asked === asked && wanted.pages > loaded && hasNextPage && !isFetching && !error;
   useEffect(() => {
-    if (isOwed) fetchNextPage({ cancelRefetch: false });
-  }, [isOwed, fetchNextPage]);
+    if (lacksPage) fetchNextPage({ cancelRefetch: false });
+  }, [lacksPage, fetchNextPage]);
 
   return {
     items,
@@ -124,7 +140,7 @@ export function usePagedQuery({ queryKey, path, params = {}, enabled = true, per
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
-      setWish({ asked, pages: loaded + 1 });
+      setWanted({ asked, pages: loaded + 1 });
       if (hasNextPage && !isFetching) fetchNextPage();
     },
   };

@@ -1,4 +1,4 @@
-/** @import { LocalFile } from '../../device/file-form' */
+/** @import { LocalFile } from '../../device/local-file' */
 import { mdiImageOutline } from '@mdi/js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,10 +3,13 @@
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
 import { View } from 'react-native';
 import { FileGrid } from '../../components/attachments/FileGrid';
+import { ActionButton } from '../../components/controls/ActionButton';
 import { Section } from '../../components/layout/Section';
 import { LinkedCheck } from '../../components/timeline/LinkedCheck';
 import { TaskEventView } from '../../components/timeline/TaskEventView';
 import { Muted } from '../../components/text/Muted';
+import { useOnline } from '../../data/http/reachability';
+import { useTimeline } from '../../data/queries/timeline';
 import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
@@ -32,7 +35,8 @@ function PhotosOnThisDevice({ entries }) {
 export function Timeline({ task, waitingPhotos, action }) {
   const t = useT();
   const isManager = useCan('task.assign');
-  const events = [...task.events].reverse();
+  const online = useOnline();
+  const { events, hasMore, isLoading, showMore } = useTimeline(task);
   return (
     <Section padded title={t('tasks.detail.timeline')} action={action}>
       <View>
@@ -55,7 +59,14 @@ export function Timeline({ task, waitingPhotos, action }) {
           </TaskEventView>
         ))}
       </View>
-      {task.shortened && <Muted>{t('tasks.detail.shortened')}</Muted>}
+      {hasMore && online && (
+        <ActionButton
+          label={t('tasks.detail.moreEntries')}
+          loading={isLoading}
+          onPress={showMore}
+        />
+      )}
+      {hasMore && !online && <Muted>{t('tasks.detail.shortened')}</Muted>}
     </Section>
   );
 }

@@ -57,7 +57,9 @@ export const CASE_CALLS = {
   ],
   'GET /cases/courts': {},
   'GET /cases/:id': onEachCase({}, ofCase),
-  'GET /offline/cases': { build: () => ({ query: { limit: 6 } }) },
+  'GET /offline/cases': [false, true].map((missing) => ({
+    build: () => ({ query: { limit: 6, missing } }),
+  })),
   'GET /geocoder': { needs: edits },
   'POST /cases': { needs: edits, build: () => ({ body: caseBody() }) },
   'PATCH /cases/:id': [

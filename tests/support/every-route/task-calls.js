@@ -75,7 +75,9 @@ export const TASK_CALLS = {
     sees: seesTask(side),
     build: (scene) => ({ params: ofTask(scene, side) }),
   })),
-  'GET /offline/tasks': { build: () => ({ query: { limit: 12 } }) },
+  'GET /offline/tasks': [false, true].map((missing) => ({
+    build: () => ({ query: { limit: 12, missing } }),
+  })),
   'GET /tasks/:id/attachments': SIDES.map((side) => ({
     side,
     sees: seesTask(side),

@@ -78,7 +78,10 @@ export async function openTab(name) {
   await tap(screen.getByTestId(`tab-${name}`));
 }
 
-/** Waits until this task or case is in the offline copy, which is fetched in the background. */
+/** Waits until this task or case is whole in the offline copy, which is fetched in the background. */
 export function savedOnPhone(id) {
-  return waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(id));
+  return waitFor(async () => {
+    const key = (await AsyncStorage.getAllKeys()).find((each) => each.endsWith(`s/${id}`));
+    expect(JSON.parse(await AsyncStorage.getItem(key))).not.toHaveProperty('shortened');
+  });
 }

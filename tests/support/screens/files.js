@@ -83,6 +83,9 @@ jest.mock('expo-file-system', () => {
     delete() {
       this.held.forEach((uri) => disk.delete(uri));
     }
+    async arrayBuffer() {
+      return Uint8Array.from(disk.get(this.uri)).buffer;
+    }
     async copy(target) {
       disk.set(target.uri, disk.get(this.uri));
     }
@@ -98,12 +101,3 @@ jest.mock('expo-file-system', () => {
     Paths: { cache: 'file:///cache', document: 'file:///documents' },
   };
 });
-
-// React Native's networking reads the file behind a form part; Node's needs the bytes.
-jest.mock('../../../src/device/file-form', () => ({
-  async fileForm({ uri, name, mimeType }) {
-    const form = new (require('form-data/lib/form_data'))();
-    form.append('file', mockFiles.disk.get(uri), { filename: name, contentType: mimeType });
-    return form;
-  },
-}));

@@ -1,0 +1,72 @@
+/** @import { CaseDetail } from '../../domain/cases/case-detail.js' */
+import once from 'lodash/once.js';
+import * as z from 'zod';
+import { caseDetailSchema } from '../../domain/cases/case-detail.js';
+import { copyPageOf, copyQuery, shortenCase } from '../../domain/offline-copy.js';
+import { taskDetailSchema } from '../../domain/tasks/task-schemas.js';
+import { withLatestEvents } from '../../domain/tasks/timeline.js';
+import { readCaseDetails } from '../cases/detail.js';
+import { casesToCache } from '../cases/offline.js';
+import { tasksToCache } from '../tasks/offline.js';
+import { readVisibleTasks, withEvents } from '../tasks/read.js';
+import { pageOfCopy } from './pages.js';
+
+const CASE_LETTERS = 40_000;
+
+const servedTask = once(() => z.compile(taskDetailSchema));
+const servedCase = once(() => z.compile(caseDetailSchema));
+
+/** @type {(caseFile: CaseDetail) => CaseDetail} */
+function withLatestHistory(caseFile) {
+  const shorter = JSON.stringify(caseFile).length > CASE_LETTERS && shortenCase(caseFile);
+  return shorter ? withLatestHistory(shorter) : caseFile;
+}
+
+/** @type {import('../app.js').Routes} */
+export function offlineRoutes(api, context) {
+  const { db } = context.database;
+
+  api.get(
+    '/offline/tasks',
+    {
+      schema: {
+        summary: 'The tasks that a phone keeps, with their events',
+        querystring: copyQuery,
+        response: { 200: copyPageOf(taskDetailSchema) },
+      },
+    },
+    async ({ actor, query }) => {
+      /** @param {string[]} ids */
+      async function read(ids) {
+        const tasks = await withEvents(db, actor, await readVisibleTasks(db, actor, 't.id', ids));
+        return tasks.map((task) =>
+          servedTask().parse(query.missing ? withLatestEvents(task, actor.id) : task),
+        );
+      }
+      const ids = (await tasksToCache(db, actor, context.now())).map(({ id }) => id);
+      return pageOfCopy({ ids, read }, query);
+    },
+  );
+
+  api.get(
+    '/offline/cases',
+    {
+      schema: {
+        summary: 'The cases that a phone keeps, with their tasks and history',
+        querystring: copyQuery,
+        response: { 200: copyPageOf(caseDetailSchema) },
+      },
+    },
+    async ({ actor, query }) => {
+      /** @param {string[]} ids */
+      async function read(ids) {
+        const cases = await readCaseDetails(db, actor, ids);
+        return cases.map((each) =>
+          servedCase().parse(query.missing ? withLatestHistory(each) : each),
+        );
+      }
+      const ids = await casesToCache(db, actor, context.now());
+      return pageOfCopy({ ids, read }, query);
+    },
+  );
+}
