@@ -1,3 +1,4 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
 import { rm } from 'node:fs/promises';
@@ -13,6 +14,7 @@ import { statements as notifications } from './migrations/08-notifications.js';
 import { statements as privacy } from './migrations/09-privacy.js';
 import { statements as installation } from './migrations/10-installation.js';
 import { statements as lists } from './migrations/11-lists.js';
+import { statements as plainLists } from './migrations/12-plain-lists.js';
 import { statements as held } from './migrations/13-held.js';
 import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
 import { statements as uploads } from './migrations/15-uploads.js';
@@ -32,6 +34,7 @@ const MIGRATIONS = {
   '09-privacy': privacy,
   '10-installation': installation,
   '11-lists': lists,
+  '12-plain-lists': plainLists,
   '13-held': held,
   '14-late-field-work': lateFieldWork,
   '15-uploads': uploads,
@@ -53,8 +56,9 @@ export async function readFormat(db, kind) {
       : sql`select 1 from pg_tables where tablename = 'migrations' and schemaname = current_schema`
   ).execute(db);
   if (table.rows.length === 0) return undefined;
-  const { rows } = await sql`select name from migrations order by name`.execute(db);
-  const names = rows.map((row) => String(Object(row).name));
+  /** @type {RawBuilder<{ name: string }>} */
+  const applied = sql`select name from migrations order by name`;
+  const names = (await applied.execute(db)).rows.map(({ name }) => name);
   const unknown = names.find((name) => !FORMATS.includes(name));
   if (unknown) {
     throw new Error(
@@ -97,5 +101,5 @@ export async function migrate(database, { databaseFile }) {
     await rm(copy, { force: true });
     await snapshotSqlite(databaseFile, copy);
   }
-  await database.transaction((db) => applyMigrations(db, database));
+  await database.longTransaction((db) => applyMigrations(db, database));
 }

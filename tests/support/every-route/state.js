@@ -3,10 +3,7 @@ import path from 'node:path';
 
 /** Answers a function that reads the rows of every table, and the keys of the stored files. */
 export async function stateReader({ db, env }) {
-  const tables = (await db.introspection.getTables())
-    .map(({ name }) => name)
-    // SQLite's search index follows `cases`.
-    .filter((name) => !name.startsWith('case_search'));
+  const tables = (await db.introspection.getTables()).map(({ name }) => name);
 
   return async function readState() {
     const rows = tables.map(async (name) => [

@@ -20,7 +20,7 @@ export const rowsOf = (env) =>
   inspect(env, async ({ db }) => {
     const tables = {};
     for (const { name, schema = 'public' } of await db.introspection.getTables()) {
-      if (schema !== 'public' || name.startsWith('case_search')) continue;
+      if (schema !== 'public') continue;
       const rows = await db.selectFrom(name).selectAll().execute();
       tables[name] = sortBy(
         rows.map((row) => omit(row, 'seq')),
