@@ -1,7 +1,6 @@
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
-import { rm } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { statements as people } from './migrations/01-people.js';
 import { statements as writes } from './migrations/02-writes.js';
@@ -19,7 +18,8 @@ import { statements as held } from './migrations/13-held.js';
 import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
 import { statements as uploads } from './migrations/15-uploads.js';
 import { statements as money } from './migrations/17-money.js';
-import { snapshotSqlite } from './sqlite-file.js';
+import { statements as invitations } from './migrations/18-invitations.js';
+import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
 const MIGRATIONS = {
@@ -39,6 +39,7 @@ const MIGRATIONS = {
   '14-late-field-work': lateFieldWork,
   '15-uploads': uploads,
   '17-money': money,
+  '18-invitations': invitations,
 };
 
 /** A database's format is the name of the last migration that it has had. */
@@ -96,10 +97,9 @@ export async function applyMigrations(db, { kind, lock }, format = FORMATS.at(-1
 export async function migrate(database, { databaseFile }) {
   const format = await readFormat(database.db, database.kind);
   if (format === FORMATS.at(-1)) return;
-  if (format && database.kind === 'sqlite') {
-    const copy = databaseFile.replace(/\.sqlite$/, `.format-${format}.sqlite`);
-    await rm(copy, { force: true });
-    await snapshotSqlite(databaseFile, copy);
-  }
-  await database.longTransaction((db) => applyMigrations(db, database));
+  const upgrade = () => database.longTransaction((db) => applyMigrations(db, database));
+  if (!format || database.kind !== 'sqlite') return upgrade();
+  await upgradeSqlite(databaseFile, format, upgrade);
+  // The log would otherwise keep the size of all that the upgrade wrote.
+  await database.dropOldPages();
 }

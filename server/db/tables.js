@@ -14,7 +14,8 @@
  *   & import('./migrations/11-lists.js').Tables
  *   & import('./migrations/13-held.js').Tables
  *   & import('./migrations/14-late-field-work.js').Tables
- *   & import('./migrations/15-uploads.js').Tables} Tables
+ *   & import('./migrations/15-uploads.js').Tables
+ *   & import('./migrations/18-invitations.js').Tables} Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect
  * @typedef {(dialect: Dialect) => (string | ((db: Db) => Promise<unknown>))[]} Statements
