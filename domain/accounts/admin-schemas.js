@@ -37,6 +37,10 @@ export const userSchema = z.object({
   roleId: z.string(),
   roleName: z.string(),
   active: z.boolean(),
+  invitation: z
+    .enum(['sending', 'sent', 'delayed', 'failed'])
+    .nullable()
+    .describe('What the mail server made of the last invitation'),
   createdAt: z.string(),
 });
 

@@ -16,6 +16,7 @@ export async function readUsers(db, councilId, id) {
   const members = selectMembers(db)
     .innerJoin('users as u', 'u.id', 'm.userId')
     .select((eb) => [eb.ref('u.email').$notNull().as('email'), 'm.active', 'm.createdAt'])
+    .select('m.invitation')
     .where('m.councilId', '=', councilId);
   const rows = await (id ? members.where('m.userId', '=', id) : members).execute();
   return rows.map((row) => ({

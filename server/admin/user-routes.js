@@ -7,7 +7,7 @@ import {
 } from '../../domain/accounts/admin-schemas.js';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
 import { administer, administratorIn } from './administer.js';
-import { sendInvitations } from './invitations.js';
+import { readInvited, sendInvitations } from './invitations.js';
 import { listUsers, readUser } from './read-users.js';
 import { changeUser, createUser, inviteAgain } from './users.js';
 
@@ -47,7 +47,7 @@ export function userRoutes(api, context) {
       request.actor = administratorIn(request, request.body.councilId);
       return administer(context, request, {
         apply: (work) => createUser(work, request.body),
-        answer: (id) => readUser(db, request.actor.councilId, id),
+        answer: (id) => readInvited(db, request.actor.councilId, id),
       });
     },
   );
@@ -57,7 +57,7 @@ export function userRoutes(api, context) {
     {
       config,
       schema: {
-        summary: 'Edit, deactivate or reactivate a person, and hand their open tasks over',
+        summary: 'Edit, deactivate or reactivate a person, and hand their unfinished tasks over',
         params: idParams,
         body: userPatch,
         response,
@@ -66,7 +66,7 @@ export function userRoutes(api, context) {
     (request) =>
       administer(context, request, {
         apply: (work) => changeUser(work, request.params.id, request.body),
-        answer: (id) => readUser(db, request.actor.councilId, id),
+        answer: (id) => readInvited(db, request.actor.councilId, id),
       }),
   );
 
@@ -76,7 +76,7 @@ export function userRoutes(api, context) {
     (request) =>
       administer(context, request, {
         apply: (work) => inviteAgain(work, request.params.id),
-        answer: (id) => readUser(db, request.actor.councilId, id),
+        answer: (id) => readInvited(db, request.actor.councilId, id),
       }),
   );
 }

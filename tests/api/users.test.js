@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
+import { listenForMail } from '../support/smtp.js';
 
 const office = await openOffice();
 after(office.close);
@@ -165,10 +166,64 @@ test('an invitation waits while the mail server is down, and its failure names n
   });
   const { email, id } = await admin.ok.post('/users', newcomer());
   assert.deepEqual(await mailsTo(email), []);
+  assert.equal((await admin.ok.get(`/users/${id}`)).invitation, 'delayed');
   assert.ok(!office.logs.join().includes(email));
   send.mock.restore();
   office.clock.advance(60_000);
   assert.equal((await mailsTo(email)).length, 1);
+  assert.equal((await admin.ok.get(`/users/${id}`)).invitation, 'sent');
   await admin.ok.post(`/users/${id}/invitation`);
   assert.equal((await mailsTo(email)).length, 2);
+});
+
+test('an invitation that the mail server refuses says so, until the address is corrected', async (t) => {
+  const mail = await listenForMail({ unknown: ['typo@test.example'] });
+  const posted = await openOffice({ env: { SMTP_URL: mail.url } });
+  t.after(() => posted.close().then(mail.close));
+  const { ok: chief } = posted.as('admin');
+  const roleId = posted.councils.first.roleIds.agent;
+  const { id } = await chief.post('/users', newcomer({ email: 'typo@test.example', roleId }));
+  async function outcome() {
+    await posted.context.jobs.catchUp();
+    return (await chief.get(`/users/${id}`)).invitation;
+  }
+  assert.equal(await outcome(), 'failed');
+  await chief.patch(`/users/${id}`, { email: 'right@test.example' });
+  assert.equal(await outcome(), 'sent');
+  assert.deepEqual(
+    mail.received.map(({ recipients }) => recipients),
+    [['right@test.example']],
+  );
+});
+
+test('managing users alone cannot deactivate, demote or delete someone who manages roles', async () => {
+  const clerk = await office.addPerson('staffing', ['admin.users']);
+  const chief = await office.addPerson('chief', ['admin.users', 'admin.roles']);
+  const { id: requestId } = await chief.ok.post('/deletion-requests', {});
+  for (const [path, body] of [
+    [`/users/${chief.id}`, { active: false }],
+    [`/users/${chief.id}`, { roleId: office.people.staffing.roleId }],
+    [`/deletion-requests/${requestId}`, { status: 'done' }],
+  ]) {
+    assertRefused(await clerk.patch(path, body), 422, 'member_above_own');
+  }
+  await chief.ok.get('/audit');
+  await clerk.ok.patch(`/users/${(await office.addPerson('junior', [])).id}`, { active: false });
+});
+
+test('a hand-over takes unfinished tasks on closed cases too, and leaves archived ones alone', async () => {
+  const leaver = await office.addPerson('parting', []);
+  async function taskOnCase(...statuses) {
+    const task = await office.newTask({ assignee: 'parting' });
+    for (const [index, status] of statuses.entries()) {
+      const change = { version: index + 1, status, reason: 'Paid up.' };
+      await office.as('manager').ok.patch(`/cases/${task.caseId}`, change);
+    }
+    return task;
+  }
+  const [closed, archived] = [await taskOnCase('closed'), await taskOnCase('closed', 'archived')];
+  const handOverTo = office.people.agent2.id;
+  await admin.ok.patch(`/users/${leaver.id}`, { active: false, handOverTo });
+  assert.equal((await admin.ok.get(`/tasks/${closed.id}`)).assigneeId, handOverTo);
+  assert.equal((await admin.ok.get(`/tasks/${archived.id}`)).assigneeId, leaver.id);
 });
