@@ -56,6 +56,8 @@ export const accountSchema = z.object({
   roleId: z.string(),
   councilIds: z.array(z.string()),
   memberships: z.array(membershipSchema),
+  /** Changes when the server is restored from a backup. */
+  epoch: z.number(),
 });
 
 /** Someone who can be picked as an assignee, or as a finance line's agent. */

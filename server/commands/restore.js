@@ -1,4 +1,6 @@
 /** @import { Manifest } from '../backup/manifest.js' */
+/** @import { Database } from '../db/dialect.js' */
+/** @import { Db } from '../db/tables.js' */
 /** @import { Settings } from '../settings.js' */
 import { existsSync } from 'node:fs';
 import { chmod, copyFile, mkdir, rename, rm } from 'node:fs/promises';
@@ -7,10 +9,12 @@ import { copyFiles } from '../backup/copy-files.js';
 import { hashFile, partsOf, verifyBackup } from '../backup/manifest.js';
 import { loadPostgres, refuseRunningServers } from '../db/copy/load-postgres.js';
 import { readSqlite } from '../db/copy/snapshot.js';
-import { readFormat } from '../db/migrate.js';
+import { applyMigrations, readFormat } from '../db/migrate.js';
 import { reachDatabase } from '../db/reach.js';
+import { sealSqlite } from '../db/sqlite-file.js';
 import { openFileStore } from '../outside/files.js';
 import { flush } from '../outside/flush.js';
+import { startEpoch } from '../restore/epoch.js';
 import { readSettings } from '../settings.js';
 import { describeBackup, describeLostFiles } from './backup.js';
 import { holdDataFolder, refuseDemoFolder } from './data-folder.js';
@@ -37,6 +41,22 @@ async function restoreFiles({ settings, backup, manifest }) {
   await copyFiles(backup.files, await openFileStore(settings), Object.keys(manifest.files));
 }
 
+/**
+ * Done before the copy takes its place, so that no server can open it with the old sign-ins.
+ * @type {(database: Database) => (db: Db) => Promise<void>}
+ */
+const renew = (database) => async (db) => {
+  await applyMigrations(db, database);
+  await startEpoch(db, Date.now());
+};
+
+/** @param {string} databaseFile */
+async function renewSqlite(databaseFile) {
+  const copy = await reachDatabase({ databaseFile });
+  await copy.longTransaction(renew(copy)).finally(copy.close);
+  await sealSqlite(databaseFile);
+}
+
 /** @type {(order: Order) => Promise<string | undefined>} */
 async function restoreToPostgres(order) {
   const postgres = await reachDatabase(order.settings);
@@ -46,7 +66,10 @@ async function restoreToPostgres(order) {
     const holdsData = await readFormat(postgres.db, 'postgres').then(Boolean, () => true);
     if (holdsData && !order.force) throw occupied('DATABASE_URL');
     await restoreFiles(order);
-    await loadPostgres(postgres, order.backup.databaseFile, holdsData ? order.aside : undefined);
+    await loadPostgres(postgres, order.backup.databaseFile, {
+      asideSchema: holdsData ? order.aside : undefined,
+      finish: renew(postgres),
+    });
     return holdsData ? `the schema ${order.aside}` : undefined;
   } finally {
     await postgres.close();
@@ -71,6 +94,7 @@ async function restoreToSqlite(order) {
     if ((await hashFile(partial)) !== order.manifest.databaseSha256) {
       throw new Error(`${dataDir} did not keep the database as it was written.`);
     }
+    await renewSqlite(partial);
     if (present.length > 0) await mkdir(aside);
     for (const file of present) await rename(file, path.join(aside, path.basename(file)));
     await rename(partial, databaseFile);
@@ -98,5 +122,6 @@ export async function restore(folder, { check, force = false }) {
   const order = { settings, backup, manifest, force, aside };
   const keptIn = await (settings.databaseUrl ? restoreToPostgres(order) : restoreToSqlite(order));
   console.log(`Restored and verified ${describeBackup(manifest)}.`);
+  console.log('Everyone must sign in again. Phones then send their last seven days of work.');
   if (keptIn) console.log(`The database that it replaces is kept in ${keptIn}.`);
 }

@@ -1,6 +1,7 @@
 /** @import { Account } from '../../domain/accounts/account-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
 import { presentCouncil } from '../councils/councils.js';
+import { readEpoch } from '../restore/epoch.js';
 import { selectMembers } from './members.js';
 
 /**
@@ -35,6 +36,7 @@ export async function readAccount(db, userId) {
     fullName: first.fullName,
     gender: first.gender,
     roleId: first.roleId,
+    epoch: await readEpoch(db),
     councilIds: rows.map((row) => row.councilId),
     memberships: rows.map((row) => ({
       ...row,

@@ -13,6 +13,7 @@ import { insertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { removeExportsOf } from '../exports/remove.js';
 import { lockFinance } from '../finance/outstanding.js';
+import { eraseHeldPositions } from '../held/positions.js';
 import { enqueue } from '../jobs/queue.js';
 import { announceAccess } from '../notifications/announce.js';
 import { forgetRecipient } from '../notifications/devices.js';
@@ -37,6 +38,7 @@ async function eraseTraces(transaction, councilId, userId) {
     .where('userId', '=', userId)
     .where('councilId', '=', councilId)
     .execute();
+  await eraseHeldPositions(db, councilId, userId);
   // A receipt holds a hash of its request, from which a position could be guessed.
   for (const table of /** @type {const} */ (['receipts', 'import_previews'])) {
     const own = db.deleteFrom(table).where('userId', '=', userId);

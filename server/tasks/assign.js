@@ -11,6 +11,7 @@ import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
+import { nextVersion, raisedVersion } from '../restore/epoch.js';
 import { lockMembers } from '../people/members.js';
 import { lockTasks } from './lock.js';
 import { readTasksUnchecked, readVisibleTasks } from './read.js';
@@ -98,7 +99,7 @@ export async function reassignTasks(work, seen, assigneeId, note) {
 
   await work.db
     .updateTable('tasks')
-    .set((eb) => ({ assigneeId, version: eb('version', '+', 1), updatedAt: work.now }))
+    .set({ assigneeId, version: raisedVersion(work.context), updatedAt: work.now })
     .where(
       'id',
       'in',
@@ -108,7 +109,7 @@ export async function reassignTasks(work, seen, assigneeId, note) {
   await saveOfficeEvents(
     work,
     moving.map((task) => ({
-      task: { ...task, assigneeId, assignee, version: task.version + 1 },
+      task: { ...task, assigneeId, assignee, version: nextVersion(work.context, task.version) },
       facts: { kind: 'assigned', assignee, note: note || null },
       previousAssigneeId: task.assigneeId,
     })),

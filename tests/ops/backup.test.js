@@ -12,6 +12,7 @@ import { billedCents, marksOf, startLoad, storedWork } from '../support/ops/load
 import { databaseServers } from '../support/ops/postgres.js';
 import { owm, owmRefuses, serve } from '../support/ops/program.js';
 import { SAMPLE, restoreSample, rowsOf } from '../support/ops/sample.js';
+import { recordMakers } from '../support/records.js';
 
 const servers = await databaseServers();
 const emptyPlace = emptyPlaces();
@@ -38,8 +39,39 @@ for (const [name, postgres] of Object.entries(servers)) {
       assert.deepEqual(difference(marksOf(work), marksOf(load.saved)), []);
       assert.ok(marksOf(work).length < marksOf(load.saved).length, 'The load had stopped.');
       const { url } = await serve(restored, t);
+      assert.equal((await office.as(url, 'accountant').get('/me')).status, 401);
+      await office.signIn(restored);
       assert.equal(await billedCents(office, url), BigInt(sumBy(work.lines, 'amount')));
       assert.equal((await stat(`${folder}/office.sqlite`)).mode & 0o077, 0);
+    });
+
+    test('one backup, restored twice, never gives out the same version twice', async (t) => {
+      const env = await emptyPlace(postgres);
+      const office = await installOffice(env);
+      const first = await serve(env, t);
+      const task = await recordMakers((name) => office.as(first.url, name)).newTask();
+      const folder = `${await emptyFolder()}/tonight`;
+      await owm(['backup', folder], env);
+      const start = (url) =>
+        office
+          .as(url, 'agent')
+          .ok.patch(`/tasks/${task.id}`, { version: 1, status: 'in_progress' });
+
+      const versions = [(await start(first.url)).version];
+      for (const restored of [await emptyPlace(postgres), await emptyPlace(postgres)]) {
+        await owm(['restore', folder], restored);
+        await office.signIn(restored);
+        const { url } = await serve(restored, t);
+        const { version } = await start(url);
+        for (const undone of versions) {
+          const done = { version: undone, status: 'done' };
+          assert.equal(
+            (await office.as(url, 'agent').patch(`/tasks/${task.id}`, done)).status,
+            409,
+          );
+        }
+        versions.push(version);
+      }
     });
 
     test('a restore replaces an office only when told to, and keeps what it replaces', async () => {

@@ -47,9 +47,11 @@ async function analyzeTables(db) {
  * Fills PostgreSQL from a SQLite file in one transaction, so that a failure changes nothing.
  * @param {Database} postgres
  * @param {string} sqliteFile
- * @param {string} [asideSchema] Receives the tables that are there now.
+ * @param {object} [options]
+ * @param {string} [options.asideSchema] Receives the tables that are there now.
+ * @param {(db: Db) => Promise<void>} [options.finish] Runs on the verified copy.
  */
-export const loadPostgres = (postgres, sqliteFile, asideSchema) =>
+export const loadPostgres = (postgres, sqliteFile, { asideSchema, finish } = {}) =>
   readSqlite(sqliteFile, (source) =>
     postgres.longTransaction(async (target) => {
       if (asideSchema) await moveToSchema(target, asideSchema);
@@ -58,6 +60,7 @@ export const loadPostgres = (postgres, sqliteFile, asideSchema) =>
         { db: source, kind: 'sqlite' },
         { db: target, kind: 'postgres' },
       );
+      await finish?.(target);
       await analyzeTables(target);
       return tallies;
     }),

@@ -28,13 +28,16 @@ export async function inspect(env, work) {
 
 /** Stores the demo's people, signed in. `as(url, name)` is their client of the server at `url`. */
 export async function installOffice(env) {
-  const people = await inspect(env, (context) =>
-    transact(context, async (work) => {
-      const { people } = await createDemoPeople(work);
-      for (const person of Object.values(people))
-        person.token = await startSession(work, person.id);
-      return people;
-    }),
-  );
-  return { people, as: (url, name) => ({ id: people[name].id, ...apiClient(url, people[name]) }) };
+  const { people } = await inspect(env, (context) => transact(context, createDemoPeople));
+  const signIn = (place) =>
+    inspect(place, (context) =>
+      transact(context, async (work) => {
+        for (const person of Object.values(people)) {
+          person.token = await startSession(work, person.id);
+        }
+      }),
+    );
+  await signIn(env);
+  const as = (url, name) => ({ id: people[name].id, ...apiClient(url, people[name]) });
+  return { people, signIn, as };
 }

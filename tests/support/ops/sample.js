@@ -15,7 +15,7 @@ export async function restoreSample(env, release = RELEASES[0]) {
   return env;
 }
 
-/** Every record of a stored office, in a form that is the same on both databases. */
+/** Every record of a stored office, in a form that is the same on both databases and after any restore. */
 export const rowsOf = (env) =>
   inspect(env, async ({ db }) => {
     const tables = {};
@@ -23,7 +23,7 @@ export const rowsOf = (env) =>
       if (schema !== 'public') continue;
       const rows = await db.selectFrom(name).selectAll().execute();
       tables[name] = sortBy(
-        rows.map((row) => omit(row, 'seq')),
+        rows.map((row) => omit(row, 'seq', 'epoch')),
         JSON.stringify,
       );
     }
