@@ -16,7 +16,7 @@ export const en = {
   notApplied: 'Not applied',
   drafts: {
     title: 'Drafts',
-    hint: 'A draft stays on this device, and is not sent until you save it.',
+    hint: 'A draft stays on this device until you save it.',
     files: { one: '{{count}} file', other: '{{count}} files' },
     unfinishedNote: 'You have an unfinished note',
     kind: {
