@@ -3,7 +3,7 @@
 /** @import { TaskView } from '../outbox/task-view.js' */
 import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { compareTasks, countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
 import { useActor, useCouncil } from '../session/actor';
 import { useStoreInBackground } from '../background-store';
@@ -25,17 +25,19 @@ function useViewpoint() {
   return useCallback(() => ({ userId: owner.userId, now, zone }), [now, owner, zone]);
 }
 
-/**
- * Counts and due filters change with time alone. The answer says when, so nothing is polled.
- * @param {{ firstPage?: { items: unknown[], staleAt?: string }, refetch: () => unknown }} list
- */
-function useRefetchWhenStale({ firstPage, refetch }) {
+/** Counts and due filters change with time alone. Each answer says when, so nothing is polled. */
+export function useRefetchStaleTasks() {
+  const { queryClient } = useWorkspace();
   const now = useServerTime();
-  const isStale = Date.parse(firstPage?.staleAt ?? '') <= now;
-  const askAgain = useEffectEvent(refetch);
   useEffect(() => {
-    if (isStale) askAgain();
-  }, [isStale, now]);
+    queryClient.invalidateQueries({
+      queryKey: tasksKey,
+      predicate({ state }) {
+        const list = /** @type {{ pages?: { staleAt?: string }[] } | undefined} */ (state.data);
+        return Date.parse(list?.pages?.[0].staleAt ?? '') <= now;
+      },
+    });
+  }, [queryClient, now]);
 }
 
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
@@ -72,7 +74,6 @@ export function useTasks(filter) {
     [withLocalChanges, params, viewpoint],
   );
   const list = useRecordList('tasks', { params, select });
-  useRefetchWhenStale(list);
   const items = useMemo(
     () => (list.fromCache ? list.items : list.items.map(withLocalChanges)),
     [list.fromCache, list.items, withLocalChanges],
