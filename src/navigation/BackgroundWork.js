@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useRestrictedDrafts } from '../data/case-drafts';
 import { useLiveUpdates } from '../data/live/live';
 import { usePushRegistration } from '../data/live/push';
 import { keepAppFiles } from '../device/keep-app-files';
@@ -11,6 +12,7 @@ import { useFollowPushTap } from './pushTaps';
 export function BackgroundWork() {
   const t = useT();
   useLiveUpdates();
+  useRestrictedDrafts();
   usePushRegistration(useLanguage());
   useFollowPushTap();
   useEffect(() => {

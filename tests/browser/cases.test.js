@@ -127,6 +127,7 @@ test("A save that meets a colleague's change keeps what was typed", async () => 
   await press(page, 'Save');
   await page.getByText('Debtor: they saved “H. Lefèvre”').waitFor();
   await inspect(page, 'case-conflict');
+  await press(page, 'Keep mine');
   await press(page, 'Save');
   await see(page, 'Debtor: H. Lefèvre → Hélène Lefebvre');
   await see(page, 'Tribunal de Metz');

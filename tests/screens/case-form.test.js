@@ -156,6 +156,7 @@ test("a colleague's change is merged in, and what was typed is kept", async () =
 
   await screen.findByText('Changed by someone else.');
   expect(screen.getByText(/Debtor: they saved “H. Lefèvre”/)).toBeOnTheScreen();
+  await press('Keep mine');
   expect(await save()).toMatchObject({ debtorName: 'Hélène Lefebvre', court: 'Tribunal de Metz' });
 });
 

@@ -24,6 +24,8 @@ export function usePendingFiles() {
 
   return {
     ready: stored.ready,
+    /** The files that an earlier opening of the form left. */
+    restoredIds: stored.draft?.map(({ id }) => id) ?? [],
     files: kept.map((file, index) => ({ ...file, uri: uris[index] })),
 
     /** @param {PickedFile[]} picked */

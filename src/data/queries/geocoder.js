@@ -1,5 +1,5 @@
 /** @import { Geocoder } from '../../../domain/cases/geocoder.js' */
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import axios from 'axios';
 import debounce from 'lodash/debounce.js';
 import { useEffect, useMemo, useState } from 'react';
@@ -52,7 +52,6 @@ export function useAddressSuggestions(typed) {
       return readSuggestions((await axios.get(`${url}/v1/autocomplete`, options)).data);
     },
     enabled: Boolean(apiKey) && isWanted && text === latest,
-    placeholderData: keepPreviousData,
     // Every call is paid for, and the person can go on without it.
     retry: false,
     staleTime: Infinity,
@@ -61,12 +60,13 @@ export function useAddressSuggestions(typed) {
   function status() {
     if (!isWanted) return 'idle';
     if (apiKey ? query.isError : !geocoder.isPending) return 'unavailable';
-    return text === latest && query.isSuccess && !query.isPlaceholderData ? 'ready' : 'searching';
+    return text === latest && query.isSuccess ? 'ready' : 'searching';
   }
 
   return {
     status: /** @type {ReturnType<typeof status>} */ (status()),
-    suggestions: (isWanted && query.data) || [],
+    // Those of an earlier text would verify the wrong door.
+    suggestions: (isWanted && text === latest && query.data) || [],
     /** Absent when the server has no key, since trying again cannot help. */
     retry: apiKey === null ? undefined : () => (apiKey ? query.refetch() : geocoder.refetch()),
   };

@@ -45,9 +45,10 @@ export const en = {
     draftRestored: 'This is your unsaved draft.',
     discardDraft: 'Discard the draft',
     draftFailed: 'This device is full, so no draft is kept. Save before you leave.',
-    keptOffline: 'Your draft is kept on this device. Save it once you are connected.',
+    keptOffline: 'Your draft is kept on this device.',
     merged: 'What you typed is kept, and the other fields are up to date. Check, then save.',
-    theirs: '{{field}}: they saved “{{value}}”.',
+    draftFiles: { one: 'It holds a file: {{names}}', other: 'It holds {{count}} files: {{names}}' },
+    savedEarlier: 'Case {{reference}} had been saved. What you typed since is not saved yet.',
   },
   address: {
     verified: 'Verified',
@@ -154,11 +155,15 @@ export const fr = {
     discardDraft: 'Supprimer le brouillon',
     draftFailed:
       'Cet appareil est plein : aucun brouillon n’est gardé. Enregistrez avant de quitter.',
-    keptOffline:
-      'Votre brouillon reste sur cet appareil. Enregistrez-le au retour de la connexion.',
+    keptOffline: 'Votre brouillon reste sur cet appareil.',
     merged:
       'Votre saisie est conservée et les autres champs sont à jour. Vérifiez, puis enregistrez.',
-    theirs: '{{field}} : l’autre version indique « {{value}} ».',
+    draftFiles: {
+      one: 'Il contient un fichier : {{names}}',
+      other: 'Il contient {{count}} fichiers : {{names}}',
+    },
+    savedEarlier:
+      'Le dossier {{reference}} avait bien été enregistré. Votre saisie ultérieure ne l’est pas encore.',
   },
   address: {
     verified: 'Vérifiée',

@@ -64,6 +64,12 @@ export const en = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
+  clash: {
+    theirs: '{{field}}: they saved “{{value}}”.',
+    cleared: '{{field}}: they cleared it.',
+    keepMine: 'Keep mine',
+    takeTheirs: 'Take theirs',
+  },
   lostAnswer: {
     unknown:
       'Your save ({{time}}) got no answer, so it may have been saved. Trying again will not save it twice.',
@@ -162,6 +168,12 @@ export const fr = {
   crashed: 'Cet écran n’a pas pu s’afficher',
   crashedHint:
     'Votre travail enregistré est conservé. Réessayez, et prévenez votre administrateur si cela persiste.',
+  clash: {
+    theirs: '{{field}} : un collègue a enregistré « {{value}} ».',
+    cleared: '{{field}} : un collègue a vidé ce champ.',
+    keepMine: 'Garder ma saisie',
+    takeTheirs: 'Prendre la sienne',
+  },
   lostAnswer: {
     unknown:
       'Votre enregistrement ({{time}}) est resté sans réponse : il a peut-être abouti. Réessayer ne créera pas de doublon.',

@@ -1,6 +1,6 @@
 /** @import { StaticScreenProps } from '@react-navigation/native' */
-/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
-/** @import { DraftStore } from './useCaseForm' */
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
+/** @import { DraftStore } from '../../data/case-drafts' */
 import { mdiArchiveOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -12,7 +12,9 @@ import { showMessage } from '../../components/layout/messages';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
+import { useCaseDraft } from '../../data/case-drafts';
 import { useCase } from '../../data/queries/cases';
+import { useKeptData } from '../../data/queries/kept-data';
 import { usePendingFiles } from '../../data/outbox/pending-files';
 import { useErrorText, useT } from '../../i18n/translate';
 import { CaseAttachments } from '../attachments/CaseAttachments';
@@ -20,15 +22,16 @@ import { PendingFiles } from '../attachments/PendingFiles';
 import { CaseFields } from './CaseFields';
 import { SaveProblems } from './SaveProblems';
 import { useAddressInView } from './useAddressInView';
-import { useCaseDraft, useCaseForm } from './useCaseForm';
+import { useCaseForm } from './useCaseForm';
+import { useEarlierSave } from './useEarlierSave';
 
 /** @param {StaticScreenProps<{ id?: string, at?: 'address' } | undefined>} props */
 export function CaseFormScreen({ route }) {
   const t = useT();
   const errorText = useErrorText();
   const id = route.params?.id;
-  const { data: theCase, error, refetch } = useCase(id);
-  const drafts = useCaseDraft(id);
+  const { data, error, refetch } = useCase(id);
+  const theCase = useKeptData({ data, error });
   const title = t(id ? 'cases.edit' : 'cases.new');
 
   if (theCase && archivedRefusal(theCase.status)) {
@@ -38,7 +41,7 @@ export function CaseFormScreen({ route }) {
       </Screen>
     );
   }
-  if (!drafts.ready || (id && !theCase)) {
+  if (id && !theCase) {
     return (
       <Screen title={title}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
@@ -46,37 +49,53 @@ export function CaseFormScreen({ route }) {
     );
   }
   return (
-    <Editor
-      title={title}
-      theCase={theCase}
-      drafts={drafts}
-      opensAtAddress={route.params?.at === 'address'}
-    />
+    <WithDraft title={title} theCase={theCase} opensAtAddress={route.params?.at === 'address'} />
   );
 }
 
-/** @param {{ title: string, theCase?: CaseDetail, drafts: DraftStore, opensAtAddress: boolean }} props */
+/** @typedef {{ title: string, theCase?: Case, opensAtAddress: boolean }} EditorProps */
+
+/** @param {EditorProps} props */
+function WithDraft(props) {
+  const drafts = useCaseDraft(props.theCase?.id);
+  if (drafts.ready) return <Editor {...props} drafts={drafts} />;
+  return (
+    <Screen title={props.title}>
+      <Loading />
+    </Screen>
+  );
+}
+
+/** @param {EditorProps & { drafts: DraftStore }} props */
 function Editor({ title, theCase, drafts, opensAtAddress }) {
   const t = useT();
   const navigation = useNavigation();
   const pending = usePendingFiles();
-  // The draft keeps what was typed, so leaving asks first only when the draft cannot be stored.
-  const guard = useLeaveGuard(drafts.failed);
+  const caseForm = useCaseForm({ theCase, drafts, onSaved });
+  const { form, submit, keepDraft, startAgain, isSubmitting } = caseForm;
+  // Leaving loses nothing while the draft can be stored, so only then is there no question.
+  const guard = useLeaveGuard(drafts.failed || isSubmitting);
+  const forgetEarlierSave = useEarlierSave(caseForm, !theCase && pending.ready, onSaved);
+  const files = theCase ? [] : pending.files;
+  const restoredFiles = files.filter(({ id }) => pending.restoredIds.includes(id));
 
-  /** @param {CaseDetail} saved */
-  async function onSaved({ id, reference, address }) {
+  /** @param {Case} saved */
+  async function onSaved({ id, reference, address }, hasDraft = false) {
     if (!theCase) await pending.uploadTo({ id, reference });
     guard.allowLeaving();
+    if (hasDraft) {
+      showMessage(t('cases.form.savedEarlier', { reference }));
+      return navigation.dispatch(StackActions.replace('CaseForm', { id }));
+    }
     showMessage(t(address.verified ? 'cases.form.saved' : 'cases.form.savedUnverified'));
     navigation.dispatch(StackActions.popTo('CaseDetail', { id }));
   }
 
-  const caseForm = useCaseForm({ theCase, drafts, onSaved });
-  const { form, submit, keepDraft, startAgain } = caseForm;
   const { page, onAddressLayout } = useAddressInView(form, opensAtAddress);
 
   const onLeaving = useEffectEvent(() => {
-    if (caseForm.isUnsaved() && !drafts.failed) showMessage(t('cases.form.draftKept'));
+    const leavesDraft = (caseForm.hasChanges || files.length > 0) && !caseForm.isSaved();
+    if (leavesDraft && !drafts.failed && !isSubmitting) showMessage(t('cases.form.draftKept'));
   });
   useEffect(() => navigation.addListener('beforeRemove', () => onLeaving()), [navigation]);
 
@@ -85,7 +104,8 @@ function Editor({ title, theCase, drafts, opensAtAddress }) {
 
   function discardDraft() {
     setDiscarding(false);
-    return Promise.all([startAgain(), !theCase && pending.discard()]);
+    startAgain();
+    return theCase || Promise.all([pending.discard(), forgetEarlierSave()]);
   }
 
   return (
@@ -93,14 +113,23 @@ function Editor({ title, theCase, drafts, opensAtAddress }) {
       title={title}
       subtitle={theCase?.reference}
       scrollRef={page}
-      footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
+      footer={<SaveProblems caseForm={caseForm} draft={drafts.failed ? 'failed' : 'kept'} />}
       mainAction={{
         label: t('common.save'),
-        loading: form.formState.isSubmitting,
+        loading: isSubmitting,
+        disabled: Boolean(caseForm.clash),
         onPress: submit,
       }}
     >
-      {drafts.draft && <Callout action={discard}>{t('cases.form.draftRestored')}</Callout>}
+      {(drafts.draft || restoredFiles.length > 0) && (
+        <Callout title={t('cases.form.draftRestored')} action={discard}>
+          {restoredFiles.length > 0 &&
+            t('cases.form.draftFiles', {
+              count: restoredFiles.length,
+              names: restoredFiles.map(({ name }) => name).join(', '),
+            })}
+        </Callout>
+      )}
       <SubmitOnEnter value={submit}>
         <CaseFields
           form={form}

@@ -1,21 +1,22 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
-/** @import { DraftStore } from './useCaseForm' */
 import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { restrict } from '../../../domain/cases/case-fields.js';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
 import { Restricted } from '../../components/text/Restricted';
 import { DetailRow } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
+import { useActor } from '../../data/session/actor';
 import { useCase, useCases } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
 import { useCaseFilter } from '../Records/useCaseFilter';
 import { AddressField } from './AddressField';
 import { SaveProblems } from './SaveProblems';
-import { useCaseDraft, useCaseForm } from './useCaseForm';
+import { useCaseForm } from './useCaseForm';
 
 /** Steps through the cases whose address is not verified, one after another. */
 export function VerifyAddressesScreen() {
@@ -36,9 +37,8 @@ export function VerifyAddressesScreen() {
   });
 
   const theCase = useCase(current?.id).data ?? current;
-  const drafts = useCaseDraft(current?.id);
 
-  if (theCase && drafts.ready) {
+  if (theCase) {
     /** @param {boolean} verified */
     const next = (verified) => {
       setPassed([...passed, { id: theCase.id, verified }]);
@@ -46,7 +46,7 @@ export function VerifyAddressesScreen() {
     };
     const count = Math.max(waiting.length, 1);
     const left = t(list.hasMore ? 'cases.verify.leftAtLeast' : 'cases.verify.left', { count });
-    return <Step key={theCase.id} theCase={theCase} drafts={drafts} left={left} onNext={next} />;
+    return <Step key={theCase.id} theCase={theCase} left={left} onNext={next} />;
   }
 
   const verified = passed.filter((step) => step.verified).length;
@@ -67,42 +67,44 @@ export function VerifyAddressesScreen() {
   return <Screen title={t('cases.verify.title')}>{isFinished ? finished : pending}</Screen>;
 }
 
-/** @param {{ theCase: Case, drafts: DraftStore, left: string, onNext: (verified: boolean) => void }} props */
-function Step({ theCase, drafts, left, onNext }) {
+/** @param {{ theCase: Case, left: string, onNext: (verified: boolean) => void }} props */
+function Step({ theCase, left, onNext }) {
   const t = useT();
+  const { debtorName } = restrict(useActor(), theCase);
   const caseForm = useCaseForm({
     theCase,
-    drafts,
     onSaved: (saved) => onNext(saved.address.verified),
   });
-  const { form, submit } = caseForm;
-  useWatch({ control: form.control, name: 'address' });
+  const { form, submit, hasChanges, isSubmitting, clash } = caseForm;
+  const guard = useLeaveGuard(hasChanges);
 
   return (
     <Screen
       title={t('cases.verify.title')}
       subtitle={left}
-      footer={<SaveProblems caseForm={caseForm} draftFailed={drafts.failed} />}
+      footer={<SaveProblems caseForm={caseForm} />}
       secondaryAction={{
         label: t('cases.verify.skip'),
+        disabled: isSubmitting,
         onPress: () => onNext(theCase.address.verified),
       }}
       mainAction={{
         label: t('cases.verify.saveAndNext'),
-        disabled: !caseForm.hasChanges(),
-        loading: form.formState.isSubmitting,
+        disabled: !hasChanges || Boolean(clash),
+        loading: isSubmitting,
         onPress: submit,
       }}
     >
       <Section>
-        <DetailRow label={theCase.reference}>{theCase.debtorName ?? <Restricted />}</DetailRow>
+        <DetailRow label={theCase.reference}>{debtorName ?? <Restricted />}</DetailRow>
         <DetailRow label={t('cases.verify.onFile')}>{theCase.address.text}</DetailRow>
       </Section>
       <Section padded>
-        <SubmitOnEnter value={caseForm.hasChanges() ? submit : null}>
+        <SubmitOnEnter value={hasChanges ? submit : null}>
           <AddressField form={form} suggestsAtOnce />
         </SubmitOnEnter>
       </Section>
+      {guard.dialog}
     </Screen>
   );
 }

@@ -1,36 +1,34 @@
 /** @import { Resolver } from 'react-hook-form' */
-/** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
-/** @import { CaseValues } from '../../../domain/cases/case-form.js' */
+/** @import { CaseField } from '../../../domain/cases/case-fields.js' */
+/** @import { CaseDraft, CaseValues } from '../../../domain/cases/case-form.js' */
 /** @import { Case, CaseEdits } from '../../../domain/cases/case-schemas.js' */
+/** @import { DraftStore } from '../../data/case-drafts' */
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import * as z from 'zod';
-import { changedFields, mergeValues, valuesOf } from '../../../domain/cases/case-form.js';
-import { FIELD_NAMES } from '../../../domain/cases/case-fields.js';
+import { FIELD_NAMES, isOptional } from '../../../domain/cases/case-fields.js';
+import { readableFields, valuesOf } from '../../../domain/cases/case-form.js';
 import { caseInput } from '../../../domain/cases/case-schemas.js';
 import { showRefusal } from '../../components/form/showRefusal';
+import { useEdits } from '../../components/form/useEdits';
 import { useSaveCase } from '../../data/queries/cases';
-import { useDraft } from '../../data/drafts';
+import { useActor } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 
-/**
- * @typedef {{ version?: number, values: CaseValues }} Base What the typing started from.
- * @typedef {{ base: Base, values: Partial<CaseValues> }} Draft Holds only what was typed.
- * @typedef {ReturnType<typeof useDraft<Draft>>} DraftStore
- * @typedef {ReturnType<typeof useCaseForm>} CaseForm
- */
-
-/** @type {(id?: string) => DraftStore} */
-export const useCaseDraft = (id) => useDraft(`case/${id ?? 'new'}`);
+/** @typedef {ReturnType<typeof useCaseForm>} CaseForm */
 
 /**
  * An edit checks and sends only what it changes, so restricted fields and an unchanged address stay out.
- * @type {(base: Base) => Resolver<CaseValues, unknown, CaseEdits>}
+ * @type {(saved: Partial<CaseValues>, isNew: boolean) => Resolver<CaseValues, unknown, CaseEdits>}
  */
-const resolverFor = (base) => (values, context, options) => {
-  const fields = base.version ? changedFields(base.values, values) : FIELD_NAMES;
+const resolverFor = (saved, isNew) => (values, context, options) => {
+  const fields = FIELD_NAMES.filter(
+    (name) =>
+      (isNew && !isOptional(name)) || (name in saved && !isEqual(saved[name], values[name])),
+  );
   /** @type {z.ZodType} */
   const schema = z.object(pick(caseInput.shape, fields));
   return zodResolver(/** @type {z.ZodType<CaseEdits, CaseValues>} */ (schema))(
@@ -40,85 +38,98 @@ const resolverFor = (base) => (values, context, options) => {
   );
 };
 
+/** Gives a case's values as its form shows them. */
+export function useShownValues() {
+  const [, decimalMark] = useFormat().number(0.5);
+  /** @param {Case} [theCase] */
+  return (theCase) => {
+    const values = valuesOf(theCase);
+    return { ...values, amountDue: values.amountDue.replace('.', decimalMark) };
+  };
+}
+
 /**
  * The state of a case's form: validation, the draft on the device, and colleagues' changes.
  * @param {object} options
  * @param {Case} [options.theCase] The latest version known; absent for a new case.
- * @param {DraftStore} options.drafts Ready.
- * @param {(saved: CaseDetail) => unknown} options.onSaved
+ * @param {DraftStore} [options.drafts] Ready. Only a form that shows every field may restore one.
+ * @param {(saved: Case) => unknown} options.onSaved
  */
 export function useCaseForm({ theCase, drafts, onSaved }) {
   const save = useSaveCase();
-  const [, decimalMark] = useFormat().number(0.5);
-  const stored = valuesOf(theCase);
-  const amountDue = stored.amountDue.replace('.', decimalMark);
-  const latest = { version: theCase?.version, values: { ...stored, amountDue } };
-  const [base, setBase] = useState(drafts.draft?.base ?? latest);
-  const [merged, setMerged] = useState(/** @type {ReturnType<typeof mergeValues> | null} */ (null));
+  const actor = useActor();
+  const shown = useShownValues()(theCase);
+  /** @type {Partial<CaseValues>} */
+  const saved = theCase ? pick(shown, readableFields(actor)) : shown;
+  const [restored] = useState(drafts?.draft);
+  const [openedAt] = useState(restored?.base.version ?? theCase?.version);
   const form = useForm({
-    resolver: resolverFor(base),
+    resolver: resolverFor(saved, !theCase),
     mode: 'onTouched',
-    defaultValues: { ...base.values, ...drafts.draft?.values },
+    defaultValues: { ...shown, ...restored?.values },
   });
-
-  const hasChanges = () => changedFields(base.values, form.getValues()).length > 0;
-
-  function keepDraft() {
-    const typed = form.getValues();
-    const values = pick(typed, changedFields(base.values, typed));
-    return hasChanges() ? drafts.save({ base, values }) : drafts.discard();
-  }
-
-  const onTyping = useEffectEvent(keepDraft);
-  useEffect(
-    () =>
-      form.subscribe({ formState: { values: true }, callback: ({ name }) => name && onTyping() }),
-    [form],
+  const { isSubmitting } = useFormState({ control: form.control });
+  const edits = useEdits(
+    form,
+    saved,
+    pick(restored?.base.values, Object.keys(restored?.values ?? {})),
   );
+  const hasChanges = edits.edited.length > 0;
 
-  // A newer version comes by a live hint, or after a save met a conflict. Either way it is merged.
-  const isOwnSave = save.isPending || save.isSuccess;
-  if (Number(latest.version) > Number(base.version) && !isOwnSave) {
-    setMerged(mergeValues({ base: base.values, typed: form.getValues(), latest: latest.values }));
-    setBase(latest);
-  }
-  useEffect(() => {
-    if (merged) form.reset(merged.values);
-  }, [form, merged]);
-
+  /** @type {CaseDraft} */
+  const draft = {
+    reference: theCase?.reference ?? edits.typed.reference,
+    base: { version: openedAt, values: pick(edits.seen, edits.edited) },
+    values: pick(edits.typed, edits.edited),
+  };
   const isSaved = useRef(false);
-  const submit = () => form.formState.isSubmitting || form.handleSubmit(send)();
+  const keepDraft = () => isSaved.current || (hasChanges ? drafts?.save(draft) : drafts?.discard());
+  const onChange = useEffectEvent(keepDraft);
+  const draftText = JSON.stringify(draft);
+  useEffect(() => void onChange(), [draftText]);
 
-  /** @param {CaseEdits} edits */
-  async function send(edits) {
-    const { version } = base;
+  /**
+   * Runs `then` once, with the draft gone.
+   * @param {() => unknown} then
+   */
+  async function finish(then) {
+    if (isSaved.current) return;
+    isSaved.current = true;
+    await drafts?.discard();
+    await then();
+  }
+
+  /** @param {CaseEdits} changes */
+  async function send(changes) {
+    if (isSaved.current) return;
     try {
-      const input = theCase && version ? { ...edits, id: theCase.id, version } : edits;
-      const saved = await save.mutateAsync(input);
-      isSaved.current = true;
-      await drafts.discard();
-      await onSaved(saved);
+      const input = theCase ? { ...changes, id: theCase.id, version: theCase.version } : changes;
+      const result = theCase && !hasChanges ? theCase : await save.mutateAsync(input);
+      await finish(() => onSaved(result));
     } catch (failure) {
       showRefusal(form, failure);
     }
   }
 
-  async function startAgain() {
-    form.reset(latest.values);
-    setBase(latest);
-    setMerged(null);
-    await drafts.discard();
-  }
+  // The form's own save can come back as a newer version before its answer does.
+  const clash = save.isPending || save.isSuccess ? undefined : edits.clash;
+  const name = /** @type {CaseField | undefined} */ (clash?.name);
 
   return {
     form,
-    submit,
-    keepDraft,
-    startAgain,
-    /** Whether leaving now leaves something unsaved. */
-    isUnsaved: () => hasChanges() && !isSaved.current,
+    isSubmitting,
     hasChanges,
-    /** Set once a colleague's change has come in under unsaved typing. */
-    conflict: merged?.unsaved.length ? { clashes: merged.clashes, theirs: base.values } : null,
+    submit: () => isSubmitting || clash || form.handleSubmit(send)(),
+    keepDraft,
+    finish,
+    startAgain() {
+      edits.reset();
+      form.clearErrors();
+    },
+    isSaved: () => isSaved.current,
+    clash: clash &&
+      name && { ...clash, name, theirs: name === 'address' ? shown.address.text : shown[name] },
+    /** A colleague's change has come in under unsaved typing. */
+    wasMerged: hasChanges && !isSubmitting && Number(theCase?.version) > Number(openedAt),
   };
 }
