@@ -1,21 +1,12 @@
 import * as z from 'zod';
+import { FIELD_NAMES } from './case-fields.js';
 import { CASE_STATUSES, caseSchema } from './case-schemas.js';
 import { person } from '../fields.js';
 import { taskEventSchema, taskSchema } from '../tasks/task-schemas.js';
 
 /** `verification` is a suggestion picked for the same text; `position` a manager's correction. */
 const fieldChangeSchema = z.object({
-  field: z.enum([
-    'reference',
-    'court',
-    'creditorName',
-    'debtorName',
-    'amountDue',
-    'address',
-    'unverifiedReason',
-    'verification',
-    'position',
-  ]),
+  field: z.enum([...FIELD_NAMES, 'unverifiedReason', 'verification', 'position']),
   from: z.string().nullable(),
   to: z.string().nullable(),
   restricted: z.boolean(),
