@@ -50,7 +50,25 @@ const REQUIRED = {
  * here. A new one also needs its column, and its spellings in import-headings.js.
  * @satisfies {Record<string, Description & Optional>}
  */
-const OPTIONAL = {};
+const OPTIONAL = {
+  debtorPhone: {
+    kind: 'phone',
+    input: field.optionalText(40),
+    label: { en: 'Phone', fr: 'Téléphone' },
+    hint: { en: 'The debtor’s number. Optional.', fr: 'Le numéro du débiteur. Facultatif.' },
+    readBy: seesParties,
+  },
+  accessNotes: {
+    kind: 'lines',
+    input: field.optionalText(1000),
+    label: { en: 'Access notes', fr: 'Accès' },
+    hint: {
+      en: 'Building, flat, door code. Optional.',
+      fr: 'Bâtiment, appartement, digicode. Facultatif.',
+    },
+    readBy: seesParties,
+  },
+};
 
 export const CASE_FIELDS = { ...REQUIRED, ...OPTIONAL };
 

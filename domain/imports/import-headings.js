@@ -21,6 +21,11 @@ const SPELLINGS = {
     /^(amount ?due|(montant|somme|total|solde|reste|restant) due?|balance due)$/,
     /^(amount|montant|somme|balance|solde|creance|montant creance)$/,
   ],
+  debtorPhone: [
+    /^(debtor )?((n|no|numero) )?((tele)?phone|tel)( number| no)?( debiteur)?$/,
+    /^(debtor )?(mobile|portable|gsm)( debiteur)?$/,
+  ],
+  accessNotes: [/^(access( notes)?|(notes? )?acces)$/, /^(digicode|door code|code (porte|acces))$/],
 };
 
 /**

@@ -17,6 +17,7 @@ import { statements as plainLists } from './migrations/12-plain-lists.js';
 import { statements as held } from './migrations/13-held.js';
 import { statements as lateFieldWork } from './migrations/14-late-field-work.js';
 import { statements as uploads } from './migrations/15-uploads.js';
+import { statements as reachingTheDebtor } from './migrations/16-reaching-the-debtor.js';
 import { statements as money } from './migrations/17-money.js';
 import { statements as invitations } from './migrations/18-invitations.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
@@ -38,6 +39,7 @@ const MIGRATIONS = {
   '13-held': held,
   '14-late-field-work': lateFieldWork,
   '15-uploads': uploads,
+  '16-reaching-the-debtor': reachingTheDebtor,
   '17-money': money,
   '18-invitations': invitations,
 };

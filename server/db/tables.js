@@ -15,6 +15,7 @@
  *   & import('./migrations/13-held.js').Tables
  *   & import('./migrations/14-late-field-work.js').Tables
  *   & import('./migrations/15-uploads.js').Tables
+ *   & import('./migrations/16-reaching-the-debtor.js').Tables
  *   & import('./migrations/18-invitations.js').Tables} Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect

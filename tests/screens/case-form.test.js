@@ -171,7 +171,7 @@ test('an editor who reads "Restricted" saves without touching the names', async 
   const { id } = await office.newCase({ address });
   await office.addPerson('typist', ['case.create', 'case.view_all']);
   await renderApp('typist', { path: `/case-form/${id}` });
-  expect(await screen.findAllByText('Restricted')).toHaveLength(3);
+  expect(await screen.findAllByText('Restricted')).toHaveLength(5);
   await type('Court', 'Tribunal de Metz');
   expect(await save()).toMatchObject({
     court: 'Tribunal de Metz',

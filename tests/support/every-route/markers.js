@@ -53,6 +53,8 @@ const ofCase = (side) => ({
   court: seesCase(side),
   creditor: allOf(seesEither(side), PARTIES),
   debtor: allOf(seesEither(side), PARTIES),
+  debtorPhone: allOf(seesEither(side), PARTIES),
+  accessNotes: allOf(seesEither(side), PARTIES),
   earlierName: allOf(seesCase(side), PARTIES),
   unverifiedReason: allOf(seesCase(side), PARTIES),
   closingReason: allOf(seesCase(side), PARTIES),
@@ -96,6 +98,7 @@ const RULES = {
 
 function textOf(kind, serial) {
   if (kind === 'latitude') return `48.6921${serial}7`;
+  if (kind === 'debtorPhone') return `0${serial}`.replace(/(..)(..)/, '06 39 98 $1 $2');
   return /amount/i.test(kind) ? `7${serial}357.91` : `zq${serial}marker`;
 }
 
@@ -120,6 +123,8 @@ export const markersOf = (council, side) =>
   );
 
 export function markersIn(text) {
-  const found = new Set(text.toLowerCase().match(/zq\d+marker|7\d{3}357\.91|48\.6921\d{3}7/g));
+  const found = new Set(
+    text.toLowerCase().match(/zq\d+marker|06 39 98 \d\d \d\d|7\d{3}357\.91|48\.6921\d{3}7/g),
+  );
   return MARKERS.filter((marker) => found.has(marker.text));
 }

@@ -52,6 +52,8 @@ export function sceneMakers(office, council) {
         court: text.court,
         creditorName: text.creditor,
         debtorName: text.debtor,
+        debtorPhone: text.debtorPhone,
+        accessNotes: text.accessNotes,
         amountDue: text.amountDue,
         address: { text: text.address, ...DOOR, unverifiedReason: text.unverifiedReason },
       }),
