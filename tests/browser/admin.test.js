@@ -18,7 +18,9 @@ test('deactivating someone at the desk returns their app to sign-in, with its ca
   const desk = await openApp(office, 'admin', { path: '/admin/users', viewport: DESK });
   await desk.getByRole('button', { name: /Amina Démo/ }).click();
   await press(desk, 'Deactivate the account');
+  await press(desk, 'Hand the tasks (1) over to, Nobody');
   await desk.getByRole('radio', { name: /Bruno Fictif/ }).click();
+  await desk.getByRole('dialog').waitFor({ state: 'hidden' });
   await assertAccessible(desk);
   await press(desk, 'Hand over and deactivate');
   await see(desk, 'Amina Démo is deactivated.');
@@ -93,4 +95,17 @@ test('the administration and profile screens are accessible', async () => {
     await see(page, text);
     await assertAccessible(page);
   }
+});
+
+test('on a small phone, Deactivate is never in view without the choice of a colleague', async () => {
+  const office = await startOffice();
+  for (let count = 0; count < 4; count += 1) await office.newTask();
+  const viewport = { width: 360, height: 640 };
+  const path = `/admin/users/${office.people.agent.id}`;
+  const page = await openApp(office, 'admin', { path, viewport });
+  await press(page, 'Deactivate the account');
+  const choice = page.getByRole('button', { name: 'Hand the tasks (4) over to, Nobody' });
+  const { y, height } = await choice.boundingBox();
+  const button = await page.getByRole('button', { name: 'Deactivate', exact: true }).boundingBox();
+  assert.ok(y > 0 && y + height <= button.y && button.y + button.height <= viewport.height);
 });

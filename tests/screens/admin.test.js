@@ -73,6 +73,7 @@ test('deactivating shows the open tasks, hands them to a colleague, and can be u
   await renderApp('admin', { path: `/admin/users/${office.people.agent.id}` });
   await press('Deactivate the account');
   await screen.findByText(`Service · ${task.caseReference}`);
+  await press('Hand the tasks (1) over to, Nobody');
   await press(/Bruno Fictif/, 'radio');
   await press('Hand over and deactivate');
   await screen.findByText('Deactivated');

@@ -10,14 +10,15 @@ export const usersKey = ['users'];
 /**
  * The council's active members with their open load. The server answers those who may assign
  * tasks, see the office's tasks, enter money or manage users, and signs anyone else out.
- * @param {{ enabled?: boolean, includeLeft?: true }} [options] `includeLeft` adds the deactivated.
+ * @param {{ enabled?: boolean, includeLeft?: true, includeErased?: true }} [options] These add
+ *   the deactivated, and the deleted members who still hold open tasks.
  */
-export function usePeople({ enabled, includeLeft } = {}) {
+export function usePeople({ enabled, ...params } = {}) {
   /** @type {ReturnType<typeof useStoredQuery<{ items: Colleague[] }>>} */
   const { data, error, refetch } = useStoredQuery({
     queryKey: peopleKey,
     path: '/people',
-    params: { includeLeft },
+    params,
     enabled,
   });
   return { data: data?.items, error, refetch };

@@ -3,6 +3,9 @@
 /** @import { Page } from './queries' */
 import { useQuery } from '@tanstack/react-query';
 import { LIMITS } from '../../../domain/limits.js';
+import { compareTasks, isFinished } from '../../../domain/tasks/task-filter.js';
+import { TASK_STATUSES } from '../../../domain/tasks/task-schemas.js';
+import { isOver } from '../../../domain/tasks/task-steps.js';
 import { fetchAllPages } from './all-pages';
 import { api } from '../http/api';
 import { auditKey } from './audit';
@@ -59,18 +62,31 @@ export function useChangeUser(id) {
 
 /** @param {string} id */
 export function useInviteAgain(id) {
-  return useWrite((_, options) => api.post(`/users/${id}/invitation`, {}, options), {
-    invalidates: [auditKey],
-  });
+  return useWrite(
+    /** @type {(input: void, options: { key: string }) => Promise<User>} */
+    (_, options) => api.post(`/users/${id}/invitation`, {}, options),
+    { invalidates: [usersKey, auditKey] },
+  );
 }
 
-/** @param {string} assigneeId @param {boolean} enabled */
-export function useOpenTasksOf(assigneeId, enabled) {
-  const params = { scope: 'office', due: 'open', assigneeId, limit: LIMITS.pageSize };
+/**
+ * A person's unfinished tasks, which unlike the open ones include those on closed cases.
+ * @param {string} assigneeId @param {boolean} enabled
+ */
+export function useTasksToHandOver(assigneeId, enabled) {
+  const params = { scope: 'office', assigneeId, limit: LIMITS.pageSize };
   return useQuery({
     queryKey: [...tasksKey, 'to-hand-over', assigneeId],
-    /** @returns {Promise<Page<Task>>} */
-    queryFn: ({ signal }) => api.get('/tasks', { params, signal }),
+    async queryFn({ signal }) {
+      /** @type {Page<Task>[]} */
+      const pages = await Promise.all(
+        TASK_STATUSES.filter((status) => !isFinished(status)).map((status) =>
+          api.get('/tasks', { params: { ...params, status }, signal }),
+        ),
+      );
+      const tasks = pages.flatMap(({ items }) => items).filter((task) => !isOver(task));
+      return { tasks: tasks.sort(compareTasks), hasMore: pages.some(({ next }) => next) };
+    },
     enabled,
     staleTime: 0,
   });

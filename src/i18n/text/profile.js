@@ -2,9 +2,8 @@ export const en = {
   signOut: 'Sign out',
   switch: 'Switch',
   switchCouncil: 'Switch council',
-  languageHint: 'Also used for your notifications and sign-in e-mails.',
-  languageNotSaved:
-    'Changed on this device only. Choose it again once you are online, for your notifications.',
+  languageHint: 'Also used on your other devices, and for your notifications.',
+  languageNotSaved: 'Changed on this device only. Your account will follow once you are online.',
   help: 'Help',
   supportNote:
     'For help, contact your organization’s administrator or the official support channels.',
@@ -57,9 +56,8 @@ export const fr = {
   signOut: 'Se déconnecter',
   switch: 'Changer',
   switchCouncil: 'Changer de conseil',
-  languageHint: 'Sert aussi pour vos notifications et vos e-mails de connexion.',
-  languageNotSaved:
-    'Modifiée sur cet appareil seulement. Choisissez-la de nouveau une fois en ligne, pour vos notifications.',
+  languageHint: 'Sert aussi sur vos autres appareils et pour vos notifications.',
+  languageNotSaved: 'Modifiée sur cet appareil seulement. Votre compte suivra une fois en ligne.',
   help: 'Aide',
   supportNote:
     'Pour toute aide, contactez l’administration de votre organisation ou l’assistance officielle.',

@@ -8,7 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { useActor } from '../../data/session/actor';
 import { useChangeUser, useUser } from '../../data/queries/users';
 import { useT } from '../../i18n/translate';
-import { HandOver } from './HandOver';
+import { LeftoverTasks, SuccessorField, useLeftoverTasks } from './HandOver';
+import { usePowersOver } from './usePowersOver';
 import { WhenLoaded } from './WhenLoaded';
 
 /** @param {{ route: { params: { id: string } } }} props */
@@ -20,6 +21,8 @@ export function DeactivateUserScreen({ route }) {
   const query = useUser(id);
   const change = useChangeUser(id);
   const [handOverTo, setHandOverTo] = useState(/** @type {string | undefined} */ (undefined));
+  const leftovers = useLeftoverTasks(id);
+  const { mayReactivate } = usePowersOver(query.data?.roleId);
   const title = t('users.deactivate.title');
 
   const deactivate = () =>
@@ -38,10 +41,24 @@ export function DeactivateUserScreen({ route }) {
       {(user) => (
         <Screen
           title={title}
-          footer={change.error && <ErrorCallout error={change.error} />}
+          footer={
+            (leftovers.hasAny || change.error) && (
+              <>
+                {leftovers.hasAny && (
+                  <SuccessorField
+                    leftovers={leftovers}
+                    value={handOverTo}
+                    onChange={setHandOverTo}
+                  />
+                )}
+                <ErrorCallout error={change.error} />
+              </>
+            )
+          }
           mainAction={{
             label: t(handOverTo ? 'users.deactivate.withHandOver' : 'users.deactivate.confirm'),
             destructive: true,
+            disabled: leftovers.query.isLoading,
             loading: change.isPending,
             onPress: deactivate,
           }}
@@ -49,7 +66,8 @@ export function DeactivateUserScreen({ route }) {
           <PersonHeading {...user} />
           <Muted variant="bodyLarge">{t('users.deactivate.effect')}</Muted>
           {isSelf && <Callout tone="warning">{t('users.deactivate.self')}</Callout>}
-          <HandOver userId={id} value={handOverTo} onChange={setHandOverTo} />
+          {!mayReactivate && <Callout tone="warning">{t('users.deactivate.cannotUndo')}</Callout>}
+          <LeftoverTasks leftovers={leftovers} />
         </Screen>
       )}
     </WhenLoaded>

@@ -16,7 +16,7 @@ import { useActor } from '../../data/session/actor';
 import { useAnswerDeletion, useDeletionRequest } from '../../data/queries/deletion-requests';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { HandOver, useHasOpenTasks } from './HandOver';
+import { LeftoverTasks, SuccessorField, useLeftoverTasks } from './HandOver';
 import { WhenLoaded } from './WhenLoaded';
 
 /** @param {{ request: DeletionRequest, onRefresh: () => unknown }} props */
@@ -29,7 +29,8 @@ function RequestPage({ request, onRefresh }) {
   const { status, answeredAt, reason, userId } = request;
   const name = format.person(request.user);
   const answerable = canChangeMember(useActor(), userId) && status === 'pending';
-  const strandsTasks = useHasOpenTasks(userId) && !handOverTo;
+  const leftovers = useLeftoverTasks(userId);
+  const strandsTasks = leftovers.hasAny && !handOverTo;
 
   function close() {
     setDialog(null);
@@ -49,6 +50,12 @@ function RequestPage({ request, onRefresh }) {
     <Screen
       title={t('admin.deletions.one')}
       onRefresh={onRefresh}
+      footer={
+        answerable &&
+        leftovers.hasAny && (
+          <SuccessorField leftovers={leftovers} value={handOverTo} onChange={setHandOverTo} />
+        )
+      }
       secondaryAction={
         answerable && { label: t('admin.deletions.reject'), onPress: () => setDialog('reject') }
       }
@@ -56,6 +63,7 @@ function RequestPage({ request, onRefresh }) {
         answerable && {
           label: t('admin.deletions.complete'),
           destructive: true,
+          disabled: leftovers.query.isLoading,
           onPress: () => setDialog('complete'),
         }
       }
@@ -75,7 +83,7 @@ function RequestPage({ request, onRefresh }) {
       </Section>
       {status === 'pending' && !answerable && <Callout>{t('admin.errors.own_membership')}</Callout>}
       {status === 'pending' && <DeletionEffects />}
-      {answerable && <HandOver userId={userId} value={handOverTo} onChange={setHandOverTo} />}
+      {answerable && <LeftoverTasks leftovers={leftovers} />}
       <ConfirmDialog
         visible={dialog === 'complete'}
         title={t('admin.deletions.confirmTitle')}

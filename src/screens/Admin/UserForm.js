@@ -115,8 +115,8 @@ export function NewUserScreen() {
   const create = useCreateUser();
   /** @param {UserInput} values */
   async function save(values) {
-    const { email } = await create.mutateAsync(values);
-    return t('users.user.invite.done', { email });
+    const { email, invitation } = await create.mutateAsync(values);
+    return t(`users.invitation.${invitation ?? 'sending'}`, { email });
   }
   return <UserForm onSubmit={save} />;
 }
@@ -128,8 +128,10 @@ export function EditUserScreen({ route }) {
   const change = useChangeUser(route.params.id);
   /** @param {UserInput} _values @param {Partial<UserInput>} edited */
   async function save(_values, edited) {
-    await change.mutateAsync(edited);
-    return t('common.saved');
+    const { email, invitation } = await change.mutateAsync(edited);
+    return edited.email && invitation
+      ? t(`users.invitation.${invitation}`, { email })
+      : t('common.saved');
   }
   return (
     <WhenLoaded title={t('users.user.edit')} query={query}>

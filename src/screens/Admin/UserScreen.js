@@ -24,7 +24,7 @@ import { useRequestDeletion } from '../../data/queries/deletion-requests';
 import { useChangeUser, useInviteAgain, useUser } from '../../data/queries/users';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { openTasksOf } from './HandOver';
+import { usePowersOver } from './usePowersOver';
 import { WhenLoaded } from './WhenLoaded';
 
 /** @typedef {'invite' | 'reactivate' | 'recordDeletion'} Question */
@@ -39,17 +39,26 @@ function Confirmation({ user, question, onDismiss }) {
   const words = { name: user.fullName, email: user.email };
   const { isPending, error } = { invite, reactivate: change, recordDeletion: record }[question];
 
-  function onSuccess() {
-    showMessage(t(`users.user.${question}.done`, words));
+  /** @param {string} message */
+  function finish(message) {
+    showMessage(message);
     onDismiss();
   }
   const actions = {
-    invite: () => invite.mutate(undefined, { onSuccess }),
-    reactivate: () => change.mutate({ active: true }, { onSuccess }),
+    invite: () =>
+      invite.mutate(undefined, {
+        onSuccess: ({ invitation }) =>
+          finish(t(`users.invitation.${invitation ?? 'sending'}`, words)),
+      }),
+    reactivate: () =>
+      change.mutate(
+        { active: true },
+        { onSuccess: () => finish(t('users.user.reactivate.done', words)) },
+      ),
     recordDeletion: () =>
       record.mutate(undefined, {
         onSuccess({ id }) {
-          onSuccess();
+          finish(t('users.user.recordDeletion.done'));
           // Once the data is deleted, this person's page would be gone from under Back.
           navigation.dispatch(StackActions.replace('DeletionRequest', { id }));
         },
@@ -76,7 +85,9 @@ function UserPage({ user, onRefresh }) {
   const navigation = useNavigation();
   const actor = useActor();
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
-  const { id, active } = user;
+  const { id, active, email, invitation } = user;
+  const { mayUnseat, mayReactivate } = usePowersOver(user.roleId);
+  const openTasks = { screen: 'Tasks', params: { scope: 'office', due: 'open', assigneeId: id } };
   const changeable = canChangeMember(actor, id);
   /** @param {Question} asked */
   const ask = (asked) => ({
@@ -98,6 +109,15 @@ function UserPage({ user, onRefresh }) {
     >
       <PersonHeading {...user} />
       {!changeable && <Callout>{t('admin.errors.own_membership')}</Callout>}
+      {changeable && active && !mayUnseat && (
+        <Callout>{t('admin.errors.member_above_own')}</Callout>
+      )}
+      {!active && !mayReactivate && <Callout>{t('users.user.reactivate.notYours')}</Callout>}
+      {active && invitation && invitation !== 'sent' && (
+        <Callout tone={invitation === 'failed' ? 'danger' : 'warning'}>
+          {t(`users.invitation.${invitation}`, { email })}
+        </Callout>
+      )}
       <Section>
         <DetailRow label={t('admin.email')}>{user.email}</DetailRow>
         <DetailRow label={t('admin.role')}>{user.roleName}</DetailRow>
@@ -109,7 +129,7 @@ function UserPage({ user, onRefresh }) {
             <Row
               icon={mdiClipboardTextOutline}
               title={t('users.handOver.openTasks')}
-              onPress={() => navigation.navigate('Tabs', openTasksOf(id), { pop: true })}
+              onPress={() => navigation.navigate('Tabs', openTasks, { pop: true })}
             />
           )}
           {can(actor, 'admin.roles') && (
@@ -120,15 +140,14 @@ function UserPage({ user, onRefresh }) {
             />
           )}
           {active && <Row icon={mdiEmailOutline} {...ask('invite')} />}
-          {active ? (
+          {active && mayUnseat && (
             <Row
               icon={mdiAccountOffOutline}
               title={t('users.deactivate.title')}
               onPress={() => navigation.navigate('DeactivateUser', { id })}
             />
-          ) : (
-            <Row icon={mdiAccountCheckOutline} {...ask('reactivate')} />
           )}
+          {!active && mayReactivate && <Row icon={mdiAccountCheckOutline} {...ask('reactivate')} />}
           {!active && can(actor, 'admin.roles') && (
             <Row icon={mdiAccountRemoveOutline} {...ask('recordDeletion')} />
           )}

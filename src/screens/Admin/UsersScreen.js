@@ -12,7 +12,7 @@ import { PagedList } from '../../components/lists/PagedList';
 import { PersonStatusChip } from '../../components/people/PersonHeading';
 import { Screen } from '../../components/layout/Screen';
 import { SearchBox } from '../../components/lists/SearchBox';
-import { space } from '../../components/theme/theme';
+import { space, useAppTheme } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useIsZoomed } from '../../components/theme/useIsZoomed';
 import { useRoles } from '../../data/queries/roles';
@@ -21,6 +21,8 @@ import { useT } from '../../i18n/translate';
 
 /** @param {{ user: User }} props */
 function UserLine({ user }) {
+  const t = useT();
+  const { colors } = useAppTheme();
   const isWide = useIsWide();
   const isZoomed = useIsZoomed();
   return (
@@ -29,6 +31,11 @@ function UserLine({ user }) {
       <View style={styles.fill}>
         <Text variant="titleMedium">{user.fullName}</Text>
         <Muted>{user.title}</Muted>
+        {user.active && ['delayed', 'failed'].includes(user.invitation ?? '') && (
+          <Text variant="bodyMedium" style={{ color: colors.error }}>
+            {t('users.invitation.notSent')}
+          </Text>
+        )}
       </View>
       {isWide && <Muted style={styles.fill}>{user.email}</Muted>}
       {isWide && <Muted style={styles.role}>{user.roleName}</Muted>}

@@ -56,13 +56,17 @@ function DueFilter({ filter: { due, dueFrom, dueTo }, onChange }) {
 /** @param {Props} props */
 function AssigneeFilter({ filter: { assigneeId }, onChange }) {
   const t = useT();
-  const people = usePeople().data ?? [];
-  const options = people.map(({ id, fullName, openTasks }) => ({
-    value: id,
-    label: fullName,
-    description: t('tasks.people.load', { count: openTasks }),
-  }));
-  // Someone who was deactivated is no longer listed, but their tasks still are.
+  const format = useFormat();
+  const people = usePeople({ includeLeft: true, includeErased: true }).data ?? [];
+  const options = people.map(({ id, fullName, active, openTasks }) => {
+    const load = t('tasks.people.load', { count: openTasks });
+    return {
+      value: id,
+      label: format.person({ fullName: fullName || null }),
+      description: active ? load : `${t('tasks.people.left')} · ${load}`,
+    };
+  });
+  // A link can name a deleted member who has no open task left.
   const isUnlisted = assigneeId && !people.some(({ id }) => id === assigneeId);
   const unlisted = isUnlisted ? [{ value: assigneeId, label: t('tasks.people.unlisted') }] : [];
   return (
