@@ -1,6 +1,6 @@
 /** @import { Database } from './db/dialect.js' */
 /** @import { Jobs } from './jobs/runner.js' */
-/** @import { FileStore } from './outside/files.js' */
+/** @import { FileStore } from './outside/file-store.js' */
 /** @import { Mailer } from './outside/mail.js' */
 /** @import { Settings } from './settings.js' */
 import { mkdir } from 'node:fs/promises';

@@ -1,5 +1,5 @@
 /** @import { Database } from '../db/dialect.js' */
-/** @import { FileStore } from '../outside/files.js' */
+/** @import { FileStore } from '../outside/file-store.js' */
 import { createHmac, randomBytes } from 'node:crypto';
 import { text } from 'node:stream/consumers';
 import { newFileKey } from '../outside/files.js';

@@ -1,5 +1,5 @@
 /** @import { Db } from '../db/tables.js' */
-/** @import { FileStore } from '../outside/files.js' */
+/** @import { FileStore } from '../outside/file-store.js' */
 import { hash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 

@@ -1,5 +1,5 @@
 /** @import { Database } from '../db/dialect.js' */
-/** @import { FileStore } from '../outside/files.js' */
+/** @import { FileStore } from '../outside/file-store.js' */
 /** @import { Settings } from '../settings.js' */
 /** @import { Manifest } from './manifest.js' */
 import { rm, writeFile } from 'node:fs/promises';

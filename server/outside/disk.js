@@ -1,4 +1,4 @@
-/** @import { FileStore } from './files.js' */
+/** @import { FileStore } from './file-store.js' */
 import { createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';

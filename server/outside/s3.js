@@ -1,5 +1,5 @@
 /** @import { Settings } from '../settings.js' */
-/** @import { FileStore } from './files.js' */
+/** @import { FileStore } from './file-store.js' */
 import { createReadStream } from 'node:fs';
 import { rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
