@@ -20,6 +20,7 @@ import { exportRoutes } from './exports/routes.js';
 import { financeRoutes } from './finance/routes.js';
 import { compressAnswers } from './http/compression.js';
 import { leaveOutHeldRows } from './http/digests.js';
+import { heldRoutes } from './held/routes.js';
 import { endConnections } from './http/end-connections.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
@@ -50,6 +51,7 @@ const FEATURES = [
   councilRoutes,
   taskRoutes,
   fieldRoutes,
+  heldRoutes,
   timelineRoutes,
   caseRoutes,
   offlineRoutes,

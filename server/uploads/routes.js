@@ -23,6 +23,8 @@ export async function uploadRoutes(parent, context) {
   await parent.register(async (scope) => {
     /** @type {Api} */
     const api = scope.withTypeProvider();
+    // A leaver's photos come this way too.
+    const config = /** @type {const} */ ({ access: 'sender' });
     const schema = { params: idParams, response: { 200: uploadStateSchema } };
     api.addContentTypeParser(BYTES, { parseAs: 'buffer' }, (_request, body, done) =>
       done(null, body),
@@ -30,7 +32,7 @@ export async function uploadRoutes(parent, context) {
 
     api.get(
       '/uploads/:id',
-      { schema: { summary: 'How much of your upload has arrived', ...schema } },
+      { config, schema: { summary: 'How much of your upload has arrived', ...schema } },
       async (request) => ({
         received: await receivedBytes(context.database.db, uploadOf(request)),
       }),
@@ -39,6 +41,7 @@ export async function uploadRoutes(parent, context) {
     api.put(
       '/uploads/:id',
       {
+        config,
         bodyLimit: MAX_PART_BYTES,
         schema: {
           summary: 'Add the body to your upload, if `offset` is where that ends',

@@ -1,18 +1,46 @@
+/** @import { Account, Membership } from '../../domain/accounts/account-schemas.js' */
 /** @import { CaseDetail } from '../../domain/cases/case-detail.js' */
 /** @import { Author } from '../../domain/tasks/task-change.js' */
 /** @import { Http } from './http/http.js' */
 /** @import { ServerClock } from './http/server-clock.js' */
+/** @import { Leaver } from './session/leavers.js' */
 /** @import { Owner, Storage } from './storage.js' */
 import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { shortenCase, shortenTask } from '../../domain/offline-copy.js';
+import { can } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
 import { fetchAhead } from './offline-copy/fetch-records.js';
 import { createOutbox } from './outbox/outbox.js';
 import { createRecordCache } from './offline-copy/record-cache.js';
 import { createRecorder } from './outbox/recorder.js';
+import { sendPhotos } from './outbox/send-photos.js';
 import { sendRecords } from './outbox/send-records.js';
 import { prefixOf } from './storage.js';
+
+/**
+ * All that the offline work and the session need of a phone or a browser.
+ * @typedef {object} Device
+ * @property {Storage} storage
+ * @property {Keychain} keychain
+ * @property {{read: (id: string) => Promise<ArrayBuffer | null>, remove: (id: string) => Promise<void>}} photos
+ * @property {typeof import('./http/connection').connect} connect
+ * @property {() => number} now
+ * @property {(milliseconds: number) => Promise<void>} pause
+ * @property {() => string} newKey
+ *
+ * @typedef {object} Keychain
+ * @property {() => Promise<string | null>} readToken
+ * @property {(token: string) => Promise<void>} saveToken
+ * @property {() => Promise<void>} eraseToken
+ * @property {() => Promise<Leaver[]>} readLeavers
+ * @property {(leavers: Leaver[]) => Promise<void>} saveLeavers
+ *
+ * @typedef {ReturnType<typeof createOfflineWork>} OfflineWork
+ */
+
+/** @type {(user: Account, membership: Membership) => Author} */
+export const authorOf = ({ id }, { fullName, permissions }) => ({ id, fullName, permissions });
 
 /** Together half of Android's default 6 MB, and within a browser's 5 MB. */
 const BUDGET_BYTES = { tasks: 1_800_000, cases: 1_200_000 };
@@ -24,23 +52,26 @@ const activeFirst = (a, b) => Number(isCaseActive(b.status)) - Number(isCaseActi
  * Everything that one person needs to work without a network in one council. It knows nothing of
  * React or of the device, so the fault simulation runs this very code.
  * @param {object} parts
- * @param {Storage} parts.storage
+ * @param {Device} parts.device
  * @param {Http} parts.http tied to the owner's sign-in
  * @param {ServerClock} parts.clock
  * @param {Owner} parts.owner
  * @param {() => Author} parts.author
- * @param {() => string} parts.newKey
+ * @param {number} parts.epoch the server's
+ * @param {() => boolean} [parts.isWanted] once it is false, sending stops as it does at `close`
  * @param {number} [parts.councilCount] the person's councils share the room
  */
 export function createOfflineWork({
-  storage,
+  device,
   http,
   clock,
   owner,
   author,
-  newKey,
+  epoch,
+  isWanted = () => true,
   councilCount = 1,
 }) {
+  const { storage, newKey } = device;
   /** @param {keyof typeof BUDGET_BYTES} resource */
   const cacheOptions = (resource) => ({
     storage,
@@ -60,9 +91,10 @@ export function createOfflineWork({
     byNeed: activeFirst,
     noDetails: { tasks: [], history: [], shortened: true },
   });
-  const outbox = createOutbox({ storage, owner });
+  const seesParties = () => can(author(), 'case.view_parties');
+  const outbox = createOutbox({ device, owner, epoch, seesParties });
   let open = true;
-  const isOpen = () => open;
+  const isOpen = () => open && isWanted();
 
   return {
     owner,
@@ -80,7 +112,10 @@ export function createOfflineWork({
       await cases.load();
     },
 
-    sendRecords: () => sendRecords({ outbox, http, tasks, isOpen }),
+    sendRecords: () => sendRecords({ outbox, http, device, tasks, isOpen }),
+
+    /** @param {() => Promise<unknown>} [onArrival] */
+    sendPhotos: (onArrival) => sendPhotos({ outbox, http, device, author, isOpen, onArrival }),
 
     async fetchAhead() {
       await fetchAhead(http, tasks, 'tasks');

@@ -15,7 +15,7 @@ import { ApiFailure } from './http/failure.js';
 export const CACHE_AREA = 'cache/';
 
 /**
- * @param {'cache' | 'outbox' | 'draft'} area
+ * @param {'cache' | 'outbox' | 'sent' | 'draft'} area
  * @param {Owner} owner
  */
 export function prefixOf(area, { userId, councilId }) {

@@ -7,6 +7,7 @@ import * as audit from './text/audit';
 import * as cases from './text/cases';
 import * as common from './text/common';
 import * as finance from './text/finance';
+import * as held from './text/held';
 import * as home from './text/home';
 import * as imports from './text/imports';
 import * as notifications from './text/notifications';
@@ -23,6 +24,7 @@ const features = {
   home,
   tasks,
   offline,
+  held,
   attachments,
   imports,
   cases,

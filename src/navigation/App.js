@@ -9,7 +9,7 @@ import { Loading } from '../components/layout/States';
 import { fontFiles } from '../components/theme/headingFont';
 import { darkTheme, lightTheme } from '../components/theme/theme';
 import { startEndingOnServer } from '../data/session/ended-sign-ins';
-import { restoreSession, useSession } from '../data/session/session';
+import { restoreSession, startHandingIn, useSession } from '../data/session/session';
 import { WorkspaceProvider } from '../data/session/WorkspaceProvider';
 import { restoreLanguage, useLanguage } from '../i18n/language';
 import { CrashBoundary } from './CrashBoundary';
@@ -28,6 +28,7 @@ function CurrentNavigator() {
   usePushTaps();
   useAccountLanguage(restored);
   useEffect(() => startEndingOnServer(), []);
+  useEffect(() => startHandingIn(), []);
 
   useEffect(() => {
     Promise.allSettled([restoreLanguage(), holdOpeningLink(), restoreSession()]).then(() =>

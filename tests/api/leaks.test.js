@@ -45,7 +45,7 @@ const neighbour = (person, flags) => ({
   expects(call, namesRecord) {
     if (call.access === 'link') return [404];
     if (!call.needs(flags)) return [403, 404];
-    if (!namesRecord || call.inBothCouncils) return [200];
+    if (!namesRecord || call.inBothCouncils || call.madeUpIds) return [200];
     return call.method === 'GET' && !call.url.includes(':') ? [200, 422] : [404, 422];
   },
   maySee: ({ council }) => council === 'second',
@@ -72,10 +72,15 @@ test('a route that says nothing of who may call it stops this test', () => {
 
 test('nobody gets anything without signing in', () => assertNoFault(outsider(undefined, 401)));
 
-test('a deactivated person gets nothing, whatever flags they held', async () => {
+test('a deactivated person can hand in once and then gets nothing, whatever flags they held', async () => {
   const { id } = await office.addPerson('leaver', FLAGS);
   await scene.colleague.ok.patch(`/users/${id}`, { active: false });
-  await assertNoFault(outsider('leaver', 403));
+  const leaver = outsider('leaver', 403, ['sender']);
+  const spends = ({ route }) => route === 'POST /hand-in/finish';
+  const others = rounds.calls.filter((call) => !spends(call));
+  await assertNoFault({ ...leaver, maySee: () => false }, others);
+  await office.as('leaver').ok.post('/hand-in/finish');
+  await assertNoFault(outsider('leaver', 403), others);
 });
 
 test("the other council's manager can neither name this council nor reach its records", async () => {

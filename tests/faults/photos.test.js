@@ -1,96 +1,93 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import sharp from 'sharp';
-import { sendPhotos } from '../../src/data/outbox/send-photos.js';
-import { ApiFailure } from '../../src/data/http/failure.js';
+import { DAY } from '../../domain/time.js';
 import { openOffice } from '../support/office.js';
-import { launchApp, personIn } from '../support/phone.js';
-import { memoryStorage } from '../support/phone-storage.js';
+import { networkError, phoneOf } from '../support/phone.js';
+import { picture } from '../support/uploads.js';
 
 const office = await openOffice();
 after(() => office.close());
 
-const create = { width: 40, height: 30, channels: 3, background: 'grey' };
-const JPEG = await sharp({ create }).jpeg().toBuffer();
+const JPEG = await picture().jpeg().toBuffer();
 
 /** An agent who has recorded a visit, with these files as its photos, and sent nothing yet. */
 async function visitWith(contents) {
   const { id } = await office.advance(await office.newTask(), ['in_progress']);
-  const options = { storage: memoryStorage(), now: Date.now, url: office.url };
-  const agent = await personIn(office, 'agent');
-  const app = await launchApp(agent, options);
-  await app.fetchAhead();
-  const files = new Map(Object.entries(contents));
-  const photos = [...files.keys()].map((name) => ({ id: name, name, mimeType: 'image/jpeg' }));
+  const phone = await phoneOf(office, 'agent');
+  for (const [name, bytes] of Object.entries(contents)) phone.files.set(name, bytes);
+  const photos = [...phone.files.keys()].map((name) => ({
+    id: name,
+    name,
+    mimeType: 'image/jpeg',
+  }));
   const visit = { outcome: 'handed_to_person' };
-  await app.record.recordVisit({ task: app.view(id), visit, photos, nextStatus: 'done' });
-
-  function upload({ photo, body, key }) {
-    const data = new FormData();
-    data.append('file', new Blob([files.get(photo.id)]), photo.name);
-    const params = { visitKey: body.visitKey };
-    return app.http({ method: 'post', url: `/tasks/${id}/photos`, params, data, key });
-  }
-  const removeFile = async (name) => void files.delete(name);
-  return {
-    id,
-    app,
-    secondTab: () => launchApp(agent, options),
-    files,
-    upload,
-    send: (changes) => sendPhotos({ ...app, upload, removeFile, ...changes }),
-    stored: async () => (await office.as('manager').ok.get(`/tasks/${id}/attachments`)).items,
-  };
+  await phone.record.recordVisit({ task: phone.view(id), visit, photos, nextStatus: 'done' });
+  const stored = async () => (await office.as('manager').ok.get(`/tasks/${id}/attachments`)).items;
+  return { id, phone, stored };
 }
 
-test('photos wait for the records, then join their visit and leave the phone', async () => {
-  const { id, app, files, send, stored } = await visitWith({ 'door.jpg': JPEG });
-  await send();
+async function aWeekLater(phone) {
+  phone.clockError += 7 * DAY + 1000;
+  await phone.outbox.tidy();
+}
+
+test('photos wait for the other work, then join their visit, and leave the phone a week later', async () => {
+  const { id, phone, stored } = await visitWith({ 'door.jpg': JPEG });
+  await phone.sendPhotos();
   assert.deepEqual(await stored(), []);
 
-  await app.sendRecords();
-  await send();
-  const visit = app.view(id).events.find(({ kind }) => kind === 'visit');
+  await phone.sendRecords();
+  await phone.sendPhotos();
+  const visit = phone.view(id).events.find(({ kind }) => kind === 'visit');
   assert.deepEqual(
     (await stored()).map(({ visitId }) => visitId),
     [visit.id],
   );
-  assert.deepEqual([files.size, app.outbox.entries()], [0, []]);
+  await phone.outbox.tidy();
+  assert.deepEqual([phone.files.size, phone.outbox.entries()], [1, []]);
+
+  await aWeekLater(phone);
+  const sentRows = [...phone.storage.rows.keys()].filter((row) => row.startsWith('sent/'));
+  assert.deepEqual([phone.files.size, sentRows], [0, []]);
 });
 
 test('a refused photo stays on the phone with its reason, and the others go', async () => {
-  const { app, files, send, stored } = await visitWith({ 'bad.jpg': 'text', 'door.jpg': JPEG });
-  await app.sendRecords();
-  await send();
+  const { phone, stored } = await visitWith({ 'bad.jpg': 'text', 'door.jpg': JPEG });
+  await phone.sendRecords();
+  await phone.sendPhotos();
   assert.equal((await stored()).length, 1);
-  assert.deepEqual([...files.keys()], ['bad.jpg']);
-  assert.equal(app.outbox.entries()[0].refusal.code, 'file_type_refused');
+  await aWeekLater(phone);
+  assert.deepEqual([...phone.files.keys()], ['bad.jpg']);
+  assert.equal(phone.outbox.entries()[0].refusal.code, 'file_type_refused');
 });
 
 test('a photo whose reply is lost holds no other up, and is stored once', async () => {
-  const { app, upload, send, stored } = await visitWith({ 'first.jpg': JPEG, 'second.jpg': JPEG });
-  await app.sendRecords();
-  async function losingTheFirstReply(entry) {
-    await upload(entry);
-    if (entry.photo.name === 'first.jpg') throw new ApiFailure('offline');
-  }
-  await assert.rejects(send({ upload: losingTheFirstReply }), { kind: 'offline' });
+  const { phone, stored } = await visitWith({ 'first.jpg': JPEG, 'second.jpg': JPEG });
+  await phone.sendRecords();
+  phone.intercept = async (request, pass) => {
+    const reply = await pass();
+    if (String(request.data).includes('first.jpg')) throw networkError();
+    return reply;
+  };
+  await assert.rejects(phone.sendPhotos(), { kind: 'offline' });
   assert.deepEqual(
-    app.outbox.entries().map(({ photo }) => photo.name),
+    phone.outbox.entries().map(({ photo }) => photo.name),
     ['first.jpg'],
   );
 
-  await send();
+  phone.intercept = (_request, pass) => pass();
+  await phone.sendPhotos();
   assert.equal((await stored()).length, 2);
 });
 
 test('a photo that another tab has uploaded is not reported as missing', async () => {
-  const { app, secondTab, send } = await visitWith({ 'door.jpg': JPEG });
-  await app.sendRecords();
-  const { outbox } = await secondTab();
-  await send();
-  const upload = () => Promise.reject(new ApiFailure('refused', { code: 'photo_missing' }));
-  await send({ outbox, upload });
-  await outbox.load();
-  assert.deepEqual(outbox.entries(), []);
+  const { phone } = await visitWith({ 'door.jpg': JPEG });
+  await phone.sendRecords();
+  const firstTab = { ...phone };
+  await phone.restart();
+  await firstTab.sendPhotos();
+  phone.files.clear();
+  await phone.sendPhotos();
+  await phone.outbox.load();
+  assert.deepEqual(phone.outbox.entries(), []);
 });

@@ -5,13 +5,14 @@ import { ApiFailure } from '../../src/data/http/failure';
 import { serverUrl } from '../../src/data/http/server-address';
 import { restoreSession, signOut } from '../../src/data/session/session';
 import { writeSession } from '../../src/data/session/stored-session';
+import { device } from '../../src/data/session/this-device';
 import { WorkspaceProvider } from '../../src/data/session/WorkspaceProvider';
 import { useWrite } from '../../src/data/queries/write';
 import { office, waitFor } from '../support/screens/app';
 
 async function renderAs(name, hook) {
   const token = await office.signIn(name);
-  await writeSession({ token, user: await office.as(name).ok.get('/me'), councilId: null });
+  await writeSession(device, { token, user: await office.as(name).ok.get('/me'), councilId: null });
   await act(restoreSession);
   return renderHook(hook, { wrapper: WorkspaceProvider }).result;
 }

@@ -9,6 +9,7 @@ import { addMember } from '../../server/people/members.js';
 import { readSettings } from '../../server/settings.js';
 import { apiClient } from './client.js';
 import { recordMakers } from './records.js';
+import { backups } from './restore.js';
 import { makeScratch } from './scratch.js';
 
 /** Runs in real time until it is moved; `set` also stops it. */
@@ -104,6 +105,7 @@ export async function openOffice({ env = {}, outside = {}, startAt, rateLimits }
     as,
     signIn,
     addPerson,
+    ...backups(context),
     ...recordMakers(as, clock.now),
     async close() {
       await app.close();

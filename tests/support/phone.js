@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AxiosError } from 'axios';
 import { createOfflineWork } from '../../src/data/offline-work.js';
 import { createHttp } from '../../src/data/http/http.js';
+import { wait } from '../../src/data/http/resumable-upload.js';
 import { createServerClock } from '../../src/data/http/server-clock.js';
 import { viewOf } from '../../src/data/outbox/task-view.js';
 import { memoryStorage } from './phone-storage.js';
@@ -16,36 +17,63 @@ export async function deliver(app, { method, url, params = {}, headers, data }) 
     url: `/api${url}`,
     query,
     headers: headers.toJSON(),
-    payload: data,
+    payload: data instanceof ArrayBuffer ? Buffer.from(data) : data,
   });
   return { status: reply.statusCode, headers: reply.headers, data: reply.body };
 }
 
-/**
- * One run of the app's offline core for one person, as the app starts it.
- * @param person `{id, fullName, permissions, councilId, token}`
- */
-export async function launchApp(person, { storage, now, adapter, url = '', onFailure }) {
-  const { id, councilId, token } = person;
-  const clock = createServerClock({ storage, now });
-  const http = createHttp({
-    baseUrl: `${url}/api`,
-    credentials: { token, councilId },
-    now,
-    newKey: randomUUID,
-    adapter,
-    onAnswer: (headers, sentAt) => clock.observe(headers['x-server-time'], sentAt),
-    onFailure,
-  });
-  const work = createOfflineWork({
+/** A phone's keychain and kept photos, which like its storage outlast a restart. */
+export const emptyPockets = () => ({ secrets: new Map(), files: new Map() });
+
+/** What the app's session and outbox take of a device. */
+export function deviceOf({ storage, now, adapter, url = '', pockets = emptyPockets(), ...rest }) {
+  const { secrets, files } = pockets;
+  return {
     storage,
-    http,
+    now,
+    pause: wait,
+    newKey: randomUUID,
+    keychain: {
+      readToken: async () => secrets.get('token') ?? null,
+      saveToken: async (token) => void secrets.set('token', token),
+      eraseToken: async () => void secrets.delete('token'),
+      readLeavers: async () => secrets.get('leavers') ?? [],
+      saveLeavers: async (leavers) => void secrets.set('leavers', leavers),
+    },
+    photos: {
+      read: async (id) =>
+        files.has(id) ? new Uint8Array(Buffer.from(files.get(id))).buffer : null,
+      remove: async (id) => void files.delete(id),
+    },
+    connect: (credentials = {}, listeners = {}) =>
+      createHttp({
+        baseUrl: `${url}/api`,
+        credentials,
+        now,
+        newKey: randomUUID,
+        adapter,
+        ...listeners,
+      }),
+    ...rest,
+  };
+}
+
+/**
+ * The app's offline core for one person, as a workspace opens it.
+ * @param person `{id, fullName, permissions, councilId, token, epoch}`
+ */
+export function openWork(person, device, onFailure) {
+  const { id, councilId, token, epoch = 0 } = person;
+  const clock = createServerClock(device);
+  const onAnswer = (headers, sentAt) => clock.observe(headers['x-server-time'], sentAt);
+  const work = createOfflineWork({
+    device,
+    http: device.connect({ token, councilId }, { onAnswer, onFailure }),
     clock,
     owner: { userId: id, councilId },
     author: () => person,
-    newKey: randomUUID,
+    epoch,
   });
-  await work.load();
 
   /** The task as its screen would show it. */
   function view(taskId) {
@@ -55,10 +83,17 @@ export async function launchApp(person, { storage, now, adapter, url = '', onFai
   return { ...work, view };
 }
 
+/** One run of the app, once it has read its disk. */
+export async function launchApp(person, { onFailure, ...parts }) {
+  const app = openWork(person, deviceOf(parts), onFailure);
+  await app.load();
+  return app;
+}
+
 /** One of the office's people, as `launchApp` takes them. */
 export async function personIn(office, name) {
-  const { memberships } = await office.as(name).ok.get('/me');
-  return { ...office.people[name], permissions: memberships[0].permissions };
+  const { memberships, epoch } = await office.as(name).ok.get('/me');
+  return { ...office.people[name], epoch, permissions: memberships[0].permissions };
 }
 
 /**
@@ -66,9 +101,18 @@ export async function personIn(office, name) {
  * `intercept(request, pass)` to stand between it and the server.
  */
 export async function phoneOf(office, name, { storage = memoryStorage() } = {}) {
-  const phone = { storage, hasSignal: true, clockError: 0, intercept: (_request, pass) => pass() };
+  const pockets = emptyPockets();
+  const phone = {
+    storage,
+    files: pockets.files,
+    hasSignal: true,
+    clockError: 0,
+    intercept: (_request, pass) => pass(),
+  };
   const options = {
     storage,
+    pockets,
+    pause: async () => {},
     now: () => office.clock.now() + phone.clockError,
     async adapter(request) {
       if (!phone.hasSignal) throw networkError();

@@ -17,8 +17,11 @@ const RESUMES_WITHOUT_PROGRESS = 10;
 
 /**
  * @typedef {Pick<Request, 'params' | 'signal' | 'key' | 'method'>
- *   & {onProgress?: (fraction: number) => void}} UploadOptions
+ *   & {onProgress?: (fraction: number) => void, pause?: typeof wait}} UploadOptions
  */
+
+/** @type {(milliseconds: number) => Promise<void>} */
+export const wait = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /**
  * Sends what the server lacks, in parts that follow the link's speed.
@@ -56,7 +59,7 @@ async function sendParts(http, upload, bytes, onPart) {
  * @param {UploadOptions} [options]
  */
 export async function uploadBytes(http, url, { uploadId, name, bytes }, options = {}) {
-  const { onProgress, key = uploadId, ...request } = options;
+  const { onProgress, pause = wait, key = uploadId, ...request } = options;
   const upload = { url: `/uploads/${uploadId}`, signal: request.signal };
   const data = { uploadId, name, size: bytes.byteLength };
   let resumesLeft = 0;
@@ -79,7 +82,7 @@ export async function uploadBytes(http, url, { uploadId, name, bytes }, options 
       }
       if (!isFailure(error, 'offline') || resumesLeft === 0) throw error;
       resumesLeft -= 1;
-      await new Promise((resolve) => setTimeout(resolve, RESUME_AFTER_MS));
+      await pause(RESUME_AFTER_MS);
     }
   }
 }

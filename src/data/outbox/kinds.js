@@ -2,7 +2,7 @@
 /** @import { Flag } from '../../../domain/permissions.js' */
 /** @import { TaskStatus, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Request } from '../http/http.js' */
-/** @import { NewEntry } from './outbox-entry.js' */
+/** @import { Entry, NewEntry } from './outbox-entry.js' */
 import {
   checkInInput,
   noteInput,
@@ -18,12 +18,12 @@ import {
  */
 
 /**
- * @template {NewEntry} Entry
+ * @template {NewEntry} Own
  * @typedef {object} Kind
  * @property {ZodType} [schema] checks the body before it is saved
- * @property {(entry: Entry) => Request} request an entry's `photo` is sent as the request's file
+ * @property {(entry: Own) => Request} request an entry's `photo` is sent as the request's file
  * @property {('tasks' | 'cases' | 'attachments')[]} refreshes once the server has answered
- * @property {(entry: Pick<Entry, 'body'>) => Summary} summary
+ * @property {(entry: Pick<Own, 'body'>) => Summary} summary
  * @property {Flag} [needs] without it the server would answer 403, which ends the sign-in
  */
 
@@ -81,3 +81,16 @@ export const kindOf = ({ kind }) => /** @type {Kind<NewEntry>} */ (KINDS[kind]);
 
 /** @type {(entry: NewEntry) => Request} */
 export const requestOf = (entry) => ({ ...kindOf(entry).request(entry), key: entry.key });
+
+/**
+ * The request that leaves a task's entry with the managers. Other entries have none.
+ * @type {(entry: Entry) => Request | null}
+ */
+export function handInRequestOf({ kind, key, task, body, formerId }) {
+  if (!task) return null;
+  const { id: taskId, caseReference, type: taskType } = task;
+  const origin = { key, taskId, caseReference, taskType, formerId };
+  return kind === 'photo'
+    ? { method: 'post', url: '/hand-in/photos', params: { ...origin, visitKey: body.visitKey } }
+    : { method: 'post', url: '/hand-in/entries', data: { ...origin, kind, body } };
+}

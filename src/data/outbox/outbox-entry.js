@@ -13,7 +13,8 @@ export const FORMAT = 2;
 /**
  * @typedef {{capturedAt: string, clockOffsetMs: number}} Captured
  * @typedef {{id: string, name: string, mimeType: string}} KeptPhoto
- * @typedef {{status: TaskStatus, note?: string | null, version?: number, after?: string}} StatusBody
+ * @typedef {{status: TaskStatus, note?: string | null, version?: number, after?: string,
+ *   follows?: string}} StatusBody
  *
  * @typedef {{kind: 'status', body: Captured & StatusBody, fromStatus: TaskStatus}
  *   | {kind: 'note', body: Captured & {note: string}}
@@ -29,11 +30,21 @@ export const FORMAT = 2;
  *   body: Captured & {caseId: string, reference?: string}}} CaseFile
  *
  * @typedef {(Envelope & Content) | CaseFile} NewEntry
- * @typedef {NewEntry & {format: number, position: number, refusal?: Refusal}} Entry
+ * @typedef {NewEntry & Marks} Entry
  * @typedef {Extract<Entry, {kind: 'photo'}>} PhotoEntry
  * @typedef {Extract<Entry, {kind: 'case_file'}>} CaseFileEntry
  * @typedef {PhotoEntry | CaseFileEntry} FileEntry
  * @typedef {Exclude<Entry, FileEntry>} RecordEntry
+ */
+
+/**
+ * @typedef {object} Marks
+ * @property {number} format
+ * @property {number} position
+ * @property {Refusal} [refusal]
+ * @property {{epoch: number, at: number, seesParties: boolean}} [sent] once the server has it
+ * @property {true} [dismissed] its refusal has been read, and is not shown again after a restore
+ * @property {string} [formerId] its author's id before a restore undid that account
  */
 
 /**
@@ -46,6 +57,12 @@ export function readEntry(text) {
   // Format 2 only added kinds and fields.
   return entry?.format <= FORMAT ? entry : null;
 }
+
+/** @type {(a: Entry, b: Entry) => number} */
+export const inOrder = (a, b) => a.position - b.position || (a.key < b.key ? -1 : 1);
+
+/** @param {Entry} entry */
+export const isHeld = (entry) => entry.refusal?.code === 'held';
 
 /** @param {Entry} entry */
 export const isWaiting = (entry) => !entry.refusal;
@@ -63,11 +80,18 @@ export const isWaitingRecord = (entry) => isWaiting(entry) && !('photo' in entry
 export const isWaitingFile = (entry) => isWaiting(entry) && 'photo' in entry;
 
 /**
- * The server keeps a refused status change as "not applied". Everything else in the outbox exists
- * on this device alone.
+ * The server keeps held work, and a refused status change as "not applied". Everything else in the
+ * outbox exists on this device alone.
  * @param {Entry} entry
  */
-export const isOnlyHere = (entry) => isWaiting(entry) || entry.kind !== 'status';
+export const isOnlyHere = (entry) =>
+  isWaiting(entry) || !(entry.kind === 'status' || isHeld(entry));
+
+/** @param {Entry[]} entries */
+export function countEntries(entries) {
+  const waiting = entries.filter(isWaiting).length;
+  return { waiting, refused: entries.length - waiting };
+}
 
 /**
  * When it was recorded, by the server's clock as far as the phone knew it.

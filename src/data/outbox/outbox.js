@@ -1,40 +1,88 @@
 /** @import { Refusal } from '../http/failure.js' */
+/** @import { Device } from '../offline-work.js' */
 /** @import { Entry, NewEntry } from './outbox-entry.js' */
-/** @import { Owner, Storage } from '../storage.js' */
+/** @import { Owner } from '../storage.js' */
 import { Mutex } from 'async-mutex';
+import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
+import { prefixOf, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
 import { moveOlderUploads } from './older-uploads.js';
-import { FORMAT, readEntry } from './outbox-entry.js';
-import { prefixOf, readRow, removeRows, rowsUnder, saveWork } from '../storage.js';
+import { FORMAT, inOrder, isOnlyHere, readEntry } from './outbox-entry.js';
+import { dropSent, hasExpired } from './sent-work.js';
 
 /** @typedef {ReturnType<typeof createOutbox>} Outbox */
 
 /**
- * @param {Entry} a
- * @param {Entry} b
- */
-const inOrder = (a, b) => a.position - b.position || (a.key < b.key ? -1 : 1);
-
-/**
  * One person's unsent work in one council. Memory changes only after the disk has, and each entry
  * is its own row, so two browser tabs never overwrite each other's entries.
- * @param {{storage: Storage, owner: Owner}} options
+ * @param {object} parts
+ * @param {Device} parts.device
+ * @param {Owner} parts.owner
+ * @param {number} parts.epoch the server's, which cannot change during a sign-in
+ * @param {() => boolean} parts.seesParties
  */
-export function createOutbox({ storage, owner }) {
+export function createOutbox({ device, owner, epoch, seesParties }) {
+  const { storage, photos, now } = device;
   const prefix = prefixOf('outbox', owner);
+  const sentPrefix = prefixOf('sent', owner);
   const store = createStore(() => ({ entries: /** @type {Entry[]} */ ([]) }));
   const mutex = new Mutex();
   const entries = () => store.getState().entries;
+  let lastPosition = 0;
+
+  /** @param {string} under */
+  const read = async (under) =>
+    (await rowsUnder(storage, under)).flatMap(([, text]) => readEntry(text) ?? []);
+
+  /** @type {(under: string, written: Entry[]) => [string, string][]} */
+  const rowsOf = (under, written) =>
+    written.map((entry) => [under + entry.key, JSON.stringify(entry)]);
 
   /** @param {Entry[]} written */
-  const write = (written) =>
-    saveWork(
-      storage,
-      written.map((entry) => [prefix + entry.key, JSON.stringify(entry)]),
-    );
+  const write = (written) => saveWork(storage, rowsOf(prefix, written));
 
   /** @param {string} key */
   const forget = (key) => store.setState({ entries: entries().filter((each) => each.key !== key) });
+
+  /** @param {string} key */
+  async function remove(key) {
+    await removeRows(storage, [prefix + key]);
+    forget(key);
+  }
+
+  /** @type {(entry: Entry) => Entry} */
+  const stamped = (entry) => ({ ...entry, sent: { epoch, at: now(), seesParties: seesParties() } });
+
+  /** @param {Entry} entry */
+  async function retire(entry) {
+    const isKept = entry.sent && (await tryToWrite(storage, rowsOf(sentPrefix, [entry])));
+    await remove(entry.key);
+    if (!isKept && 'photo' in entry) await photos.remove(entry.photo.id);
+  }
+
+  /** @param {Entry} entry */
+  const isFromLostEpoch = ({ sent }) => sent !== undefined && sent.epoch !== epoch;
+
+  /**
+   * Puts back what was answered for before a restore. Receipts drop what the backup has.
+   * @param {Entry[]} answered
+   */
+  async function sendAgain(answered) {
+    const again = answered.map(({ sent, refusal, ...entry }) => entry);
+    const sentRows = again.map(({ key }) => sentPrefix + key);
+    // With no room they go from memory, and are found again at the next start.
+    await write(again).then(
+      () => removeRows(storage, sentRows),
+      () => {},
+    );
+    return again;
+  }
+
+  const tidy = () =>
+    dropSent(device, sentPrefix, (entry) => {
+      const hasLostNames = Boolean(entry.sent?.seesParties) && !seesParties();
+      return !isFromLostEpoch(entry) && (hasLostNames || hasExpired(entry, now()));
+    });
 
   return {
     prefix,
@@ -47,11 +95,15 @@ export function createOutbox({ storage, owner }) {
       mutex.runExclusive(async () => {
         // On a full device they stay where they are until the next start.
         await moveOlderUploads(storage, owner).catch(() => {});
-        const rows = await rowsUnder(storage, prefix);
-        store.setState({
-          entries: rows.flatMap(([, text]) => readEntry(text) ?? []).sort(inOrder),
-        });
+        const [listed, sent] = await Promise.all([read(prefix), read(sentPrefix)]);
+        const all = uniqBy([...listed, ...sent], 'key');
+        lastPosition = all.reduce((last, { position }) => Math.max(last, position), lastPosition);
+        const again = await sendAgain(all.filter(isFromLostEpoch));
+        store.setState({ entries: uniqBy([...again, ...listed], 'key').sort(inOrder) });
       }),
+
+    /** Deletes the sent work that may no longer be kept. */
+    tidy: () => mutex.runExclusive(tidy),
 
     /**
      * Saves all of the entries or none.
@@ -59,15 +111,18 @@ export function createOutbox({ storage, owner }) {
      */
     add: (newEntries) =>
       mutex.runExclusive(async () => {
-        const position = (entries().at(-1)?.position ?? 0) + 1;
         /** @type {Entry[]} */
-        const added = newEntries.map((entry, index) => ({
+        const added = newEntries.map((entry) => ({
           ...entry,
           format: FORMAT,
-          position: position + index,
+          position: ++lastPosition,
         }));
         try {
-          await write(added);
+          // Work that exists nowhere else comes before work that the server has.
+          await write(added).catch(async () => {
+            await dropSent(device, sentPrefix).catch(() => {});
+            await write(added);
+          });
         } catch (failure) {
           const halfWritten = added.map(({ key }) => prefix + key);
           await removeRows(storage, halfWritten).catch(() => {});
@@ -75,6 +130,9 @@ export function createOutbox({ storage, owner }) {
         }
         store.setState({ entries: [...entries(), ...added] });
       }),
+
+    /** @param {Entry} entry */
+    markSent: (entry) => mutex.runExclusive(() => retire(stamped(entry))),
 
     /**
      * @param {string} key
@@ -85,17 +143,26 @@ export function createOutbox({ storage, owner }) {
         // Another tab may have sent or dismissed it since.
         const entry = await readRow(storage, prefix + key);
         if (!entry) return forget(key);
-        const refused = { ...entry, refusal: { code, message, params } };
+        /** @type {Entry} */
+        const marked = { ...entry, refusal: { code, message, params } };
+        const refused = isOnlyHere(marked) ? marked : stamped(marked);
+        if (refused.sent && refused.dismissed) return retire(refused);
         // With no room the row stays as it was, and the server repeats its refusal after a restart.
         await write([refused]).catch(() => {});
         store.setState({ entries: entries().map((each) => (each.key === key ? refused : each)) });
       }),
 
-    /** @param {string} key */
-    remove: (key) =>
+    /**
+     * Takes an entry off the list. One that the server does not have is gone for good.
+     * @param {string} key
+     */
+    dismiss: (key) =>
       mutex.runExclusive(async () => {
-        await removeRows(storage, [prefix + key]);
-        forget(key);
+        const entry = entries().find((each) => each.key === key);
+        if (entry) await retire({ ...entry, dismissed: true });
       }),
+
+    /** @param {string} key of an entry whose photo another entry has taken over */
+    remove: (key) => mutex.runExclusive(() => remove(key)),
   };
 }

@@ -10,7 +10,7 @@ import { judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import { readProblem } from '../../../domain/refusals.js';
 import { ApiFailure } from '../http/failure.js';
 import { kindOf } from './kinds.js';
-import { applyEntry } from './task-view.js';
+import { applyEntry, ownLatestChange } from './task-view.js';
 
 /**
  * @param {string} problem
@@ -50,7 +50,9 @@ export function createRecorder({ outbox, clock, author, newKey }) {
    */
   function statusEntry(task, status, note) {
     // Either the version that the person saw, or their own waiting change. Never a guess.
-    const basis = task.after ? { after: task.after } : { version: task.version };
+    const basis = task.after
+      ? { after: task.after }
+      : { version: task.version, follows: ownLatestChange(task) };
     const body = { ...basis, status, note: note?.trim() || undefined, ...clock.capture() };
     return checked(task, { ...envelope(task), kind: 'status', fromStatus: task.status, body });
   }

@@ -1,31 +1,34 @@
 /** @import { TaskDetail } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Http } from '../http/http.js' */
+/** @import { Device } from '../offline-work.js' */
 /** @import { Outbox } from './outbox.js' */
 /** @import { RecordEntry } from './outbox-entry.js' */
 /** @import { RecordCache } from '../offline-copy/record-cache.js' */
 import { isRefusal } from '../http/failure.js';
 import { fetchRecord } from '../offline-copy/fetch-records.js';
-import { requestOf } from './kinds.js';
+import { deliver } from './deliver.js';
 import { isWaitingRecord } from './outbox-entry.js';
 
-/** @typedef {{outbox: Outbox, http: Http, tasks: RecordCache<TaskDetail>, isOpen: () => boolean}} Parts */
+/** @typedef {{outbox: Outbox, http: Http, device: Device, tasks: RecordCache<TaskDetail>, isOpen: () => boolean}} Parts */
 
 /**
  * @param {Parts} parts
  * @param {RecordEntry} entry
  */
-async function send({ outbox, http, tasks }, entry) {
+async function send({ outbox, http, device, tasks, isOpen }, entry) {
   const { id } = entry.task;
   try {
-    const answer = await http(requestOf(entry));
-    const task = entry.kind === 'status' ? answer : answer.task;
+    const answer = await deliver({ http, device }, entry);
+    // Its author has gone meanwhile. The entry stays, and the server will repeat its answer.
+    if (!isOpen()) return;
+    const task = entry.kind === 'status' ? answer : answer?.task;
     // The cache learns of the change before the outbox forgets it, so the screen never steps back.
-    await tasks.put(id, task?.events ? task : null);
-    await outbox.remove(entry.key);
+    if (answer) await tasks.put(id, task?.events ? task : null);
+    await outbox.markSent(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;
     await fetchRecord(http, tasks, 'tasks', id).catch(() => {});
-    await outbox.markRefused(entry.key, error);
+    if (isOpen()) await outbox.markRefused(entry.key, error);
   }
 }
 

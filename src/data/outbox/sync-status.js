@@ -1,8 +1,7 @@
 /** @import { Entry, FileEntry } from './outbox-entry.js' */
 import { useStore } from 'zustand';
 import { useStoreInBackground } from '../background-store';
-import { isWaiting } from './outbox-entry.js';
-import { discardPhoto } from './photos';
+import { countEntries } from './outbox-entry.js';
 import { useOnline } from '../http/reachability';
 import { useWorkspace } from '../session/WorkspaceProvider';
 import { useWrite } from '../queries/write';
@@ -12,14 +11,20 @@ export function useOutboxEntries() {
   return useStore(useWorkspace().outbox.store, (state) => state.entries);
 }
 
+/** The person's other councils in which work waits or was refused. */
+export function useWorkElsewhere() {
+  const elsewhere = useStore(useWorkspace().store, (state) => state.elsewhere);
+  return elsewhere.filter(({ entries }) => entries.length > 0);
+}
+
+/** The counts take in all of the person's councils. */
 export function useSyncStatus() {
   const { entries } = useStoreInBackground(useWorkspace().outbox.store);
-  const waiting = entries.filter(isWaiting).length;
+  const elsewhere = useWorkElsewhere().flatMap((council) => council.entries);
   return {
     online: useOnline(),
     sending: useStore(useWorkspace().store, (state) => state.isSending),
-    waiting,
-    refused: entries.length - waiting,
+    ...countEntries([...entries, ...elsewhere]),
   };
 }
 
@@ -29,12 +34,11 @@ export function useSendNow() {
   return () => store.setState(({ sendRequests }) => ({ sendRequests: sendRequests + 1 }));
 }
 
-/** Forgets a refused entry. */
-export function useDiscardEntry() {
+/** Takes entries off the list. What the server does not have is gone for good. */
+export function useDiscardEntries() {
   const { outbox } = useWorkspace();
-  return useWrite(async (/** @type {Entry} */ entry) => {
-    await outbox.remove(entry.key);
-    if ('photo' in entry) await discardPhoto(entry.photo);
+  return useWrite(async (/** @type {Entry[]} */ entries) => {
+    for (const { key } of entries) await outbox.dismiss(key);
   });
 }
 

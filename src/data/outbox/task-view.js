@@ -33,6 +33,14 @@ export function applyEntry(task, entry, author) {
   return { task: { ...result.task, events: [...task.events, event], after }, event };
 }
 
+/**
+ * The key of the change that gave the task its version, if that was the reader's own.
+ * @param {TaskView} task
+ */
+export const ownLatestChange = ({ events }) =>
+  events.filter(({ kind, unsent }) => !unsent && (kind === 'status' || kind === 'assigned')).pop()
+    ?.key ?? undefined;
+
 /** @param {NewRecord} entry */
 const stampOf = (entry) => ({ id: entry.key, key: entry.key, at: recordedAt(entry) });
 
@@ -49,8 +57,9 @@ function withEntry(task, entry, author) {
   const result = applyEntry(task, entry, author);
   if (entry.kind !== 'status') return 'task' in result ? result.task : task;
 
-  const { version = task.version, status, note } = entry.body;
-  const isOvertaken = version < task.version || entry.fromStatus !== task.status;
+  const { version = task.version, follows, status, note } = entry.body;
+  const isBehind = version < task.version && !(follows && follows === ownLatestChange(task));
+  const isOvertaken = isBehind || entry.fromStatus !== task.status;
   if ('task' in result && !isOvertaken) return result.task;
 
   // The server is going to refuse it. It stays in sight, but the status shown is the true one.

@@ -25,7 +25,7 @@ export function useAttachments(resource, id) {
 
 /**
  * Where an image or a download finds the file, with the sign-in that the server asks for.
- * @param {Attachment} attachment
+ * @param {Pick<Attachment, 'id'>} attachment
  * @param {'file' | 'thumbnail'} size
  */
 export const attachmentSource = ({ id }, size) => ({
@@ -35,7 +35,7 @@ export const attachmentSource = ({ id }, size) => ({
 
 export function useDownloadAttachment() {
   return useMutation({
-    /** @param {Attachment} attachment */
+    /** @param {Pick<Attachment, 'id' | 'name' | 'mime'>} attachment */
     async mutationFn(attachment) {
       const { uri, headers } = attachmentSource(attachment, 'file');
       const { name, mime } = attachment;

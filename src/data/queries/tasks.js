@@ -121,6 +121,6 @@ export function useTask(id) {
     data,
     refused: own.filter((entry) => entry.refusal && entry.kind !== 'photo'),
     photos: own.filter((entry) => entry.kind === 'photo'),
-    dismiss: outbox.remove,
+    dismiss: outbox.dismiss,
   };
 }

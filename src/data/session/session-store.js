@@ -1,29 +1,10 @@
-/** @import { Account, Membership } from '../../../domain/accounts/account-schemas.js' */
+/** @import { Session } from './create-session.js' */
 /** @import { Workspace } from './workspace' */
 import { createStore } from 'zustand/vanilla';
 import { ApiFailure } from '../http/failure';
+import { NO_SESSION } from './create-session.js';
 
-/**
- * @typedef {object} Session
- * @property {'loading' | 'signedOut' | 'choosingCouncil' | 'signedIn'} status
- * @property {Account | null} user
- * @property {Membership | null} membership in the chosen council
- * @property {'expired' | 'disabled' | 'forbidden' | null} endedBecause why the server ended it
- * @property {string | null} token
- * @property {Workspace | null} workspace
- */
-
-/** @type {Session} */
-export const NO_SESSION = {
-  status: 'loading',
-  user: null,
-  membership: null,
-  endedBecause: null,
-  token: null,
-  workspace: null,
-};
-
-export const sessionStore = createStore(() => NO_SESSION);
+export const sessionStore = createStore(() => /** @type {Session<Workspace>} */ (NO_SESSION));
 
 export function currentWorkspace() {
   const { workspace } = sessionStore.getState();

@@ -1,49 +1,52 @@
 /** @import { Account } from '../../../domain/accounts/account-schemas.js' */
-import AsyncStorage from '@react-native-async-storage/async-storage';
+/** @import { Device } from '../offline-work.js' */
 import isEqual from 'lodash/isEqual.js';
-import { eraseToken, readToken, saveToken } from '../../device/token-store';
-import { CACHE_AREA, prefixOf, readRow, removeUnder, saveWork } from '../storage.js';
+import { CACHE_AREA, prefixOf, readRow, removeRows, removeUnder, saveWork } from '../storage.js';
 
 export const SESSION_ROW = 'session';
 
 /** @typedef {{token: string, user: Account, councilId: string | null}} StoredSession */
 
-/** @returns {Promise<StoredSession | null>} */
-export async function readSession() {
-  const [token, row] = await Promise.all([readToken(), readRow(AsyncStorage, SESSION_ROW)]);
+/** @type {(device: Device) => Promise<StoredSession | null>} */
+export async function readSession({ storage, keychain }) {
+  const [token, row] = await Promise.all([keychain.readToken(), readRow(storage, SESSION_ROW)]);
   // The iOS keychain outlives a reinstall, which the row does not: either without the other is void.
-  return token && row ? { ...row, token } : null;
+  if (!token || !row) return null;
+  // Before 1.2 an account had no epoch. A restore since would have ended the sign-in.
+  return { ...row, user: { epoch: 0, ...row.user }, token };
 }
 
 /**
  * A copy fetched under other rights may hold names that the person may no longer see. This covers
  * the councils that are not open too.
- * @param {Account} before
- * @param {Account} now
+ * @type {(device: Device, before: Account, now: Account) => Promise<void>}
  */
-async function dropOutdatedCaches(before, now) {
+async function dropOutdatedCaches({ storage }, before, now) {
   for (const { council, permissions } of before.memberships) {
     const current = now.memberships.find((each) => each.council.id === council.id);
     if (isEqual(current?.permissions, permissions)) continue;
-    await removeUnder(AsyncStorage, prefixOf('cache', { userId: now.id, councilId: council.id }));
+    await removeUnder(storage, prefixOf('cache', { userId: now.id, councilId: council.id }));
   }
 }
 
-/** @param {StoredSession} session */
-export async function writeSession({ token, user, councilId }) {
-  const stored = await readSession();
+/** @type {(device: Device, session: StoredSession) => Promise<void>} */
+export async function writeSession(device, { token, user, councilId }) {
+  const stored = await readSession(device);
   if (stored?.token === token) {
-    await dropOutdatedCaches(stored.user, user);
+    await dropOutdatedCaches(device, stored.user, user);
   } else {
-    await eraseSession();
-    await saveToken(token);
+    await eraseSession(device);
+    await device.keychain.saveToken(token);
   }
-  await saveWork(AsyncStorage, [[SESSION_ROW, JSON.stringify({ user, councilId })]]);
+  await saveWork(device.storage, [[SESSION_ROW, JSON.stringify({ user, councilId })]]);
 }
 
-/** Leaves the outbox and drafts, which wait for their author. */
-export async function eraseSession() {
-  await AsyncStorage.removeItem(SESSION_ROW);
-  await eraseToken();
-  await removeUnder(AsyncStorage, CACHE_AREA);
+/**
+ * Leaves the outbox and drafts, which wait for their author.
+ * @param {Device} device
+ */
+export async function eraseSession({ storage, keychain }) {
+  await removeRows(storage, [SESSION_ROW]);
+  await keychain.eraseToken();
+  await removeUnder(storage, CACHE_AREA);
 }

@@ -1,6 +1,7 @@
 /** @import { QueryKey } from '@tanstack/react-query' */
 /** @import { Account, Membership } from '../../../domain/accounts/account-schemas.js' */
-/** @import { ApiFailure } from '../http/failure' */
+/** @import { Elsewhere } from '../outbox/other-councils.js' */
+/** @import { Opening } from './create-session.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -8,21 +9,13 @@ import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
 import { connect } from '../http/connection';
-import { createOfflineWork } from '../offline-work.js';
+import { authorOf, createOfflineWork } from '../offline-work.js';
 import { createServerClock } from '../http/server-clock.js';
 import { prefixOf, removeUnder } from '../storage.js';
 import { isFailure } from '../http/failure';
+import { device } from './this-device';
 
-/**
- * @typedef {ReturnType<typeof openWorkspace>} Workspace
- * @typedef {{token: string, user: Account, membership: Membership}} SignIn
- */
-
-/**
- * @param {Account} user
- * @param {Membership} membership
- */
-const authorOf = ({ id }, { fullName, permissions }) => ({ id, fullName, permissions });
+/** @typedef {ReturnType<typeof openWorkspace>} Workspace */
 
 // Queries fail instead of pausing, so "offline" is one more error that a screen can show.
 const createQueryClient = () =>
@@ -40,7 +33,7 @@ const createQueryClient = () =>
 
 /**
  * One person's data in one council. Nothing in it is shared with another account or council.
- * @param {SignIn & {onDenied: (failure: ApiFailure) => void, refreshUser: () => Promise<void>}} session
+ * @param {Opening} opening
  */
 export function openWorkspace({ token, user, membership, onDenied, refreshUser }) {
   const owner = { userId: user.id, councilId: membership.council.id };
@@ -56,6 +49,7 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     /** Counts the times that the person asked to send at once. */
     sendRequests: 0,
     isSending: false,
+    elsewhere: /** @type {Elsewhere} */ ([]),
   }));
   const markOutdated = () => store.setState(({ outdated }) => ({ outdated: outdated + 1 }));
 
@@ -81,12 +75,12 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
   });
 
   const work = createOfflineWork({
-    storage: AsyncStorage,
+    device,
     http,
     clock,
     owner,
     author: () => store.getState().author,
-    newKey: randomUUID,
+    epoch: user.epoch,
     councilCount: user.memberships.length,
   });
 

@@ -6,11 +6,15 @@ import { Screen } from '../../components/layout/Screen';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useCan } from '../../data/session/actor';
+import { dismissHandIn } from '../../data/session/session';
+import { heldKey } from '../../data/queries/held-records';
 import { notificationsKey } from '../../data/queries/notifications';
 import { invalidate } from '../../data/queries/queries';
 import { useNow } from '../../i18n/clock';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { HandInNotice } from '../Held/HandInNotice';
+import { HeldNotice } from '../Held/HeldNotice';
 import { Letterhead } from './Letterhead';
 import { NextTasks } from './NextTasks';
 import { RecentNotifications } from './RecentNotifications';
@@ -30,7 +34,7 @@ export function HomeScreen() {
     <Screen
       title={t('home.title')}
       subtitle={format.longDate(now)}
-      onRefresh={() => invalidate([tasksKey, notificationsKey])}
+      onRefresh={() => invalidate([tasksKey, notificationsKey, heldKey])}
       wide
     >
       <View style={[styles.stack, isWide && styles.head]}>
@@ -43,6 +47,8 @@ export function HomeScreen() {
           </View>
         )}
       </View>
+      <HandInNotice action={{ label: t('offline.dismiss'), onPress: dismissHandIn }} />
+      <HeldNotice />
       <TaskCounts scope={scope} />
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={isWide && styles.major}>

@@ -35,6 +35,7 @@ export function useOpenNotification() {
       markRead.mutate({ id }, { onSuccess: (now) => now.visible || sayOutOfSight() });
     }
     if (visible === false) sayOutOfSight();
+    else if (targetType === 'held_record') navigation.navigate('HeldRecords');
     else if (count > 1) navigation.navigate('Tabs', listOf(opened), { pop: true });
     else navigation.navigate(targetType === 'task' ? 'TaskDetail' : 'CaseDetail', { id: targetId });
   };

@@ -11,6 +11,7 @@ import { Muted } from '../../components/text/Muted';
 import { requestCode, useSession } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
+import { HandInNotice } from '../Held/HandInNotice';
 import { SignInPage } from './SignInPage';
 
 /** @param {{ email: string, onContinue: (email: string) => void }} props */
@@ -49,6 +50,7 @@ export function EmailStep({ email, onContinue }) {
       {endedBecause && !isSubmitted && (
         <Callout tone="warning">{t(`signIn.ended.${endedBecause}`)}</Callout>
       )}
+      <HandInNotice />
       <TextField
         control={form.control}
         name="email"

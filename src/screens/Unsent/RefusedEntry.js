@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Row } from '../../components/layout/Row';
 import { space } from '../../components/theme/theme';
 import { isOnlyHere } from '../../data/outbox/outbox-entry.js';
-import { useDiscardEntry, useRetryPhoto } from '../../data/outbox/sync-status';
+import { useDiscardEntries, useRetryPhoto } from '../../data/outbox/sync-status';
 import { useErrorText, useT } from '../../i18n/translate';
 import { EntrySummary } from './EntrySummary';
 
@@ -15,7 +15,7 @@ import { EntrySummary } from './EntrySummary';
 export function RefusedEntry({ entry, onOpen }) {
   const t = useT();
   const errorText = useErrorText();
-  const discard = useDiscardEntry();
+  const discard = useDiscardEntries();
   const retry = useRetryPhoto();
   const [isConfirming, setConfirming] = useState(false);
   return (
@@ -40,7 +40,7 @@ export function RefusedEntry({ entry, onOpen }) {
             onPress={() => setConfirming(true)}
           />
         ) : (
-          <ActionButton label={t('offline.dismiss')} onPress={() => discard.mutate(entry)} />
+          <ActionButton label={t('offline.dismiss')} onPress={() => discard.mutate([entry])} />
         )}
       </View>
       <ConfirmDialog
@@ -50,7 +50,7 @@ export function RefusedEntry({ entry, onOpen }) {
         confirmLabel={t('offline.delete')}
         destructive
         error={discard.error}
-        onConfirm={() => discard.mutate(entry)}
+        onConfirm={() => discard.mutate([entry])}
         onDismiss={() => setConfirming(false)}
       />
     </Row>

@@ -10,12 +10,19 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { EmptyState } from '../../components/layout/States';
-import { isWaiting } from '../../data/outbox/outbox-entry.js';
-import { useOutboxEntries, useSendNow, useSyncStatus } from '../../data/outbox/sync-status';
+import { isHeld, isWaiting } from '../../data/outbox/outbox-entry.js';
+import {
+  useOutboxEntries,
+  useSendNow,
+  useSyncStatus,
+  useWorkElsewhere,
+} from '../../data/outbox/sync-status';
 import { useUnfinishedWork } from '../../data/queries/unfinished-work';
 import { useT } from '../../i18n/translate';
 import { DraftRow } from './DraftRow';
 import { EntrySummary } from './EntrySummary';
+import { HeldEntries } from './HeldEntries';
+import { OtherCouncils } from './OtherCouncils';
 import { RefusedEntry } from './RefusedEntry';
 
 const ROWS_AT_A_TIME = 50;
@@ -23,8 +30,10 @@ const ROWS_AT_A_TIME = 50;
 export function UnsentScreen() {
   const t = useT();
   const navigation = useNavigation();
-  const [waiting, refused] = partition(useOutboxEntries(), isWaiting);
-  const { online, sending } = useSyncStatus();
+  const [waiting, answered] = partition(useOutboxEntries(), isWaiting);
+  const [held, refused] = partition(answered, isHeld);
+  const elsewhere = useWorkElsewhere();
+  const { online, sending, ...total } = useSyncStatus();
   const { data: drafts = [], isPending } = useUnfinishedWork();
   const sendNow = useSendNow();
   const [hasTried, setTried] = useState(false);
@@ -47,10 +56,10 @@ export function UnsentScreen() {
       footer={hasTried && !online && !sending && <ErrorCallout error="offline" />}
       title={t('offline.title')}
       mainAction={
-        waiting.length > 0 && { label: t('offline.sendNow'), onPress: tryNow, loading: sending }
+        total.waiting > 0 && { label: t('offline.sendNow'), onPress: tryNow, loading: sending }
       }
     >
-      {!isPending && waiting.length + refused.length + drafts.length === 0 && (
+      {!isPending && total.waiting + total.refused + drafts.length === 0 && (
         <EmptyState
           icon={mdiCloudCheckOutline}
           title={t('offline.allSent')}
@@ -92,6 +101,8 @@ export function UnsentScreen() {
           <Muted>{t('offline.waitingHint')}</Muted>
         </>
       )}
+      <HeldEntries entries={held} />
+      <OtherCouncils elsewhere={elsewhere} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { Loading } from '../../components/layout/States';
 import { useActor } from '../../data/session/actor';
 import { useAttachments, useDeleteAttachment } from '../../data/queries/attachments';
 import { useAttachFiles, useUnsentFiles } from '../../data/outbox/case-files';
-import { useDiscardEntry } from '../../data/outbox/sync-status';
+import { useDiscardEntries } from '../../data/outbox/sync-status';
 import { useOnline } from '../../data/http/reachability';
 import { isOffline } from '../../data/http/failure';
 import { keepPhoto, usePhotoUris } from '../../data/outbox/photos';
@@ -33,7 +33,7 @@ export function CaseAttachments({ caseId, reference, canAdd = false, beforeCamer
   const { data, error, refetch } = useAttachments('cases', caseId);
   const uploads = useUnsentFiles(caseId);
   const attach = useAttachFiles();
-  const discard = useDiscardEntry();
+  const discard = useDiscardEntries();
   const online = useOnline();
   const uris = usePhotoUris(uploads.map(({ photo }) => photo));
   const tileOf = useAttachmentTile();
@@ -63,7 +63,7 @@ export function CaseAttachments({ caseId, reference, canAdd = false, beforeCamer
     isDocument: upload.photo.mimeType === PDF,
     ...(online && !upload.refusal
       ? { progress: upload.progress ?? 0 }
-      : { state: upload.refusal ? 'failed' : 'waiting', onRemove: () => discard.mutate(upload) }),
+      : { state: upload.refusal ? 'failed' : 'waiting', onRemove: () => discard.mutate([upload]) }),
   }));
   const failed = uploads.filter((upload) => upload.refusal);
   /** @param {() => unknown} onPress */

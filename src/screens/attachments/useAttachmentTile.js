@@ -6,7 +6,7 @@ import { attachmentSource, useDownloadAttachment } from '../../data/queries/atta
 import { useFormat } from '../../i18n/format';
 import { useErrorText } from '../../i18n/translate';
 
-/** @returns {(attachment: Attachment) => Tile} */
+/** @returns {(attachment: Pick<Attachment, 'id' | 'name' | 'mime' | 'uploadedBy' | 'createdAt'>) => Tile} */
 export function useAttachmentTile() {
   const format = useFormat();
   const errorText = useErrorText();

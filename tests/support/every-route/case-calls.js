@@ -86,8 +86,13 @@ export const CASE_CALLS = {
     file: PDF_BYTES,
   })),
   // An upload belongs to its sender, who chooses its id, and to no council.
-  'GET /uploads/:id': { inBothCouncils: true, build: () => ({ params: { id: randomUUID() } }) },
+  'GET /uploads/:id': {
+    access: 'sender',
+    inBothCouncils: true,
+    build: () => ({ params: { id: randomUUID() } }),
+  },
   'PUT /uploads/:id': {
+    access: 'sender',
     inBothCouncils: true,
     build: () => ({
       params: { id: randomUUID() },

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Linking } from 'react-native';
 import { resumeTaps } from '../../../src/components/layout/TapGuard';
 import { writeSession } from '../../../src/data/session/stored-session';
+import { device } from '../../../src/data/session/this-device';
 import { setLanguage } from '../../../src/i18n/language';
 import { App } from '../../../src/navigation/App';
 import { office } from './remote-office';
@@ -35,7 +36,7 @@ export async function renderApp(name, { path, council, language = 'en' } = {}) {
     const token = await office.signIn(name);
     const user = await office.as(name).ok.get('/me');
     const councilId = office.councils[council]?.id ?? office.people[name].councilId;
-    await writeSession({ token, user, councilId });
+    await writeSession(device, { token, user, councilId });
   }
   await setLanguage(language);
   await start(path);

@@ -43,7 +43,8 @@ afterEach(async () => {
   await cleanupAsync();
   // Stops whatever the sign-in was still fetching or writing, before the next test's phone exists.
   // Forgetting the token keeps a late answer from /me from saving the session again.
-  const { NO_SESSION, sessionStore } = require('../../../src/data/session/session-store');
+  const { NO_SESSION } = require('../../../src/data/session/create-session');
+  const { sessionStore } = require('../../../src/data/session/session-store');
   const { workspace } = sessionStore.getState();
   sessionStore.setState(NO_SESSION);
   await workspace?.close();

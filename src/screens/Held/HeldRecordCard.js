@@ -1,0 +1,123 @@
+/** @import { HeldRecord } from '../../../domain/held/held-schemas.js' */
+import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { FileGrid } from '../../components/attachments/FileGrid';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
+import { showMessage } from '../../components/layout/messages';
+import { DetailRow, Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { Muted } from '../../components/text/Muted';
+import { Restricted } from '../../components/text/Restricted';
+import { space } from '../../components/theme/theme';
+import { useSettleHeld } from '../../data/queries/held-records';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
+import { useAttachmentTile } from '../attachments/useAttachmentTile';
+import { FileOnTaskDialog } from './FileOnTaskDialog';
+
+/** @param {{ entry: HeldRecord['entries'][number] }} props */
+function HeldEntry({ entry }) {
+  const t = useT();
+  const format = useFormat();
+  const { kind, status, outcome, recipientName, recipientCapacity, note } = entry;
+  const recipient = recipientName && `${recipientName}, ${recipientCapacity}`;
+  const typed = [recipient, note].filter(Boolean).join('\n');
+  const time = [
+    format.dateTime(entry.at),
+    entry.timeUnconfirmed && t('tasks.event.timeUnconfirmed'),
+  ];
+  return (
+    <Row>
+      <Text variant="titleSmall">
+        {t(`offline.kind.${kind}`, {
+          status: status && t(`common.taskStatus.${status}`),
+          outcome: outcome && t(`tasks.outcome.${outcome}`),
+        })}
+      </Text>
+      <Muted>{time.filter(Boolean).join(' · ')}</Muted>
+      {typed ? (
+        <Text variant="bodyLarge" selectable>
+          {typed}
+        </Text>
+      ) : null}
+      {entry.restricted && <Restricted />}
+    </Row>
+  );
+}
+
+/** @param {{ record: HeldRecord }} props */
+export function HeldRecordCard({ record }) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const tileOf = useAttachmentTile();
+  const dismissal = useSettleHeld(record, 'dismiss');
+  const [dialog, setDialog] = useState(/** @type {'file' | 'dismiss' | null} */ (null));
+  const { status, taskId, user } = record;
+  const [photos, others] = partition(record.entries, ({ name }) => name !== null);
+  const tiles = photos.map(({ id, name, at }) =>
+    tileOf({ id, name: name ?? '', mime: 'image/jpeg', uploadedBy: user, createdAt: at }),
+  );
+
+  /** @param {string} reason */
+  async function dismiss(reason) {
+    await dismissal.mutateAsync({ reason });
+    showMessage(t('held.dismissed'));
+  }
+
+  return (
+    <Section title={`${record.caseReference} · ${t(`common.taskType.${record.taskType}`)}`}>
+      <Row title={format.person(user)} description={t(`held.cause.${record.cause}`)} />
+      {others.map((entry) => (
+        <HeldEntry key={entry.id} entry={entry} />
+      ))}
+      {tiles.length > 0 && (
+        <Row>
+          <FileGrid tiles={tiles} />
+        </Row>
+      )}
+      {status === 'dismissed' && (
+        <DetailRow label={t('common.reason')}>{record.reason ?? <Restricted />}</DetailRow>
+      )}
+      {status === 'filed' && taskId && (
+        <Row
+          title={t('offline.openTask')}
+          onPress={() => navigation.navigate('TaskDetail', { id: taskId })}
+        />
+      )}
+      {status === 'held' && (
+        <View style={styles.actions}>
+          <ActionButton label={t('held.dismiss')} onPress={() => setDialog('dismiss')} />
+          <ActionButton mode="contained" label={t('held.file')} onPress={() => setDialog('file')} />
+          {dialog === 'file' && (
+            <FileOnTaskDialog record={record} onDismiss={() => setDialog(null)} />
+          )}
+          {dialog === 'dismiss' && (
+            <ReasonDialog
+              title={t('held.dismissTitle')}
+              message={t('held.dismissHint')}
+              submitLabel={t('held.dismiss')}
+              destructive
+              onSubmit={dismiss}
+              onDismiss={() => setDialog(null)}
+            />
+          )}
+        </View>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.md,
+  },
+});

@@ -1,0 +1,45 @@
+/** @import { HeldStatus } from '../../../domain/held/held-schemas.js' */
+import { mdiInboxOutline } from '@mdi/js';
+import { useState } from 'react';
+import { HELD_STATUSES, reviewsHeldRecords } from '../../../domain/held/held-schemas.js';
+import { ActionButton } from '../../components/controls/ActionButton';
+import { Segments } from '../../components/controls/Segments';
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { useHeldRecords } from '../../data/queries/held-records';
+import { useActor } from '../../data/session/actor';
+import { useT } from '../../i18n/translate';
+import { NotFoundScreen } from '../NotFoundScreen';
+import { HeldRecordCard } from './HeldRecordCard';
+
+export function HeldRecordsScreen() {
+  const t = useT();
+  const actor = useActor();
+  const [status, setStatus] = useState(/** @type {HeldStatus} */ ('held'));
+  const list = useHeldRecords(status);
+  if (!reviewsHeldRecords(actor)) return <NotFoundScreen />;
+
+  function nothingToShow() {
+    if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
+    if (list.isPending) return <Loading />;
+    return (
+      <EmptyState icon={mdiInboxOutline} title={t(`held.none.${status}`)} body={t('held.hint')} />
+    );
+  }
+
+  return (
+    <Screen title={t('held.title')} onRefresh={list.refetch}>
+      <Segments
+        label={t('held.title')}
+        options={HELD_STATUSES.map((value) => ({ value, label: t(`held.status.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
+      {list.items.length === 0 && nothingToShow()}
+      {list.items.map((record) => (
+        <HeldRecordCard key={record.id} record={record} />
+      ))}
+      {list.hasMore && <ActionButton label={t('held.more')} onPress={list.loadMore} />}
+    </Screen>
+  );
+}
