@@ -96,6 +96,13 @@ export default defineConfig([
       'prefer-const': 'error',
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 300],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name="Object"]',
+          message: 'Object(x) turns type checking off. Give the value a JSDoc type, or narrow it.',
+        },
+      ],
     },
   },
   {

@@ -15,7 +15,7 @@ export const EVENT_TYPES = /** @type {const} */ ([
   'case_created',
 ]);
 
-/** Counting stops here, so that a long absence costs nothing. */
+/** The unread count stops here, so that it stays quick after a long absence. */
 export const MAX_UNREAD_COUNT = 1000;
 
 const eventType = oneOf(EVENT_TYPES);
@@ -29,7 +29,7 @@ export const notificationSchema = z.object({
   body: z.string(),
   targetType,
   targetId: z.string(),
-  /** Above one it stands for several records, and the target is the first of them. */
+  /** How many things it is about. The target is the first of them. */
   count: z.number(),
   /** False once the reader may no longer see the target. */
   visible: z.boolean(),

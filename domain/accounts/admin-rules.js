@@ -4,7 +4,7 @@ import { can } from '../permissions.js';
 /** @typedef {{ permissions: readonly Flag[] }} Rights */
 
 /**
- * A council must keep an active member of whom this holds.
+ * Whether a member has both administration flags. A council must keep one who is active.
  * @param {Rights} role
  */
 export const administersFully = (role) => can(role, 'admin.users') && can(role, 'admin.roles');

@@ -27,19 +27,6 @@ const awaitsTask = ({ status, tasks, hasHiddenTasks }) =>
 export const compareCases = (a, b) =>
   (a.createdAt === b.createdAt ? a.id > b.id : a.createdAt > b.createdAt) ? -1 : 1;
 
-/** @type {WeakMap<Case, string>} */
-const searchTexts = new WeakMap();
-
-/**
- * Folding is the slow part of a search, so it is done once for each cached case.
- * @param {Case} theCase
- */
-export function keptSearchText(theCase) {
-  const text = searchTexts.get(theCase) ?? caseSearchText(theCase);
-  searchTexts.set(theCase, text);
-  return text;
-}
-
 /**
  * The offline twin of the server's list query.
  * @type {(filter: CaseFilter, zone: string) => (theCase: CaseDetail) => boolean}
@@ -54,5 +41,5 @@ export function caseMatcher(filter, zone) {
     (!filter.withoutTask || awaitsTask(theCase)) &&
     (!filter.from || Date.parse(theCase.createdAt) >= since) &&
     (!filter.to || Date.parse(theCase.createdAt) <= until) &&
-    (words.length === 0 || matchesWords(keptSearchText(theCase), words));
+    (words.length === 0 || matchesWords(caseSearchText(theCase), words));
 }

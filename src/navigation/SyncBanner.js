@@ -7,7 +7,7 @@ import { useDraftCount } from '../data/queries/unfinished-work';
 /** On a good connection a change is gone long before this, and the page should not jump for it. */
 const QUIET_MS = 1_500;
 
-/** The screens that show the device's copy of the records. The others need a connection. */
+/** The screens that work from the offline copy. The others need a connection. */
 const WORK_OFFLINE = [
   'Home',
   'Tasks',

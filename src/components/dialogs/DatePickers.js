@@ -23,7 +23,7 @@ const YEARS_AFTER = 9;
 /** @typedef {{ min?: string, max?: string }} DayLimits */
 /** @typedef {{ from: string, to: string }} DayRange */
 
-// The calendar counts in the device's own midnights. Only the day that they stand for leaves here.
+// The library works with Dates at the device's midnight. Callers give and get only `YYYY-MM-DD`.
 /** @param {string | undefined} day */
 const toDate = (day) => (day ? moment(day).toDate() : undefined);
 /** @param {Date} date */

@@ -36,7 +36,7 @@ export function createServerClock({ storage, now }) {
     /** The best guess at the true time. */
     now: () => new Date(now() + offsetMs),
 
-    /** The time fields of a record made at this moment. */
+    /** The time fields of field work done at this moment. */
     capture: () => ({ capturedAt: new Date(now()).toISOString(), clockOffsetMs: offsetMs }),
   };
 }

@@ -3,7 +3,7 @@
 /** @import { Workspace } from '../session/workspace' */
 import { hashKey, useQuery } from '@tanstack/react-query';
 import unionBy from 'lodash/unionBy.js';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { LIMITS } from '../../../domain/limits.js';
 import { useStoreInBackground } from '../background-store';
@@ -59,12 +59,11 @@ export function useRecord(resource, id = '') {
   const cache = cacheOf(workspace, resource);
   const cached = useStore(cache.store, ({ records }) => records.get(id));
   const isLoaded = useStore(cache.store, (state) => state.isLoaded);
-  const isPainted = useDeferredValue(true, false);
   const query = useQuery({
     queryKey: [resource, 'detail', id],
     queryFn: () => fetchRecord(workspace.http, cache, resource, id),
     staleTime: 0,
-    enabled: id !== '' && (isPainted || !cached),
+    enabled: id !== '',
   });
 
   const data = cached ?? (isFailure(query.error, 'not_found') ? undefined : query.data);
@@ -92,14 +91,12 @@ export function useRecordList(resource, { params, select }) {
   const online = useOnline();
   /** @type {ReturnType<typeof useCachedRecords<T>>} */
   const { records, isLoaded } = useCachedRecords(resource);
-  // Offline, the copy answers a new search. Trying the server can wait until that is on screen.
-  const laterParams = useDeferredValue(params);
   const meta = useLiveWhileOnScreen(resource);
   /** @type {ReturnType<typeof usePagedQuery<T>>} */
   const list = usePagedQuery({
     queryKey: [resource, 'list'],
     path: `/${resource}`,
-    params: online ? params : laterParams,
+    params,
     meta,
     async onRequest(answer) {
       const cache = cacheOf(workspace, resource);

@@ -2,8 +2,8 @@
 /** @import { Case, CaseEdits, CaseFilter, CasePatch } from '../../../domain/cases/case-schemas.js' */
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import { useCallback, useEffect, useMemo } from 'react';
-import { caseMatcher, compareCases, keptSearchText } from '../../../domain/cases/case-filter.js';
+import { useCallback, useMemo } from 'react';
+import { caseMatcher, compareCases } from '../../../domain/cases/case-filter.js';
 import { fold } from '../../../domain/text.js';
 import { useCouncil } from '../session/actor';
 import { api } from '../http/api';
@@ -20,22 +20,9 @@ import { useWrite } from './write';
 
 export const casesKey = ['cases'];
 
-const AFTER_FIRST_PAINT_MS = 300;
-
-/** Folds the offline copy's text before the first word is typed. */
-function useReadyForSearch() {
-  /** @type {ReturnType<typeof useCachedRecords<Case>>} */
-  const { records } = useCachedRecords('cases');
-  useEffect(() => {
-    const timer = setTimeout(() => records.forEach(keptSearchText), AFTER_FIRST_PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [records]);
-}
-
 /** @param {CaseFilter} filter Keep it stable between renders. */
 export function useCases(filter) {
   const { timeZone } = useCouncil();
-  useReadyForSearch();
   const select = useCallback(
     /** @param {CaseDetail[]} cached */
     (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCases),

@@ -115,7 +115,7 @@ export function usePagedQuery(source) {
   const copy = useMemo(() => firstPage && { pages: [firstPage], pageParams: [null] }, [firstPage]);
   useCopyOnDisk(persist && enabled ? fullKey : null, copy);
 
-  // A record that moved between two page requests comes twice.
+  // An item that moved between two page requests comes twice.
   const items = useMemo(() => uniqBy(pages?.flatMap((page) => page.items) ?? [], 'id'), [pages]);
 
   // A refetch cancels the request for a further page, so that page is asked for again afterwards.
