@@ -19,7 +19,9 @@ export const FOR_CALLS = { checkEveryMs: 1000, connectMs: 3250, pauseInTransacti
 export const FOR_LONG_WORK = { checkEveryMs: 10_000, connectMs: 60_000, pauseInTransactionMs: 0 };
 
 const KEPT_STATEMENTS = 200;
-const LONGEST_KEPT_STATEMENT = 3000;
+
+/** A long one is a batch, and a search's best plan depends on its words. @param {string} text */
+const isWorthKeeping = (text) => text.length <= 3000 && !text.includes(' like $');
 
 const IS_WORKING = `select 1 from pg_stat_activity where pid = $1
   and (wait_event_type is distinct from 'Client' or state_change > now() - interval '0.5 s')`;
@@ -68,15 +70,10 @@ export function watchedClients(connectionString, { checkEveryMs, connectMs }) {
       this.on('error', () => {});
     }
 
-    /**
-     * PostgreSQL parses a named statement once. A search is left unnamed, since the best plan
-     * depends on its words.
-     * @param {string} text
-     */
+    /** PostgreSQL parses a named statement only once. @param {string} text */
     #nameOf(text) {
       const names = this.#statementNames;
-      const isWorthKeeping = text.length <= LONGEST_KEPT_STATEMENT && !text.includes(' like $');
-      if (isWorthKeeping && !names.has(text) && names.size < KEPT_STATEMENTS) {
+      if (!names.has(text) && names.size < KEPT_STATEMENTS && isWorthKeeping(text)) {
         names.set(text, `s${names.size}`);
       }
       return names.get(text);

@@ -5,15 +5,22 @@ import { Kysely, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { groupCommits } from './group-commit.js';
 
-/** @type {(file: string, readonly: boolean, cacheKb?: number) => Db} */
-function connectSqlite(file, readonly, cacheKb = 16_000) {
+/**
+ * In kilobytes. The reader's holds the text of 100,000 cases, which a search goes through. An
+ * export or a copy reads most pages once.
+ */
+const PAGE_CACHE = { reader: 48_000, writer: 16_000, export: 4000 };
+
+/** @type {(file: string, use: keyof typeof PAGE_CACHE) => Db} */
+function connectSqlite(file, use) {
+  const readonly = use !== 'writer';
   const connection = new Sqlite(file, { readonly });
   if (!readonly) connection.pragma('journal_mode = WAL');
   // A reopened WAL database falls back to NORMAL, which can lose acknowledged writes.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
-  connection.pragma(`cache_size = -${cacheKb}`);
+  connection.pragma(`cache_size = -${PAGE_CACHE[use]}`);
 
   /** @type {LRUCache<string, Sqlite.Statement>} */
   const statements = new LRUCache({
@@ -36,9 +43,8 @@ function connectSqlite(file, readonly, cacheKb = 16_000) {
 
 /** @type {(file: string, readOnly: boolean) => Database} */
 export function openSqlite(file, readOnly) {
-  // An export or a copy reads most pages once, so the usual cache would only take memory.
-  const writer = readOnly ? connectSqlite(file, true, 4000) : connectSqlite(file, false);
-  const db = readOnly ? writer : connectSqlite(file, true);
+  const writer = connectSqlite(file, readOnly ? 'export' : 'writer');
+  const db = readOnly ? writer : connectSqlite(file, 'reader');
   const transaction = groupCommits(writer);
   // There is one writer at a time, so a transaction already holds every lock.
   return {

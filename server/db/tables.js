@@ -11,7 +11,6 @@
  *   & import('./migrations/08-notifications.js').Tables
  *   & import('./migrations/09-privacy.js').Tables
  *   & import('./migrations/10-installation.js').Tables
- *   & import('./migrations/11-lists.js').Tables
  *   & import('./migrations/13-held.js').Tables
  *   & import('./migrations/14-late-field-work.js').Tables
  *   & import('./migrations/15-uploads.js').Tables

@@ -2,8 +2,6 @@
 /** @import { Dialect } from '../tables.js' */
 import { SQLITE_KEYS, sqliteTriggers } from './03-search-keys.js';
 
-/** @typedef {{}} Tables */
-
 const LAST_OPEN_RANK = 1e14;
 const DAY = 86_400_000;
 const PERIOD = 30 * DAY;
