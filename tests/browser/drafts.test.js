@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  appIsKept,
   assertAccessible,
   openApp,
   press,
@@ -95,4 +96,18 @@ test('a check-in made offline stays true when the address moves, and the timelin
   await page.waitForFunction(() => !document.body.innerText.includes('Not sent'));
   await see(page, 'Check-in passed');
   await see(page, '50 m from the address · accurate to 20 m');
+});
+
+test('notifications read offline stay read after a reload', async () => {
+  const { page } = await atStartedTask();
+  await page.goto('/notifications');
+  await see(page, '1 unread');
+  await page.waitForFunction(() => Object.keys(localStorage).join().includes('notifications'));
+  await appIsKept(page);
+  await page.context().setOffline(true);
+  await press(page, 'Mark all read');
+  await see(page, 'You have read everything.');
+  await page.reload();
+  await see(page, 'Task assigned to you');
+  await see(page, 'You have read everything.');
 });

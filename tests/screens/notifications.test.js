@@ -83,6 +83,27 @@ test('without signal the list is still there, and catches up when the signal ret
   expect(within(rows()[0]).getByLabelText('Unread')).toBeOnTheScreen();
 });
 
+test('what was read without signal stays read after a restart, and is not unsent work', async () => {
+  await assign(2);
+  await renderApp('agent', { path: '/notifications' });
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).toContain('notifications'),
+  );
+  phone.goOffline();
+  await press('Mark all read');
+  await screen.findByText('You have read everything.');
+  await restartApp({ path: '/notifications' });
+  await expectRows(2);
+  await screen.findByText('You have read everything.');
+  expect(screen.queryAllByText(/change waiting/).length).toBe(0);
+
+  phone.goOnline();
+  await expectUnreadOnServer(0);
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).not.toContain('outbox/'),
+  );
+});
+
 test('counts that changed while the socket was down are fetched when it is back', async () => {
   await renderApp('agent');
   await assign(1);

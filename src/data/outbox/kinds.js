@@ -2,7 +2,7 @@
 /** @import { Flag } from '../../../domain/permissions.js' */
 /** @import { TaskStatus, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Request } from '../http/http.js' */
-/** @import { Entry, NewEntry } from './outbox-entry.js' */
+/** @import { Entry, NewEntry, Reading } from './outbox-entry.js' */
 import {
   checkInInput,
   noteInput,
@@ -18,18 +18,19 @@ import {
  */
 
 /**
- * @template {NewEntry} Own
+ * @template {NewEntry | Reading} Own
  * @typedef {object} Kind
  * @property {ZodType} [schema] checks the body before it is saved
  * @property {(entry: Own) => Request} request an entry's `photo` is sent as the request's file
- * @property {('tasks' | 'cases' | 'attachments')[]} refreshes once the server has answered
+ * @property {('tasks' | 'cases' | 'attachments' | 'notifications')[]} refreshes once the server has answered
  * @property {(entry: Pick<Own, 'body'>) => Summary} summary
  * @property {Flag} [needs] without it the server would answer 403, which ends the sign-in
  */
 
 /**
  * Everything that the outbox can carry.
- * @type {{ [Name in NewEntry['kind']]: Kind<Extract<NewEntry, {kind: Name}>> }}
+ * @type {{ [Name in NewEntry['kind']]: Kind<Extract<NewEntry, {kind: Name}>> }
+ *   & { reading: Kind<Reading> }}
  */
 const KINDS = {
   status: {
@@ -74,12 +75,20 @@ const KINDS = {
     summary: () => ({}),
     needs: 'case.create',
   },
+  reading: {
+    request: ({ body }) =>
+      'id' in body
+        ? { method: 'patch', url: `/notifications/${body.id}`, data: { read: true } }
+        : { method: 'post', url: '/notifications/read', data: body },
+    refreshes: ['notifications'],
+    summary: () => ({}),
+  },
 };
 
-/** @param {Pick<NewEntry, 'kind'>} entry */
-export const kindOf = ({ kind }) => /** @type {Kind<NewEntry>} */ (KINDS[kind]);
+/** @param {Pick<NewEntry | Reading, 'kind'>} entry */
+export const kindOf = ({ kind }) => /** @type {Kind<NewEntry | Reading>} */ (KINDS[kind]);
 
-/** @type {(entry: NewEntry) => Request} */
+/** @type {(entry: NewEntry | Reading) => Request} */
 export const requestOf = (entry) => ({ ...kindOf(entry).request(entry), key: entry.key });
 
 /**

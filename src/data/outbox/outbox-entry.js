@@ -48,6 +48,12 @@ export const FORMAT = 2;
  */
 
 /**
+ * A notification, or all up to one, marked read. It waits like an entry, but is nobody's work: it
+ * is never listed, counted or kept once sent.
+ * @typedef {{kind: 'reading', key: string, body: {id: string} | {upTo: string}}} Reading
+ */
+
+/**
  * A row of a later format is left on disk, untouched, for the release that can read it.
  * @param {string | null} text
  * @returns {Entry | null}
@@ -55,7 +61,13 @@ export const FORMAT = 2;
 export function readEntry(text) {
   const entry = parseRow(text);
   // Format 2 only added kinds and fields.
-  return entry?.format <= FORMAT ? entry : null;
+  return entry?.format <= FORMAT && entry.kind !== 'reading' ? entry : null;
+}
+
+/** @type {(text: string | null) => Reading | null} */
+export function readReading(text) {
+  const row = parseRow(text);
+  return row?.format <= FORMAT && row.kind === 'reading' ? row : null;
 }
 
 /** @type {(a: Entry, b: Entry) => number} */

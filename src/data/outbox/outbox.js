@@ -1,13 +1,14 @@
 /** @import { Refusal } from '../http/failure.js' */
 /** @import { Device } from '../offline-work.js' */
-/** @import { Entry, NewEntry } from './outbox-entry.js' */
+/** @import { Entry, NewEntry, Reading } from './outbox-entry.js' */
 /** @import { Owner } from '../storage.js' */
 import { Mutex } from 'async-mutex';
+import differenceBy from 'lodash/differenceBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
 import { prefixOf, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
 import { moveOlderUploads } from './older-uploads.js';
-import { FORMAT, inOrder, isOnlyHere, readEntry } from './outbox-entry.js';
+import { FORMAT, inOrder, isOnlyHere, readEntry, readReading } from './outbox-entry.js';
 import { dropSent, hasExpired } from './sent-work.js';
 
 /** @typedef {ReturnType<typeof createOutbox>} Outbox */
@@ -26,6 +27,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
   const prefix = prefixOf('outbox', owner);
   const sentPrefix = prefixOf('sent', owner);
   const store = createStore(() => ({ entries: /** @type {Entry[]} */ ([]) }));
+  const readings = createStore(() => /** @type {Reading[]} */ ([]));
   const mutex = new Mutex();
   const entries = () => store.getState().entries;
   let lastPosition = 0;
@@ -88,6 +90,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     prefix,
     store,
     entries,
+    readings,
     /** The file that is being sent, and how much of it has gone. */
     upload: createStore(() => ({ key: '', progress: 0 })),
 
@@ -100,6 +103,29 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         lastPosition = all.reduce((last, { position }) => Math.max(last, position), lastPosition);
         const again = await sendAgain(all.filter(isFromLostEpoch));
         store.setState({ entries: uniqBy([...again, ...listed], 'key').sort(inOrder) });
+        const rows = await rowsUnder(storage, prefix);
+        readings.setState(
+          rows.flatMap(([, text]) => readReading(text) ?? []),
+          true,
+        );
+      }),
+
+    /** @param {Reading} reading On a full device it is sent from memory alone. */
+    addReading: (reading) =>
+      mutex.runExclusive(async () => {
+        const row = JSON.stringify({ ...reading, format: FORMAT });
+        await tryToWrite(storage, [[prefix + reading.key, row]]);
+        readings.setState((waiting) => [...waiting, reading], true);
+      }),
+
+    /** @param {Reading[]} sent */
+    removeReadings: (sent) =>
+      mutex.runExclusive(async () => {
+        await removeRows(
+          storage,
+          sent.map(({ key }) => prefix + key),
+        );
+        readings.setState((waiting) => differenceBy(waiting, sent, 'key'), true);
       }),
 
     /** Deletes the sent work that may no longer be kept. */

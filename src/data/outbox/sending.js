@@ -1,14 +1,37 @@
 /** @import { Workspace } from '../session/workspace' */
+import { isRefusal } from '../http/failure.js';
 import { retrying } from '../http/retrying.js';
 import { attachmentsKey } from '../queries/attachments';
 import { casesKey } from '../queries/cases';
+import { notificationsKey } from '../queries/notifications';
 import { tasksKey } from '../queries/tasks';
 import { device } from '../session/this-device';
-import { kindOf } from './kinds.js';
+import { kindOf, requestOf } from './kinds.js';
 import { sendForOtherCouncils } from './other-councils.js';
 import { isWaiting } from './outbox-entry.js';
 
-const QUERY_KEYS = { tasks: tasksKey, cases: casesKey, attachments: attachmentsKey };
+const QUERY_KEYS = {
+  tasks: tasksKey,
+  cases: casesKey,
+  attachments: attachmentsKey,
+  notifications: notificationsKey,
+};
+
+/** @param {Workspace} workspace */
+async function sendReadings(workspace) {
+  const { outbox, http } = workspace;
+  await workspace.loaded.catch(workspace.load);
+  const readings = outbox.readings.getState();
+  if (readings.length === 0) return;
+  for (const reading of readings) {
+    await http(requestOf(reading)).catch((error) => {
+      if (!isRefusal(error)) throw error;
+    });
+  }
+  // The list is fetched before they are forgotten, so that nothing shows as unread again.
+  await workspace.invalidate(kindOf(readings[0]).refreshes.map((resource) => QUERY_KEYS[resource]));
+  await outbox.removeReadings(readings);
+}
 
 /**
  * Files go in a lane of their own, so that no upload ever holds up other work.
@@ -42,6 +65,7 @@ export function startSending(workspace) {
     await workspace.sendRecords();
     photos.run();
   });
+  const readings = retrying(() => sendReadings(workspace));
   const upkeep = retrying(async () => {
     await workspace.loaded.catch(workspace.load);
     await outbox.tidy();
@@ -59,19 +83,22 @@ export function startSending(workspace) {
     // The screen shows the tap first.
     if (entries.some(({ key }) => !known.has(key))) setTimeout(records.run);
   });
+  const stopWatchingReadings = outbox.readings.subscribe(() => readings.run());
   const stopWatchingRights = store.subscribe((now, before) => {
     if (now.user !== before.user) upkeep.run();
   });
 
   function run() {
     records.run();
+    readings.run();
     upkeep.run();
   }
 
   function stop() {
+    stopWatchingReadings();
     stopWatchingEntries();
     stopWatchingRights();
-    [records, photos, upkeep].forEach((each) => each.stop());
+    [records, photos, readings, upkeep].forEach((each) => each.stop());
   }
 
   run();

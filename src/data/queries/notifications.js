@@ -1,10 +1,11 @@
 /** @import { InfiniteData } from '@tanstack/react-query' */
 /** @import { Language } from '../../../domain/fields.js' */
 /** @import { Notification, NotificationPage, NotificationRule } from '../../../domain/notification-schemas.js' */
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+/** @import { Reading } from '../outbox/outbox-entry.js' */
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { api } from '../http/api';
-import { isFailure } from '../http/failure';
 import { usePagedQuery } from './queries';
 import { useWorkspace } from '../session/WorkspaceProvider';
 import { useWrite } from './write';
@@ -16,6 +17,24 @@ export const notificationsKey = ['notifications'];
 const LIST = { queryKey: notificationsKey };
 const RULES = ['notification-rules'];
 const PAGE_SIZE = 30;
+
+/**
+ * The server's list and count, with the marks that it has not had yet.
+ * @type {(served: Notification[], unread: number, readings: Reading[]) => { items: Notification[], unread: number }}
+ */
+function withReadings(served, unread, readings) {
+  if (readings.length === 0) return { items: served, unread };
+  /** @param {string} id */
+  const isMarked = (id) =>
+    readings.some(({ body }) => ('id' in body ? id === body.id : id <= body.upTo));
+  const items = served.map((item) => (isMarked(item.id) ? { ...item, read: true } : item));
+  /** @param {Notification[]} some */
+  const countUnread = (some) => some.filter(({ read }) => !read).length;
+  // "Mark all read" also covers the pages that were never fetched.
+  const isAllRead = readings.some(({ body }) => 'upTo' in body);
+  const unlisted = isAllRead ? 0 : Math.max(0, unread - countUnread(served));
+  return { items, unread: countUnread(items) + unlisted };
+}
 
 /**
  * One query serves the bell, Home and the list, and its first page is kept for reading offline.
@@ -31,7 +50,8 @@ export function useNotifications(language) {
   });
   /** @type {NotificationPage | undefined} */
   const firstPage = list.firstPage;
-  return { ...list, unread: firstPage?.unread ?? 0 };
+  const readings = useStore(useWorkspace().outbox.readings);
+  return { ...list, ...withReadings(list.items, firstPage?.unread ?? 0, readings) };
 }
 
 /** Drops the later pages when a screen closes, or the bell would refetch them at every hint. */
@@ -45,39 +65,12 @@ export function useForgetLaterPages() {
   }, [queryClient]);
 }
 
-/** @typedef {{ id: string } | { upTo: string }} Reading */
-
-/** @type {(data: Pages, reading: Reading) => Pages} */
-function withRead(data, reading) {
-  if (!data) return undefined;
-  /** @param {Notification} item */
-  const isConcerned = ({ id, read }) =>
-    !read && ('id' in reading ? id === reading.id : id <= reading.upTo);
-  const marked = data.pages.flatMap(({ items }) => items).filter(isConcerned).length;
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.map((item) => (isConcerned(item) ? { ...item, read: true } : item)),
-    unread: 'id' in reading ? Math.max(0, (page.unread ?? 0) - marked) : 0,
-  }));
-  return { ...data, pages };
-}
-
-/** Shows at once. Without a connection, the server is told when it is back. */
+/** Goes through the outbox, so it shows at once and outlives a restart without a connection. */
 export function useMarkRead() {
-  const { http, queryClient } = useWorkspace();
-  return useMutation({
-    /** @type {(reading: Reading) => Promise<Partial<Notification>>} */
-    mutationFn: (reading) =>
-      'id' in reading
-        ? http({ method: 'patch', url: `/notifications/${reading.id}`, data: { read: true } })
-        : http({ method: 'post', url: '/notifications/read', data: reading }),
-    networkMode: 'online',
-    retry: (_count, error) => isFailure(error, 'offline'),
-    onMutate(reading) {
-      queryClient.setQueriesData(LIST, (/** @type {Pages} */ data) => withRead(data, reading));
-    },
-    onSettled: () => void queryClient.invalidateQueries(LIST),
-  });
+  const { outbox } = useWorkspace();
+  return useWrite((/** @type {Reading['body']} */ body, { key }) =>
+    outbox.addReading({ kind: 'reading', key, body }),
+  );
 }
 
 export function useNotificationRules() {

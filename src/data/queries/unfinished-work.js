@@ -14,7 +14,7 @@ import { useWrite } from './write';
  * @typedef {'note' | 'blocked' | 'cancelled'} NotePurpose
  * @typedef {{ purpose: NotePurpose, text: string, task: TaskDetail }} NoteDraft
  * @typedef {{ values: { outcome?: VisitOutcome, note?: string, photos: KeptPhoto[] }, task: TaskDetail }} VisitDraft
- * @typedef {{ base?: { values?: { reference?: string } }, values?: { reference?: string } }} CaseDraft
+ * @typedef {{ reference?: string, values?: { reference?: string } }} CaseDraft
  *
  * @typedef {{ kind: 'visit', task: TaskDetail, outcome?: VisitOutcome, text?: string }
  *   | ({ kind: 'note' } & NoteDraft)
@@ -60,7 +60,7 @@ function contentOf({ name, value }) {
       return { kind: 'note', .../** @type {NoteDraft} */ (value) };
     case 'case': {
       const draft = /** @type {CaseDraft} */ (value);
-      const reference = draft.values?.reference ?? draft.base?.values?.reference;
+      const reference = draft.reference ?? draft.values?.reference;
       return { kind: 'case', caseId: id === 'new' ? undefined : id, reference };
     }
     case 'new-case-files':

@@ -17,7 +17,6 @@ export function useOpenNotification() {
   const markRead = useMarkRead();
   const seesOffice = useCan('task.view_all');
   const assigns = useCan('task.assign');
-  const sayOutOfSight = () => showMessage(t('notifications.outOfSight'));
 
   /** @param {Opened} opened */
   function listOf({ targetType, eventType }) {
@@ -30,11 +29,8 @@ export function useOpenNotification() {
   /** @param {Opened} opened */
   return (opened) => {
     const { id, read, visible, count, targetType, targetId } = opened;
-    if (id && !read) {
-      // A push may be older than a loss of access, so the server's answer decides.
-      markRead.mutate({ id }, { onSuccess: (now) => now.visible || sayOutOfSight() });
-    }
-    if (visible === false) sayOutOfSight();
+    if (id && !read) markRead.mutate({ id });
+    if (visible === false) showMessage(t('notifications.outOfSight'));
     else if (targetType === 'held_record') navigation.navigate('HeldRecords');
     else if (count > 1) navigation.navigate('Tabs', listOf(opened), { pop: true });
     else navigation.navigate(targetType === 'task' ? 'TaskDetail' : 'CaseDetail', { id: targetId });
