@@ -2,6 +2,7 @@
 /** @import { Account, Membership } from '../../../domain/accounts/account-schemas.js' */
 /** @import { Elsewhere } from '../outbox/other-councils.js' */
 /** @import { Opening } from './create-session.js' */
+/** @import { ApiFailure } from '../http/failure' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -70,9 +71,22 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
       }
     },
     onFailure(failure) {
-      if (isFailure(failure, 'unauthorized', 'forbidden') && work.isOpen()) onDenied(failure);
+      if (!isFailure(failure, 'unauthorized', 'forbidden') || !work.isOpen()) return;
+      if (failure.code === 'forbidden') answerMissingRight(failure).catch(() => {});
+      else onDenied(failure);
     },
   });
+
+  let rightsHaveChanged = false;
+
+  /**
+   * A screen that was drawn under the old rights is no reason to sign out: the new ones remove it.
+   * @param {ApiFailure} failure
+   */
+  async function answerMissingRight(failure) {
+    await refreshUser();
+    if (!rightsHaveChanged && work.isOpen()) onDenied(failure);
+  }
 
   const work = createOfflineWork({
     device,
@@ -138,7 +152,10 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
       const known = store.getState();
       if (isEqual(known.user, nextUser)) return;
       store.setState({ user: nextUser, membership: next, author: authorOf(nextUser, next) });
-      if (!isEqual(known.membership.permissions, next.permissions)) dropCache();
+      if (!isEqual(known.membership.permissions, next.permissions)) {
+        rightsHaveChanged = true;
+        dropCache();
+      }
       // If this fails, the copy stays marked as outdated, and its next refresh does the rest.
       else if (next.erasures !== known.membership.erasures) forgetErased().catch(() => {});
     },
