@@ -64,7 +64,7 @@ test('a ticked task that changed out of sight is a conflict once, and then moves
 
   await reassignTo(agent2);
   await screen.findByText('Changed by someone else.');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await screen.findByRole('button', { name: 'Reassign', busy: false });
   await reassignTo(agent2);
 
   await serverHas(hidden, { assigneeId: agent2.id, status: 'in_progress' });
@@ -159,7 +159,9 @@ test('the demand for a check-in goes when a manager lifts the requirement', asyn
     .as('manager')
     .ok.post(`/tasks/${task.id}/lift-location`, { reason: 'No signal there.' });
 
-  await waitFor(() => expect(screen.queryByText(/Check in at the address first/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryAllByText(/Check in at the address first/).length).toBe(0),
+  );
 });
 
 test('a phone whose clock is days behind goes by the server’s, also without signal', async () => {

@@ -55,6 +55,8 @@ export function openLink(path) {
 
 /** A deliberate tap: the moment for which a new screen ignores taps has passed. */
 export function tap(control) {
+  // Drawing what is pending can start another pause, so that comes first.
+  act(() => {});
   act(resumeTaps);
   return act(async () => void fireEvent.press(control));
 }
