@@ -18,16 +18,15 @@ const ENVELOPE_BYTES = 64 * 1024;
 /** Control characters, and direction marks that could make "fdp.exe" read as "exe.pdf". */
 const UNPRINTABLE = /[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
-const bytesInMemory = new Semaphore(LIMITS.importBytes + LIMITS.attachmentBytes);
-/** Working on a small file takes more memory than its size. */
-const LEAST_WEIGHT = 2 ** 20;
+/** The semaphore's work grows with its value, and a small file takes more memory than its size. */
+const megabytes = (/** @type {number} */ bytes) => Math.max(1, Math.ceil(bytes / 2 ** 20));
+const megabytesInMemory = new Semaphore(megabytes(LIMITS.importBytes + LIMITS.attachmentBytes));
 
 /**
  * Waits until the process has room for a file of this size. Read the file inside `work`.
  * @type {<T>(size: number, work: () => Promise<T>) => Promise<T>}
  */
-export const withRoomFor = (size, work) =>
-  bytesInMemory.runExclusive(work, Math.max(size, LEAST_WEIGHT));
+export const withRoomFor = (size, work) => megabytesInMemory.runExclusive(work, megabytes(size));
 
 /**
  * A file without a name on the disk: it goes when it is closed, or when the process dies.
