@@ -27,9 +27,10 @@ export function withoutHeld(items, held) {
  * @param {FastifyInstance} api
  */
 export function leaveOutHeldRows(api) {
-  api.addHook('onSend', async ({ method, headers }, _reply, payload) => {
+  api.addHook('onSend', async ({ method, headers }, reply, payload) => {
     const held = headers['x-held'];
     if (method !== 'GET' || typeof held !== 'string' || typeof payload !== 'string') return payload;
+    if (!String(reply.getHeader('content-type')).includes('json')) return payload;
     const page = JSON.parse(payload);
     if (!Array.isArray(page?.items) || page.digests) return payload;
     return JSON.stringify({ ...page, ...withoutHeld(page.items, readDigests(held)) });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
 import { sql } from 'kysely';
@@ -9,6 +10,9 @@ import { emptyPlaces, inspect, installOffice } from '../support/ops/installed-of
 import { assertExactlyOnce, marksOf, startLoad, storedWork } from '../support/ops/load.js';
 import { databaseServers } from '../support/ops/postgres.js';
 import { eventually, owm, owmRefuses, serve } from '../support/ops/program.js';
+import { sendPart } from '../support/parts.js';
+import { caseBody } from '../support/records.js';
+import { PDF_BYTES } from '../support/uploads.js';
 import { restoreSample, rowsOf } from '../support/ops/sample.js';
 
 const { PostgreSQL } = await databaseServers();
@@ -125,6 +129,23 @@ describe('With a bucket', { skip: !hasSeaweed && 'SeaweedFS (`weed`) is not on P
     const elsewhere = { ...(await emptyPlace()), ...(await seaweed.newBucket()) };
     await owm(['restore', folder], elsewhere);
     assert.deepEqual(marksOf(await storedWork(elsewhere)), marksOf(load.saved));
+  });
+
+  test('an upload that one machine began is finished by another', async (t) => {
+    const shared = { ...(await movedTo(await emptyPlace())), ...(await seaweed.newBucket()) };
+    const office = await installOffice(shared);
+    const [one, other] = await Promise.all(
+      [shared, { ...shared, ...(await emptyPlace()) }].map((env) => serve(env, t)),
+    );
+    const secretary = office.as(other.url, 'secretary');
+    const uploadId = randomUUID();
+    await sendPart(one.url, secretary, uploadId, 0, PDF_BYTES.subarray(0, 20));
+    await one.stop('SIGKILL');
+    assert.deepEqual(await secretary.ok.get(`/uploads/${uploadId}`), { received: 20 });
+    await sendPart(other.url, secretary, uploadId, 20, PDF_BYTES.subarray(20));
+    const path = `/cases/${(await secretary.ok.post('/cases', caseBody())).id}/attachments`;
+    const { id } = await secretary.ok.post(path, { uploadId, name: 'a', size: PDF_BYTES.length });
+    assert.deepEqual(await secretary.ok.get(`/attachments/${id}/file`), PDF_BYTES);
   });
 
   test('a file leaves the bucket when it is removed, and wrong keys are named at start', async () => {

@@ -19,9 +19,13 @@ const relay = createServer((socket) => {
   }
   let withholds = false;
   socket.on('data', (chunk) => {
+    if (phone.cutsAt?.test(chunk.toString('latin1', 0, 100))) {
+      phone.cuts += 1;
+      return socket.destroy();
+    }
+    if (!phone.isDead) upstream.write(chunk);
     withholds ||= !phone.answersWrites && WRITE.test(chunk.toString('latin1', 0, 30));
   });
-  socket.pipe(upstream);
   upstream.on('data', (chunk) => (withholds ? phone.withheldAnswers++ : socket.write(chunk)));
 });
 
@@ -48,6 +52,11 @@ export const phone = {
       /** While false, the server does each write but its answer never comes. */
       answersWrites: true,
       withheldAnswers: 0,
+      /** The link drops under each request whose first line this pattern matches. */
+      cutsAt: null,
+      cuts: 0,
+      /** Connections open, and no request gets through. */
+      isDead: false,
       language: 'en',
       keychain: new Map(),
       networkListeners: new Set(),
