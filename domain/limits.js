@@ -8,7 +8,7 @@ export const LIMITS = Object.freeze({
   pageSize: 200,
   defaultPageSize: 50,
   bulk: 1000,
-  cachedRecords: 500,
+  copiedItems: 500,
   attachmentBytes: 10 * 1024 * 1024,
   attachmentsPerCase: 20,
   photosPerVisit: 20,

@@ -5,7 +5,7 @@ import { pageOf, pageQuery, text } from './fields.js';
 import { DIGEST_LENGTH, LIMITS } from './limits.js';
 
 export const copyQuery = pageQuery.extend({
-  have: text(LIMITS.cachedRecords * DIGEST_LENGTH, 0)
+  have: text(LIMITS.copiedItems * DIGEST_LENGTH, 0)
     .optional()
     .describe('The digests of the items that the caller holds, joined without a separator.'),
   missing: z

@@ -13,7 +13,7 @@ const TASKS_PER_CASE = 3;
  * @type {(db: Db, actor: Member, now: number) => Promise<string[]>}
  */
 export async function casesToCache(db, actor, now) {
-  const most = LIMITS.cachedRecords;
+  const most = LIMITS.copiedItems;
   const holderId = caseHolder(actor);
   // Seeing everyone's tasks does not show their cases.
   const tasks = holderId

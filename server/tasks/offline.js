@@ -12,7 +12,7 @@ import { holderIn } from './list.js';
  * then the head of their list.
  * @type {(db: Db, actor: Member, now: number, scope?: TaskFilter['scope'], most?: number) => Promise<{ id: string, caseId: string }[]>}
  */
-export async function tasksToCache(db, actor, now, scope = 'office', most = LIMITS.cachedRecords) {
+export async function tasksToCache(db, actor, now, scope = 'office', most = LIMITS.copiedItems) {
   const head = db
     .selectFrom('tasks')
     .select(['id', 'caseId'])

@@ -12,7 +12,7 @@ import { can } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
 import { fetchAhead } from './offline-copy/fetch-records.js';
 import { createOutbox } from './outbox/outbox.js';
-import { createRecordCache } from './offline-copy/record-cache.js';
+import { createOfflineCopy } from './offline-copy/copy.js';
 import { createRecorder } from './outbox/recorder.js';
 import { sendPhotos } from './outbox/send-photos.js';
 import { sendRecords } from './outbox/send-records.js';
@@ -76,16 +76,16 @@ export function createOfflineWork({
   const cacheOptions = (resource) => ({
     storage,
     prefix: `${prefixOf('cache', owner)}${resource}/`,
-    maxRecords: LIMITS.cachedRecords,
+    maxItems: LIMITS.copiedItems,
     budgetBytes: BUDGET_BYTES[resource] / councilCount,
   });
-  const tasks = createRecordCache({
+  const tasks = createOfflineCopy({
     ...cacheOptions('tasks'),
     shorten: shortenTask,
     byNeed: compareTasks,
     noDetails: { events: [], shortened: true },
   });
-  const cases = createRecordCache({
+  const cases = createOfflineCopy({
     ...cacheOptions('cases'),
     shorten: shortenCase,
     byNeed: activeFirst,

@@ -1,5 +1,5 @@
 /** @import { Http } from '../http/http.js' */
-/** @import { RecordCache } from './record-cache.js' */
+/** @import { OfflineCopy } from './copy.js' */
 import uniqBy from 'lodash/uniqBy.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { isFailure } from '../http/failure.js';
@@ -10,10 +10,10 @@ const PAGE_TIMEOUT_MS = 20_000;
 /** @typedef {'tasks' | 'cases'} Resource */
 
 /**
- * Fetches one record's detail and keeps the cache in step, also when the record is gone.
+ * Fetches one task's or case's detail and keeps the cache in step, also when it is gone.
  * @template {{id: string}} T
  * @param {Http} http
- * @param {RecordCache<T>} cache
+ * @param {OfflineCopy<T>} cache
  * @param {Resource} resource
  * @param {string} id
  * @returns {Promise<T>}
@@ -21,9 +21,9 @@ const PAGE_TIMEOUT_MS = 20_000;
 export async function fetchRecord(http, cache, resource, id) {
   const askedAt = cache.mark();
   try {
-    const record = await http({ url: `/${resource}/${encodeURIComponent(id)}` });
-    await cache.put(id, record, askedAt);
-    return record;
+    const item = await http({ url: `/${resource}/${encodeURIComponent(id)}` });
+    await cache.put(id, item, askedAt);
+    return item;
   } catch (error) {
     if (isFailure(error, 'not_found')) await cache.put(id, null, askedAt);
     throw error;
@@ -35,13 +35,13 @@ export async function fetchRecord(http, cache, resource, id) {
  * server gave it, and each page is kept as it comes, so an attempt goes on where the last one ended.
  * @template {{id: string, digest?: string}} T
  * @param {Http} http
- * @param {RecordCache<T>} cache
+ * @param {OfflineCopy<T>} cache
  * @param {Resource} resource
  */
 export async function fetchAhead(http, cache, resource) {
   let held = [...cache.records().values()].filter(({ digest }) => digest);
   while (!cache.isClosed()) {
-    held = held.slice(0, LIMITS.cachedRecords);
+    held = held.slice(0, LIMITS.copiedItems);
     const have = held.map(({ digest }) => digest).join('');
     const askedAt = cache.mark();
     /** @type {{items: T[], digests: string[], outdated?: string[]}} */

@@ -4,32 +4,32 @@ export const MAX_ROW_BYTES = 256_000;
 const encoder = new TextEncoder();
 
 /** @type {WeakMap<object, {text: string, bytes: number}>} */
-const rowsOfRecords = new WeakMap();
+const rowsOfItems = new WeakMap();
 
 /**
- * Records are never changed in place, so each is written out and measured once.
- * @param {object} record
+ * Items are never changed in place, so each is written out and measured once.
+ * @param {object} item
  * @param {string} [known] its text, when it was read from a row
  */
-export function rowOf(record, known) {
-  let row = rowsOfRecords.get(record);
+export function rowOf(item, known) {
+  let row = rowsOfItems.get(item);
   if (!row) {
-    const text = known ?? JSON.stringify(record);
+    const text = known ?? JSON.stringify(item);
     row = { text, bytes: encoder.encode(text).length };
-    rowsOfRecords.set(record, row);
+    rowsOfItems.set(item, row);
   }
   return row;
 }
 
 /**
- * A record as text of at most `maxBytes`, if `shorten` can get it there.
+ * An item as text of at most `maxBytes`, if `shorten` can get it there.
  * @template {object} T
- * @param {T} record
+ * @param {T} item
  * @param {number} maxBytes
- * @param {(record: T) => T | null} shorten drops some old history; null when none is left to drop
+ * @param {(item: T) => T | null} shorten drops some old history; null when none is left to drop
  */
-export function fitRow(record, maxBytes, shorten) {
-  for (let current = record; ;) {
+export function fitRow(item, maxBytes, shorten) {
+  for (let current = item; ;) {
     const { text, bytes } = rowOf(current);
     const shorter = bytes > maxBytes ? shorten(current) : null;
     if (!shorter) return { text, bytes };
@@ -53,22 +53,22 @@ function fairRowSize(sizes, budget) {
 }
 
 /**
- * Rows within a budget. Old history goes first; whole records go only if that is not enough, from
+ * Rows within a budget. Old history goes first; whole items go only if that is not enough, from
  * the end of the list.
  * @template {{id: string}} T
- * @param {T[]} records the most needed first
+ * @param {T[]} items the most needed first
  * @param {number} budget in bytes
- * @param {(record: T) => T | null} shorten
+ * @param {(item: T) => T | null} shorten
  */
-export function fitRows(records, budget, shorten) {
-  const whole = records.map((record) => ({ record, ...fitRow(record, MAX_ROW_BYTES, shorten) }));
+export function fitRows(items, budget, shorten) {
+  const whole = items.map((item) => ({ item, ...fitRow(item, MAX_ROW_BYTES, shorten) }));
   const sizes = whole.map(({ bytes }) => bytes);
   const rowSize = fairRowSize(sizes, budget);
   let left = budget;
-  return whole.flatMap(({ record, ...row }) => {
-    const { text, bytes } = row.bytes > rowSize ? fitRow(record, rowSize, shorten) : row;
+  return whole.flatMap(({ item, ...row }) => {
+    const { text, bytes } = row.bytes > rowSize ? fitRow(item, rowSize, shorten) : row;
     if (bytes > left) return [];
     left -= bytes;
-    return [{ id: record.id, text, bytes }];
+    return [{ id: item.id, text, bytes }];
   });
 }

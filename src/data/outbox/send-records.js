@@ -3,13 +3,13 @@
 /** @import { Device } from '../offline-work.js' */
 /** @import { Outbox } from './outbox.js' */
 /** @import { RecordEntry } from './outbox-entry.js' */
-/** @import { RecordCache } from '../offline-copy/record-cache.js' */
+/** @import { OfflineCopy } from '../offline-copy/copy.js' */
 import { isRefusal } from '../http/failure.js';
 import { fetchRecord } from '../offline-copy/fetch-records.js';
 import { deliver } from './deliver.js';
 import { isWaitingRecord } from './outbox-entry.js';
 
-/** @typedef {{outbox: Outbox, http: Http, device: Device, tasks: RecordCache<TaskDetail>, isOpen: () => boolean}} Parts */
+/** @typedef {{outbox: Outbox, http: Http, device: Device, tasks: OfflineCopy<TaskDetail>, isOpen: () => boolean}} Parts */
 
 /**
  * @param {Parts} parts

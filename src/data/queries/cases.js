@@ -10,11 +10,11 @@ import { api } from '../http/api';
 import { financeKey } from './finance';
 import { useStoredQuery } from './queries';
 import {
-  rememberRecord,
-  useCachedRecords,
-  useRecord,
-  useRecordList,
-} from '../offline-copy/records';
+  keepInCopy,
+  useOfflineCopy,
+  useCopiedDetail,
+  useCopiedList,
+} from '../offline-copy/use-copy';
 import { tasksKey } from './tasks';
 import { useWrite } from './write';
 
@@ -28,22 +28,22 @@ export function useCases(filter) {
     (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCases),
     [filter, timeZone],
   );
-  /** @type {Omit<ReturnType<typeof useRecordList>, 'items'> & { items: Case[] }} */
-  const list = useRecordList('cases', { params: filter, select });
+  /** @type {Omit<ReturnType<typeof useCopiedList>, 'items'> & { items: Case[] }} */
+  const list = useCopiedList('cases', { params: filter, select });
   return list;
 }
 
-/** @type {typeof useRecord<CaseDetail & { shortened?: boolean }>} */
-const useCaseRecord = useRecord;
+/** @type {typeof useCopiedDetail<CaseDetail & { shortened?: boolean }>} */
+const useCopiedCase = useCopiedDetail;
 
 /** @param {string | undefined} id */
-export const useCase = (id) => useCaseRecord('cases', id);
+export const useCase = (id) => useCopiedCase('cases', id);
 
 export function useCourts() {
   /** @type {ReturnType<typeof useStoredQuery<{ items: string[] }>>} */
   const { data } = useStoredQuery({ queryKey: [...casesKey, 'courts'], path: '/cases/courts' });
-  /** @type {ReturnType<typeof useCachedRecords<Case>>} */
-  const { records } = useCachedRecords('cases');
+  /** @type {ReturnType<typeof useOfflineCopy<Case>>} */
+  const { records } = useOfflineCopy('cases');
   return useMemo(
     () => sortBy(data?.items ?? uniq([...records.values()].map(({ court }) => court)), fold),
     [data, records],
@@ -56,7 +56,7 @@ export const OPENING_A_CASE = 'post /cases';
 const afterSaving = {
   invalidates: [casesKey, tasksKey, financeKey],
   /** @param {CaseDetail} saved */
-  onSuccess: (saved) => rememberRecord('cases', saved),
+  onSuccess: (saved) => keepInCopy('cases', saved),
 };
 
 /** @type {(input: (CaseEdits & { id?: undefined }) | (CasePatch & { id: string }), options: { key: string }) => Promise<CaseDetail>} */

@@ -4,7 +4,7 @@
 /** @import { Options } from '../http/api' */
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../http/api';
-import { rememberRecord } from '../offline-copy/records';
+import { keepInCopy } from '../offline-copy/use-copy';
 import { casesKey } from './cases';
 import { tasksKey } from './tasks';
 import { fetchByIds } from './by-ids';
@@ -21,7 +21,7 @@ const invalidates = [tasksKey, casesKey];
 function useTaskWrite(send) {
   return useWrite(send, {
     invalidates,
-    onSuccess: (task) => task.events && rememberRecord('tasks', task),
+    onSuccess: (task) => task.events && keepInCopy('tasks', task),
   });
 }
 

@@ -10,7 +10,7 @@ import { useStoreInBackground } from '../background-store';
 import { useServerTime } from '../http/server-time';
 import { isWaitingRecord } from '../outbox/outbox-entry.js';
 import { viewOf } from '../outbox/task-view.js';
-import { useRecord, useRecordList } from '../offline-copy/records';
+import { useCopiedDetail, useCopiedList } from '../offline-copy/use-copy';
 import { useOutboxEntries } from '../outbox/sync-status';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
@@ -73,7 +73,7 @@ export function useTasks(filter) {
       cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())).sort(compareTasks),
     [withLocalChanges, params, viewpoint],
   );
-  const list = useRecordList('tasks', { params, select });
+  const list = useCopiedList('tasks', { params, select });
   const items = useMemo(
     () => (list.fromCache ? list.items : list.items.map(withLocalChanges)),
     [list.fromCache, list.items, withLocalChanges],
@@ -105,19 +105,19 @@ export function useOpenTasks(scope) {
  */
 export function useTask(id) {
   const { outbox } = useWorkspace();
-  /** @type {ReturnType<typeof useRecord<TaskDetail>>} */
-  const record = useRecord('tasks', id);
+  /** @type {ReturnType<typeof useCopiedDetail<TaskDetail>>} */
+  const detail = useCopiedDetail('tasks', id);
   const entries = useOutboxEntries();
   const author = useActor();
 
   /** @type {TaskView | undefined} */
   const data = useMemo(
-    () => record.data && viewOf(record.data, entries, author),
-    [record.data, entries, author],
+    () => detail.data && viewOf(detail.data, entries, author),
+    [detail.data, entries, author],
   );
   const own = entries.filter((entry) => entry.task?.id === id);
   return {
-    ...record,
+    ...detail,
     data,
     refused: own.filter((entry) => entry.refusal && entry.kind !== 'photo'),
     photos: own.filter((entry) => entry.kind === 'photo'),

@@ -8,7 +8,7 @@ import { FilterChip, RemovableChip } from '../../components/lists/Filters';
 import { Row } from '../../components/layout/Row';
 import { SearchBox } from '../../components/lists/SearchBox';
 import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
-import { useRecord } from '../../data/offline-copy/records';
+import { useCopiedDetail } from '../../data/offline-copy/use-copy';
 import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
@@ -56,8 +56,8 @@ function CaseDialog({ scope, onChoose, onDismiss }) {
 export function CaseFilter({ filter: { caseId, scope }, onChange }) {
   const t = useT();
   const [open, setOpen] = useState(false);
-  /** @type {ReturnType<typeof useRecord<Case>>} */
-  const chosen = useRecord('cases', caseId);
+  /** @type {ReturnType<typeof useCopiedDetail<Case>>} */
+  const chosen = useCopiedDetail('cases', caseId);
   if (caseId) {
     const label = chosen.data?.reference ?? t('tasks.case');
     return <RemovableChip label={label} onRemove={() => onChange(undefined)} />;

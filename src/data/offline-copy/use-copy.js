@@ -1,5 +1,5 @@
 /** @import { Resource } from './fetch-records.js' */
-/** @import { RecordCache } from './record-cache.js' */
+/** @import { OfflineCopy } from './copy.js' */
 /** @import { Workspace } from '../session/workspace' */
 import { hashKey, useQuery } from '@tanstack/react-query';
 import unionBy from 'lodash/unionBy.js';
@@ -23,7 +23,7 @@ import { useWorkspace } from '../session/WorkspaceProvider';
 function cacheOf(workspace, resource) {
   /** @type {unknown} */
   const cache = workspace.caches[resource];
-  return /** @type {RecordCache<T>} */ (cache);
+  return /** @type {OfflineCopy<T>} */ (cache);
 }
 
 /**
@@ -31,7 +31,7 @@ function cacheOf(workspace, resource) {
  * @param {Resource} resource
  * @param {{id: string}} detail
  */
-export function rememberRecord(resource, detail) {
+export function keepInCopy(resource, detail) {
   return cacheOf(currentWorkspace(), resource).put(detail.id, detail);
 }
 
@@ -40,22 +40,22 @@ export function rememberRecord(resource, detail) {
  * @template {{id: string}} T
  * @param {Resource} resource
  */
-export function useCachedRecords(resource) {
-  /** @type {RecordCache<T>} */
+export function useOfflineCopy(resource) {
+  /** @type {OfflineCopy<T>} */
   const cache = cacheOf(useWorkspace(), resource);
   return useStoreInBackground(cache.store);
 }
 
 /**
- * One record's detail: from the offline copy at once, then from the server. `error` is set only
+ * One task's or case's detail: from the offline copy at once, then from the server. `error` is set only
  * when there is nothing to show.
  * @template {{id: string}} T
  * @param {Resource} resource
  * @param {string | undefined} id nothing is fetched without one
  */
-export function useRecord(resource, id = '') {
+export function useCopiedDetail(resource, id = '') {
   const workspace = useWorkspace();
-  /** @type {RecordCache<T>} */
+  /** @type {OfflineCopy<T>} */
   const cache = cacheOf(workspace, resource);
   const cached = useStore(cache.store, ({ records }) => records.get(id));
   const isLoaded = useStore(cache.store, (state) => state.isLoaded);
@@ -86,11 +86,11 @@ export function useRecord(resource, id = '') {
  * @param {Record<string, unknown>} options.params
  * @param {(cached: T[]) => T[]} options.select filters and sorts; keep it stable with useCallback
  */
-export function useRecordList(resource, { params, select }) {
+export function useCopiedList(resource, { params, select }) {
   const workspace = useWorkspace();
   const online = useOnline();
-  /** @type {ReturnType<typeof useCachedRecords<T>>} */
-  const { records, isLoaded } = useCachedRecords(resource);
+  /** @type {ReturnType<typeof useOfflineCopy<T>>} */
+  const { records, isLoaded } = useOfflineCopy(resource);
   const meta = useLiveWhileOnScreen(resource);
   /** @type {ReturnType<typeof usePagedQuery<T>>} */
   const list = usePagedQuery({
@@ -110,7 +110,7 @@ export function useRecordList(resource, { params, select }) {
   const hasCopy = records.size > 0 && !isRefusal(list.error);
   const fromCache = hasCopy && (serverFailed || list.isPending);
   // A full copy has no room for all that the server listed, and those rows must stay on screen too.
-  const listed = records.size >= LIMITS.cachedRecords ? list.items : null;
+  const listed = records.size >= LIMITS.copiedItems ? list.items : null;
   const cachedItems = useMemo(
     () => (fromCache ? select(unionBy([...records.values()], listed, 'id')) : []),
     [fromCache, select, records, listed],

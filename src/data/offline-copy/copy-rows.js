@@ -4,19 +4,19 @@ import { MAX_ROW_BYTES, fitRow, fitRows, rowOf } from './fit-rows.js';
 import { parseRow, removeRows, rowsUnder, tryToWrite } from '../storage.js';
 
 /**
- * The disk side of a record cache: one row per record, within a budget. It never throws, because
+ * The disk side of an offline copy: one row per item, within a budget. It never throws, because
  * whatever it fails to keep can be fetched again.
  * @template {{id: string}} T
  * @param {object} options
  * @param {Storage} options.storage
  * @param {string} options.prefix
- * @param {number} options.maxRecords
+ * @param {number} options.maxItems
  * @param {number} options.budgetBytes
- * @param {(record: T) => T | null} options.shorten
+ * @param {(item: T) => T | null} options.shorten
  * @param {(a: T, b: T) => number} options.byNeed sorts the most needed first
  */
-export function createRecordRows(options) {
-  const { storage, prefix, maxRecords, budgetBytes, shorten, byNeed } = options;
+export function createCopyRows(options) {
+  const { storage, prefix, maxItems, budgetBytes, shorten, byNeed } = options;
   const mutex = new Mutex();
   /** @type {Map<string, number>} */
   let bytesById = new Map();
@@ -31,18 +31,18 @@ export function createRecordRows(options) {
   }
 
   /**
-   * @param {T[]} records
+   * @param {T[]} items
    * @param {number} budget
    */
-  async function writeWithin(records, budget) {
-    const rows = fitRows(records, budget, shorten);
+  async function writeWithin(items, budget) {
+    const rows = fitRows(items, budget, shorten);
     const wanted = new Map(rows.map(({ id, text }) => [prefix + id, text]));
     const stored = new Map(await rowsUnder(storage, prefix));
     const unwanted = [...stored.keys()].filter((key) => !wanted.has(key));
     await removeRows(storage, unwanted);
     bytesById = new Map(rows.map(({ id, bytes }) => [id, bytes]));
     const changed = [...wanted].filter(([key, text]) => stored.get(key) !== text);
-    if (!(await tryToWrite(storage, changed))) await writeWithin(records, Math.floor(budget / 2));
+    if (!(await tryToWrite(storage, changed))) await writeWithin(items, Math.floor(budget / 2));
   }
 
   return {
@@ -50,26 +50,26 @@ export function createRecordRows(options) {
     async read() {
       const rows = await mutex.runExclusive(() => rowsUnder(storage, prefix)).catch(() => []);
       return rows.flatMap(([, text]) => {
-        const record = parseRow(text);
-        if (record) bytesById.set(record.id, rowOf(record, text ?? undefined).bytes);
-        return record ?? [];
+        const item = parseRow(text);
+        if (item) bytesById.set(item.id, rowOf(item, text ?? undefined).bytes);
+        return item ?? [];
       });
     },
 
-    /** @param {T[]} records */
-    replace: (records) =>
-      inTurn(() => writeWithin([...records].sort(byNeed).slice(0, maxRecords), budgetBytes)),
+    /** @param {T[]} items */
+    replace: (items) =>
+      inTurn(() => writeWithin([...items].sort(byNeed).slice(0, maxItems), budgetBytes)),
 
-    /** @param {T} record */
-    write: (record) =>
+    /** @param {T} item */
+    write: (item) =>
       inTurn(async () => {
-        bytesById.delete(record.id);
+        bytesById.delete(item.id);
         const used = [...bytesById.values()].reduce((sum, bytes) => sum + bytes, 0);
-        const room = bytesById.size < maxRecords ? budgetBytes - used : 0;
-        const { text, bytes } = fitRow(record, Math.min(room, MAX_ROW_BYTES), shorten);
-        const isKept = bytes <= room && (await tryToWrite(storage, [[prefix + record.id, text]]));
-        if (isKept) bytesById.set(record.id, bytes);
-        else await remove(record.id);
+        const room = bytesById.size < maxItems ? budgetBytes - used : 0;
+        const { text, bytes } = fitRow(item, Math.min(room, MAX_ROW_BYTES), shorten);
+        const isKept = bytes <= room && (await tryToWrite(storage, [[prefix + item.id, text]]));
+        if (isKept) bytesById.set(item.id, bytes);
+        else await remove(item.id);
       }),
 
     /** @param {string} id */

@@ -2,11 +2,11 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { createRecordRows } from './record-rows.js';
+import { createCopyRows } from './copy-rows.js';
 
 /**
  * @template {{id: string}} T
- * @typedef {ReturnType<typeof createRecordCache<T>>} RecordCache
+ * @typedef {ReturnType<typeof createOfflineCopy<T>>} OfflineCopy
  */
 
 /** @param {object | null | undefined} item */
@@ -18,11 +18,11 @@ const contentOf = (item) => (item ? { ...item, digest: undefined } : null);
  * Answers can arrive out of order. A reader takes a `mark()` before it asks and hands it back with
  * the answer, so that a slow answer never replaces what was learned after it was asked for.
  * @template {{id: string}} T
- * @param {Parameters<typeof createRecordRows<T>>[0] & {noDetails: Partial<NoInfer<T>>}} options
+ * @param {Parameters<typeof createCopyRows<T>>[0] & {noDetails: Partial<NoInfer<T>>}} options
  *   `noDetails` completes an item that is known only from its row in a list
  */
-export function createRecordCache(options) {
-  const rows = createRecordRows(options);
+export function createOfflineCopy(options) {
+  const rows = createCopyRows(options);
   const store = createStore(() => ({
     records: /** @type {ReadonlyMap<string, T>} */ (new Map()),
     isLoaded: false,
@@ -99,9 +99,9 @@ export function createRecordCache(options) {
    * @type {(listed: T[], askedAt: number) => Promise<void>}
    */
   function putListed(listed, askedAt) {
-    const { maxRecords, byNeed } = options;
+    const { maxItems, byNeed } = options;
     const held = records();
-    const leastNeeded = [...held.values()].sort(byNeed)[maxRecords - 1];
+    const leastNeeded = [...held.values()].sort(byNeed)[maxItems - 1];
     const news = listed
       .filter((row) => held.has(row.id) || !leastNeeded || byNeed(row, leastNeeded) < 0)
       .filter(({ id }) => !isOvertaken(id, askedAt))
