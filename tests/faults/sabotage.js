@@ -1,5 +1,5 @@
-// Each of these takes one safeguard away from outside, between the app and its network or its disk.
-// A simulation that still passed would prove nothing.
+// Each of these takes one safeguard away from outside: from the app's network or device, or from
+// the restore. A simulation that still passed would prove nothing.
 
 function withoutReceipts(request) {
   request.headers.delete('Idempotency-Key');
@@ -11,7 +11,7 @@ function guessingVersions() {
   const versionSent = new Map();
   return (request) => {
     if (request.method !== 'patch') return request;
-    const { after, ...body } = JSON.parse(request.data);
+    const { after, follows, ...body } = JSON.parse(request.data);
     if (after) body.version = versionSent.get(after) + 1;
     versionSent.set(request.headers.get('Idempotency-Key'), body.version);
     return { ...request, data: JSON.stringify(body) };
@@ -19,20 +19,50 @@ function guessingVersions() {
 }
 
 /** Files everyone's outbox rows under one name, so that whoever signs in finds them. */
-function sharedOutbox(disk, person) {
-  const own = `outbox/${person.id}/`;
+function sharedOutbox({ storage, ...device }, userId) {
   const shared = 'outbox/anyone/';
-  const toDisk = (key) => key.replace(own, shared);
+  const toDisk = (key) => key.replace(/^outbox\/[^/]+\//, shared);
+  const fromDisk = (key) => key.replace(shared, `outbox/${userId()}/`);
   return {
-    getAllKeys: async () => (await disk.getAllKeys()).map((key) => key.replace(shared, own)),
-    multiGet: (keys) => disk.multiGet(keys.map(toDisk)),
-    multiSet: (rows) => disk.multiSet(rows.map(([key, text]) => [toDisk(key), text])),
-    multiRemove: (keys) => disk.multiRemove(keys.map(toDisk)),
+    ...device,
+    storage: {
+      getAllKeys: async () => (await storage.getAllKeys()).map(fromDisk),
+      multiGet: (keys) => storage.multiGet(keys.map(toDisk)),
+      multiSet: (rows) => storage.multiSet(rows.map(([key, text]) => [toDisk(key), text])),
+      multiRemove: (keys) => storage.multiRemove(keys.map(toDisk)),
+    },
   };
 }
+
+const neverStoring = (area) => (device) => {
+  const multiSet = (rows) => device.storage.multiSet(rows.filter(([key]) => !key.startsWith(area)));
+  return { ...device, storage: { ...device.storage, multiSet } };
+};
+
+const forgettingLeavers = (device) => ({
+  ...device,
+  keychain: { ...device.keychain, saveLeavers: async () => {} },
+});
+
+const withoutField = (name) => (request) => {
+  if (typeof request.data !== 'string') return request;
+  return { ...request, data: JSON.stringify({ ...JSON.parse(request.data), [name]: undefined }) };
+};
+
+const holdingNothing = (request) => ({ ...request, url: request.url.replace('/hand-in/', '/no/') });
+
+const keepingSignIns = (db, epoch) => db.updateTable('installation').set({ epoch }).execute();
 
 export const SABOTAGE = {
   receipts: () => ({ tamper: withoutReceipts }),
   chains: () => ({ tamper: guessingVersions() }),
-  owners: () => ({ wrapDisk: sharedOutbox }),
+  owners: () => ({ wrapDevice: sharedOutbox }),
+  resending: () => ({ wrapDevice: neverStoring('sent/') }),
+  'new-versions': () => ({ afterRestore: ({ context }) => void (context.epoch = 0) }),
+  'ended-sign-ins': () => ({ startEpoch: keepingSignIns }),
+  follows: () => ({ tamper: withoutField('follows') }),
+  holding: () => ({ tamper: holdingNothing }),
+  'former-ids': () => ({ wrapDevice: neverStoring('author/') }),
+  'hand-ins': () => ({ wrapDevice: forgettingLeavers }),
+  doors: () => ({ tamper: withoutField('door') }),
 };

@@ -1,129 +1,137 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { DEFAULT_ROLES } from '../../domain/accounts/default-roles.js';
-import { DAY, toIso } from '../../domain/time.js';
-import { startSession } from '../../server/auth/sessions.js';
-import { createCouncil } from '../../server/councils/councils.js';
+import { DAY } from '../../domain/time.js';
+import { issueCode } from '../../server/auth/codes.js';
 import { transact } from '../../server/db/transact.js';
-import { DEMO_COUNCILS, DEMO_PEOPLE } from '../../server/demo/people.js';
-import { addMember } from '../../server/people/members.js';
 import { isWaiting, readEntry } from '../../src/data/outbox/outbox-entry.js';
 import { caseBody } from '../support/records.js';
 import { act } from './actions.js';
 import { createNetwork } from './network.js';
+import { addNewcomer, ask, assignTask, call, idOf, NEWCOMER } from './office-actions.js';
 import { seededRandom } from './random.js';
 import { simulatedPhone } from './simulated-phone.js';
-import { judgeTaps } from './verdict.js';
+import { judgeDrafts, judgeTaps } from './verdict.js';
 
-const ACTIONS = 45;
+const ACTIONS = 40;
 
-/** Each schedule has a council of its own, so that it runs the same alone as among thousands. */
-async function foundCouncil(work, seed) {
-  const { id: councilId, roleIds } = await createCouncil(work, DEMO_COUNCILS.first);
-  const people = {};
-  for (const name of ['agent', 'agent2', 'manager']) {
-    const { fullName, gender, role } = DEMO_PEOPLE[name];
-    const email = `${name}.${seed}@test.example`;
-    const id = await addMember(work, { councilId, email, fullName, gender, roleId: roleIds[role] });
-    people[name] = { id, councilId, fullName, permissions: DEFAULT_ROLES[role].permissions };
-  }
-  return people;
+async function runNetworkDry({ network }) {
+  for (await settle(); network.isBusy(); await settle()) await network.step();
 }
 
-const hasWaitingRows = ({ disk }, prefix) =>
-  [...disk.rows].some(([key, text]) => key.startsWith(prefix) && isWaiting(readEntry(text)));
+/** The e-mail addresses of those whose work on this phone has yet to reach today's server. */
+function authorsWaitingOn({ epoch = 0, emails }, { disk }) {
+  const rows = [...disk.rows].filter(([row, text]) => {
+    const entry = /^(?:outbox|sent)\//.test(row) && readEntry(text);
+    if (!entry) return false;
+    return entry.sent ? entry.sent.epoch !== epoch : isWaiting(entry);
+  });
+  return new Set(rows.map(([row]) => emails.get(row.split('/')[1])));
+}
 
-/** Three phones, two agents and a manager work on two tasks. Answers what went wrong, if anything. */
-export async function runSchedule(office, seed, tally, sabotage = {}) {
-  const { tamper = (request) => request, wrapDisk = (disk) => disk } = sabotage;
+async function beginDay(office, seed, tally, sabotage) {
+  const { tamper = (request) => request, wrapDevice = (device) => device } = sabotage;
   const random = seededRandom(seed);
-  const people = await transact(office.context, (work) => foundCouncil(work, seed));
-  // Days pass here in a minute, so one address for all would meet the server's rate limit.
-  const remoteAddress = `127.1.${(seed >> 8) % 256}.${seed % 256}`;
-  const app = { inject: (request) => office.app.inject({ ...request, remoteAddress }) };
-  const network = createNetwork({ app, random, tally, tamper });
-  const newToken = ({ id }) => transact(office.context, (work) => startSession(work, id));
+  const people = ['agent', 'agent2', 'manager'].map((name) => office.people[name]);
+  const world = {
+    ...{ office, random, tally, sabotage, people },
+    network: createNetwork({ app: office.app, random, tally, tamper }),
+    emails: new Map(people.map(({ id, email }) => [id, email])),
+    ...{ phones: [], taskIds: [], taps: [], faults: [], drafts: new Set() },
+  };
+  world.caseId = (await ask(world, 'manager', 'POST', '/cases', caseBody())).id;
+  for (const person of people.slice(0, 2)) await assignTask(world, person);
+  world.backup = await office.backUp();
 
-  /** A call that bypasses the phones and their network. */
-  async function ask(token, url, payload) {
-    const headers = { authorization: `Bearer ${token}` };
-    const method = payload ? 'POST' : 'GET';
-    const reply = await app.inject({ method, url: `/api${url}`, headers, payload });
-    if (reply.statusCode !== 200) throw new Error(`${url}: ${reply.body}`);
-    return reply.json();
+  async function codeFor(person) {
+    const id = await idOf(world, person);
+    return id && transact(office.context, (work) => issueCode(work, id));
   }
-
-  async function runNetworkDry() {
-    for (await settle(); network.isBusy(); await settle()) await network.step();
-  }
-
-  const token = await newToken(people.manager);
-  const { id: caseId } = await ask(token, '/cases', caseBody());
-  const tasks = [];
-  for (const { id: assigneeId } of [people.agent, people.agent2]) {
-    const dueAt = toIso(office.clock.now() + DAY);
-    const task = {
-      caseId,
-      assigneeId,
-      type: 'service',
-      dueAt,
-      requiresLocation: random.chance(0.5),
-    };
-    tasks.push(await ask(token, '/tasks', task));
-  }
-
-  const phones = [];
-  for (const person of Object.values(people)) {
+  for (const person of people) {
     const skew = random.pick([0, 0, 90_000, -2 * DAY]);
     const now = () => office.clock.now() + skew;
-    const phone = simulatedPhone({ network, now, startSession: newToken, wrapDisk });
+    const phone = simulatedPhone({ network: world.network, now, codeFor, wrapDevice });
+    world.phones.push(phone);
     await phone.signIn(person);
-    phone.refresh();
-    phones.push(phone);
   }
-  await runNetworkDry();
+  await runNetworkDry(world);
+  return world;
+}
 
-  const world = { office, random, tally, people, taskIds: tasks.map(({ id }) => id), taps: [] };
-  for (let done = 0; done < ACTIONS; await settle()) {
-    office.clock.advance(2_000);
-    if (network.isBusy() && random.chance(0.6)) await network.step();
-    else await act(world, random.pick(phones)).then(() => (done += 1));
-  }
-
-  // The day ends: the network mends, and everyone comes back to each phone that holds work of theirs.
-  network.heal();
-  await runNetworkDry();
+/** The network mends, the leaver hands in, and everyone comes back to each phone with work of theirs. */
+async function endDay(world) {
+  const { phones, faults } = world;
+  world.network.heal();
+  await runNetworkDry(world);
   for (const phone of phones) {
     phone.hasSignal = true;
-    phone.person.token = await newToken(phone.person);
-    await phone.restart();
-    phone.send();
-    await runNetworkDry();
-    for (const person of Object.values(people)) {
-      if (!hasWaitingRows(phone, `outbox/${person.id}/`)) continue;
-      await phone.signIn(person);
-      phone.send();
-      await runNetworkDry();
+    phone.restart();
+    await runNetworkDry(world);
+    const rows = [...phone.disk.rows.keys()];
+    if (rows.some((row) => row.includes(phone.mustForget ?? '\0'))) {
+      faults.push("kept: a leaver's work is still on her phone");
     }
   }
 
-  const judgeToken = await newToken(people.manager);
-  const timelines = await Promise.all(tasks.map(({ id }) => ask(judgeToken, `/tasks/${id}`)));
-  const faults = judgeTaps(world.taps, timelines);
-  tally.changes += world.taps.filter(({ isSaved }) => isSaved).length;
-  tally.notApplied += timelines.flatMap(({ events }) => events).filter((e) => e.refusal).length;
-
+  if (world.leaver)
+    await ask(world, 'admin', 'PATCH', `/users/${world.leaver.id}`, { active: true });
+  if ([...world.emails.values()].includes(NEWCOMER)) await addNewcomer(world);
   for (const phone of phones) {
-    if (hasWaitingRows(phone, 'outbox/')) faults.push('undrained: a change still waits');
-    phone.refresh();
-    await runNetworkDry();
-    await phone.restart();
-    for (const [resource, cache] of Object.entries(phone.app.caches)) {
-      const { items } = await ask(phone.person.token, `/offline/${resource}?missing=true`);
-      const served = new Map(items.map((item) => [item.id, item]));
-      const kept = new Map([...cache.records()].map(([id, { digest, ...record }]) => [id, record]));
-      if (!isDeepStrictEqual(kept, served)) faults.push(`stale: cached ${resource}`);
+    for (const email of authorsWaitingOn(world, phone)) {
+      if (!email) continue;
+      await phone.signIn({ email });
+      await runNetworkDry(world);
     }
+    if (authorsWaitingOn(world, phone).size > 0) faults.push('undrained: a change still waits');
   }
-  return faults;
+}
+
+async function readServer(world) {
+  const { db } = world.office;
+  const tasks = [];
+  for (const id of world.taskIds) tasks.push(await ask(world, 'manager', 'GET', `/tasks/${id}`));
+  const heldRows = await db
+    .selectFrom('held_entries as e')
+    .innerJoin('held_records as r', 'r.id', 'e.recordId')
+    .select(['e.body', 'r.userId'])
+    .execute();
+  const held = heldRows.map(({ body, userId }) => ({ userId, body: JSON.parse(body) }));
+  const attached = await db.selectFrom('attachments').select('name').execute();
+  const photoNames = [...attached, ...held.map(({ body }) => body)].map(({ name }) => name);
+  return { tasks: tasks.filter(Boolean), held, photoNames };
+}
+
+/** After a refresh and a restart without a signal, a phone's copy must be the server's. */
+async function judgeCopy(world, phone) {
+  phone.refresh();
+  await runNetworkDry(world);
+  phone.hasSignal = false;
+  phone.restart();
+  await runNetworkDry(world);
+  for (const [resource, cache] of Object.entries(phone.app?.caches ?? {})) {
+    const url = `/offline/${resource}?missing=true`;
+    const { items } = (await call(world, phone.app.person.token, 'GET', url)).json();
+    const served = new Map(items.map((item) => [item.id, item]));
+    const kept = new Map([...cache.records()].map(([id, { digest, ...record }]) => [id, record]));
+    if (!isDeepStrictEqual(kept, served)) world.faults.push(`stale: cached ${resource}`);
+  }
+}
+
+/** A day of three phones, two agents and a manager. Answers what went wrong, if anything. */
+export async function runSchedule(office, seed, tally, sabotage = {}) {
+  const world = await beginDay(office, seed, tally, sabotage);
+  const { network, random, phones } = world;
+  for (let done = 0; done < ACTIONS; await settle()) {
+    office.clock.advance(2_000);
+    if (network.isBusy() && random.chance(0.7)) await network.step();
+    else await act(world, random.pick(phones)).then(() => (done += 1));
+  }
+  await endDay(world);
+
+  const stored = await readServer(world);
+  tally.changes += world.taps.filter(({ isSaved }) => isSaved).length;
+  tally.notApplied += stored.tasks.flatMap(({ events }) => events).filter((e) => e.refusal).length;
+  tally.held += stored.held.length;
+  await judgeCopy(world, random.pick(phones));
+  await office.discardBackup(world.backup);
+  return [...world.faults, ...judgeTaps(world, stored), ...judgeDrafts(world)];
 }

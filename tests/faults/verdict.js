@@ -1,37 +1,70 @@
-/** A tap's number, for an event that a tap made; otherwise the event's id. */
-export function markOf(event) {
-  return event.check?.accuracyM ?? (event.note ? Number(event.note.split(' ')[1]) : event.id);
-}
+import { isDeepStrictEqual } from 'node:util';
 
-const changesTheTask = (event) => event.kind === 'status' || event.kind === 'assigned';
+const numberIn = (note) => Number(/^change (\d+)$/.exec(note ?? '')?.[1]) || undefined;
+
+/** A tap's number, for an event that a tap made; otherwise the event's id. */
+export const markOf = (event) => event.check?.accuracyM ?? numberIn(event.note) ?? event.id;
+
+export const changesTheTask = (event) => event.kind === 'status' || event.kind === 'assigned';
 const isStale = (event) => ['conflict', 'earlier_change_refused'].includes(event.refusal);
 
-function* faultsOf(tap, events, taps) {
-  const found = events.filter((event) => markOf(event) === tap.number);
-  if (found.length > 1) yield 'doubled';
-  // A tap that the app never confirmed, because it was killed first, may or may not arrive.
-  if (found.length === 0 && tap.isSaved) yield 'lost';
-  if (found.length === 0) return;
-
-  const [event] = found;
-  if (event.userId !== tap.authorId) yield 'miscredited';
-
-  const before = events.slice(0, events.indexOf(event));
-  const missedSomething = before.filter(changesTheTask).some((each) => !tap.seen.has(markOf(each)));
-  if (event.kind === 'status' && missedSomething) yield 'overwrote';
-
-  const builtOnRefused = before.some((each) => each.refusal && tap.seen.has(markOf(each)));
-  if (isStale(event) && !missedSomething && !builtOnRefused) yield 'refused for no reason';
-
-  const isLaterTap = (other) =>
-    other?.number > tap.number && other.phone === tap.phone && other.authorId === tap.authorId;
-  if (before.some((each) => isLaterTap(taps[markOf(each) - 1]))) yield 'out of order';
+/** Whether the task stood exactly as the tap's author saw it, so that nothing was in its way. */
+function hadClearWay(tap, before, { taps, epoch }) {
+  const changes = before.filter(changesTheTask).map(markOf);
+  if (before.some((each) => each.refusal && tap.seen.has(markOf(each)))) return false;
+  if (!epoch) return changes.every((mark) => tap.seen.has(mark));
+  // A restore can undo what she saw. And a colleague's change, sent again, has a new version.
+  const latest = taps[changes.at(-1) - 1];
+  return isDeepStrictEqual(changes, tap.seenChanges) && latest?.email === tap.email;
 }
 
-/** Holds what people tapped against the server's timelines, as a manager reads them. */
-export function judgeTaps(taps, tasks) {
-  return taps.flatMap((tap) => {
-    const { events } = tasks.find(({ id }) => id === tap.taskId);
-    return [...faultsOf(tap, events, taps)].map((fault) => `${fault}: change ${tap.number}`);
+function* faultsOnTimeline(tap, task, event, world) {
+  const before = task.events.slice(0, task.events.indexOf(event));
+  const missedSomething = before.filter(changesTheTask).some((each) => !tap.seen.has(markOf(each)));
+  if (event.kind === 'status' && missedSomething) yield 'overwrote';
+  if (isStale(event) && hadClearWay(tap, before, world)) yield 'refused for no reason';
+
+  const isLaterTap = (other) =>
+    other?.number > tap.number && other.phone === tap.phone && other.email === tap.email;
+  if (before.some((each) => isLaterTap(world.taps[markOf(each) - 1]))) yield 'out of order';
+
+  if (!event.check || !tap.isSaved) return;
+  const countsElsewhere = tap.door !== task.address.lat && !event.check.voided;
+  if (event.check.passed !== tap.verdict.passed || countsElsewhere) yield 'misjudged';
+}
+
+function* faultsOf(tap, { tasks, held, photoNames }, world) {
+  const task = tasks.find(({ id }) => id === tap.taskId);
+  const events = task?.events.filter((event) => markOf(event) === tap.number) ?? [];
+  const isOwn = ({ body }) => (body.accuracyM ?? numberIn(body.note)) === tap.number;
+  const found = [...events, ...held.filter(isOwn)];
+  const copies = tap.photos.map(({ name }) => photoNames.filter((each) => each === name).length);
+
+  // A phone stops keeping sent work at a chosen sign-out, and at a hand-in.
+  const mayBeLost = tap.isReleased && tap.predatesRestore;
+  for (const count of [found.length, ...copies]) {
+    if (count > 1) yield 'doubled';
+    // A tap that the app never confirmed, because it was killed first, may or may not arrive.
+    if (count === 0 && tap.isSaved && !mayBeLost) yield 'lost';
+  }
+  if (found.some(({ userId }) => world.emails.get(userId) !== tap.email)) yield 'miscredited';
+  if (events.length > 0) yield* faultsOnTimeline(tap, task, events[0], world);
+}
+
+/** Holds what people tapped against the server's timelines, photos and held records. */
+export function judgeTaps(world, stored) {
+  return world.taps.flatMap((tap) =>
+    [...faultsOf(tap, stored, world)].map((fault) => `${fault}: change ${tap.number}`),
+  );
+}
+
+/** A draft stays, with its photo and under its author's id, unless she has left. */
+export function judgeDrafts({ drafts, emails, leaver }) {
+  return [...drafts].flatMap(({ name, email, phone }) => {
+    const [row, text] = [...phone.disk.rows].find(([key]) => key.endsWith(`/${name}`)) ?? [];
+    if (!row) return email === leaver?.email ? [] : `lost: draft ${name}`;
+    if (emails.get(row.split('/')[1]) !== email) return `miscredited: draft ${name}`;
+    const hasPhoto = phone.files.has(JSON.parse(text).photos[0].id);
+    return hasPhoto || email === leaver?.email ? [] : `lost: the photo of draft ${name}`;
   });
 }

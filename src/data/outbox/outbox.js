@@ -4,6 +4,7 @@
 /** @import { Owner } from '../storage.js' */
 import { Mutex } from 'async-mutex';
 import differenceBy from 'lodash/differenceBy.js';
+import intersectionBy from 'lodash/intersectionBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
 import { prefixOf, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
@@ -100,6 +101,9 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         await moveOlderUploads(storage, owner).catch(() => {});
         const [listed, sent] = await Promise.all([read(prefix), read(sentPrefix)]);
         const all = uniqBy([...listed, ...sent], 'key');
+        // An app that was killed while moving an entry left it in both places.
+        const twins = intersectionBy(sent, listed, 'key').map(({ key }) => sentPrefix + key);
+        await removeRows(storage, twins);
         lastPosition = all.reduce((last, { position }) => Math.max(last, position), lastPosition);
         const again = await sendAgain(all.filter(isFromLostEpoch));
         store.setState({ entries: uniqBy([...again, ...listed], 'key').sort(inOrder) });

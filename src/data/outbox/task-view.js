@@ -58,7 +58,8 @@ function withEntry(task, entry, author) {
   if (entry.kind !== 'status') return 'task' in result ? result.task : task;
 
   const { version = task.version, follows, status, note } = entry.body;
-  const isBehind = version < task.version && !(follows && follows === ownLatestChange(task));
+  const isBehind =
+    version < task.version && !(follows && follows === (task.after ?? ownLatestChange(task)));
   const isOvertaken = isBehind || entry.fromStatus !== task.status;
   if ('task' in result && !isOvertaken) return result.task;
 
