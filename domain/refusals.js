@@ -27,7 +27,6 @@ const MESSAGES = {
   one_change_only: 'Send either `status` or `assigneeId`.',
   conflict: 'Changed by someone else.',
   earlier_change_refused: 'An earlier change to this task was not applied.',
-  held: 'It was held for a manager, and not applied.',
   not_allowed: 'Your role does not allow this.',
   transition_not_allowed: 'The task cannot go to that status from its current one.',
   note_required: `Add a note of at least ${MIN_NOTE_LENGTH} characters.`,

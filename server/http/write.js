@@ -61,7 +61,7 @@ export async function write(context, request, { apply, answer, upload }) {
   async function earlierOutcome() {
     const receipt = key && (await findReceipt(context.database.db, actor, key));
     if (!receipt) return undefined;
-    if (receipt.refusal === 'held') throw refuse('held');
+    if (receipt.refusal === 'held') throw refuse('held', undefined, 'It is held for a manager.');
     if (receipt.fingerprint !== fingerprint) throw refuse('key_reused', 'Idempotency-Key');
     return { id: receipt.recordId, refusal: receipt.refusal, answer: undefined };
   }

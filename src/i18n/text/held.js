@@ -50,7 +50,7 @@ export const en = {
         '{{count}} unsent changes could not be handed in. They stay on this device until an administrator gives you access again.',
     },
   },
-  errors: {},
+  errors: { held: 'Held for a manager, and not applied.' },
 };
 
 /** @type {typeof en} */
@@ -105,5 +105,5 @@ export const fr = {
         '{{count}} modifications non envoyées n’ont pas pu être remises. Elles restent sur cet appareil jusqu’à ce qu’un administrateur rétablisse votre accès.',
     },
   },
-  errors: {},
+  errors: { held: 'Remis à un responsable, sans être appliqué.' },
 };
