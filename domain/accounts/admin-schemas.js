@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { councilInput } from './account-schemas.js';
+import { councilInput, councilSchema } from './account-schemas.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { FLAGS } from '../permissions.js';
@@ -16,11 +16,6 @@ export const userInput = z.object({
 
 /** `handOverTo` is the colleague who takes the open tasks of someone who leaves. */
 export const handOverInput = z.object({ handOverTo: field.id.optional() });
-
-export const userPatch = userInput
-  .omit({ councilId: true })
-  .extend({ active: z.boolean(), ...handOverInput.shape })
-  .partial();
 
 export const userFilter = z.object({
   q: field.search,
@@ -44,6 +39,13 @@ export const userSchema = z.object({
   createdAt: z.string(),
 });
 
+// In a patch, `seen` gives the values to be replaced. It is a conflict if one has changed since.
+export const userPatch = userInput
+  .omit({ councilId: true })
+  .extend({ active: z.boolean(), ...handOverInput.shape })
+  .partial()
+  .extend({ seen: userSchema.partial().optional() });
+
 const title = field.optionalText(LIMITS.name);
 
 export const roleInput = z.object({
@@ -51,7 +53,6 @@ export const roleInput = z.object({
   permissions: z.array(field.oneOf(FLAGS)).transform((flags) => [...new Set(flags)].sort()),
   titles: z.object({ male: title, female: title }).optional(),
 });
-export const rolePatch = roleInput.partial();
 
 export const roleSchema = z.object({
   id: z.string(),
@@ -63,7 +64,11 @@ export const roleSchema = z.object({
   members: z.number(),
 });
 
-export const councilPatch = councilInput.partial();
+export const rolePatch = roleInput.partial().extend({ seen: roleSchema.partial().optional() });
+
+export const councilPatch = councilInput
+  .partial()
+  .extend({ seen: councilSchema.partial().optional() });
 
 export const LOGO_MEGABYTES = 5;
 
@@ -84,6 +89,7 @@ export const regionChoicesSchema = z.object({
 /** @typedef {z.output<typeof userFilter>} UserFilter */
 /** @typedef {z.output<typeof userSchema>} User */
 /** @typedef {z.output<typeof roleInput>} RoleInput */
+/** @typedef {z.output<typeof rolePatch>} RolePatch */
 /** @typedef {z.output<typeof roleSchema>} Role */
 /** @typedef {z.output<typeof councilPatch>} CouncilPatch */
 /** @typedef {z.output<typeof choice>} Choice */

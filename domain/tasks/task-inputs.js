@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { placeSchema } from '../cases/address-schemas.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from './task-schemas.js';
@@ -101,6 +102,8 @@ export const liftLocationInput = z.object({ reason: field.reason });
 export const positionInput = liftLocationInput.extend({
   lat: field.latitude,
   lon: field.longitude,
+  /** The address that is being corrected. It is a conflict if that has changed since. */
+  seen: placeSchema.partial().optional(),
 });
 
 /** @typedef {z.output<typeof taskFilter>} TaskFilter */

@@ -6,6 +6,7 @@ import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit/record.js';
 import { presentCouncil } from '../councils/councils.js';
 import { refreshCouncilOutstanding } from '../finance/rebuild.js';
+import { refuseIfChanged } from '../http/seen.js';
 import { announceAccess } from '../notifications/announce.js';
 import { regionRefusal } from './region-choices.js';
 
@@ -16,10 +17,11 @@ export const readCouncil = async (db, id) =>
   );
 
 /** @type {(work: Work, patch: CouncilPatch) => Promise<string>} */
-export async function changeCouncil(work, patch) {
+export async function changeCouncil(work, { seen, ...patch }) {
   const { db, actor } = work;
   /** @type {Record<string, unknown>} */
   const council = await readCouncil(db, actor.councilId);
+  refuseIfChanged(council, seen);
   const wanted = patch.supportContact === '' ? { ...patch, supportContact: null } : patch;
   const changes = pickBy(wanted, (value, key) => value !== council[key]);
   const refusal = regionRefusal(changes);

@@ -1,4 +1,4 @@
-/** @import { Role, RoleInput } from '../../domain/accounts/admin-schemas.js' */
+/** @import { Role, RoleInput, RolePatch } from '../../domain/accounts/admin-schemas.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import difference from 'lodash/difference.js';
@@ -8,6 +8,7 @@ import { fold } from '../../domain/text.js';
 import { audit } from '../audit/record.js';
 import { insertRows, newId } from '../db/rows.js';
 import { found } from '../http/refusal.js';
+import { refuseIfChanged } from '../http/seen.js';
 import { announceAccess } from '../notifications/announce.js';
 import { refuseChange } from './refuse.js';
 
@@ -77,10 +78,11 @@ export async function createRole(work, { name, permissions, titles }) {
   return id;
 }
 
-/** @type {(work: Work, id: string, patch: Partial<RoleInput>) => Promise<string>} */
-export async function changeRole(work, id, patch) {
+/** @type {(work: Work, id: string, patch: RolePatch) => Promise<string>} */
+export async function changeRole(work, id, { seen, ...patch }) {
   const { db, actor } = work;
   const role = await readRole(db, actor.councilId, id);
+  refuseIfChanged(role, seen);
   const { name, permissions } = { ...role, ...patch };
   await assertNameFree(work, id, name);
   await db

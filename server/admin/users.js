@@ -12,6 +12,7 @@ import { endSignIns } from '../auth/sessions.js';
 import { isUniqueViolation } from '../db/dialect.js';
 import { bit } from '../db/rows.js';
 import { refuse } from '../http/refusal.js';
+import { refuseIfChanged } from '../http/seen.js';
 import { announceAccess, announcePeople } from '../notifications/announce.js';
 import { addMember, lockMembers } from '../people/members.js';
 import { endSignInsOnLeaving, lockOtherMemberships } from './accounts.js';
@@ -89,10 +90,11 @@ async function reactivate(work, user) {
 }
 
 /** @type {(work: Work, id: string, patch: UserPatch) => Promise<string>} */
-export async function changeUser(work, id, { handOverTo, ...patch }) {
+export async function changeUser(work, id, { handOverTo, seen, ...patch }) {
   const { db, actor } = work;
   const user = await readUser(db, actor.councilId, id);
   if (!canChangeMember(actor, id)) throw refuseChange('own_membership');
+  refuseIfChanged(user, seen);
   const next = { ...user, ...patch };
   const { fullName, gender, roleId, active } = next;
   const isLeaving = user.active && !active;

@@ -8,16 +8,18 @@ import { audit } from '../audit/record.js';
 import { moveAddress } from '../cases/addresses.js';
 import { markPositionCorrected } from '../cases/history.js';
 import { refuseIf } from '../http/refusal.js';
+import { refuseIfChanged } from '../http/seen.js';
 import { announceCases } from '../notifications/announce.js';
 import { takeTasks } from './assign.js';
 import { readTasksUnchecked } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
-/** @type {(work: Work, id: string, correction: Point & { reason: string }) => Promise<void>} */
-export async function correctPosition(work, id, { reason, ...point }) {
+/** @type {(work: Work, id: string, correction: Point & { reason: string, seen?: object }) => Promise<void>} */
+export async function correctPosition(work, id, { reason, seen, ...point }) {
   const { db, actor } = work;
   const [task] = await takeTasks(work, [id]);
   refuseIf(overRefusal(task));
+  refuseIfChanged(task.address, seen);
   const { caseId, caseReference: reference } = task;
   await moveAddress(work, caseId, {
     ...point,

@@ -10,8 +10,8 @@ import { mergeEdit } from '../../../domain/merge-edit.js';
  * @template {FieldValues} Values
  * @template Output
  * @param {UseFormReturn<Values, unknown, Output>} form
- * @param {Partial<Values>} saved The record's latest values, for the fields that the form shows.
- * @param {Partial<Values>} [startedFrom] What a restored draft was typed over.
+ * @param {Partial<NoInfer<Values>>} saved The record's latest values, for the fields that the form shows.
+ * @param {Partial<NoInfer<Values>>} [startedFrom] What a restored draft was typed over.
  */
 export function useEdits(form, saved, startedFrom) {
   const names = /** @type {FieldPath<Values>[]} */ (Object.keys(saved));
@@ -25,18 +25,25 @@ export function useEdits(form, saved, startedFrom) {
     form.clearErrors(name);
   }
 
-  const follow = useEffectEvent(() => {
+  const savedText = JSON.stringify(saved);
+  const [merge, setMerge] = useState({ savedText: '', values: /** @type {FieldValues} */ ({}) });
+  if (merge.savedText !== savedText) {
     const next = { ...saved };
+    /** @type {FieldValues} */
+    const values = {};
     for (const name of names.filter((it) => !isEqual(seen[it], saved[it]))) {
-      const versions = { seen: seen[name], typed: form.getValues(name), saved: saved[name] };
+      const versions = { seen: seen[name], typed: typed[name], saved: saved[name] };
       const merged = name in seen ? mergeEdit(versions) : saved[name];
       if (merged === undefined) next[name] = seen[name];
-      else fill(name, merged);
+      else values[name] = merged;
     }
     setSeen(next);
-  });
-  const savedText = JSON.stringify(saved);
-  useLayoutEffect(() => follow(), [savedText]);
+    setMerge({ savedText, values });
+  }
+  const showMerge = useEffectEvent(() =>
+    names.filter((name) => name in merge.values).forEach((name) => fill(name, merge.values[name])),
+  );
+  useLayoutEffect(() => showMerge(), [merge]);
 
   const edited = names.filter((name) => !isEqual(typed[name], saved[name]));
   const name = edited.find((it) => !isEqual(seen[it], saved[it]));

@@ -1,4 +1,4 @@
-/** @import { Role, RoleInput } from '../../../domain/accounts/admin-schemas.js' */
+/** @import { Role, RolePatch } from '../../../domain/accounts/admin-schemas.js' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
 import { refreshUser } from '../session/session';
@@ -32,7 +32,7 @@ export function useRole(id) {
 /** @param {string} [id] Left out for a new role. */
 export function useSaveRole(id) {
   return useWrite(
-    /** @type {(input: Partial<RoleInput>, options: { key: string }) => Promise<Role>} */
+    /** @type {(input: RolePatch, options: { key: string }) => Promise<Role>} */
     (input, options) =>
       id ? api.patch(`/roles/${id}`, input, options) : api.post('/roles', input, options),
     // It may be the person's own role.

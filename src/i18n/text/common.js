@@ -67,6 +67,7 @@ export const en = {
   clash: {
     theirs: '{{field}}: they saved “{{value}}”.',
     cleared: '{{field}}: they cleared it.',
+    titles: 'Titles',
     keepMine: 'Keep mine',
     takeTheirs: 'Take theirs',
   },
@@ -171,6 +172,7 @@ export const fr = {
   clash: {
     theirs: '{{field}} : un collègue a enregistré « {{value}} ».',
     cleared: '{{field}} : un collègue a vidé ce champ.',
+    titles: 'Titres',
     keepMine: 'Garder ma saisie',
     takeTheirs: 'Prendre la sienne',
   },

@@ -11,7 +11,7 @@ import { Section } from '../../components/layout/Section';
 import { useChangeCouncil, useCouncilSettings } from '../../data/queries/council';
 import { languageNames, useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
-import { followSaved, FormScreen } from './FormScreen';
+import { FormScreen, patchOver } from './FormScreen';
 import { LogoSetting } from './LogoSetting';
 import { WhenLoaded } from './WhenLoaded';
 
@@ -22,10 +22,8 @@ function CouncilForm({ council, choices }) {
   const t = useT();
   const change = useChangeCouncil();
   const { id, logoUrl, ...settings } = council;
-  const form = useForm({
-    resolver: zodResolver(councilInput),
-    ...followSaved({ ...settings, supportContact: settings.supportContact ?? '' }),
-  });
+  const saved = { ...settings, supportContact: settings.supportContact ?? '' };
+  const form = useForm({ resolver: zodResolver(councilInput), defaultValues: saved });
   /** @param {keyof typeof settings} name */
   const field = (name) => ({
     control: form.control,
@@ -37,10 +35,15 @@ function CouncilForm({ council, choices }) {
   return (
     <FormScreen
       form={form}
+      saved={saved}
+      describe={(name) => [
+        field(name).label,
+        name === 'language' ? languageNames[saved.language] : saved[name],
+      ]}
       title={t('admin.council.title')}
       submitLabel={t('common.save')}
       onSubmit={async (_values, edited) => {
-        await change.mutateAsync(edited);
+        await change.mutateAsync(patchOver(edited, council));
         return t('common.saved');
       }}
     >

@@ -18,7 +18,7 @@ import { Section } from '../../components/layout/Section';
 import { useMembership } from '../../data/session/actor';
 import { useDeleteRole, useRole, useSaveRole } from '../../data/queries/roles';
 import { useT } from '../../i18n/translate';
-import { followSaved, FormScreen } from './FormScreen';
+import { FormScreen, patchOver } from './FormScreen';
 import { WhenLoaded } from './WhenLoaded';
 
 const AREAS = /** @type {const} */ (['task', 'case', 'finance', 'data', 'admin']);
@@ -82,24 +82,27 @@ function RoleForm({ role }) {
   const t = useT();
   const save = useSaveRole(role?.id);
   const isOwn = useMembership().roleId === role?.id;
-  const form = useForm({
-    resolver: zodResolver(roleInput),
-    ...followSaved({
-      name: role?.name ?? '',
-      permissions: role?.permissions ?? [],
-      titles: { male: role?.titles.male ?? '', female: role?.titles.female ?? '' },
-    }),
-  });
+  const values = {
+    name: role?.name ?? '',
+    permissions: [...(role?.permissions ?? [])].sort(),
+    titles: { male: role?.titles.male ?? '', female: role?.titles.female ?? '' },
+  };
+  const form = useForm({ resolver: zodResolver(roleInput), defaultValues: values });
+  const titles = Object.values(values.titles).filter(Boolean).join(' / ');
   const { control } = form;
   const { value, onChange } = useController({ control, name: 'permissions' }).field;
 
   return (
     <FormScreen
       form={form}
+      saved={role && values}
+      describe={(name) =>
+        name === 'name' ? [t('admin.roles.name'), values.name] : [t('common.clash.titles'), titles]
+      }
       title={role?.name ?? t('admin.roles.new')}
       submitLabel={t('common.save')}
-      onSubmit={async (values, edited) => {
-        await save.mutateAsync(role ? edited : values);
+      onSubmit={async (input, edited) => {
+        await save.mutateAsync(role ? patchOver(edited, role) : input);
         return t('common.saved');
       }}
     >

@@ -16,7 +16,7 @@ import { useRoles } from '../../data/queries/roles';
 import { useSession } from '../../data/session/session';
 import { useCreateUser, useChangeUser, useUser } from '../../data/queries/users';
 import { useT } from '../../i18n/translate';
-import { followSaved, FormScreen } from './FormScreen';
+import { FormScreen, patchOver } from './FormScreen';
 import { WhenLoaded } from './WhenLoaded';
 
 /** @type {(user: User) => UserInput} */
@@ -32,8 +32,9 @@ function UserForm({ user, onSubmit }) {
   const here = useMembership();
   const form = useForm({
     resolver: zodResolver(userInput),
-    defaultValues: { fullName: '', email: '', roleId: '', councilId: here.council.id },
-    ...followSaved(user && editable(user)),
+    defaultValues: user
+      ? editable(user)
+      : { fullName: '', email: '', roleId: '', councilId: here.council.id },
   });
   const { control } = form;
   const gender = useController({ control, name: 'gender' });
@@ -49,9 +50,19 @@ function UserForm({ user, onSubmit }) {
   const title = role && gender.field.value && (role.titles[gender.field.value] ?? role.name);
   const roleHint = can(giver, 'admin.roles') ? undefined : t('admin.errors.role_beyond_own');
 
+  /** @type {(name: keyof UserInput) => [string, string | undefined]} */
+  function describe(name) {
+    if (name === 'fullName') return [t('users.user.fullName'), user?.fullName];
+    if (name === 'email') return [t('admin.email'), user?.email];
+    if (name === 'roleId') return [t('admin.role'), user?.roleName];
+    return [t('users.user.gender'), user && t(`users.user.genders.${user.gender}`)];
+  }
+
   return (
     <FormScreen
       form={form}
+      saved={user && editable(user)}
+      describe={describe}
       title={t(user ? 'users.user.edit' : 'users.new')}
       submitLabel={t(user ? 'common.save' : 'users.user.create')}
       onSubmit={onSubmit}
@@ -126,16 +137,16 @@ export function EditUserScreen({ route }) {
   const t = useT();
   const query = useUser(route.params.id);
   const change = useChangeUser(route.params.id);
-  /** @param {UserInput} _values @param {Partial<UserInput>} edited */
-  async function save(_values, edited) {
-    const { email, invitation } = await change.mutateAsync(edited);
+  /** @param {Partial<UserInput>} edited @param {User} user */
+  async function save(edited, user) {
+    const { email, invitation } = await change.mutateAsync(patchOver(edited, user));
     return edited.email && invitation
       ? t(`users.invitation.${invitation}`, { email })
       : t('common.saved');
   }
   return (
     <WhenLoaded title={t('users.user.edit')} query={query}>
-      {(user) => <UserForm user={user} onSubmit={save} />}
+      {(user) => <UserForm user={user} onSubmit={(_values, edited) => save(edited, user)} />}
     </WhenLoaded>
   );
 }

@@ -1,7 +1,7 @@
 /** @import { ReactNode } from 'react' */
 import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/layout/States';
-import { isFailure } from '../../data/http/failure';
+import { useKeptData } from '../../data/queries/kept-data';
 
 /**
  * Stands in for a screen until the data that its title and actions depend on has come.
@@ -12,8 +12,8 @@ import { isFailure } from '../../data/http/failure';
  * @param {(data: Data) => ReactNode} props.children A whole Screen.
  */
 export function WhenLoaded({ title, query, children }) {
-  const isGone = isFailure(query.error, 'not_found');
-  if (query.data !== undefined && !isGone) return children(query.data);
+  const data = useKeptData(query);
+  if (data !== undefined) return children(data);
   return (
     <Screen title={title}>
       <QueryState query={{ data: undefined, error: query.error, refetch: query.refetch }}>

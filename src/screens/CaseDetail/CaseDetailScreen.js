@@ -16,6 +16,7 @@ import { useCan } from '../../data/session/actor';
 import { attachmentsKey } from '../../data/queries/attachments';
 import { casesKey, useCase } from '../../data/queries/cases';
 import { financeKey } from '../../data/queries/finance';
+import { useKeptData } from '../../data/queries/kept-data';
 import { invalidate } from '../../data/queries/queries';
 import { useT } from '../../i18n/translate';
 import { CaseAttachments } from '../attachments/CaseAttachments';
@@ -39,7 +40,8 @@ export function CaseDetailScreen({ route: { params } }) {
   const status = query.data?.status;
   const canEdit = useCan('case.create') && status !== undefined && !archivedRefusal(status);
   const canManage = useCan('task.assign');
-  const entry = useLineEntry(query.data);
+  const forDialogs = useKeptData(query);
+  const entry = useLineEntry(forDialogs);
   // For someone who can only add finance lines, that is the main action.
   const isAboutMoney = Boolean(entry.action) && !canEdit && !canManage;
   const [step, setStep] = useState(/** @type {Step | null} */ (null));
@@ -111,11 +113,13 @@ export function CaseDetailScreen({ route: { params } }) {
                 <CaseHistory history={theCase.history} />
               </AfterFirstPaint>
             </View>
-            {entry.dialog}
-            {step && <StatusDialog theCase={theCase} step={step} onDismiss={() => setStep(null)} />}
           </View>
         )}
       </QueryState>
+      {entry.dialog}
+      {step && forDialogs && (
+        <StatusDialog theCase={forDialogs} step={step} onDismiss={() => setStep(null)} />
+      )}
     </Screen>
   );
 }

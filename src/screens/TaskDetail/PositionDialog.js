@@ -2,6 +2,8 @@
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
 import { mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
+import isEqual from 'lodash/isEqual.js';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { distanceM, judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import {
@@ -11,6 +13,7 @@ import {
 } from '../../../domain/cases/coordinates.js';
 import { liftLocationInput } from '../../../domain/tasks/task-inputs.js';
 import { ActionButton } from '../../components/controls/ActionButton';
+import { ClashCallout } from '../../components/form/ClashCallout';
 import { TextField } from '../../components/form/TextField';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { showMessage } from '../../components/layout/messages';
@@ -19,6 +22,7 @@ import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useCheckWords } from '../../components/timeline/useCheckWords';
 import { useCorrectPosition } from '../../data/queries/task-management';
+import { useTask } from '../../data/queries/tasks';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useOpenMap } from './useOpenMap';
@@ -58,7 +62,10 @@ export function PositionDialog({ task, onDismiss }) {
   });
   const { control } = form;
   const checks = usableChecks(task);
-  const from = positionOf(task.address);
+  const [seen, setSeen] = useState(task.address);
+  const address = useTask(task.id).data?.address ?? seen;
+  const isClash = !isEqual(address, seen) && !correct.isPending && !correct.isSuccess;
+  const from = positionOf(address);
   const to = readCoordinates(useWatch({ control, name: 'coordinates' }));
 
   /** @param {Point} point */
@@ -68,9 +75,14 @@ export function PositionDialog({ task, onDismiss }) {
       shouldValidate: true,
     });
 
+  function keepMine() {
+    setSeen(address);
+    form.clearErrors('root');
+  }
+
   /** @param {{ coordinates: Point, reason: string }} values */
   async function save({ coordinates: point, reason }) {
-    await correct.mutateAsync({ id: task.id, ...point, reason });
+    await correct.mutateAsync({ id: task.id, ...point, reason, seen });
     showMessage(t('tasks.remedies.corrected'));
   }
 
@@ -113,10 +125,18 @@ export function PositionDialog({ task, onDismiss }) {
           mode="outlined"
           icon={mdiMapOutline}
           label={t('tasks.remedies.showOnMap')}
-          onPress={() => openMap(task.address.text, to)}
+          onPress={() => openMap(address.text, to)}
         />
       )}
       <TextField control={control} name="reason" label={t('common.reason')} multiline />
+      {isClash && (
+        <ClashCallout
+          label={t('cases.field.address')}
+          theirs={from ? `${address.text} (${writeCoordinates(from)})` : address.text}
+          keepMine={keepMine}
+          takeTheirs={onDismiss}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -2,6 +2,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor.js';
+import { useEffect } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { shareOut } from '../../../domain/tasks/share-out.js';
 import { bulkTaskInput } from '../../../domain/tasks/task-inputs.js';
@@ -50,6 +51,14 @@ export function AssignmentForm({ cases, leftOut }) {
   const { field: assignees } = useController({ control, name: 'assigneeIds' });
   const requiresLocation = useWatch({ control, name: 'requiresLocation' });
   const guard = useLeaveGuard(isDirty);
+
+  // Someone who has left the list can no longer be unticked.
+  const listed = assignees.value.filter(
+    (id) => !people.data || people.data.some((it) => it.id === id),
+  );
+  useEffect(() => {
+    if (listed.length < assignees.value.length) assignees.onChange(listed);
+  });
 
   const count = cases.length;
   const several = count > 1;

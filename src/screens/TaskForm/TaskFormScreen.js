@@ -1,9 +1,12 @@
 import { mdiFolderSearchOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { restrict } from '../../../domain/cases/case-fields.js';
 import { isCaseActive } from '../../../domain/cases/case-rules.js';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, QueryState } from '../../components/layout/States';
 import { useChosenCases } from '../../data/queries/chosen-cases';
+import { useKeptData } from '../../data/queries/kept-data';
+import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { AssignmentForm } from './AssignmentForm';
 import { useKeptCaseIds } from './useKeptCaseIds';
@@ -13,10 +16,13 @@ export function TaskFormScreen({ route }) {
   const t = useT();
   const navigation = useNavigation();
   const { caseId, caseIds } = route.params ?? {};
+  const actor = useActor();
   const kept = useKeptCaseIds(caseIds);
   const ids = caseId ? [caseId] : [...new Set(kept)];
   const query = useChosenCases(ids);
-  const cases = query.data?.filter(({ status }) => isCaseActive(status)) ?? [];
+  const cases = (useKeptData(query) ?? [])
+    .filter(({ id, status }) => ids.includes(id) && isCaseActive(status))
+    .map((theCase) => restrict(actor, theCase));
   if (cases.length > 0) return <AssignmentForm cases={cases} leftOut={ids.length - cases.length} />;
 
   const openRecords = () => navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
