@@ -19,8 +19,8 @@ import { presentTask, selectTasks } from './read.js';
 const position = z.tuple([z.int(), idField]);
 
 /**
- * Up to this many cases, it is quicker to fetch their tasks and sort them. Words that more cases
- * hold soon fill a page when the list is read in its own order.
+ * Up to this many cases, it is quicker to fetch their tasks and sort them. With more, the list is
+ * read in its own order until the page is full.
  */
 export const FEW_CASES = 2000;
 
@@ -31,25 +31,32 @@ export const FEW_CASES = 2000;
 export const holderIn = (actor, scope) =>
   scope === 'office' && can(actor, 'task.view_all') ? undefined : actor.id;
 
-/** @type {(db: Db, actor: Member, words: string[]) => Promise<string[] | undefined>} */
-async function matchingCasesIfFew(db, actor, words) {
-  if (words.length === 0) return undefined;
-  const cases = await db
+/**
+ * The cases that the filter's words and case leave: their ids if they are few, or else a query.
+ * @param {Db} db @param {Member} actor @param {TaskFilter} filter
+ */
+async function findCases(db, actor, { q, caseId }) {
+  const words = searchWords(q);
+  if (words.length === 0) return { few: caseId ? [caseId] : undefined };
+  const inCouncil = db
     .selectFrom('cases as c')
     .select('c.id')
-    .where('c.councilId', '=', actor.councilId)
-    .where(holdsWords(actor, words))
-    .limit(FEW_CASES + 1)
-    .execute();
-  return cases.length > FEW_CASES ? undefined : cases.map(({ id }) => id);
+    .where('c.councilId', '=', actor.councilId);
+  const cases = (caseId ? inCouncil.where('c.id', '=', caseId) : inCouncil).where(
+    holdsWords(actor, words),
+  );
+  const first = await cases.limit(FEW_CASES + 1).execute();
+  return first.length > FEW_CASES ? { many: cases } : { few: first.map(({ id }) => id) };
 }
 
 /**
  * Materialized, or the database would read the council's tasks in order and look for these.
- * @type {(caseIds: string[]) => RawBuilder<Tables['tasks']>}
+ * @type {(caseIds: string[], holderId?: string) => RawBuilder<Tables['tasks']>}
  */
-const tasksOfCases = (caseIds) => sql`(
-  with found as materialized (select * from tasks where "caseId" in (${sql.join([NIL, ...caseIds])}))
+const tasksOfCases = (caseIds, holderId) => sql`(
+  with found as materialized (select * from tasks
+    where "caseId" in (${sql.join([NIL, ...caseIds])})
+      and ${holderId ? sql`"assigneeId" = ${holderId}` : sql`true`})
   select * from found)`;
 
 /**
@@ -67,20 +74,19 @@ function indexFor({ assigneeId, status, type }, holderId) {
  * @param {Database} database @param {Member} actor @param {TaskFilter} filter
  */
 async function filteredTasks({ db, throughIndex }, actor, filter) {
-  const words = searchWords(filter.q);
   const holderId = holderIn(actor, filter.scope);
-  const caseIds = filter.caseId ? [filter.caseId] : await matchingCasesIfFew(db, actor, words);
-  const tasks = caseIds ? tasksOfCases(caseIds) : throughIndex('tasks', indexFor(filter, holderId));
+  const { few, many } = await findCases(db, actor, filter);
+  const tasks = few
+    ? tasksOfCases(few, holderId)
+    : throughIndex('tasks', indexFor(filter, holderId));
 
   let query = db.selectFrom(tasks.as('t')).where('t.councilId', '=', actor.councilId);
   if (holderId) query = query.where('t.assigneeId', '=', holderId);
   if (filter.assigneeId) query = query.where('t.assigneeId', '=', filter.assigneeId);
   if (filter.status) query = query.where('t.status', '=', filter.status);
   if (filter.type) query = query.where('t.type', '=', filter.type);
-  if (words.length > 0 && (filter.caseId || !caseIds)) {
-    const matches = sql`(select ${holdsWords(actor, words)} from cases as c where c.id = t."caseId")`;
-    query = query.where(matches.$castTo());
-  }
+  // `is true` makes PostgreSQL gather the cases once, instead of looking up each task's.
+  if (many) query = query.where(sql`(t."caseId" in ${many}) is true`.$castTo());
   return query;
 }
 

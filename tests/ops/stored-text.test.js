@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { cp } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { searchText } from '../../domain/text.js';
@@ -13,7 +14,7 @@ import { readSettings } from '../../server/settings.js';
 import { apiClient, assertRefused } from '../support/client.js';
 import { emptyPlaces, inspect } from '../support/ops/installed-office.js';
 import { databaseServers } from '../support/ops/postgres.js';
-import { restoreSample } from '../support/ops/sample.js';
+import { sampleOf } from '../support/ops/sample.js';
 import { caseBody } from '../support/records.js';
 
 const servers = await databaseServers();
@@ -23,7 +24,9 @@ const DEBTOR = 'Hé\u00adlène O’Connor, « S.A.R.L. » Cœur–Vaillant 12-14
 
 /** A 1.1.0 office with references that it took for different, and a name that it could not find. */
 async function olderOffice(postgres) {
-  const env = await restoreSample(await emptyPlace(), '1.1.0');
+  const env = await emptyPlace();
+  // Copied, since a restore would upgrade it at once.
+  await cp(sampleOf('1.1.0'), env.DATA_DIR, { recursive: true });
   const { databaseFile } = readSettings(env);
   const sqlite = openDatabase({ databaseFile });
   await sqlite.transaction(async (db) => {

@@ -45,6 +45,8 @@ export const statements = (dialect) => [
   'drop index cases_by_lot',
   'drop index tasks_by_assignee',
   'create index tasks_by_assignee on tasks ("assigneeId", "councilId", rank, id, type, "caseId")',
+  'drop index tasks_by_council',
+  'create index tasks_by_council on tasks ("councilId", rank, id, "caseId")',
   (db) => foldCasesAgain(db, dialect),
   ...(dialect.kind === 'postgres' ? [TRIGRAM_INDEX, 'analyze cases'] : []),
 ];

@@ -6,7 +6,7 @@ import { owm, ROOT } from './program.js';
 export const RELEASES = ['1.0.0', '1.1.0'];
 
 /** A backup of a small made-up office, as a release wrote it. */
-const sampleOf = (release) => `${ROOT}tests/ops/samples/release-${release}`;
+export const sampleOf = (release) => `${ROOT}tests/ops/samples/release-${release}`;
 
 export const SAMPLE = sampleOf(RELEASES[0]);
 
