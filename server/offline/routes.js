@@ -7,6 +7,7 @@ import { taskDetailSchema } from '../../domain/tasks/task-schemas.js';
 import { withLatestEvents } from '../../domain/tasks/timeline.js';
 import { readCaseDetails } from '../cases/detail.js';
 import { casesToCache } from '../cases/offline.js';
+import { TIGHTER } from '../http/compression.js';
 import { tasksToCache } from '../tasks/offline.js';
 import { readVisibleTasks, withEvents } from '../tasks/read.js';
 import { pageOfCopy } from './pages.js';
@@ -29,6 +30,7 @@ export function offlineRoutes(api, context) {
   api.get(
     '/offline/tasks',
     {
+      compress: TIGHTER,
       schema: {
         summary: 'The tasks that a phone keeps, with their events',
         querystring: copyQuery,
@@ -51,6 +53,7 @@ export function offlineRoutes(api, context) {
   api.get(
     '/offline/cases',
     {
+      compress: TIGHTER,
       schema: {
         summary: 'The cases that a phone keeps, with their tasks and history',
         querystring: copyQuery,

@@ -16,8 +16,8 @@ const REFRESH_EVERY_MS = HOUR;
 /** Lets the first screen, or a burst of changes, have the network and the processor first. */
 const REFRESH_DELAY_MS = 1_500;
 const PROMPT_REFRESHES = 8;
-/** Comparing a large copy costs more, so under constant change a full one waits 15 minutes. */
-const PACE_PER_ITEM_MS = 900;
+/** Comparing a large copy costs more, so under constant change a full one waits 20 minutes. */
+const PACE_PER_ITEM_MS = 1_200;
 
 /**
  * Keeps the account and the offline copy fresh.
@@ -34,8 +34,10 @@ function startRefreshing(workspace) {
 
   const refresh = retrying(async () => {
     isUnfinished = true;
-    await workspace.refreshUser();
-    await workspace.fetchAhead();
+    // Side by side, because each round trip delays today's tasks. Neither may outlive the attempt.
+    const jobs = [workspace.refreshUser(), workspace.fetchAhead()];
+    await Promise.allSettled(jobs);
+    await Promise.all(jobs);
     isUnfinished = false;
   });
 

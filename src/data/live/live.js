@@ -1,3 +1,4 @@
+/** @import { Query } from '@tanstack/react-query' */
 /** @import { Topic } from '../../../domain/live-protocol.js' */
 /** @import { Workspace } from '../session/workspace' */
 import { useEffect } from 'react';
@@ -14,7 +15,9 @@ const SHORTEST_REST_MS = 1_000;
 const LONGEST_REST_MS = 5_000;
 const PROMPT_ROUNDS = 30;
 /** An office that never stops changing would otherwise use up a manager's data plan. */
-const STEADY_PACE_MS = 90_000;
+const STEADY_PACE_MS = 2 * MINUTE;
+/** At that pace, for the queries whose `meta` says that they only fill pickers. */
+const CHOICES_PACE_MS = 30 * MINUTE;
 /** For networks that let calls through, but no socket. */
 const POLL_EVERY_MS = 5 * MINUTE;
 
@@ -29,6 +32,7 @@ function refetchOnHints(workspace) {
   /** @type {Set<Topic>} */
   const waiting = new Set();
   let isBusy = false;
+  let isPaced = false;
   let isStopped = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
@@ -40,6 +44,12 @@ function refetchOnHints(workspace) {
   const markStale = (topic) =>
     queryClient.invalidateQueries({ queryKey: [topic], refetchType: 'none' });
 
+  /** @param {Query} query */
+  function isDue(query) {
+    const isRecent = Date.now() - query.state.dataUpdatedAt < CHOICES_PACE_MS;
+    return isOnScreen(query) && !(isPaced && query.meta?.fillsPickers && isRecent);
+  }
+
   /** @param {Topic} topic */
   function refetch(topic) {
     // A query's first fetch cannot be restarted, and may have been answered before the change.
@@ -49,7 +59,7 @@ function refetchOnHints(workspace) {
     });
     if (firstFetches > 0) waiting.add(topic);
     markStale(topic);
-    return queryClient.refetchQueries({ queryKey: [topic], type: 'active', predicate: isOnScreen });
+    return queryClient.refetchQueries({ queryKey: [topic], type: 'active', predicate: isDue });
   }
 
   async function runRound() {
@@ -63,7 +73,10 @@ function refetchOnHints(workspace) {
 
   function planRound() {
     isBusy = waiting.size > 0;
-    if (isBusy) timer = setTimeout(runRound, waitForTurn(STEADY_PACE_MS));
+    if (!isBusy) return;
+    const waitMs = waitForTurn(STEADY_PACE_MS);
+    isPaced = waitMs > 0;
+    timer = setTimeout(runRound, waitMs);
   }
 
   return {

@@ -59,7 +59,7 @@ function useCopyOnDisk(queryKey, data) {
 }
 
 /**
- * A small answer that can also be read offline, such as the list of colleagues.
+ * A small list of choices that can also be read offline, such as the colleagues.
  * @template T
  * @param {Source} source
  */
@@ -71,6 +71,7 @@ export function useStoredQuery({ queryKey, path, params = {}, enabled = true }) 
     /** @returns {Promise<T>} */
     queryFn: ({ signal }) => http({ url: path, params, signal }),
     enabled,
+    meta: { fillsPickers: true },
   });
   useCopyOnDisk(enabled ? fullKey : null, query.data);
   return query;

@@ -39,26 +39,28 @@ export function Timeline({ task, waitingPhotos, action }) {
   const { events, hasMore, isLoading, showMore } = useTimeline(task);
   return (
     <Section padded title={t('tasks.detail.timeline')} action={action}>
-      <View>
-        {events.map((event, index) => (
-          <TaskEventView
-            key={event.key ?? event.id}
-            event={event}
-            showsClockMark={isManager}
-            continues={index < events.length - 1}
-          >
-            {event.visit && (
-              <>
-                <LinkedCheck event={events.find(({ id }) => id === event.visit?.checkId)} />
-                {!event.unsent && <VisitPhotos taskId={task.id} visitId={event.id} />}
-                <PhotosOnThisDevice
-                  entries={waitingPhotos.filter(({ body }) => body.visitKey === event.key)}
-                />
-              </>
-            )}
-          </TaskEventView>
-        ))}
-      </View>
+      {events.length > 0 && (
+        <View>
+          {events.map((event, index) => (
+            <TaskEventView
+              key={event.key ?? event.id}
+              event={event}
+              showsClockMark={isManager}
+              continues={index < events.length - 1}
+            >
+              {event.visit && (
+                <>
+                  <LinkedCheck event={events.find(({ id }) => id === event.visit?.checkId)} />
+                  {!event.unsent && <VisitPhotos taskId={task.id} visitId={event.id} />}
+                  <PhotosOnThisDevice
+                    entries={waitingPhotos.filter(({ body }) => body.visitKey === event.key)}
+                  />
+                </>
+              )}
+            </TaskEventView>
+          ))}
+        </View>
+      )}
       {hasMore && online && (
         <ActionButton
           label={t('tasks.detail.moreEntries')}
