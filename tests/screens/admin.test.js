@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { files, photoOnPhone } from '../support/screens/files';
 import {
   office,

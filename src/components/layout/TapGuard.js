@@ -50,7 +50,11 @@ export function TapGuard({ children }) {
     return pauseTaps;
   }, []);
   return (
-    <View collapsable={false} style={[styles.fill, isPaused && !inBrowser && styles.untouchable]}>
+    <View
+      testID="tap-guard"
+      collapsable={false}
+      style={[styles.fill, isPaused && !inBrowser && styles.untouchable]}
+    >
       {children}
       {/* In a browser, children can overrule their parent's `pointerEvents`. */}
       {isPaused && inBrowser && <View style={StyleSheet.absoluteFill} {...keepsFocus} />}

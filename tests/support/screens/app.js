@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { resumeTaps } from '../../../src/components/layout/TapGuard';
 import { writeSession } from '../../../src/data/session/stored-session';
 import { device } from '../../../src/data/session/this-device';
@@ -53,12 +53,21 @@ export function openLink(path) {
   return act(async () => linkListeners.forEach((listener) => listener({ url: appLink(path) })));
 }
 
+function isGuarded(element) {
+  if (!element) return false;
+  if (element.props.testID !== 'tap-guard') return isGuarded(element.parent);
+  return StyleSheet.flatten(element.props.style).pointerEvents === 'none';
+}
+
 /** A deliberate tap: the moment for which a new screen ignores taps has passed. */
-export function tap(control) {
-  // Drawing what is pending can start another pause, so that comes first.
-  act(() => {});
+export async function tap(control) {
   act(resumeTaps);
-  return act(async () => void fireEvent.press(control));
+  // A screen that is still being drawn may not have heard, or may have started another pause.
+  while (isGuarded(control)) {
+    await new Promise((resolve) => setTimeout(resolve));
+    act(resumeTaps);
+  }
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Waits for the control with this name, then presses it. A dialog's control comes first. */
