@@ -6,7 +6,7 @@ import { checkInInput, noteInput, visitInput } from '../../domain/tasks/task-inp
 import { checkSchema, taskDetailSchema, taskEventSchema } from '../../domain/tasks/task-schemas.js';
 import { found } from '../http/refusal.js';
 import { write } from '../http/write.js';
-import { appendRecord, readClocks } from './field-work.js';
+import { appendFieldWork, readClocks } from './field-work.js';
 import { ifVisible, readTaskUnchecked } from './read.js';
 
 /** Null when the author may no longer see the task. */
@@ -27,14 +27,14 @@ export function fieldRoutes(api, context) {
   /**
    * @param {FastifyRequest} request
    * @param {string} taskId
-   * @param {Parameters<typeof appendRecord>[2] & Captured} change
+   * @param {Parameters<typeof appendFieldWork>[2] & Captured} change
    */
   async function append(request, taskId, change) {
     const { actor } = request;
     const clocks = readClocks(request, change, context.now());
     const kept = await write(context, request, {
       async apply(work) {
-        const answer = await appendRecord(work, taskId, change, clocks);
+        const answer = await appendFieldWork(work, taskId, change, clocks);
         return { id: answer.event.id, answer };
       },
       async answer(id) {

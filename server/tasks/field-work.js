@@ -62,7 +62,7 @@ async function openTask(work, id, clocks) {
  * @param {Exclude<Change, StatusChange>} change
  * @param {Clocks} clocks
  */
-export async function appendRecord(work, id, change, clocks) {
+export async function appendFieldWork(work, id, change, clocks) {
   const { task, stamp } = await openTask(work, id, clocks);
   // A caller that does not name the door it held is taken to have known the one of that time.
   const judged =

@@ -30,7 +30,7 @@ function startRefreshing(workspace) {
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
 
-  const size = () => caches.tasks.records().size + caches.cases.records().size;
+  const size = () => caches.tasks.items().size + caches.cases.items().size;
 
   const refresh = retrying(async () => {
     isUnfinished = true;

@@ -10,12 +10,12 @@ import { LIMITS } from '../../domain/limits.js';
 import { shortenCase, shortenTask } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
-import { fetchAhead } from './offline-copy/fetch-records.js';
+import { fetchAhead } from './offline-copy/fetch-copy.js';
 import { createOutbox } from './outbox/outbox.js';
 import { createOfflineCopy } from './offline-copy/copy.js';
 import { createRecorder } from './outbox/recorder.js';
 import { sendPhotos } from './outbox/send-photos.js';
-import { sendRecords } from './outbox/send-records.js';
+import { sendFieldWork } from './outbox/send-field-work.js';
 import { prefixOf } from './storage.js';
 
 /**
@@ -112,7 +112,7 @@ export function createOfflineWork({
       await cases.load();
     },
 
-    sendRecords: () => sendRecords({ outbox, http, device, tasks, isOpen }),
+    sendFieldWork: () => sendFieldWork({ outbox, http, device, tasks, isOpen }),
 
     /** @param {() => Promise<unknown>} [onArrival] */
     sendPhotos: (onArrival) => sendPhotos({ outbox, http, device, author, isOpen, onArrival }),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { offeredStatuses } from '../../domain/tasks/task-change.js';
-import { fetchRecord } from '../../src/data/offline-copy/fetch-records.js';
+import { fetchDetail } from '../../src/data/offline-copy/fetch-copy.js';
 import { prefixOf } from '../../src/data/storage.js';
 import { picture } from '../support/uploads.js';
 import * as office from './office-actions.js';
@@ -99,7 +99,7 @@ function reassign(world, phone) {
 }
 
 function openTask({ random, taskIds }, { app }) {
-  fetchRecord(app.http, app.caches.tasks, 'tasks', random.pick(taskIds)).catch(expectFailure);
+  fetchDetail(app.http, app.caches.tasks, 'tasks', random.pick(taskIds)).catch(expectFailure);
 }
 
 function restart({ tally }, phone) {

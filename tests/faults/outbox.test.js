@@ -25,7 +25,7 @@ async function offlineWith({ id }) {
   const tap = (action, input) => phone.record[action]({ task: phone.view(id), ...input });
   async function reconnect() {
     phone.hasSignal = true;
-    await phone.sendRecords();
+    await phone.sendFieldWork();
   }
   return { id, phone, tap, reconnect };
 }
@@ -171,6 +171,6 @@ test('two browser tabs that record and send at once lose nothing and double noth
   const tabs = [first, second];
   await Promise.all(tabs.map((tab, n) => tab.record.addNote({ task: tab.view(id), note: `${n}` })));
   await Promise.all(tabs.map((tab) => tab.outbox.load()));
-  await Promise.all(tabs.map((tab) => tab.sendRecords()));
+  await Promise.all(tabs.map((tab) => tab.sendFieldWork()));
   assert.deepEqual((await fieldEvents(id)).map(({ note }) => note).sort(), ['0', '1']);
 });

@@ -36,7 +36,7 @@ test('photos wait for the other work, then join their visit, and leave the phone
   await phone.sendPhotos();
   assert.deepEqual(await stored(), []);
 
-  await phone.sendRecords();
+  await phone.sendFieldWork();
   await phone.sendPhotos();
   const visit = phone.view(id).events.find(({ kind }) => kind === 'visit');
   assert.deepEqual(
@@ -53,7 +53,7 @@ test('photos wait for the other work, then join their visit, and leave the phone
 
 test('a refused photo stays on the phone with its reason, and the others go', async () => {
   const { phone, stored } = await visitWith({ 'bad.jpg': 'text', 'door.jpg': JPEG });
-  await phone.sendRecords();
+  await phone.sendFieldWork();
   await phone.sendPhotos();
   assert.equal((await stored()).length, 1);
   await aWeekLater(phone);
@@ -63,7 +63,7 @@ test('a refused photo stays on the phone with its reason, and the others go', as
 
 test('a photo whose reply is lost holds no other up, and is stored once', async () => {
   const { phone, stored } = await visitWith({ 'first.jpg': JPEG, 'second.jpg': JPEG });
-  await phone.sendRecords();
+  await phone.sendFieldWork();
   phone.intercept = async (request, pass) => {
     const reply = await pass();
     if (String(request.data).includes('first.jpg')) throw networkError();
@@ -82,7 +82,7 @@ test('a photo whose reply is lost holds no other up, and is stored once', async 
 
 test('a photo that another tab has uploaded is not reported as missing', async () => {
   const { phone } = await visitWith({ 'door.jpg': JPEG });
-  await phone.sendRecords();
+  await phone.sendFieldWork();
   const firstTab = { ...phone };
   await phone.restart();
   await firstTab.sendPhotos();

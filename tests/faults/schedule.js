@@ -111,7 +111,7 @@ async function judgeCopy(world, phone) {
     const url = `/offline/${resource}?missing=true`;
     const { items } = (await call(world, phone.app.person.token, 'GET', url)).json();
     const served = new Map(items.map((item) => [item.id, item]));
-    const kept = new Map([...cache.records()].map(([id, { digest, ...record }]) => [id, record]));
+    const kept = new Map([...cache.items()].map(([id, { digest, ...record }]) => [id, record]));
     if (!isDeepStrictEqual(kept, served)) world.faults.push(`stale: cached ${resource}`);
   }
 }

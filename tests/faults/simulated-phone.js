@@ -116,7 +116,7 @@ export function simulatedPhone({ network, now, codeFor, wrapDevice }) {
       run.session.handIn().catch(expectFailure);
       if (!app) return;
       lane(app, 'firstLane', async () => {
-        await app.sendRecords();
+        await app.sendFieldWork();
         lane(app, 'fileLane', app.sendPhotos);
       });
     },

@@ -16,7 +16,7 @@ const office = await openOffice({ startAt: '2027-03-10T09:00:00Z' });
 after(office.close);
 
 const inDays = (days) => toIso(office.clock.now() + days * DAY + HOUR);
-const copiedIds = (phone) => [...phone.caches.tasks.records().keys()];
+const copiedIds = (phone) => [...phone.caches.tasks.items().keys()];
 
 test("a link that carries one page at a time gives today's tasks first, and then the whole copy", async () => {
   const phone = await phoneOf(office, 'agent2');

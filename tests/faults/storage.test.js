@@ -30,14 +30,14 @@ test('500 cases with long notes fit within Android’s limits, and all load afte
     await agent.ok.post(`/tasks/${id}/visits`, { outcome: 'other', note });
     await agent.ok.post(`/tasks/${id}/notes`, { note: 'Call before coming.' });
   }
-  for (const ids of chunk([...phone.caches.tasks.records().keys()], 20))
+  for (const ids of chunk([...phone.caches.tasks.items().keys()], 20))
     await Promise.all(ids.map(fill));
   await phone.fetchAhead();
 
   phone.hasSignal = false;
   await phone.restart();
-  const tasks = [...phone.caches.tasks.records().values()];
-  assert.deepEqual([tasks.length, phone.caches.cases.records().size], [500, 500]);
+  const tasks = [...phone.caches.tasks.items().values()];
+  assert.deepEqual([tasks.length, phone.caches.cases.items().size], [500, 500]);
   assert.ok(tasks.every(({ events }) => events.at(-1).note === 'Call before coming.'));
   assert.ok(tasks.every(({ shortened }) => shortened));
 
@@ -107,7 +107,7 @@ test('a slow answer does not replace a change that was confirmed after it was as
     const reply = await pass();
     if (request.url === '/offline/tasks') {
       await phone.record.changeStatus({ task: phone.view(id), status: 'in_progress' });
-      await phone.sendRecords();
+      await phone.sendFieldWork();
     }
     return reply;
   };
@@ -129,7 +129,7 @@ for (let format = 1; format <= FORMAT; format += 1) {
     const phone = await phoneOf(office, 'agent', { storage: memoryStorage(new Map(rows)) });
     assert.equal(phone.view(id).status, 'done');
 
-    await phone.sendRecords();
+    await phone.sendFieldWork();
     const { events } = await office.as('manager').ok.get(`/tasks/${id}`);
     const kinds = events.map(({ kind }) => kind);
     assert.deepEqual(kinds, ['assigned', 'status', 'check_in', 'note', 'visit', 'status']);
@@ -148,7 +148,7 @@ test('damaged rows, and rows of a later release, are left alone and hold nothing
   phone.storage.rows.set(`${phone.outbox.prefix}later`, JSON.stringify({ format: FORMAT + 1 }));
   await phone.restart();
   await phone.record.changeStatus({ task: phone.view(id), status: 'in_progress' });
-  await phone.sendRecords();
+  await phone.sendFieldWork();
   assert.equal(phone.view(id).version, 2);
   assert.equal((await outboxRows(phone.storage)).length, 2);
 });

@@ -19,7 +19,7 @@ test('a phone that missed a move checks in at the door it held', async () => {
   clock.advance(HOUR);
   const fix = { ...metresFromDoor(50), accuracyM: 15 };
   await phone.record.checkIn({ task: phone.view(task.id), fix });
-  await phone.sendRecords();
+  await phone.sendFieldWork();
 
   const { passed, distanceM, voided } = (await latestEvent(task)).check;
   assert.deepEqual([passed, Math.round(distanceM), voided], [true, 50, true]);
@@ -35,7 +35,7 @@ test('a phone that is three hours slow, and is set right before sending, keeps t
   await phone.record.addNote({ task: phone.view(task.id), note: 'Shutters closed.' });
   phone.clockError = 0;
   clock.advance(HOUR);
-  await phone.sendRecords();
+  await phone.sendFieldWork();
 
   const { at, timeUnconfirmed } = await latestEvent(task);
   assert.deepEqual([at, timeUnconfirmed], [tappedAt, true]);
@@ -53,7 +53,7 @@ test('slow requests and slow answers do not shift a tap', async () => {
   await phone.fetchAhead();
   const tappedAt = toIso(clock.now());
   await phone.record.addNote({ task: phone.view(task.id), note: 'Shutters closed.' });
-  await phone.sendRecords();
+  await phone.sendFieldWork();
 
   const { at, timeUnconfirmed } = await latestEvent(task);
   assert.deepEqual([at, timeUnconfirmed], [tappedAt, false]);

@@ -77,7 +77,7 @@ export function openWork(person, device, onFailure) {
 
   /** The task as its screen would show it. */
   function view(taskId) {
-    const task = work.caches.tasks.records().get(taskId);
+    const task = work.caches.tasks.items().get(taskId);
     return task && viewOf(task, work.outbox.entries(), person);
   }
   return { ...work, view };

@@ -24,10 +24,10 @@ const contentOf = (item) => (item ? { ...item, digest: undefined } : null);
 export function createOfflineCopy(options) {
   const rows = createCopyRows(options);
   const store = createStore(() => ({
-    records: /** @type {ReadonlyMap<string, T>} */ (new Map()),
+    items: /** @type {ReadonlyMap<string, T>} */ (new Map()),
     isLoaded: false,
   }));
-  const records = () => store.getState().records;
+  const items = () => store.getState().items;
 
   let latestMark = 0;
   let wholeCacheMark = 0;
@@ -57,15 +57,15 @@ export function createOfflineCopy(options) {
 
   /** @param {Map<string, T>} next */
   async function save(next) {
-    if (!shallow(records(), next)) store.setState({ records: next });
+    if (!shallow(items(), next)) store.setState({ items: next });
     await rows.replace([...next.values()]);
   }
 
-  /** @param {T[]} items */
-  async function add(items) {
-    if (items.length === 0) return;
-    const next = new Map(records());
-    for (const item of items) next.set(item.id, item);
+  /** @param {T[]} added */
+  async function add(added) {
+    if (added.length === 0) return;
+    const next = new Map(items());
+    for (const item of added) next.set(item.id, item);
     await save(next);
   }
 
@@ -78,11 +78,11 @@ export function createOfflineCopy(options) {
     if (isOvertaken(id, askedAt)) return;
     markById.set(id, askedAt);
     const item = fetched && withLaterRow(fetched, askedAt);
-    if (isEqual(contentOf(records().get(id)), contentOf(item))) return;
-    const next = new Map(records());
+    if (isEqual(contentOf(items().get(id)), contentOf(item))) return;
+    const next = new Map(items());
     if (item) next.set(id, item);
     else next.delete(id);
-    store.setState({ records: next });
+    store.setState({ items: next });
     await (item ? rows.write(item) : rows.remove(id));
   }
 
@@ -100,15 +100,15 @@ export function createOfflineCopy(options) {
    */
   function putListed(listed, askedAt) {
     const { maxItems, byNeed } = options;
-    const held = records();
+    const held = items();
     const leastNeeded = [...held.values()].sort(byNeed)[maxItems - 1];
     const news = listed
       .filter((row) => held.has(row.id) || !leastNeeded || byNeed(row, leastNeeded) < 0)
       .filter(({ id }) => !isOvertaken(id, askedAt))
       .filter(({ id }) => askedAt > (listedById.get(id)?.askedAt ?? 0));
     for (const row of news) listedById.set(row.id, { row, askedAt });
-    const items = news.map((row) => withRow(held.get(row.id), row));
-    return add(items.filter((item) => item !== held.get(item.id)));
+    const updated = news.map((row) => withRow(held.get(row.id), row));
+    return add(updated.filter((item) => item !== held.get(item.id)));
   }
 
   /**
@@ -124,7 +124,7 @@ export function createOfflineCopy(options) {
       else next.set(id, withRow(next.get(id), listed.row));
     }
     for (const [id, learnedAt] of markById) {
-      const newer = records().get(id);
+      const newer = items().get(id);
       if (learnedAt < askedAt) markById.delete(id);
       else if (newer) next.set(id, newer);
       else next.delete(id);
@@ -134,7 +134,7 @@ export function createOfflineCopy(options) {
 
   return {
     store,
-    records,
+    items,
     mark,
     put,
     putPage,
@@ -145,7 +145,7 @@ export function createOfflineCopy(options) {
       const stored = await rows.read();
       const unheardOf = wholeCacheMark > 0 ? [] : stored.filter(({ id }) => !markById.has(id));
       const loaded = new Map(unheardOf.map((item) => [item.id, item]));
-      store.setState({ records: new Map([...loaded, ...records()]), isLoaded: true });
+      store.setState({ items: new Map([...loaded, ...items()]), isLoaded: true });
     },
 
     isClosed: () => wholeCacheMark === Infinity,

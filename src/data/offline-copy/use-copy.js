@@ -1,4 +1,4 @@
-/** @import { Resource } from './fetch-records.js' */
+/** @import { Resource } from './fetch-copy.js' */
 /** @import { OfflineCopy } from './copy.js' */
 /** @import { Workspace } from '../session/workspace' */
 import { hashKey, useQuery } from '@tanstack/react-query';
@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { LIMITS } from '../../../domain/limits.js';
 import { useStoreInBackground } from '../background-store';
-import { fetchRecord } from './fetch-records.js';
+import { fetchDetail } from './fetch-copy.js';
 import { isFailure, isRefusal } from '../http/failure';
 import { useLiveWhileOnScreen } from '../live/on-screen';
 import { usePagedQuery } from '../queries/queries';
@@ -57,11 +57,11 @@ export function useCopiedDetail(resource, id = '') {
   const workspace = useWorkspace();
   /** @type {OfflineCopy<T>} */
   const cache = cacheOf(workspace, resource);
-  const cached = useStore(cache.store, ({ records }) => records.get(id));
+  const cached = useStore(cache.store, ({ items: copied }) => copied.get(id));
   const isLoaded = useStore(cache.store, (state) => state.isLoaded);
   const query = useQuery({
     queryKey: [resource, 'detail', id],
-    queryFn: () => fetchRecord(workspace.http, cache, resource, id),
+    queryFn: () => fetchDetail(workspace.http, cache, resource, id),
     staleTime: 0,
     enabled: id !== '',
   });
@@ -90,7 +90,7 @@ export function useCopiedList(resource, { params, select }) {
   const workspace = useWorkspace();
   const online = useOnline();
   /** @type {ReturnType<typeof useOfflineCopy<T>>} */
-  const { records, isLoaded } = useOfflineCopy(resource);
+  const { items: copied, isLoaded } = useOfflineCopy(resource);
   const meta = useLiveWhileOnScreen(resource);
   /** @type {ReturnType<typeof usePagedQuery<T>>} */
   const list = usePagedQuery({
@@ -107,13 +107,13 @@ export function useCopiedList(resource, { params, select }) {
   });
 
   const serverFailed = !online || list.error !== null;
-  const hasCopy = records.size > 0 && !isRefusal(list.error);
+  const hasCopy = copied.size > 0 && !isRefusal(list.error);
   const fromCache = hasCopy && (serverFailed || list.isPending);
   // A full copy has no room for all that the server listed, and those rows must stay on screen too.
-  const listed = records.size >= LIMITS.copiedItems ? list.items : null;
+  const listed = copied.size >= LIMITS.copiedItems ? list.items : null;
   const cachedItems = useMemo(
-    () => (fromCache ? select(unionBy([...records.values()], listed, 'id')) : []),
-    [fromCache, select, records, listed],
+    () => (fromCache ? select(unionBy([...copied.values()], listed, 'id')) : []),
+    [fromCache, select, copied, listed],
   );
 
   function refetch() {

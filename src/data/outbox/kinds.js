@@ -1,4 +1,5 @@
 /** @import { ZodType } from 'zod' */
+/** @import { Topic } from '../../../domain/live-protocol.js' */
 /** @import { Flag } from '../../../domain/permissions.js' */
 /** @import { TaskStatus, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Request } from '../http/http.js' */
@@ -22,7 +23,7 @@ import {
  * @typedef {object} Kind
  * @property {ZodType} [schema] checks the body before it is saved
  * @property {(entry: Own) => Request} request an entry's `photo` is sent as the request's file
- * @property {('tasks' | 'cases' | 'attachments' | 'notifications')[]} refreshes once the server has answered
+ * @property {Topic[]} refreshes once the server has answered
  * @property {(entry: Pick<Own, 'body'>) => Summary} summary
  * @property {Flag} [needs] without it the server would answer 403, which ends the sign-in
  */

@@ -34,7 +34,7 @@ export const FORMAT = 2;
  * @typedef {Extract<Entry, {kind: 'photo'}>} PhotoEntry
  * @typedef {Extract<Entry, {kind: 'case_file'}>} CaseFileEntry
  * @typedef {PhotoEntry | CaseFileEntry} FileEntry
- * @typedef {Exclude<Entry, FileEntry>} RecordEntry
+ * @typedef {Exclude<Entry, FileEntry>} FieldWorkEntry
  */
 
 /**
@@ -81,9 +81,9 @@ export const isWaiting = (entry) => !entry.refusal;
 
 /**
  * @param {Entry} entry
- * @returns {entry is RecordEntry}
+ * @returns {entry is FieldWorkEntry}
  */
-export const isWaitingRecord = (entry) => isWaiting(entry) && !('photo' in entry);
+export const isWaitingFieldWork = (entry) => isWaiting(entry) && !('photo' in entry);
 
 /**
  * @param {Entry} entry

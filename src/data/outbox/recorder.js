@@ -5,7 +5,7 @@
 /** @import { Outbox } from './outbox.js' */
 /** @import { KeptPhoto, NewEntry } from './outbox-entry.js' */
 /** @import { ServerClock } from '../http/server-clock.js' */
-/** @import { NewRecord, TaskView } from './task-view.js' */
+/** @import { NewFieldWork, TaskView } from './task-view.js' */
 import { judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import { readProblem } from '../../../domain/refusals.js';
 import { ApiFailure } from '../http/failure.js';
@@ -33,7 +33,7 @@ export function createRecorder({ outbox, clock, author, newKey }) {
 
   /**
    * @param {TaskView} task
-   * @param {NewRecord} entry
+   * @param {NewFieldWork} entry
    */
   function checked(task, entry) {
     const issue = kindOf(entry).schema?.safeParse(entry.body).error?.issues[0];
@@ -89,17 +89,17 @@ export function createRecorder({ outbox, clock, author, newKey }) {
     async recordVisit({ task, visit, photos = [], nextStatus, statusNote }) {
       const captured = clock.capture();
       const body = { ...visit, photoCount: photos.length, ...captured };
-      const record = checked(task, { ...envelope(task), kind: 'visit', body });
+      const saved = checked(task, { ...envelope(task), kind: 'visit', body });
       const reason = statusNote ?? (nextStatus === 'blocked' ? visit.note : null);
       /** @type {NewEntry[]} */
       const photoEntries = photos.map((photo) => ({
         ...envelope(task),
         kind: 'photo',
         photo,
-        body: { visitKey: record.key, ...captured },
+        body: { visitKey: saved.key, ...captured },
       }));
       const status = nextStatus ? [statusEntry(task, nextStatus, reason)] : [];
-      await outbox.add([record, ...status, ...photoEntries]);
+      await outbox.add([saved, ...status, ...photoEntries]);
     },
   };
 }

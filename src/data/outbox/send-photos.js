@@ -7,7 +7,7 @@ import { can } from '../../../domain/permissions.js';
 import { ApiFailure, isRefusal } from '../http/failure.js';
 import { deliver } from './deliver.js';
 import { kindOf } from './kinds.js';
-import { isHeld, isWaitingFile, isWaitingRecord } from './outbox-entry.js';
+import { isHeld, isWaitingFile, isWaitingFieldWork } from './outbox-entry.js';
 
 /**
  * @typedef {object} Parts
@@ -61,7 +61,7 @@ export async function sendPhotos(parts) {
   /** @type {unknown[]} */
   const failures = [];
   for (const entry of waiting()) {
-    if (!parts.isOpen() || parts.outbox.entries().some(isWaitingRecord)) break;
+    if (!parts.isOpen() || parts.outbox.entries().some(isWaitingFieldWork)) break;
     const isRemoved = !waiting().some(({ key }) => key === entry.key);
     if (!isRemoved) await send(parts, entry).catch((failure) => failures.push(failure));
   }

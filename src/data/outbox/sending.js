@@ -1,21 +1,19 @@
 /** @import { Workspace } from '../session/workspace' */
+import uniq from 'lodash/uniq.js';
 import { isRefusal } from '../http/failure.js';
 import { retrying } from '../http/retrying.js';
 import { attachmentsKey } from '../queries/attachments';
-import { casesKey } from '../queries/cases';
-import { notificationsKey } from '../queries/notifications';
-import { tasksKey } from '../queries/tasks';
 import { device } from '../session/this-device';
 import { kindOf, requestOf } from './kinds.js';
 import { sendForOtherCouncils } from './other-councils.js';
 import { isWaiting } from './outbox-entry.js';
 
-const QUERY_KEYS = {
-  tasks: tasksKey,
-  cases: casesKey,
-  attachments: attachmentsKey,
-  notifications: notificationsKey,
-};
+/**
+ * The queries that the server's answers have outdated. A topic heads its queries' keys.
+ * @param {Parameters<typeof kindOf>[0][]} answered
+ */
+const outdatedBy = (answered) =>
+  uniq(answered.flatMap((entry) => kindOf(entry).refreshes)).map((topic) => [topic]);
 
 /** @param {Workspace} workspace */
 async function sendReadings(workspace) {
@@ -29,7 +27,7 @@ async function sendReadings(workspace) {
     });
   }
   // The list is fetched before they are forgotten, so that nothing shows as unread again.
-  await workspace.invalidate(kindOf(readings[0]).refreshes.map((resource) => QUERY_KEYS[resource]));
+  await workspace.invalidate(outdatedBy(readings));
   await outbox.removeReadings(readings);
 }
 
@@ -54,15 +52,13 @@ export function startSending(workspace) {
       } finally {
         store.setState({ isSending: --busyLanes > 0 });
         const left = new Set(waiting().map(({ key }) => key));
-        const settled = before.filter(({ key }) => !left.has(key));
-        const outdated = new Set(settled.flatMap((entry) => kindOf(entry).refreshes));
-        workspace.invalidate([...outdated].map((resource) => QUERY_KEYS[resource]));
+        workspace.invalidate(outdatedBy(before.filter(({ key }) => !left.has(key))));
       }
     });
 
   const photos = lane(() => workspace.sendPhotos(() => workspace.invalidate([attachmentsKey])));
-  const records = lane(async () => {
-    await workspace.sendRecords();
+  const fieldWork = lane(async () => {
+    await workspace.sendFieldWork();
     photos.run();
   });
   const readings = retrying(() => sendReadings(workspace));
@@ -81,7 +77,7 @@ export function startSending(workspace) {
   const stopWatchingEntries = outbox.store.subscribe(({ entries }, before) => {
     const known = new Set(before.entries.map(({ key }) => key));
     // The screen shows the tap first.
-    if (entries.some(({ key }) => !known.has(key))) setTimeout(records.run);
+    if (entries.some(({ key }) => !known.has(key))) setTimeout(fieldWork.run);
   });
   const stopWatchingReadings = outbox.readings.subscribe(() => readings.run());
   const stopWatchingRights = store.subscribe((now, before) => {
@@ -89,7 +85,7 @@ export function startSending(workspace) {
   });
 
   function run() {
-    records.run();
+    fieldWork.run();
     readings.run();
     upkeep.run();
   }
@@ -98,7 +94,7 @@ export function startSending(workspace) {
     stopWatchingReadings();
     stopWatchingEntries();
     stopWatchingRights();
-    [records, photos, readings, upkeep].forEach((each) => each.stop());
+    [fieldWork, photos, readings, upkeep].forEach((each) => each.stop());
   }
 
   run();

@@ -1,8 +1,8 @@
 /** @import { Author, Change } from '../../../domain/tasks/task-change.js' */
 /** @import { TaskDetail, TaskEvent } from '../../../domain/tasks/task-schemas.js' */
-/** @import { Entry, NewEntry, RecordEntry } from './outbox-entry.js' */
+/** @import { Entry, NewEntry, FieldWorkEntry } from './outbox-entry.js' */
 import { applyChange, makeEvent } from '../../../domain/tasks/task-change.js';
-import { isWaitingRecord, recordedAt } from './outbox-entry.js';
+import { isWaitingFieldWork, recordedAt } from './outbox-entry.js';
 
 /**
  * A task as its screen shows it.
@@ -14,13 +14,13 @@ import { isWaitingRecord, recordedAt } from './outbox-entry.js';
  * @property {string} [after] the key of the waiting change that gave it this status
  * @property {boolean} [shortened] older events were left out of the offline copy to save room
  *
- * @typedef {Exclude<NewEntry, {kind: 'photo' | 'case_file'}>} NewRecord
+ * @typedef {Exclude<NewEntry, {kind: 'photo' | 'case_file'}>} NewFieldWork
  */
 
 /**
  * Runs an entry through the rule that the server will apply to it.
  * @param {TaskView} task
- * @param {NewRecord} entry
+ * @param {NewFieldWork} entry
  * @param {Author} author
  * @returns {{task: TaskView, event: TaskEvent} | {refusal: string}}
  */
@@ -41,12 +41,12 @@ export const ownLatestChange = ({ events }) =>
   events.filter(({ kind, unsent }) => !unsent && (kind === 'status' || kind === 'assigned')).pop()
     ?.key ?? undefined;
 
-/** @param {NewRecord} entry */
+/** @param {NewFieldWork} entry */
 const stampOf = (entry) => ({ id: entry.key, key: entry.key, at: recordedAt(entry) });
 
 /**
  * @param {TaskView} task
- * @param {RecordEntry} entry
+ * @param {FieldWorkEntry} entry
  * @param {Author} author
  * @returns {TaskView}
  */
@@ -81,7 +81,7 @@ function withEntry(task, entry, author) {
  * @returns {TaskView}
  */
 export function viewOf(task, entries, author) {
-  const waiting = entries.filter(isWaitingRecord).filter((entry) => entry.task.id === task.id);
+  const waiting = entries.filter(isWaitingFieldWork).filter((entry) => entry.task.id === task.id);
   if (waiting.length === 0) return task;
   /** @type {TaskView} */
   const marked = { ...task, unsent: true };

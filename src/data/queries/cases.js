@@ -43,10 +43,10 @@ export function useCourts() {
   /** @type {ReturnType<typeof useStoredQuery<{ items: string[] }>>} */
   const { data } = useStoredQuery({ queryKey: [...casesKey, 'courts'], path: '/cases/courts' });
   /** @type {ReturnType<typeof useOfflineCopy<Case>>} */
-  const { records } = useOfflineCopy('cases');
+  const { items: copied } = useOfflineCopy('cases');
   return useMemo(
-    () => sortBy(data?.items ?? uniq([...records.values()].map(({ court }) => court)), fold),
-    [data, records],
+    () => sortBy(data?.items ?? uniq([...copied.values()].map(({ court }) => court)), fold),
+    [data, copied],
   );
 }
 

@@ -8,7 +8,7 @@ import { compareTasks, countTasks, taskMatcher } from '../../../domain/tasks/tas
 import { useActor, useCouncil } from '../session/actor';
 import { useStoreInBackground } from '../background-store';
 import { useServerTime } from '../http/server-time';
-import { isWaitingRecord } from '../outbox/outbox-entry.js';
+import { isWaitingFieldWork } from '../outbox/outbox-entry.js';
 import { viewOf } from '../outbox/task-view.js';
 import { useCopiedDetail, useCopiedList } from '../offline-copy/use-copy';
 import { useOutboxEntries } from '../outbox/sync-status';
@@ -43,20 +43,20 @@ export function useRefetchStaleTasks() {
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
 export function useLocalChanges() {
   const { caches, outbox } = useWorkspace();
-  const { records } = useStoreInBackground(caches.tasks.store);
+  const { items: copied } = useStoreInBackground(caches.tasks.store);
   const { entries } = useStoreInBackground(outbox.store);
   const author = useActor();
   return useMemo(() => {
-    const touched = new Set(entries.filter(isWaitingRecord).map((entry) => entry.task.id));
+    const touched = new Set(entries.filter(isWaitingFieldWork).map((entry) => entry.task.id));
     /** @type {(task: Task) => ListedTask} */
     const withLocalChanges = (task) => {
-      const cached = records.get(task.id);
+      const cached = copied.get(task.id);
       const newest = cached && cached.version > task.version ? cached : task;
       if (!touched.has(task.id)) return newest;
       return viewOf({ ...newest, events: cached?.events ?? [] }, entries, author);
     };
     return withLocalChanges;
-  }, [records, entries, author]);
+  }, [copied, entries, author]);
 }
 
 /** @param {Partial<TaskFilter> & {counts?: true}} filter empty values are ignored */

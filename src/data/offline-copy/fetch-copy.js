@@ -18,7 +18,7 @@ const PAGE_TIMEOUT_MS = 20_000;
  * @param {string} id
  * @returns {Promise<T>}
  */
-export async function fetchRecord(http, cache, resource, id) {
+export async function fetchDetail(http, cache, resource, id) {
   const askedAt = cache.mark();
   try {
     const item = await http({ url: `/${resource}/${encodeURIComponent(id)}` });
@@ -39,7 +39,7 @@ export async function fetchRecord(http, cache, resource, id) {
  * @param {Resource} resource
  */
 export async function fetchAhead(http, cache, resource) {
-  let held = [...cache.records().values()].filter(({ digest }) => digest);
+  let held = [...cache.items().values()].filter(({ digest }) => digest);
   while (!cache.isClosed()) {
     held = held.slice(0, LIMITS.copiedItems);
     const have = held.map(({ digest }) => digest).join('');

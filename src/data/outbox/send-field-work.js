@@ -2,18 +2,18 @@
 /** @import { Http } from '../http/http.js' */
 /** @import { Device } from '../offline-work.js' */
 /** @import { Outbox } from './outbox.js' */
-/** @import { RecordEntry } from './outbox-entry.js' */
+/** @import { FieldWorkEntry } from './outbox-entry.js' */
 /** @import { OfflineCopy } from '../offline-copy/copy.js' */
 import { isRefusal } from '../http/failure.js';
-import { fetchRecord } from '../offline-copy/fetch-records.js';
+import { fetchDetail } from '../offline-copy/fetch-copy.js';
 import { deliver } from './deliver.js';
-import { isWaitingRecord } from './outbox-entry.js';
+import { isWaitingFieldWork } from './outbox-entry.js';
 
 /** @typedef {{outbox: Outbox, http: Http, device: Device, tasks: OfflineCopy<TaskDetail>, isOpen: () => boolean}} Parts */
 
 /**
  * @param {Parts} parts
- * @param {RecordEntry} entry
+ * @param {FieldWorkEntry} entry
  */
 async function send({ outbox, http, device, tasks, isOpen }, entry) {
   const { id } = entry.task;
@@ -27,19 +27,19 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
     await outbox.markSent(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    await fetchRecord(http, tasks, 'tasks', id).catch(() => {});
+    await fetchDetail(http, tasks, 'tasks', id).catch(() => {});
     if (isOpen()) await outbox.markRefused(entry.key, error);
   }
 }
 
 /**
- * Sends waiting records one at a time, oldest first. A refusal is noted and the queue goes on. Any
+ * Sends waiting field work one at a time, oldest first. A refusal is noted and the queue goes on. Any
  * other failure stops it and is thrown; the entry then goes again, unchanged, under the same key.
  * @param {Parts} parts
  */
-export async function sendRecords(parts) {
+export async function sendFieldWork(parts) {
   while (parts.isOpen()) {
-    const entry = parts.outbox.entries().find(isWaitingRecord);
+    const entry = parts.outbox.entries().find(isWaitingFieldWork);
     if (!entry) return;
     await send(parts, entry);
   }
