@@ -55,7 +55,13 @@ test('the people picker shows each colleague with their title and open load', as
   const { items } = await manager.ok.get('/people');
   assert.deepEqual(
     items.find(({ id }) => id === office.people.agent2.id),
-    { id: office.people.agent2.id, fullName: 'Bruno Fictif', title: 'Bailiff', openTasks: 1 },
+    {
+      id: office.people.agent2.id,
+      fullName: 'Bruno Fictif',
+      title: 'Bailiff',
+      active: true,
+      openTasks: 1,
+    },
   );
   assert.ok(!items.some(({ id }) => id === office.people.other.id));
   assertRefused(await agent.get('/people'), 403, 'forbidden');

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { EVENT_TYPES } from '../../domain/notification-schemas.js';
 import { DAY, MINUTE } from '../../domain/time.js';
@@ -61,6 +62,14 @@ test('no push carries a party, an address, a note or a colleague’s name', asyn
     accuracyM: 5,
   });
   await agent.patch(path, { version: 1, status: 'blocked', note: 'The gate again.' });
+  await agent.ok.post('/hand-in/entries', {
+    key: randomUUID(),
+    taskId: randomUUID(),
+    caseReference: 'LOST-1',
+    taskType: 'service',
+    kind: 'note',
+    body: { note: 'Lefèvre has a new gate.' },
+  });
   await wait();
   await wait(2.5 * DAY);
   await wait(DAY);
