@@ -4,6 +4,7 @@ export const LIMITS = Object.freeze({
   name: 200,
   address: 500,
   note: 5000,
+  instructions: 1000,
   search: 200,
   pageSize: 200,
   defaultPageSize: 50,

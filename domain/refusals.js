@@ -24,7 +24,7 @@ const MESSAGES = {
   coordinates_required: 'A verified address needs both its latitude and its longitude.',
   unverified_reason_required: 'An unverified address needs a reason.',
   version_required: 'Send either `version` or `after`.',
-  one_change_only: 'Send either `status` or `assigneeId`.',
+  one_change_only: 'Send one of `status`, `assigneeId` and `instructions`.',
   conflict: 'Changed by someone else.',
   earlier_change_refused: 'An earlier change to this task was not applied.',
   not_allowed: 'Your role does not allow this.',

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { FIELD_NAMES } from './case-fields.js';
 import { CASE_STATUSES, caseSchema } from './case-schemas.js';
 import { person } from '../fields.js';
-import { taskEventSchema, taskSchema } from '../tasks/task-schemas.js';
+import { taskEventSchema, taskSchema, VISIT_OUTCOMES } from '../tasks/task-schemas.js';
 
 /** `verification` is a suggestion picked for the same text; `position` a manager's correction. */
 const fieldChangeSchema = z.object({
@@ -30,6 +30,10 @@ export const caseDetailSchema = caseSchema.extend({
   tasks: z.array(taskSchema.extend({ visits: z.array(taskEventSchema) })),
   /** The case has tasks that are not for this reader. */
   hasHiddenTasks: z.literal(true).optional(),
+  /** The latest visits on any of its tasks, those of others included. Left out if there is none. */
+  latestVisits: z
+    .array(z.object({ id: z.string(), at: z.string(), outcome: z.enum(VISIT_OUTCOMES) }))
+    .optional(),
   history: z.array(caseEventSchema),
   /** In the offline copy, some of its visits, history or tasks were left out. */
   shortened: z.literal(true).optional(),

@@ -106,7 +106,12 @@ export const labelsIn = (language) => mapValues(CASE_FIELDS, ({ label }) => labe
 export const hintsIn = (language) => mapValues(OPTIONAL, ({ hint }) => hint[language]);
 
 /** @type {Record<string, Pick<Description, 'readBy'> & { label?: unknown }>} */
-const GUARDED = { ...CASE_FIELDS, unverifiedReason: { readBy: seesParties } };
+const GUARDED = {
+  ...CASE_FIELDS,
+  unverifiedReason: { readBy: seesParties },
+  instructions: { readBy: seesParties },
+  balance: { readBy: canSeeAmountDue },
+};
 
 /**
  * A field that someone may not read is also one that they cannot change.
@@ -115,13 +120,13 @@ const GUARDED = { ...CASE_FIELDS, unverifiedReason: { readBy: seesParties } };
 export const isRestrictedField = (reader, name) => GUARDED[name]?.readBy?.(reader) === false;
 
 /**
- * @typedef {'unverifiedReason' | {
+ * @typedef {'unverifiedReason' | 'instructions' | 'balance' | {
  *   [Name in CaseField]: (typeof CASE_FIELDS)[Name] extends { readBy: unknown } ? Name : never
  * }[CaseField]} GuardedField
  */
 
 /**
- * The same values, with null for each of a case's fields that this person may not read.
+ * The same values, with null for each field of a case or its task that this person may not read.
  * @template {object} Values
  * @param {Reader} reader
  * @param {Values} values

@@ -66,6 +66,8 @@ export const caseSchema = z.object({
   creditorName: z.string().nullable(),
   debtorName: z.string().nullable(),
   amountDue: z.string().nullable(),
+  /** Left to pay: the amount due, plus fees and costs, less collections. Never negative. */
+  balance: z.string().nullable(),
   ...mapOptional(() => z.string().nullable()),
   address: addressSchema,
   createdBy: z.string(),

@@ -133,6 +133,7 @@ function factsOf(task, change, actor, { id, at }) {
         recipientName: (toOther && change.recipientName) || null,
         recipientCapacity: (toOther && change.recipientCapacity) || null,
         checkId: latestCheckId(task, actor.id, at),
+        returnOn: change.returnOn ?? null,
         photosToCome: change.photoCount ?? 0,
       };
       return { note: change.note || null, visit };
@@ -163,6 +164,10 @@ export function applyChange(task, change, actor, stamp) {
     next.status = change.status;
     next.updatedAt = event.receivedAt;
     if (change.status === 'in_progress') next.caseStatus = 'in_progress';
+  }
+  // A visit can arrive after a later one, whose day to return then stands.
+  if (event.visit && !task.events.some(({ visit, at }) => visit && at > event.at)) {
+    next.returnOn = event.visit.returnOn;
   }
   return { task: next, event };
 }

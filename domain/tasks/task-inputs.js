@@ -20,11 +20,14 @@ export const taskFilter = taskScope.extend({
   dueTo: field.date.optional(),
 });
 
+export const instructions = field.optionalText(LIMITS.instructions);
+
 const assignmentInput = z.object({
   assigneeId: field.id,
   type: field.oneOf(TASK_TYPES),
   dueAt: field.dateOrTime,
   requiresLocation: z.boolean().default(false),
+  instructions,
 });
 export const taskInput = assignmentInput.extend({ caseId: field.id });
 /** The cases are shared out evenly between the assignees. */
@@ -45,6 +48,19 @@ const captured = z.object({
   clockOffsetMs: z.number().nullish(),
 });
 
+/** @param {{ status?: string, assigneeId?: string, instructions?: string | null }} patch */
+const countChanges = (patch) =>
+  [patch.status, patch.assigneeId, patch.instructions].filter((it) => it !== undefined).length;
+
+/**
+ * Instructions raise no version, so they need none.
+ * @param {{ version?: number, after?: string, status?: string, instructions?: string | null }} patch
+ */
+const hasBasis = (patch) =>
+  patch.after
+    ? !patch.version && Boolean(patch.status)
+    : Boolean(patch.version) || patch.instructions !== undefined;
+
 export const taskPatchInput = captured
   .extend({
     version: field.version.optional(),
@@ -54,12 +70,15 @@ export const taskPatchInput = captured
     status: field.oneOf(TASK_STATUSES).optional(),
     note: field.optionalText(LIMITS.note),
     assigneeId: field.id.optional(),
+    instructions,
+    /** The instructions that are being replaced. It is a conflict if they have changed since. */
+    seen: z.object({ instructions }).optional(),
   })
-  .refine((patch) => !patch.status !== !patch.assigneeId, {
+  .refine((patch) => countChanges(patch) === 1, {
     path: ['status'],
     error: 'one_change_only',
   })
-  .refine((patch) => (patch.version ? !patch.after : Boolean(patch.after && patch.status)), {
+  .refine(hasBasis, {
     path: ['version'],
     error: 'version_required',
   });
@@ -90,6 +109,7 @@ export const visitInput = captured
       .max(LIMITS.photosPerVisit, `too_many:${LIMITS.photosPerVisit}`)
       .optional()
       .describe('How many photos will follow'),
+    returnOn: field.date.nullish().describe('The day to come back. The due time does not move.'),
   })
   .superRefine((visit, context) => {
     if (visit.outcome !== 'handed_to_other') return;

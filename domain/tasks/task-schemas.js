@@ -35,6 +35,7 @@ const EVENT_KINDS = /** @type {const} */ ([
   'visit',
   'position_corrected',
   'location_lifted',
+  'instructions_changed',
 ]);
 
 const status = z.enum(TASK_STATUSES);
@@ -58,6 +59,7 @@ const visitSchema = z.object({
   recipientName: z.string().nullable(),
   recipientCapacity: z.string().nullable(),
   checkId: z.string().nullable(),
+  returnOn: z.string().nullable(),
   /** Taken at the visit, and not received yet. */
   photosToCome: z.number(),
 });
@@ -93,6 +95,13 @@ export const taskSchema = z.object({
   caseStatus: z.enum(CASE_STATUSES),
   creditorName: z.string().nullable(),
   debtorName: z.string().nullable(),
+  debtorPhone: z.string().nullable(),
+  accessNotes: z.string().nullable(),
+  /** What is left to pay on the case. */
+  balance: z.string().nullable(),
+  instructions: z.string().nullable(),
+  /** The day to return, if its latest visit named one. */
+  returnOn: z.string().nullable(),
   address: placeSchema,
   /** Only where the case has moved since the task was finished. Searches go by this one. */
   caseAddress: z.string().optional(),

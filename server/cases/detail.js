@@ -6,24 +6,32 @@ import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import { canSeeTask } from '../../domain/permissions.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
+import { toIso } from '../../domain/time.js';
 import { found } from '../http/refusal.js';
 import { readEventsOfTasks } from '../tasks/events.js';
 import { readTasksUnchecked } from '../tasks/read.js';
 import { readHistories } from './history.js';
 import { readVisibleCases } from './read.js';
 
+const LATEST_VISITS = 20;
+
+/**
+ * The day and outcome of every visit on these cases, latest first.
+ * @param {Db} db @param {string[]} caseIds
+ */
+const readOutcomes = (db, caseIds) =>
+  db
+    .selectFrom('tasks as t')
+    .innerJoin('visits as v', 'v.taskId', 't.id')
+    .select(['t.caseId', 'v.taskId', 'v.id', 'v.at', 'v.outcome'])
+    .where('t.caseId', 'in', caseIds)
+    .orderBy('v.at', 'desc')
+    .orderBy('v.id', 'desc')
+    .execute();
+
 /** @param {Db} db @param {Member} actor @param {StoredTask[]} tasks */
 async function readVisits(db, actor, tasks) {
-  const ids = tasks.map(({ id }) => id);
-  const visits = db.selectFrom('visits').select('taskId').where('taskId', 'in', ids);
-  const visited = new Set(
-    ids.length > 0 ? (await visits.execute()).map(({ taskId }) => taskId) : [],
-  );
-  const eventsOf = await readEventsOfTasks(
-    db,
-    actor,
-    tasks.filter(({ id }) => visited.has(id)),
-  );
+  const eventsOf = await readEventsOfTasks(db, actor, tasks);
   return (/** @type {StoredTask} */ task) =>
     eventsOf(task)
       .filter(({ visit }) => visit)
@@ -41,13 +49,20 @@ export async function readCaseDetails(db, actor, ids) {
   const all = await readTasksUnchecked(db, actor, 't.caseId', visibleIds);
   const [tasks, hidden] = partition(all, (task) => canSeeTask(actor, task));
   const withHidden = new Set(hidden.map(({ caseId }) => caseId));
-  const visitsOf = await readVisits(db, actor, tasks);
+  const outcomes = await readOutcomes(db, visibleIds);
+  const outcomesByCase = groupBy(outcomes, 'caseId');
+  const visitedIds = new Set(outcomes.map(({ taskId }) => taskId));
+  const visited = tasks.filter(({ id }) => visitedIds.has(id));
+  const visitsOf = await readVisits(db, actor, visited);
   const tasksByCase = groupBy(tasks.sort(compareTasks), 'caseId');
   const histories = await readHistories(db, actor, visibleIds);
   return cases.map((record) => ({
     ...record,
     tasks: (tasksByCase[record.id] ?? []).map((task) => ({ ...task, visits: visitsOf(task) })),
     hasHiddenTasks: withHidden.has(record.id) || undefined,
+    latestVisits: outcomesByCase[record.id]
+      ?.slice(0, LATEST_VISITS)
+      .map(({ id, at, outcome }) => ({ id, at: toIso(at), outcome })),
     history: histories[record.id] ?? [],
   }));
 }

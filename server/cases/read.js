@@ -6,6 +6,7 @@ import pick from 'lodash/pick.js';
 import { restrict, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { toIso } from '../../domain/time.js';
+import { balanceOf } from '../finance/balances.js';
 import { visibleCases } from './access.js';
 
 /** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases */
@@ -15,7 +16,7 @@ export const withAddresses = (cases) =>
     .select(['c.id', 'c.status', 'c.createdBy', 'c.createdAt', 'c.updatedAt', 'c.version'])
     .select(TEXT_FIELDS.map((name) => /** @type {const} */ (`c.${name}`)))
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
-    .select(['a.verifyConfidence', 'a.unverifiedReason']);
+    .select(['a.verifyConfidence', 'a.unverifiedReason', 'c.linesTotal']);
 
 /** @param {Db} db @param {Member} actor @param {string[]} [ids] */
 export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids));
@@ -45,7 +46,7 @@ export function presentCase(row, actor) {
   return {
     id: row.id,
     status: row.status,
-    ...restrict(actor, textsOf(row)),
+    ...restrict(actor, { ...textsOf(row), balance: balanceOf(row) }),
     address: restrict(actor, addressOf(row)),
     createdBy: row.createdBy,
     createdAt: toIso(row.createdAt),

@@ -20,6 +20,7 @@ import { statements as uploads } from './migrations/15-uploads.js';
 import { statements as reachingTheDebtor } from './migrations/16-reaching-the-debtor.js';
 import { statements as money } from './migrations/17-money.js';
 import { statements as invitations } from './migrations/18-invitations.js';
+import { statements as atTheDoor } from './migrations/21-at-the-door.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
@@ -42,6 +43,7 @@ const MIGRATIONS = {
   '16-reaching-the-debtor': reachingTheDebtor,
   '17-money': money,
   '18-invitations': invitations,
+  '21-at-the-door': atTheDoor,
 };
 
 /** A database's format is the name of the last migration that it has had. */

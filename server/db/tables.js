@@ -15,7 +15,8 @@
  *   & import('./migrations/14-late-field-work.js').Tables
  *   & import('./migrations/15-uploads.js').Tables
  *   & import('./migrations/16-reaching-the-debtor.js').Tables
- *   & import('./migrations/18-invitations.js').Tables} Tables
+ *   & import('./migrations/18-invitations.js').Tables
+ *   & import('./migrations/21-at-the-door.js').Tables} Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect
  * @typedef {(dialect: Dialect) => (string | ((db: Db) => Promise<unknown>))[]} Statements

@@ -11,6 +11,7 @@ import { lockCases } from '../cases/access.js';
 import { newId } from '../db/rows.js';
 import { forbidden, refuse, refuseIf } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
+import { recountBalances } from './balances.js';
 import { lockFinance, refreshOutstanding } from './outstanding.js';
 import { findLine } from './read-lines.js';
 import { addToSums } from './sums.js';
@@ -32,6 +33,7 @@ async function saveLine(work, record, entry) {
   const { councilId, id: caseId } = record;
   const line = { ...entry, id: newId(), councilId, caseId, createdBy: actor.id, createdAt: now };
   await db.insertInto('finance_lines').values(line).execute();
+  await recountBalances(db, 'id', caseId);
   await audit(work, line.reversesId ? 'finance.line_reversed' : 'finance.line_added', {
     targetId: line.id,
     details: { caseId, kind: line.kind },

@@ -1,4 +1,5 @@
 /** @import { Transaction } from '../db/transact.js' */
+import { recountBalances } from './balances.js';
 import { lockFinance, refreshOutstanding } from './outstanding.js';
 import { rebuildSums } from './sums.js';
 
@@ -26,6 +27,7 @@ export async function refreshCouncilOutstanding(transaction, councilId) {
  */
 export async function rebuildFinance(transaction, councilId) {
   const { db } = transaction;
+  await recountBalances(db, 'councilId', councilId);
   await lockFinance(transaction, councilId);
   await rebuildSums(db, councilId);
   await db.deleteFrom('outstanding_changes').where('councilId', '=', councilId).execute();

@@ -27,6 +27,12 @@ export async function announceTaskEvents(work, happenings) {
     if (event.kind === 'assigned' || event.fromStatus === 'assigned') {
       hint(work, [audience.holders(councilId, 'case.view_all')], ['cases']);
     }
+    // Whoever sees a case sees its visits.
+    if (event.visit) {
+      const people = await peopleOnCases(work, [task.caseId]);
+      const members = people.map((userId) => audience.member(councilId, userId));
+      hint(work, [...members, audience.holders(councilId, 'case.view_all')], ['cases']);
+    }
     for (const concern of concernsOf(happening, work.actor)) {
       const key = Object.values(concern).join();
       const like = groups.get(key);

@@ -53,6 +53,7 @@ export function concernsOf({ task, event, previousAssigneeId }, actor) {
       return [{ ...managers, eventType: 'visit_recorded', detail: 'late_check_in' }];
     case 'position_corrected':
     case 'location_lifted':
+    case 'instructions_changed':
       return [{ ...assignee, eventType: 'note_added', detail: event.kind }];
   }
 }

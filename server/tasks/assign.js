@@ -62,6 +62,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
       dueAt,
       status,
       requiresLocation: bit(input.requiresLocation),
+      instructions: input.instructions || null,
       rank: rankOf({ status, caseStatus: record.status, dueAt: toIso(dueAt) }),
       version: 1,
       createdBy: actor.id,

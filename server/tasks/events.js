@@ -35,6 +35,7 @@ const selectEvents = (db, councilId) =>
       'l.arrivedVoid',
     ])
     .select(['v.outcome', 'v.recipientName', 'v.recipientCapacity', 'v.checkId', 'v.photosToCome'])
+    .select('v.returnOn')
     .orderBy('e.taskId')
     .orderBy('e.id');
 
@@ -78,6 +79,7 @@ function presentEvent(row, actor, task) {
       recipientName: readable ? row.recipientName : null,
       recipientCapacity: readable ? row.recipientCapacity : null,
       checkId: row.checkId,
+      returnOn: row.returnOn,
       photosToCome: row.photosToCome ?? 0,
     },
   };

@@ -72,6 +72,10 @@ export async function appendFieldWork(work, id, change, clocks) {
   const result = applyChange(task, judged, work.actor, stamp);
   if ('refusal' in result) throw refuse(result.refusal);
   await saveFieldEvent(work, task, result.event, clocks.capturedAt);
+  const { returnOn } = result.task;
+  if (returnOn !== task.returnOn) {
+    await work.db.updateTable('tasks').set({ returnOn }).where('id', '=', id).execute();
+  }
   return result;
 }
 

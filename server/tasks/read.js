@@ -7,6 +7,7 @@ import { restrict } from '../../domain/cases/case-fields.js';
 import { canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { inCouncil } from '../db/in-council.js';
+import { balanceOf } from '../finance/balances.js';
 import { readEventsOfTask, readEventsOfTasks } from './events.js';
 
 /**
@@ -36,6 +37,8 @@ export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
     .select(['t.id', 't.caseId', 't.addressId', 't.assigneeId', 't.type', 't.dueAt', 't.status'])
     .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
     .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
+    .select(['t.instructions', 't.returnOn'])
+    .select(['c.debtorPhone', 'c.accessNotes', 'c.amountDue', 'c.linesTotal'])
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
     .select(CASE_ADDRESS.as('caseAddress'))
     .where('t.councilId', '=', councilId);
@@ -55,7 +58,15 @@ export function presentTask(row, actor) {
     caseId: row.caseId,
     caseReference: row.reference,
     caseStatus: row.caseStatus,
-    ...restrict(actor, { creditorName: row.creditorName, debtorName: row.debtorName }),
+    ...restrict(actor, {
+      creditorName: row.creditorName,
+      debtorName: row.debtorName,
+      debtorPhone: row.debtorPhone,
+      accessNotes: row.accessNotes,
+      balance: balanceOf(row),
+      instructions: row.instructions,
+    }),
+    returnOn: row.returnOn,
     addressId: row.addressId,
     address: {
       text: row.text,

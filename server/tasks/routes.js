@@ -15,6 +15,7 @@ import { keyOf, write } from '../http/write.js';
 import { countReassigned, createTasks, reassignTasks } from './assign.js';
 import { changeStatus, readClocks } from './field-work.js';
 import { countTasks } from './counts.js';
+import { changeInstructions } from './instructions.js';
 import { listTasks } from './list.js';
 import { ifVisible, readTaskUnchecked, readVisibleTasks } from './read.js';
 import { correctPosition, liftLocation } from './remedies.js';
@@ -158,7 +159,7 @@ export function taskRoutes(api, context) {
     '/tasks/:id',
     {
       schema: {
-        summary: "Change a task's status, or its assignee",
+        summary: "Change a task's status, its assignee or its instructions",
         params: idParams,
         body: input.taskPatchInput,
         response: written,
@@ -168,11 +169,12 @@ export function taskRoutes(api, context) {
       const { actor, body } = request;
       const { id } = request.params;
       const { status, assigneeId, version } = body;
-      if (assigneeId && !can(actor, 'task.assign')) throw forbidden();
+      if (!status && !can(actor, 'task.assign')) throw forbidden();
       const clocks = readClocks(request, body, context.now());
       return write(context, request, {
         async apply(work) {
           if (assigneeId) await reassignTasks(work, [{ id, version }], assigneeId, body.note);
+          if (body.instructions !== undefined) await changeInstructions(work, id, body);
           if (!status) return { id };
           const result = await changeStatus(work, id, { ...body, kind: 'status', status }, clocks);
           if ('refusal' in result) return { id, refusal: result.refusal };

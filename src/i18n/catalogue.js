@@ -6,6 +6,7 @@ import * as attachments from './text/attachments';
 import * as audit from './text/audit';
 import * as cases from './text/cases';
 import * as common from './text/common';
+import * as door from './text/door';
 import * as finance from './text/finance';
 import * as held from './text/held';
 import * as home from './text/home';
@@ -25,6 +26,7 @@ const features = {
   tasks,
   offline,
   held,
+  door,
   attachments,
   imports,
   cases,

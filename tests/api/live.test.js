@@ -59,6 +59,17 @@ test('a reassignment reaches the former assignee, whose list loses the task', as
   assert.deepEqual(await topicsHeard(former), [['cases', 'notifications', 'tasks']]);
 });
 
+test('a colleague’s visit and a payment reach every agent on the case', async () => {
+  const { caseId } = await office.newTask();
+  const theirs = await office.newTask({ caseId, assignee: 'agent2' });
+  const [own, stranger] = await listenAll('agent', 'other');
+  await office.as('agent2').ok.post(`/tasks/${theirs.id}/visits`, { outcome: 'refused' });
+  assert.deepEqual(await topicsHeard(own, stranger), [['cases'], []]);
+  const payment = { caseId, kind: 'collection', amount: '200', date: '2020-01-01' };
+  await manager.ok.post('/finance/lines', payment);
+  assert.deepEqual(await topicsHeard(own), [['attachments', 'cases', 'tasks']]);
+});
+
 test('a change to a case reaches its agent and the accountant, and no other agent', async () => {
   const { caseId } = await office.newTask();
   const [own, colleague, accountant] = await listenAll('agent', 'agent2', 'accountant');

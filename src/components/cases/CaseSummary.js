@@ -32,9 +32,9 @@ export function CaseSummary({ theCase, columns }) {
       {hasAddressToVerify(theCase) && <AddressChip address={theCase.address} />}
     </>
   );
-  const amount = theCase.amountDue && (
-    <Text variant="bodyMedium">{format.amount(theCase.amountDue)}</Text>
-  );
+  // A copy that 1.1.0 stored has no balance until it is fetched again.
+  const leftToPay = theCase.balance ?? theCase.amountDue;
+  const amount = leftToPay && <Text variant="bodyMedium">{format.amount(leftToPay)}</Text>;
   const status = <CaseStatusChip status={theCase.status} />;
 
   if (!columns) {

@@ -4,6 +4,7 @@ import {
   mdiAccountArrowRightOutline,
   mdiAlertCircleOutline,
   mdiCheck,
+  mdiClipboardTextOutline,
   mdiClose,
   mdiCrosshairsGps,
   mdiDoor,
@@ -33,7 +34,11 @@ const PLAIN_ICONS = {
   note: mdiNoteTextOutline,
   position_corrected: mdiCrosshairsGps,
   location_lifted: mdiMapMarkerOffOutline,
+  instructions_changed: mdiClipboardTextOutline,
 };
+
+/** @type {(kind: string) => kind is keyof typeof PLAIN_ICONS} */
+const isPlain = (kind) => kind in PLAIN_ICONS;
 
 /**
  * What an event is called and what it says, apart from its author, time and note.
@@ -65,11 +70,12 @@ export function useEventWords({ kind, toStatus, assignee, refusal, check, visit 
       title: t('tasks.event.visit', { outcome: t(`tasks.outcome.${visit.outcome}`) }),
       lines: [
         visit.recipientName && `${visit.recipientName}, ${visit.recipientCapacity}`,
+        visit.returnOn && t('door.returnOn', { day: format.date(visit.returnOn) }),
         visit.photosToCome > 0 && t('tasks.visit.photosToCome', { count: visit.photosToCome }),
       ],
     };
   }
-  if (kind === 'note' || kind === 'position_corrected' || kind === 'location_lifted') {
+  if (isPlain(kind)) {
     return { icon: PLAIN_ICONS[kind], tone: 'neutral', title: t(`tasks.event.${kind}`) };
   }
   if (kind === 'assigned' || !toStatus) {

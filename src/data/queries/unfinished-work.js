@@ -43,6 +43,11 @@ export const outlineOf = (task) => ({
   version: task.version,
   creditorName: null,
   debtorName: null,
+  debtorPhone: null,
+  accessNotes: null,
+  balance: null,
+  instructions: null,
+  returnOn: null,
   address: { text: '', lat: null, lon: null, verified: false, approximate: false },
   events: [],
 });

@@ -4,6 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor.js';
 import { useEffect } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { isRestrictedField } from '../../../domain/cases/case-fields.js';
 import { shareOut } from '../../../domain/tasks/share-out.js';
 import { bulkTaskInput } from '../../../domain/tasks/task-inputs.js';
 import { TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
@@ -14,13 +15,14 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { SelectField } from '../../components/form/SelectField';
 import { showRefusal } from '../../components/form/showRefusal';
 import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
 import { showMessage } from '../../components/layout/messages';
 import { PersonChoices } from '../../components/people/PersonChoices';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { QueryState } from '../../components/layout/States';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
-import { useCouncil } from '../../data/session/actor';
+import { useActor, useCouncil } from '../../data/session/actor';
 import { usePeople } from '../../data/queries/people';
 import { useCreateTasks } from '../../data/queries/task-management';
 import { useNow } from '../../i18n/clock';
@@ -35,6 +37,7 @@ export function AssignmentForm({ cases, leftOut }) {
   const t = useT();
   const navigation = useNavigation();
   const today = dateAt(useNow(), useCouncil().timeZone);
+  const readsInstructions = !isRestrictedField(useActor(), 'instructions');
   const people = usePeople();
   const create = useCreateTasks();
   const form = useForm({
@@ -44,6 +47,7 @@ export function AssignmentForm({ cases, leftOut }) {
       type: 'service',
       dueAt: addDays(today, USUAL_DAYS),
       requiresLocation: false,
+      instructions: '',
     },
   });
   const { control } = form;
@@ -114,6 +118,15 @@ export function AssignmentForm({ cases, leftOut }) {
         hint={t('tasks.form.requiresLocationHint')}
       />
       {requiresLocation && <AddressWarnings cases={cases} />}
+      {readsInstructions && (
+        <TextField
+          control={control}
+          name="instructions"
+          label={t('door.instructions.label')}
+          hint={t('door.instructions.hint')}
+          multiline
+        />
+      )}
       <FieldFrame label={t(several ? 'tasks.form.shareBetween' : 'tasks.form.assignTo')}>
         <Section>
           <QueryState query={people}>

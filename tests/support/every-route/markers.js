@@ -53,21 +53,23 @@ const ofCase = (side) => ({
   court: seesCase(side),
   creditor: allOf(seesEither(side), PARTIES),
   debtor: allOf(seesEither(side), PARTIES),
-  debtorPhone: allOf(seesCase(side), PARTIES),
-  accessNotes: allOf(seesCase(side), PARTIES),
+  debtorPhone: allOf(seesEither(side), PARTIES),
+  accessNotes: allOf(seesEither(side), PARTIES),
   earlierName: allOf(seesCase(side), PARTIES),
   unverifiedReason: allOf(seesCase(side), PARTIES),
   closingReason: allOf(seesCase(side), PARTIES),
   positionReason: allOf(seesEither(side), PARTIES),
   fileName: allOf(seesCase(side), PARTIES),
   fileContent: allOf(seesCase(side), PARTIES),
-  amountDue: allOf(seesCase(side), anyOf('finance.view', PARTIES)),
+  // It is also the balance of a case without finance lines.
+  amountDue: allOf(seesEither(side), anyOf('finance.view', PARTIES)),
   lineAmount: allOf(seesCase(side), 'finance.view'),
   reversalReason: allOf(seesCase(side), 'finance.view', PARTIES),
 });
 
 const ofTask = (side) => ({
   note: allOf(seesTask(side), PARTIES),
+  instructions: allOf(seesTask(side), PARTIES),
   blockingNote: allOf(seesTask(side), PARTIES),
   liftingReason: allOf(seesTask(side), PARTIES),
   recipient: allOf(seesTask(side), PARTIES),

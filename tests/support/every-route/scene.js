@@ -67,6 +67,7 @@ export function sceneMakers(office, council) {
       type: 'service',
       dueAt: '2027-03-20',
       requiresLocation: true,
+      instructions: textsOf(side).instructions,
     });
     if (side !== 'former') return task;
     return colleague.ok.patch(`/tasks/${task.id}`, { version: 1, assigneeId: colleague.id });
@@ -106,6 +107,7 @@ async function plantTask({ colleague, newTask, textsOf }, side, record) {
     outcome: 'handed_to_other',
     recipientName: text.recipient,
     recipientCapacity: text.capacity,
+    returnOn: '2027-03-12',
   });
   const photo = await post(`${path}/photos?visitKey=${visit.id}`, fileForm(PHOTO, text.photoName));
   await patch(path, { version: 2, status: 'blocked', note: text.blockingNote });

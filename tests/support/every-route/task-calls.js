@@ -7,7 +7,12 @@ const CASE_SIDES = ['own', 'foreign'];
 const assigns = allOf('task.assign');
 const hasHeld = (side) => side === 'own' || side === 'former';
 const captured = { capturedAt: TODAY, clockOffsetMs: 0 };
-const terms = { type: 'seizure', dueAt: '2027-04-01', requiresLocation: true };
+const terms = {
+  type: 'seizure',
+  dueAt: '2027-04-01',
+  requiresLocation: true,
+  instructions: 'Ring twice.',
+};
 
 const ofTask = (scene, side) => ({ id: scene[side].task.id });
 const newTask = (scene, side) => scene.newTask(side, scene[side].workCase);
@@ -107,6 +112,10 @@ export const TASK_CALLS = {
       const { id, version } = await newTask(scene, side);
       return { params: { id }, body: { version, assigneeId: scene.office.people.agent.id } };
     }),
+    ...managed(seesTask, async (scene, side) => ({
+      params: { id: (await newTask(scene, side)).id },
+      body: { instructions: 'Ask the caretaker.' },
+    })).map((call) => ({ ...call, allows: allOf('case.view_parties') })),
   ],
   'POST /tasks/:id/position': managed(seesTask, (scene, side) => ({
     params: { id: scene[side].movedTask.id },
@@ -126,6 +135,7 @@ export const TASK_CALLS = {
       outcome: 'handed_to_other',
       recipientName: 'A neighbour',
       recipientCapacity: 'Neighbour',
+      returnOn: '2027-03-12',
       note: 'Rang twice.',
       ...captured,
     },
