@@ -2,7 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-/** @typedef {LocalFile & { size?: number }} PickedFile */
+/** @typedef {LocalFile & { size?: number, isUnreadable?: boolean }} PickedFile */
 
 // Android's providers give a CSV one of half a dozen types, so any file may be chosen on a phone.
 const SPREADSHEETS = Platform.OS === 'web' ? ['.csv', '.tsv', '.txt', '.xlsx'] : ['*/*'];
@@ -21,6 +21,8 @@ async function pick(type, multiple) {
     mimeType: mimeType || 'application/octet-stream',
   }));
 }
+
+export const choosePictureFiles = () => pick(['image/*'], true);
 
 export const choosePdfs = () => pick(['application/pdf'], true);
 

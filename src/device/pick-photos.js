@@ -1,17 +1,25 @@
-/** @import { ImagePickerResult } from 'expo-image-picker' */
+/** @import { PickedFile } from './pick-documents' */
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { choosePictureFiles } from './pick-documents';
 import { toUprightJpeg } from './upright-jpeg';
 
 /** Enough to read a photographed page, and small enough to send from a stairwell. */
 const JPEG = { longestSide: 2560, quality: 0.8 };
 
-/** @param {ImagePickerResult} result */
+/** @param {{ assets: { uri: string, fileName?: string | null }[] | null }} result */
 async function photosOf({ assets }) {
+  /** @type {PickedFile[]} */
   const photos = [];
   // One at a time: a decoded photo takes about 50 MB.
   for (const { uri, fileName } of assets ?? []) {
     const name = `${fileName?.replace(/\.\w+$/, '') || 'photo'}.jpg`;
-    photos.push({ uri: await toUprightJpeg(uri, JPEG), name, mimeType: 'image/jpeg' });
+    const mimeType = 'image/jpeg';
+    try {
+      photos.push({ uri: await toUprightJpeg(uri, JPEG), name, mimeType });
+    } catch {
+      photos.push({ uri, name: fileName || name, mimeType, isUnreadable: true });
+    }
   }
   return photos;
 }
@@ -26,6 +34,11 @@ export async function takePhoto() {
 
 /** The system's picker needs no permission. */
 export async function choosePhotos() {
+  if (Platform.OS === 'web') {
+    // There, the image picker fails a whole pick over one file of a type that the browser does not know.
+    const files = await choosePictureFiles();
+    return photosOf({ assets: files.map(({ uri, name }) => ({ uri, fileName: name })) });
+  }
   return photosOf(
     await ImagePicker.launchImageLibraryAsync({
       mediaTypes: ['images'],

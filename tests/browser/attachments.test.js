@@ -65,7 +65,7 @@ test('files chosen for a new case survive a reload, and are attached upright onc
   assert.deepEqual(await readFile(await download.path()), PDF_BYTES);
 });
 
-test('thumbnails load under the sign-in, a failed upload says so, and an accountant sees no file', async () => {
+test('thumbnails load under the sign-in, a fake PDF is named, and an accountant sees no file', async () => {
   const office = await startOffice();
   const { id } = await office.newCase();
   for (const colour of ['tan', 'olive']) {
@@ -79,8 +79,8 @@ test('thumbnails load under the sign-in, a failed upload says so, and an account
   assert.deepEqual(await loadedSize(thumbnail), [300, 300]);
 
   await chooseFiles(page, 'PDF', { 'page.pdf': '<html>' });
-  await see(page, 'page.pdf n’a pas été joint');
-  await page.getByText('3 sur 20').scrollIntoViewIfNeeded();
+  await see(page, 'page.pdf a été écarté');
+  await page.getByText('2 sur 20').scrollIntoViewIfNeeded();
   await assertAccessible(page);
   await screenshot(page, 'attachments-failed');
   await page.setViewportSize(DESK);
@@ -89,4 +89,30 @@ test('thumbnails load under the sign-in, a failed upload says so, and an account
   const accountant = await openApp(office, 'accountant', { path });
   await see(accountant, '2 restricted files');
   assert.equal(await accountant.getByTestId('file-tile').count(), 0);
+});
+
+test('unreadable pictures are named, and those picked with them are kept, on a case and on a visit', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  await office
+    .as('agent')
+    .ok.patch(`/tasks/${task.id}`, { version: task.version, status: 'in_progress' });
+  const photo = await phonePhoto(400, 300);
+  const picked = {
+    'door.jpg': photo,
+    'cut.jpg': 'no picture',
+    'scan.heic': 'x',
+    'hall.jpg': photo,
+  };
+  const places = { secretary: '/case-form', agent: `/tasks/${task.id}/visit` };
+  for (const [person, path] of Object.entries(places)) {
+    const page = await openApp(office, person, { path });
+    await chooseFiles(page, 'Gallery', picked);
+    await see(page, 'cut.jpg, scan.heic were left out');
+    for (const name of ['door.jpg', 'hall.jpg']) {
+      await page.getByRole('button', { name: `Remove ${name}` }).waitFor();
+    }
+    await page.getByText('cut.jpg, scan.heic').scrollIntoViewIfNeeded();
+    await screenshot(page, `files-left-out-${person}`);
+  }
 });

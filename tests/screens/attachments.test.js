@@ -77,9 +77,21 @@ test('a file that release 1.1.0 could not send arrives after the upgrade', async
 
 test('a refused file says why and holds up no other', async () => {
   const record = await openCase();
-  await add('PDF', pdfOnPhone('page.pdf', '<html>'), pdfOnPhone('judgment.pdf'));
+  await add('Gallery', fileOnPhone('page.png', '<html>', 'image/png'), photoOnPhone('door.png'));
   await screen.findByText('Only photos and PDF files can be attached.');
-  await untilAttached(record, ['judgment.pdf']);
+  await untilAttached(record, ['door.jpg']);
+});
+
+test('an empty or fake PDF is named before the case is saved, and the real one is kept', async () => {
+  await renderApp('secretary', { path: '/case-form' });
+  await screen.findByText(/^0 of 20/);
+  const faulty = [pdfOnPhone('blank.pdf', ''), pdfOnPhone('page.pdf', '<html>')];
+  await add('PDF', ...faulty, pdfOnPhone('judgment.pdf'));
+  await screen.findByText('judgment.pdf');
+  expect(screen.getByText(/^1 of 20/)).toBeOnTheScreen();
+  expect(screen.getByText('blank.pdf was left out')).toBeOnTheScreen();
+  expect(screen.getByText('The file is empty.')).toBeOnTheScreen();
+  expect(screen.getByText('page.pdf was left out')).toBeOnTheScreen();
 });
 
 test('a PDF opens in the share sheet, and no copy outlives the sign-in', async () => {

@@ -19,6 +19,7 @@ export const en = {
   waiting: 'Not sent yet',
   failed: 'Not sent',
   notAttached: '{{name}} was not attached',
+  leftOut: { one: '{{name}} was left out', other: '{{name}} were left out' },
   delete: {
     title: 'Delete this file?',
     message: '{{name}} will be deleted from the case for everyone.',
@@ -37,6 +38,9 @@ export const en = {
   errors: {
     file_too_large: `A file can be at most ${megabytes} MB.`,
     file_type_refused: 'Only photos and PDF files can be attached.',
+    attachment_empty: 'The file is empty.',
+    not_a_picture: 'Damaged, or of a kind that cannot be read here. Choose a JPEG or a PNG.',
+    not_a_pdf: 'This is not a PDF, whatever its name says.',
     image_unreadable: 'This picture is damaged or too large to read.',
     attachments_full: `A case holds at most ${count} documents.`,
     visit_photos_full: `A visit holds at most ${LIMITS.photosPerVisit} photos.`,
@@ -65,6 +69,7 @@ export const fr = {
   waiting: 'Pas encore envoyé',
   failed: 'Non envoyé',
   notAttached: '{{name}} n’a pas été joint',
+  leftOut: { one: '{{name}} a été écarté', other: '{{name}} ont été écartés' },
   delete: {
     title: 'Supprimer ce fichier ?',
     message: '{{name}} sera supprimé du dossier pour tout le monde.',
@@ -83,6 +88,9 @@ export const fr = {
   errors: {
     file_too_large: `Un fichier ne peut pas dépasser ${megabytes} Mo.`,
     file_type_refused: 'Seuls les photos et les fichiers PDF peuvent être joints.',
+    attachment_empty: 'Le fichier est vide.',
+    not_a_picture: 'Format illisible ici, ou contenu endommagé. Choisissez un JPEG ou un PNG.',
+    not_a_pdf: 'Ce n’est pas un PDF, malgré son nom.',
     image_unreadable: 'Cette image est endommagée ou trop grande pour être lue.',
     attachments_full: `Un dossier contient au plus ${count} documents.`,
     visit_photos_full: `Une visite contient au plus ${LIMITS.photosPerVisit} photos.`,

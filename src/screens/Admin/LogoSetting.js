@@ -46,7 +46,11 @@ export function LogoSetting() {
           icon={mdiImageOutline}
           label={t(logoUrl ? 'admin.logo.replace' : 'admin.logo.add')}
           loading={setLogo.isPending}
-          onPress={() => chooseLogo().then(save).catch(setFailure)}
+          onPress={() =>
+            chooseLogo()
+              .then(save, () => setFailure('not_a_picture'))
+              .catch(setFailure)
+          }
         />
         {logoUrl && <ActionButton label={t('common.remove')} onPress={() => setRemoving(true)} />}
       </View>

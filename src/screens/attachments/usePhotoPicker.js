@@ -1,13 +1,29 @@
-/** @import { FileOrigin } from '../../components/attachments/AddFileButtons' */
+/** @import { FileOrigin, LeftOut } from '../../components/attachments/AddFileButtons' */
 /** @import { PickedFile } from '../../device/pick-documents' */
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { LIMITS } from '../../../domain/limits.js';
 import { useDraft } from '../../data/drafts';
 import { isFailure } from '../../data/http/failure';
+import { readBytes } from '../../device/local-file';
 import { choosePdfs } from '../../device/pick-documents';
 import { allowCamera, choosePhotos, recoverPhotos, takePhoto } from '../../device/pick-photos';
 
 const PICKERS = { camera: takePhoto, gallery: choosePhotos, pdf: choosePdfs };
+
+/**
+ * Why the server would refuse this file, which it could only say once the file is sent.
+ * @param {PickedFile} file
+ */
+async function faultOf({ uri, mimeType, size = 0, isUnreadable }) {
+  if (isUnreadable) return 'not_a_picture';
+  if (size > LIMITS.attachmentBytes) return 'file_too_large';
+  if (mimeType === 'image/jpeg') return null;
+  const bytes = await readBytes(uri).catch(() => null);
+  if (!bytes) return 'pick_failed';
+  if (bytes.byteLength === 0) return 'attachment_empty';
+  if (bytes.byteLength > LIMITS.attachmentBytes) return 'file_too_large';
+  return String.fromCharCode(...new Uint8Array(bytes.slice(0, 4))) === '%PDF' ? null : 'not_a_pdf';
+}
 
 /**
  * The props of AddFileButtons. Android may kill the app behind the camera: the photo then comes
@@ -25,6 +41,7 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, ...limi
   const opener = useDraft('open-picker');
   const [busy, setBusy] = useState(/** @type {FileOrigin | null} */ (null));
   const [problem, setProblem] = useState(/** @type {string | null} */ (null));
+  const [leftOut, setLeftOut] = useState(/** @type {LeftOut[]} */ ([]));
 
   // The form changes while a picker is open, not least when its draft finishes loading.
   const deliver = useRef(onPicked);
@@ -34,10 +51,16 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, ...limi
 
   /** @param {PickedFile[]} picked */
   async function accept(picked) {
-    const small = picked.filter(({ size = 0 }) => size <= LIMITS.attachmentBytes);
-    const taken = small.slice(0, Math.max(0, room));
-    if (small.length < picked.length) setProblem('file_too_large');
-    else if (taken.length < small.length) setProblem(whenFull);
+    const taken = [];
+    /** @type {LeftOut[]} */
+    const refused = [];
+    for (const file of picked) {
+      /** @type {string | null} */
+      const code = (await faultOf(file)) ?? (taken.length < room ? null : whenFull);
+      if (code) refused.push({ name: file.name, code });
+      else taken.push(file);
+    }
+    setLeftOut(refused);
     if (taken.length > 0) await deliver.current(taken);
   }
 
@@ -57,6 +80,7 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, ...limi
   /** @param {FileOrigin} origin */
   async function onPick(origin) {
     setProblem(null);
+    setLeftOut([]);
     if (origin === 'camera' && !(await allowCamera())) return setProblem('camera_denied');
     setBusy(origin);
     await receive(Promise.all([beforeCamera?.(), opener.save(owner)]).then(PICKERS[origin]));
@@ -65,5 +89,5 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, ...limi
 
   /** @type {FileOrigin[]} */
   const origins = withPdf ? ['camera', 'gallery', 'pdf'] : ['camera', 'gallery'];
-  return { origins, onPick, busy, problem };
+  return { origins, onPick, busy, problem, leftOut };
 }
