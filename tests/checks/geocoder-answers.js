@@ -4,7 +4,8 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addressInput } from '../../domain/cases/address-schemas.js';
-import { readSuggestions } from '../../domain/cases/geocoder.js';
+import { acceptPlace, certainMatch } from '../../domain/cases/address-match.js';
+import { readPlaces, readSuggestions } from '../../domain/cases/geocoder.js';
 
 const [folder] = process.argv.slice(2);
 assert.ok(folder, 'Give the folder of recorded answers.');
@@ -39,4 +40,47 @@ assert.ok(
   Object.values(seen).every(Boolean),
   'The answers must hold a house, a street and a town.',
 );
+
+// What was typed, the recorded answer, and the address that may be accepted from it unseen.
+const SEARCHES = [
+  [
+    'Kalbacher Hauptstraße 10, 60437 Frankfurt, Germany',
+    'two-houses',
+    'Kalbacher Hauptstraße 10, 60437 Frankfurt, HE, Germany',
+  ],
+  [
+    'Kalbacher Hauptstraße 10 A, 60437 Frankfurt',
+    'two-houses',
+    'Kalbacher Hauptstraße 10a, 60437 Frankfurt, HE, Germany',
+  ],
+  ['Kalbacher Hauptstraße 10b, 60437 Frankfurt', 'two-houses'],
+  ['Kalbacher Hauptstraße 10, 60438 Frankfurt', 'two-houses'],
+  [
+    '242 Acklam Rd, W10 5JJ London',
+    'one-house',
+    '242 Acklam Road, W10 5JJ London, England, United Kingdom',
+  ],
+  [
+    '242 Acklam Road, London W10 5JJ',
+    'one-house',
+    '242 Acklam Road, W10 5JJ London, England, United Kingdom',
+  ],
+  ['242 Acklam Road, London, United Kingdom', 'one-house'],
+  ['24 Acklam Road, W10 5JJ London', 'one-house'],
+  // A reverse answer, which names no match type.
+  ['16 Grande Rue, 95710 Bray-et-Lû', 'french-venue-house-street'],
+  ['Hanover', 'town-centres'],
+  ['jsajhgsdkfjhsfkjhaldkadjaslgldasd', 'nothing-found'],
+];
+for (const [text, name, expected] of SEARCHES) {
+  const answer = JSON.parse(readFileSync(join(folder, `${name}.json`), 'utf8'));
+  const match = certainMatch(text, readPlaces(answer));
+  const { address, moved } = match ? acceptPlace({ text, accessNotes: '' }, match) : {};
+  assert.deepEqual(
+    [address?.text, address?.verifyConfidence, moved],
+    [expected, expected && 1, undefined],
+    text,
+  );
+}
+
 console.log(`${seen.exact} exact, ${seen.approximate} approximate, ${seen.dropped} areas dropped.`);

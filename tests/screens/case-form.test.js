@@ -191,7 +191,6 @@ test('the addresses to verify come one after another', async () => {
   await screen.findByText(/No address found/);
   await press('Skip');
   await press(HOUSE);
-  await press('Save and next');
 
   await screen.findByText('Verified: 1. Left unverified: 1.');
   expect((await office.as('secretary').ok.get(`/cases/${lilas.id}`)).address.verified).toBe(true);

@@ -99,7 +99,6 @@ test('verifying an address does not save the edit that waits in a draft', async 
   await restartApp({ path: '/records?addressToVerify=true' });
   await press('Verify one by one');
   await press(HOUSE);
-  await press('Save and next');
   await screen.findByText(/^Verified: 1/);
   expect(await manager().get(`/cases/${id}`)).toMatchObject({
     amountDue: '1250.50',

@@ -2,8 +2,11 @@
 import { mdiFolder, mdiFolderOutline } from '@mdi/js';
 import { CaseDetailScreen } from '../../screens/CaseDetail/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/CaseForm/CaseFormScreen';
-import { VerifyAddressesScreen } from '../../screens/CaseForm/VerifyAddressesScreen';
+import { VerifyAddressesScreen } from '../../screens/VerifyAddresses/VerifyAddressesScreen';
 import { RecordsScreen } from '../../screens/Records/RecordsScreen';
+
+/** React Navigation leaves out a parameter that reads "undefined". */
+const leftOut = () => 'undefined';
 
 /** @type {AppRoute[]} */
 export const casesRoutes = [
@@ -25,5 +28,9 @@ export const casesRoutes = [
     path: 'verify-addresses',
     screen: () => VerifyAddressesScreen,
     needs: ['case.create'],
+    // None of these stands in an address: the search may be a party's name, the ids are too many,
+    // and a link or a reload must not spend the geocoder's credits.
+    stringify: { q: leftOut, caseIds: leftOut, all: leftOut },
+    parse: { caseIds: () => undefined, all: () => false },
   },
 ];

@@ -1,7 +1,9 @@
 /** @import { Address } from '../../../domain/cases/address-schemas.js' */
+/** @import { Suggestion } from '../../../domain/cases/geocoder.js' */
 /** @import { CaseForm } from './useCaseForm' */
 import { useContext, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { acceptPlace } from '../../../domain/cases/address-match.js';
 import { typedAddress } from '../../../domain/cases/case-form.js';
 import { MIN_ADDRESS_QUERY } from '../../../domain/cases/geocoder.js';
 import { Callout } from '../../components/layout/Callout';
@@ -17,9 +19,18 @@ import { Suggestions } from './Suggestions';
 
 /**
  * An address is either picked from the suggestions, or kept as typed with a reason.
- * @param {{ form: CaseForm['form'], suggestsAtOnce?: boolean }} props
+ * @param {object} props
+ * @param {CaseForm} props.caseForm
+ * @param {boolean} [props.suggestsAtOnce]
+ * @param {string} [props.onFile] The text being verified, where typing only helps to find it.
+ * @param {() => unknown} [props.onPicked]
  */
-export function AddressField({ form, suggestsAtOnce = false }) {
+export function AddressField({
+  caseForm: { form, fields },
+  suggestsAtOnce = false,
+  onFile,
+  onPicked,
+}) {
   const t = useT();
   // On a phone, focusing the field would raise a keyboard over the suggestions.
   const takesFocus = useIsWide();
@@ -30,6 +41,7 @@ export function AddressField({ form, suggestsAtOnce = false }) {
   const [looking, setLooking] = useState(suggestsAtOnce);
   // A reason that is on file but restricted stays as it is, until the address changes.
   const [mayExplain, setMayExplain] = useState(useCan('case.view_parties'));
+  const [moved, setMoved] = useState(/** @type {string | undefined} */ (undefined));
   const { status, suggestions, retry } = useAddressSuggestions(
     looking && !address.verified ? address.text : '',
   );
@@ -40,12 +52,18 @@ export function AddressField({ form, suggestsAtOnce = false }) {
     form.setValue('address', next);
     setLooking(!next.verified);
     setMayExplain(true);
+    setMoved(undefined);
   }
 
-  /** @param {Address} picked */
-  function pick(picked) {
-    setAddress(picked);
+  /** @param {Suggestion} suggestion */
+  function pick(suggestion) {
+    const accessNotes = fields.includes('accessNotes') ? form.getValues('accessNotes') : undefined;
+    const picked = acceptPlace({ text: address.text, accessNotes, onFile }, suggestion);
+    setAddress(picked.address);
+    if (picked.accessNotes) form.setValue('accessNotes', picked.accessNotes);
+    setMoved(picked.moved);
     if (takesFocus) form.setFocus('address.text');
+    onPicked?.();
   }
 
   const isUnverified = !address.verified && address.text.trim() !== '';
@@ -70,6 +88,7 @@ export function AddressField({ form, suggestsAtOnce = false }) {
         />
       </SubmitOnEnter>
       {address.verified && <AddressChip address={address} />}
+      {moved && address.verified ? <Muted>{t('cases.address.moved', { moved })}</Muted> : null}
       {address.approximate && <Muted>{t('cases.address.approximateHint')}</Muted>}
       {status === 'unavailable' && (
         <Callout

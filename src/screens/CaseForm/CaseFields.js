@@ -22,14 +22,15 @@ const PHONE_INPUT = /** @type {const} */ ({ inputMode: 'tel', autoComplete: 'off
 
 /**
  * @param {object} props
- * @param {CaseForm['form']} props.form
+ * @param {CaseForm} props.caseForm
  * @param {Case} [props.theCase]
  * @param {boolean} props.opensAtAddress
  * @param {(event: LayoutChangeEvent) => void} props.onAddressLayout
  */
-export function CaseFields({ form, theCase, opensAtAddress, onAddressLayout }) {
+export function CaseFields({ caseForm, theCase, opensAtAddress, onAddressLayout }) {
   const t = useT();
   const actor = useActor();
+  const { form } = caseForm;
   const { control } = form;
 
   /** @param {FieldName} name */
@@ -69,7 +70,7 @@ export function CaseFields({ form, theCase, opensAtAddress, onAddressLayout }) {
       </Section>
       <View onLayout={onAddressLayout}>
         <Section title={t('cases.place')} padded>
-          <AddressField form={form} suggestsAtOnce={opensAtAddress} />
+          <AddressField caseForm={caseForm} suggestsAtOnce={opensAtAddress} />
         </Section>
       </View>
       <Section title={t('cases.reaching')} padded>

@@ -132,7 +132,7 @@ function Editor({ title, theCase, drafts, opensAtAddress }) {
       )}
       <SubmitOnEnter value={submit}>
         <CaseFields
-          form={form}
+          caseForm={caseForm}
           theCase={theCase}
           opensAtAddress={opensAtAddress}
           onAddressLayout={onAddressLayout}

@@ -1,7 +1,8 @@
-/** @import { Address } from '../../../domain/cases/address-schemas.js' */
+/** @import { Suggestion } from '../../../domain/cases/geocoder.js' */
 import { mdiMapMarkerOutline, mdiPencilOutline, mdiRoadVariant } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { labelWith } from '../../../domain/cases/address-match.js';
 import { Muted } from '../../components/text/Muted';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
@@ -10,9 +11,9 @@ import { useT } from '../../i18n/translate';
 
 /**
  * @param {object} props
- * @param {Address[]} props.suggestions
+ * @param {Suggestion[]} props.suggestions
  * @param {boolean} props.searching
- * @param {(address: Address) => void} props.onPick
+ * @param {(address: Suggestion) => void} props.onPick
  * @param {() => void} props.onKeep Keeps the address as typed, unverified.
  */
 export function Suggestions({ suggestions, searching, onPick, onKeep }) {
@@ -33,7 +34,7 @@ export function Suggestions({ suggestions, searching, onPick, onKeep }) {
           <Row
             key={`${index} ${address.text}`}
             icon={address.approximate ? mdiRoadVariant : mdiMapMarkerOutline}
-            title={address.text}
+            title={labelWith(address, address.postcode)}
             description={address.approximate ? t('cases.address.approximate') : null}
             trailing={null}
             onPress={() => onPick(address)}

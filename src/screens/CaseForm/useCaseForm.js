@@ -4,6 +4,7 @@
 /** @import { Case, CaseEdits } from '../../../domain/cases/case-schemas.js' */
 /** @import { DraftStore } from '../../data/case-drafts' */
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -59,8 +60,9 @@ export function useCaseForm({ theCase, drafts, onSaved }) {
   const save = useSaveCase();
   const actor = useActor();
   const shown = useShownValues()(theCase);
+  const fields = theCase ? readableFields(actor) : FIELD_NAMES;
   /** @type {Partial<CaseValues>} */
-  const saved = theCase ? pick(shown, readableFields(actor)) : shown;
+  const saved = pick(shown, fields);
   const [restored] = useState(drafts?.draft);
   const [openedAt] = useState(restored?.base.version ?? theCase?.version);
   const form = useForm({
@@ -104,7 +106,7 @@ export function useCaseForm({ theCase, drafts, onSaved }) {
     if (isSaved.current) return;
     try {
       const input = theCase ? { ...changes, id: theCase.id, version: theCase.version } : changes;
-      const result = theCase && !hasChanges ? theCase : await save.mutateAsync(input);
+      const result = theCase && isEmpty(changes) ? theCase : await save.mutateAsync(input);
       await finish(() => onSaved(result));
     } catch (failure) {
       showRefusal(form, failure);
@@ -117,6 +119,8 @@ export function useCaseForm({ theCase, drafts, onSaved }) {
 
   return {
     form,
+    /** Those that this person may read and change. */
+    fields,
     isSubmitting,
     hasChanges,
     submit: () => isSubmitting || clash || form.handleSubmit(send)(),

@@ -1,41 +1,30 @@
 /** @import { ImportResult } from '../../../domain/imports/import-schemas.js' */
 import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { LIMITS } from '../../../domain/limits.js';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { EmptyState } from '../../components/layout/States';
-import { useCan } from '../../data/session/actor';
+import { useGeocoder } from '../../data/queries/geocoder';
 import { useT } from '../../i18n/translate';
+import { useHandOut } from './useHandOut';
 
 /** @param {{ result: ImportResult, onChoose: () => unknown }} props */
 export function ImportDone({ result: { created, skipped, caseIds }, onChoose }) {
   const t = useT();
   const navigation = useNavigation();
-  const canHandOut = useCan('task.assign') && created > 0 && created <= LIMITS.bulk;
-
-  const handOut = {
-    label: t('imports.done.handOut', { count: created }),
-    onPress: () => navigation.navigate('TaskForm', { caseIds }),
+  const handOut = useHandOut(caseIds);
+  const all = Boolean(useGeocoder().apiKey);
+  const verify = created > 0 && {
+    label: t(all ? 'cases.verify.all' : 'imports.done.verify'),
+    onPress: () => navigation.navigate('VerifyAddresses', { caseIds, all }),
   };
-  /** @param {object} params */
-  const openRecords = (params) =>
-    navigation.navigate('Tabs', { screen: 'Records', params }, { pop: true });
-  const verify = {
-    label: t('imports.done.verify'),
-    onPress() {
-      openRecords({ addressToVerify: true });
-      navigation.navigate('VerifyAddresses');
-    },
-  };
+  const [mainAction, secondaryAction] = all || !handOut ? [verify, handOut] : [handOut, verify];
+  const openRecords = () =>
+    navigation.navigate('Tabs', { screen: 'Records', params: {} }, { pop: true });
 
   return (
-    <Screen
-      title={t('imports.title')}
-      mainAction={canHandOut ? handOut : verify}
-      secondaryAction={canHandOut && verify}
-    >
+    <Screen title={t('imports.title')} mainAction={mainAction} secondaryAction={secondaryAction}>
       <EmptyState
         icon={mdiCheck}
         title={t('imports.done.created', { count: created })}
@@ -44,7 +33,7 @@ export function ImportDone({ result: { created, skipped, caseIds }, onChoose }) 
           .join(' ')}
       />
       <Section>
-        <Row title={t('imports.done.records')} onPress={() => openRecords({})} />
+        <Row title={t('imports.done.records')} onPress={openRecords} />
         <Row title={t('imports.done.another')} onPress={onChoose} />
       </Section>
     </Screen>

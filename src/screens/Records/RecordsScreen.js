@@ -12,6 +12,7 @@ import { useSelection } from '../../components/lists/useSelection';
 import { Muted } from '../../components/text/Muted';
 import { useCan } from '../../data/session/actor';
 import { useCases } from '../../data/queries/cases';
+import { useGeocoder } from '../../data/queries/geocoder';
 import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
@@ -28,6 +29,7 @@ export function RecordsScreen() {
   const canAssign = useCan('task.assign');
   const { filter, criteria, search, clear, isFiltered } = useCaseFilter();
   const list = useCases(filter);
+  const geocoder = useGeocoder(Boolean(filter.addressToVerify));
   /** @type {Selection<Case>} */
   const selection = useSelection();
   const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
@@ -44,12 +46,14 @@ export function RecordsScreen() {
       onPress: () => navigation.navigate('Import'),
     },
   };
-  const verifying = {
-    mainAction: {
-      label: t('cases.verify.start'),
-      onPress: () => navigation.navigate('VerifyAddresses', criteria),
-    },
-  };
+  /** @param {boolean} all */
+  const verify = (all) => ({
+    label: t(all ? 'cases.verify.all' : 'cases.verify.start'),
+    onPress: () => navigation.navigate('VerifyAddresses', { ...filter, all }),
+  });
+  const verifying = geocoder.apiKey
+    ? { mainAction: verify(true), secondaryAction: verify(false) }
+    : { mainAction: verify(false) };
   const usualBar = {
     title: t('cases.title'),
     onRefresh: list.refetch,
