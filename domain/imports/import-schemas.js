@@ -1,7 +1,7 @@
 /** @import { CaseField } from '../cases/case-fields.js' */
 import * as z from 'zod';
 import { FIELD_NAMES, isPhone, mapOptional } from '../cases/case-fields.js';
-import { oneOf } from '../fields.js';
+import { language, name, oneOf } from '../fields.js';
 
 export const IMPORT_FIELDS = /** @type {[CaseField, ...CaseField[]]} */ (FIELD_NAMES);
 
@@ -9,15 +9,30 @@ export const IMPORT_FIELDS = /** @type {[CaseField, ...CaseField[]]} */ (FIELD_N
 
 export const MAX_IMPORT_COLUMNS = 256;
 
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/** A CSV that is not in Unicode is in one of these, and does not say which. */
+export const GUESSED_ENCODINGS = /** @type {const} */ ([
+  'windows-1252',
+  'windows-1256',
+  'macintosh',
+]);
+const ENCODINGS = /** @type {const} */ (['utf-8', 'utf-16le', 'utf-16be', ...GUESSED_ENCODINGS]);
+
+/** A client's own sheet seldom names these, since they are the same on every row. */
+const importDefaults = z.object({ court: name.optional(), creditorName: name.optional() });
+export const DEFAULT_FIELDS = importDefaults.keyof().options;
+
 /**
- * Names and addresses often come in several columns, which are joined from left to right.
+ * Names and addresses often come in several columns, which are joined.
  * @param {ImportField} field
  */
 export const takesSeveralColumns = (field) =>
   field !== 'reference' && field !== 'amountDue' && !isPhone(field);
 
-/** For each column of the file, the field that it fills, or null to leave it out. */
-export const importColumnsInput = z.object({
+/** What is not sent stays as it was. */
+export const importChangesInput = z.object({
+  /** For each column of the file, the field that it fills, or null to leave it out. */
   columns: z
     .array(oneOf(IMPORT_FIELDS).nullable())
     .max(MAX_IMPORT_COLUMNS, `too_many:${MAX_IMPORT_COLUMNS}`)
@@ -28,10 +43,17 @@ export const importColumnsInput = z.object({
             !field || takesSeveralColumns(field) || columns.indexOf(field) === index,
         ),
       'column_used_twice',
-    ),
+    )
+    .optional(),
+  /** With `columns`: those that the person has yet to decide on. */
+  undecided: z.array(z.int().min(0)).max(MAX_IMPORT_COLUMNS).optional(),
+  encoding: oneOf(ENCODINGS).optional(),
+  defaults: importDefaults.optional(),
 });
 
-/** Lists at most `limit` good rows and as many with errors. The counts always cover all of them. */
+export const leftOutQuery = z.object({ language: language.optional() });
+
+/** Lists at most `limit` rows of each kind: good, already imported, to correct. */
 export const importPreviewQuery = z.object({ limit: z.coerce.number().int().min(0).optional() });
 
 const field = z.enum(IMPORT_FIELDS);
@@ -58,6 +80,8 @@ const importRow = z.object({
     address: z.object({ text: z.string(), verified: z.boolean(), unverifiedReason: z.string() }),
   }),
   errors: z.array(rowError),
+  /** Nothing is wrong with the row, but the council already has its case. */
+  alreadyImported: z.boolean().optional(),
 });
 
 export const importPreviewSchema = z.object({
@@ -67,9 +91,22 @@ export const importPreviewSchema = z.object({
   sheet: z.string().nullable(),
   otherSheets: z.array(z.string()),
   headerLine: z.number().nullable(),
+  /** Null for a workbook. */
+  encoding: z.enum(ENCODINGS).nullable(),
+  encodingGuessed: z.boolean(),
+  accentedValues: z.array(z.string()),
+  /** Another currency than the council's, in which a workbook draws its amounts. */
+  formattedIn: z.string().nullable(),
   columns: z.array(z.object({ heading: z.string(), sample: z.string(), field: field.nullable() })),
+  /** The indexes of the columns whose headings repeat or are unclear. */
+  undecided: z.array(z.number()),
+  /** The columns are matched as the council matched these headings before. */
+  remembered: z.boolean(),
+  defaults: z.object({ court: z.string().optional(), creditorName: z.string().optional() }),
   missingFields: z.array(field),
   counts: z.object({ good: z.number(), faulty: z.number() }),
+  /** How many of the faulty rows were imported before. */
+  alreadyImported: z.number(),
   rows: z.array(importRow),
   expiresAt: z.string(),
 });
@@ -82,6 +119,10 @@ export const importResultSchema = z.object({
 });
 
 /** @typedef {(ImportField | null)[]} ImportColumns */
+/** @typedef {{ columns: ImportColumns, undecided: number[] }} Matching */
+/** @typedef {(typeof ENCODINGS)[number]} Encoding */
+/** @typedef {z.infer<typeof importDefaults>} ImportDefaults */
+/** @typedef {z.infer<typeof importChangesInput>} ImportChanges */
 /** @typedef {z.infer<typeof rowError>} ImportRowError */
 /** @typedef {z.infer<typeof importRow>} ImportRow */
 /** @typedef {z.infer<typeof importPreviewSchema>} ImportPreview */

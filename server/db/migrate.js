@@ -20,6 +20,7 @@ import { statements as uploads } from './migrations/15-uploads.js';
 import { statements as reachingTheDebtor } from './migrations/16-reaching-the-debtor.js';
 import { statements as money } from './migrations/17-money.js';
 import { statements as invitations } from './migrations/18-invitations.js';
+import { statements as importChoices } from './migrations/19-import-choices.js';
 import { statements as atTheDoor } from './migrations/21-at-the-door.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
@@ -43,6 +44,7 @@ const MIGRATIONS = {
   '16-reaching-the-debtor': reachingTheDebtor,
   '17-money': money,
   '18-invitations': invitations,
+  '19-import-choices': importChoices,
   '21-at-the-door': atTheDoor,
 };
 

@@ -27,6 +27,8 @@ export async function* writeInThread(commission) {
     // A page is dropped once it is written, so a small heap is enough and keeps memory low.
     resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 96 },
   });
+  // The loop below reports an error. One that comes after it would end the process if nobody listened.
+  thread.on('error', () => {});
   const exitCode = new Promise((resolve) => thread.once('exit', resolve));
   try {
     for await (const [progress] of on(thread, 'message', { close: ['exit'] })) yield progress;

@@ -10,14 +10,16 @@ import { audit } from '../audit/record.js';
 import { insertCases } from '../cases/create.js';
 import { conflict, found, refuse } from '../http/refusal.js';
 import { write } from '../http/write.js';
+import { rememberMatching } from './matchings.js';
 import {
   checkPreview,
   deletePreview,
   loadPreview,
   ownPreviews,
   previewGone,
-  sortRows,
+  storedIn,
 } from './previews.js';
+import { sortRows } from './sort-rows.js';
 
 /** @type {(db: Db, actor: Member, id: string) => Promise<ImportResult | undefined>} */
 async function findResult(db, actor, id) {
@@ -34,25 +36,26 @@ async function findResult(db, actor, id) {
 }
 
 /** @type {(work: Work, preview: Tables['import_previews'], rows: ImportRow[]) => Promise<void>} */
-async function saveRows(work, { id, columns }, rows) {
+async function saveRows(work, preview, rows) {
+  const { id } = preview;
   const { context, db, actor, now } = work;
   // Imports into one council take turns, so that the later one sees the earlier one's references.
   await context.database.lock(db, `import ${actor.councilId}`);
   if (await findResult(db, actor, id)) return;
   const current = await ownPreviews(db, actor, now)
-    .select('columns')
+    .select(['columns', 'choices'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!current) throw previewGone();
-  if (current.columns !== columns) throw conflict();
+  if (current.columns !== preview.columns || current.choices !== preview.choices) throw conflict();
 
-  const [good, faulty] = await sortRows(db, actor.councilId, rows);
+  const { good } = await sortRows(db, actor, rows);
   const inputs = good.map((row) => ({
     ...row.case,
     address: { ...row.case.address, approximate: false },
   }));
   const caseIds = inputs.length > 0 ? await insertCases(work, inputs) : [];
-  const skipped = faulty.length;
+  const skipped = rows.length - good.length;
   await db
     .insertInto('imports')
     .values({
@@ -63,6 +66,10 @@ async function saveRows(work, { id, columns }, rows) {
       caseIds: JSON.stringify(caseIds),
     })
     .execute();
+  const { columns, choices } = storedIn(preview);
+  if (columns && choices.headingsKey && good.length > 0) {
+    await rememberMatching(work, choices.headingsKey, columns);
+  }
   await deletePreview(db, id);
   await audit(work, 'import.committed', {
     targetId: id,
@@ -80,7 +87,7 @@ export async function commitImport(context, reader, request, id) {
   const preview = await loadPreview(context, actor, id).catch(async (error) => {
     if (!(await findResult(db, actor, id))) throw error;
   });
-  const checked = preview && (await checkPreview(reader, actor, preview));
+  const checked = preview && (await checkPreview(db, reader, actor, storedIn(preview)));
   if (checked && checked.missingFields.length > 0) {
     const missing = `Missing: ${checked.missingFields.join(', ')}.`;
     throw refuse(
@@ -88,6 +95,11 @@ export async function commitImport(context, reader, request, id) {
       'columns',
       `${IMPORT_MESSAGES.import_columns_missing} ${missing}`,
     );
+  }
+  if (checked && checked.undecided.length > 0) {
+    const unclear = checked.undecided.map((at) => checked.columns[at].heading).join(', ');
+    const message = `${IMPORT_MESSAGES.import_columns_unclear} Unclear: ${unclear}.`;
+    throw refuse('import_columns_unclear', 'columns', message);
   }
   return write(context, request, {
     async apply(work) {

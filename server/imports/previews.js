@@ -1,19 +1,18 @@
-/** @import { ImportColumns, ImportPreview, ImportRow } from '../../domain/imports/import-schemas.js' */
+/** @import { ImportChanges, ImportPreview } from '../../domain/imports/import-schemas.js' */
+/** @import { Language } from '../../domain/fields.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { Reader } from './reader.js' */
-import chunk from 'lodash/chunk.js';
-import partition from 'lodash/partition.js';
-import { setImmediate } from 'node:timers/promises';
-import { referenceKey } from '../../domain/cases/case-rules.js';
-import { IMPORT_MESSAGES } from '../../domain/imports/import-problems.js';
+/** @import { Stored } from './worker.js' */
+import { IMPORT_MESSAGES, rowError } from '../../domain/imports/import-problems.js';
 import { HOUR, toIso } from '../../domain/time.js';
 import { newId } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { Refusal } from '../http/refusal.js';
-import { rowError } from './check-rows.js';
+import { recallMatching } from './matchings.js';
+import { sortRows } from './sort-rows.js';
 
 const LIFETIME = HOUR;
 const PREVIEWS_PER_PERSON = 5;
@@ -40,13 +39,29 @@ export async function loadPreview({ database, now }, actor, id) {
   return preview;
 }
 
-/** @type {(work: Work, file: { fileName: string, sheet: string, columns: ImportColumns }) => Promise<{ id: string }>} */
-export async function insertPreview({ db, actor, now }, { columns, ...file }) {
+/** @type {(preview: Tables['import_previews']) => Stored} */
+export const storedIn = ({ sheet, columns, choices }) => ({
+  sheet,
+  columns: JSON.parse(columns),
+  choices: JSON.parse(choices),
+});
+
+/** @type {(work: Work, file: { fileName: string, sheet: string, headingsKey?: string }) => Promise<{ id: string }>} */
+export async function insertPreview(work, { headingsKey, ...file }) {
+  const { db, actor, now } = work;
   const id = newId();
-  const owner = { councilId: actor.councilId, userId: actor.id };
+  const columns = headingsKey ? await recallMatching(work, headingsKey) : null;
   await db
     .insertInto('import_previews')
-    .values({ id, ...owner, ...file, columns: JSON.stringify(columns), expiresAt: now + LIFETIME })
+    .values({
+      id,
+      councilId: actor.councilId,
+      userId: actor.id,
+      ...file,
+      columns: JSON.stringify(columns),
+      choices: JSON.stringify({ headingsKey, remembered: columns !== null }),
+      expiresAt: now + LIFETIME,
+    })
     .execute();
   const newestFirst = await ownPreviews(db, actor, now)
     .select('id')
@@ -56,14 +71,25 @@ export async function insertPreview({ db, actor, now }, { columns, ...file }) {
   return { id };
 }
 
-/** @type {(work: Work, id: string, columns: ImportColumns) => Promise<{ id: string }>} */
-export async function updateColumns({ db, actor, now }, id, columns) {
-  const { numUpdatedRows } = await db
+/** @type {(work: Work, id: string, changes: ImportChanges) => Promise<{ id: string }>} */
+export async function changePreview({ context, db, actor, now }, id, changes) {
+  const own = ownPreviews(db, actor, now).select(['columns', 'choices']).where('id', '=', id);
+  const current = await context.database.forUpdate(own).executeTakeFirst();
+  if (!current) throw previewGone();
+  const { columns, undecided = [], ...others } = changes;
+  const choices = {
+    ...JSON.parse(current.choices),
+    ...others,
+    ...(columns && { undecided, remembered: false }),
+  };
+  await db
     .updateTable('import_previews')
-    .set({ columns: JSON.stringify(columns) })
-    .where('id', 'in', ownPreviews(db, actor, now).select('id').where('id', '=', id))
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw previewGone();
+    .set({
+      columns: columns ? JSON.stringify(columns) : current.columns,
+      choices: JSON.stringify(choices),
+    })
+    .where('id', '=', id)
+    .execute();
   return { id };
 }
 
@@ -81,40 +107,26 @@ export async function deleteExpiredPreviews(context) {
   for (const { id } of expired) await transact(context, ({ db }) => deletePreview(db, id));
 }
 
-/** @param {Reader} reader @param {Member} actor @param {Tables['import_previews']} preview */
-export const checkPreview = (reader, actor, { sheet, columns }) =>
-  reader.check({
-    sheet,
-    columns: JSON.parse(columns),
-    unverifiedReason: UNVERIFIED_REASONS[actor.councilLanguage],
-    country: actor.country,
+/** @param {Db} db @param {Reader} reader @param {Member} actor @param {Stored} stored */
+export async function checkPreview(db, reader, actor, stored) {
+  const { currency } = await db
+    .selectFrom('councils')
+    .select('currency')
+    .where('id', '=', actor.councilId)
+    .executeTakeFirstOrThrow();
+  const unverifiedReason = UNVERIFIED_REASONS[actor.councilLanguage];
+  return reader.check({
+    ...stored,
+    office: { unverifiedReason, country: actor.country, currency },
   });
+}
 
-/**
- * Sorts rows into good and faulty, counting a reference that the council already has as a fault.
- * @type {(db: Db, councilId: string, rows: ImportRow[]) => Promise<[ImportRow[], ImportRow[]]>}
- */
-export async function sortRows(db, councilId, rows) {
-  /** @param {ImportRow} row */
-  const keyOf = (row) => referenceKey(row.case.reference);
-  /** @param {ImportRow} row */
-  const hasReference = (row) => !row.errors.some(({ field }) => !field || field === 'reference');
-  const taken = new Set();
-  for (const keys of chunk(rows.filter(hasReference).map(keyOf), 500)) {
-    const cases = await db
-      .selectFrom('cases')
-      .select('referenceKey')
-      .where('councilId', '=', councilId)
-      .where('referenceKey', 'in', keys)
-      .execute();
-    for (const existing of cases) taken.add(existing.referenceKey);
-    await setImmediate();
-  }
-  const repeat = rowError('reference', 'reference_taken');
-  const marked = rows.map((row) =>
-    hasReference(row) && taken.has(keyOf(row)) ? { ...row, errors: [repeat, ...row.errors] } : row,
-  );
-  return partition(marked, (row) => row.errors.length === 0);
+/** @param {Context} context @param {Reader} reader @param {Member} actor @param {string} id */
+async function openPreview(context, reader, actor, id) {
+  const { db } = context.database;
+  const preview = await loadPreview(context, actor, id);
+  const checked = await checkPreview(db, reader, actor, storedIn(preview));
+  return { preview, checked, ...(await sortRows(db, actor, checked.rows)) };
 }
 
 /**
@@ -124,15 +136,42 @@ export async function sortRows(db, councilId, rows) {
  * @returns {Promise<ImportPreview>}
  */
 export async function readPreview(context, reader, { actor, id, limit }) {
-  const preview = await loadPreview(context, actor, id);
-  const checked = await checkPreview(reader, actor, preview);
-  const [good, faulty] = await sortRows(context.database.db, actor.councilId, checked.rows);
+  const { preview, checked, good, imported, problems } = await openPreview(
+    context,
+    reader,
+    actor,
+    id,
+  );
   return {
     ...checked,
     id,
     fileName: preview.fileName,
-    counts: { good: good.length, faulty: faulty.length },
-    rows: [...good.slice(0, limit), ...faulty.slice(0, limit)].sort((a, b) => a.line - b.line),
+    counts: { good: good.length, faulty: imported.length + problems.length },
+    alreadyImported: imported.length,
+    rows: [good, imported, problems]
+      .flatMap((rows) => rows.slice(0, limit))
+      .sort((a, b) => a.line - b.line),
     expiresAt: toIso(preview.expiresAt),
   };
+}
+
+/**
+ * The rows to correct, then those that were imported before, as a workbook.
+ * @param {Context} context
+ * @param {Reader} reader
+ * @param {{ actor: Member, id: string, language?: Language }} request
+ */
+export async function readLeftOut(
+  context,
+  reader,
+  { actor, id, language = actor.councilLanguage },
+) {
+  const { preview, checked, imported, problems } = await openPreview(context, reader, actor, id);
+  const errors = [rowError(null, 'already_imported')];
+  return reader.leftOut({
+    ...storedIn(preview),
+    amountColumn: checked.columns.findIndex(({ field }) => field === 'amountDue'),
+    faults: [...problems, ...imported.map(({ line }) => ({ line, errors }))],
+    language,
+  });
 }

@@ -1,31 +1,41 @@
+/** @import { Encoding } from '../../domain/imports/import-schemas.js' */
 /** @import { Row, Sheet } from './sheet.js' */
+import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
-import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { unescapeFormula } from '../../domain/exports/csv-formula.js';
 import { UnreadableFile } from './problems.js';
 import {
+  findKnownHeader,
+  hasContent,
   HEADER_SEARCH_ROWS,
   MAX_FILLED_ROWS,
-  findHeader,
-  hasContent,
   splitAtHeader,
   tooManyRows,
   withinColumnLimit,
 } from './sheet.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_BYTES = 256 * 1024;
 
-/** @param {Buffer} bytes */
-function decode(bytes) {
-  // Reading 20 MB would take the library seconds, and plain ASCII tells it nothing.
-  const firstAccent = bytes.findIndex((byte) => byte > 127);
-  const start = firstAccent < SAMPLE_BYTES / 2 ? 0 : firstAccent;
-  const encoding = chardet.detect(bytes.subarray(start, start + SAMPLE_BYTES)) ?? '';
-  if (!iconv.encodingExists(encoding)) throw new UnreadableFile('import_wrong_format');
-  return iconv.decode(bytes, encoding);
+/**
+ * The encodings that our offices use, under the names that chardet gives them.
+ * @type {Record<string, Encoding | undefined>}
+ */
+const DETECTED = {
+  'UTF-8': 'utf-8',
+  'UTF-16LE': 'utf-16le',
+  'UTF-16BE': 'utf-16be',
+  'ISO-8859-1': 'windows-1252',
+  'windows-1252': 'windows-1252',
+  'windows-1256': 'windows-1256',
+};
+
+/** @type {(bytes: Buffer) => Encoding} */
+export function encodingOf(bytes) {
+  if (isUtf8(bytes)) return 'utf-8';
+  const [likeliest] = chardet.analyse(bytes).flatMap(({ name }) => DETECTED[name] ?? []);
+  return likeliest ?? 'windows-1252';
 }
 
 /**
@@ -33,61 +43,46 @@ function decode(bytes) {
  * @param {string} text
  */
 function separatorOf(text) {
-  const lines = text.split(/[\r\n]+/, HEADER_SEARCH_ROWS);
-  const headings = lines[findHeader(lines.map((line) => line.split(/[,;\t|]/)))];
+  const lines = text.split(/\n+/, HEADER_SEARCH_ROWS);
+  const headings = lines[findKnownHeader(lines.map((line) => line.split(/[,;\t|]/)))];
   const sample = headings ?? lines.join('\n');
   return Papa.parse(sample, { delimitersToGuess: SEPARATORS, skipEmptyLines: true }).meta.delimiter;
 }
 
 /**
- * Excel writes formatted empty rows as bare separators, a million of them at times. The library
- * passes over an empty line at once, but builds an Error for each row of another width.
- * @param {string} text
- * @param {string} separator
+ * `="00123"` is how programs keep Excel from dropping the zeros.
+ * @param {string} cell
  */
-function withoutBareSeparators(text, separator) {
-  let inCell = false;
-  let read = 0;
-  return text.replace(new RegExp(`^[${separator} \\t\\r\\n]+$`, 'gm'), (lines, start) => {
-    for (; read < start; read += 1) if (text[read] === '"') inCell = !inCell;
-    if (inCell) return lines;
-    return start + lines.length === text.length ? '' : lines.replace(/[^\r\n]+/g, '');
-  });
-}
+const withoutEscapes = (cell) => /^\s*="([^"]*)"\s*$/.exec(cell)?.[1] ?? unescapeFormula(cell);
 
 /**
  * Lines are numbered as a spreadsheet shows them: a line break inside a cell does not count.
  * @param {Buffer} bytes
+ * @param {Encoding} encoding
  * @returns {Sheet}
  */
-export function readCsv(bytes) {
-  const text = decode(bytes);
-  const separator = separatorOf(text);
+export function readCsv(bytes, encoding) {
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').trimEnd();
+  if (text.includes('\0')) throw new UnreadableFile('import_wrong_format');
+  const delimiter = separatorOf(text);
+  // The library takes a cell as quoted only if the quote is its first character.
+  const spacesBeforeQuote = new RegExp(`(^|[${delimiter}]) +(?="(?:"")*(?!"))`, 'gm');
   /** @type {Row[]} */
   const rows = [];
-  let records = 0;
-  try {
-    parse(withoutBareSeparators(text, separator).trimEnd(), {
-      delimiter: separator,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      skip_empty_lines: true,
-      ltrim: true,
-      on_record: (cells, { empty_lines: emptyLines }) => {
-        records += 1;
-        if (records > MAX_FILLED_ROWS) throw tooManyRows();
-        if (!hasContent(cells)) return null;
-        const line = records + emptyLines;
-        rows.push({ line, cells: withinColumnLimit(cells).map(unescapeFormula) });
-        return null;
-      },
-    });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new UnreadableFile('import_open_quote', {
-      line: records + Number(error.empty_lines) + 1,
-    });
-  }
+  let line = 0;
+  Papa.parse(text.replace(spacesBeforeQuote, '$1'), {
+    delimiter,
+    newline: '\n',
+    // The fast mode holds every line at once, and Excel may write a million empty ones.
+    fastMode: false,
+    /** @param {Papa.ParseStepResult<string[]>} record */
+    step({ data: cells, errors }) {
+      line += 1;
+      if (errors.length > 0) throw new UnreadableFile('import_open_quote', { line });
+      if (!hasContent(cells)) return;
+      if (rows.length === MAX_FILLED_ROWS) throw tooManyRows();
+      rows.push({ line, cells: withinColumnLimit(cells).map(withoutEscapes) });
+    },
+  });
   return { name: null, otherSheets: [], ...splitAtHeader(rows) };
 }

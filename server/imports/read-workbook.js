@@ -1,125 +1,118 @@
+/** @import { CellObject, WorkSheet } from '@e965/xlsx' */
 /** @import { Cell, Row, Sheet } from './sheet.js' */
-import ExcelJS from 'exceljs';
-import { format, getFormatInfo } from 'numfmt';
-import yauzl from 'yauzl';
-import { LIMITS } from '../../domain/limits.js';
+import { read, set_cptable as setCodePages, SSF } from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { UnreadableFile } from './problems.js';
-import {
-  findHeader,
-  hasContent,
-  MAX_FILLED_ROWS,
-  splitAtHeader,
-  tooManyRows,
-  withinColumnLimit,
-} from './sheet.js';
+import { findKnownHeader, hasContent, splitAtHeader, withinColumnLimit } from './sheet.js';
+import { unpackWorkbook } from './unpack-workbook.js';
 
-/** Parts that hold no values. A rule on a whole column would be expanded to a million cells. */
-const IGNORED_PARTS = ['dataValidations', 'conditionalFormatting', 'drawing', 'picture', 'extLst'];
+// Excel 95 files, which some business programs still write, are not in Unicode.
+setCodePages(codePages);
 
-const HOLDS_A_VALUE = /[^>]<\/[vt]>/;
-
-/**
- * Spares loading a sheet that is plainly too long. It may count a few rows short.
- * @param {AsyncIterable<Buffer>} xml
- */
-async function checkRowCount(xml) {
-  let count = 0;
-  for await (const chunk of xml) {
-    const rows = chunk.toString('latin1').split('</row>').slice(0, -1);
-    count += rows.filter((row) => HOLDS_A_VALUE.test(row)).length;
-    if (count > MAX_FILLED_ROWS) throw tooManyRows();
-  }
-}
-
-/**
- * Unpacks into nothing first: yauzl stops an entry that outgrows the size it declares.
- * @param {Buffer} bytes
- */
-async function checkSize(bytes) {
-  const zip = await yauzl.fromBufferPromise(bytes);
-  let total = 0;
-  for await (const entry of zip.eachEntry()) {
-    total += entry.uncompressedSize;
-    if (total > LIMITS.importUnpackedBytes) {
-      const limit = LIMITS.importUnpackedBytes / 2 ** 20;
-      throw new UnreadableFile('import_unpacks_too_large', { limit });
-    }
-    await checkRowCount(await zip.openReadStreamPromise(entry));
-  }
-}
+/** The parts of a number format that are shown as they stand, or not at all. */
+const LITERALS = /"[^"]*"|\\.|\[[^\]]*\]|[_*]./g;
 
 /**
  * @param {number} value
  * @param {string} pattern
+ * @param {string | undefined} shown
  * @returns {Cell}
  */
-function numberCell(value, pattern) {
+function numberCell(value, pattern, shown) {
   // A spreadsheet keeps fifteen digits: 0.1 + 0.2 is 0.3 there.
   const exact = String(Number(value.toPrecision(15)));
-  const { type, maxDecimals } = getFormatInfo(pattern);
-  if (type === 'general' || type === 'text') return exact;
-  const text = format(pattern, value, { throws: false });
-  if (type === 'percent') return text;
+  const [positive] = pattern.replace(LITERALS, '').split(';');
+  if (!/[0#?]/.test(positive)) {
+    return SSF.is_date(positive) ? { text: shown ?? exact, isDate: true } : exact;
+  }
+  if (positive.includes('%')) return shown ?? `${exact}%`;
   // A formula's 1041.666… shown with two decimals is the 1041.67 that the person read.
-  return { text, amount: maxDecimals === 2 ? format('0.00', value) : exact };
+  const amount = /\.00(?![0#?])/.test(positive) ? SSF.format('0.00', value) : exact;
+  return { text: shown ?? paddedAs(positive, exact), amount };
 }
 
 /**
- * @param {ExcelJS.CellValue} value
- * @param {string} pattern
- * @returns {Cell}
+ * SheetJS cannot write some formats, such as French Excel's `0#" "##" "##" "##" "##` for phones.
+ * @type {(placeholders: string, exact: string) => string}
  */
-function toCell(value, pattern) {
-  if (value === null || value === undefined) return '';
-  if (typeof value === 'number') return numberCell(value, pattern);
-  if (typeof value !== 'object') return String(value);
-  if (value instanceof Date) return { text: value.toJSON()?.slice(0, 10) ?? '#', isDate: true };
-  if ('richText' in value) return value.richText.map((run) => run.text).join('');
-  if ('hyperlink' in value) return toCell(value.text, pattern);
-  return 'error' in value ? value.error : '';
+const paddedAs = (placeholders, exact) =>
+  /^0[0#]*$/.test(placeholders) ? exact.padStart(placeholders.length, '0') : exact;
+
+/** @type {(cell: CellObject | undefined) => Cell} */
+function toCell(cell) {
+  if (cell?.t === 'e') return '#N/A';
+  if (cell?.v instanceof Date) return { text: cell.w ?? cell.v.toJSON(), isDate: true };
+  if (typeof cell?.v !== 'number') return String(cell?.v ?? '');
+  return numberCell(cell.v, String(cell.z ?? 'General'), cell.w);
 }
 
-/** @param {ExcelJS.Worksheet} worksheet */
-function filledRows(worksheet) {
-  /** @type {Row[]} */
-  const rows = [];
-  worksheet.eachRow((row, line) => {
-    /** @type {Cell[]} */
-    const sparse = [];
-    row.eachCell(({ master }, column) => {
-      const value = master.type === ExcelJS.ValueType.Formula ? master.result : master.value;
-      sparse[column - 1] = toCell(value, master.numFmt || 'General');
-    });
-    const cells = withinColumnLimit(Array.from(sparse, (cell) => cell ?? ''));
-    if (hasContent(cells)) rows.push({ line, cells, ...(row.hidden && { hidden: true }) });
+/**
+ * A cell merged downwards stands for each of its rows. One merged across, such as a title or a
+ * total, counts once.
+ * @param {WorkSheet} worksheet
+ */
+function filledRows({ '!data': data = [], '!rows': settings, '!merges': merges = [] }) {
+  /** @type {Map<number, Row>} */
+  const rows = new Map();
+  data.forEach((stored, at) => {
+    const cells = Array.from(stored ?? [], toCell);
+    if (!hasContent(cells)) return;
+    rows.set(at, { line: at + 1, cells, ...(settings?.[at]?.hidden && { hidden: true }) });
   });
-  return rows;
+  for (const { s: first, e: last } of merges) {
+    const value = rows.get(first.r)?.cells[first.c];
+    for (let at = first.r + 1; value && at <= last.r; at += 1) {
+      const row = rows.get(at);
+      if (row) row.cells[first.c] = value;
+    }
+  }
+  return [...rows.values()];
 }
 
-/** @param {Buffer} bytes */
-async function open(bytes) {
+/** @param {Buffer} bytes @param {boolean} zipped */
+async function open(bytes, zipped) {
   try {
-    await checkSize(bytes);
-    const copy = new Uint8Array(bytes).buffer;
-    return await new ExcelJS.Workbook().xlsx.load(copy, { ignoreNodes: IGNORED_PARTS });
+    return read(zipped ? await unpackWorkbook(bytes) : bytes, {
+      dense: true,
+      // Gives the number formats and the hidden rows.
+      cellStyles: true,
+      // With formulas, one that has no saved result would read as 0.
+      cellFormula: false,
+      cellHTML: false,
+    });
   } catch (error) {
-    throw error instanceof UnreadableFile ? error : new UnreadableFile('import_damaged');
+    if (error instanceof UnreadableFile) throw error;
+    const locked = error instanceof Error && /password|encrypt/i.test(error.message);
+    throw new UnreadableFile(locked ? 'import_wrong_format' : 'import_damaged');
   }
 }
 
 /**
  * Reads the first visible sheet that has known headings, or else the first with content.
  * @param {Buffer} bytes
+ * @param {boolean} zipped
  * @returns {Promise<Sheet>}
  */
-export async function readWorkbook(bytes) {
-  const sheets = (await open(bytes)).worksheets
-    .filter(({ state }) => state !== 'hidden' && state !== 'veryHidden')
-    .map((worksheet) => ({ name: worksheet.name, rows: filledRows(worksheet) }))
+export async function readWorkbook(bytes, zipped) {
+  const { SheetNames, Sheets, Workbook } = await open(bytes, zipped);
+  const visible = SheetNames.filter((_, at) => !Workbook?.Sheets?.[at]?.Hidden);
+  // SheetJS leaves out a sheet that it cannot read, and gives a chart's values as a sheet.
+  const sheets = visible
+    .filter((name) => Sheets[name] && Sheets[name]['!type'] !== 'chart')
+    .map((name) => ({ name, rows: filledRows(Sheets[name]) }))
     .filter(({ rows }) => rows.length > 0);
   const chosen =
-    sheets.find(({ rows }) => findHeader(rows.map((row) => row.cells)) >= 0) ?? sheets.at(0);
-  if (!chosen) throw new UnreadableFile('import_empty');
-  const otherSheets = sheets.filter((sheet) => sheet !== chosen).map(({ name }) => name);
-  return { name: chosen.name, otherSheets, ...splitAtHeader(chosen.rows) };
+    sheets.find(({ rows }) => findKnownHeader(rows.map((row) => row.cells)) >= 0) ?? sheets.at(0);
+  if (!chosen) {
+    const allRead = visible.every((name) => Sheets[name]);
+    throw new UnreadableFile(allRead ? 'import_empty' : 'import_damaged');
+  }
+  const rows = chosen.rows.map((row) => ({
+    ...row,
+    cells: Array.from(withinColumnLimit(row.cells), (cell) => cell ?? ''),
+  }));
+  const otherSheets = visible.filter(
+    (name) => name !== chosen.name && (!Sheets[name] || sheets.some((one) => one.name === name)),
+  );
+  return { name: chosen.name, otherSheets, ...splitAtHeader(rows) };
 }

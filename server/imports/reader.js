@@ -10,20 +10,25 @@ import { Refusal, refuse } from '../http/refusal.js';
 export const fileRefusal = ({ code, message, params }) =>
   Object.assign(refuse(code, 'file', message), { params });
 
-/** Reads and checks sheets on a worker thread, with a ceiling on its time and memory. */
-export function createReader() {
+/**
+ * Reads and checks sheets on a worker thread, with a ceiling on its time and memory.
+ * @param {(error: Error) => void} onError Told of a thread that dies between two tasks.
+ */
+export function createReader(onError) {
   let started = false;
   const startPool = once(async () => {
     started = true;
     const { Piscina } = await import('piscina');
-    return new Piscina({
+    const pool = new Piscina({
       filename: new URL('worker.js', import.meta.url).href,
       minThreads: 0,
       maxThreads: 2,
       maxQueue: 16,
       idleTimeout: MINUTE,
-      resourceLimits: { maxOldGenerationSizeMb: 1024 },
+      resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 384 },
     });
+    // An error event that nobody listens to would end the process.
+    return pool.on('error', onError);
   });
 
   /** @param {keyof typeof tasks} name @param {unknown} input */
@@ -53,6 +58,9 @@ export function createReader() {
 
     /** @type {(input: Parameters<typeof tasks.check>[0]) => Promise<ReturnType<typeof tasks.check>>} */
     check: (input) => run('check', input),
+
+    /** @param {Parameters<typeof tasks.leftOut>[0]} input */
+    leftOut: async (input) => Buffer.from(await run('leftOut', input)),
 
     async close() {
       if (started) await (await startPool()).destroy();

@@ -2,17 +2,26 @@
 import { idParams } from '../../domain/fields.js';
 import { readImportProblem } from '../../domain/imports/import-problems.js';
 import {
-  importColumnsInput,
+  importChangesInput,
   importPreviewQuery,
   importPreviewSchema,
   importResultSchema,
+  leftOutQuery,
+  XLSX_TYPE,
 } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { MINUTE } from '../../domain/time.js';
+import { fileAnswer } from '../http/schemas.js';
 import { withUpload } from '../http/upload.js';
 import { write } from '../http/write.js';
 import { commitImport } from './commit.js';
-import { deleteExpiredPreviews, insertPreview, readPreview, updateColumns } from './previews.js';
+import {
+  changePreview,
+  deleteExpiredPreviews,
+  insertPreview,
+  readLeftOut,
+  readPreview,
+} from './previews.js';
 import { createReader, fileRefusal } from './reader.js';
 
 const UPLOAD_LIMIT = {
@@ -22,7 +31,7 @@ const UPLOAD_LIMIT = {
 
 /** @type {import('../app.js').Routes} */
 export function importRoutes(api, context) {
-  const reader = createReader();
+  const reader = createReader((error) => api.log.error(error, 'An import thread stopped.'));
   api.addHook('onClose', reader.close);
   context.jobs.every(MINUTE, () => deleteExpiredPreviews(context));
 
@@ -35,7 +44,7 @@ export function importRoutes(api, context) {
     {
       config,
       schema: {
-        summary: 'Preview the CSV or XLSX in `file`. No case is saved',
+        summary: 'Preview the CSV, XLSX, XLS or ODS in `file`. No case is saved',
         consumes: ['multipart/form-data'],
         ...previewing,
       },
@@ -43,10 +52,10 @@ export function importRoutes(api, context) {
     (request) =>
       withUpload(context, request, UPLOAD_LIMIT, async ({ bytes, name }) => {
         const { actor, query } = request;
-        const { sheet, columns } = await reader.read(bytes);
+        const { sheet, headingsKey } = await reader.read(bytes);
         return write(context, request, {
           upload: bytes,
-          apply: (work) => insertPreview(work, { fileName: name, sheet, columns }),
+          apply: (work) => insertPreview(work, { fileName: name, sheet, headingsKey }),
           answer: (id) => readPreview(context, reader, { actor, id, ...query }),
         });
       }),
@@ -57,18 +66,38 @@ export function importRoutes(api, context) {
     {
       config,
       schema: {
-        summary: 'Say which column of your preview fills which field',
+        summary: 'Change your preview’s columns, its encoding, or the values for every row',
         params: idParams,
-        body: importColumnsInput,
+        body: importChangesInput,
         ...previewing,
       },
     },
     (request) => {
       const { actor, params, query, body } = request;
       return write(context, request, {
-        apply: (work) => updateColumns(work, params.id, body.columns),
+        apply: (work) => changePreview(work, params.id, body),
         answer: (id) => readPreview(context, reader, { actor, id, ...query }),
       });
+    },
+  );
+
+  api.get(
+    '/imports/:id/left-out',
+    {
+      config,
+      schema: {
+        summary: 'The rows that your preview leaves out, with their causes, as XLSX',
+        params: idParams,
+        querystring: leftOutQuery,
+        response: { 200: fileAnswer },
+      },
+    },
+    async ({ actor, params, query }, reply) => {
+      const workbook = await readLeftOut(context, reader, { actor, id: params.id, ...query });
+      return reply
+        .type(XLSX_TYPE)
+        .header('content-disposition', 'attachment; filename="left-out.xlsx"')
+        .send(workbook);
     },
   );
 

@@ -1,59 +1,108 @@
 // Runs on a worker thread, so that other requests are answered meanwhile.
-/** @import { ImportColumns } from '../../domain/imports/import-schemas.js' */
+/** @import { Language } from '../../domain/fields.js' */
+/** @import { Encoding, ImportColumns, ImportDefaults } from '../../domain/imports/import-schemas.js' */
+/** @import { Office } from './check-rows.js' */
+/** @import { Fault } from './left-out.js' */
 /** @import { Sheet } from './sheet.js' */
-import { matchHeadings, missingFields } from '../../domain/imports/import-headings.js';
-import { LIMITS } from '../../domain/limits.js';
+import { createHash } from 'node:crypto';
+import { otherCurrencyIn } from '../../domain/imports/currency.js';
+import { LEFT_OUT_WORDS } from '../../domain/imports/import-problems.js';
+import { matchColumns, missingFields } from '../../domain/imports/match-columns.js';
+import { fold } from '../../domain/text.js';
 import { checkRows } from './check-rows.js';
 import { UnreadableFile } from './problems.js';
-import { readSheet } from './read-sheet.js';
-import { textOf } from './sheet.js';
-
-const SHOWN_LENGTH = 80;
-/** A workbook can repeat one long text in every cell at no cost to its size. */
-const MAX_STORED_LENGTH = 3 * LIMITS.importBytes;
+import { describeColumns, textOf } from './sheet.js';
+import { openSource, readSource } from './source.js';
 
 /**
- * The sheet travels and is stored as JSON, which the main thread never has to parse.
- * @param {Uint8Array} bytes
+ * @typedef {{ headingsKey?: string, remembered?: boolean, undecided?: number[],
+ *   encoding?: Encoding, defaults?: ImportDefaults }} Choices
+ * @typedef {{ sheet: string, columns: ImportColumns | null, choices: Choices }} Stored
+ *   The sheet travels and is stored as JSON, which the main thread never has to parse. `columns`
+ *   is null while they are matched by their headings.
  */
+
+const ACCENT_SAMPLES = 3;
+const ADDED_HEADINGS = Object.values(LEFT_OUT_WORDS).flatMap(({ line, cause }) => [line, cause]);
+
+/**
+ * The same for a client's next file, and for our own file of its rows that were left out.
+ * @param {Sheet} sheet
+ */
+function keyOfHeadings(sheet) {
+  const { headings } = describeColumns(sheet);
+  const last = headings.findLastIndex((heading) => heading && !ADDED_HEADINGS.includes(heading));
+  if (last < 0) return undefined;
+  const folded = headings.slice(0, last + 1).map(fold);
+  return createHash('sha256').update(JSON.stringify(folded)).digest('base64url');
+}
+
+/** @param {Uint8Array} bytes */
 export async function read(bytes) {
   try {
-    const sheet = await readSheet(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
-    const cells = sheet.rows.flatMap((row) => row.cells);
-    if (cells.reduce((sum, cell) => sum + textOf(cell).length + 3, 0) > MAX_STORED_LENGTH) {
-      throw new UnreadableFile('import_too_complex');
-    }
-    const columns = matchHeadings(sheet.header?.cells.map(textOf) ?? []);
-    return { sheet: JSON.stringify(sheet), columns };
+    const source = await readSource(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+    return { sheet: JSON.stringify(source), headingsKey: keyOfHeadings(openSource(source).sheet) };
   } catch (error) {
     if (error instanceof UnreadableFile) return { problem: error.problem };
     throw error;
   }
 }
 
-/** @param {{ sheet: string, columns: ImportColumns, unverifiedReason: string, country: string }} input */
-export function check(input) {
-  /** @type {Sheet} */
-  const sheet = JSON.parse(input.sheet);
-  const { header, rows } = sheet;
-  const width = Math.max(header?.cells.length ?? 0, ...rows.map(({ cells }) => cells.length));
-  const fields = Array.from({ length: width }, (_, at) => input.columns[at] ?? null);
-  /** @type {(row: typeof header | undefined, at: number) => string} */
-  const shown = (row, at) => textOf(row?.cells[at]).trim().slice(0, SHOWN_LENGTH);
+/**
+ * A few values by which a person can tell whether the encoding is right, debtors' names first.
+ * @type {(sheet: Sheet, columns: ImportColumns) => string[]}
+ */
+function accentedValues({ header, rows }, columns) {
+  const names = rows.flatMap(({ cells }) => cells.filter((_, at) => columns[at] === 'debtorName'));
+  const cells = [names, rows.flatMap((row) => row.cells), header?.cells ?? []].flat();
+  const accented = cells.map(textOf).filter((text) => /[^\0-\x7f\xa0€]/.test(text));
+  return [...new Set(accented)].slice(0, ACCENT_SAMPLES).map((text) => text.trim().slice(0, 80));
+}
+
+/**
+ * A cell's format is only how it is drawn, so another currency there is told but not refused.
+ * @type {(sheet: Sheet, amountColumn: number, currency: string) => string | null}
+ */
+function currencyOfFormats({ rows }, amountColumn, currency) {
+  for (const { cells } of rows) {
+    const cell = cells[amountColumn];
+    const found = typeof cell === 'object' && otherCurrencyIn(cell.text, currency);
+    if (found) return found;
+  }
+  return null;
+}
+
+/** @param {Stored & { office: Office }} input */
+export function check({ choices, office, ...stored }) {
+  const { sheet, ...decoding } = openSource(JSON.parse(stored.sheet), choices.encoding);
+  const { headings, samples } = describeColumns(sheet);
+  const matching = stored.columns
+    ? { columns: stored.columns, undecided: choices.undecided ?? [] }
+    : matchColumns(headings, samples);
+  const columns = headings.map((_, at) => matching.columns[at] ?? null);
+  const { defaults = {} } = choices;
+  const missing = missingFields(headings, columns, defaults);
+  const complete = missing.length === 0;
 
   return {
     sheet: sheet.name,
     otherSheets: sheet.otherSheets,
-    headerLine: header?.line ?? null,
-    columns: fields.map((field, at) => ({
-      heading: shown(header, at),
-      sample: shown(
-        rows.find((row) => shown(row, at)),
-        at,
-      ),
-      field,
-    })),
-    missingFields: missingFields(fields),
-    rows: checkRows(sheet, fields, input),
+    headerLine: sheet.header?.line ?? null,
+    ...decoding,
+    accentedValues: decoding.encodingGuessed ? accentedValues(sheet, columns) : [],
+    formattedIn: currencyOfFormats(sheet, columns.indexOf('amountDue'), office.currency),
+    columns: columns.map((field, at) => ({ heading: headings[at], sample: samples[at], field })),
+    undecided: matching.undecided.filter((at) => samples[at] && !columns[at]),
+    remembered: choices.remembered ?? false,
+    defaults,
+    missingFields: missing,
+    rows: checkRows(sheet, { headings, columns, defaults, complete }, office),
   };
+}
+
+/** @param {Stored & { amountColumn: number, faults: Fault[], language: Language }} input */
+export async function leftOut({ sheet: source, choices, amountColumn, faults, language }) {
+  const { writeLeftOut } = await import('./left-out.js');
+  const { sheet } = openSource(JSON.parse(source), choices.encoding);
+  return writeLeftOut(sheet, amountColumn, faults, language);
 }

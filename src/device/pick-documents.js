@@ -5,7 +5,8 @@ import { Platform } from 'react-native';
 /** @typedef {LocalFile & { size?: number, isUnreadable?: boolean }} PickedFile */
 
 // Android's providers give a CSV one of half a dozen types, so any file may be chosen on a phone.
-const SPREADSHEETS = Platform.OS === 'web' ? ['.csv', '.tsv', '.txt', '.xlsx'] : ['*/*'];
+const SPREADSHEETS =
+  Platform.OS === 'web' ? ['.csv', '.tsv', '.txt', '.xlsx', '.xlsm', '.xls', '.ods'] : ['*/*'];
 
 /**
  * @param {string[]} type

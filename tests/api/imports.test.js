@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { read, utils } from '@e965/xlsx';
 import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
 import { HOUR } from '../../domain/time.js';
@@ -139,6 +140,96 @@ test('columns with unknown headings are matched by hand', async () => {
   assertRefused(await match('reference'), 422, 'column_used_twice');
   assert.deepEqual((await match('debtorName')).body.counts, { good: 2, faulty: 0 });
   assert.equal((await commit(shown)).body.created, 2);
+});
+
+test('a matching made by hand is remembered for the council, and for no other', async () => {
+  const headings = ['Clé', 'Siège', 'Pour', 'Contre', 'Lieu', 'Dû'];
+  const columns = ['reference', 'court', 'creditorName', 'debtorName', 'address', 'amountDue'];
+  const first = await preview(caseRows(1, 'MEMO'), { headings });
+  await secretary.ok.patch(`/imports/${first.id}`, { columns });
+  assert.equal((await commit(first)).body.created, 1);
+
+  const next = await preview(caseRows(1, 'MEMO2'), { headings, by: office.as('manager') });
+  assert.deepEqual([next.remembered, next.counts], [true, { good: 1, faulty: 0 }]);
+  const abroad = await preview(caseRows(1, 'MEMO'), { headings, by: office.as('other') });
+  assert.deepEqual([abroad.remembered, abroad.missingFields], [false, columns]);
+});
+
+test('one court and one creditor serve every row, but not the next file', async () => {
+  const withoutThem = (row) => row.toSpliced(1, 2);
+  const send = () =>
+    preview(caseRows(2, 'ONE').map(withoutThem), { headings: withoutThem(HEADINGS) });
+  const shown = await send();
+  const defaults = { court: 'TJ de Nice', creditorName: 'Habitat Exemple' };
+  await secretary.ok.patch(`/imports/${shown.id}`, { defaults });
+  await secretary.ok.patch(`/imports/${shown.id}`, {
+    columns: shown.columns.map(({ field }) => field),
+  });
+  const { caseIds } = (await commit(shown)).body;
+  const { court, creditorName } = await secretary.ok.get(`/cases/${caseIds[1]}`);
+  assert.deepEqual({ court, creditorName }, defaults);
+  assert.deepEqual((await send()).missingFields, ['court', 'creditorName']);
+});
+
+test('nothing is saved while a column is unclear', async () => {
+  const rows = caseRows(1, 'ASK').map((row) => [...row, 'Nice', 'Paris']);
+  const shown = await preview(rows, { headings: [...HEADINGS, 'Ville', 'Ville'] });
+  const columns = shown.columns.map(({ field }) => field);
+  await secretary.ok.patch(`/imports/${shown.id}`, { columns, undecided: [7] });
+  assertRefused(await commit(shown), 422, 'import_columns_unclear');
+  await secretary.ok.patch(`/imports/${shown.id}`, { columns });
+  assert.equal((await commit(shown)).body.created, 1);
+});
+
+test('rows already imported hide no problem, and those left out can be downloaded and corrected', async () => {
+  const rows = caseRows(6, 'SEEN');
+  await commit(await preview(rows.slice(0, 5)));
+  rows[4][3] = 'Quelqu’un Autre';
+  rows[5] = rows[5].with(0, '00777').with(5, '=1+1');
+  const shown = await preview(rows, { query: '?limit=2' });
+  assert.deepEqual(
+    [shown.alreadyImported, shown.rows.map((row) => [row.line, row.alreadyImported])],
+    [
+      4,
+      [
+        [2, true],
+        [3, true],
+        [6, undefined],
+        [7, undefined],
+      ],
+    ],
+  );
+
+  const file = await secretary.ok.get(`/imports/${shown.id}/left-out?language=fr`);
+  const sheet = read(file).Sheets['Lignes écartées'];
+  const written = utils.sheet_to_json(sheet, { header: 1 });
+  assert.deepEqual(written[0], [...HEADINGS, 'Ligne d’origine', 'Cause du rejet']);
+  assert.deepEqual(written[2].slice(0, 7), [...rows[5], 7]);
+  assert.match(written[1][7], /^Référence\s: Un autre dossier/);
+  assert.match(written[2][7], /^Montant dû\s: Saisissez un montant/);
+  assert.deepEqual([written.length, written[3][7], sheet.F3.f], [7, 'Déjà importé.', undefined]);
+
+  const corrected = toXlsx(written.with(2, written[2].with(5, '2')));
+  const again = await secretary.ok.post('/imports', fileForm(corrected));
+  assert.deepEqual([again.counts.good, again.rows[1].case.reference], [1, '00777']);
+});
+
+test('a preview that release 1.1.0 stored can still be saved', async () => {
+  const [header, ...rows] = [HEADINGS, ...caseRows(2, 'OLD')].map((cells, at) => ({
+    line: at + 1,
+    cells,
+  }));
+  const { id, columns } = await preview(caseRows(1));
+  await office.context.database.writer
+    .updateTable('import_previews')
+    .set({
+      sheet: JSON.stringify({ name: null, otherSheets: [], header, rows }),
+      columns: JSON.stringify(columns.map(({ field }) => field)),
+      choices: '{}',
+    })
+    .where('id', '=', id)
+    .execute();
+  assert.equal((await commit({ id })).body.created, 2);
 });
 
 test('a limit shortens the list of rows, but neither the counts nor the import', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import iconv from 'iconv-lite';
 import {
   assertAccessible,
   DESK,
@@ -23,7 +24,7 @@ test('faulty rows and unknown columns can be read and mended on a phone, in the 
   await screenshot(page, 'import-start');
   const rows = caseRows(4).map((row, index) => (index === 1 ? row.with(5, '1,250') : row));
   await chooseFiles(page, 'Choisir un fichier', {
-    'lot.csv': toCsv([HEADINGS.with(3, 'Partie'), ...rows]),
+    'lot.csv': iconv.encode(toCsv([HEADINGS.with(3, 'Partie'), ...rows]), 'windows-1252'),
   });
   await see(page, 'Reste à choisir : Débiteur.');
   await assertAccessible(page);
@@ -43,6 +44,43 @@ test('faulty rows and unknown columns can be read and mended on a phone, in the 
   await press(page, 'Importer 3 dossiers');
   await see(page, '3 dossiers importés');
   await screenshot(page, 'import-done');
+});
+
+test('at a desk, a landlord’s sheet takes its court and creditor from the keyboard', async () => {
+  const office = await startOffice();
+  await office.newCase({ reference: 'L-003', debtorName: 'Noël Témoin' });
+  const page = await openApp(office, 'secretary', { path: '/import', viewport: DESK });
+  const lines = [
+    'N° dossier;Nom;Prénom;N°;Rue;Digicode;CP;Ville;Téléphone;Solde;Remarque',
+    'L-001;Lefèvre;Zoé;14 bis;rue des Essais;47A12;6000;Nice;639980001;100;Chien',
+    'L-002;Exemple;Inès;2;;;6000;Nice;;80;',
+    'L-003;Témoin;Noël;9;allée des Frênes;;6000;Nice;;60;',
+  ];
+  await chooseFiles(page, 'Choose a file', {
+    'loyers.csv': iconv.encode(lines.join('\r'), 'macintosh'),
+  });
+  await see(page, 'Are these spelled right?');
+  await press(page, 'Try another encoding');
+  await press(page, 'Mac Roman', 'radio');
+  await see(page, 'Not in the file: Court, Creditor');
+  await screenshot(page, 'import-every-row');
+
+  await chooseFiles(page, 'Another file', { 'loyers.csv': lines.join('\n') });
+  await page.locator('input[aria-label=Court]:focus').waitFor();
+  await page.keyboard.type('Tribunal de Nice');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('Habitat Exemple');
+  await page.getByTestId('import-row').filter({ hasText: 'Habitat Exemple' }).first().waitFor();
+  await see(page, '1 row was already imported.');
+  await assertAccessible(page);
+  await screenshot(page, 'import-landlord');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download the rows left out'),
+  ]);
+  assert.equal(download.suggestedFilename(), 'rows-left-out.xlsx');
+  await press(page, 'Import 1 case');
+  await see(page, '1 case imported');
 });
 
 test('a secretary imports 60 rows and a manager hands them to three agents in under 25 clicks', async (t) => {

@@ -4,18 +4,16 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
-import { parse } from 'csv-parse/sync';
 import { assertRefused } from '../support/client.js';
+import { readCsv } from '../support/finance.js';
 import { openOffice } from '../support/office.js';
 
-const doors = parse(readFileSync(process.argv[2]), { delimiter: ';', columns: true }).map(
-  (row) => ({
-    text: `${row.numero}${row.rep} ${row.nom_voie}, ${row.code_post} ${row.nom_commune}`,
-    position: { lat: Number(row.lat), lon: Number(row.lon) },
-    x: Number(row.x),
-    y: Number(row.y),
-  }),
-);
+const doors = readCsv(readFileSync(process.argv[2]), ';').map((row) => ({
+  text: `${row.numero}${row.rep} ${row.nom_voie}, ${row.code_post} ${row.nom_commune}`,
+  position: { lat: Number(row.lat), lon: Number(row.lon) },
+  x: Number(row.x),
+  y: Number(row.y),
+}));
 const office = await openOffice();
 after(office.close);
 const [agent, manager] = [office.as('agent'), office.as('manager')];

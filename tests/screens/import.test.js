@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { fileOnPhone, files } from '../support/screens/files';
 import { office, phone, press, renderApp, screen, within } from '../support/screens/app';
 
@@ -62,4 +63,28 @@ test('a confirmation without signal keeps the preview, and a manager goes on to 
   await press('Create 2 tasks');
   await screen.findByText(/2 tasks created/);
   expect((await office.as('agent').ok.get('/tasks')).items).toHaveLength(2);
+});
+
+test('a sheet without court or creditor takes them once, and its spare column goes to the notes', async () => {
+  await renderApp('secretary', { path: '/import' });
+  await choose([
+    'Réf;Nom;Prénom;Adresse;Solde;Remarque',
+    'A-001;Essai;Zoé;8 rue Haute, Nancy;80;Chien',
+  ]);
+
+  await screen.findByText('Not in the file: Court, Creditor');
+  fireEvent.changeText(screen.getByLabelText('Court'), 'Tribunal de Nancy');
+  fireEvent.changeText(screen.getByLabelText('Creditor'), 'Habitat Exemple');
+  await screen.findByText('1 case is ready to import');
+  await press('Add it to the access notes');
+  await screen.findByText('Remarque: Chien');
+  await press('Import 1 case');
+  await screen.findByText('1 case imported');
+  const [{ id }] = (await office.as('secretary').ok.get('/cases')).items;
+  expect(await office.as('secretary').ok.get(`/cases/${id}`)).toMatchObject({
+    court: 'Tribunal de Nancy',
+    creditorName: 'Habitat Exemple',
+    debtorName: 'Essai Zoé',
+    accessNotes: 'Remarque: Chien',
+  });
 });

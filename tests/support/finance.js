@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 
 export const lineBody = (record, changes = {}) => ({
   caseId: record.id,
@@ -10,8 +10,12 @@ export const lineBody = (record, changes = {}) => ({
 });
 
 /** An export's rows by heading. */
-export const readCsv = (bytes, delimiter = ',') =>
-  parse(Buffer.from(bytes), { bom: true, columns: true, delimiter });
+export function readCsv(bytes, delimiter = ',') {
+  const options = { delimiter, header: true, skipEmptyLines: true };
+  const { data, errors } = Papa.parse(Buffer.from(bytes).toString(), options);
+  assert.deepEqual(errors, []);
+  return data;
+}
 
 export const cents = (amount) => BigInt(amount.replace(/[.,]/, ''));
 

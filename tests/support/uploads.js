@@ -1,4 +1,4 @@
-import ExcelJS from 'exceljs';
+import { utils, write } from '@e965/xlsx';
 import sharp from 'sharp';
 
 /** A multipart body with the one field `file`. */
@@ -38,11 +38,15 @@ export const caseRows = (count, prefix = 'IN') =>
 
 export const toCsv = (rows) => rows.map((cells) => `${cells.join(';')}\r\n`).join('');
 
-/** `finish` may format the sheet, or add others to its workbook. */
-export async function toXlsx(rows, finish) {
-  const workbook = new ExcelJS.Workbook();
-  const sheet = workbook.addWorksheet('Cases');
-  sheet.addRows(rows);
+/**
+ * A cell is a value, or one of SheetJS's cell objects. `finish` may format the sheet, or add others
+ * to its workbook.
+ */
+export function toWorkbook(bookType, rows, finish) {
+  const sheet = utils.aoa_to_sheet(rows);
+  const workbook = utils.book_new(sheet, 'Cases');
   finish?.(sheet, workbook);
-  return Buffer.from(await workbook.xlsx.writeBuffer());
+  return write(workbook, { type: 'buffer', bookType, bookSST: true, cellStyles: true });
 }
+
+export const toXlsx = (rows, finish) => toWorkbook('xlsx', rows, finish);

@@ -1,14 +1,18 @@
-/** @import { ImportColumns, ImportPreview, ImportResult } from '../../../domain/imports/import-schemas.js' */
+/** @import { Language } from '../../../domain/fields.js' */
+/** @import { ImportChanges, ImportPreview, ImportResult } from '../../../domain/imports/import-schemas.js' */
 /** @import { PickedFile } from '../../device/pick-documents' */
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { XLSX_TYPE } from '../../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { api } from '../http/api';
+import { handOverDownload } from '../../device/downloads';
+import { api, authHeaders } from '../http/api';
 import { ApiFailure } from '../http/failure';
+import { serverUrl } from '../http/server-address';
 import { casesKey } from './cases';
 import { useWrite } from './write';
 
-/** Of the good rows, and of the others. The counts cover the whole file. */
+/** Of each kind of row. The counts cover the whole file. */
 const params = { limit: 200 };
 const timeout = 120_000;
 
@@ -27,10 +31,23 @@ export function useImport() {
     },
     onSuccess: setPreview,
   });
-  const match = useMutation({
-    /** @param {ImportColumns} columns */
-    mutationFn: (columns) => api.patch(path, { columns }, { params, timeout }),
-    onSuccess: setPreview,
+  const change = useMutation({
+    // One after the other, so that the preview shown is the one that will be saved.
+    scope: { id: 'import' },
+    /** @type {(changes: ImportChanges) => Promise<ImportPreview>} */
+    mutationFn: (changes) => api.patch(path, changes, { params, timeout }),
+    onSuccess: (changed) => setPreview((shown) => (shown?.id === changed.id ? changed : shown)),
+  });
+  const download = useMutation({
+    /** @param {{ name: string, language: Language }} file */
+    async mutationFn({ name, language }) {
+      const url = serverUrl(`/api${path}/left-out?language=${language}`);
+      await handOverDownload({ url, headers: authHeaders(), name, mimeType: XLSX_TYPE }).catch(
+        () => {
+          throw new ApiFailure('offline', { code: 'download_failed' });
+        },
+      );
+    },
   });
   const commit = useWrite(
     /** @type {(id: string, options: { key: string }) => Promise<ImportResult>} */
@@ -41,12 +58,14 @@ export function useImport() {
   return {
     preview,
     read,
-    match,
+    change,
+    download,
     commit,
     /** @param {PickedFile} file */
     start(file) {
       setPreview(null);
-      match.reset();
+      change.reset();
+      download.reset();
       commit.reset();
       read.mutate(file);
     },

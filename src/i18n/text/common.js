@@ -1,6 +1,7 @@
 /** @import { RefusalCode } from '../../../domain/refusals.js' */
 /** @import { en as finance } from './finance' */
 /** @import { en as signIn } from './signIn' */
+import { FRENCH_FIELD_PROBLEMS } from '../../../domain/cases/field-problems.js';
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
 import { TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
 
@@ -219,11 +220,8 @@ export const fr = {
     phone_invalid:
       'Saisissez un seul numéro, en entier. Un numéro étranger commence par + et son indicatif.',
     key_reused: 'Cet envoi a déjà été fait avec d’autres valeurs. Actualisez et vérifiez.',
-    required: 'Ce champ est obligatoire.',
-    too_short: 'Saisissez au moins {{limit}} caractères.',
-    too_long: 'Saisissez au plus {{limit}} caractères.',
+    ...FRENCH_FIELD_PROBLEMS,
     too_many: 'Choisissez-en au plus {{limit}}.',
-    control_characters: 'Le texte contient un caractère de contrôle.',
     email_invalid: 'Saisissez une adresse e-mail valide.',
     code_format: 'Saisissez les six chiffres du code.',
     date_invalid: 'Choisissez une date.',
@@ -232,10 +230,6 @@ export const fr = {
     time_zone_unknown: 'Indiquez un fuseau horaire tel que Europe/Paris.',
     currency_invalid: 'Indiquez un code de devise à trois lettres, tel que EUR.',
     country_invalid: 'Indiquez un code de pays à deux lettres, tel que FR.',
-    amount_invalid: 'Saisissez un montant tel que 1 250,50.',
-    amount_negative: 'Un montant ne peut pas être négatif.',
-    amount_decimals: 'Un montant a au plus deux décimales. Écrivez 1250 ou 1 250,00.',
-    amount_too_large: 'Un montant ne peut pas dépasser 9 999 999 999,99.',
     coordinates_required: 'Une adresse vérifiée doit avoir une latitude et une longitude.',
     unverified_reason_required: 'Une adresse non vérifiée demande un motif.',
     version_required: 'La modification est incomplète. Actualisez, puis réessayez.',
@@ -254,6 +248,5 @@ export const fr = {
     assignee_unknown: 'Cette personne n’est pas un membre actif de ce conseil.',
     council_required: 'Choisissez d’abord un conseil.',
     cursor_invalid: 'La suite de la liste n’a pas pu être chargée. Actualisez-la.',
-    reference_taken: 'Un autre dossier porte déjà cette référence.',
   },
 };

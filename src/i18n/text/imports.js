@@ -1,5 +1,8 @@
 import { hintsIn, labelsIn } from '../../../domain/cases/case-fields.js';
-import { IMPORT_MESSAGES } from '../../../domain/imports/import-problems.js';
+import {
+  FRENCH_IMPORT_MESSAGES,
+  IMPORT_MESSAGES,
+} from '../../../domain/imports/import-problems.js';
 import { LIMITS } from '../../../domain/limits.js';
 
 const megabytes = LIMITS.importBytes / 2 ** 20;
@@ -14,16 +17,16 @@ export const en = {
   fields: labelsIn('en'),
   guide: {
     intro:
-      'Choose a CSV or Excel (XLSX) file with one case per row. You check the rows before anything is saved.',
+      'Choose an Excel, LibreOffice or CSV file with one case per row. You check the rows before anything is saved.',
     columns: 'Columns it reads',
     reference: 'Not yet used in this council, such as 00123',
-    court: 'The court’s name',
-    creditorName: 'A person or a company',
+    court: 'A column, or typed once for every row',
+    creditorName: 'A column, or typed once for every row',
     debtorName: 'First and last names may be in two columns',
-    address: 'Postcode and town may have their own columns',
+    address: 'Number, postcode and town may have their own columns',
     amountDue: 'Such as 1,250.50 or 1 250,50 €',
     ...hintsIn('en'),
-    limits: `Headings may be in English or French, in any order. Other columns are left out. Up to {{rows}} rows and ${megabytes} MB.`,
+    limits: `Headings may be in English or French, in any order. Other columns can go to the access notes. Up to {{rows}} rows and ${megabytes} MB.`,
   },
   summary: {
     ready: { one: '1 case is ready to import', other: '{{count}} cases are ready to import' },
@@ -34,12 +37,41 @@ export const en = {
       other:
         '{{count}} rows will be left out. You can correct them and import the file again: no case is made twice.',
     },
+    nothingNew: 'Nothing new in this file',
+    imported: {
+      one: '1 row was already imported.',
+      other: '{{count}} rows were already imported.',
+    },
+    unnamed: 'Not in the file: {{fields}}',
+    typeOnce: 'What you type below applies to every row.',
+    unclear: 'These may not be the debtor’s: {{columns}}.',
     unmatched: 'Say which column holds what',
     missing: 'Still to choose: {{fields}}.',
   },
   otherSheets: 'Only the sheet “{{sheet}}” was read. Not read: {{others}}.',
+  formattedIn:
+    'The file shows its amounts in {{found}}. They will be saved in the council’s currency, without conversion.',
+  encoding: {
+    question: 'Are these spelled right?',
+    guess: 'The file does not state its encoding, so this is a guess: {{name}}.',
+    change: 'Try another encoding',
+    title: 'Where does the file come from?',
+    names: {
+      'windows-1252': 'Windows, Western Europe',
+      'windows-1256': 'Windows, Arabic',
+      macintosh: 'Mac Roman',
+    },
+  },
+  everyRow: 'For every row',
+  retry: 'Try again',
+  download: 'Download the rows left out',
+  downloadName: 'rows-left-out.xlsx',
+  importedRows: 'Already imported',
   columns: {
     title: 'Columns',
+    remembered: 'Matched as last time',
+    undecided: 'To choose',
+    toNotes: { one: 'Add it to the access notes', other: 'Add them to the access notes' },
     review: 'Check the columns',
     allMatched: 'Every column was recognised',
     leftOut: 'Left out: {{columns}}',
@@ -48,7 +80,7 @@ export const en = {
     ignored: 'Left out',
     question: 'What does “{{column}}” hold?',
   },
-  faultyRows: 'Rows left out',
+  faultyRows: 'Rows to correct',
   goodRows: 'Cases to import',
   line: 'Line {{line}}',
   fieldError: '{{field}}: {{problem}}',
@@ -77,16 +109,16 @@ export const fr = {
   fields: labelsIn('fr'),
   guide: {
     intro:
-      'Choisissez un fichier CSV ou Excel (XLSX) avec un dossier par ligne. Vous vérifiez les lignes avant tout enregistrement.',
+      'Choisissez un fichier Excel, LibreOffice ou CSV avec un dossier par ligne. Vous vérifiez les lignes avant tout enregistrement.',
     columns: 'Colonnes lues',
     reference: 'Pas encore utilisée dans ce conseil, par exemple 00123',
-    court: 'Le nom du tribunal ou de la cour',
-    creditorName: 'Une personne ou une société',
+    court: 'Une colonne, ou une seule saisie pour toutes les lignes',
+    creditorName: 'Une colonne, ou une seule saisie pour toutes les lignes',
     debtorName: 'Nom et prénom peuvent occuper deux colonnes',
-    address: 'Code postal et ville peuvent avoir leur colonne',
+    address: 'Numéro, code postal et ville peuvent avoir leur colonne',
     amountDue: 'Par exemple 1 250,50 € ou 1250.50',
     ...hintsIn('fr'),
-    limits: `Les en-têtes peuvent être en français ou en anglais, dans n’importe quel ordre. Les autres colonnes sont ignorées. Jusqu’à {{rows}} lignes et ${megabytes} Mo.`,
+    limits: `Les en-têtes peuvent être en français ou en anglais, dans n’importe quel ordre. Les autres colonnes peuvent rejoindre le champ Accès. Jusqu’à {{rows}} lignes et ${megabytes} Mo.`,
   },
   summary: {
     ready: { one: '1 dossier prêt à importer', other: '{{count}} dossiers prêts à importer' },
@@ -97,12 +129,41 @@ export const fr = {
       other:
         '{{count}} lignes seront écartées. Vous pouvez les corriger et réimporter le fichier : aucun dossier n’est créé deux fois.',
     },
+    nothingNew: 'Rien de nouveau dans ce fichier',
+    imported: {
+      one: '1 ligne a déjà été importée.',
+      other: '{{count}} lignes ont déjà été importées.',
+    },
+    unnamed: 'Absent du fichier : {{fields}}',
+    typeOnce: 'Ce que vous saisissez ci-dessous vaut pour toutes les lignes.',
+    unclear: 'Ces colonnes ne concernent peut-être pas le débiteur : {{columns}}.',
     unmatched: 'Indiquez le contenu des colonnes',
     missing: 'Reste à choisir : {{fields}}.',
   },
   otherSheets: 'Seule la feuille « {{sheet}} » a été lue. Non lues : {{others}}.',
+  formattedIn:
+    'Le fichier affiche ses montants en {{found}}. Ils seront enregistrés dans la devise du conseil, sans conversion.',
+  encoding: {
+    question: 'Ces mots sont-ils bien écrits ?',
+    guess: 'Le fichier n’indique pas son encodage. Encodage supposé : {{name}}.',
+    change: 'Essayer un autre encodage',
+    title: 'D’où vient le fichier ?',
+    names: {
+      'windows-1252': 'Windows, Europe de l’Ouest',
+      'windows-1256': 'Windows, arabe',
+      macintosh: 'Mac Roman',
+    },
+  },
+  everyRow: 'Pour toutes les lignes',
+  retry: 'Réessayer',
+  download: 'Télécharger les lignes écartées',
+  downloadName: 'lignes-ecartees.xlsx',
+  importedRows: 'Déjà importées',
   columns: {
     title: 'Colonnes',
+    remembered: 'Associées comme la dernière fois',
+    undecided: 'À choisir',
+    toNotes: { one: 'L’ajouter au champ Accès', other: 'Les ajouter au champ Accès' },
     review: 'Vérifier les colonnes',
     allMatched: 'Toutes les colonnes sont reconnues',
     leftOut: 'Ignorées : {{columns}}',
@@ -111,7 +172,7 @@ export const fr = {
     ignored: 'Ignorée',
     question: 'Que contient « {{column}} » ?',
   },
-  faultyRows: 'Lignes écartées',
+  faultyRows: 'Lignes à corriger',
   goodRows: 'Dossiers à importer',
   line: 'Ligne {{line}}',
   fieldError: '{{field}} : {{problem}}',
@@ -128,36 +189,6 @@ export const fr = {
   },
   errors: {
     import_unopened: 'Le fichier n’a pas pu être ouvert. Choisissez-le à nouveau.',
-    import_too_large: `Le fichier dépasse ${megabytes} Mo. Scindez-le en plusieurs fichiers.`,
-    import_too_many_rows: 'Le fichier dépasse {{limit}} lignes. Scindez-le en plusieurs fichiers.',
-    import_too_many_columns:
-      'Le fichier dépasse {{limit}} colonnes. Supprimez celles qui sont inutiles.',
-    import_unpacks_too_large:
-      'Une fois décompressé, le classeur dépasse {{limit}} Mo. Enregistrez sa feuille de dossiers en CSV.',
-    import_too_complex:
-      'Le fichier demande trop de temps ou de mémoire. Enregistrez ses dossiers dans un nouveau CSV.',
-    import_empty: 'Le fichier ne contient aucune ligne à importer.',
-    import_wrong_format:
-      'Ce fichier n’est ni un CSV ni un XLSX. Enregistrez-le dans l’un de ces formats, sans mot de passe.',
-    import_damaged: 'Le classeur est illisible. Ouvrez-le et réenregistrez-le en XLSX ou en CSV.',
-    import_open_quote:
-      'Un guillemet de la ligne {{line}} n’est jamais refermé. Fermez-le ou retirez-le.',
-    import_columns_missing: 'Choisissez une colonne pour chaque champ obligatoire.',
-    import_expired: 'Cet aperçu a expiré. Choisissez à nouveau le fichier.',
-    column_used_twice: 'La référence, le montant et le téléphone n’occupent chacun qu’une colonne.',
-    duplicate_in_file: 'La ligne {{line}} porte la même référence.',
-    extra_cells:
-      'La ligne a plus de cellules que d’en-têtes. Mettez entre guillemets les valeurs qui contiennent un séparateur.',
-    not_a_case:
-      'Cette ligne ressemble à un total ou à une note : la plupart de ses cellules sont vides.',
-    column_missing: 'Aucune colonne n’est choisie pour ce champ.',
-    row_hidden: 'La ligne est masquée ou filtrée. Affichez-la pour l’importer.',
-    cell_error: 'La cellule contient une erreur de tableur.',
-    cell_is_date:
-      'Le tableur en a fait une date. Passez la cellule au format texte et ressaisissez-la.',
-    cell_rounded:
-      'Le nombre est en notation scientifique, peut-être arrondi. Écrivez-le en entier.',
-    unreadable_characters:
-      'Certains caractères sont illisibles. Enregistrez le fichier en « CSV UTF-8 » ou en XLSX.',
+    ...FRENCH_IMPORT_MESSAGES,
   },
 };

@@ -4,14 +4,29 @@ import { Callout, ErrorCallout } from '../../components/layout/Callout';
 import { Screen } from '../../components/layout/Screen';
 import { useT } from '../../i18n/translate';
 import { ColumnMatching } from './ColumnMatching';
+import { EncodingGuess } from './EncodingGuess';
+import { ForEveryRow, useDefaults } from './ForEveryRow';
+import { ImportSummary } from './ImportSummary';
 import { PreviewRows } from './PreviewRows';
 
 /** @param {{ preview: ImportPreview, intake: ReturnType<typeof useImport>, onChoose: () => unknown }} props */
-export function ImportReview({ preview, intake: { match, commit }, onChoose }) {
+export function ImportReview({ preview, intake: { change, commit, download }, onChoose }) {
   const t = useT();
-  const { counts, rows, sheet, otherSheets } = preview;
+  const defaults = useDefaults(preview, change.mutate);
+  const { counts, rows, sheet, otherSheets, alreadyImported, formattedIn } = preview;
   const isMatched = preview.missingFields.length === 0;
-  const error = match.error ?? commit.error;
+  const isReady = counts.good > 0 && preview.undecided.length === 0;
+  const error = change.error ?? commit.error ?? download.error;
+
+  const save = {
+    label: isReady ? t('imports.commit', { count: counts.good }) : t('imports.import'),
+    disabled: !isReady || change.isPending || !defaults.areApplied,
+    loading: commit.isPending,
+    onPress: () => commit.mutate(preview.id),
+  };
+  const retry = change.isError &&
+    !defaults.areApplied && { label: t('imports.retry'), onPress: defaults.apply };
+
   return (
     <Screen
       wide
@@ -23,61 +38,42 @@ export function ImportReview({ preview, intake: { match, commit }, onChoose }) {
         disabled: commit.isPending,
         onPress: onChoose,
       }}
-      mainAction={{
-        label: counts.good > 0 ? t('imports.commit', { count: counts.good }) : t('imports.import'),
-        disabled: counts.good === 0 || match.isPending,
-        loading: commit.isPending,
-        onPress: () => commit.mutate(preview.id),
-      }}
+      mainAction={retry || save}
     >
-      <Summary preview={preview} />
+      <ImportSummary preview={preview} download={download} />
       {otherSheets.length > 0 && (
         <Callout tone="warning">
           {t('imports.otherSheets', { sheet, others: otherSheets.join(', ') })}
         </Callout>
       )}
-      <ColumnMatching preview={preview} busy={match.isPending} onChange={match.mutate} />
+      {formattedIn !== null && (
+        <Callout tone="warning">{t('imports.formattedIn', { found: formattedIn })}</Callout>
+      )}
+      {preview.encodingGuessed && (
+        <EncodingGuess preview={preview} onChoose={(encoding) => change.mutate({ encoding })} />
+      )}
+      <ForEveryRow defaults={defaults} />
+      <ColumnMatching preview={preview} busy={change.isPending} onChange={change.mutate} />
       {isMatched && (
         <>
           <PreviewRows
             title={t('imports.faultyRows')}
-            rows={rows.filter((row) => row.errors.length > 0)}
-            total={counts.faulty}
+            rows={rows.filter((row) => row.errors.length > 0 && !row.alreadyImported)}
+            total={counts.faulty - alreadyImported}
           />
           <PreviewRows
             title={t('imports.goodRows')}
             rows={rows.filter((row) => row.errors.length === 0)}
             total={counts.good}
           />
+          <PreviewRows
+            title={t('imports.importedRows')}
+            rows={rows.filter((row) => row.alreadyImported)}
+            total={alreadyImported}
+            firstRows={3}
+          />
         </>
       )}
     </Screen>
-  );
-}
-
-/** @param {{ preview: ImportPreview }} props */
-function Summary({ preview: { counts, missingFields } }) {
-  const t = useT();
-  if (missingFields.length > 0) {
-    return (
-      <Callout tone="warning" title={t('imports.summary.unmatched')}>
-        {t('imports.summary.missing', {
-          fields: missingFields.map((field) => t(`imports.fields.${field}`)).join(', '),
-        })}
-      </Callout>
-    );
-  }
-  const title =
-    counts.good > 0
-      ? t('imports.summary.ready', { count: counts.good })
-      : t('imports.summary.none');
-  return counts.faulty > 0 ? (
-    <Callout tone={counts.good > 0 ? 'warning' : 'danger'} title={title}>
-      {t('imports.summary.faulty', { count: counts.faulty })}
-    </Callout>
-  ) : (
-    <Callout tone="success" title={title}>
-      {t('imports.summary.unsaved')}
-    </Callout>
   );
 }

@@ -12,15 +12,13 @@ import { useIsWide } from '../../components/theme/useIsWide';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
 
-const FIRST_ROWS = 20;
-
-/** @param {{ title: string, rows: ImportRow[], total: number }} props */
-export function PreviewRows({ title, rows, total }) {
+/** @param {{ title: string, rows: ImportRow[], total: number, firstRows?: number }} props */
+export function PreviewRows({ title, rows, total, firstRows = 20 }) {
   const t = useT();
   const format = useFormat();
   const [expanded, setExpanded] = useState(false);
   if (total === 0) return null;
-  const shown = expanded ? rows : rows.slice(0, FIRST_ROWS);
+  const shown = expanded ? rows : rows.slice(0, firstRows);
   const folded = rows.length - shown.length;
   return (
     <Section title={`${title} · ${format.number(total)}`}>
@@ -41,7 +39,8 @@ export function PreviewRows({ title, rows, total }) {
 }
 
 /** @param {{ row: ImportRow }} props */
-function PreviewRow({ row: { line, case: values, errors } }) {
+function PreviewRow({ row: { line, case: values, ...row } }) {
+  const errors = row.alreadyImported ? [] : row.errors;
   const t = useT();
   const errorText = useErrorText();
   const format = useFormat();
@@ -79,7 +78,11 @@ function PreviewRow({ row: { line, case: values, errors } }) {
         {isWide && amountText}
       </View>
       {errors.map((error) => (
-        <Text variant="bodyMedium" key={`${error.field}`} style={{ color: colors.error }}>
+        <Text
+          variant="bodyMedium"
+          key={`${error.field} ${error.code}`}
+          style={{ color: colors.error }}
+        >
           {error.field
             ? t('imports.fieldError', {
                 field: t(`imports.fields.${error.field}`),

@@ -119,6 +119,10 @@ export const CASE_CALLS = {
     (scene, person) => (person === scene.colleague ? scene.preview : previewOf(scene, person)),
     ({ id }) => ({ params: { id }, query: { limit: 5 }, body: { columns: COLUMNS } }),
   ),
+  'GET /imports/:id/left-out': personal(edits, previewOf, ({ id }) => ({
+    params: { id },
+    query: { language: 'fr' },
+  })),
   'POST /imports/:id/commit': personal(edits, previewOf, ({ id }) => ({ params: { id } })),
 
   'GET /finance': { needs: readsMoney, build: () => ({ query: YEAR }) },

@@ -1,0 +1,101 @@
+// Makes one field of the cells that were matched to it.
+/** @import { Part } from '../../domain/imports/import-headings.js' */
+/** @import { Cell } from './sheet.js' */
+import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import { LANGUAGES } from '../../domain/fields.js';
+import { simplify, SPELLINGS } from '../../domain/imports/import-headings.js';
+import { fold } from '../../domain/text.js';
+import { isFilled, textOf } from './sheet.js';
+
+/** @typedef {{ cell: Cell, heading: string, part: Part | undefined }} Piece */
+
+/** Countries whose postcodes have five digits and may start with a zero. */
+const FIVE_DIGIT_POSTCODES = ['FR', 'DZ', 'DE', 'ES', 'FI', 'IT', 'US'];
+
+/** @type {(Part | undefined)[]} The street itself is no part. */
+const ADDRESS_ORDER = [
+  'houseNumber',
+  'numberSuffix',
+  'streetType',
+  undefined,
+  'moreStreet',
+  'door',
+  'postcode',
+  'town',
+  'country',
+];
+
+/** Typed and pasted spellings of a name must come out the same. */
+export const tidy = (/** @type {string} */ text) =>
+  text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** @param {Piece[]} pieces */
+export const joinTexts = (pieces) => tidy(pieces.map(({ cell }) => textOf(cell)).join(' '));
+
+const namesOfCountry = memoize((/** @type {string} */ country) =>
+  [
+    country,
+    ...LANGUAGES.map((language) => new Intl.DisplayNames(language, { type: 'region' }).of(country)),
+  ].map((name) => fold(name ?? country)),
+);
+
+/**
+ * A number stored as such has lost its leading zero, and may show a thousands mark.
+ * @param {Cell} cell
+ * @param {boolean} hasFiveDigits
+ */
+function postcodeOf(cell, hasFiveDigits) {
+  const text = tidy(textOf(cell));
+  if (!hasFiveDigits) return text;
+  return text.replace(/^(\d{1,2})[ ,.]?(\d{3})(?:[.,]0+)?(?!\S)/, (_, thousands, rest) =>
+    `${thousands}${rest}`.padStart(5, '0'),
+  );
+}
+
+/**
+ * In the order of an envelope. The council's own country is left unsaid.
+ * @param {Piece[]} pieces
+ * @param {string} country
+ */
+export function joinAddress(pieces, country) {
+  /** @param {Piece} piece */
+  const isHome = ({ part, cell }) =>
+    part === 'country' && namesOfCountry(country).includes(fold(textOf(cell)));
+  const said = pieces.filter((piece) => isFilled(piece.cell) && !isHome(piece));
+  const hasFiveDigits =
+    FIVE_DIGIT_POSTCODES.includes(country) && !said.some(({ part }) => part === 'country');
+  const texts = sortBy(said, ({ part }) => ADDRESS_ORDER.indexOf(part)).map(
+    ({ cell, part }, at) => {
+      // Under a heading that we do not know, four digits after the street are a postcode too.
+      const afterStreet = !part && at > 0;
+      const isPostcode = part === 'postcode' || (afterStreet && /^\d{4}$/.test(textOf(cell)));
+      return isPostcode ? postcodeOf(cell, hasFiveDigits) : textOf(cell);
+    },
+  );
+  return tidy(texts.join(' '));
+}
+
+/**
+ * Whether there is a street, or a surname, and not only what completes it.
+ * @param {Piece[]} pieces
+ */
+export const hasMainPart = (pieces) =>
+  pieces.some(({ cell, part }) => (!part || part === 'moreStreet') && /\p{L}/u.test(textOf(cell)));
+
+const saysNotes = memoize((/** @type {string} */ heading) =>
+  SPELLINGS.accessNotes.some((pattern) => pattern.test(simplify(heading))),
+);
+
+/**
+ * One line for each cell, under its heading: "B" alone would not tell an agent much.
+ * @param {Piece[]} pieces
+ */
+export const joinNotes = (pieces) =>
+  pieces
+    .filter(({ cell }) => isFilled(cell))
+    .map(({ cell, heading }) => {
+      const lines = textOf(cell).split('\n').map(tidy).join('\n').trim();
+      return heading && !saysNotes(heading) ? `${heading}: ${lines}` : lines;
+    })
+    .join('\n');
