@@ -71,7 +71,7 @@ test('at a desk, a landlord’s sheet takes its court and creditor from the keyb
   await page.keyboard.press('Tab');
   await page.keyboard.type('Habitat Exemple');
   await page.getByTestId('import-row').filter({ hasText: 'Habitat Exemple' }).first().waitFor();
-  await see(page, '1 row was already imported.');
+  await see(page, /1 row was already imported/);
   await assertAccessible(page);
   await screenshot(page, 'import-landlord');
   const [download] = await Promise.all([

@@ -52,8 +52,7 @@ test('installed from a tarball, with no engine refused', async (t) => {
     run(folder, process.execPath, `node_modules/${manifest.name}/server/commands/serve.js`),
   );
   await t.test('it takes at most 300 MB', () => assert.ok(megabytes <= 300, `${megabytes} MB`));
-  const todo = 'exceljs' in manifest.dependencies && 'exceljs alone brings about 170';
-  await t.test('it brings at most 450 packages', { todo }, () => assert.ok(added <= 450, added));
+  await t.test('it brings at most 450 packages', () => assert.ok(added <= 450, added));
 });
 
 const NATIVE_CODE = {
