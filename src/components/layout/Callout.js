@@ -54,7 +54,7 @@ export function Callout({ tone = 'info', icon = icons[tone], title, action, chil
   );
 }
 
-/** @param {{ save: LostSave, cause?: string }} props */
+/** @param {{ save: LostSave, cause?: string }} props Only the save's own form knows its `cause`. */
 function LostSaveCallout({ save: { at, recordId, acknowledge }, cause }) {
   const t = useT();
   const time = useFormat().dateTime(at);
@@ -65,7 +65,9 @@ function LostSaveCallout({ save: { at, recordId, acknowledge }, cause }) {
       </Callout>
     );
   }
-  const action = { label: t('common.lostAnswer.acknowledge'), onPress: acknowledge };
+  // An open form keeps a save that has not gone through in mind: a slow server may yet finish it.
+  const isSettled = Boolean(recordId) || !cause;
+  const action = isSettled && { label: t('common.lostAnswer.acknowledge'), onPress: acknowledge };
   return (
     <Callout tone="warning" title={recordId ? undefined : cause} action={action}>
       {t(recordId ? 'common.lostAnswer.saved' : 'common.lostAnswer.notSaved', { time })}

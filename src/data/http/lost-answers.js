@@ -11,9 +11,13 @@ import { ApiFailure, isFailure } from './failure';
  * @typedef {{ call: string, key: string, at: number }} LostAnswer `call` is such as 'post /cases'.
  */
 
+/** @type {(error: unknown) => error is ApiFailure} */
+const isUnanswered = (error) => isFailure(error, 'offline', 'server');
+
 /**
- * Every save is noted on disk before it leaves, until its answer comes. The next save to the same
- * address takes the Idempotency-Key of one that got none, so the server does at most one of the two.
+ * Every save is noted on disk before it leaves, until its answer comes. Another save to the same
+ * address first asks what became of one that got none. If the server does not have it yet, the new
+ * save takes its Idempotency-Key, so that at most one of the two is done.
  * @param {Workspace} workspace
  */
 function createLostAnswers({ owner, http, clock }) {
@@ -41,12 +45,40 @@ function createLostAnswers({ owner, http, clock }) {
     await removeRows(AsyncStorage, [prefix + key]).catch(() => {});
   }
 
+  /** The key under which each unanswered submission left, by the submission's own. */
+  const sentAs = /** @type {Map<string, string>} */ (new Map());
+
+  /** @param {ApiFailure} error @param {LostAnswer} save */
+  function unanswered(error, save) {
+    show(save);
+    store.setState({ latestKey: save.key });
+    return new ApiFailure(error.kind, { ...error.details, lostKey: save.key });
+  }
+
+  /** @param {LostAnswer} earlier */
+  async function alreadySaved(earlier) {
+    // A second POST would add a second record, so it waits until the person has acknowledged the first.
+    if (!earlier.call.startsWith('post ')) await forget(earlier);
+    return new ApiFailure('refused', { code: 'already_saved', lostKey: earlier.key });
+  }
+
+  /** @param {LostAnswer} earlier */
+  async function refuseIfSaved(earlier) {
+    const { recordId } = await http({ url: '/receipts', params: { key: earlier.key } }).catch(
+      (error) => Promise.reject(isUnanswered(error) ? unanswered(error, earlier) : error),
+    );
+    if (recordId) throw await alreadySaved(earlier);
+  }
+
   /** @param {Request & { key: string }} request */
   async function send(request) {
     await loaded;
     const call = `${request.method} ${request.url}`;
     const earlier = store.getState().byCall[call];
-    const save = earlier ?? { call, key: request.key, at: Number(clock.now()) };
+    const retriedKey = sentAs.get(request.key);
+    if (earlier && !retriedKey) await refuseIfSaved(earlier);
+    const save = { call, key: retriedKey ?? earlier?.key ?? request.key, at: Number(clock.now()) };
+    const sharesKey = save.key === earlier?.key;
     // A full disk must not stop the save. The note then lasts until the app closes.
     await saveWork(AsyncStorage, [[prefix + save.key, JSON.stringify(save)]]).catch(() => {});
     try {
@@ -54,16 +86,13 @@ function createLostAnswers({ owner, http, clock }) {
       await forget(save);
       return answer;
     } catch (error) {
-      if (isFailure(error, 'offline', 'server')) {
-        show(save);
-        store.setState({ latestKey: save.key });
-        throw new ApiFailure(error.kind, { ...error.details, lostKey: save.key });
+      if (isUnanswered(error)) {
+        sentAs.set(request.key, save.key);
+        throw unanswered(error, save);
       }
-      if (!earlier) await forget(save);
-      if (!earlier || !isFailure(error, 'refused') || error.code !== 'key_reused') throw error;
-      // Saving again would add a second record, so that waits until the person has acknowledged it.
-      if (request.method !== 'post') await forget(save);
-      throw new ApiFailure('refused', { code: 'already_saved', lostKey: save.key });
+      if (!sharesKey) await forget(save);
+      const wasOvertaken = sharesKey && isFailure(error, 'refused') && error.code === 'key_reused';
+      throw wasOvertaken ? await alreadySaved(earlier) : error;
     }
   }
 
