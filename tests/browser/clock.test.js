@@ -6,9 +6,9 @@ import { openApp, press, see, shown, startOffice } from '../support/browser.js';
 const count = (page, name) => page.getByRole('button', { name, exact: true }).waitFor();
 
 /** At 22:00 in Paris, the agent has a task due at 22:30 and another tomorrow. */
-async function eveningAtHome() {
+async function eveningAtHome(dueAt = '2027-03-10T21:30:00Z') {
   const office = await startOffice({ startAt: '2027-03-10T21:00:00Z' });
-  await office.newTask({ dueAt: '2027-03-10T21:30:00Z' });
+  await office.newTask({ dueAt });
   await office.newTask({ dueAt: '2027-03-11T09:00:00Z' });
   const page = await openApp(office, 'agent');
   await page.clock.install({ time: office.clock.now() });
@@ -35,6 +35,15 @@ test('Home’s counts and chips follow a due time, and then midnight, with nobod
   await count(page, '1 Due today');
   await see(page, 'Today, 10:00');
   await see(page, 'Thursday 11 March');
+});
+
+test('a due time between two minutes does not wait for the next', async () => {
+  const { page, wait } = await eveningAtHome('2027-03-10T21:30:10Z');
+
+  await wait(30 * MINUTE + 16_000);
+
+  await count(page, '1 Overdue');
+  assert.equal(await shown(page, 'Overdue').count(), 2);
 });
 
 test('a task leaves an open list of those due today when its time has passed', async () => {

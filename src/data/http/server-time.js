@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { MINUTE } from '../../../domain/time.js';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
@@ -14,11 +14,28 @@ function eachSecond(look) {
   return () => clearInterval(timer);
 }
 
+/** When the time was last renewed between two minutes. */
+let renewedAt = 0;
+
 /** The server's time as far as the device knows it. It changes once a minute, and fetches nothing. */
 export function useServerTime() {
   const { clock } = useWorkspace();
   return useSyncExternalStore(eachSecond, () => {
     const time = clock.now().getTime();
-    return time - ((time - MARGIN_MS) % MINUTE);
+    const minute = time - ((time - MARGIN_MS) % MINUTE);
+    return renewedAt > minute && renewedAt <= time ? renewedAt : minute;
   });
+}
+
+/**
+ * Renews `useServerTime` without waiting for the next minute.
+ * @param {(time: number) => boolean} isDue Asked each second, with a time that the server has passed.
+ */
+export function useRenewTimeWhen(isDue) {
+  const { clock } = useWorkspace();
+  const look = useEffectEvent(() => {
+    const time = clock.now().getTime();
+    if (isDue(time - MARGIN_MS)) renewedAt = time;
+  });
+  useEffect(() => eachSecond(() => look()), []);
 }

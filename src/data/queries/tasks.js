@@ -1,3 +1,4 @@
+/** @import { QueryFilters } from '@tanstack/react-query' */
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 /** @import { Task, TaskCounts, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
 /** @import { TaskView } from '../outbox/task-view.js' */
@@ -7,7 +8,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { compareTasks, countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
 import { useActor, useCouncil } from '../session/actor';
 import { useStoreInBackground } from '../background-store';
-import { useServerTime } from '../http/server-time';
+import { useRenewTimeWhen, useServerTime } from '../http/server-time';
 import { isWaitingFieldWork } from '../outbox/outbox-entry.js';
 import { viewOf } from '../outbox/task-view.js';
 import { useCopiedDetail, useCopiedList } from '../offline-copy/use-copy';
@@ -25,19 +26,24 @@ function useViewpoint() {
   return useCallback(() => ({ userId: owner.userId, now, zone }), [now, owner, zone]);
 }
 
+/** @type {(time: number) => QueryFilters} */
+const listsStaleBy = (time) => ({
+  queryKey: tasksKey,
+  predicate({ state }) {
+    const list = /** @type {{ pages?: { staleAt?: string }[] } | undefined} */ (state.data);
+    return Date.parse(list?.pages?.[0].staleAt ?? '') <= time;
+  },
+});
+
 /** Counts and due filters change with time alone. Each answer says when, so nothing is polled. */
 export function useRefetchStaleTasks() {
   const { queryClient } = useWorkspace();
   const now = useServerTime();
-  useEffect(() => {
-    queryClient.invalidateQueries({
-      queryKey: tasksKey,
-      predicate({ state }) {
-        const list = /** @type {{ pages?: { staleAt?: string }[] } | undefined} */ (state.data);
-        return Date.parse(list?.pages?.[0].staleAt ?? '') <= now;
-      },
-    });
-  }, [queryClient, now]);
+  useEffect(() => void queryClient.invalidateQueries(listsStaleBy(now)), [queryClient, now]);
+
+  /** @param {number} time */
+  const countStale = (time) => queryClient.getQueryCache().findAll(listsStaleBy(time)).length;
+  useRenewTimeWhen((time) => countStale(time) > countStale(now));
 }
 
 /** Gives a listed task what this device knows since. An untouched task stays the same object. */
