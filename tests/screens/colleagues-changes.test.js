@@ -1,4 +1,5 @@
-import { office, press, renderApp, screen, type, waitFor } from '../support/screens/app';
+import { randomUUID } from 'node:crypto';
+import { office, phone, press, renderApp, screen, type, waitFor } from '../support/screens/app';
 
 const admin = () => office.as('admin').ok;
 const theirs = (value) => new RegExp(`they saved “.?${value}`);
@@ -72,4 +73,59 @@ test('the task form keeps its choices through a change of role, but not someone 
   expect(screen.getByRole('switch', { name: /Check-in required/ })).toBeChecked();
   await press(/^Create/);
   await screen.findByText('Choose who does the work.');
+});
+
+/** Takes the party names from a role. `name` must leave the screen before anything is read again. */
+async function withdrawNames(role, name) {
+  const { permissions } = await admin().get(rolePath(role));
+  const left = permissions.filter((flag) => flag !== 'case.view_parties');
+  phone.holdsBack = /^GET \/api\/(?:cases|held-records)/;
+  await admin().patch(rolePath(role), { permissions: left });
+  const hidden = { includeHiddenElements: true };
+  await waitFor(() => expect(screen.queryAllByText(name, hidden).length).toBe(0));
+  phone.letThrough();
+  await screen.findAllByText('Restricted', hidden);
+}
+
+test('the reason for a reversal outlasts a change of role', async () => {
+  const { id } = await office.newCase();
+  const line = { caseId: id, kind: 'fee', amount: '80', date: '2025-03-10' };
+  await office.as('accountant').ok.post('/finance/lines', line);
+  await renderApp('accountant', { path: `/cases/${id}` });
+  await press(/^Reverse: /);
+  await type('Reason', 'Billed twice');
+  await withdrawNames('accountant', /Lefèvre/);
+  await press('Reverse');
+  await screen.findByText('The line is reversed.');
+});
+
+describe('while a manager types why a held record is dismissed', () => {
+  const origin = { taskId: randomUUID(), caseReference: 'H-1', taskType: 'service' };
+  const handIn = (note) =>
+    office
+      .as('agent')
+      .ok.post('/hand-in/entries', { ...origin, key: randomUUID(), kind: 'note', body: { note } });
+
+  beforeEach(async () => {
+    await handIn('Nobody at the door.');
+    await renderApp('manager');
+    await press('Review');
+    await press('Dismiss');
+    await type('Reason', 'Made by mistake');
+  });
+
+  test('a change of role keeps the reason', async () => {
+    await withdrawNames('manager', 'Nobody at the door.');
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Made by mistake');
+    await press('Dismiss');
+    await screen.findByText('Record dismissed.');
+  });
+
+  test('an entry that arrives is not dismissed unread', async () => {
+    await handIn('The debtor came back.');
+    await screen.findByText('The debtor came back.', { includeHiddenElements: true });
+    await press('Dismiss');
+    await screen.findByText('Changed by someone else.');
+    expect((await office.as('manager').ok.get('/held-records')).items).toHaveLength(1);
+  });
 });

@@ -75,7 +75,7 @@ export function CaseDetailScreen({ route: { params } }) {
   const finance = (
     <CaseFinance
       caseId={params.id}
-      canEnter={Boolean(entry.action)}
+      onReverse={entry.reverse}
       action={!isAboutMoney && entry.action}
     />
   );

@@ -1,3 +1,4 @@
+/** @import { FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 /** @import { Action } from '../../components/controls/ActionButton' */
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
@@ -6,17 +7,17 @@ import { useT } from '../../i18n/translate';
 import { CaseLedger } from './CaseLedger';
 
 /**
- * The money on Case detail, for those who may see or enter it.
- * @param {{ caseId: string, canEnter: boolean, action: Action | false }} props
+ * The money on Case detail, for those who may see or enter it. Only the latter have `onReverse`.
+ * @param {{ caseId: string, action: Action | false, onReverse: ((line: FinanceLine) => void) | false }} props
  */
-export function CaseFinance({ caseId, canEnter, action }) {
+export function CaseFinance({ caseId, action, onReverse }) {
   const t = useT();
   const canView = useCan('finance.view');
-  if (!canView && !canEnter) return null;
+  if (!canView && !onReverse) return null;
   return (
     <Section title={t('finance.title')} action={action}>
       {canView ? (
-        <CaseLedger caseId={caseId} canReverse={canEnter} />
+        <CaseLedger caseId={caseId} onReverse={onReverse} />
       ) : (
         <Row description={t('finance.line.entryOnly')} />
       )}

@@ -1,6 +1,6 @@
 /** @import { CaseBalance, FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 import { mdiUndoVariant } from '@mdi/js';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { reversalRefusal } from '../../../domain/finance/finance-rules.js';
@@ -13,7 +13,6 @@ import { space, touchTarget } from '../../components/theme/theme';
 import { useCaseBalance, useFinanceLines } from '../../data/queries/finance';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { ReversalDialog } from './ReversalDialog';
 
 const PAGE = 10;
 
@@ -38,18 +37,18 @@ function Balance({ balance }) {
 
 /**
  * A case's balance, and the lines that make it.
- * @param {{ caseId: string, canReverse: boolean }} props
+ * @param {{ caseId: string, onReverse: ((line: FinanceLine) => void) | false }} props
  */
-export function CaseLedger({ caseId, canReverse }) {
+export function CaseLedger({ caseId, onReverse }) {
   const t = useT();
   const format = useFormat();
   const balance = useCaseBalance(caseId);
   const lines = useFinanceLines({ caseId, limit: PAGE });
-  const [reversing, setReversing] = useState(/** @type {FinanceLine | null} */ (null));
   const isEmpty = !lines.isPending && !lines.error && lines.items.length === 0;
 
   /** @param {FinanceLine} line */
   function reverseButton(line) {
+    if (!onReverse) return false;
     const label = t('finance.reversal.of', {
       kind: t(`finance.kind.${line.kind}`),
       amount: format.amount(line.amount),
@@ -57,41 +56,38 @@ export function CaseLedger({ caseId, canReverse }) {
     return (
       <View style={styles.reverse}>
         {!reversalRefusal(line) && (
-          <IconAction icon={mdiUndoVariant} label={label} onPress={() => setReversing(line)} />
+          <IconAction icon={mdiUndoVariant} label={label} onPress={() => onReverse(line)} />
         )}
       </View>
     );
   }
 
   return (
-    <>
-      <QueryState query={balance}>
-        {(figures) => (
-          <>
-            <Balance balance={figures} />
-            <Divider />
-            {isEmpty && <Row description={t('finance.line.none')} />}
-            {lines.items.map((line, index) => (
-              <Fragment key={line.id}>
-                {index > 0 && <Divider />}
-                <Row testID="finance-line" trailing={canReverse && reverseButton(line)}>
-                  <LineSummary line={line} />
-                </Row>
-              </Fragment>
-            ))}
-            {lines.error && <ErrorState error={lines.error} onRetry={lines.refetch} />}
-            {lines.hasMore && !lines.error && (
-              <ActionButton
-                label={t('finance.line.earlier')}
-                loading={lines.isLoadingMore}
-                onPress={lines.loadMore}
-              />
-            )}
-          </>
-        )}
-      </QueryState>
-      {reversing && <ReversalDialog line={reversing} onDismiss={() => setReversing(null)} />}
-    </>
+    <QueryState query={balance}>
+      {(figures) => (
+        <>
+          <Balance balance={figures} />
+          <Divider />
+          {isEmpty && <Row description={t('finance.line.none')} />}
+          {lines.items.map((line, index) => (
+            <Fragment key={line.id}>
+              {index > 0 && <Divider />}
+              <Row testID="finance-line" trailing={reverseButton(line)}>
+                <LineSummary line={line} />
+              </Row>
+            </Fragment>
+          ))}
+          {lines.error && <ErrorState error={lines.error} onRetry={lines.refetch} />}
+          {lines.hasMore && !lines.error && (
+            <ActionButton
+              label={t('finance.line.earlier')}
+              loading={lines.isLoadingMore}
+              onPress={lines.loadMore}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
   );
 }
 

@@ -1,23 +1,18 @@
 /** @import { HeldRecord } from '../../../domain/held/held-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FileGrid } from '../../components/attachments/FileGrid';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
-import { showMessage } from '../../components/layout/messages';
 import { DetailRow, Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { Muted } from '../../components/text/Muted';
 import { Restricted } from '../../components/text/Restricted';
 import { space } from '../../components/theme/theme';
-import { useSettleHeld } from '../../data/queries/held-records';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useAttachmentTile } from '../attachments/useAttachmentTile';
-import { FileOnTaskDialog } from './FileOnTaskDialog';
 
 /** @param {{ entry: HeldRecord['entries'][number] }} props */
 function HeldEntry({ entry }) {
@@ -49,25 +44,17 @@ function HeldEntry({ entry }) {
   );
 }
 
-/** @param {{ record: HeldRecord }} props */
-export function HeldRecordCard({ record }) {
+/** @param {{ record: HeldRecord, onFile: () => void, onDismiss: () => void }} props */
+export function HeldRecordCard({ record, onFile, onDismiss }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
   const tileOf = useAttachmentTile();
-  const dismissal = useSettleHeld(record, 'dismiss');
-  const [dialog, setDialog] = useState(/** @type {'file' | 'dismiss' | null} */ (null));
   const { status, taskId, user } = record;
   const [photos, others] = partition(record.entries, ({ name }) => name !== null);
   const tiles = photos.map(({ id, name, at }) =>
     tileOf({ id, name: name ?? '', mime: 'image/jpeg', uploadedBy: user, createdAt: at }),
   );
-
-  /** @param {string} reason */
-  async function dismiss(reason) {
-    await dismissal.mutateAsync({ reason });
-    showMessage(t('held.dismissed'));
-  }
 
   return (
     <Section title={`${record.caseReference} · ${t(`common.taskType.${record.taskType}`)}`}>
@@ -91,21 +78,8 @@ export function HeldRecordCard({ record }) {
       )}
       {status === 'held' && (
         <View style={styles.actions}>
-          <ActionButton label={t('held.dismiss')} onPress={() => setDialog('dismiss')} />
-          <ActionButton mode="contained" label={t('held.file')} onPress={() => setDialog('file')} />
-          {dialog === 'file' && (
-            <FileOnTaskDialog record={record} onDismiss={() => setDialog(null)} />
-          )}
-          {dialog === 'dismiss' && (
-            <ReasonDialog
-              title={t('held.dismissTitle')}
-              message={t('held.dismissHint')}
-              submitLabel={t('held.dismiss')}
-              destructive
-              onSubmit={dismiss}
-              onDismiss={() => setDialog(null)}
-            />
-          )}
+          <ActionButton label={t('held.dismiss')} onPress={onDismiss} />
+          <ActionButton mode="contained" label={t('held.file')} onPress={onFile} />
         </View>
       )}
     </Section>

@@ -1,4 +1,4 @@
-/** @import { HeldStatus } from '../../../domain/held/held-schemas.js' */
+/** @import { HeldRecord, HeldStatus } from '../../../domain/held/held-schemas.js' */
 import { mdiInboxOutline } from '@mdi/js';
 import { useState } from 'react';
 import { HELD_STATUSES, reviewsHeldRecords } from '../../../domain/held/held-schemas.js';
@@ -10,6 +10,8 @@ import { useHeldRecords } from '../../data/queries/held-records';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { NotFoundScreen } from '../NotFoundScreen';
+import { DismissRecordDialog } from './DismissRecordDialog';
+import { FileOnTaskDialog } from './FileOnTaskDialog';
 import { HeldRecordCard } from './HeldRecordCard';
 
 export function HeldRecordsScreen() {
@@ -17,6 +19,9 @@ export function HeldRecordsScreen() {
   const actor = useActor();
   const [status, setStatus] = useState(/** @type {HeldStatus} */ ('held'));
   const list = useHeldRecords(status);
+  // Each dialog settles the record as it was read: an entry that has come since makes a conflict.
+  const [filing, setFiling] = useState(/** @type {HeldRecord | null} */ (null));
+  const [dismissing, setDismissing] = useState(/** @type {HeldRecord | null} */ (null));
   if (!reviewsHeldRecords(actor)) return <NotFoundScreen />;
 
   function nothingToShow() {
@@ -37,9 +42,18 @@ export function HeldRecordsScreen() {
       />
       {list.items.length === 0 && nothingToShow()}
       {list.items.map((record) => (
-        <HeldRecordCard key={record.id} record={record} />
+        <HeldRecordCard
+          key={record.id}
+          record={record}
+          onFile={() => setFiling(record)}
+          onDismiss={() => setDismissing(record)}
+        />
       ))}
       {list.hasMore && <ActionButton label={t('held.more')} onPress={list.loadMore} />}
+      {filing && <FileOnTaskDialog record={filing} onDismiss={() => setFiling(null)} />}
+      {dismissing && (
+        <DismissRecordDialog record={dismissing} onDismiss={() => setDismissing(null)} />
+      )}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { connect, createServer } from 'node:net';
 import { office } from './remote-office';
 
 const sockets = new Set();
+const heldBack = [];
 const WRITE = /^(?:POST|PUT|PATCH|DELETE) \/api\/(?!me\b)/;
 
 // The app reaches the server through this relay, so that losing signal really breaks its calls.
@@ -23,10 +24,17 @@ const relay = createServer((socket) => {
       phone.cuts += 1;
       return socket.destroy();
     }
+    if (phone.holdsBack?.test(chunk.toString('latin1', 0, 100))) {
+      return heldBack.push(() => upstream.write(chunk));
+    }
     if (!phone.isDead) upstream.write(chunk);
     withholds ||= !phone.answersWrites && WRITE.test(chunk.toString('latin1', 0, 30));
   });
-  upstream.on('data', (chunk) => (withholds ? phone.withheldAnswers++ : socket.write(chunk)));
+  upstream.on('data', (chunk) => {
+    if (chunk.toString('latin1', 0, 12) === 'HTTP/1.1 403') phone.denials += 1;
+    if (withholds) phone.withheldAnswers += 1;
+    else socket.write(chunk);
+  });
 });
 
 function setOnline(online) {
@@ -45,7 +53,12 @@ export const phone = {
     setOnline(false);
     relay.close();
   },
+  letThrough() {
+    phone.holdsBack = null;
+    heldBack.splice(0).forEach((send) => send());
+  },
   reset() {
+    heldBack.length = 0;
     sockets.forEach((socket) => socket.destroy());
     Object.assign(phone, {
       online: true,
@@ -55,6 +68,9 @@ export const phone = {
       /** The link drops under each request whose first line this pattern matches. */
       cutsAt: null,
       cuts: 0,
+      /** Each request whose first line this pattern matches waits for `letThrough`. */
+      holdsBack: null,
+      denials: 0,
       /** Connections open, and no request gets through. */
       isDead: false,
       language: 'en',
