@@ -4,11 +4,13 @@ import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { MINUTE } from '../../domain/time.js';
 import { changeUser } from '../../server/admin/users.js';
+import { startServer } from '../../server/app.js';
+import { openContext } from '../../server/context.js';
 import { isDeadlock } from '../../server/db/dialect.js';
 import { transact } from '../../server/db/transact.js';
 import { lockTasks } from '../../server/tasks/lock.js';
 import { reassignTasks } from '../../server/tasks/assign.js';
-import { assertRefused } from '../support/client.js';
+import { apiClient, assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 
 const office = await openOffice({ startAt: '2031-03-10T09:00:00Z' });
@@ -93,17 +95,27 @@ test('reassignments in opposite directions do not wait for each other', onPostgr
 });
 
 /** Counts the deadlocks that PostgreSQL breaks, which a second attempt would otherwise hide. */
-function countDeadlocks(t) {
-  const { database } = office.context;
-  const { transaction } = database;
+function countDeadlocks(t, contexts) {
   const seen = [];
-  t.mock.method(database, 'transaction', (work) =>
-    transaction(work).catch((error) => {
-      if (isDeadlock(error)) seen.push(error);
-      throw error;
-    }),
-  );
+  for (const { database } of contexts) {
+    const { transaction } = database;
+    t.mock.method(database, 'transaction', (work) =>
+      transaction(work).catch((error) => {
+        if (isDeadlock(error)) seen.push(error);
+        throw error;
+      }),
+    );
+  }
   return () => seen.length;
+}
+
+/** A second server on the same database, with the administrator as its client. */
+async function startSecondServer(t) {
+  const settings = { ...office.context.settings, logLevel: 'silent' };
+  const context = await openContext(settings, { now: office.clock.now });
+  const { app, url } = await startServer(context);
+  t.after(() => app.close());
+  return { context, admin: apiClient(url, office.people.admin) };
 }
 
 async function untilWaiting(count) {
@@ -111,17 +123,18 @@ async function untilWaiting(count) {
 }
 
 const DEPARTURES = {
-  deactivation: (leaver, handOverTo) =>
-    office.as('admin').patch(`/users/${leaver.id}`, { active: false, handOverTo }),
-  async deletion(leaver, handOverTo) {
+  deactivation: (admin, leaver, handOverTo) =>
+    admin.patch(`/users/${leaver.id}`, { active: false, handOverTo }),
+  async deletion(admin, leaver, handOverTo) {
     const { id } = await leaver.ok.post('/deletion-requests', {});
-    return office.as('admin').patch(`/deletion-requests/${id}`, { status: 'done', handOverTo });
+    return admin.patch(`/deletion-requests/${id}`, { status: 'done', handOverTo });
   },
 };
 
 for (const [name, depart] of Object.entries(DEPARTURES)) {
-  test(`a ${name} and a task for the leaver take turns, and both hold`, onPostgres, async (t) => {
-    const deadlocks = countDeadlocks(t);
+  test(`a ${name} and a task for the leaver, on two servers, take turns`, onPostgres, async (t) => {
+    const second = await startSecondServer(t);
+    const deadlocks = countDeadlocks(t, [office.context, second.context]);
     const leaver = await office.addPerson(name, []);
     const first = await office.newTask({ assignee: name });
     const successorId = office.people.agent2.id;
@@ -131,7 +144,7 @@ for (const [name, depart] of Object.entries(DEPARTURES)) {
       await lockTasks({ ...work, actor: office.people.manager }, [first.id]);
       assigning = office.newTask({ assignee: name, caseId: first.caseId });
       await untilWaiting(1);
-      departing = depart(leaver, successorId);
+      departing = depart(second.admin, leaver, successorId);
       await untilWaiting(2);
     });
     assert.equal((await departing).status, 200);
@@ -150,7 +163,7 @@ test('a hand-over takes a task that the leaver starts at that moment', onPostgre
     await lockTasks({ ...work, actor: office.people.manager }, [id]);
     starting = leaver.patch(`/tasks/${id}`, { version, status: 'in_progress' });
     await untilWaiting(1);
-    departing = DEPARTURES.deactivation(leaver, office.people.agent2.id);
+    departing = DEPARTURES.deactivation(office.as('admin'), leaver, office.people.agent2.id);
     await untilWaiting(2);
   });
   assert.deepEqual([(await starting).status, (await departing).status], [200, 200]);

@@ -1,5 +1,6 @@
 import { files } from '../support/screens/files';
 import { shareAsync } from 'expo-sharing';
+import { dateAt, DAY } from '../../domain/time.js';
 import {
   office,
   openTab,
@@ -89,6 +90,21 @@ test('a bar lists its lines, and the table has the same figures', async () => {
   const [line, ...others] = await screen.findAllByTestId('finance-line');
   expect(others).toEqual([]);
   expect(line).toHaveTextContent(/PAY-1.*€120\.50/);
+});
+
+test('a line that was stored with a future date says that it does not count yet', async () => {
+  const { id } = await office.newCase({ amountDue: '1000.00' });
+  const now = await office.clock.now();
+  await office.clock.advance(3 * DAY);
+  const date = dateAt(now + 3 * DAY, 'Europe/Paris');
+  const line = { caseId: id, kind: 'collection', amount: '300.00', date };
+  await office.as('accountant').ok.post('/finance/lines', line);
+  await office.clock.advance(-3 * DAY);
+
+  await renderApp('accountant', { path: `/cases/${id}` });
+
+  expect(await screen.findByTestId('finance-line')).toHaveTextContent(/Counts only from its date/);
+  expect((await figure('Balance')).getByText('€1,000.00')).toBeTruthy();
 });
 
 test('a payment entered on a case shows as an overpayment until it is reversed', async () => {

@@ -13,7 +13,7 @@ import {
   type,
   waitFor,
 } from '../support/screens/app';
-import { confirmReassignment, serverHas } from '../support/screens/tasks';
+import { confirmReassignment, openTask, serverHas, startedTask } from '../support/screens/tasks';
 
 const listed = () => screen.getByTestId('paged-list').props.data;
 
@@ -97,6 +97,9 @@ test('a colleague’s new name reaches an open list', async () => {
   await office.newTask();
   await renderApp('manager', { path: '/tasks' });
   await screen.findByText(office.people.agent.fullName);
+  // Once a second task has come by a hint, the fetches of the app's start are over.
+  await savedOnPhone((await office.newTask({ assignee: 'agent2' })).id);
+  await screen.findByText(office.people.agent2.fullName);
 
   await office
     .as('admin')
@@ -162,6 +165,24 @@ test('the demand for a check-in goes when a manager lifts the requirement', asyn
   await waitFor(() =>
     expect(screen.queryAllByText(/Check in at the address first/).length).toBe(0),
   );
+});
+
+test('a Done that the server refused says what was missing then, once the requirement is lifted', async () => {
+  const task = await startedTask({ requiresLocation: true });
+  await office.as('agent').ok.post('/location-checks', { taskId: task.id, ...DOOR, accuracyM: 12 });
+  await openTask(task);
+  await savedOnPhone(task.id);
+  phone.goOffline();
+  await press('Done');
+  const manager = office.as('manager').ok;
+  await manager.post(`/tasks/${task.id}/position`, { lat: 48.7, lon: 6.2, reason: 'Wrong door.' });
+  phone.goOnline();
+  await screen.findByText(/Check in at the address first/);
+
+  await manager.post(`/tasks/${task.id}/lift-location`, { reason: 'No signal there.' });
+
+  await screen.findByText('A check-in was missing then. You can try again.');
+  expect(screen.queryByText(/Check in at the address first/)).toBeNull();
 });
 
 test('a phone whose clock is days behind goes by the server’s, also without signal', async () => {

@@ -1,10 +1,16 @@
-import { office, renderApp, restartApp, screen } from '../support/screens/app';
+import { office, phone, renderApp, restartApp, screen, waitFor } from '../support/screens/app';
 
-/** Whatever `change` does happens while the app is closed. */
+/** `change` happens while the app is closed. Its first screen is then refused before its account is read. */
 async function reopenAfter(change, path) {
   screen.rerender(<></>);
+  // Ends its socket too, which would otherwise hear of the change.
+  phone.goOffline();
   await change();
+  phone.online = true;
+  phone.holdsBack = /^GET \/api\/me /;
   await restartApp({ path });
+  await waitFor(() => expect(phone.denials).toBeGreaterThan(0));
+  phone.letThrough();
 }
 
 test('deactivated in one council while the app is closed, a person stays signed in to the other', async () => {

@@ -86,7 +86,9 @@ export function useEventWords({ kind, toStatus, assignee, refusal, check, visit 
   const status = t(`common.taskStatus.${toStatus}`);
   if (kind === 'not_applied') {
     const title = t('tasks.event.notApplied', { status });
-    const reason = t('tasks.event.because', { reason: errorText(refusal) });
+    // That refusal's own words are an order, which would outlive a lifted requirement here.
+    const why = refusal === 'check_in_required' ? t('tasks.event.noCheckIn') : errorText(refusal);
+    const reason = t('tasks.event.because', { reason: why });
     return { icon: mdiAlertCircleOutline, tone: 'danger', title, lines: [reason] };
   }
   const title = t('tasks.event.status', { status });
