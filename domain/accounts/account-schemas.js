@@ -6,7 +6,14 @@ import { isTimeZone } from '../time.js';
 
 export const CODE_LENGTH = 6;
 
-export const signInRequest = z.object({ email, language: language.optional() });
+export const signInRequest = z.object({
+  email,
+  language: language.optional(),
+  handIn: z
+    .boolean()
+    .optional()
+    .describe('The device holds work of hers, to hand in if she has left'),
+});
 
 export const signInAnswer = z.object({
   email,

@@ -7,7 +7,7 @@ import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from '../tasks/task-schemas
 
 const HELD_CAUSES = /** @type {const} */ (['task_unknown', 'author_unknown', 'author_left']);
 export const HELD_STATUSES = /** @type {const} */ (['held', 'filed', 'dismissed']);
-const HELD_KINDS = /** @type {const} */ (['status', 'note', 'check_in', 'visit', 'photo']);
+const HELD_KINDS = /** @type {const} */ (['status', 'note', 'check_in', 'visit', 'photo', 'draft']);
 
 /**
  * Held records are other people's work, on any task.
@@ -25,6 +25,14 @@ export const heldOrigin = z.object({
   formerId: field.id.optional(),
 });
 
+/** A visit or a note as far as its author had typed it when she left. */
+const draftInput = noteInput.extend({
+  note: field.optionalText(LIMITS.note),
+  outcome: field.oneOf(VISIT_OUTCOMES).optional(),
+  recipientName: field.optionalText(LIMITS.name),
+  recipientCapacity: field.optionalText(LIMITS.name),
+});
+
 /** `body` is what the entry's own call takes. */
 export const heldEntryInput = z.discriminatedUnion('kind', [
   heldOrigin.extend({
@@ -34,6 +42,7 @@ export const heldEntryInput = z.discriminatedUnion('kind', [
   heldOrigin.extend({ kind: z.literal('note'), body: noteInput }),
   heldOrigin.extend({ kind: z.literal('check_in'), body: checkInInput }),
   heldOrigin.extend({ kind: z.literal('visit'), body: visitInput }),
+  heldOrigin.extend({ kind: z.literal('draft'), body: draftInput }),
 ]);
 
 export const heldPhotoQuery = heldOrigin.extend({ visitKey: field.id });

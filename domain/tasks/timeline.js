@@ -30,6 +30,7 @@ function decisiveEvents(task, userId) {
   const passes = checks.filter((event) => event.userId === userId && event.check?.passed);
   return [
     firstAssignment(task, userId),
+    findLast(task.events, ({ kind }) => kind === 'status' || kind === 'assigned'),
     maxBy(passes, 'at'),
     checks.at(-1),
     findLast(task.events, 'visit'),

@@ -21,6 +21,7 @@ import { fileTooLarge } from './refusals.js';
 import {
   assignKeys,
   deleteAttachment,
+  dropVisitPhoto,
   insertAttachment,
   lockEditableCase,
   lockOwnVisit,
@@ -103,6 +104,23 @@ export function attachmentRoutes(api, context) {
       attach(context, request, {
         allowPdf: false,
         lockPlace: (work) => lockOwnVisit(work, request.params.id, request.query.visitKey),
+      }),
+  );
+
+  api.post(
+    '/tasks/:id/dropped-photos',
+    {
+      schema: {
+        summary: 'Say that one of the photos that your visit announced will not come',
+        params: idParams,
+        body: visitPhotoQuery,
+        response: { 200: acknowledged },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: (work) => dropVisitPhoto(work, request.params.id, request.body.visitKey),
+        answer: () => OK,
       }),
   );
 

@@ -43,7 +43,7 @@ export async function lockEditableCase(work, caseId) {
 
 /**
  * A visit's photo is a late field record: its author may add it whatever became of the task.
- * @type {(work: Work, taskId: string, visitKey: string) => Promise<Place>}
+ * @type {(work: Work, taskId: string, visitKey: string) => Promise<Place & { visitId: string }>}
  */
 export async function lockOwnVisit(work, taskId, visitKey) {
   await lockTasks(work, [taskId]);
@@ -77,6 +77,27 @@ async function requireRoom({ db }, { caseId, visitId }) {
   if (!visitId && held.length >= LIMITS.attachmentsPerCase) throw caseFull();
 }
 
+/**
+ * One of the visit's photos has arrived, or never will.
+ * @type {(work: Work, visitId: string) => Promise<void>}
+ */
+export async function stopExpectingPhoto({ db }, visitId) {
+  await db
+    .updateTable('visits')
+    .set((eb) => ({ photosToCome: eb('photosToCome', '-', 1) }))
+    .where('id', '=', visitId)
+    .where('photosToCome', '>', 0)
+    .execute();
+}
+
+/** @type {(work: Work, taskId: string, visitKey: string) => Promise<{ id: string }>} */
+export async function dropVisitPhoto(work, taskId, visitKey) {
+  const { caseId, reference, visitId } = await lockOwnVisit(work, taskId, visitKey);
+  await stopExpectingPhoto(work, visitId);
+  await announceCases(work, 'changed', [{ id: caseId, reference }]);
+  return { id: visitId };
+}
+
 /** @type {(work: Work, place: Place, file: StoredFile) => Promise<{ id: string }>} */
 export async function insertAttachment(work, { reference, ...place }, file) {
   const { db, actor, now } = work;
@@ -85,14 +106,7 @@ export async function insertAttachment(work, { reference, ...place }, file) {
     .insertInto('attachments')
     .values({ ...file, ...place, userId: actor.id, createdAt: now })
     .execute();
-  if (place.visitId) {
-    await db
-      .updateTable('visits')
-      .set((eb) => ({ photosToCome: eb('photosToCome', '-', 1) }))
-      .where('id', '=', place.visitId)
-      .where('photosToCome', '>', 0)
-      .execute();
-  }
+  if (place.visitId) await stopExpectingPhoto(work, place.visitId);
   await announceCases(work, 'changed', [{ id: place.caseId, reference }]);
   return { id: file.id };
 }

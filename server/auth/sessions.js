@@ -7,12 +7,14 @@ import { THROTTLE_WINDOW } from './throttle.js';
 
 export const SESSION_IDLE_LIMIT = 30 * DAY;
 
+export const newToken = () => randomBytes(32).toString('base64url');
+
 /** @param {string} token */
 export const hashToken = (token) => hash('sha256', token, 'base64url');
 
 /** @type {(transaction: Transaction, userId: string, deviceName?: string | null) => Promise<string>} */
 export async function startSession({ db, now }, userId, deviceName) {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db
     .insertInto('sessions')
     .values({

@@ -3,6 +3,7 @@
 /** @import { Transaction } from '../db/transact.js' */
 import { audit } from '../audit/record.js';
 import { transact } from '../db/transact.js';
+import { findLaterHandIns, startHandIn } from '../held/hand-ins.js';
 import { Refusal, refuse } from '../http/refusal.js';
 import { readAccount } from '../people/account.js';
 import { codeMail } from './code-mail.js';
@@ -21,26 +22,40 @@ async function lockAccount({ context, db }, email) {
   return (await context.database.forUpdate(account).executeTakeFirst())?.id;
 }
 
+/**
+ * A leaver's code opens nothing. While she may hand in, `params` holds a token that can do only that.
+ * @type {(transaction: Transaction, userId: string) => Promise<Refusal>}
+ */
+async function refuseLeaver(transaction, userId) {
+  const handIn = await startHandIn(transaction, userId);
+  const epoch = String(transaction.context.epoch);
+  return Object.assign(accessDisabled(), handIn && { params: { handIn, userId, epoch } });
+}
+
 // Both steps return their refusal from the transaction, so that the attempt stays counted.
 
 /**
  * @param {Context} context
- * @param {{ email: string, language?: Language }} input
+ * @param {{ email: string, language?: Language, handIn?: boolean }} input
  * @param {string} client
  */
-export async function prepareCodeMail(context, { email, language }, client) {
+export async function prepareCodeMail(context, { email, language, handIn }, client) {
   const outcome = await transact(context, async (transaction) => {
     const requests = { requestsFromClient: client, requestsForAddress: email };
     const probing = { unknownAddressesFromClient: client };
     // Once a client has probed too much, known addresses are refused too, or that would tell.
     await checkAllowances(transaction, { ...requests, ...probing });
     const userId = await lockAccount(transaction, email);
-    const account = userId && (await readAccount(transaction.db, userId));
+    const account = userId ? await readAccount(transaction.db, userId) : undefined;
     await countAttempt(transaction, account ? requests : { ...requests, ...probing });
-    if (!account) return userId ? accessDisabled() : new Refusal(404, 'no_account');
+    if (!userId) return new Refusal(404, 'no_account');
+    const isWanted =
+      account || (handIn && (await findLaterHandIns(transaction, userId)).length > 0);
+    if (!isWanted) return accessDisabled();
 
-    const code = await issueCode(transaction, account.id);
-    const spoken = language ?? account.language ?? account.memberships[0].council.language;
+    const code = await issueCode(transaction, userId);
+    const spoken =
+      language ?? account?.language ?? account?.memberships[0].council.language ?? 'en';
     return codeMail(context.settings.publicUrl, email, code, spoken);
   });
   if (outcome instanceof Refusal) throw outcome;
@@ -62,7 +77,7 @@ export async function signInWithCode(context, { email, code, deviceName }, clien
       return refuse('code_invalid');
     }
     const user = await readAccount(transaction.db, userId);
-    if (!user) return accessDisabled();
+    if (!user) return refuseLeaver(transaction, userId);
     for (const councilId of user.councilIds) {
       await audit({ ...transaction, actor: { id: userId, councilId } }, 'auth.signed_in');
     }

@@ -1,14 +1,16 @@
 // What is left of a leaver's sign-in: the right to hand in, once, the work that was waiting.
 /** @import { SignIn } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
+/** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import { DAY } from '../../domain/time.js';
-import { hashToken, SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+import { hashToken, newToken, SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+import { insertRows } from '../db/rows.js';
 
 const HAND_IN_PERIOD = 30 * DAY;
 
 /**
- * Someone who still works in another council may sign in later. No token has this hash.
+ * Holds the right for a sign-in, or a code, that comes after the leaving. No token has this hash.
  * @param {string} userId
  */
 const laterSignInOf = (userId) => `account ${hashToken(userId)}`;
@@ -42,6 +44,18 @@ export async function grantHandIns({ db, now }, userId, councilId) {
     .execute();
 }
 
+/** @param {Db} db @param {string[]} holders @param {number} now */
+const selectHandIns = (db, holders, now) =>
+  db
+    .selectFrom('hand_ins as h')
+    .innerJoin('memberships as m', (join) =>
+      join.onRef('m.councilId', '=', 'h.councilId').onRef('m.userId', '=', 'h.userId'),
+    )
+    .selectAll('h')
+    .where('h.holder', 'in', holders)
+    .where('h.until', '>=', now)
+    .where('m.active', '=', 0);
+
 /**
  * This token's hand-ins, spent or not, in the councils that its owner has not come back to.
  * @param {Context} context
@@ -50,16 +64,31 @@ export async function grantHandIns({ db, now }, userId, councilId) {
  */
 export function findHandIns({ database, now }, token, signIn) {
   const holders = [hashToken(token), ...(signIn ? [laterSignInOf(signIn.userId)] : [])];
-  return database.db
-    .selectFrom('hand_ins as h')
-    .innerJoin('memberships as m', (join) =>
-      join.onRef('m.councilId', '=', 'h.councilId').onRef('m.userId', '=', 'h.userId'),
-    )
-    .selectAll('h')
-    .where('h.holder', 'in', holders)
-    .where('h.until', '>=', now())
-    .where('m.active', '=', 0)
+  return selectHandIns(database.db, holders, now()).execute();
+}
+
+/** @type {(transaction: Transaction, userId: string) => Promise<HandIn[]>} */
+export const findLaterHandIns = ({ db, now }, userId) =>
+  selectHandIns(db, [laterSignInOf(userId)], now)
+    .where('h.spent', '=', 0)
     .execute();
+
+/**
+ * For a leaver whose device had no sign-in left, once she has shown by a code who she is.
+ * @type {(transaction: Transaction, userId: string) => Promise<string | null>}
+ * @returns A token that can only hand in, while she still may.
+ */
+export async function startHandIn(transaction, userId) {
+  const open = await findLaterHandIns(transaction, userId);
+  if (open.length === 0) return null;
+  const token = newToken();
+  const holder = hashToken(token);
+  await insertRows(
+    transaction.db,
+    'hand_ins',
+    open.map((handIn) => ({ ...handIn, holder })),
+  );
+  return token;
 }
 
 /** @typedef {Awaited<ReturnType<typeof findHandIns>>[number]} HandIn */

@@ -57,7 +57,7 @@ export function heldRoutes(api, context) {
       config: { access: 'sender' },
       schema: {
         summary:
-          'Leave with the managers a status change, note, check-in or visit that has no place',
+          'Leave with the managers a status change, note, check-in, visit or draft that has no place',
         body: heldEntryInput,
         response: { 200: heldAnswer },
       },
@@ -65,6 +65,8 @@ export function heldRoutes(api, context) {
     (request) => {
       const { kind, body, ...origin } = request.body;
       const content = { kind, body, ...timesOf(request, body) };
+      // A draft bears the time of its last edit, which may not be the visit's.
+      content.timeUnconfirmed ||= kind === 'draft';
       return transact(context, (work) => holdEntry(work, request.sender, origin, content));
     },
   );

@@ -1,10 +1,14 @@
+/** @import { VisitInput } from '../../domain/tasks/task-inputs.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTaskDetail } from '../tasks/read.js' */
 /** @import { HeldRow } from './read.js' */
+import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
 import { applyChange, makeEvent } from '../../domain/tasks/task-change.js';
+import { visitInput } from '../../domain/tasks/task-inputs.js';
 import { lockCouncil } from '../admin/administer.js';
+import { stopExpectingPhoto } from '../attachments/save.js';
 import { audit } from '../audit/record.js';
 import { insertRows, newId } from '../db/rows.js';
 import { conflict, found, refuse } from '../http/refusal.js';
@@ -29,6 +33,17 @@ async function takeRecord(work, id, entryCount) {
 }
 
 /**
+ * A draft is a visit if it was complete. Otherwise what was typed is a note.
+ * @param {Partial<VisitInput>} draft
+ */
+function changeIn(draft) {
+  const visit = visitInput.safeParse(draft).data;
+  if (visit) return { ...visit, kind: 'visit' };
+  const note = compact([draft.recipientName, draft.recipientCapacity, draft.note]).join('\n');
+  return note ? { note, kind: 'note' } : null;
+}
+
+/**
  * An entry as an event under its author's name. A status change is kept as not applied: the task
  * that it was meant for has been elsewhere since. A check-in without a position makes none.
  * @param {StoredTaskDetail} task @param {HeldRow} record @param {Entry} entry
@@ -43,24 +58,39 @@ function eventOf(task, { userId, fullName }, { kind, key, at, receivedAt, ...ent
     return makeEvent(task.id, author, stamp, { kind: 'not_applied', ...facts });
   }
   if (kind === 'check_in' && body.lat === undefined) return null;
+  const change = kind === 'draft' ? changeIn(body) : { ...body, kind };
+  if (!change) return null;
   // The manager's filing stands in for the author's right to add to this task.
-  const result = applyChange({ ...task, assigneeId: userId }, { ...body, kind }, author, stamp);
+  const result = applyChange({ ...task, assigneeId: userId }, change, author, stamp);
   if ('refusal' in result) throw refuse(result.refusal);
   return result.event;
+}
+
+/**
+ * Finds a held photo's visit on this task, which then no longer waits for it.
+ * @param {Work} work @param {string} taskId @param {Entry} photo
+ */
+async function releaseVisit(work, taskId, { body }) {
+  const visit = await work.db
+    .selectFrom('visits')
+    .select(['taskId', 'id as visitId'])
+    .where('councilId', '=', work.actor.councilId)
+    .where('taskId', '=', taskId)
+    .where('key', '=', JSON.parse(body).visitKey)
+    .executeTakeFirst();
+  if (visit) await stopExpectingPhoto(work, visit.visitId);
+  return visit;
 }
 
 /**
  * The photo joins its visit on this task. Without one, it becomes a file of the case.
  * @type {(work: Work, task: StoredTaskDetail, userId: string, entry: Entry) => Promise<void>}
  */
-async function filePhoto({ db }, task, userId, { id, body, fileKey, thumbnailKey, receivedAt }) {
-  const { visitKey, name, mime, size } = JSON.parse(body);
-  const visit = await db
-    .selectFrom('visits')
-    .select(['taskId', 'id as visitId'])
-    .where('taskId', '=', task.id)
-    .where('key', '=', visitKey)
-    .executeTakeFirst();
+async function filePhoto(work, task, userId, photo) {
+  const { db } = work;
+  const { id, body, fileKey, thumbnailKey, receivedAt } = photo;
+  const { name, mime, size } = JSON.parse(body);
+  const visit = await releaseVisit(work, task.id, photo);
   const file = { id, name, mime, size, fileKey: found(fileKey), thumbnailKey };
   await insertRows(db, 'attachments', [
     { ...file, ...visit, caseId: task.caseId, userId, createdAt: receivedAt },
@@ -92,7 +122,10 @@ export async function fileRecord(work, id, { taskId, entryCount }) {
 
 /** @type {(work: Work, id: string, input: { reason: string, entryCount: number }) => Promise<{ id: string }>} */
 export async function dismissRecord(work, id, { reason, entryCount }) {
-  const { record } = await takeRecord(work, id, entryCount);
+  const { record, entries } = await takeRecord(work, id, entryCount);
+  for (const entry of entries) {
+    if (entry.kind === 'photo') await releaseVisit(work, record.originId, entry);
+  }
   const settled = work.db.updateTable('held_records').where('id', '=', id);
   await settled.set({ status: 'dismissed', reason, settledBy: work.actor.id }).execute();
   const details = { reference: record.caseReference };

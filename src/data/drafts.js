@@ -1,30 +1,23 @@
 /** @import { QueryClient } from '@tanstack/react-query' */
+/** @import { DraftRow } from './draft-contents.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
+import has from 'lodash/has.js';
 import { useCallback, useEffect, useState } from 'react';
-import { parseRow, prefixOf, readRow, removeRows, rowsUnder, saveWork } from './storage.js';
+import { readDraftRows, toRow } from './draft-contents.js';
+import { prefixOf, readRow, removeRows, saveWork } from './storage.js';
 import { useWorkspace } from './session/WorkspaceProvider';
 
 const inOrder = new Mutex();
 
 export const draftsKey = ['drafts'];
 
-/** @typedef {{ key: string, councilId: string, name: string, value: unknown }} DraftRow */
-
-/** @type {(key: string, value: unknown) => DraftRow} */
-function toRow(key, value) {
-  const [, , councilId, ...name] = key.split('/');
-  return { key, councilId, name: name.join('/'), value };
-}
-
 /**
  * A person's drafts in all councils.
  * @param {string} userId
  */
-export async function readDrafts(userId) {
-  const rows = await inOrder.runExclusive(() => rowsUnder(AsyncStorage, `draft/${userId}/`));
-  return rows.map(([key, text]) => toRow(key, parseRow(text))).filter(({ value }) => value);
-}
+export const readDrafts = (userId) =>
+  inOrder.runExclusive(() => readDraftRows(AsyncStorage, userId));
 
 /**
  * Saves a draft, or deletes it when the value is null, and keeps the list of drafts in step.
@@ -49,7 +42,7 @@ export async function writeDraft(queryClient, key, value) {
  * @param {string} name such as `visit/${taskId}`
  */
 export function useDraft(name) {
-  const { owner, queryClient } = useWorkspace();
+  const { owner, queryClient, clock } = useWorkspace();
   const key = prefixOf('draft', owner) + name;
   const [loaded, setLoaded] = useState({ key: '', draft: /** @type {T | null} */ (null) });
   const [failed, setFailed] = useState(false);
@@ -67,12 +60,15 @@ export function useDraft(name) {
 
   const save = useCallback(
     /** @param {T} value */
-    (value) =>
-      writeDraft(queryClient, key, value).then(
+    (value) => {
+      // A task's draft notes when it was typed, in case it has to be handed in.
+      const stored = has(value, 'task') ? { ...value, captured: clock.capture() } : value;
+      return writeDraft(queryClient, key, stored).then(
         () => setFailed(false),
         () => setFailed(true),
-      ),
-    [queryClient, key],
+      );
+    },
+    [queryClient, key, clock],
   );
 
   const discard = useCallback(async () => {

@@ -62,7 +62,9 @@ test('work on an unknown task waits as one record, and is filed under its author
   const [visitKey, photoKey] = [randomUUID(), randomUUID()];
   await work.entry('check_in', { taskId: randomUUID(), ...DOOR, accuracyM: 10 });
   for (let time = 0; time < 2; time += 1) {
-    assert.deepEqual((await work.entry('visit', VISIT, visitKey)).body, { held: true });
+    assert.deepEqual((await work.entry('visit', { ...VISIT, photoCount: 1 }, visitKey)).body, {
+      held: true,
+    });
     assert.deepEqual((await work.photo(visitKey, photoKey)).body, { held: true });
   }
   await work.entry('status', { version: 2, status: 'done' });
@@ -95,6 +97,7 @@ test('work on an unknown task waits as one record, and is filed under its author
   assert.equal(status, 'assigned');
   assert.deepEqual([check.check.passed, visit.visit.checkId], [true, check.id]);
   assert.deepEqual([visit.userId, visit.note], [office.people.agent.id, 'Signed.']);
+  assert.equal(visit.visit.photosToCome, 0);
   assert.deepEqual([done.kind, done.refusal], ['not_applied', 'held']);
   const { items: photos } = await manager.ok.get(`/tasks/${task.id}/attachments`);
   assert.deepEqual(
@@ -161,6 +164,57 @@ test('a leaver hands in once, and nothing of it is applied', async () => {
   assert.equal((await manager.ok.get(`/tasks/${task.id}`)).events.length, 1);
 });
 
+test('a visit stops waiting for a held photo that is dismissed', async () => {
+  const { agent, task } = await newAgent('photographer');
+  const key = randomUUID();
+  await agent.ok.post(`/tasks/${task.id}/visits`, { ...VISIT, photoCount: 2 }, { key });
+  await deactivate(agent);
+  const work = handInFor(agent, task.id);
+  await work.photo(key);
+  const dismissal = { entryCount: 1, reason: 'Blurred.' };
+  await manager.ok.post(`/held-records/${(await work.record()).id}/dismiss`, dismissal);
+  assert.equal((await manager.ok.get(`/tasks/${task.id}`)).events.at(-1).visit.photosToCome, 1);
+});
+
+test('a complete draft is filed as a visit and an incomplete one as a note, both with a doubtful time', async () => {
+  const task = await office.newTask();
+  const work = handInFor(office.as('agent'));
+  await work.entry('draft', VISIT);
+  await work.entry('draft', { ...VISIT, recipientCapacity: '' });
+  await work.entry('draft', {});
+  await file(await work.record(), task.id);
+  const [, ...filed] = (await manager.ok.get(`/tasks/${task.id}`)).events;
+  assert.deepEqual(
+    filed.map(({ kind, note, timeUnconfirmed }) => [kind, note, timeUnconfirmed]),
+    [
+      ['visit', 'Signed.', true],
+      ['note', 'Paul Exemple\nSigned.', true],
+    ],
+  );
+});
+
+test('a leaver gets a code only to hand in, and it opens nothing else', async () => {
+  const { agent } = await newAgent('signed-out');
+  const { email, councilId } = office.people['signed-out'];
+  await deactivate(agent);
+  const post = (url, payload, token) =>
+    office.app.inject({
+      method: payload ? 'POST' : 'GET',
+      url: `/api${url}`,
+      payload,
+      headers: token && { authorization: `Bearer ${token}`, 'x-council-id': councilId },
+    });
+  assert.equal((await post('/auth/request', { email })).statusCode, 403);
+  assert.equal((await post('/auth/request', { email, handIn: true })).statusCode, 200);
+  const refusal = await post('/auth/verify', { email, code: office.mails.at(-1).signInCode });
+  assert.equal(refusal.statusCode, 403);
+
+  const token = refusal.json().params.handIn;
+  for (const url of ['/me', '/tasks'])
+    assert.equal((await post(url, undefined, token)).statusCode, 401);
+  assert.deepEqual((await post('/hand-in/finish', {}, token)).json(), { hasLeft: true });
+});
+
 test('a deletion drops the positions that were held, and those handed in afterwards', async () => {
   const { agent, task } = await newAgent('deleted');
   const work = handInFor(agent, task.id);
@@ -203,4 +257,6 @@ test('after 30 days a leaver can hand in nothing', async () => {
   assert.equal((await send()).status, 200);
   office.clock.advance(120_000);
   assert.equal((await send()).status, 401);
+  const request = { email: office.people.late.email, handIn: true };
+  assertRefused(await agent.post('/auth/request', request), 403, 'access_disabled');
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pick from 'lodash/pick.js';
 import { offeredStatuses } from '../../domain/tasks/task-change.js';
 import { fetchDetail } from '../../src/data/offline-copy/fetch-copy.js';
 import { prefixOf } from '../../src/data/storage.js';
@@ -61,9 +62,14 @@ function takePhoto(world, { files }) {
 /** Written as the visit form writes it. The session must keep it, and hand it to nobody else. */
 function leaveDraft(world, phone) {
   const { owner, email } = phone.app;
+  const task = pickTask(world, phone);
+  if (!task) return;
   const draft = { name: `visit/${++world.tally.drafts}`, email, phone };
-  const photos = [takePhoto(world, phone)];
-  phone.disk.rows.set(prefixOf('draft', owner) + draft.name, JSON.stringify({ photos }));
+  const values = { note: draft.name, photos: [takePhoto(world, phone)] };
+  draft.photo = values.photos[0];
+  const outline = pick(task, 'id', 'caseReference', 'type');
+  const row = prefixOf('draft', owner) + draft.name;
+  phone.disk.rows.set(row, JSON.stringify({ values, task: outline }));
   world.drafts.add(draft);
 }
 
@@ -73,7 +79,7 @@ const recordVisit = tap(({ task, made, note, random, app, world }) => {
   const rowOf = ({ name }) => prefixOf('draft', app.owner) + name;
   const draft = [...world.drafts].find((each) => phone.disk.rows.has(rowOf(each)));
   if (draft) {
-    made.photos = JSON.parse(phone.disk.rows.get(rowOf(draft))).photos;
+    made.photos = [draft.photo];
     phone.disk.rows.delete(rowOf(draft));
     world.drafts.delete(draft);
   } else if (random.chance(0.3)) made.photos = [takePhoto(world, phone)];

@@ -96,6 +96,7 @@ export async function restore(world) {
     tap.predatesRestore = true;
     tap.isReleased ||= tap.email === world.leaver?.email;
   }
+  for (const draft of world.drafts) draft.isReleased ||= draft.email === world.leaver?.email;
   for (const phone of phones) {
     phone.mustForget = null;
     const token = phone.secrets.get('token');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY } from '../../domain/time.js';
 import { openOffice } from '../support/office.js';
-import { networkError, phoneOf } from '../support/phone.js';
+import { launchApp, networkError, personIn, phoneOf } from '../support/phone.js';
 import { picture } from '../support/uploads.js';
 
 const office = await openOffice();
@@ -26,6 +26,9 @@ async function visitWith(contents) {
   return { id, phone, stored };
 }
 
+const sentRowsOn = ({ storage }) =>
+  [...storage.rows.keys()].filter((row) => row.startsWith('sent/'));
+
 async function aWeekLater(phone) {
   phone.clockError += 7 * DAY + 1000;
   await phone.outbox.tidy();
@@ -47,8 +50,7 @@ test('photos wait for the other work, then join their visit, and leave the phone
   assert.deepEqual([phone.files.size, phone.outbox.entries()], [1, []]);
 
   await aWeekLater(phone);
-  const sentRows = [...phone.storage.rows.keys()].filter((row) => row.startsWith('sent/'));
-  assert.deepEqual([phone.files.size, sentRows], [0, []]);
+  assert.deepEqual([phone.files.size, sentRowsOn(phone)], [0, []]);
 });
 
 test('a refused photo stays on the phone with its reason, and the others go', async () => {
@@ -59,6 +61,50 @@ test('a refused photo stays on the phone with its reason, and the others go', as
   await aWeekLater(phone);
   assert.deepEqual([...phone.files.keys()], ['bad.jpg']);
   assert.equal(phone.outbox.entries()[0].refusal.code, 'file_type_refused');
+});
+
+test('a visit stops waiting for a refused photo that its author deletes', async () => {
+  const { id, phone } = await visitWith({ 'bad.jpg': 'text' });
+  const toCome = async () =>
+    (await office.as('manager').ok.get(`/tasks/${id}`)).events.find(({ visit }) => visit).visit
+      .photosToCome;
+  await phone.sendFieldWork();
+  await phone.sendPhotos();
+  assert.equal(await toCome(), 1);
+
+  await phone.outbox.dismiss(phone.outbox.entries()[0].key);
+  await phone.restart();
+  await phone.sendFieldWork();
+  assert.deepEqual([await toCome(), phone.files.size, phone.outbox.entries()], [0, 0, []]);
+  assert.equal(phone.view(id).status, 'done');
+});
+
+test('sent work and its photo leave the phone when its author may no longer see parties', async () => {
+  const { phone } = await visitWith({ 'door.jpg': JPEG });
+  await phone.sendFieldWork();
+  await phone.sendPhotos();
+  assert.equal(sentRowsOn(phone).length, 3);
+
+  const withoutNames = { ...(await personIn(office, 'agent')), permissions: [] };
+  const pockets = { files: phone.files };
+  const app = await launchApp(withoutNames, {
+    storage: phone.storage,
+    pockets,
+    now: office.clock.now,
+  });
+  await app.outbox.tidy();
+  assert.deepEqual([phone.files.size, sentRowsOn(phone)], [0, []]);
+});
+
+test('on a full phone, sent work makes way for new work', async () => {
+  const { id, phone } = await visitWith({ 'door.jpg': JPEG });
+  await phone.sendFieldWork();
+  await phone.sendPhotos();
+  Object.defineProperty(phone.storage, 'isFull', { get: () => sentRowsOn(phone).length > 0 });
+
+  await phone.record.addNote({ task: phone.view(id), note: 'Third floor.' });
+  await phone.restart();
+  assert.deepEqual([phone.files.size, phone.outbox.entries().length], [0, 1]);
 });
 
 test('a photo whose reply is lost holds no other up, and is stored once', async () => {

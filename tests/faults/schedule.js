@@ -133,5 +133,5 @@ export async function runSchedule(office, seed, tally, sabotage = {}) {
   tally.held += stored.held.length;
   await judgeCopy(world, random.pick(phones));
   await office.discardBackup(world.backup);
-  return [...world.faults, ...judgeTaps(world, stored), ...judgeDrafts(world)];
+  return [...world.faults, ...judgeTaps(world, stored), ...judgeDrafts(world, stored)];
 }

@@ -58,13 +58,17 @@ export function judgeTaps(world, stored) {
   );
 }
 
-/** A draft stays, with its photo and under its author's id, unless she has left. */
-export function judgeDrafts({ drafts, emails, leaver }) {
-  return [...drafts].flatMap(({ name, email, phone }) => {
-    const [row, text] = [...phone.disk.rows].find(([key]) => key.endsWith(`/${name}`)) ?? [];
-    if (!row) return email === leaver?.email ? [] : `lost: draft ${name}`;
-    if (emails.get(row.split('/')[1]) !== email) return `miscredited: draft ${name}`;
-    const hasPhoto = phone.files.has(JSON.parse(text).photos[0].id);
-    return hasPhoto || email === leaver?.email ? [] : `lost: the photo of draft ${name}`;
+/** A draft stays, with its photo and under its author's id, or is held once because she has left. */
+export function judgeDrafts({ drafts, emails }, { held, photoNames }) {
+  return [...drafts].flatMap(({ name, photo, email, phone, isReleased }) => {
+    const row = [...phone.disk.rows.keys()].find((key) => key.endsWith(`/${name}`));
+    const handedIn = held.filter(({ body }) => body.note === name);
+    const copies = photoNames.filter((each) => each === photo.name).length;
+    if (handedIn.length > 1 || copies > 1) return `doubled: draft ${name}`;
+    const authorId = row?.split('/')[1] ?? handedIn[0]?.userId;
+    if (!authorId) return isReleased ? [] : `lost: draft ${name}`;
+    if (emails.get(authorId) !== email) return `miscredited: draft ${name}`;
+    const hasPhoto = row ? phone.files.has(photo.id) : copies === 1 || isReleased;
+    return hasPhoto ? [] : `lost: the photo of draft ${name}`;
   });
 }

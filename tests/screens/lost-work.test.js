@@ -29,12 +29,16 @@ async function open(task, name = 'agent', options = {}) {
   await savedOnPhone(task.id);
 }
 
-async function recordVisitWithPhoto(task) {
+async function draftVisitWithPhoto(task) {
   await openLink(`/tasks/${task.id}/visit`);
   await press('Nobody there', 'radio');
   files.next = [photoOnPhone('door.png')];
   await press('Gallery');
   await screen.findByText('door.jpg');
+}
+
+async function recordVisitWithPhoto(task) {
+  await draftVisitWithPhoto(task);
   await press('Save visit');
   await screen.findByText('Visit saved.');
 }
@@ -43,8 +47,16 @@ async function restoreAndSignIn(backup) {
   await office.call('restore', backup);
   await office.signIn('manager');
   await restartApp();
+  await signInByCode();
+}
+
+async function askForCode() {
   await type('Work e-mail', 'agent@demo.example');
   await press('Send me a code');
+}
+
+async function signInByCode() {
+  await askForCode();
   await screen.findByText('Check your e-mail');
   await type('Sign-in code', (await office.read('mails')).at(-1).signInCode);
 }
@@ -107,6 +119,55 @@ test('a deactivated agent hands in her visit, is told so, and keeps nothing', as
   await waitFor(async () => expect(await rowsWith(office.people.agent.id)).toEqual([]));
   expect([...files.disk.keys()].filter((uri) => uri.includes('unsent-photos'))).toEqual([]);
   await waitFor(() => expect(phone.keychain.size).toBe(0));
+});
+
+test('a leaver’s drafts are handed in with their photos, and she is told what could not be', async () => {
+  const task = await startedTask();
+  const { id, councilId } = office.people.agent;
+  await open(task);
+  await draftVisitWithPhoto(task);
+  await AsyncStorage.setItem(`draft/${id}/${councilId}/case/new`, '{"reference":"N-1"}');
+  await deactivate('agent');
+  await restartApp();
+
+  await screen.findByText(/^Your unsent change was handed in.* 1 item could not be handed in/);
+  expect((await heldRecords())[0].entries).toMatchObject([
+    { kind: 'draft', outcome: 'nobody_there' },
+    { kind: 'photo' },
+  ]);
+  await waitFor(async () => expect(await rowsWith(id)).toEqual([]));
+});
+
+async function signOutWithUnsentVisit() {
+  const task = await startedTask();
+  await open(task);
+  await act(async () => phone.goOffline());
+  await recordVisitWithPhoto(task);
+  await act(signOut);
+  await act(async () => phone.goOnline());
+}
+
+test('a leaver who was already signed out hands in with a code', async () => {
+  await signOutWithUnsentVisit();
+  await deactivate('agent');
+  await signInByCode();
+
+  await screen.findByText(/^Your 2 unsent changes were handed in/);
+  expect((await heldRecords())[0].entries).toHaveLength(2);
+  await waitFor(async () => expect(await rowsWith(office.people.agent.id)).toEqual([]));
+});
+
+test('someone whose account was deleted while she was signed out can delete her work from the phone', async () => {
+  const request = await office.as('agent').ok.post('/deletion-requests');
+  await signOutWithUnsentVisit();
+  await office.as('admin').ok.patch(`/deletion-requests/${request.id}`, { status: 'done' });
+  await askForCode();
+  await press('Delete it from this device');
+  expect(await rowsWith('outbox/')).toHaveLength(2);
+  await press('Delete');
+
+  await waitFor(async () => expect(await rowsWith(office.people.agent.id)).toEqual([]));
+  expect([...files.disk.keys()].filter((uri) => uri.includes('unsent-photos'))).toEqual([]);
 });
 
 test('work in her other council is counted, and handed in when she has left only that one', async () => {

@@ -1,6 +1,6 @@
 /** @import { Http, Request } from '../http/http.js' */
 /** @import { Device } from '../offline-work.js' */
-/** @import { Entry } from './outbox-entry.js' */
+/** @import { Entry, KeptPhoto } from './outbox-entry.js' */
 import { ApiFailure, isRefusal } from '../http/failure.js';
 import { uploadBytes } from '../http/resumable-upload.js';
 import { handInRequestOf, requestOf } from './kinds.js';
@@ -11,11 +11,11 @@ const UNPLACED = ['not_found', 'not_allowed', 'case_archived', 'visit_unknown'];
 /**
  * Makes a request for an entry, with its file if it has one.
  * @param {{http: Http, device: Device, onProgress?: (fraction: number) => void}} parts
- * @param {Entry} entry
+ * @param {{key: string, photo?: KeptPhoto}} entry
  * @param {Request} request
  */
 export async function transmit({ http, device, onProgress }, entry, request) {
-  if (!('photo' in entry)) return http(request);
+  if (!entry.photo) return http(request);
   const bytes = await device.photos.read(entry.photo.id);
   if (!bytes) throw new ApiFailure('refused', { code: 'photo_missing' });
   const { url = '', key, params } = request;

@@ -70,6 +70,15 @@ const KINDS = {
     refreshes: ['tasks', 'cases', 'attachments'],
     summary: () => ({}),
   },
+  photo_dropped: {
+    request: ({ task, body: { visitKey } }) => ({
+      method: 'post',
+      url: `/tasks/${task.id}/dropped-photos`,
+      data: { visitKey },
+    }),
+    refreshes: ['tasks', 'cases'],
+    summary: () => ({}),
+  },
   case_file: {
     request: ({ body }) => ({ method: 'post', url: `/cases/${body.caseId}/attachments` }),
     refreshes: ['cases', 'attachments'],
@@ -93,11 +102,13 @@ export const kindOf = ({ kind }) => /** @type {Kind<NewEntry | Reading>} */ (KIN
 export const requestOf = (entry) => ({ ...kindOf(entry).request(entry), key: entry.key });
 
 /**
- * The request that leaves a task's entry with the managers. Other entries have none.
- * @type {(entry: Entry) => Request | null}
+ * The request that leaves a task's entry, or a draft, with the managers. Other entries have none.
+ * @param {Pick<Entry, 'key' | 'task' | 'formerId'>
+ *   & {kind: Entry['kind'] | 'draft', body: Record<string, unknown>}} entry
+ * @returns {Request | null}
  */
 export function handInRequestOf({ kind, key, task, body, formerId }) {
-  if (!task) return null;
+  if (!task || kind === 'photo_dropped') return null;
   const { id: taskId, caseReference, type: taskType } = task;
   const origin = { key, taskId, caseReference, taskType, formerId };
   return kind === 'photo'

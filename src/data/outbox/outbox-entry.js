@@ -20,7 +20,8 @@ export const FORMAT = 2;
  *   | {kind: 'note', body: Captured & {note: string}}
  *   | {kind: 'check_in', body: Captured & Fix & {taskId: string}}
  *   | {kind: 'visit', body: Captured & VisitInput}
- *   | {kind: 'photo', body: Captured & {visitKey: string}, photo: KeptPhoto}} Content
+ *   | {kind: 'photo', body: Captured & {visitKey: string}, photo: KeptPhoto}
+ *   | {kind: 'photo_dropped', body: Captured & {visitKey: string}}} Content
  *
  * @typedef {object} Envelope
  * @property {string} key the Idempotency-Key
@@ -92,12 +93,14 @@ export const isWaitingFieldWork = (entry) => isWaiting(entry) && !('photo' in en
 export const isWaitingFile = (entry) => isWaiting(entry) && 'photo' in entry;
 
 /**
- * The server keeps held work, and a refused status change as "not applied". Everything else in the
+ * The server keeps held work, and a refused status change as "not applied". All other work in the
  * outbox exists on this device alone.
  * @param {Entry} entry
  */
-export const isOnlyHere = (entry) =>
-  isWaiting(entry) || !(entry.kind === 'status' || isHeld(entry));
+export function isOnlyHere(entry) {
+  if (entry.kind === 'photo_dropped') return false;
+  return isWaiting(entry) || !(entry.kind === 'status' || isHeld(entry));
+}
 
 /** @param {Entry[]} entries */
 export function countEntries(entries) {

@@ -1,6 +1,6 @@
 /** @import { Refusal } from '../http/failure.js' */
 /** @import { Device } from '../offline-work.js' */
-/** @import { Entry, NewEntry, Reading } from './outbox-entry.js' */
+/** @import { Entry, NewEntry, PhotoEntry, Reading } from './outbox-entry.js' */
 /** @import { Owner } from '../storage.js' */
 import { Mutex } from 'async-mutex';
 import differenceBy from 'lodash/differenceBy.js';
@@ -47,6 +47,10 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
   /** @param {string} key */
   const forget = (key) => store.setState({ entries: entries().filter((each) => each.key !== key) });
 
+  /** @param {Entry} entry */
+  const replace = (entry) =>
+    store.setState({ entries: entries().map((each) => (each.key === entry.key ? entry : each)) });
+
   /** @param {string} key */
   async function remove(key) {
     await removeRows(storage, [prefix + key]);
@@ -61,6 +65,18 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     const isKept = entry.sent && (await tryToWrite(storage, rowsOf(sentPrefix, [entry])));
     await remove(entry.key);
     if (!isKept && 'photo' in entry) await photos.remove(entry.photo.id);
+  }
+
+  /**
+   * Word that a visit's photo will not come takes the photo's place, in one write.
+   * @param {PhotoEntry} entry
+   */
+  async function dropPhoto({ photo, refusal, ...entry }) {
+    /** @type {Entry} */
+    const dropped = { ...entry, kind: 'photo_dropped', dismissed: true };
+    await write([dropped]);
+    replace(dropped);
+    await photos.remove(photo.id);
   }
 
   /** @param {Entry} entry */
@@ -150,7 +166,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         try {
           // Work that exists nowhere else comes before work that the server has.
           await write(added).catch(async () => {
-            await dropSent(device, sentPrefix).catch(() => {});
+            await dropSent(device, sentPrefix, (entry) => !isFromLostEpoch(entry)).catch(() => {});
             await write(added);
           });
         } catch (failure) {
@@ -179,7 +195,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         if (refused.sent && refused.dismissed) return retire(refused);
         // With no room the row stays as it was, and the server repeats its refusal after a restart.
         await write([refused]).catch(() => {});
-        store.setState({ entries: entries().map((each) => (each.key === key ? refused : each)) });
+        replace(refused);
       }),
 
     /**
@@ -189,7 +205,8 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     dismiss: (key) =>
       mutex.runExclusive(async () => {
         const entry = entries().find((each) => each.key === key);
-        if (entry) await retire({ ...entry, dismissed: true });
+        if (entry?.kind === 'photo' && isOnlyHere(entry)) await dropPhoto(entry);
+        else if (entry) await retire({ ...entry, dismissed: true });
       }),
 
     /** @param {string} key of an entry whose photo another entry has taken over */

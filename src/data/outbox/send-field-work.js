@@ -23,7 +23,7 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
     if (!isOpen()) return;
     const task = entry.kind === 'status' ? answer : answer?.task;
     // The cache learns of the change before the outbox forgets it, so the screen never steps back.
-    if (answer) await tasks.put(id, task?.events ? task : null);
+    if (task !== undefined) await tasks.put(id, task?.events ? task : null);
     await outbox.markSent(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;

@@ -75,9 +75,9 @@ export function startSending(workspace) {
   });
 
   const stopWatchingEntries = outbox.store.subscribe(({ entries }, before) => {
-    const known = new Set(before.entries.map(({ key }) => key));
+    const known = new Set(before.entries.filter(isWaiting).map(({ key }) => key));
     // The screen shows the tap first.
-    if (entries.some(({ key }) => !known.has(key))) setTimeout(fieldWork.run);
+    if (entries.filter(isWaiting).some(({ key }) => !known.has(key))) setTimeout(fieldWork.run);
   });
   const stopWatchingReadings = outbox.readings.subscribe(() => readings.run());
   const stopWatchingRights = store.subscribe((now, before) => {

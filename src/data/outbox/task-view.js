@@ -14,7 +14,7 @@ import { isWaitingFieldWork, recordedAt } from './outbox-entry.js';
  * @property {string} [after] the key of the waiting change that gave it this status
  * @property {boolean} [shortened] older events were left out of the offline copy to save room
  *
- * @typedef {Exclude<NewEntry, {kind: 'photo' | 'case_file'}>} NewFieldWork
+ * @typedef {Exclude<NewEntry, {kind: 'photo' | 'photo_dropped' | 'case_file'}>} NewFieldWork
  */
 
 /**
@@ -51,6 +51,7 @@ const stampOf = (entry) => ({ id: entry.key, key: entry.key, at: recordedAt(entr
  * @returns {TaskView}
  */
 function withEntry(task, entry, author) {
+  if (entry.kind === 'photo_dropped') return task;
   // The server has it already; only its answer was lost.
   if (task.events.some((event) => event.key === entry.key)) return task;
 

@@ -1,25 +1,15 @@
-// The drafts that hold someone's work, as opposed to those that only remember a screen's state.
-/** @import { Task, TaskDetail, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
-/** @import { DraftRow } from '../drafts' */
-/** @import { KeptPhoto } from '../outbox/outbox-entry.js' */
+/** @import { Task, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
+/** @import { Unfinished } from '../draft-contents.js' */
 import { useQuery } from '@tanstack/react-query';
-import groupBy from 'lodash/groupBy.js';
-import sortBy from 'lodash/sortBy.js';
+import { unfinishedIn } from '../draft-contents.js';
 import { draftsKey, readDrafts, writeDraft } from '../drafts';
 import { discardPhoto } from '../outbox/photos';
 import { useWorkspace } from '../session/WorkspaceProvider';
 import { useWrite } from './write';
 
 /**
- * @typedef {'note' | 'blocked' | 'cancelled'} NotePurpose
- * @typedef {{ purpose: NotePurpose, text: string, task: TaskDetail }} NoteDraft
- * @typedef {{ values: { outcome?: VisitOutcome, note?: string, photos: KeptPhoto[] }, task: TaskDetail }} VisitDraft
- * @typedef {{ reference?: string, values?: { reference?: string } }} CaseDraft
- *
- * @typedef {{ kind: 'visit', task: TaskDetail, outcome?: VisitOutcome, text?: string }
- *   | ({ kind: 'note' } & NoteDraft)
- *   | { kind: 'case', caseId?: string, reference?: string, task?: undefined, text?: undefined }} Content
- * @typedef {Content & { id: string, councilId: string, keys: string[], files: KeptPhoto[] }} Unfinished
+ * @typedef {import('../draft-contents.js').NoteDraft} NoteDraft
+ * @typedef {import('../draft-contents.js').NotePurpose} NotePurpose
  */
 
 /**
@@ -51,49 +41,6 @@ export const outlineOf = (task) => ({
   address: { text: '', lat: null, lon: null, verified: false, approximate: false },
   events: [],
 });
-
-/** @type {(row: DraftRow) => (Content & { files?: KeptPhoto[] }) | null} */
-function contentOf({ name, value }) {
-  const [form, id] = name.split('/');
-  switch (form) {
-    case 'visit': {
-      const { values, task } = /** @type {VisitDraft} */ (value);
-      const { outcome, note: text, photos: files } = values;
-      return { kind: 'visit', task, outcome, text, files };
-    }
-    case 'note':
-      return { kind: 'note', .../** @type {NoteDraft} */ (value) };
-    case 'case': {
-      const draft = /** @type {CaseDraft} */ (value);
-      const reference = draft.reference ?? draft.values?.reference;
-      return { kind: 'case', caseId: id === 'new' ? undefined : id, reference };
-    }
-    case 'new-case-files':
-      return { kind: 'case', files: /** @type {KeptPhoto[]} */ (value) };
-    default:
-      return null;
-  }
-}
-
-/**
- * A new case's text and its files are two rows of one draft.
- * @param {DraftRow} row
- */
-const idOf = ({ key }) => key.replace(/new-case-files$/, 'case/new');
-
-/** @type {(rows: DraftRow[]) => Unfinished[]} */
-const unfinishedIn = (rows) =>
-  Object.entries(groupBy(rows, idOf)).flatMap(([id, parts]) => {
-    const contents = sortBy(parts, 'name').flatMap((row) => contentOf(row) ?? []);
-    if (contents.length === 0) return [];
-    return {
-      ...contents[0],
-      id,
-      councilId: parts[0].councilId,
-      keys: parts.map(({ key }) => key),
-      files: contents.flatMap(({ files = [] }) => files),
-    };
-  });
 
 /**
  * @template Selected

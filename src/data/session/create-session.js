@@ -1,5 +1,6 @@
 /** @import { StoreApi } from 'zustand' */
 /** @import { Account, Membership } from '../../../domain/accounts/account-schemas.js' */
+/** @import { Language } from '../../../domain/fields.js' */
 /** @import { ApiFailure } from '../http/failure.js' */
 /** @import { Device } from '../offline-work.js' */
 /** @import { Owner } from '../storage.js' */
@@ -10,7 +11,13 @@ import { isFailure } from '../http/failure.js';
 import { dropSent, hasExpired, SENT_AREA } from '../outbox/sent-work.js';
 import { createLeavers } from './leavers.js';
 import { eraseSession, readSession, writeSession } from './stored-session.js';
-import { claimWork, forgetIdleAuthors } from './stored-work.js';
+import {
+  claimWork,
+  councilsWithWork,
+  eraseWork,
+  forgetIdleAuthors,
+  readAuthors,
+} from './stored-work.js';
 
 /**
  * @typedef {object} Opening What a workspace is opened with.
@@ -76,7 +83,8 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
 
   const leavers = createLeavers(device, (userId, handIn) => {
     const { user } = getState();
-    if (handIn.count > 0 && (!user || user.id === userId)) setState({ handIn });
+    const isNews = handIn.count > 0 || Boolean(handIn.deleted);
+    if (isNews && (!user || user.id === userId)) setState({ handIn });
   });
 
   /** @param {StoredSession} session */
@@ -180,6 +188,23 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
       (entry, row) => !row.startsWith(`${SENT_AREA}${userId}/`) && hasExpired(entry, device.now()),
     );
 
+  /**
+   * A leaver's code opens nothing, but the refusal carries a token that can hand in.
+   * @type {(email: string, failure: unknown) => Promise<void>}
+   */
+  async function handInIfLeft(email, failure) {
+    if (!isFailure(failure, 'forbidden')) return;
+    const { handIn: token, userId, epoch } = failure.params ?? {};
+    if (!token || !userId) return;
+    await claimWork(device.storage, { id: userId, email, epoch: Number(epoch) });
+    await leavers.add({ token, userId, epoch: Number(epoch) });
+    onHandInDue();
+  }
+
+  /** @param {string} email */
+  const authorsAt = async (email) =>
+    (await readAuthors(device.storage)).filter((author) => author.email === email);
+
   return {
     refreshUser,
     syncUser,
@@ -204,9 +229,35 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
       });
     },
 
+    /** @param {string} email */
+    holdsWorkOf: async (email) => (await authorsAt(email)).length > 0,
+
+    /** @param {string} email of someone who can neither sign in nor hand in */
+    async eraseWorkOf(email) {
+      for (const { userId } of await authorsAt(email)) {
+        for (const councilId of await councilsWithWork(device.storage, userId)) {
+          await eraseWork(device, { userId, councilId });
+        }
+      }
+      await forgetIdleAuthors(device.storage, getState().user?.id);
+      setState({ handIn: null });
+    },
+
+    /** @param {{email: string, language?: Language}} input */
+    async requestCode(input) {
+      const authors = await readAuthors(device.storage).catch(() => []);
+      const handIn = authors.some(({ email = input.email }) => email === input.email);
+      await device.connect()({ method: 'post', url: '/auth/request', data: { ...input, handIn } });
+    },
+
     /** @param {{email: string, code: string, deviceName?: string | null}} data */
     async verifyCode(data) {
-      const { token, user } = await device.connect()({ method: 'post', url: '/auth/verify', data });
+      const { token, user } = await device
+        .connect()({ method: 'post', url: '/auth/verify', data })
+        .catch(async (failure) => {
+          await handInIfLeft(data.email, failure);
+          throw failure;
+        });
       await end(getState().token, null);
       setState({ handIn: null });
       await turns.runExclusive(() => saveAndEnter({ token, user, councilId: null }));

@@ -1,13 +1,14 @@
 /** @import { Account } from '../../../domain/accounts/account-schemas.js' */
 /** @import { Device } from '../offline-work.js' */
 import { Mutex } from 'async-mutex';
+import { readUnfinished } from '../draft-contents.js';
 import { handInWork } from './hand-in.js';
 import { councilsWithWork, countUnsent, forgetIdleAuthors } from './stored-work.js';
 
 /**
  * @typedef {{token: string, userId: string, epoch: number}} Leaver
- * @typedef {{state: 'sending' | 'done' | 'refused', count: number}} HandIn
- *   `count` is the entries that were waiting.
+ * @typedef {{state: 'sending' | 'done' | 'refused', count: number, deleted?: number}} HandIn
+ *   Both numbers count entries and drafts. `deleted` are those that the server could not take.
  */
 
 /**
@@ -29,6 +30,11 @@ export function createLeavers(device, report) {
   const update = (change) =>
     oneChange.runExclusive(async () => keychain.saveLeavers(change(await keychain.readLeavers())));
 
+  /** @type {(userId: string, councilId: string) => Promise<number>} */
+  const countWork = async (userId, councilId) =>
+    (await countUnsent(storage, userId, councilId)) +
+    (await readUnfinished(storage, userId, councilId)).length;
+
   /** @type {(leaver: Leaver, stillIn: string[]) => Promise<void>} */
   async function handIn({ token, userId, epoch }, stillIn) {
     const left = (await councilsWithWork(storage, userId)).filter(
@@ -36,19 +42,22 @@ export function createLeavers(device, report) {
     );
     if (left.length === 0) return;
     let waiting = 0;
-    for (const councilId of left) waiting += await countUnsent(storage, userId, councilId);
+    for (const councilId of left) waiting += await countWork(userId, councilId);
     const count = counts.get(token) ?? waiting;
     counts.set(token, count);
     report(userId, { state: 'sending', count });
 
-    let staying = 0;
+    let [staying, deleted] = [0, 0];
     for (const councilId of left) {
-      if (await handInWork(device, { token, epoch }, { userId, councilId })) continue;
+      const outcome = await handInWork(device, { token, epoch }, { userId, councilId });
+      deleted += outcome?.deleted ?? 0;
+      if (outcome) continue;
       refused.add(token + councilId);
-      staying += await countUnsent(storage, userId, councilId);
+      staying += await countWork(userId, councilId);
     }
     counts.delete(token);
-    report(userId, staying > 0 ? { state: 'refused', count: staying } : { state: 'done', count });
+    if (staying > 0) report(userId, { state: 'refused', count: staying, deleted });
+    else report(userId, { state: 'done', count: Math.max(0, count - deleted), deleted });
   }
 
   return {

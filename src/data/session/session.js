@@ -38,6 +38,7 @@ const session = createSession({
 });
 
 export const { chooseCouncil, refreshUser, restore: restoreSession, signOut } = session;
+export const { requestCode, holdsWorkOf, eraseWorkOf } = session;
 
 export function useSession() {
   return useStore(sessionStore);
@@ -61,11 +62,6 @@ onOtherTabWrite(async (key) => {
   const token = (await readSession(device))?.token ?? null;
   if (token !== sessionStore.getState().token) await restoreSession();
 });
-
-/** @param {{email: string, language?: Language}} input */
-export async function requestCode(input) {
-  await device.connect()({ method: 'post', url: '/auth/request', data: input });
-}
 
 /** @param {{email: string, code: string}} input */
 export const verifyCode = ({ email, code }) =>

@@ -3,7 +3,7 @@
 /** @import { Device } from '../offline-work.js' */
 /** @import { Owner, Storage } from '../storage.js' */
 import { isOnlyHere, readEntry } from '../outbox/outbox-entry.js';
-import { parseRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
+import { parseRow, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
 
 const WORK_AREAS = ['outbox', 'sent', 'draft'];
 const AUTHOR_AREA = 'author/';
@@ -13,6 +13,18 @@ const workRowsOf = async (storage, userId) =>
   (await storage.getAllKeys()).filter((row) =>
     WORK_AREAS.some((area) => row.startsWith(`${area}/${userId}/`)),
   );
+
+/**
+ * Who has work on the device, and under which address. Release 1.1.0 noted none.
+ * @type {(storage: Storage) => Promise<{userId: string, email?: string}[]>}
+ */
+export async function readAuthors(storage) {
+  const rows = (await storage.getAllKeys()).map((row) => row.split('/'));
+  const ids = new Set(rows.filter(([area]) => WORK_AREAS.includes(area)).map(([, id]) => id));
+  return Promise.all(
+    [...ids].map(async (userId) => ({ ...(await readRow(storage, AUTHOR_AREA + userId)), userId })),
+  );
+}
 
 /** @type {(storage: Storage, userId: string) => Promise<string[]>} */
 export async function councilsWithWork(storage, userId) {
@@ -51,15 +63,15 @@ export async function eraseWork({ storage, photos }, { userId, councilId }) {
 /**
  * Notes whose work this is. Someone who was added after a backup comes back from its restore under
  * a new id: what she left under the old one becomes hers again, marked to be held.
- * @type {(storage: Storage, user: Account) => Promise<void>}
+ * @type {(storage: Storage, user: Pick<Account, 'id' | 'email' | 'epoch'>) => Promise<void>}
  */
 export async function claimWork(storage, { id, email, epoch }) {
   for (const [authorRow, text] of await rowsUnder(storage, AUTHOR_AREA)) {
     const formerId = authorRow.slice(AUTHOR_AREA.length);
     const former = parseRow(text);
-    // Without a restore, the address has passed to someone else.
-    if (formerId === id || former?.email !== email || former.epoch === epoch) continue;
-    const rows = await workRowsOf(storage, formerId);
+    if (formerId === id || former?.email !== email) continue;
+    // Without a restore, the address has passed to someone else, who must never get that work.
+    const rows = former.epoch === epoch ? [] : await workRowsOf(storage, formerId);
     for (const [row, content] of await storage.multiGet(rows)) {
       const entry = row.startsWith('draft/') ? null : readEntry(content);
       const moved = entry ? JSON.stringify({ formerId, ...entry }) : (content ?? '');

@@ -40,15 +40,29 @@ export const en = {
       other: 'Handing in {{count}} unsent changes. Keep the app open and connected.',
     },
     done: {
-      one: 'Your unsent change was handed in to the council that you left. This device keeps nothing of your work there.',
-      other:
-        'Your {{count}} unsent changes were handed in to the council that you left. This device keeps nothing of your work there.',
+      one: 'Your unsent change was handed in to the council that you left.',
+      other: 'Your {{count}} unsent changes were handed in to the council that you left.',
     },
+    deleted: {
+      one: '1 item could not be handed in and was deleted: a case’s draft or file, or an unreadable photo.',
+      other:
+        '{{count}} items could not be handed in and were deleted: drafts or files of cases, or unreadable photos.',
+    },
+    nothingKept: 'This device keeps nothing of your work there.',
     refused: {
-      one: '1 unsent change could not be handed in. It stays on this device until an administrator gives you access again.',
+      one: '1 unsent change could not be handed in, and stays on this device. Sign in here again to send it.',
       other:
-        '{{count}} unsent changes could not be handed in. They stay on this device until an administrator gives you access again.',
+        '{{count}} unsent changes could not be handed in, and stay on this device. Sign in here again to send them.',
     },
+  },
+  leftWork: {
+    stays:
+      'This device still holds work recorded under this address. It will be sent if an administrator gives you access again.',
+    delete: 'Delete it from this device',
+    confirmTitle: 'Delete this work?',
+    confirmHint:
+      'Visits, notes, photos and drafts that were never sent will be lost for good. If in doubt, ask your manager first.',
+    deleted: 'Deleted from this device.',
   },
   errors: { held: 'Held for a manager, and not applied.' },
 };
@@ -87,7 +101,7 @@ export const fr = {
   withManager: 'Remis à votre responsable',
   withManagerHint:
     'Le serveur n’a pas pu rattacher ce travail. Il est conservé, et un responsable le classera.',
-  otherCouncils: 'Dans vos autres études',
+  otherCouncils: 'Dans vos autres conseils',
   handIn: {
     sending: {
       one: 'Remise de {{count}} modification non envoyée. Gardez l’application ouverte et connectée.',
@@ -95,15 +109,30 @@ export const fr = {
         'Remise de {{count}} modifications non envoyées. Gardez l’application ouverte et connectée.',
     },
     done: {
-      one: 'Votre modification non envoyée a été remise à l’étude que vous avez quittée. Cet appareil ne garde rien de votre travail pour elle.',
+      one: 'Votre modification non envoyée a été remise au conseil que vous avez quitté.',
       other:
-        'Vos {{count}} modifications non envoyées ont été remises à l’étude que vous avez quittée. Cet appareil ne garde rien de votre travail pour elle.',
+        'Vos {{count}} modifications non envoyées ont été remises au conseil que vous avez quitté.',
     },
+    deleted: {
+      one: '{{count}} élément n’a pas pu être remis et a été supprimé : brouillon ou fichier de dossier, ou photo illisible.',
+      other:
+        '{{count}} éléments n’ont pas pu être remis et ont été supprimés : brouillons ou fichiers de dossiers, ou photos illisibles.',
+    },
+    nothingKept: 'Cet appareil ne garde rien de votre travail pour ce conseil.',
     refused: {
-      one: '{{count}} modification non envoyée n’a pas pu être remise. Elle reste sur cet appareil jusqu’à ce qu’un administrateur rétablisse votre accès.',
+      one: '{{count}} modification non envoyée n’a pas pu être remise, et reste sur cet appareil. Reconnectez-vous ici pour l’envoyer.',
       other:
-        '{{count}} modifications non envoyées n’ont pas pu être remises. Elles restent sur cet appareil jusqu’à ce qu’un administrateur rétablisse votre accès.',
+        '{{count}} modifications non envoyées n’ont pas pu être remises, et restent sur cet appareil. Reconnectez-vous ici pour les envoyer.',
     },
+  },
+  leftWork: {
+    stays:
+      'Cet appareil garde du travail saisi sous cette adresse. Il sera envoyé si un administrateur rétablit votre accès.',
+    delete: 'Le supprimer de cet appareil',
+    confirmTitle: 'Supprimer ce travail ?',
+    confirmHint:
+      'Les visites, notes, photos et brouillons jamais envoyés seront définitivement perdus. Dans le doute, demandez d’abord à votre responsable.',
+    deleted: 'Supprimé de cet appareil.',
   },
   errors: { held: 'Remis à un responsable, sans être appliqué.' },
 };

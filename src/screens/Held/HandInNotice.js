@@ -13,10 +13,15 @@ export function HandInNotice({ action }) {
   const t = useT();
   const { handIn } = useSession();
   if (!handIn) return null;
-  const { state, count } = handIn;
+  const { state, count, deleted = 0 } = handIn;
+  const sentences = [
+    count > 0 && t(`held.handIn.${state}`, { count }),
+    deleted > 0 && t('held.handIn.deleted', { count: deleted }),
+    state === 'done' && t('held.handIn.nothingKept'),
+  ];
   return (
-    <Callout tone={TONES[state]} action={state !== 'sending' && action}>
-      {t(`held.handIn.${state}`, { count })}
+    <Callout tone={deleted > 0 ? 'warning' : TONES[state]} action={state !== 'sending' && action}>
+      {sentences.filter(Boolean).join(' ')}
     </Callout>
   );
 }

@@ -7,6 +7,7 @@ import { clearMessage, showMessage } from '../../components/layout/messages';
 import { requestCode, verifyCode } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
+import { HandInNotice } from '../Held/HandInNotice';
 import { CodeInput } from './CodeInput';
 import { SignInPage } from './SignInPage';
 
@@ -78,6 +79,7 @@ export function CodeStep({ email, linkCode, onBack }) {
     >
       <CodeInput code={code} onChange={type} onSubmit={() => verify(code)} autoFocus={!linkCode} />
       <ErrorCallout error={failure} />
+      {failure !== null && <HandInNotice />}
     </SignInPage>
   );
 }

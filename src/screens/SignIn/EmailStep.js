@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { signInRequest } from '../../../domain/accounts/account-schemas.js';
@@ -8,10 +9,12 @@ import { showRefusal } from '../../components/form/showRefusal';
 import { TextField } from '../../components/form/TextField';
 import { LanguageSwitch } from '../../components/controls/LanguageSwitch';
 import { Muted } from '../../components/text/Muted';
+import { isFailure } from '../../data/http/failure.js';
 import { requestCode, useSession } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { HandInNotice } from '../Held/HandInNotice';
+import { LeftWorkNotice } from './LeftWorkNotice';
 import { SignInPage } from './SignInPage';
 
 /** @param {{ email: string, onContinue: (email: string) => void }} props */
@@ -21,6 +24,7 @@ export function EmailStep({ email, onContinue }) {
   const { endedBecause } = useSession();
   const form = useForm({ resolver: zodResolver(signInRequest), defaultValues: { email } });
   const { errors, isSubmitting, isSubmitted } = form.formState;
+  const [shutOut, setShutOut] = useState('');
 
   const send = form.handleSubmit(async (values) => {
     try {
@@ -28,6 +32,7 @@ export function EmailStep({ email, onContinue }) {
       onContinue(values.email);
     } catch (failure) {
       showRefusal(form, failure);
+      setShutOut(isFailure(failure, 'forbidden', 'not_found') ? values.email : '');
     }
   });
 
@@ -65,6 +70,7 @@ export function EmailStep({ email, onContinue }) {
         onSubmitEditing={() => isSubmitting || send()}
       />
       <ErrorCallout error={errors.root} />
+      {shutOut ? <LeftWorkNotice key={shutOut} email={shutOut} /> : null}
     </SignInPage>
   );
 }

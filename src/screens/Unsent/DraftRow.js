@@ -1,4 +1,4 @@
-/** @import { Unfinished } from '../../data/queries/unfinished-work' */
+/** @import { Unfinished } from '../../data/draft-contents.js' */
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -45,6 +45,8 @@ async function ownVisit(scene) {
   return scene.reader().ok.post(`/tasks/${id}/visits`, { outcome: 'nobody_there' });
 }
 
+const droppedPhotoOf = (visit) => ({ params: { id: visit.taskId }, body: { visitKey: visit.id } });
+
 const photoOf = (visit) => ({
   params: { id: visit.taskId },
   query: { visitKey: visit.id },
@@ -143,6 +145,10 @@ export const TASK_CALLS = {
   'POST /location-checks': fieldRecord(assigns, (scene, side) => ({
     body: { taskId: scene[side].task.id, ...DOOR, accuracyM: 10, mocked: false, ...captured },
   })),
+  'POST /tasks/:id/dropped-photos': [
+    { build: async (scene) => droppedPhotoOf(await ownVisit(scene)) },
+    { colleagues: true, allows: never, build: ({ own }) => droppedPhotoOf(own.visit) },
+  ],
   'POST /tasks/:id/photos': [
     { build: async (scene) => photoOf(await ownVisit(scene)) },
     { colleagues: true, allows: never, build: ({ own }) => photoOf(own.visit) },
