@@ -16,11 +16,9 @@ export async function serveWebApp(app, root) {
     root,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, file) =>
-      response.setHeader(
-        'cache-control',
-        HASHED.test(file) ? 'max-age=31536000, immutable' : 'no-cache',
-      ),
+    suppressWarning: true,
+    setHeaders: (reply, file) =>
+      reply.header('cache-control', HASHED.test(file) ? 'max-age=31536000, immutable' : 'no-cache'),
   });
   app.setNotFoundHandler((request, reply) => {
     const [pathname] = request.url.split('?');
