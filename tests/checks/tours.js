@@ -4,11 +4,11 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { parse } from 'csv-parse/sync';
 import { orderRound } from '../../domain/rounds/order.js';
+import { readCsv } from '../support/finance.js';
 
 const read = (name) => readFileSync(join(process.argv[2], name), 'utf8');
-const instances = parse(read('shortest.csv'), { columns: true }).map(({ instance, shortest }) => ({
+const instances = readCsv(read('shortest.csv')).map(({ instance, shortest }) => ({
   name: instance,
   shortest: Number(shortest),
   cities: [...read(`${instance}.tsp`).matchAll(/^ *\d+ +(\S+) +(\S+)\s*$/gm)].map((line) =>
