@@ -41,7 +41,9 @@ function isSameHouse(text, { isExactHouse, houseNumber, postcode, town, ...addre
   // "3 Rue Jean" is not "3 rue Jean Jaurès", nor is "Rue des Lilas 3" the same as "7 rue des Lilas 3".
   const endAt = houseAt + house.length;
   const [before, after] = [typed[houseAt - 1], typed[endAt]];
-  const endsThere = !after || endAt === codeAt || after.followsComma || namesUnit(after);
+  const isFloor =
+    after?.isNumber && typed.slice(endAt, endAt + 3).some(({ key }) => key === 'etage');
+  const endsThere = !after || endAt === codeAt || after.followsComma || namesUnit(after) || isFloor;
   const hasOtherNumber = !house[0].isNumber && before?.isNumber && !before.isUnit;
   // Villages share a postcode, and each has its "1 rue de l'Église".
   const rest = typed.slice(codeAt + code.length);

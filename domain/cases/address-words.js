@@ -46,9 +46,14 @@ const ABBREVIATIONS = new Map(
 );
 
 const UNITS = new Set(
-  `apartment app appart appartement appt apt bat batiment bloc block boite bp building code digicode
-  entree esc escalier etage etg flat floor imm immeuble logement lot porte unit`.split(/\s+/),
+  `apartment app appart appartement appt apt bat batiment bloc block boite bp building chez code digicode
+  entree esc escalier etage etg flat floor imm immeuble logement lot porte residence unit`.split(
+    /\s+/,
+  ),
 );
+
+/** The end of an ordinal, as in "3e étage", whose number stands before its unit. */
+const ORDINAL = /^(\d+e|er|eme|nd|th)$/;
 
 const PARTICLES = new Set(['de', 'des', 'du', 'la', 'le', 'les']);
 
@@ -72,7 +77,8 @@ export function wordsOf(address) {
     const folded = fold(number ?? written).replace(/ |-(?=\D)/g, '');
     const before = words.at(-1);
     const followsComma = /[,;]/.test(text.slice(before?.end ?? start, start));
-    const followsUnit = before !== undefined && namesUnit(before) && !followsComma;
+    const isNumbered = ORDINAL.test(words.at(-2)?.key ?? '');
+    const followsUnit = before !== undefined && namesUnit(before) && !isNumbered && !followsComma;
     const isElided = /^[dl]$/.test(folded) && end < text.length && !followsUnit;
     if (PARTICLES.has(folded) || isElided) continue;
     const isNumber = /^\d/.test(folded);

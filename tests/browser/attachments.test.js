@@ -116,3 +116,9 @@ test('unreadable pictures are named, and those picked with them are kept, on a c
     await screenshot(page, `files-left-out-${person}`);
   }
 });
+
+test('a logo that is no picture is refused at once', async () => {
+  const page = await openApp(await startOffice(), 'admin', { path: '/admin/council' });
+  await chooseFiles(page, /^(Add a|Replace the) logo$/, { 'logo.heic': 'x' });
+  await page.getByText(/Choose a JPEG or a PNG/).waitFor();
+});

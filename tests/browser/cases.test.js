@@ -1,32 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  assertAccessible,
-  DESK,
-  openApp,
-  press,
-  screenshot,
-  see,
-  startOffice,
-} from '../support/browser.js';
-import { startGeocoder } from '../support/geocoder.js';
+import { DESK, openApp, press, see, startOffice } from '../support/browser.js';
+import { inspect, officeWithGeocoder } from '../support/browser-addresses.js';
 
 const HOUSE = '12 Rue des Lilas, Val-Exemple, France';
-
-async function officeWithGeocoder(context) {
-  const geocoder = await startGeocoder();
-  context.after(geocoder.close);
-  return { geocoder, office: await startOffice({ env: geocoder.env }) };
-}
 
 async function fill(page, fields) {
   for (const [name, text] of Object.entries(fields))
     await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-async function inspect(page, name) {
-  await assertAccessible(page);
-  await screenshot(page, name);
 }
 
 test('Acceptance check 6: with the geocoder failing, a case is saved unverified, with a reason and a warning', async (context) => {

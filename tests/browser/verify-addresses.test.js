@@ -1,28 +1,12 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  assertAccessible,
-  DESK,
-  openApp,
-  PHONE,
-  press,
-  screenshot,
-  see,
-  startOffice,
-} from '../support/browser.js';
-import { house, NEAR_MISSES, startGeocoder } from '../support/geocoder.js';
+import { DESK, openApp, PHONE, press, see, shown } from '../support/browser.js';
+import { inspect, officeWithGeocoder } from '../support/browser-addresses.js';
+import { chooseFiles } from '../support/file-chooser.js';
+import { toCsv } from '../support/uploads.js';
+import { house, NEAR_MISSES } from '../support/geocoder.js';
 
 const STREET = 'Rue des Essais';
-
-async function officeWithGeocoder(context) {
-  const geocoder = await startGeocoder();
-  context.after(geocoder.close);
-  return { geocoder, office: await startOffice({ env: geocoder.env }) };
-}
-
-async function inspect(page, name) {
-  await assertAccessible(page);
-  await screenshot(page, name);
-}
 
 test('Verify all is stopped, resumed and finished on a phone, in French', async (context) => {
   const { office, geocoder } = await officeWithGeocoder(context);
@@ -57,4 +41,87 @@ test('Verify all is stopped, resumed and finished on a phone, in French', async 
   await see(page, 'Vérifiées : 3. Laissées non vérifiées : 1.');
   await press(page, 'Retour aux dossiers');
   await page.waitForURL(path);
+});
+
+const HEADINGS = 'N° dossier;Nom;Prénom;N°;Rue;Bâtiment;Digicode;CP;Ville;Téléphone;Solde'.split(
+  ';',
+);
+const NUMBERS = Array.from({ length: 150 }, (_, index) => index + 1);
+const referenceOf = (number) => String(500 + number).padStart(5, '0');
+const houseNumberOf = (number) => (number % 8 === 1 ? `${number} bis` : number);
+
+/** As a landlord's Excel saves it: no court, no creditor, and no leading zeros. */
+const landlordsSheet = () =>
+  toCsv([
+    HEADINGS,
+    ...NUMBERS.map((number) => [
+      `="${referenceOf(number)}"`,
+      ...['Témoin', 'Zoé', houseNumberOf(number), 'rue des Essais', 'B', '47A12', 6000, 'Nice'],
+      ...[639_980_000 + number, 100 + number],
+    ]),
+  ]);
+
+test("A landlord's sheet of 150 debtors is verified and ready to hand out in ten clicks, plus one for each doubtful address", async (context) => {
+  const { office, geocoder } = await officeWithGeocoder(context);
+  const misses = Object.values(NEAR_MISSES);
+  const doubtful = NUMBERS.filter((number) => number % 8 === 0);
+  const houseAt = (number) =>
+    house(houseNumberOf(number), STREET, { at: [7, 43 + number / 1000], confidence: 0.9 });
+  geocoder.search = ({ text }) => {
+    const number = parseInt(text);
+    if (doubtful.includes(number)) return misses[(number / 8) % misses.length](number, STREET);
+    // The house next door comes first.
+    return [house(number % 8 === 1 ? number : `${number} ter`, STREET), houseAt(number)];
+  };
+  geocoder.autocomplete = ({ text }) => [houseAt(parseInt(text))];
+  const readCases = async () => (await office.as('manager').ok.get('/cases?limit=200')).items;
+
+  const page = await openApp(office, 'manager', { viewport: DESK });
+  const inFileDialog = 2;
+  let clicks = inFileDialog;
+  await page.exposeFunction('countClick', () => (clicks += 1));
+  await page.evaluate(() => addEventListener('pointerdown', () => globalThis.countClick(), true));
+  await press(page, 'Records', 'tab');
+  await press(page, 'Import');
+  await chooseFiles(page, 'Choose a file', { 'locataires.csv': landlordsSheet() });
+  for (const [name, text] of Object.entries({
+    Court: 'Tribunal de Nice',
+    Creditor: 'Habitat Exemple',
+  })) {
+    await press(page, name, 'textbox');
+    await page.keyboard.type(text);
+  }
+  await press(page, 'Import 150 cases');
+  await see(page, 'Verify all');
+  await inspect(page, 'verify-offered');
+  await press(page, 'Verify all');
+
+  await shown(page, '18 left · 132 verified').waitFor({ timeout: 180_000 });
+  const unverified = (await readCases()).filter(({ address }) => !address.verified);
+  assert.deepEqual(unverified.map(({ reference }) => reference).sort(), doubtful.map(referenceOf));
+  for (const number of doubtful) await press(page, `${number} ${STREET}, 06000 Nice, France`);
+  await see(page, 'Verified: 150. Left unverified: 0.');
+  await inspect(page, 'verify-finished');
+  await press(page, 'Hand out 150 cases');
+  await see(page, '150 cases');
+
+  context.diagnostic(`${clicks} clicks, ${doubtful.length} of them on doubtful addresses`);
+  assert.ok(clicks > doubtful.length && clicks <= 10 + doubtful.length, `${clicks} clicks`);
+  assert.equal(geocoder.requests.length, NUMBERS.length + doubtful.length);
+  const cases = await readCases();
+  for (const number of NUMBERS) {
+    const { address, accessNotes } = cases.find(
+      ({ reference }) => reference === referenceOf(number),
+    );
+    assert.deepEqual(
+      [address.text, address.lat, address.verified, address.verifyConfidence],
+      [
+        `${houseNumberOf(number)} ${STREET}, 06000 Nice, France`,
+        43 + number / 1000,
+        true,
+        doubtful.includes(number) ? null : 0.9,
+      ],
+    );
+    assert.equal(accessNotes, 'Bâtiment: B\nDigicode: 47A12');
+  }
 });
