@@ -19,8 +19,9 @@ function HeldEntry({ entry }) {
   const t = useT();
   const format = useFormat();
   const { kind, status, outcome, recipientName, recipientCapacity, note } = entry;
-  const recipient = recipientName && `${recipientName}, ${recipientCapacity}`;
-  const typed = [recipient, note].filter(Boolean).join('\n');
+  const recipient = [recipientName, recipientCapacity].filter(Boolean).join(', ');
+  const draftedOutcome = kind === 'draft' && outcome && t(`tasks.outcome.${outcome}`);
+  const typed = [draftedOutcome, recipient, note].filter(Boolean).join('\n');
   const time = [
     format.dateTime(entry.at),
     entry.timeUnconfirmed && t('tasks.event.timeUnconfirmed'),
