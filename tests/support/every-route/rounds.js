@@ -64,7 +64,8 @@ export async function openRounds(office, scene) {
       if (!expected.includes(answer.status)) fault(`answered ${answer.status}, not ${expected}`);
       if (answer.status === 200) {
         if (caller.council === 'first') succeeded.add(call);
-        if (call.method !== 'GET') requests.delete(call);
+        // A person keeps only their latest previews, so each round needs a new one.
+        if (call.method !== 'GET' || call.route.includes('/imports/')) requests.delete(call);
         const client = call.download && office.as(caller.person, caller.council);
         if (client) text += await call.download(office, client, answer.json());
       }
