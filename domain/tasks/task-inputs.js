@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { placeSchema } from '../cases/address-schemas.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { SHARE_RULES } from './share-out.js';
 import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from './task-schemas.js';
 
 export const DUE_FILTERS = /** @type {const} */ (['open', 'overdue', 'today', 'week']);
@@ -33,7 +34,11 @@ export const taskInput = assignmentInput.extend({ caseId: field.id });
 /** The cases are shared out evenly between the assignees. */
 export const bulkTaskInput = assignmentInput
   .omit({ assigneeId: true })
-  .extend({ caseIds: field.ids, assigneeIds: field.ids });
+  .extend({
+    caseIds: field.ids,
+    assigneeIds: field.ids,
+    share: field.oneOf(SHARE_RULES).optional().describe('`list`, unless given'),
+  });
 
 export const bulkReassignInput = z.object({
   assigneeId: field.id,

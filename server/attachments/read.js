@@ -80,3 +80,7 @@ export async function listTaskAttachments(db, actor, taskId) {
     .execute();
   return presentList(rows, actor);
 }
+
+/** @type {(db: Db, actor: Member, caseIds: string[]) => Promise<Attachment[]>} */
+export const listAttachmentsOfCases = async (db, actor, caseIds) =>
+  presentList(await withAttachments(visibleCases(db, actor, caseIds)).execute(), actor).items;

@@ -1,13 +1,16 @@
 /** @import { CaseDetail } from '../../domain/cases/case-detail.js' */
 import once from 'lodash/once.js';
 import * as z from 'zod';
+import { keptListQuery, keptListSchema } from '../../domain/cases/attachment-schemas.js';
 import { caseDetailSchema } from '../../domain/cases/case-detail.js';
 import { copyPageOf, copyQuery, shortenCase } from '../../domain/offline-copy.js';
 import { taskDetailSchema } from '../../domain/tasks/task-schemas.js';
 import { withLatestEvents } from '../../domain/tasks/timeline.js';
+import { attachmentsToKeep } from '../attachments/offline.js';
 import { readCaseDetails } from '../cases/detail.js';
 import { casesToCache } from '../cases/offline.js';
 import { TIGHTER } from '../http/compression.js';
+import { digestOf } from '../http/digests.js';
 import { tasksToCache } from '../tasks/offline.js';
 import { readVisibleTasks, withEvents } from '../tasks/read.js';
 import { pageOfCopy } from './pages.js';
@@ -70,6 +73,23 @@ export function offlineRoutes(api, context) {
       }
       const ids = await casesToCache(db, actor, context.now());
       return pageOfCopy({ ids, read }, query);
+    },
+  );
+
+  api.get(
+    '/offline/attachments',
+    {
+      compress: TIGHTER,
+      schema: {
+        summary: 'The files on the cases of your open tasks, the most urgent first',
+        querystring: keptListQuery,
+        response: { 200: keptListSchema },
+      },
+    },
+    async ({ actor, query }) => {
+      const items = keptListSchema.shape.items.parse(await attachmentsToKeep(db, actor));
+      const digest = digestOf(JSON.stringify(items));
+      return digest === query.have ? { digest } : { digest, items };
     },
   );
 }

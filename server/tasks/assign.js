@@ -4,7 +4,7 @@
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
 import { caseRefusal } from '../../domain/cases/case-rules.js';
-import { shareOut } from '../../domain/tasks/share-out.js';
+import { shareByDistrict, shareOut } from '../../domain/tasks/share-out.js';
 import { rankOf } from '../../domain/tasks/task-filter.js';
 import { overRefusal } from '../../domain/tasks/task-steps.js';
 import { dueTime, toIso } from '../../domain/time.js';
@@ -37,6 +37,24 @@ export async function takeTasks(work, ids) {
   return tasks;
 }
 
+/** @param {Db} db @param {{ id: string }[]} cases */
+async function withAddresses(db, cases) {
+  const rows = await db
+    .selectFrom('cases as c')
+    .innerJoin('addresses as a', 'a.id', 'c.addressId')
+    .select(['c.id', 'a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
+    .where(
+      'c.id',
+      'in',
+      cases.map(({ id }) => id),
+    )
+    .execute();
+  return rows.map(({ id, verified, approximate, ...place }) => ({
+    id,
+    address: { ...place, verified: Boolean(verified), approximate: Boolean(approximate) },
+  }));
+}
+
 /** @type {(work: Work, input: BulkTaskInput) => Promise<StoredTask[]>} */
 export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   const { db, actor, now } = work;
@@ -45,7 +63,10 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   const assignees = await lockAssignees(work, assigneeIds);
   const cases = await lockCases(work, caseIds);
   if (assignees.length < new Set(assigneeIds).size) throw refuse('assignee_unknown', 'assigneeId');
-  const shares = shareOut(caseIds, assigneeIds);
+  const shares =
+    input.share === 'district'
+      ? shareByDistrict(await withAddresses(db, cases), assigneeIds)
+      : shareOut(caseIds, assigneeIds);
   const assigneeOf = Object.fromEntries(
     shares.flatMap((share) => share.caseIds.map((id) => [id, share.assigneeId])),
   );

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { HOUR } from '../../domain/time.js';
 import { onNetworkChange } from '../device/network-changes';
 import { onOtherTabWrite } from '../device/other-tabs';
+import { startFetchingDocuments } from './documents/fetch-ahead';
 import { connect } from './http/connection';
 import { createPace } from './http/pace.js';
 import { retrying } from './http/retrying.js';
@@ -20,12 +21,13 @@ const PROMPT_REFRESHES = 8;
 const PACE_PER_ITEM_MS = 1_200;
 
 /**
- * Keeps the account and the offline copy fresh.
+ * Keeps the account and the offline copy fresh, and after them the documents.
  * @param {Workspace} workspace
  */
 function startRefreshing(workspace) {
   const { caches, store } = workspace;
   const waitForTurn = createPace(PROMPT_REFRESHES);
+  const documents = startFetchingDocuments(workspace);
   let isUnfinished = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
@@ -34,11 +36,13 @@ function startRefreshing(workspace) {
 
   const refresh = retrying(async () => {
     isUnfinished = true;
+    documents.beforeRefresh();
     // Side by side, because each round trip delays today's tasks. Neither may outlive the attempt.
     const jobs = [workspace.refreshUser(), workspace.fetchAhead()];
     await Promise.allSettled(jobs);
     await Promise.all(jobs);
     isUnfinished = false;
+    documents.afterRefresh();
   });
 
   function refreshNow() {
@@ -63,6 +67,7 @@ function startRefreshing(workspace) {
     store.subscribe((now, before) => now.outdated > before.outdated && schedule()),
     onReachabilityChange((online) => online && isUnfinished && refreshNow()),
     refresh.stop,
+    documents.stop,
     () => clearTimeout(timer),
     () => clearInterval(interval),
   ];

@@ -7,6 +7,9 @@ const DOWNLOADS = 'downloads';
 /** Where the pickers leave their copies of what was chosen. */
 const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 
+/** @param {string} name */
+export const safeFileName = (name) => name.replace(/[\\/:*?"<>|#%]/g, '_');
+
 /**
  * Fetches a file and hands it to the person through the share sheet.
  * @param {Download} download
@@ -14,7 +17,7 @@ const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 export async function handOverDownload({ url, headers, name, mimeType }) {
   const folder = new Directory(Paths.cache, DOWNLOADS);
   folder.create({ idempotent: true });
-  const target = new File(folder, name.replace(/[\\/:*?"<>|#%]/g, '_'));
+  const target = new File(folder, safeFileName(name));
   const { uri } = await File.downloadFileAsync(url, target, { headers, idempotent: true });
   await shareAsync(uri, { mimeType, dialogTitle: name });
 }

@@ -15,6 +15,7 @@ import * as notifications from './text/notifications';
 import * as offline from './text/offline';
 import * as permissions from './text/permissions';
 import * as profile from './text/profile';
+import * as round from './text/round';
 import * as signIn from './text/signIn';
 import * as tasks from './text/tasks';
 import * as users from './text/users';
@@ -24,6 +25,7 @@ const features = {
   signIn,
   home,
   tasks,
+  round,
   offline,
   held,
   door,

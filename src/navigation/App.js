@@ -8,6 +8,7 @@ import { MessageHost } from '../components/layout/messages';
 import { Loading } from '../components/layout/States';
 import { fontFiles } from '../components/theme/headingFont';
 import { darkTheme, lightTheme } from '../components/theme/theme';
+import { watchShelves } from '../data/documents/shelves';
 import { startEndingOnServer } from '../data/session/ended-sign-ins';
 import { restoreSession, startHandingIn, useSession } from '../data/session/session';
 import { WorkspaceProvider } from '../data/session/WorkspaceProvider';
@@ -29,6 +30,7 @@ function CurrentNavigator() {
   useAccountLanguage(restored);
   useEffect(() => startEndingOnServer(), []);
   useEffect(() => startHandingIn(), []);
+  useEffect(watchShelves, []);
 
   useEffect(() => {
     Promise.allSettled([restoreLanguage(), holdOpeningLink(), restoreSession()]).then(() =>

@@ -123,6 +123,7 @@ test('the task form shares cases out, and warns of addresses where a check-in ma
   const { agent, agent2 } = office.people;
   await press(new RegExp(agent.fullName), 'checkbox');
   await press(new RegExp(agent2.fullName), 'checkbox');
+  await press('In list order', 'radio');
   await press('Create 3 tasks');
   await screen.findByText('3 tasks created.');
 

@@ -3,6 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { photoFileUri, removePhotoFile, savePhotoFile } from '../../device/photo-files';
 import { ApiFailure } from '../http/failure';
+import { currentWorkspace } from '../session/session-store';
 
 /**
  * Copies a picked photo to where the system will not delete it. The result is plain data: put it
@@ -13,7 +14,12 @@ import { ApiFailure } from '../http/failure';
 export async function keepPhoto({ uri, name = 'photo.jpg', mimeType = 'image/jpeg' }) {
   const id = randomUUID();
   try {
-    await savePhotoFile(id, uri);
+    await savePhotoFile(id, uri).catch(async (error) => {
+      // In a browser, kept documents draw on the same quota. A phone empties its caches by itself.
+      if (error?.name !== 'QuotaExceededError') throw error;
+      await currentWorkspace().documents.makeRoom();
+      await savePhotoFile(id, uri);
+    });
   } catch {
     await removePhotoFile(id).catch(() => {});
     throw new ApiFailure('storage_full');

@@ -9,6 +9,9 @@ import { randomUUID } from 'expo-crypto';
 import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
+import { KEPT } from '../../../domain/cases/attachment-rules.js';
+import { createKeptDocuments } from '../documents/kept-documents';
+import { shelfOf } from '../documents/shelves';
 import { connect } from '../http/connection';
 import { authorOf, createOfflineWork } from '../offline-work.js';
 import { createServerClock } from '../http/server-clock.js';
@@ -132,6 +135,11 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     ...work,
     id: randomUUID(),
     loaded: work.load(),
+    documents: createKeptDocuments({
+      work,
+      shelf: () => shelfOf(user, store.getState().membership),
+      budgetBytes: KEPT.bytes / user.memberships.length,
+    }),
     credentials,
     queryClient,
     store,

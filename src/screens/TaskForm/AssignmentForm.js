@@ -2,10 +2,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor.js';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { isRestrictedField } from '../../../domain/cases/case-fields.js';
-import { shareOut } from '../../../domain/tasks/share-out.js';
+import { positionOf } from '../../../domain/tasks/check-in.js';
+import { shareByDistrict, shareOut } from '../../../domain/tasks/share-out.js';
 import { bulkTaskInput } from '../../../domain/tasks/task-inputs.js';
 import { TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
 import { addDays, dateAt } from '../../../domain/time.js';
@@ -28,6 +29,7 @@ import { useCreateTasks } from '../../data/queries/task-management';
 import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
 import { AddressWarnings, ChosenCases } from './ChosenCases';
+import { SharePreview } from './SharePreview';
 
 const USUAL_DAYS = 7;
 const assignmentForm = bulkTaskInput.omit({ caseIds: true });
@@ -48,11 +50,13 @@ export function AssignmentForm({ cases, leftOut }) {
       dueAt: addDays(today, USUAL_DAYS),
       requiresLocation: false,
       instructions: '',
+      share: cases.some(({ address }) => positionOf(address)) ? 'district' : 'list',
     },
   });
   const { control } = form;
   const { errors, isDirty, isSubmitting } = useFormState({ control });
   const { field: assignees } = useController({ control, name: 'assigneeIds' });
+  const { field: rule } = useController({ control, name: 'share' });
   const requiresLocation = useWatch({ control, name: 'requiresLocation' });
   const guard = useLeaveGuard(isDirty);
 
@@ -67,7 +71,17 @@ export function AssignmentForm({ cases, leftOut }) {
   const count = cases.length;
   const several = count > 1;
   const caseIds = cases.map(({ id }) => id);
-  const shares = shareOut(caseIds, assignees.value);
+  const byDistrict = rule.value === 'district' && assignees.value.length > 1;
+  const shares = useMemo(
+    () =>
+      byDistrict
+        ? shareByDistrict(cases, assignees.value)
+        : shareOut(
+            cases.map(({ id }) => id),
+            assignees.value,
+          ),
+    [byDistrict, cases, assignees.value],
+  );
 
   /** @param {string} id */
   function shareOf(id) {
@@ -143,6 +157,15 @@ export function AssignmentForm({ cases, leftOut }) {
           </QueryState>
         </Section>
       </FieldFrame>
+      {assignees.value.length > 1 && (
+        <SharePreview
+          rule={byDistrict ? 'district' : 'list'}
+          onChange={rule.onChange}
+          cases={cases}
+          shares={shares}
+          people={people.data ?? []}
+        />
+      )}
       {guard.dialog}
     </Screen>
   );

@@ -7,16 +7,15 @@ import { TASK_STATUSES, TASK_TYPES } from '../../../domain/tasks/task-schemas.js
 import { openAfterDialog } from '../../components/dialogs/AppDialog';
 import { DateRangePicker } from '../../components/dialogs/DatePickers';
 import { FilterBar, FilterMenu } from '../../components/lists/Filters';
-import { ScopeSwitch } from '../../components/lists/ScopeSwitch';
 import { SearchBox } from '../../components/lists/SearchBox';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
-import { useCan } from '../../data/session/actor';
 import { usePeople } from '../../data/queries/people';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
 import { CaseFilter } from './CaseFilter';
+import { TaskViews } from './TaskViews';
 
 /** @typedef {{ filter: TaskFilter, onChange: ChangeFilter }} Props */
 
@@ -84,18 +83,12 @@ export function TaskFilters({ filter, onChange }) {
   const t = useT();
   const isWide = useIsWide();
   const searchLabel = useSearchLabel();
-  const seesOffice = useCan('task.view_all');
 
   const search = (
     <View style={[styles.search, isWide && styles.sideBySide]}>
-      {seesOffice && (
-        <View style={isWide && styles.scope}>
-          <ScopeSwitch
-            value={filter.scope}
-            onChange={(scope) => onChange({ scope, assigneeId: undefined })}
-          />
-        </View>
-      )}
+      <View style={isWide && styles.views}>
+        <TaskViews value={filter.scope} />
+      </View>
       <View style={isWide && styles.fill}>
         <SearchBox
           label={searchLabel}
@@ -130,6 +123,6 @@ export function TaskFilters({ filter, onChange }) {
 const styles = StyleSheet.create({
   search: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
-  scope: { width: 280 },
+  views: { width: 340 },
   fill: { flex: 1 },
 });

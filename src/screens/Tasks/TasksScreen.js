@@ -15,12 +15,18 @@ import { useRereadTasks } from '../../data/queries/task-management';
 import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
+import { RoundView } from '../Round/RoundView';
 import { useSelectionBar } from '../useSelectionBar';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
 import { TaskFilters } from './TaskFilters';
 import { useTaskFilter } from './useTaskFilter';
 
-export function TasksScreen() {
+/** @param {{ route: { params?: { view?: string, day?: string } } }} props */
+export function TasksScreen({ route: { params } }) {
+  return params?.view === 'round' ? <RoundView day={params.day} /> : <TaskList />;
+}
+
+function TaskList() {
   const t = useT();
   const navigation = useNavigation();
   const isWide = useIsWide();

@@ -60,6 +60,7 @@ export const CASE_CALLS = {
   'GET /offline/cases': [false, true].map((missing) => ({
     build: () => ({ query: { limit: 6, missing } }),
   })),
+  'GET /offline/attachments': {},
   'GET /geocoder': { needs: edits },
   'POST /cases': { needs: edits, build: () => ({ body: caseBody() }) },
   'PATCH /cases/:id': [

@@ -8,6 +8,7 @@ const mockFiles = {
   next: [],
   /** What the camera took while Android had killed the app. */
   recovered: [],
+  isFull: false,
   cameraAllowed: true,
   /** The camera never comes back, as when the app is killed behind it. */
   cameraHangs: false,
@@ -34,6 +35,7 @@ export const photoOnPhone = (name) =>
 
 beforeEach(() => {
   mockFiles.disk.clear();
+  mockFiles.isFull = false;
   Object.assign(mockFiles, { next: [], recovered: [], cameraAllowed: true, cameraHangs: false });
 });
 
@@ -79,7 +81,24 @@ jest.mock('expo-file-system', () => {
     get exists() {
       return this.held.length > 0;
     }
+    get name() {
+      return this.uri.split('/').pop();
+    }
     create() {}
+    list() {
+      return this.held.map((uri) => new Entry(uri));
+    }
+    write(bytes) {
+      if (mockFiles.isFull) throw new Error('No space left on device');
+      disk.set(this.uri, Buffer.from(bytes));
+    }
+    rename(name) {
+      disk.set(this.uri.replace(/[^/]+$/, name), disk.get(this.uri));
+      disk.delete(this.uri);
+    }
+    async text() {
+      return disk.get(this.uri).toString();
+    }
     delete() {
       this.held.forEach((uri) => disk.delete(uri));
     }

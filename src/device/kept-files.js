@@ -1,0 +1,49 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { safeFileName } from './downloads';
+
+// The cache folder is left out of the phone's backups, and gives way when the phone is full.
+const folder = () => new Directory(Paths.cache, 'kept-documents');
+
+/** @param {string} key */
+const handedOver = (key) => new Directory(Paths.cache, 'opened-documents', key);
+
+/** Each kept file's address, by key. */
+export async function listKeptFiles() {
+  const files = folder().exists ? folder().list() : [];
+  return new Map(files.map(({ name, uri }) => [name, uri]));
+}
+
+/**
+ * A file that a crash cuts short never bears its key.
+ * @type {(key: string, bytes: Uint8Array<ArrayBuffer>, mimeType: string) => Promise<void>}
+ */
+export async function keepFile(key, bytes) {
+  folder().create({ idempotent: true });
+  const file = new File(folder(), `${key}.part`);
+  file.write(bytes);
+  await removeKeptFile(key);
+  file.rename(key);
+}
+
+/** @param {string} key */
+export const readKeptText = (key) => new File(folder(), key).text();
+
+/** @param {string} key */
+export async function removeKeptFile(key) {
+  for (const entry of [new File(folder(), key), handedOver(key)]) {
+    if (entry.exists) entry.delete();
+  }
+}
+
+/**
+ * Offers the file to other apps, which go by its name.
+ * @param {string} key
+ * @param {{ name: string, mimeType: string }} as
+ */
+export async function handOverKeptFile(key, { name, mimeType }) {
+  handedOver(key).create({ idempotent: true, intermediates: true });
+  const copy = new File(handedOver(key), safeFileName(name));
+  if (!copy.exists) await new File(folder(), key).copy(copy);
+  await shareAsync(copy.uri, { mimeType, dialogTitle: name });
+}
