@@ -32,13 +32,11 @@ const assignmentInput = z.object({
 });
 export const taskInput = assignmentInput.extend({ caseId: field.id });
 /** The cases are shared out evenly between the assignees. */
-export const bulkTaskInput = assignmentInput
-  .omit({ assigneeId: true })
-  .extend({
-    caseIds: field.ids,
-    assigneeIds: field.ids,
-    share: field.oneOf(SHARE_RULES).optional().describe('`list`, unless given'),
-  });
+export const bulkTaskInput = assignmentInput.omit({ assigneeId: true }).extend({
+  caseIds: field.ids,
+  assigneeIds: field.ids,
+  share: field.oneOf(SHARE_RULES).optional().describe('`list`, unless given'),
+});
 
 export const bulkReassignInput = z.object({
   assigneeId: field.id,
