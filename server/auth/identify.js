@@ -1,7 +1,9 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { Flag } from '../../domain/permissions.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Tables } from '../db/tables.js' */
+import { sql } from 'kysely';
 import { MINUTE } from '../../domain/time.js';
 import { transact } from '../db/transact.js';
 import { findHandIns } from '../held/hand-ins.js';
@@ -18,18 +20,22 @@ import { hashToken, SESSION_IDLE_LIMIT } from './sessions.js';
 /** Spares a write on most requests. */
 const LAST_SEEN_PRECISION = 10 * MINUTE;
 
-/** @param {Db} db @param {string} tokenHash */
-const readSignIn = (db, tokenHash) =>
-  db
-    .selectFrom('sessions as s')
-    .innerJoin('memberships as m', 'm.userId', 's.userId')
-    .innerJoin('councils as c', 'c.id', 'm.councilId')
-    .leftJoin('roles as r', 'r.id', 'm.roleId')
-    .select(['s.id', 's.userId', 's.ended', 's.lastSeenAt', 'm.councilId', 'm.fullName'])
-    .select(['m.active', 'c.active as councilActive', 'c.timeZone', 'c.language', 'r.permissions'])
-    .select('c.country')
-    .where('s.tokenHash', '=', tokenHash)
-    .execute();
+/**
+ * One row for each of the person's councils.
+ * @param {string} tokenHash
+ * @returns {RawBuilder<Pick<Tables['sessions'], 'id' | 'userId' | 'ended' | 'lastSeenAt'>
+ *   & Pick<Tables['memberships'], 'councilId' | 'fullName' | 'active'>
+ *   & Pick<Tables['councils'], 'timeZone' | 'language' | 'country'>
+ *   & { councilActive: 0 | 1, permissions: string | null }>}
+ */
+const selectSignIn = (tokenHash) => sql`
+  select s.id, s."userId", s.ended, s."lastSeenAt", m."councilId", m."fullName", m.active,
+    c.active as "councilActive", c."timeZone", c.language, c.country, r.permissions
+  from sessions as s
+  join memberships as m on m."userId" = s."userId"
+  join councils as c on c.id = m."councilId"
+  left join roles as r on r.id = m."roleId"
+  where s."tokenHash" = ${tokenHash}`;
 
 const signedOut = () => new Refusal(401, 'signed_out');
 export const accessDisabled = () => new Refusal(403, 'access_disabled');
@@ -40,7 +46,7 @@ export const accessDisabled = () => new Refusal(403, 'access_disabled');
  */
 export async function identify(context, token) {
   if (!token) throw signedOut();
-  const rows = await readSignIn(context.database.db, hashToken(token));
+  const { rows } = await selectSignIn(hashToken(token)).execute(context.database.db);
   const [session] = rows;
   const idleFor = session && context.now() - session.lastSeenAt;
   if (!session || idleFor > SESSION_IDLE_LIMIT) {

@@ -80,15 +80,13 @@ export async function write(context, request, { apply, answer, upload }) {
       return outcome;
     });
 
-  const outcome =
-    (await earlierOutcome()) ??
-    (await applyWithReceipt().catch(async (error) => {
-      if (isUnavailable(error)) throw error;
-      // The same request may have been running twice, and its twin won.
-      const twin = await earlierOutcome();
-      if (!twin) throw error;
-      return twin;
-    }));
+  // A repeat cannot save its receipt, so whatever it did or met is undone, and the first one's
+  // outcome stands. That also holds for two that run at once.
+  const outcome = await applyWithReceipt().catch(async (error) => {
+    const earlier = !isUnavailable(error) && (await earlierOutcome());
+    if (!earlier) throw error;
+    return earlier;
+  });
   if (outcome.refusal) throw keptRefusal(outcome.refusal);
   return outcome.answer ?? answer(outcome.id);
 }

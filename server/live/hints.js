@@ -6,7 +6,7 @@
 /** @typedef {[audience: string, topics: Topic[]]} Hint */
 
 /** Hints wait this long for others, so that a busy office sends few messages and few NOTIFYs. */
-const GATHER = 10;
+const GATHER = 40;
 
 /** The names under which sockets listen. */
 export const audience = {

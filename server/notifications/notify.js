@@ -1,3 +1,4 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Flag } from '../../domain/permissions.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
@@ -17,51 +18,30 @@ import { enqueuePushes } from './push.js';
  */
 
 /** @param {Flag} flag */
-const roleHas = (flag) => sql`r.permissions like ${sql.lit(`%"${flag}"%`)}`.$castTo();
+const roleHas = (flag) => sql`r.permissions like ${sql.lit(`%"${flag}"%`)}`;
 
 /**
  * Rules, rights and recipients in one statement, since every status change runs it.
- * @param {Db} db @param {Notice & { id: string, at: number, aboutCase: boolean }} values
+ * @type {(db: Db, notice: Notice, id: string, at: number) => Promise<string[]>} Those who are told.
  */
-function insertForConcerned(db, { assigneeId, followerId, managers, aboutCase, ...columns }) {
-  const { councilId, eventType, actorId } = columns;
-  const seesAll = roleHas(aboutCase ? 'case.view_all' : 'task.view_all');
-  const given = /** @type {(keyof typeof columns)[]} */ (Object.keys(columns));
-  const recipients = db
-    .selectFrom('memberships as m')
-    .innerJoin('roles as r', 'r.id', 'm.roleId')
-    .select((eb) => [
-      'm.userId',
-      eb.lit(0).as('read'),
-      ...given.map((name) => eb.val(columns[name]).as(name)),
-    ])
-    .where('m.councilId', '=', councilId)
-    .where('m.active', '=', sql.lit(1))
-    .where(sql`m."userId" is distinct from ${actorId}`.$castTo())
-    .where((eb) => {
-      const named = eb('m.userId', 'in', [eb.val(assigneeId), eb.val(followerId)]);
-      return managers ? named.or(roleHas('task.assign')) : named;
-    })
-    .where((eb) => eb('m.userId', '=', assigneeId).or(seesAll))
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('notification_rules')
-            .select('enabled')
-            .where('councilId', '=', councilId)
-            .where('eventType', '=', eventType)
-            .where('enabled', '=', sql.lit(0)),
-        ),
-      ),
-    );
-  return db
-    .insertInto('notifications')
-    .columns(['userId', 'read', ...given])
-    .expression(recipients)
-    .onConflict((clash) => clash.doNothing())
-    .returning('userId')
-    .execute();
+async function insertForConcerned(db, notice, id, at) {
+  const { councilId, eventType, targetType, actorId, assigneeId } = notice;
+  const seesAll = roleHas(targetType === 'case' ? 'case.view_all' : 'task.view_all');
+  const isManager = notice.managers ? roleHas('task.assign') : sql`false`;
+  /** @type {RawBuilder<{ userId: string }>} */
+  const insert = sql`
+    insert into notifications ("userId", "councilId", id, at, read, "eventType", detail,
+      "targetType", "targetId", count, "actorId", "caseReferences")
+    select m."userId", m."councilId", ${id}, ${at}, 0, ${eventType}, ${notice.detail ?? null},
+      ${targetType}, ${notice.targetId}, ${notice.count}, ${actorId}, ${notice.caseReferences ?? null}
+    from memberships as m join roles as r on r.id = m."roleId"
+    where m."councilId" = ${councilId} and m.active = 1 and m."userId" is distinct from ${actorId}
+      and (m."userId" = ${assigneeId}
+        or ${seesAll} and (m."userId" = ${notice.followerId} or ${isManager}))
+      and not exists (select 1 from notification_rules
+        where "councilId" = ${councilId} and "eventType" = ${eventType} and enabled = 0)
+    on conflict do nothing returning "userId"`;
+  return (await insert.execute(db)).rows.map(({ userId }) => userId);
 }
 
 /**
@@ -70,15 +50,9 @@ function insertForConcerned(db, { assigneeId, followerId, managers, aboutCase, .
  * @type {(transaction: Transaction, notice: Notice, id?: string) => Promise<void>}
  */
 export async function notify(transaction, notice, id = newId()) {
-  const { councilId, targetType } = notice;
-  const rows = await insertForConcerned(transaction.db, {
-    ...notice,
-    id,
-    at: transaction.now,
-    aboutCase: targetType === 'case',
-  });
-  if (rows.length === 0) return;
-  const userIds = rows.map(({ userId }) => userId);
+  const { councilId } = notice;
+  const userIds = await insertForConcerned(transaction.db, notice, id, transaction.now);
+  if (userIds.length === 0) return;
   const members = userIds.map((userId) => audience.member(councilId, userId));
   hint(transaction, members, ['notifications']);
   await enqueuePushes(transaction, { id, councilId }, userIds);

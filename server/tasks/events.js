@@ -1,43 +1,38 @@
-/** @import { InferResult } from 'kysely' */
+/** @import { RawBuilder } from 'kysely' */
 /** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
+import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
 import { can, canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 
 /** @typedef {{ id: string, addressId: string }} TaskPlace */
-/** @typedef {InferResult<ReturnType<typeof selectEvents>>[number]} EventRow */
 
-/** @param {Db} db @param {string} councilId */
-const selectEvents = (db, councilId) =>
-  db
-    .selectFrom('task_events as e')
-    .leftJoin('memberships as u', (join) =>
-      join.on('u.councilId', '=', councilId).onRef('u.userId', '=', 'e.userId'),
-    )
-    .leftJoin('memberships as m', (join) =>
-      join.on('m.councilId', '=', councilId).onRef('m.userId', '=', 'e.assigneeId'),
-    )
-    .leftJoin('location_checks as l', 'l.id', 'e.id')
-    .leftJoin('visits as v', 'v.id', 'e.id')
-    .select(['e.id', 'e.taskId', 'e.userId', 'e.kind', 'e.key', 'e.fromStatus', 'e.toStatus'])
-    .select(['e.assigneeId', 'e.note', 'e.refusal', 'e.at', 'e.receivedAt', 'e.timeUnconfirmed'])
-    .select(['u.fullName', 'm.fullName as assigneeName'])
-    .select([
-      'l.addressId',
-      'l.lat',
-      'l.lon',
-      'l.accuracyM',
-      'l.distanceM',
-      'l.passed',
-      'l.failure',
-      'l.arrivedVoid',
-    ])
-    .select(['v.outcome', 'v.recipientName', 'v.recipientCapacity', 'v.checkId', 'v.photosToCome'])
-    .select('v.returnOn')
-    .orderBy('e.taskId')
-    .orderBy('e.id');
+/**
+ * The check's and the visit's columns are null on other events.
+ * @typedef {Omit<Tables['task_events'], 'capturedAt'>
+ *   & { fullName: string | null, assigneeName: string | null }
+ *   & OrNull<Omit<Tables['location_checks'], keyof Tables['task_events'] | 'councilId'>>
+ *   & OrNull<Omit<Tables['visits'], keyof Tables['task_events'] | 'councilId'>>} EventRow
+ */
+
+/** @template Row @typedef {{ [Column in keyof Row]: Row[Column] | null }} OrNull */
+
+/** @type {(councilId: string, taskIds: string[]) => RawBuilder<EventRow>} */
+const selectEvents = (councilId, taskIds) => sql`
+  select e.id, e."taskId", e."userId", e.kind, e.key, e."fromStatus", e."toStatus", e."assigneeId",
+    e.note, e.refusal, e.at, e."receivedAt", e."timeUnconfirmed",
+    u."fullName", m."fullName" as "assigneeName",
+    l."addressId", l.lat, l.lon, l."accuracyM", l."distanceM", l.passed, l.failure, l."arrivedVoid",
+    v.outcome, v."recipientName", v."recipientCapacity", v."checkId", v."photosToCome", v."returnOn"
+  from task_events as e
+  left join memberships as u on u."councilId" = ${councilId} and u."userId" = e."userId"
+  left join memberships as m on m."councilId" = ${councilId} and m."userId" = e."assigneeId"
+  left join location_checks as l on l.id = e.id
+  left join visits as v on v.id = e.id
+  where e."taskId" in (${sql.join(taskIds)})
+  order by e."taskId", e.id`;
 
 /** @type {(row: EventRow, actor: Member, task: TaskPlace) => TaskEvent} */
 function presentEvent(row, actor, task) {
@@ -95,16 +90,14 @@ const presentEvents = (rows, actor, task) =>
 
 /** @type {(db: Db, actor: Member, task: TaskPlace) => Promise<TaskEvent[]>} */
 export async function readEventsOfTask(db, actor, task) {
-  const rows = await selectEvents(db, actor.councilId).where('e.taskId', '=', task.id).execute();
+  const { rows } = await selectEvents(actor.councilId, [task.id]).execute(db);
   return presentEvents(rows, actor, task);
 }
 
 /** @type {(db: Db, actor: Member, tasks: TaskPlace[]) => Promise<(task: TaskPlace) => TaskEvent[]>} */
 export async function readEventsOfTasks(db, actor, tasks) {
   const ids = tasks.map(({ id }) => id);
-  const rows = ids.length
-    ? await selectEvents(db, actor.councilId).where('e.taskId', 'in', ids).execute()
-    : [];
+  const rows = ids.length ? (await selectEvents(actor.councilId, ids).execute(db)).rows : [];
   const byTask = groupBy(rows, 'taskId');
   return (task) => presentEvents(byTask[task.id] ?? [], actor, task);
 }
