@@ -9,7 +9,7 @@ import { startFetchingDocuments } from './documents/fetch-ahead';
 import { connect } from './http/connection';
 import { createPace } from './http/pace.js';
 import { retrying } from './http/retrying.js';
-import { isOnline, onReachabilityChange } from './http/reachability';
+import { isOnline, onBackOnline, onReachabilityChange } from './http/reachability';
 import { startSending } from './outbox/sending';
 
 /** The server tells of every change, so this only guards against a hint that was never sent. */
@@ -65,7 +65,7 @@ function startRefreshing(workspace) {
   const interval = setInterval(schedule, REFRESH_EVERY_MS);
   const stops = [
     store.subscribe((now, before) => now.outdated > before.outdated && schedule()),
-    onReachabilityChange((online) => online && isUnfinished && refreshNow()),
+    onBackOnline(() => isUnfinished && refreshNow()),
     refresh.stop,
     documents.stop,
     () => clearTimeout(timer),
@@ -97,7 +97,8 @@ export function startBackgroundSync(workspace) {
   if (!isOnline()) probe.run();
   const stops = [
     startRefreshing(workspace),
-    onReachabilityChange((online) => (online ? catchUp() : probe.run())),
+    onReachabilityChange((online) => online || probe.run()),
+    onBackOnline(catchUp),
     onNetworkChange(probe.run),
     workspace.store.subscribe((now, before) => now.sendRequests > before.sendRequests && catchUp()),
     onOtherTabWrite((key) => key.startsWith(workspace.outbox.prefix) && rereadOutbox()),

@@ -21,7 +21,7 @@ export function HandInNotice({ action }) {
   ];
   return (
     <Callout tone={deleted > 0 ? 'warning' : TONES[state]} action={state !== 'sending' && action}>
-      {sentences.filter(Boolean).join(' ')}
+      {sentences.filter(Boolean).join('\n')}
     </Callout>
   );
 }
