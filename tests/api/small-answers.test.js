@@ -39,10 +39,10 @@ test('the server compresses its answers for those who accept it, and only for th
 test('a short timeline keeps the old events on which the next step depends', async () => {
   const [whole, short] = [await agent.ok.get(path), await agent.ok.get(path, { headers })];
   assert.deepEqual([whole.events.length, whole.shortened, short.shortened], [124, undefined, true]);
-  assert.deepEqual(short.events.slice(3), whole.events.slice(-30));
+  assert.deepEqual(short.events.slice(4), whole.events.slice(-30));
   assert.deepEqual(
-    short.events.slice(0, 3).map(({ kind }) => kind),
-    ['assigned', 'check_in', 'visit'],
+    short.events.slice(0, 4).map(({ kind }) => kind),
+    ['assigned', 'status', 'check_in', 'visit'],
   );
   const steps = stepsOf(short, await personIn(office, 'agent'), office.clock.now());
   assert.deepEqual(steps.next, ['done', 'visit']);
@@ -54,7 +54,7 @@ test('a write answers briefly when asked to, and its key still stands for the sa
   const first = await agent.ok.post(...note, { key });
   const replay = await agent.ok.post(...note, { key, headers });
   assert.equal(replay.id, first.id);
-  assert.deepEqual([first.task.events.length, replay.task.events.length], [125, 33]);
+  assert.deepEqual([first.task.events.length, replay.task.events.length], [125, 34]);
   const done = await agent.ok.patch(path, { version: 2, status: 'done' }, { headers });
   assert.deepEqual([done.status, done.events.length], ['done', 33]);
 });
