@@ -75,13 +75,14 @@ test('the task form keeps its choices through a change of role, but not someone 
   await screen.findByText('Choose who does the work.');
 });
 
-/** Takes the party names from a role. `name` must leave the screen before anything is read again. */
-async function withdrawNames(role, name) {
-  const { permissions } = await admin().get(rolePath(role));
+/** Takes the party names from the manager. `name` must leave the screen before anything is read again. */
+async function withdrawNames(name) {
+  const hidden = { includeHiddenElements: true };
+  await screen.findAllByText(name, hidden);
+  const { permissions } = await admin().get(rolePath('manager'));
   const left = permissions.filter((flag) => flag !== 'case.view_parties');
   phone.holdsBack = /^GET \/api\/(?:cases|held-records)/;
-  await admin().patch(rolePath(role), { permissions: left });
-  const hidden = { includeHiddenElements: true };
+  await admin().patch(rolePath('manager'), { permissions: left });
   await waitFor(() => expect(screen.queryAllByText(name, hidden).length).toBe(0));
   phone.letThrough();
   await screen.findAllByText('Restricted', hidden);
@@ -91,10 +92,10 @@ test('the reason for a reversal outlasts a change of role', async () => {
   const { id } = await office.newCase();
   const line = { caseId: id, kind: 'fee', amount: '80', date: '2025-03-10' };
   await office.as('accountant').ok.post('/finance/lines', line);
-  await renderApp('accountant', { path: `/cases/${id}` });
+  await renderApp('manager', { path: `/cases/${id}` });
   await press(/^Reverse: /);
   await type('Reason', 'Billed twice');
-  await withdrawNames('accountant', /Lefèvre/);
+  await withdrawNames(/Lefèvre/);
   await press('Reverse');
   await screen.findByText('The line is reversed.');
 });
@@ -115,7 +116,7 @@ describe('while a manager types why a held record is dismissed', () => {
   });
 
   test('a change of role keeps the reason', async () => {
-    await withdrawNames('manager', 'Nobody at the door.');
+    await withdrawNames('Nobody at the door.');
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Made by mistake');
     await press('Dismiss');
     await screen.findByText('Record dismissed.');
