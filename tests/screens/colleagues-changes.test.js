@@ -130,3 +130,19 @@ describe('while a manager types why a held record is dismissed', () => {
     expect((await office.as('manager').ok.get('/held-records')).items).toHaveLength(1);
   });
 });
+
+test('a case saved just after a colleague’s save, before it is heard of, overwrites nothing', async () => {
+  const { id } = await office.newCase();
+  const manager = office.as('manager').ok;
+  await renderApp('secretary', { path: `/case-form/${id}` });
+  await type('Debtor', 'Hélène Lefebvre');
+  phone.holdsBack = /^GET \/api\/cases/;
+  await manager.patch(`/cases/${id}`, { version: 1, debtorName: 'H. Lefèvre' });
+  await press('Save');
+  await screen.findByText('Changed by someone else.');
+  phone.letThrough();
+
+  await screen.findByText(theirs('H. Lefèvre'));
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect((await manager.get(`/cases/${id}`)).debtorName).toBe('H. Lefèvre');
+});

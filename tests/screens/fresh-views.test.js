@@ -150,6 +150,19 @@ test('an app that was closed during the deletion forgets too, even lists that it
   await hasForgotten();
 });
 
+test('a colleague’s unfinished note on her task does not keep a deleted person’s name', async () => {
+  await openTask(await office.newTask(), 'manager');
+  await press('Add note');
+  await type('Note', 'Call the creditor first');
+  const onDisk = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await waitFor(async () => expect(await onDisk()).toContain('Call the creditor'));
+
+  await deleteDataOf('agent');
+
+  await waitFor(async () => expect(await onDisk()).not.toContain(office.people.agent.fullName));
+  expect(await onDisk()).toContain('Call the creditor');
+});
+
 test('the demand for a check-in goes when a manager lifts the requirement', async () => {
   const task = await office.advance(await office.newTask({ requiresLocation: true }), [
     'in_progress',

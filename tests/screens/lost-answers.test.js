@@ -28,6 +28,17 @@ async function typeLine() {
   };
 }
 
+async function correctLineThatNeverArrived() {
+  const booked = await typeLine();
+  phone.goOffline();
+  await press('Save');
+  await screen.findByText(MAY_BE_SAVED);
+  await type('Amount', '90');
+  await reconnect();
+  await screen.findByText(/has not gone through/);
+  return booked;
+}
+
 test('a line whose answer was lost is not booked again with other details', async () => {
   const booked = await typeLine();
   await pressAndLoseAnswer('Save');
@@ -45,26 +56,14 @@ test('a line whose answer was lost is not booked again with other details', asyn
 });
 
 test('a line that never reached the server is booked as it was corrected', async () => {
-  const booked = await typeLine();
-  phone.goOffline();
-  await press('Save');
-  await screen.findByText(MAY_BE_SAVED);
-  await type('Amount', '90');
-  await reconnect();
-  await screen.findByText(/has not gone through/);
+  const booked = await correctLineThatNeverArrived();
   await press('Save');
   await waitFor(async () => expect(await booked()).toEqual(['90.00']));
   await waitFor(() => expect(screen.queryAllByText(/^Your save/).length).toBe(0));
 });
 
 test('a corrected line whose answer was lost too is booked once, however often it is saved', async () => {
-  const booked = await typeLine();
-  phone.goOffline();
-  await press('Save');
-  await screen.findByText(MAY_BE_SAVED);
-  await type('Amount', '90');
-  await reconnect();
-  await screen.findByText(/has not gone through/);
+  const booked = await correctLineThatNeverArrived();
   expect(screen.queryByText('Understood')).toBeNull();
   await pressAndLoseAnswer('Save');
   await reconnect();

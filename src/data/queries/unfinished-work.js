@@ -14,7 +14,7 @@ import { useWrite } from './write';
 
 /**
  * Enough of a task to send its draft if it is reassigned meanwhile. A draft outlasts sign-out, so
- * the parties, the address and the history stay out of it.
+ * all names, the address and the history stay out of it.
  * @param {Task} task
  * @returns {TaskDetail}
  */
@@ -24,7 +24,7 @@ export const outlineOf = (task) => ({
   caseReference: task.caseReference,
   caseStatus: task.caseStatus,
   assigneeId: task.assigneeId,
-  assignee: task.assignee,
+  assignee: { id: task.assigneeId, fullName: null },
   type: task.type,
   dueAt: task.dueAt,
   status: task.status,
