@@ -13,7 +13,7 @@ import { IMPORT_FIELDS } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { asSeen } from '../../domain/text.js';
 import { hasMainPart, joinAddress, joinNotes, joinTexts, tidy } from './join-cells.js';
-import { hasContent, textOf } from './sheet.js';
+import { hasContent, isFilled, textOf } from './sheet.js';
 
 /**
  * @typedef {{ unverifiedReason: string, country: string, currency: string }} Office
@@ -139,7 +139,10 @@ export function checkRows(sheet, { headings, columns, defaults, complete }, offi
       byField
         .get(field)
         ?.map(({ at, heading, part }) => ({ cell: cells[at] ?? '', heading, part })) ?? [];
-    const texts = REQUIRED_FIELDS.map((field) => joinTexts(piecesOf(field))).filter(Boolean);
+    const texts = REQUIRED_FIELDS.flatMap((field) => {
+      const filled = piecesOf(field).find(({ cell }) => isFilled(cell));
+      return filled ? textOf(filled.cell) : [];
+    });
     if (complete && texts.length === 0) return [];
 
     const checked = { line, ...checkRow(piecesOf, defaults, office) };
