@@ -12,7 +12,7 @@ declare namespace ReactNavigation {
   interface RootParamList {
     Tabs: { screen: string; params?: object } | undefined;
     TaskDetail: { id: string };
-    CheckIn: { id: string };
+    CheckIn: { id: string; arrives?: boolean };
     RecordVisit: { id: string };
     CaseDetail: { id: string };
     [name: string]: object | undefined;

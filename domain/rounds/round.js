@@ -5,6 +5,7 @@ import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
+import { isWorked } from '../tasks/arrival.js';
 import { distanceM } from '../tasks/check-in.js';
 import { compareTasks, isOpen } from '../tasks/task-filter.js';
 import { endOfDay, MINUTE, startOfDay } from '../time.js';
@@ -52,23 +53,20 @@ export function stopsOf(tasks, { day, zone, plan }) {
   const isCalledFor = ({ id, dueAt, returnOn }) =>
     Date.parse(dueAt) <= to || Boolean(returnOn && returnOn <= day) || added.has(id);
   /** @param {TaskDetail} task */
-  const isWorked = ({ events, status }) =>
-    events.some(({ kind, toStatus, at }) => {
-      const ends = kind === 'status' && toStatus === status && ['done', 'blocked'].includes(status);
-      return (ends || kind === 'visit') && Date.parse(at) >= from && Date.parse(at) <= to;
-    });
+  const isWorkedThatDay = (task) => isWorked(task, from, to);
   /** A day's last minute stands for a date that was given without a time. @param {number} due */
   const isSetTime = (due) => due >= from && due <= to - MINUTE;
 
   const members = tasks
     .filter(
-      (task) => (isOpen(task) && isCalledFor(task)) || (places.has(task.id) && isWorked(task)),
+      (task) =>
+        (isOpen(task) && isCalledFor(task)) || (places.has(task.id) && isWorkedThatDay(task)),
     )
     .sort((a, b) => compareTasks({ ...a, status: 'assigned' }, { ...b, status: 'assigned' }));
   const stops = groupByDoor(members).map(({ items, position }) => ({
     id: items[0].id,
     tasks: items,
-    left: items.filter((task) => isOpen(task) && !isWorked(task)),
+    left: items.filter((task) => isOpen(task) && !isWorkedThatDay(task)),
     position,
     time: items.map(({ dueAt }) => Date.parse(dueAt)).find(isSetTime) ?? null,
     place: Math.min(...items.map(({ id }) => places.get(id) ?? Infinity)),

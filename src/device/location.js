@@ -14,6 +14,13 @@ const PAUSE_MS = 1_000;
 /** @type {(() => unknown) | null} */
 export const openLocationSettings = () => Linking.openSettings();
 
+/** Whether a position can be read without asking for permission. It asks nothing itself. */
+export const isLocationAllowed = () =>
+  Location.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
 const readPosition = () =>
   Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest });
 

@@ -3,6 +3,11 @@
 /** A page cannot open the browser's settings. */
 export const openLocationSettings = null;
 
+export async function isLocationAllowed() {
+  const permission = await navigator.permissions?.query({ name: 'geolocation' }).catch(() => null);
+  return permission?.state === 'granted';
+}
+
 /** @param {GeolocationPositionError} error */
 function problemOf({ code }) {
   if (code === GeolocationPositionError.PERMISSION_DENIED) return 'location_blocked';

@@ -86,7 +86,7 @@ test('someone who may not see the parties reads "Restricted" for names and notes
   await office.as('agent').ok.post(`/tasks/${task.id}/notes`, { note: 'Met Mrs Lefèvre.' });
   await openTask(task, 'admin');
   await screen.findByText('Note');
-  expect(screen.getAllByText('Restricted')).toHaveLength(3);
+  expect(screen.getAllByText('Restricted')).toHaveLength(4);
   expect(screen.queryByText(/Lefèvre/)).toBeNull();
 });
 

@@ -6,8 +6,11 @@
 /** @import { KeptPhoto, NewEntry } from './outbox-entry.js' */
 /** @import { ServerClock } from '../http/server-clock.js' */
 /** @import { NewFieldWork, TaskView } from './task-view.js' */
+import { mustStart, sharedFix } from '../../../domain/tasks/arrival.js';
 import { judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import { readProblem } from '../../../domain/refusals.js';
+import { statusesAfterVisit } from '../../../domain/tasks/task-steps.js';
+import { toIso } from '../../../domain/time.js';
 import { ApiFailure } from '../http/failure.js';
 import { kindOf } from './kinds.js';
 import { applyEntry, ownLatestChange } from './task-view.js';
@@ -57,6 +60,51 @@ export function createRecorder({ outbox, clock, author, newKey }) {
     return checked(task, { ...envelope(task), kind: 'status', fromStatus: task.status, body });
   }
 
+  /**
+   * @param {TaskView} task
+   * @param {Fix} fix
+   * @param {number} [takenAt] by the server's clock; now by default
+   */
+  function checkInEntry(task, { lat, lon, accuracyM, mocked }, takenAt) {
+    const door = positionOf(task.address);
+    if (!door) throw refusalOf('address_not_verified');
+    const captured = clock.capture();
+    if (takenAt) captured.capturedAt = toIso(takenAt - captured.clockOffsetMs);
+    const body = { taskId: task.id, lat, lon, accuracyM, mocked, door, ...captured };
+    return checked(task, { ...envelope(task), kind: 'check_in', body });
+  }
+
+  /**
+   * All that one call at a door means for another task there: its start, the door's check-in, the
+   * visit, and the same next status where that is allowed.
+   * @param {TaskView} other
+   * @param {object} call
+   * @param {TaskView[]} call.atDoor
+   * @param {Extract<NewEntry, {kind: 'visit'}>['body']} call.body
+   * @param {TaskStatus | null} [call.nextStatus]
+   * @param {string | null} [call.reason]
+   */
+  function sameCallEntries(other, { atDoor, body, nextStatus, reason }) {
+    const now = clock.now().getTime();
+    /** @type {NewFieldWork[]} */
+    const entries = [];
+    let task = other;
+    /** @param {NewFieldWork} entry */
+    function add(entry) {
+      entries.push(entry);
+      const result = applyEntry(task, entry, author());
+      if ('task' in result) task = result.task;
+    }
+
+    if (mustStart(task, author())) add(statusEntry(task, 'in_progress'));
+    const fix = sharedFix(task, atDoor, author(), now);
+    if (fix) add(checkInEntry(task, fix, fix.takenAt));
+    add(checked(task, { ...envelope(task), kind: 'visit', body: { ...body, photoCount: 0 } }));
+    const status = statusesAfterVisit(task, author(), now).find((it) => it === nextStatus);
+    if (status) add(statusEntry(task, status, reason));
+    return entries;
+  }
+
   return {
     /** @param {{task: TaskView, status: TaskStatus, note?: string | null}} input */
     async changeStatus({ task, status, note }) {
@@ -69,13 +117,11 @@ export function createRecorder({ outbox, clock, author, newKey }) {
       await outbox.add([checked(task, { ...envelope(task), kind: 'note', body })]);
     },
 
-    /** @param {{task: TaskView, fix: Fix}} input */
-    async checkIn({ task, fix: { lat, lon, accuracyM, mocked } }) {
-      const door = positionOf(task.address);
-      if (!door) throw refusalOf('address_not_verified');
-      const body = { taskId: task.id, lat, lon, accuracyM, mocked, door, ...clock.capture() };
-      await outbox.add([checked(task, { ...envelope(task), kind: 'check_in', body })]);
-      return judgeFix(body, task.address);
+    /** @param {{task: TaskView, fix: Fix, starts?: boolean}} input `starts` the task if need be */
+    async checkIn({ task, fix, starts }) {
+      const start = starts && mustStart(task, author()) ? [statusEntry(task, 'in_progress')] : [];
+      await outbox.add([...start, checkInEntry(task, fix)]);
+      return judgeFix(fix, task.address);
     },
 
     /**
@@ -85,21 +131,24 @@ export function createRecorder({ outbox, clock, author, newKey }) {
      * @param {KeptPhoto[]} [input.photos]
      * @param {TaskStatus | null} [input.nextStatus]
      * @param {string | null} [input.statusNote] the reason for "blocked"; the visit's note by default
+     * @param {TaskView[]} [input.others] tasks at the same door, which get the visit without its photos
      */
-    async recordVisit({ task, visit, photos = [], nextStatus, statusNote }) {
+    async recordVisit({ task, visit, photos = [], nextStatus, statusNote, others = [] }) {
       const captured = clock.capture();
       const body = { ...visit, photoCount: photos.length, ...captured };
-      const saved = checked(task, { ...envelope(task), kind: 'visit', body });
+      const record = checked(task, { ...envelope(task), kind: 'visit', body });
       const reason = statusNote ?? (nextStatus === 'blocked' ? visit.note : null);
       /** @type {NewEntry[]} */
       const photoEntries = photos.map((photo) => ({
         ...envelope(task),
         kind: 'photo',
         photo,
-        body: { visitKey: saved.key, ...captured },
+        body: { visitKey: record.key, ...captured },
       }));
       const status = nextStatus ? [statusEntry(task, nextStatus, reason)] : [];
-      await outbox.add([saved, ...status, ...photoEntries]);
+      const call = { atDoor: [task, ...others], body, nextStatus, reason };
+      const alongside = others.flatMap((other) => sameCallEntries(other, call));
+      await outbox.add([record, ...status, ...alongside, ...photoEntries]);
     },
   };
 }

@@ -8,7 +8,6 @@ import pickBy from 'lodash/pickBy.js';
 import { useEffect, useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {
-  nextStop,
   NO_PLAN,
   planRound,
   startingAt,
@@ -48,7 +47,7 @@ function runInSlices(steps, onDone) {
 }
 
 /** The person's own tasks in the offline copy, with her waiting changes applied. */
-function useOwnTasks() {
+export function useOwnTasks() {
   /** @type {ReturnType<typeof useOfflineCopy<TaskDetail>>} */
   const { items, isLoaded } = useOfflineCopy('tasks');
   const entries = useOutboxEntries();
@@ -121,13 +120,4 @@ export function useRound(chosenDay) {
     /** @param {Stop} stop */
     startAt: (stop) => save(startingAt(stops, plan, stop)),
   };
-}
-
-/**
- * The first task still to do at the next door of today's round, which is never this task's door.
- * @param {Pick<TaskDetail, 'id' | 'address'> | undefined} task
- */
-export function useNextDoor(task) {
-  const { stops, isPending } = useRound();
-  return task && !isPending ? nextStop(stops, task)?.left[0] : undefined;
 }

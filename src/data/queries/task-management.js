@@ -39,6 +39,13 @@ export function useLiftLocation() {
   );
 }
 
+export function useChangeInstructions() {
+  return useTaskWrite(
+    /** @param {{id: string} & Input<typeof inputs.taskPatchInput>} input */
+    ({ id, ...body }, options) => api.patch(`/tasks/${id}`, body, options),
+  );
+}
+
 export function useCreateTasks() {
   return useWrite(
     /** @param {Input<typeof inputs.bulkTaskInput>} input */

@@ -24,7 +24,7 @@ export const en = {
     title: 'Check-in',
     why: 'Confirm that you are at the address',
     because: `This task can be finished only after a check-in within ${MAX_DISTANCE_M} m of the address.`,
-    once: 'Your position is read once, when you tap below. Never in the background.',
+    once: 'Your position is read once, when you tap below or “I’m here”. Never in the background.',
     shared:
       'It is kept with the task, for you and your managers. It is never used for advertising.',
     locate: 'Use my position',

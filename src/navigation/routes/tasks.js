@@ -27,6 +27,13 @@ export const tasksRoutes = [
     parse: { caseIds: (text) => (text === 'kept' ? [] : text.split(',')) },
   },
   { name: 'TaskDetail', path: 'tasks/:id', screen: () => TaskDetailScreen },
-  { name: 'CheckIn', path: 'tasks/:id/check-in', screen: () => CheckInScreen },
+  {
+    name: 'CheckIn',
+    path: 'tasks/:id/check-in',
+    screen: () => CheckInScreen,
+    // Only a tap may read the position, never a link or a reload.
+    stringify: { arrives: () => 'undefined' },
+    parse: { arrives: () => false },
+  },
   { name: 'RecordVisit', path: 'tasks/:id/visit', screen: () => RecordVisitScreen },
 ];

@@ -20,7 +20,7 @@ export function CaseFacts({ theCase, canEdit }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, address, amountDue, debtorName } = theCase;
+  const { id, address, amountDue, balance, debtorName } = theCase;
   const verify = {
     label: t('cases.address.verify'),
     onPress: () => navigation.navigate('CaseForm', { id, at: 'address' }),
@@ -61,6 +61,9 @@ export function CaseFacts({ theCase, canEdit }) {
         <DetailRow label={t('cases.field.amountDue')}>
           {amountDue === null ? <Restricted /> : format.amount(amountDue)}
         </DetailRow>
+        {balance && balance !== amountDue && (
+          <DetailRow label={t('door.leftToPay')}>{format.amount(balance)}</DetailRow>
+        )}
         <DetailRow label={t('cases.field.court')}>{theCase.court}</DetailRow>
       </Section>
     </>

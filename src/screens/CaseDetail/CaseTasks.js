@@ -1,6 +1,7 @@
 /** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { VisitOutcomes } from '../../components/cases/VisitOutcomes';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { TaskSummary } from '../../components/TaskSummary';
@@ -12,7 +13,7 @@ import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
 
 /** @param {{ theCase: CaseDetail }} props */
-export function CaseTasks({ theCase: { tasks } }) {
+export function CaseTasks({ theCase: { tasks, hasHiddenTasks, latestVisits = [] } }) {
   const t = useT();
   const navigation = useNavigation();
   const seesAll = useCan('task.view_all');
@@ -20,29 +21,32 @@ export function CaseTasks({ theCase: { tasks } }) {
   const withLocalChanges = useLocalChanges();
 
   return (
-    <Section title={t('cases.tasks')}>
-      {tasks.length === 0 && (
-        <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />
-      )}
-      {tasks.map(({ visits, ...task }) => (
-        <View key={task.id}>
-          <Row
-            testID="case-task"
-            trailing={null}
-            onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
-          >
-            <TaskSummary task={{ ...withLocalChanges(task), debtorName: null }} showAssignee />
-          </Row>
-          {visits.map((visit) => (
-            <View key={visit.id} style={styles.visit}>
-              <TaskEventView event={visit} showsClockMark={isManager}>
-                <VisitPhotos taskId={task.id} visitId={visit.id} />
-              </TaskEventView>
-            </View>
-          ))}
-        </View>
-      ))}
-    </Section>
+    <>
+      <Section title={t('cases.tasks')}>
+        {tasks.length === 0 && (
+          <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />
+        )}
+        {tasks.map(({ visits, ...task }) => (
+          <View key={task.id}>
+            <Row
+              testID="case-task"
+              trailing={null}
+              onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
+            >
+              <TaskSummary task={{ ...withLocalChanges(task), debtorName: null }} showAssignee />
+            </Row>
+            {visits.map((visit) => (
+              <View key={visit.id} style={styles.visit}>
+                <TaskEventView event={visit} showsClockMark={isManager}>
+                  <VisitPhotos taskId={task.id} visitId={visit.id} />
+                </TaskEventView>
+              </View>
+            ))}
+          </View>
+        ))}
+      </Section>
+      {hasHiddenTasks && <VisitOutcomes visits={latestVisits} />}
+    </>
   );
 }
 

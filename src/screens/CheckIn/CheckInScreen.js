@@ -1,5 +1,5 @@
 import { mdiCrosshairsGps, mdiMapMarkerOffOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
 import { positionOf } from '../../../domain/tasks/check-in.js';
 import { ErrorCallout } from '../../components/layout/Callout';
@@ -10,20 +10,31 @@ import { useErrorText, useT } from '../../i18n/translate';
 import { useBackToTask } from '../TaskDetail/useBackToTask';
 import { useTaskInHand } from '../TaskDetail/useTaskInHand';
 import { Explanation, FailedCheck } from './CheckInViews';
+import { useArrival } from './useArrival';
 import { LocationProblem, useLocator } from './useLocator';
 
-/** @param {{ route: { params: { id: string } } }} props */
+/**
+ * With `arrives`, it is the first step of "I'm here": it also starts the task, and leads to the visit.
+ * @param {{ route: { params: { id: string, arrives?: boolean } } }} props
+ */
 export function CheckInScreen({ route }) {
+  const { id, arrives = false } = route.params;
   const t = useT();
   const errorText = useErrorText();
   const navigation = useNavigation();
-  const query = useTaskInHand(route.params.id);
-  const backToTask = useBackToTask(route.params.id);
+  const query = useTaskInHand(id);
+  const backToTask = useBackToTask(id);
   const locator = useLocator();
   const checkIn = useCheckIn();
   const task = query.data;
   const failure = checkIn.data?.failure;
   const back = { label: t('tasks.checkIn.back'), onPress: backToTask };
+  const visit = {
+    label: t('tasks.step.visit'),
+    onPress: () => navigation.dispatch(StackActions.replace('RecordVisit', { id })),
+  };
+  const onward = arrives ? visit : back;
+  const arrival = useArrival({ arrives, isReady: Boolean(task), takeCheckIn });
 
   async function takeCheckIn() {
     checkIn.reset();
@@ -31,12 +42,12 @@ export function CheckInScreen({ route }) {
     // Leaving the screen while the phone looks for a position cancels the check-in.
     if (!fix || !task || !navigation.isFocused()) return;
     checkIn.mutate(
-      { task, fix },
+      { task, fix, starts: arrives },
       {
         onSuccess({ passed }) {
           if (!passed) return;
           AccessibilityInfo.announceForAccessibility(t('tasks.check.passed'));
-          backToTask();
+          onward.onPress();
         },
       },
     );
@@ -44,11 +55,16 @@ export function CheckInScreen({ route }) {
 
   const hasPosition = task && positionOf(task.address) !== null;
   const hasTried = Boolean(failure || locator.problem);
+  const isLocating = locator.isLocating || !arrival.isDecided;
+  const isSaving = checkIn.isPending || checkIn.data?.passed;
   const locate = {
     label: t(hasTried ? 'common.retry' : 'tasks.checkIn.locate'),
     icon: mdiCrosshairsGps,
-    loading: locator.isLocating || checkIn.isPending || checkIn.data?.passed,
-    onPress: takeCheckIn,
+    loading: isLocating || isSaving,
+    onPress() {
+      arrival.markExplained();
+      return takeCheckIn();
+    },
   };
 
   return (
@@ -56,7 +72,7 @@ export function CheckInScreen({ route }) {
       title={t('tasks.checkIn.title')}
       subtitle={task?.caseReference}
       mainAction={task && (hasPosition ? locate : back)}
-      secondaryAction={hasTried && back}
+      secondaryAction={hasTried && onward}
       footer={
         (locator.problem && <LocationProblem problem={locator.problem} />) ??
         (checkIn.error && <ErrorCallout error={checkIn.error} />)
@@ -74,7 +90,9 @@ export function CheckInScreen({ route }) {
             );
           }
           if (!failure)
-            return <Explanation address={address.text} isLocating={locator.isLocating} />;
+            return (
+              <Explanation address={address.text} isLocating={isLocating || Boolean(isSaving)} />
+            );
           const { distanceM = null } = checkIn.data ?? {};
           const { accuracyM = null } = checkIn.variables?.fix ?? {};
           return <FailedCheck address={address.text} check={{ failure, distanceM, accuracyM }} />;

@@ -3,6 +3,7 @@
 /** @import { Check } from '../../components/timeline/useCheckWords' */
 import {
   mdiCrosshairsGps,
+  mdiDoor,
   mdiHistory,
   mdiHomeOutline,
   mdiLightbulbOutline,
@@ -84,6 +85,7 @@ export function FailedCheck({ address, check }) {
       <Section>
         <Row icon={mdiHomeOutline} title={address} />
         <Row icon={mdiLightbulbOutline} description={t(`tasks.checkIn.advice.${check.failure}`)} />
+        <Row icon={mdiDoor} description={t('door.stillRecord')} />
         <Row icon={mdiHistory} description={t('tasks.checkIn.kept')} />
       </Section>
     </>

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { mayArrive } from '../../../domain/tasks/arrival.js';
 import { positionOf } from '../../../domain/tasks/check-in.js';
 import { isOpen } from '../../../domain/tasks/task-filter.js';
 import {
@@ -26,11 +27,14 @@ import { space } from '../../components/theme/theme';
 import { useActor } from '../../data/session/actor';
 import { isFailure } from '../../data/http/failure';
 import { useRecordVisit } from '../../data/outbox/task-changes';
+import { useTasksAtDoor } from '../../data/queries/door';
 import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
 import { CheckInNotice } from '../TaskDetail/TaskNotices';
 import { useBackToTask } from '../TaskDetail/useBackToTask';
+import { OtherTasks } from './OtherTasks';
 import { OutcomeFields } from './OutcomeFields';
+import { ReturnDay } from './ReturnDay';
 import { useVisitDraft } from './useVisitDraft';
 import { useVisitPhotos } from './useVisitPhotos';
 
@@ -59,7 +63,10 @@ export function VisitPage({ task, isOutOfSight, stored }) {
   const { tiles, picker } = useVisitPhotos(form, task.id, saveNow);
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
-  const [outcome, chosen] = useWatch({ control, name: ['outcome', 'next'] });
+  const [outcome, chosen, otherIds] = useWatch({ control, name: ['outcome', 'next', 'otherIds'] });
+  const atDoor = useTasksAtDoor(task);
+  const offered = !isOutOfSight && mayArrive(task, actor) ? atDoor : [];
+  const others = offered.filter(({ id }) => otherIds.includes(id));
   const [isDiscarding, setDiscarding] = useState(false);
 
   const statuses = isOutOfSight ? [] : statusesAfterVisit(task, actor, now);
@@ -69,15 +76,16 @@ export function VisitPage({ task, isOutOfSight, stored }) {
   // The outcomes may have scrolled out of sight, so their error stands by the button.
   const problem = errors.outcome ? 'outcome_required' : errors.root;
 
-  const save = form.handleSubmit(async ({ photos, next: _chosen, ...visit }) => {
+  const save = form.handleSubmit(async ({ photos, next: _chosen, otherIds: _ticked, ...visit }) => {
     try {
-      await record.mutateAsync({ task, visit, photos, nextStatus });
+      await record.mutateAsync({ task, visit, photos, nextStatus, others });
     } catch (failure) {
       const lacksNote = isFailure(failure, 'refused') && failure.code === 'note_required';
       return showRefusal(form, lacksNote ? { message: failure.code, field: 'note' } : failure);
     }
     await stored.discard();
-    showMessage(t('tasks.visit.saved'));
+    const count = others.length + 1;
+    showMessage(count > 1 ? t('door.savedSeveral', { count }) : t('tasks.visit.saved'));
     backToTask();
   });
 
@@ -106,7 +114,9 @@ export function VisitPage({ task, isOutOfSight, stored }) {
       ) : (
         <CheckInReminder task={task} />
       )}
+      {offered.length > 0 && <OtherTasks form={form} task={task} offered={offered} />}
       <OutcomeFields form={form} />
+      {outcome === 'nobody_there' && <ReturnDay form={form} tasks={[task, ...others]} />}
       {statuses.length > 0 && (
         <FieldFrame label={t('tasks.visit.next')}>
           <Segments

@@ -15,6 +15,8 @@ import { outlineOf } from '../../data/queries/unfinished-work';
 
 const visitForm = visitInput.safeExtend({
   photos: /** @type {z.ZodType<KeptPhoto[], KeptPhoto[]>} */ (z.custom()),
+  /** The other tasks at the door that she has ticked. */
+  otherIds: z.array(z.string()),
   /** Null until the person overrules the status that the outcome suggests. */
   next: /** @type {z.ZodType<NextStatus | null, NextStatus | null>} */ (z.custom()),
 });
@@ -22,16 +24,25 @@ const visitForm = visitInput.safeExtend({
 /** @typedef {z.input<typeof visitForm>} Values */
 /** @typedef {{ values: Values, task: TaskDetail }} VisitDraft */
 
-const BLANK = { recipientName: '', recipientCapacity: '', note: '', photos: [], next: null };
+const BLANK = {
+  recipientName: '',
+  recipientCapacity: '',
+  note: '',
+  photos: [],
+  next: null,
+  returnOn: null,
+  otherIds: [],
+};
 
 /**
- * A recipient typed under another outcome is out of sight, so it is neither checked nor saved.
+ * A recipient or a day given under another outcome is out of sight, so it is neither checked nor saved.
  * @type {Resolver<Values, unknown, z.output<typeof visitForm>>}
  */
 const resolver = (values, ...rest) => {
   const isToOther = values.outcome === 'handed_to_other';
   const shown = isToOther ? values : { ...values, recipientName: '', recipientCapacity: '' };
-  return zodResolver(visitForm)(shown, ...rest);
+  const returnOn = (values.outcome === 'nobody_there' && values.returnOn) || undefined;
+  return zodResolver(visitForm)({ ...shown, returnOn }, ...rest);
 };
 
 /**
@@ -47,7 +58,7 @@ export const useStoredVisit = (taskId) => useDraft(`visit/${taskId}`);
  * @param {TaskDetail} task
  */
 export function useVisitDraft({ draft, save, discard }, task) {
-  const form = useForm({ resolver, defaultValues: draft?.values ?? BLANK });
+  const form = useForm({ resolver, defaultValues: { ...BLANK, ...draft?.values } });
   const { subscribe } = form;
 
   function saveNow() {

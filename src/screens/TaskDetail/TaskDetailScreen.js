@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isRestrictedField } from '../../../domain/cases/case-fields.js';
 import { isStuckAtCheckIn, mayDirect } from '../../../domain/tasks/task-steps.js';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { Screen } from '../../components/layout/Screen';
@@ -14,6 +15,8 @@ import { useActor } from '../../data/session/actor';
 import { isFailure } from '../../data/http/failure';
 import { useTask } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
+import { CaseDocuments } from './CaseDocuments';
+import { CaseVisits } from './CaseVisits';
 import { TaskFacts } from './TaskFacts';
 import { CheckInNotice, DraftNotices, RefusedNotice } from './TaskNotices';
 import { Timeline } from './Timeline';
@@ -49,6 +52,10 @@ export function TaskDetailScreen({ route }) {
   const remedyList = task?.requiresLocation && mayDirect(task, actor) && (
     <Remedies onChoose={(remedy) => take(remedy, task)} />
   );
+  const editInstructions =
+    task && mayDirect(task, actor) && !isRestrictedField(actor, 'instructions')
+      ? () => take('instructions', task)
+      : undefined;
   const remediesFirst = isWide || (task && isStuckAtCheckIn(task));
 
   const gone = isFailure(query.error, 'not_found', 'refused') && (
@@ -84,7 +91,9 @@ export function TaskDetailScreen({ route }) {
             <View style={[styles.stack, isWide && styles.columns]}>
               <View style={[styles.stack, isWide && styles.column]}>
                 <CheckInNotice task={shown} />
-                <TaskFacts task={shown} />
+                <TaskFacts task={shown} onEditInstructions={editInstructions} />
+                <CaseDocuments task={shown} />
+                <CaseVisits task={shown} />
                 {others.length > 0 && (
                   <View style={styles.actions}>
                     {others.map((action) => (

@@ -1,10 +1,10 @@
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
-import { mdiDirections } from '@mdi/js';
+import { mdiDirections, mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { positionOf } from '../../../domain/tasks/check-in.js';
-import { isFinished } from '../../../domain/tasks/task-filter.js';
+import { isFinished, isOpen } from '../../../domain/tasks/task-filter.js';
 import { AddressChip } from '../../components/cases/AddressChip';
 import { Restricted } from '../../components/text/Restricted';
 import { DetailRow, Row } from '../../components/layout/Row';
@@ -15,6 +15,7 @@ import { limitedGrowth, space, useAppTheme } from '../../components/theme/theme'
 import { Muted } from '../../components/text/Muted';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { optionalFacts } from '../CaseDetail/OptionalFacts';
 import { useOpenMap } from './useOpenMap';
 
 /** @param {{ address: TaskView['address'], needsCheckIn: boolean }} props */
@@ -41,8 +42,42 @@ function AddressRow({ address, needsCheckIn }) {
   );
 }
 
-/** @param {{ task: TaskView }} props */
-export function TaskFacts({ task }) {
+/** @param {{ text: string | null, onEdit?: () => void }} props */
+function InstructionsRow({ text, onEdit }) {
+  const t = useT();
+  const { colors } = useAppTheme();
+  if (!text) return <Row icon={mdiPlus} title={t('door.instructions.add')} onPress={onEdit} />;
+  const editing = onEdit && {
+    accessibilityLabel: `${t('door.instructions.edit')}: ${text}`,
+    trailing: <Icon source={mdiPencilOutline} size={22} color={colors.primary} />,
+    onPress: onEdit,
+  };
+  return (
+    <DetailRow label={t('door.instructions.label')} highlighted {...editing}>
+      {text}
+    </DetailRow>
+  );
+}
+
+/** @param {{ balance: string | null }} props */
+function BalanceRow({ balance }) {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <DetailRow label={t('door.leftToPay')}>
+      {balance === null ? (
+        <Restricted />
+      ) : (
+        <Text variant="titleMedium" selectable>
+          {Number(balance) > 0 ? format.amount(balance) : t('door.nothingToPay')}
+        </Text>
+      )}
+    </DetailRow>
+  );
+}
+
+/** @param {{ task: TaskView, onEditInstructions?: () => void }} props */
+export function TaskFacts({ task, onEditInstructions }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -53,6 +88,12 @@ export function TaskFacts({ task }) {
         <View style={[styles.chips, styles.status]} testID="task-status">
           <TaskStatusChip status={task.status} />
           <TaskMarks task={task} />
+          {task.returnOn && isOpen(task) && (
+            <StatusChip
+              tone="info"
+              label={t('door.returnOn', { day: format.date(task.returnOn) })}
+            />
+          )}
         </View>
         <Muted variant="bodySmall">{t('tasks.debtor')}</Muted>
         {task.debtorName === null ? (
@@ -67,6 +108,12 @@ export function TaskFacts({ task }) {
         address={task.address}
         needsCheckIn={task.requiresLocation && !isFinished(task.status)}
       />
+      {(task.instructions || onEditInstructions) && (
+        <InstructionsRow text={task.instructions} onEdit={onEditInstructions} />
+      )}
+      {optionalFacts(task)}
+      {/* A task that 1.1.0 stored has no balance until it is fetched again. */}
+      {task.balance !== undefined && <BalanceRow balance={task.balance} />}
       <View style={styles.pair}>
         <View style={half}>
           <DetailRow label={t('tasks.due')}>{format.due(task.dueAt)}</DetailRow>

@@ -13,6 +13,7 @@ import {
   mdiPlus,
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { offeredStatuses, recordRefusal } from '../../../domain/tasks/task-change.js';
 import { awaitsCheckIn, stepsOf } from '../../../domain/tasks/task-steps.js';
@@ -23,11 +24,13 @@ import { useChangeStatus } from '../../data/outbox/task-changes';
 import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
 import { ReassignConflict, ReassignDialog } from '../Tasks/ReassignDialog';
+import { InstructionsDialog } from './InstructionsDialog';
 import { NoteDialog } from './NoteDialog';
 import { PositionDialog } from './PositionDialog';
 import { LiftDialog } from './Remedies';
+import { useDoorActions } from './useDoorActions';
 
-/** @typedef {{ step: NotePurpose | 'reassign' | 'correct' | 'lift', task: TaskView, draftedAs?: NotePurpose }} Question */
+/** @typedef {{ step: NotePurpose | 'reassign' | 'correct' | 'lift' | 'instructions', task: TaskView, draftedAs?: NotePurpose }} Question */
 
 /** @type {Record<Step, string>} */
 const ICONS = {
@@ -40,6 +43,9 @@ const ICONS = {
   reassign: mdiAccountArrowRightOutline,
 };
 
+/** @type {Step[]} */
+const AT_THE_DOOR = ['check_in', 'visit'];
+
 /** @param {Question & { onDismiss: () => void, onConflict: () => void }} props */
 function QuestionDialog({ step, task, draftedAs, onDismiss, onConflict }) {
   switch (step) {
@@ -49,6 +55,8 @@ function QuestionDialog({ step, task, draftedAs, onDismiss, onConflict }) {
       return <PositionDialog task={task} onDismiss={onDismiss} />;
     case 'lift':
       return <LiftDialog taskId={task.id} onDismiss={onDismiss} />;
+    case 'instructions':
+      return <InstructionsDialog task={task} onDismiss={onDismiss} />;
     default:
       return <NoteDialog purpose={step} draftedAs={draftedAs} task={task} onDismiss={onDismiss} />;
   }
@@ -66,6 +74,7 @@ export function useTaskActions(task) {
   const actor = useActor();
   const now = useNow();
   const changeStatus = useChangeStatus();
+  const door = useDoorActions(task, changeStatus);
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
   const [hadConflict, setHadConflict] = useState(false);
 
@@ -108,14 +117,18 @@ export function useTaskActions(task) {
   if (!task) return { next: [], others: [], take, continueNote, dialog };
 
   const { next, others } = stepsOf(task, actor, now);
+  // Done comes first after a handover. "I'm here" stands for the check-in and the visit.
+  const [finish, rest] = partition(next, (step) => step === 'done' && step === next[0]);
+  const [covered, left] = partition(rest, (step) => door.isArriving && AT_THE_DOOR.includes(step));
+  const ranked = [...actionsFor(finish, task), ...door.actions, ...actionsFor(left, task)];
   const { error } = changeStatus;
   const needsCheckIn = awaitsCheckIn(task, actor, now);
   // The check-in may have been made or lifted since it was asked for.
   const isSettled = isRefusal(error) && error.code === 'check_in_required' && !needsCheckIn;
   const failure = error && !isSettled ? <ErrorCallout error={error} /> : null;
   return {
-    next: actionsFor(next, task),
-    others: actionsFor(others, task),
+    next: ranked.slice(0, 2),
+    others: [...ranked.slice(2), ...actionsFor([...covered, ...others], task)],
     addNote: !recordRefusal(task, 'note', actor) && {
       label: t('tasks.detail.addNote'),
       icon: mdiPlus,
