@@ -8,11 +8,6 @@ import { useWorkspace } from '../session/WorkspaceProvider';
 import { useWrite } from './write';
 
 /**
- * @typedef {import('../draft-contents.js').NoteDraft} NoteDraft
- * @typedef {import('../draft-contents.js').NotePurpose} NotePurpose
- */
-
-/**
  * Enough of a task to send its draft if it is reassigned meanwhile. A draft outlasts sign-out, so
  * all names, the address and the history stay out of it.
  * @param {Task} task

@@ -185,7 +185,7 @@ export const fr = {
     outOfSight:
       'Cette tâche ne vous est plus visible. Enregistrez quand même votre visite : elle sera conservée.',
     draft: 'Vous avez une visite en cours de saisie',
-    continueDraft: 'La reprendre',
+    continueDraft: 'Reprendre',
     restored: 'Repris de votre brouillon.',
     discard: 'Supprimer le brouillon',
     draftNotKept: 'Le stockage est plein : ce brouillon sera perdu si l’application se ferme.',

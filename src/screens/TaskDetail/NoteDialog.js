@@ -1,5 +1,5 @@
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
-/** @import { NoteDraft, NotePurpose } from '../../data/queries/unfinished-work' */
+/** @import { NoteDraft, NotePurpose } from '../../data/draft-contents.js' */
 import { noteInput } from '../../../domain/tasks/task-inputs.js';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
 import { useDraft } from '../../data/drafts';

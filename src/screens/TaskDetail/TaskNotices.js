@@ -1,6 +1,6 @@
 /** @import { Entry } from '../../data/outbox/outbox-entry.js' */
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
-/** @import { NoteDraft } from '../../data/queries/unfinished-work' */
+/** @import { NoteDraft } from '../../data/draft-contents.js' */
 import { useNavigation } from '@react-navigation/native';
 import { holdsPass, PASS_LIFETIME, positionOf } from '../../../domain/tasks/check-in.js';
 import { isOpen } from '../../../domain/tasks/task-filter.js';

@@ -1,7 +1,7 @@
 /** @import { Step } from '../../../domain/tasks/task-steps.js' */
 /** @import { Action } from '../../components/controls/ActionButton' */
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
-/** @import { NoteDraft, NotePurpose } from '../../data/queries/unfinished-work' */
+/** @import { NoteDraft, NotePurpose } from '../../data/draft-contents.js' */
 import {
   mdiAccountArrowRightOutline,
   mdiCheck,
