@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
-import { readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { cp, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { withSqlite } from '../../server/db/sqlite-file.js';
 import { emptyPlaces } from '../support/ops/installed-office.js';
 import { owmRefuses, serve } from '../support/ops/program.js';
-import { RELEASES, restoreSample } from '../support/ops/sample.js';
+import { SAMPLE } from '../support/ops/sample.js';
 
 const emptyPlace = emptyPlaces();
 
@@ -15,7 +15,8 @@ test('an upgrade that would leave the disk full does not begin, and goes ahead o
     return t.skip('this user may not mount a small tmpfs');
   }
   t.after(() => execFileSync('umount', ['--lazy', env.DATA_DIR]));
-  await restoreSample(env, RELEASES[0]);
+  // Copied, since a restore would upgrade it.
+  await cp(SAMPLE, env.DATA_DIR, { recursive: true });
   const [database, filler] = [`${env.DATA_DIR}/office.sqlite`, `${env.DATA_DIR}/filler`];
   const last = (db) => db.prepare('select max(name) from migrations').pluck().get();
   const before = withSqlite(database, {}, last);

@@ -60,6 +60,8 @@ export const loadPostgres = (postgres, sqliteFile, { asideSchema, finish } = {})
         { db: source, kind: 'sqlite' },
         { db: target, kind: 'postgres' },
       );
+      // Format 11's triggers wait for the commit, and until they have run no index can change.
+      await sql`set constraints all immediate`.execute(target);
       await finish?.(target);
       await analyzeTables(target);
       return tallies;
