@@ -7,7 +7,7 @@ import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { isWorked } from '../tasks/arrival.js';
 import { distanceM } from '../tasks/check-in.js';
-import { compareTasks, isOpen } from '../tasks/task-filter.js';
+import { isOpen } from '../tasks/task-filter.js';
 import { endOfDay, MINUTE, startOfDay } from '../time.js';
 import { groupByDoor, isSameDoor, loopLength } from './doors.js';
 import { orderInSteps } from './order.js';
@@ -57,13 +57,10 @@ export function stopsOf(tasks, { day, zone, plan }) {
   /** A day's last minute stands for a date that was given without a time. @param {number} due */
   const isSetTime = (due) => due >= from && due <= to - MINUTE;
 
-  const members = tasks
-    .filter(
-      (task) =>
-        (isOpen(task) && isCalledFor(task)) || (places.has(task.id) && isWorkedThatDay(task)),
-    )
-    .sort((a, b) => compareTasks({ ...a, status: 'assigned' }, { ...b, status: 'assigned' }));
-  const stops = groupByDoor(members).map(({ items, position }) => ({
+  const members = tasks.filter(
+    (task) => (isOpen(task) && isCalledFor(task)) || (places.has(task.id) && isWorkedThatDay(task)),
+  );
+  const stops = groupByDoor(sortBy(members, ['dueAt', 'id'])).map(({ items, position }) => ({
     id: items[0].id,
     tasks: items,
     left: items.filter((task) => isOpen(task) && !isWorkedThatDay(task)),
@@ -148,7 +145,7 @@ export function* planRound(stops, plan) {
   if (isNew && (done.length === 0 || loop.every(isDone))) {
     const toDo = sortBy(
       placed.filter((stop) => !isDone(stop)),
-      [({ tasks }) => tasks[0].dueAt, 'id'],
+      [({ left }) => left[0].status === 'blocked', ({ tasks }) => tasks[0].dueAt, 'id'],
     );
     loop.splice(0, Infinity, ...done, ...(yield* shortestLoop(toDo, plan.start)));
   } else {

@@ -1,8 +1,9 @@
-import { files } from '../support/screens/files';
+import { files, photoOnPhone } from '../support/screens/files';
 import { act } from '@testing-library/react-native';
 import axios from 'axios';
 import { shareAsync } from 'expo-sharing';
 import { createStore } from 'zustand/vanilla';
+import { PrivateImage } from '../../src/components/attachments/PrivateImage';
 import { startFetchingDocuments } from '../../src/data/documents/fetch-ahead';
 import { signOut } from '../../src/data/session/session';
 import { currentWorkspace } from '../../src/data/session/session-store';
@@ -21,18 +22,19 @@ const ACT = '%PDF-1.4\n% the act\n%%EOF\n';
 const onDisk = () => [...files.disk.values()].map(String);
 const untilNothingIsKept = () => waitFor(() => expect(onDisk()).toEqual([]));
 
-async function taskWithAct(terms) {
-  const task = await office.newTask(terms);
-  const file = `Content-Disposition: form-data; name="file"; filename="Act.pdf"\r\n\r\n${ACT}`;
-  const body = `--cut\r\n${file}\r\n--cut--\r\n`;
+async function upload(by, path, name, content) {
+  const head = `--cut\r\nContent-Disposition: form-data; name="file"; filename="${name}"\r\n\r\n`;
+  const body = Buffer.concat([head, content, '\r\n--cut--\r\n'].map((part) => Buffer.from(part)));
   const headers = {
-    Authorization: `Bearer ${await office.signIn('secretary')}`,
+    Authorization: `Bearer ${await office.signIn(by)}`,
     'Content-Type': 'multipart/form-data; boundary=cut',
   };
-  await axios.post(`${office.url}/api/cases/${task.caseId}/attachments`, body, {
-    headers,
-    proxy: false,
-  });
+  await axios.post(`${office.url}/api${path}`, body, { headers, proxy: false });
+}
+
+async function taskWithAct(terms) {
+  const task = await office.newTask(terms);
+  await upload('secretary', `/cases/${task.caseId}/attachments`, 'Act.pdf', ACT);
   return task;
 }
 
@@ -57,7 +59,28 @@ test('the act is fetched ahead, and opens after a restart with no signal', async
   expect([uri.split('/').pop(), String(files.disk.get(uri))]).toEqual(['Act.pdf', ACT]);
 });
 
-test('it goes, with the copy that she opened, when the task is given to a colleague', async () => {
+test('a colleague’s photo of the door is there with no signal, as a small copy', async () => {
+  const earlier = await office.newTask({ assignee: 'agent2' });
+  await office.advance(earlier, ['in_progress'], 'agent2');
+  const path = `/tasks/${earlier.id}`;
+  const visit = await office.as('agent2').ok.post(`${path}/visits`, { outcome: 'refused' });
+  const photo = files.disk.get(photoOnPhone('door.png').uri);
+  await upload('agent2', `${path}/photos?visitKey=${visit.id}`, 'door.png', photo);
+  const task = await office.newTask({ caseId: earlier.caseId });
+  await renderApp('agent');
+  await waitFor(() => expect(currentWorkspace().documents.store.getState().uris.size).toBe(1));
+  await savedOnPhone(task.id);
+  phone.goOffline();
+  await restartApp({ path: `/tasks/${task.id}` });
+  await press('Open door.jpg');
+  const [{ uri }] = screen
+    .UNSAFE_getAllByType(PrivateImage)
+    .map(({ props }) => props.source)
+    .slice(-1);
+  expect(files.disk.get(uri).toString('hex', 0, 2)).toBe('ffd8');
+});
+
+test('the act goes, with the copy that she opened, when the task is given to a colleague', async () => {
   const { id, version } = await openWithActReady();
   await press('Open Act.pdf, Ready');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());

@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import difference from 'lodash/difference.js';
 import pickBy from 'lodash/pickBy.js';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {
   NO_PLAN,
@@ -25,6 +25,9 @@ import { useWorkspace } from '../session/WorkspaceProvider';
 import { prefixOf, readRow, tryToWrite } from '../storage.js';
 
 export const roundsKey = ['rounds'];
+
+/** @type {TaskDetail[]} */
+const NOT_LOADED = [];
 
 /** The clock decides only when the screen gets a turn, never what the order is. */
 const SLICE_MS = 12;
@@ -93,12 +96,14 @@ export function useRound(chosenDay) {
   const zone = useCouncil().timeZone;
   const today = dateAt(useServerTime(), zone);
   const day = chosenDay && chosenDay > today ? chosenDay : today;
-  const { tasks, isLoaded } = useOwnTasks();
+  const own = useOwnTasks();
+  // A moment late, so that hundreds of doors slow neither a tap nor the opening of a task.
+  const tasks = useDeferredValue(own.isLoaded ? own.tasks : NOT_LOADED, NOT_LOADED);
   const [stored, save] = usePlan(day, today);
   const plan = stored ?? NO_PLAN;
   const stops = useMemo(() => stopsOf(tasks, { day, zone, plan }), [tasks, day, zone, plan]);
 
-  const isReady = isLoaded && stored !== undefined;
+  const isReady = tasks !== NOT_LOADED && stored !== undefined;
   const ids = taskIdsAt(stops);
   const unplanned = isReady ? difference(ids, plan.order).join() : '';
   const keep = useLatestCallback(save);

@@ -36,7 +36,7 @@ export function RoundSummary({ stops, next }) {
   return (
     <View style={styles.summary} testID="round-summary">
       <View style={styles.words}>
-        <Text variant="headlineSmall" role="heading" aria-level={2} {...limitedGrowth}>
+        <Text variant="titleLarge" role="heading" aria-level={2} {...limitedGrowth}>
           {points.length > 1 ? `${doors} · ${distance.replace(' ', '\u00a0')}` : doors}
         </Text>
         <Text variant="bodyMedium">
