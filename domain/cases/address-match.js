@@ -4,7 +4,7 @@
 /** @import { Found, Suggestion } from './geocoder.js' */
 import uniqBy from 'lodash/uniqBy.js';
 import { fold } from '../text.js';
-import { namesUnit, tidy, wordsOf } from './address-words.js';
+import { isWithinAHouse, namesUnit, tidy, wordsOf } from './address-words.js';
 import { CASE_FIELDS } from './case-fields.js';
 
 /** @type {(typed: Word, given: Word) => boolean} */
@@ -19,36 +19,46 @@ const resembles = (typed, given) =>
     ? isSame(typed, given)
     : given.key.startsWith(typed.key.slice(0, 3));
 
-/** @type {(typed: Word[], given: Word[]) => number} */
+/**
+ * Where the given words last stand among those typed, or -1. A gap is a word already accounted for.
+ * @type {(typed: (Word | null)[], given: Word[]) => number}
+ */
 const indexOfWords = (typed, given) =>
-  typed.findIndex(
-    (_, at) =>
-      given.length > 0 && given.every((word, n) => typed[at + n] && isSame(typed[at + n], word)),
+  typed.findLastIndex((_, at) =>
+    given.every((word, n) => {
+      const other = typed[at + n];
+      return other && isSame(other, word);
+    }),
   );
 
 /**
- * Whether this is, beyond doubt, the house that was typed: its number, street, postcode and town.
+ * Whether this is, beyond doubt, the house that was typed. Its number, street and postcode are
+ * there, and all else is its town, its country, or a place within it: "12, 14 rue…", "face au
+ * 14 rue…" and another village with the same postcode are left to a person.
  * @type {(text: string, place: Found) => boolean}
  */
 function isSameHouse(text, { isExactHouse, houseNumber, postcode, town, ...address }) {
   if (!isExactHouse || !houseNumber || !postcode) return false;
-  const typed = wordsOf(text);
-  const house = wordsOf(address.text.split(',')[0]);
-  const code = wordsOf(postcode);
-  const [houseAt, codeAt] = [indexOfWords(typed, house), indexOfWords(typed, code)];
-  if (houseAt < 0 || codeAt < 0 || indexOfWords(house, wordsOf(houseNumber)) < 0) return false;
+  const [house, ...areas] = address.text.split(',').map(wordsOf);
+  /** @type {(Word | null)[]} */
+  const rest = wordsOf(text);
+  /** @param {Word[]} words */
+  function take(words) {
+    const at = indexOfWords(rest, words);
+    if (at >= 0) rest.fill(null, at, at + words.length);
+    return at >= 0 && words.length > 0;
+  }
+  if (indexOfWords(house, wordsOf(houseNumber)) < 0) return false;
+  if (!take(house) || !take(wordsOf(postcode))) return false;
+  for (const area of [wordsOf(town ?? ''), ...areas]) take(area);
 
-  // "3 Rue Jean" is not "3 rue Jean Jaurès", nor is "Rue des Lilas 3" the same as "7 rue des Lilas 3".
-  const endAt = houseAt + house.length;
-  const [before, after] = [typed[houseAt - 1], typed[endAt]];
-  const isFloor =
-    after?.isNumber && typed.slice(endAt, endAt + 3).some(({ key }) => key === 'etage');
-  const endsThere = !after || endAt === codeAt || after.followsComma || namesUnit(after) || isFloor;
-  const hasOtherNumber = !house[0].isNumber && before?.isNumber && !before.isUnit;
-  // Villages share a postcode, and each has its "1 rue de l'Église".
-  const rest = typed.slice(codeAt + code.length);
-  const isInTown = rest.length === 0 || indexOfWords(rest, wordsOf(town ?? '')) === 0;
-  return endsThere && !hasOtherNumber && isInTown;
+  /** @type {Word[][]} */
+  const phrases = [];
+  for (const [at, word] of rest.entries()) {
+    if (word && (!rest[at - 1] || word.followsComma)) phrases.push([]);
+    if (word) phrases.at(-1)?.push(word);
+  }
+  return phrases.every(isWithinAHouse);
 }
 
 /**

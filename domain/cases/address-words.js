@@ -47,7 +47,7 @@ const ABBREVIATIONS = new Map(
 
 const UNITS = new Set(
   `apartment app appart appartement appt apt bat batiment bloc block boite bp building chez code digicode
-  entree esc escalier etage etg flat floor imm immeuble logement lot porte residence unit`.split(
+  entree esc escalier etage etg flat floor imm immeuble logement lot porte rdc residence unit`.split(
     /\s+/,
   ),
 );
@@ -59,6 +59,18 @@ const PARTICLES = new Set(['de', 'des', 'du', 'la', 'le', 'les']);
 
 /** @param {Word} word */
 export const namesUnit = ({ key }) => UNITS.has(key);
+
+const STREET_TYPES = /\b(?:allee|avenue|boulevard|chemin|impasse|place|road|route|rue|street)\b/;
+
+/**
+ * Whether a phrase only says where in a house or a town: "Bât B appt 12", "3e étage", "11e".
+ * @param {Word[]} phrase
+ */
+export function isWithinAHouse(phrase) {
+  const keys = phrase.map(({ key }) => key).join(' ');
+  const [first] = keys.replace(/^\d+ ?(?:e|er|eme|nd|th)\b ?/, '').split(' ');
+  return (first === '' || UNITS.has(first)) && !STREET_TYPES.test(keys);
+}
 
 /** @param {string} address The text in which `wordsOf` counts its positions. */
 export const tidy = (address) =>

@@ -4,7 +4,7 @@ import { latinDigits } from '../text.js';
 export const MAX_CENTS = 999_999_999_999;
 
 const CURRENCY =
-  /^(?:[€$£]|EUR|USD|GBP|CHF|MAD|DZD|TND|DH)|(?:[€$£]|EUROS?|EUR|USD|GBP|CHF|MAD|DZD|TND|DH)$/i;
+  /^(?:[€$£]|EUR|USD|GBP|CHF|MAD|DZD|TND|DH)|(?:[€$£]|EUROS?|EUR|USD|GBP|CHF|MAD|DZD|TND|DHS?|DIRHAMS?|درهم|د\.م\.?)$/i;
 const WHOLE_PARTS = [/^\d+$/, /^[1-9]\d{0,2}([ ',.])\d{3}(?:\1\d{3})*$/];
 
 /** @typedef {'amount_invalid' | 'amount_negative' | 'amount_decimals' | 'amount_too_large'} AmountProblem */

@@ -6,8 +6,12 @@ import { isOptional, REQUIRED_FIELDS } from '../../domain/cases/case-fields.js';
 import { referenceKey } from '../../domain/cases/case-rules.js';
 import { caseInput } from '../../domain/cases/case-schemas.js';
 import { readPhone } from '../../domain/cases/phone.js';
-import { otherCurrencyIn } from '../../domain/imports/currency.js';
-import { partOf } from '../../domain/imports/import-headings.js';
+import {
+  CURRENCY_HEADING,
+  otherCurrencyIn,
+  otherCurrencyNamed,
+} from '../../domain/imports/currency.js';
+import { partOf, simplify } from '../../domain/imports/import-headings.js';
 import { rowError } from '../../domain/imports/import-problems.js';
 import { IMPORT_FIELDS } from '../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
@@ -24,6 +28,7 @@ import { hasContent, isFilled, textOf } from './sheet.js';
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|REF!|VALUE!|VALEUR!|DIV\/0!|NAME\?|NOM\?|NUM!|NOMBRE!|NULL?!|SPILL!|CALC!|#+)$/;
 const MOST_VALUES_OF_A_TOTAL = 2;
+const A_TOTAL = /^(?:(?:sous|sub|grand)[- ]?)?(?:totals?|totaux|المجموع)(?![^\s:])/i;
 const SHOWN_ROUNDED = /^\d(?:[.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/i;
 
 /**
@@ -62,8 +67,8 @@ function readOptional(piecesOf, country) {
   };
 }
 
-/** @type {(piecesOf: PiecesOf, defaults: ImportDefaults, office: Office) => Omit<ImportRow, 'line'>} */
-function checkRow(piecesOf, defaults, { unverifiedReason, country, currency }) {
+/** @type {(piecesOf: PiecesOf, rowCurrency: string, defaults: ImportDefaults, office: Office) => Omit<ImportRow, 'line'>} */
+function checkRow(piecesOf, rowCurrency, defaults, { unverifiedReason, country, currency }) {
   // Cut just past the longest limit: too long stays too long, and the answer stays small.
   const cut = (/** @type {string} */ text) => text.slice(0, LIMITS.address + 2);
   const read = (/** @type {ImportField} */ field) => cut(joinTexts(piecesOf(field)));
@@ -92,7 +97,9 @@ function checkRow(piecesOf, defaults, { unverifiedReason, country, currency }) {
     if (field === 'address') return !hasMainPart(pieces) && rowError(field, 'street_missing');
     if (field === 'debtorName') return !hasMainPart(pieces) && rowError(field, 'surname_missing');
     if (field !== 'amountDue') return false;
-    const found = otherCurrencyIn(`${values.amountDue} ${pieces[0].heading}`, currency);
+    const found =
+      otherCurrencyIn(`${values.amountDue} ${pieces[0].heading}`, currency) ??
+      otherCurrencyNamed(rowCurrency, currency);
     return found !== undefined && rowError(field, 'other_currency', { found, currency });
   }
   const errors = IMPORT_FIELDS.map(errorIn).filter((found) => found !== false);
@@ -120,15 +127,17 @@ export function checkRows(sheet, { headings, columns, defaults, complete }, offi
   const byField = new Map(
     IMPORT_FIELDS.map((field) => [field, described.filter((column) => column.field === field)]),
   );
+  const currencyAt = headings.findIndex((heading) => CURRENCY_HEADING.test(simplify(heading)));
   // In a CSV, a cell past the last heading means that a stray separator has shifted the values.
   const width = sheet.name === null ? sheet.header?.cells.length : undefined;
   /** @type {Map<string, number>} */
   const goodLines = new Map();
 
-  /** @type {(row: Row, valueCount: number) => string | undefined} */
-  function faultOfWholeRow({ hidden, cells }, valueCount) {
+  /** @type {(row: Row, reference: string, valueCount: number) => string | undefined} */
+  function faultOfWholeRow({ hidden, cells }, reference, valueCount) {
     if (hidden) return 'row_hidden';
-    if (complete && valueCount <= MOST_VALUES_OF_A_TOTAL) return 'not_a_case';
+    if (complete && (valueCount <= MOST_VALUES_OF_A_TOTAL || A_TOTAL.test(reference)))
+      return 'not_a_case';
     return width && hasContent(cells.slice(width)) ? 'extra_cells' : undefined;
   }
 
@@ -145,8 +154,9 @@ export function checkRows(sheet, { headings, columns, defaults, complete }, offi
     });
     if (complete && texts.length === 0) return [];
 
-    const checked = { line, ...checkRow(piecesOf, defaults, office) };
-    const fault = faultOfWholeRow(row, new Set(texts).size);
+    const rowCurrency = textOf(cells[currencyAt]).trim();
+    const checked = { line, ...checkRow(piecesOf, rowCurrency, defaults, office) };
+    const fault = faultOfWholeRow(row, checked.case.reference, new Set(texts).size);
     if (fault) return { ...checked, errors: [rowError(null, fault)] };
 
     const key = referenceKey(checked.case.reference);

@@ -3,6 +3,7 @@
 /** @import { Cell } from './sheet.js' */
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import { namesUnit, wordsOf } from '../../domain/cases/address-words.js';
 import { LANGUAGES } from '../../domain/fields.js';
 import { simplify, SPELLINGS } from '../../domain/imports/import-headings.js';
 import { fold } from '../../domain/text.js';
@@ -25,6 +26,12 @@ const ADDRESS_ORDER = [
   'town',
   'country',
 ];
+
+/** What programs and people write for a street or a name that they do not have. */
+const PLACEHOLDER = /^(?:n[./]?[ac]\.?|null|none|unknown|inconnue?|n[ée]ant|m\.|mme|mr\.?|x{3,})$/i;
+const STARTS_AT_POSTCODE = /^\d{5} \D*$/;
+const A_STREET =
+  /\b(?:rue|route|avenue|chemin|boulevard|road|rd|street|st|ave|drive|lane|way)\b(?!-)/i;
 
 /** Typed and pasted spellings of a name must come out the same. */
 export const tidy = (/** @type {string} */ text) =>
@@ -62,7 +69,16 @@ export function joinAddress(pieces, country) {
   /** @param {Piece} piece */
   const isHome = ({ part, cell }) =>
     part === 'country' && namesOfCountry(country).includes(fold(textOf(cell)));
-  const said = pieces.filter((piece) => isFilled(piece.cell) && !isHome(piece));
+  const street = joinTexts(pieces.filter(({ part }) => !part));
+  /**
+   * Programs write 0 for no number, and people repeat the number in the street.
+   * @param {Piece} piece
+   */
+  const addsNoNumber = ({ part, cell }) =>
+    part === 'houseNumber' && ['0', street.split(/[ ,]/)[0]].includes(textOf(cell).trim());
+  const said = pieces.filter(
+    (piece) => isFilled(piece.cell) && !isHome(piece) && !addsNoNumber(piece),
+  );
   const hasFiveDigits =
     FIVE_DIGIT_POSTCODES.includes(country) && !said.some(({ part }) => part === 'country');
   const texts = sortBy(said, ({ part }) => ADDRESS_ORDER.indexOf(part)).map(
@@ -70,7 +86,8 @@ export function joinAddress(pieces, country) {
       // Under a heading that we do not know, four digits after the street are a postcode too.
       const afterStreet = !part && at > 0;
       const isPostcode = part === 'postcode' || (afterStreet && /^\d{4}$/.test(textOf(cell)));
-      return isPostcode ? postcodeOf(cell, hasFiveDigits) : textOf(cell);
+      if (isPostcode) return postcodeOf(cell, hasFiveDigits);
+      return part === 'houseNumber' ? textOf(cell).replace(/[.,]0+$/, '') : textOf(cell);
     },
   );
   return tidy(texts.join(' '));
@@ -81,7 +98,13 @@ export function joinAddress(pieces, country) {
  * @param {Piece[]} pieces
  */
 export const hasMainPart = (pieces) =>
-  pieces.some(({ cell, part }) => (!part || part === 'moreStreet') && /\p{L}/u.test(textOf(cell)));
+  pieces.some(({ cell, part }) => {
+    const text = tidy(textOf(cell));
+    if (!/\p{L}/u.test(text) || PLACEHOLDER.test(text)) return false;
+    if (part)
+      return part === 'moreStreet' && (A_STREET.test(text) || !wordsOf(text).some(namesUnit));
+    return !STARTS_AT_POSTCODE.test(text) || A_STREET.test(text);
+  });
 
 const saysNotes = memoize((/** @type {string} */ heading) =>
   SPELLINGS.accessNotes.some((pattern) => pattern.test(simplify(heading))),

@@ -33,6 +33,7 @@ const DETECTED = {
 
 /** @type {(bytes: Buffer) => Encoding} */
 export function encodingOf(bytes) {
+  // chardet ranks valid UTF-8 with few accents below Latin-1, which would give "ZoÃ©".
   if (isUtf8(bytes)) return 'utf-8';
   const [likeliest] = chardet.analyse(bytes).flatMap(({ name }) => DETECTED[name] ?? []);
   return likeliest ?? 'windows-1252';

@@ -3,7 +3,13 @@
 import { read, set_cptable as setCodePages, SSF } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { UnreadableFile } from './problems.js';
-import { findKnownHeader, hasContent, splitAtHeader, withinColumnLimit } from './sheet.js';
+import {
+  findKnownHeader,
+  hasContent,
+  headsCases,
+  splitAtHeader,
+  withinColumnLimit,
+} from './sheet.js';
 import { unpackWorkbook } from './unpack-workbook.js';
 
 // Excel 95 files, which some business programs still write, are not in Unicode.
@@ -88,7 +94,7 @@ async function open(bytes, zipped) {
 }
 
 /**
- * Reads the first visible sheet that has known headings, or else the first with content.
+ * Reads the first visible sheet that is headed like cases, or else has known headings, or content.
  * @param {Buffer} bytes
  * @param {boolean} zipped
  * @returns {Promise<Sheet>}
@@ -102,7 +108,9 @@ export async function readWorkbook(bytes, zipped) {
     .map((name) => ({ name, rows: filledRows(Sheets[name]) }))
     .filter(({ rows }) => rows.length > 0);
   const chosen =
-    sheets.find(({ rows }) => findKnownHeader(rows.map((row) => row.cells)) >= 0) ?? sheets.at(0);
+    sheets.find(({ rows }) => headsCases(rows.map((row) => row.cells))) ??
+    sheets.find(({ rows }) => findKnownHeader(rows.map((row) => row.cells)) >= 0) ??
+    sheets.at(0);
   if (!chosen) {
     const allRead = visible.every((name) => Sheets[name]);
     throw new UnreadableFile(allRead ? 'import_empty' : 'import_damaged');

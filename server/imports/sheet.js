@@ -26,14 +26,24 @@ export const isFilled = (cell) => textOf(cell).trim() !== '';
 /** @param {Cell[]} cells */
 export const hasContent = (cells) => cells.some(isFilled);
 
+/** @param {Cell[][]} rows */
+const namedFieldsByRow = (rows) =>
+  rows
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map((cells) => countNamedFields(cells.slice(0, MAX_IMPORT_COLUMNS).map(textOf)));
+
+/**
+ * A workbook's summary has known headings too, but fewer than a list of cases.
+ * @param {Cell[][]} rows
+ */
+export const headsCases = (rows) => Math.max(...namedFieldsByRow(rows)) >= FEWEST_COLUMNS;
+
 /**
  * The index of the row that names the most fields, or -1. One alone could be a title or a value.
  * @param {Cell[][]} rows
  */
 export function findKnownHeader(rows) {
-  const counts = rows
-    .slice(0, HEADER_SEARCH_ROWS)
-    .map((cells) => countNamedFields(cells.slice(0, MAX_IMPORT_COLUMNS).map(textOf)));
+  const counts = namedFieldsByRow(rows);
   return counts.indexOf(Math.max(2, ...counts));
 }
 

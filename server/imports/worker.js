@@ -78,7 +78,7 @@ export function check({ choices, office, ...stored }) {
   const { headings, samples } = describeColumns(sheet);
   const matching = stored.columns
     ? { columns: stored.columns, undecided: choices.undecided ?? [] }
-    : matchColumns(headings, samples);
+    : matchColumns(headings, (at) => sheet.rows.map(({ cells }) => textOf(cells[at]).trim()));
   const columns = headings.map((_, at) => matching.columns[at] ?? null);
   const { defaults = {} } = choices;
   const missing = missingFields(headings, columns, defaults);

@@ -17,6 +17,8 @@ test('The same house is certain, however an office writes it', () => {
     ['14 rue des Lilas Bât B appt 12 06000 Nice, France', 14, LILAS],
     ['14 rue des Lilas 3ème étage 06000 Nice', 14, LILAS],
     ['14 rue des Lilas Résidence Les Pins 06000 Nice', 14, LILAS],
+    ['Chez M. Essai, 14 rue des Lilas, Nice 06000', 14, LILAS],
+    ['14 rue de Nice 06000 Nice', 14, 'Rue de Nice'],
     ['14BIS rue des Lilas 06000 Nice', '14 bis', LILAS],
     ['3 AV DE L EGLISE ST ROCH 06000 NICE', 3, 'Avenue de l’Église Saint-Roch'],
     ['8 rue du 8 Mai 1945 06000 Nice', 8, 'Rue du 8 Mai 1945'],
@@ -42,6 +44,16 @@ test('No near miss is certain', () => {
     '14 allée des Lilas 06000 Nice',
     '14 rue des Lilas Blancs 06000 Nice',
     '14 rue des Lilas, Nice',
+    '12, 14 rue des Lilas 06000 Nice',
+    '12 au 14 rue des Lilas 06000 Nice',
+    'Face au 14 rue des Lilas 06000 Nice',
+    '14 rue des Lilas, bis, 06000 Nice',
+    '14 rue des Lilas, 3 impasse Verte 06000 Nice',
+    'Chez Paul 3 impasse Verte, 14 rue des Lilas 06000 Nice',
+    '14 rue des Lilas 06000 Nice, désormais 3 rue Haute 54000 Nancy',
+    '14 rue des Lilas, Val-Exemple 06000',
+    '14 rue des Lilas 06000 Nice-la-Vieille',
+    '14 rue des Lilas 06000 Nice, Belgique',
   ]) {
     assert.equal(isCertain(text, house(14, LILAS)), false, text);
   }
