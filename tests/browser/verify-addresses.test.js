@@ -43,6 +43,28 @@ test('Verify all is stopped, resumed and finished on a phone, in French', async 
   await page.waitForURL(path);
 });
 
+test('a reload keeps to the import that is being verified, and still offers to hand it out', async (context) => {
+  const { office, geocoder } = await officeWithGeocoder(context);
+  await office.newCase({ address: { text: 'Ferme du Bois-Perdu', unverifiedReason: 'Import' } });
+  geocoder.search = ({ text }) => [house(parseInt(text) === 1 ? 1 : 9, STREET)];
+  const page = await openApp(office, 'manager', { viewport: DESK });
+  await press(page, 'Records', 'tab');
+  await press(page, 'Import');
+  const file = toCsv([
+    ['Réf', 'Tribunal', 'Créancier', 'Nom', 'Adresse', 'Solde'],
+    ...[1, 2].map((n) => [`RL-${n}`, 'TJ', 'Banque', 'Zoé', `${n} ${STREET} 06000 Nice`, 5]),
+  ]);
+  await chooseFiles(page, 'Choose a file', { 'cases.csv': file });
+  await press(page, 'Import 2 cases');
+  await press(page, 'Verify all');
+  await see(page, 'The last one · 1 verified');
+  await page.reload();
+  await see(page, 'The last one');
+  await press(page, 'Skip');
+  await press(page, 'Hand out 2 cases');
+  await see(page, '2 cases');
+});
+
 const HEADINGS = 'N° dossier;Nom;Prénom;N°;Rue;Bâtiment;Digicode;CP;Ville;Téléphone;Solde'.split(
   ';',
 );

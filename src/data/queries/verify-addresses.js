@@ -22,10 +22,12 @@ const PAUSES_MS = [2000, 8000, 30_000];
 /**
  * All the cases with an address to verify, among these or under this filter. They are read once, so
  * that a colleague's new case cannot take the place of the one on screen.
- * @param {{ caseIds?: string[], filter: CaseFilter }} scope
+ * @param {{ caseIds?: string[], filter: CaseFilter } | null} scope Null until it is known.
  */
-export const useCasesToVerify = ({ caseIds, filter }) =>
-  useQuery({
+export function useCasesToVerify(scope) {
+  const { caseIds, filter } = scope ?? {};
+  return useQuery({
+    enabled: scope !== null,
     queryKey: ['cases-to-verify', caseIds?.[0] ?? filter],
     async queryFn({ signal }) {
       /** @type {{ items: Case[] }} */
@@ -37,6 +39,7 @@ export const useCasesToVerify = ({ caseIds, filter }) =>
     staleTime: 'static',
     gcTime: 0,
   });
+}
 
 /** @type {(ms: number, signal: AbortSignal) => Promise<unknown>} */
 const pause = (ms, signal) =>

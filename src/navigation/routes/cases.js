@@ -28,9 +28,9 @@ export const casesRoutes = [
     path: 'verify-addresses',
     screen: () => VerifyAddressesScreen,
     needs: ['case.create'],
-    // None of these stands in an address: the search may be a party's name, the ids are too many,
-    // and a link or a reload must not spend the geocoder's credits.
-    stringify: { q: leftOut, caseIds: leftOut, all: leftOut },
-    parse: { caseIds: () => undefined, all: () => false },
+    // None of these stands in an address: the search may be a party's name, the ids are so many that
+    // the device keeps them, and a link or a reload must not spend the geocoder's credits.
+    stringify: { q: leftOut, caseIds: () => 'kept', all: leftOut },
+    parse: { caseIds: () => [], all: () => false },
   },
 ];

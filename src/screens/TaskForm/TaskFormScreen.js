@@ -17,7 +17,7 @@ export function TaskFormScreen({ route }) {
   const navigation = useNavigation();
   const { caseId, caseIds } = route.params ?? {};
   const actor = useActor();
-  const kept = useKeptCaseIds(caseIds);
+  const kept = useKeptCaseIds('chosen-cases', caseIds);
   const ids = caseId ? [caseId] : [...new Set(kept)];
   const query = useChosenCases(ids);
   const cases = (useKeptData(query) ?? [])

@@ -9,6 +9,7 @@ import { EmptyState, ErrorState, Loading } from '../../components/layout/States'
 import { useCasesToVerify } from '../../data/queries/verify-addresses';
 import { useT } from '../../i18n/translate';
 import { useHandOut } from '../Import/useHandOut';
+import { useKeptCaseIds } from '../TaskForm/useKeptCaseIds';
 import { JustSaved } from './JustSaved';
 import { OneAddress } from './OneAddress';
 import { VerifyAll } from './VerifyAll';
@@ -20,9 +21,11 @@ import { VerifyAll } from './VerifyAll';
  */
 export function VerifyAddressesScreen({ route }) {
   const t = useT();
-  const { caseIds, all = false } = route.params ?? {};
+  const { caseIds: given, all = false } = route.params ?? {};
+  const kept = useKeptCaseIds('imported-cases', given);
+  const caseIds = kept?.length ? kept : undefined;
   const filter = caseFilter.safeParse(route.params).data ?? {};
-  const { data, error, refetch } = useCasesToVerify({ caseIds, filter });
+  const { data, error, refetch } = useCasesToVerify(kept && { caseIds, filter });
   if (data) return <Stages cases={data} caseIds={caseIds} all={all} />;
   return (
     <Screen title={t('cases.verify.title')}>
