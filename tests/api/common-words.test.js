@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
+import { LIMITS } from '../../domain/limits.js';
 import { DAY, toIso } from '../../domain/time.js';
 import { insertCases } from '../../server/cases/create.js';
 import { transact } from '../../server/db/transact.js';
-import { FEW_CASES } from '../../server/tasks/list.js';
+import { FEW_CASES, FIRST_TASKS } from '../../server/tasks/list.js';
 import { openOffice } from '../support/office.js';
 import { caseBody } from '../support/records.js';
 
@@ -46,4 +48,23 @@ test("a search within one case's tasks still needs its words", async () => {
   assert.deepEqual(idsOf(await search('manager', `caseId=${petit.id}&q=petit`)), [tasks[1]]);
   assert.deepEqual(idsOf(await search('manager', `caseId=${petit.id}&q=martin`)), []);
   assert.deepEqual(idsOf(await search('agent2', `caseId=${petit.id}`)), []);
+});
+
+test('it also finds the tasks that come after thousands of others', async () => {
+  const { id: assigneeId } = office.people.agent2;
+  const others = await transact(office.context, (work) =>
+    insertCases(
+      { ...work, actor },
+      times(FIRST_TASKS, (n) => caseBody({ reference: `O-${n}` })),
+    ),
+  );
+  const dueIn = (days) => toIso(office.clock.now() + days * DAY);
+  for (const caseIds of chunk(others, LIMITS.bulk)) {
+    const body = { caseIds, assigneeIds: [assigneeId], type: 'service', dueAt: dueIn(10) };
+    await office.as('manager').ok.post('/tasks/bulk', body);
+  }
+  const late = await office.newTask({ caseId: martins[1], dueAt: dueIn(20) });
+
+  const found = await search('manager', 'q=martin');
+  assert.deepEqual(idsOf(found), [tasks[0], tasks[2], tasks[3], late.id]);
 });
