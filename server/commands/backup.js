@@ -4,7 +4,7 @@ import path from 'node:path';
 import { verifyBackup } from '../backup/manifest.js';
 import { takeBackup } from '../backup/take.js';
 import { describeTally } from '../db/copy/tables.js';
-import { readFormat } from '../db/migrate.js';
+import { isEmpty } from '../db/migrate.js';
 import { isMissing } from '../db/place.js';
 import { reachDatabase } from '../db/reach.js';
 import { openFileStore } from '../outside/files.js';
@@ -30,7 +30,7 @@ export async function backup(folder) {
 
   // Not migrated: a backup taken before an upgrade must suit the release that is running.
   const database = await reachDatabase(settings);
-  if (!(await readFormat(database.db, database.kind))) {
+  if (await isEmpty(database)) {
     throw new Error('The database is empty: there is no office to back up.');
   }
   const files = await openFileStore(settings);

@@ -3,7 +3,7 @@ import { copyFiles, listFileKeys, readWhole } from '../backup/copy-files.js';
 import { loadPostgres } from '../db/copy/load-postgres.js';
 import { readSqlite } from '../db/copy/snapshot.js';
 import { describeTally } from '../db/copy/tables.js';
-import { readFormat } from '../db/migrate.js';
+import { isEmpty } from '../db/migrate.js';
 import { reachDatabase } from '../db/reach.js';
 import { openFileStore } from '../outside/files.js';
 import { readSettings, wrongSettings } from '../settings.js';
@@ -35,7 +35,7 @@ export async function copyToPostgres() {
 
   const postgres = await reachDatabase(settings);
   try {
-    if (await readFormat(postgres.db, 'postgres')) {
+    if (!(await isEmpty(postgres))) {
       throw new Error(
         'DATABASE_URL already holds data. Nothing was changed. Give an empty database.',
       );

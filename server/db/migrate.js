@@ -76,6 +76,9 @@ export async function readFormat(db, kind) {
   return names.at(-1);
 }
 
+/** @param {Database} database */
+export const isEmpty = async ({ db, kind }) => !(await readFormat(db, kind));
+
 /**
  * Brings the tables to a format, inside the caller's transaction.
  * @type {(db: Db, database: Database, format?: string) => Promise<void>}

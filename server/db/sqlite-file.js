@@ -46,3 +46,23 @@ export function checkSqlite(file) {
     if (orphanIn) throw new Error(`The database is damaged: ${orphanIn} refers to a missing row.`);
   });
 }
+
+/** A lock that nothing refers to would be collected, and so released. */
+const locks = new Set();
+
+/**
+ * Takes the operating system's lock on a file, which ends with the process however that ends.
+ * Answers nothing if another process holds it.
+ * @param {string} file
+ */
+export function lockFile(file) {
+  try {
+    const lock = new Sqlite(file, { timeout: 0 });
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+    locks.add(lock);
+    return { release: () => locks.delete(lock.close()) };
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') return undefined;
+    throw error;
+  }
+}
