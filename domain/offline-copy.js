@@ -50,11 +50,11 @@ const withoutItsEnd = (list) => list.slice(0, list.length - quarterOf(list));
 
 /**
  * Drops the oldest visits, which the tasks' own timelines also hold, then history, then tasks.
- * @type {(caseFile: CaseDetail) => CaseDetail | null}
+ * @type {(theCase: CaseDetail) => CaseDetail | null}
  */
-export function shortenCase(caseFile) {
-  const { tasks, history } = caseFile;
-  const shorter = { ...caseFile, shortened: /** @type {const} */ (true) };
+export function shortenCase(theCase) {
+  const { tasks, history } = theCase;
+  const shorter = { ...theCase, shortened: /** @type {const} */ (true) };
   if (tasks.some(({ visits }) => visits.length > 0)) {
     const withFewerVisits = tasks.map((task) => ({ ...task, visits: withoutItsEnd(task.visits) }));
     return { ...shorter, tasks: withFewerVisits };

@@ -17,7 +17,7 @@ export const reviewsHeldRecords = (actor) =>
   can(actor, 'task.assign') && can(actor, 'task.view_all');
 
 /** The task as the phone knew it. `formerId` is the author's id in a history that a restore undid. */
-export const heldOrigin = z.object({
+const heldOrigin = z.object({
   key: field.id,
   taskId: field.id,
   caseReference: field.text(LIMITS.name),

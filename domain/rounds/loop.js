@@ -130,7 +130,7 @@ export function createLoop(first, distances, neighbours) {
     },
 
     /**
-     * Remembers the loop, then takes three stretches in a row in the opposite order: the "double
+     * Remembers the loop, then takes three segments in a row in the opposite order: the "double
      * bridge", which no single move undoes.
      * @param {(below: number) => number} random
      */

@@ -56,14 +56,14 @@ export async function readCaseDetails(db, actor, ids) {
   const visitsOf = await readVisits(db, actor, visited);
   const tasksByCase = groupBy(tasks.sort(compareTasks), 'caseId');
   const histories = await readHistories(db, actor, visibleIds);
-  return cases.map((record) => ({
-    ...record,
-    tasks: (tasksByCase[record.id] ?? []).map((task) => ({ ...task, visits: visitsOf(task) })),
-    hasHiddenTasks: withHidden.has(record.id) || undefined,
-    latestVisits: outcomesByCase[record.id]
+  return cases.map((theCase) => ({
+    ...theCase,
+    tasks: (tasksByCase[theCase.id] ?? []).map((task) => ({ ...task, visits: visitsOf(task) })),
+    hasHiddenTasks: withHidden.has(theCase.id) || undefined,
+    latestVisits: outcomesByCase[theCase.id]
       ?.slice(0, LATEST_VISITS)
       .map(({ id, at, outcome }) => ({ id, at: toIso(at), outcome })),
-    history: histories[record.id] ?? [],
+    history: histories[theCase.id] ?? [],
   }));
 }
 

@@ -16,13 +16,13 @@ const PLACE = /** @type {const} */ (['text', 'lat', 'lon', 'verified']);
 
 /**
  * Moves the address only if it differs, since moving voids the check-ins that passed there.
- * @type {(work: Work, record: Tables['cases'], before: Address, after: AddressInput) => Promise<StoredChange[]>}
+ * @type {(work: Work, theCase: Tables['cases'], before: Address, after: AddressInput) => Promise<StoredChange[]>}
  */
-async function editAddress(work, record, before, after) {
+async function editAddress(work, theCase, before, after) {
   if (PLACE.some((key) => before[key] !== (after[key] ?? null))) {
     const issue = addressInput.safeParse(after).error?.issues[0];
     if (issue) throw refuse(issue.message, ['address', ...issue.path].join('.'));
-    await moveAddress(work, record.id, after);
+    await moveAddress(work, theCase.id, after);
     if (before.text === after.text) return [{ field: 'verification' }];
     return [{ field: 'address', from: before.text, to: after.text }];
   }
@@ -33,7 +33,7 @@ async function editAddress(work, record, before, after) {
   await work.db
     .updateTable('addresses')
     .set({ unverifiedReason: reason })
-    .where('id', '=', record.addressId)
+    .where('id', '=', theCase.addressId)
     .execute();
   return [{ field: 'unverifiedReason', from: before.unverifiedReason, to: reason }];
 }
@@ -41,11 +41,11 @@ async function editAddress(work, record, before, after) {
 /**
  * Applies a form's edits to a locked case, and answers whether anything changed. A restricted
  * field is not even compared, so a right guess looks like a wrong one.
- * @type {(work: Work, record: Tables['cases'], edits: CaseEdits) => Promise<boolean>}
+ * @type {(work: Work, theCase: Tables['cases'], edits: CaseEdits) => Promise<boolean>}
  */
-export async function editCase(work, record, edits) {
+export async function editCase(work, theCase, edits) {
   const { db, actor } = work;
-  const { id } = record;
+  const { id } = theCase;
   const row = await selectCases(db, actor, [id]).executeTakeFirstOrThrow();
   const address = addressOf(row);
   const before = textsOf(row);
@@ -62,13 +62,13 @@ export async function editCase(work, record, edits) {
     from: before[field],
     to: fields[field],
   }));
-  if (edits.address) changes.push(...(await editAddress(work, record, address, edits.address)));
+  if (edits.address) changes.push(...(await editAddress(work, theCase, address, edits.address)));
   if (changes.length === 0) return false;
 
-  refuseIf(archivedRefusal(record.status));
+  refuseIf(archivedRefusal(theCase.status));
   const columns = caseColumns({ ...fields, address: edits.address ?? address });
   // Of two stored references that look the same, one has kept an older key, and must stay editable.
-  if (fields.reference === record.reference) columns.referenceKey = record.referenceKey;
+  if (fields.reference === theCase.reference) columns.referenceKey = theCase.referenceKey;
   await db
     .updateTable('cases')
     .set(columns)

@@ -14,16 +14,16 @@ import { changeCaseStatus } from './status.js';
 export async function updateCase(work, id, { version, status: asked, reason, ...edits }) {
   const hasEdits = Object.keys(edits).length > 0;
   if (hasEdits && !can(work.actor, 'case.create')) throw forbidden();
-  const [record] = await lockCases(work, [id]);
-  if (record.version !== version) throw conflict();
-  const status = asked ?? record.status;
+  const [theCase] = await lockCases(work, [id]);
+  if (theCase.version !== version) throw conflict();
+  const status = asked ?? theCase.status;
   // Only a task's start moves a case from one active status to the other.
-  const staysActive = isCaseActive(status) && isCaseActive(record.status);
-  const changesStatus = status !== record.status && !staysActive;
+  const staysActive = isCaseActive(status) && isCaseActive(theCase.status);
+  const changesStatus = status !== theCase.status && !staysActive;
   if (changesStatus && !can(work.actor, 'task.assign')) throw forbidden();
 
-  const wasEdited = hasEdits && (await editCase(work, record, edits));
-  if (changesStatus) await changeCaseStatus(work, record, { status, reason });
+  const wasEdited = hasEdits && (await editCase(work, theCase, edits));
+  if (changesStatus) await changeCaseStatus(work, theCase, { status, reason });
   if (!wasEdited && !changesStatus) return;
   const changed = await work.db
     .updateTable('cases')

@@ -10,7 +10,7 @@ import { existsSync } from 'node:fs';
 export const isInDataFolder = ({ databaseUrl }) => !databaseUrl;
 
 /**
- * Opening it would make an empty one.
+ * Ask before opening the database, which would create an empty one.
  * @param {Place} place
  */
 export const isMissing = (place) => isInDataFolder(place) && !existsSync(place.databaseFile);

@@ -20,7 +20,7 @@ export const FOR_LONG_WORK = { checkEveryMs: 10_000, connectMs: 60_000, pauseInT
 
 const KEPT_STATEMENTS = 200;
 
-/** A long one is a batch, and a search's best plan depends on its words. @param {string} text */
+/** A long statement is a one-off batch, and a search's best plan depends on its words. @param {string} text */
 const isWorthKeeping = (text) => text.length <= 3000 && !text.includes(' like $');
 
 const IS_WORKING = `select 1 from pg_stat_activity where pid = $1
@@ -88,7 +88,7 @@ export function watchedClients(connectionString, { checkEveryMs, connectMs }) {
         const isWorking = await mayBeWorking(connectionString, this.#processId, connectMs);
         if (isAnswered) return;
         if (isWorking || socket.bytesRead > bytesRead) return void timer.refresh();
-        // The unused ones most likely went silent with it, and each would cost another call.
+        // The idle connections were most likely lost too, and each would fail another call.
         for (const silent of [socket, ...unused]) silent.destroy();
       };
       const timer = setTimeout(check, checkEveryMs);

@@ -19,7 +19,7 @@ function connect(connectionString, patience) {
     max: 10,
     // Also the longest wait for one of the ten.
     connectionTimeoutMillis: patience.checkEveryMs + patience.connectMs,
-    // A new connection keeps the statements that are in use by then.
+    // A connection names only so many statements. Renewing it makes room for those now in use.
     maxLifetimeSeconds: 3600,
     // @ts-expect-error Its `query` has only the one form that Kysely calls.
     Client: watchedClients(connectionString, patience),

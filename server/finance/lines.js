@@ -18,19 +18,19 @@ import { addToSums } from './sums.js';
 
 /** @param {Work} work @param {string} caseId */
 async function lockCaseForMoney(work, caseId) {
-  const [record] = await lockCases(work, [caseId]);
-  refuseIf(archivedRefusal(record.status));
-  return record;
+  const [theCase] = await lockCases(work, [caseId]);
+  refuseIf(archivedRefusal(theCase.status));
+  return theCase;
 }
 
 /**
  * @param {Work} work
- * @param {Tables['cases']} record
+ * @param {Tables['cases']} theCase
  * @param {Pick<Tables['finance_lines'], 'kind' | 'amount' | 'date' | 'agentId' | 'reversesId' | 'reason'>} entry
  */
-async function saveLine(work, record, entry) {
+async function saveLine(work, theCase, entry) {
   const { db, actor, now } = work;
-  const { councilId, id: caseId } = record;
+  const { councilId, id: caseId } = theCase;
   const line = { ...entry, id: newId(), councilId, caseId, createdBy: actor.id, createdAt: now };
   await db.insertInto('finance_lines').values(line).execute();
   await recountBalances(db, 'id', caseId);
@@ -39,7 +39,7 @@ async function saveLine(work, record, entry) {
     details: { caseId, kind: line.kind },
     note: line.reason ?? undefined,
   });
-  await announceCases(work, 'changed', [record]);
+  await announceCases(work, 'changed', [theCase]);
   await lockFinance(work, councilId);
   await addToSums(db, line);
   await refreshOutstanding(work, [caseId]);
@@ -55,19 +55,19 @@ const refuseFutureDate = () =>
 
 /** @type {(work: Work, input: LineInput) => Promise<string>} */
 export async function addLine(work, { caseId, kind, amount, date, agentId = null }) {
-  const record = await lockCaseForMoney(work, caseId);
+  const theCase = await lockCaseForMoney(work, caseId);
   if (date > dateAt(work.now, work.actor.timeZone)) throw refuseFutureDate();
   // Deactivated members count too: a payment can arrive after its agent has left.
   const agent = work.db
     .selectFrom('memberships')
     .select('userId')
-    .where('councilId', '=', record.councilId)
+    .where('councilId', '=', theCase.councilId)
     .where('userId', '=', agentId);
   if (agentId && !(await agent.executeTakeFirst())) {
     throw refuse('agent_unknown', 'agentId', 'The agent is not a member of this council.');
   }
   const entry = { kind, amount: toCents(amount), date, agentId, reversesId: null, reason: null };
-  return saveLine(work, record, entry);
+  return saveLine(work, theCase, entry);
 }
 
 const REVERSAL_MESSAGES = {
@@ -80,7 +80,7 @@ export async function reverseLine(work, id, input) {
   const { db, actor, now } = work;
   // The answer shows the line's amount, so reversing also needs the right to read it.
   if (!can(actor, 'finance.view')) throw forbidden();
-  const record = await lockCaseForMoney(work, (await findLine(db, actor, id)).caseId);
+  const theCase = await lockCaseForMoney(work, (await findLine(db, actor, id)).caseId);
   // Read again under the lock, in case a colleague has just reversed it.
   const line = await findLine(db, actor, id);
   const refusal = reversalRefusal(line);
@@ -93,5 +93,5 @@ export async function reverseLine(work, id, input) {
   }
   const { kind, agentId } = line;
   const entry = { kind, amount: -line.amount, date, agentId, reversesId: id, reason: input.reason };
-  return saveLine(work, record, entry);
+  return saveLine(work, theCase, entry);
 }

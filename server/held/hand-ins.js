@@ -10,7 +10,7 @@ import { insertRows } from '../db/rows.js';
 const HAND_IN_PERIOD = 30 * DAY;
 
 /**
- * Holds the right for a sign-in, or a code, that comes after the leaving. No token has this hash.
+ * Stands in for a token's hash, to keep a hand-in for someone who proves who she is after leaving.
  * @param {string} userId
  */
 const laterSignInOf = (userId) => `account ${hashToken(userId)}`;

@@ -108,7 +108,7 @@ export async function fileRecord(work, id, { taskId, entryCount }) {
     const event = eventOf(task, record, entry);
     if (!event) continue;
     await saveFieldEvent(work, task, event);
-    // A visit looks back for its check-in.
+    // A later visit looks for its check-in among the task's events.
     task.events.push(event);
   }
   for (const photo of photos) await filePhoto(work, task, record.userId, photo);

@@ -26,7 +26,7 @@ const megabytesInMemory = new Semaphore(megabytes(LIMITS.importBytes + LIMITS.at
  * Waits until the process has room for a file of this size. Read the file inside `work`.
  * @type {<T>(size: number, work: () => Promise<T>) => Promise<T>}
  */
-export const withRoomFor = (size, work) => megabytesInMemory.runExclusive(work, megabytes(size));
+const withRoomFor = (size, work) => megabytesInMemory.runExclusive(work, megabytes(size));
 
 /**
  * A file without a name on the disk: it goes when it is closed, or when the process dies.

@@ -20,10 +20,10 @@ const CASE_LETTERS = 40_000;
 const servedTask = once(() => z.compile(taskDetailSchema));
 const servedCase = once(() => z.compile(caseDetailSchema));
 
-/** @type {(caseFile: CaseDetail) => CaseDetail} */
-function withLatestHistory(caseFile) {
-  const shorter = JSON.stringify(caseFile).length > CASE_LETTERS && shortenCase(caseFile);
-  return shorter ? withLatestHistory(shorter) : caseFile;
+/** @type {(theCase: CaseDetail) => CaseDetail} */
+function withLatestHistory(theCase) {
+  const shorter = JSON.stringify(theCase).length > CASE_LETTERS && shortenCase(theCase);
+  return shorter ? withLatestHistory(shorter) : theCase;
 }
 
 /** @type {import('../app.js').Routes} */

@@ -71,20 +71,20 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
     shares.flatMap((share) => share.caseIds.map((id) => [id, share.assigneeId])),
   );
   const status = /** @type {const} */ ('assigned');
-  const rows = cases.map((record) => {
-    refuseIf(caseRefusal(record.status));
+  const rows = cases.map((theCase) => {
+    refuseIf(caseRefusal(theCase.status));
     return {
       id: newId(),
       councilId: actor.councilId,
-      caseId: record.id,
-      addressId: record.addressId,
-      assigneeId: assigneeOf[record.id],
+      caseId: theCase.id,
+      addressId: theCase.addressId,
+      assigneeId: assigneeOf[theCase.id],
       type: input.type,
       dueAt,
       status,
       requiresLocation: bit(input.requiresLocation),
       instructions: input.instructions || null,
-      rank: rankOf({ status, caseStatus: record.status, dueAt: toIso(dueAt) }),
+      rank: rankOf({ status, caseStatus: theCase.status, dueAt: toIso(dueAt) }),
       version: 1,
       createdBy: actor.id,
       createdAt: now,

@@ -48,7 +48,7 @@ export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
  * @param {Db} db
  * @param {string} councilId
  */
-export const selectTasksById = (db, councilId) =>
+const selectTasksById = (db, councilId) =>
   selectTasks(db, councilId).clearWhere().where(inCouncil('t.councilId', councilId));
 
 /** @type {(row: InferResult<ReturnType<typeof selectTasks>>[number], actor: Member) => StoredTask} */

@@ -31,11 +31,11 @@ export function openSheet(db, { actor, from, to, language }) {
         : rows.where('c.createdAt', '>=', start),
     columns: [
       ...columnsOfCase({ actor, language }, ['reference', 'court', 'creditorName', 'debtorName']),
-      [words.address, (record) => record.text],
+      [words.address, (theCase) => theCase.text],
       ...columnsOfCase({ actor, language }, ['amountDue']),
-      [words.status, (record) => words.caseStatuses[record.status]],
-      [words.addressVerified, (record) => (record.verified ? words.yes : words.no)],
-      [words.createdAt, (record) => localTime(record.createdAt)],
+      [words.status, (theCase) => words.caseStatuses[theCase.status]],
+      [words.addressVerified, (theCase) => (theCase.verified ? words.yes : words.no)],
+      [words.createdAt, (theCase) => localTime(theCase.createdAt)],
       ...columnsOfCase({ actor, language }, OPTIONAL_FIELDS),
     ],
   };

@@ -65,7 +65,7 @@ function LostSaveCallout({ save: { at, recordId, acknowledge }, cause }) {
       </Callout>
     );
   }
-  // An open form keeps a save that has not gone through in mind: a slow server may yet finish it.
+  // In an open form, an unconfirmed save cannot be dismissed: a slow server may yet finish it.
   const isSettled = Boolean(recordId) || !cause;
   const action = isSettled && { label: t('common.lostAnswer.acknowledge'), onPress: acknowledge };
   return (

@@ -86,7 +86,7 @@ export function useEventWords({ kind, toStatus, assignee, refusal, check, visit 
   const status = t(`common.taskStatus.${toStatus}`);
   if (kind === 'not_applied') {
     const title = t('tasks.event.notApplied', { status });
-    // That refusal's own words are an order, which would outlive a lifted requirement here.
+    // That refusal's usual text says to check in, which may no longer be needed when this is read.
     const why = refusal === 'check_in_required' ? t('tasks.event.noCheckIn') : errorText(refusal);
     const reason = t('tasks.event.because', { reason: why });
     return { icon: mdiAlertCircleOutline, tone: 'danger', title, lines: [reason] };

@@ -6,7 +6,7 @@ import { can } from '../../../domain/permissions.js';
 import { listKeptFiles, removeKeptFile } from '../../device/kept-files';
 import { sessionStore } from '../session/session-store';
 
-/** No file is written behind the back of a clearing. */
+/** Writes and clearings take turns, so that a late write cannot outlive a sign-out. */
 export const fileTurns = new Mutex();
 
 /**

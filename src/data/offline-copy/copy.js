@@ -47,7 +47,7 @@ export function createOfflineCopy(options) {
   }
 
   /**
-   * A list's row never keeps an older answer's details out: it is laid over them.
+   * Details that arrive after a newer row from a list are kept, with that row's values on top.
    * @type {(item: T, askedAt: number) => T}
    */
   function withLaterRow(item, askedAt) {

@@ -89,7 +89,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
   async function sendAgain(answered) {
     const again = answered.map(({ sent, refusal, ...entry }) => entry);
     const sentRows = again.map(({ key }) => sentPrefix + key);
-    // With no room they go from memory, and are found again at the next start.
+    // On a full disk they are sent from memory. Their old rows stay, for the next start to find.
     await write(again).then(
       () => removeRows(storage, sentRows),
       () => {},

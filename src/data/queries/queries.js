@@ -32,6 +32,7 @@ export async function invalidate(queryKeys) {
 
 /**
  * Writes a query's data to disk, and shows that copy after a restart until the server answers.
+ * TanStack's persister writes the whole cache as one row, and its per-query one is experimental.
  * @param {QueryKey | null} queryKey
  * @param {unknown} data
  */
