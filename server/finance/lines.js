@@ -33,7 +33,7 @@ async function saveLine(work, theCase, entry) {
   const { councilId, id: caseId } = theCase;
   const line = { ...entry, id: newId(), councilId, caseId, createdBy: actor.id, createdAt: now };
   await db.insertInto('finance_lines').values(line).execute();
-  await recountBalances(db, 'id', caseId);
+  await recountBalances(db, 'id', caseId, dateAt(now, actor.timeZone));
   await audit(work, line.reversesId ? 'finance.line_reversed' : 'finance.line_added', {
     targetId: line.id,
     details: { caseId, kind: line.kind },

@@ -22,6 +22,12 @@ export const readChanges = (stored) => JSON.parse(stored ?? '[]');
 export const lockFinance = ({ context, db }, councilId) =>
   context.database.lock(db, `finance:${councilId}`);
 
+/** @type {(db: Db, councilId: string) => Promise<string>} */
+export async function readTimeZone(db, councilId) {
+  const council = db.selectFrom('councils').select('timeZone').where('id', '=', councilId);
+  return (await council.executeTakeFirstOrThrow()).timeZone;
+}
+
 /**
  * What each edit of these cases added to their amount due, from their history.
  * @param {Db} db @param {string[]} caseIds @param {string} timeZone
@@ -122,11 +128,7 @@ async function applyMoves(db, councilId, moves) {
 export async function refreshOutstanding(work, caseIds) {
   const { db, actor } = work;
   await lockFinance(work, actor.councilId);
-  const { timeZone } = await db
-    .selectFrom('councils')
-    .select('timeZone')
-    .where('id', '=', actor.councilId)
-    .executeTakeFirstOrThrow();
+  const timeZone = await readTimeZone(db, actor.councilId);
 
   /** @type {Map<string, bigint>} */
   const moves = new Map();

@@ -1,6 +1,7 @@
 /** @import { Transaction } from '../db/transact.js' */
+import { dateAt } from '../../domain/time.js';
 import { recountBalances } from './balances.js';
-import { lockFinance, refreshOutstanding } from './outstanding.js';
+import { lockFinance, readTimeZone, refreshOutstanding } from './outstanding.js';
 import { rebuildSums } from './sums.js';
 
 /**
@@ -27,7 +28,8 @@ export async function refreshCouncilOutstanding(transaction, councilId) {
  */
 export async function rebuildFinance(transaction, councilId) {
   const { db } = transaction;
-  await recountBalances(db, 'councilId', councilId);
+  const today = dateAt(transaction.now, await readTimeZone(db, councilId));
+  await recountBalances(db, 'councilId', councilId, today);
   await lockFinance(transaction, councilId);
   await rebuildSums(db, councilId);
   await db.deleteFrom('outstanding_changes').where('councilId', '=', councilId).execute();

@@ -8,7 +8,9 @@ import {
   reportSchema,
   reversalInput,
 } from '../../domain/finance/finance-schemas.js';
+import { transact } from '../db/transact.js';
 import { write } from '../http/write.js';
+import { followFutureLines, RECOUNT_JOB } from './balances.js';
 import { addLine, reverseLine } from './lines.js';
 import { listLines, readBalance, readLine } from './read-lines.js';
 import { readReport } from './report.js';
@@ -16,6 +18,9 @@ import { readReport } from './report.js';
 /** @type {import('../app.js').Routes} */
 export function financeRoutes(api, context) {
   const { db } = context.database;
+  context.jobs.handle(RECOUNT_JOB, (caseId) =>
+    transact(context, (transaction) => followFutureLines(transaction, String(caseId))),
+  );
 
   api.get(
     '/finance',

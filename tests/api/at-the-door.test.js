@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sql } from 'kysely';
 import pick from 'lodash/pick.js';
+import { orderRecounts, statements } from '../../server/db/migrations/21-at-the-door.js';
 import { transact } from '../../server/db/transact.js';
 import { rebuildFinance } from '../../server/finance/rebuild.js';
 import { assertRefused } from '../support/client.js';
@@ -82,6 +84,11 @@ test('what is left to pay follows fees, payments, reversals and corrections, eve
   await office.context.database.writer.updateTable('cases').set({ linesTotal: null }).execute();
   await transact(office.context, (work) => rebuildFinance(work, office.people.agent.councilId));
   await assertLeft('750.25');
+
+  await office.context.database.writer.updateTable('cases').set({ linesTotal: null }).execute();
+  const upgrade = statements().find((step) => step.startsWith('update cases'));
+  await transact(office.context, ({ db }) => sql.raw(upgrade).execute(db));
+  await assertLeft('750.25');
 });
 
 test('a case gives the time and outcome of a colleague’s visit, and nothing else of it', async () => {
@@ -114,4 +121,26 @@ test('the latest visit names the day to return, and the deadline stays', async (
   assert.equal((await read()).returnOn, null);
   const impossible = { outcome: 'nobody_there', returnOn: '2027-02-30' };
   assertRefused(await agent.post(`/tasks/${task.id}/visits`, impossible), 422, 'date_invalid');
+});
+
+test('a line that an earlier release dated in the future is left to pay from its own day', async () => {
+  const { id: caseId } = await office.newCase({ amountDue: '1000' });
+  const { id } = await book(caseId, 'fee', '80');
+  await transact(office.context, async ({ db }) => {
+    await db
+      .updateTable('finance_lines')
+      .set({ date: '2027-03-20' })
+      .where('id', '=', id)
+      .execute();
+    await sql.raw(orderRecounts('2027-03-15')).execute(db);
+  });
+  async function leftToPay() {
+    await office.context.jobs.catchUp();
+    return (await manager.ok.get(`/cases/${caseId}`)).balance;
+  }
+  assert.equal(await leftToPay(), '1000.00');
+  await book(caseId, 'collection', '200');
+  assert.equal(await leftToPay(), '800.00');
+  office.clock.set('2027-03-19T23:00:00Z');
+  assert.equal(await leftToPay(), '880.00');
 });
