@@ -110,11 +110,11 @@ function checkRow(piecesOf, rowCurrency, defaults, { unverifiedReason, country, 
 /**
  * Checks every row against the rules of the case form, and against the good rows above it.
  * @param {Sheet} sheet
- * @param {Layout & { complete: boolean }} layout
+ * @param {Layout & { complete: boolean, formattedIn: string | null }} layout
  * @param {Office} office
  * @returns {ImportRow[]}
  */
-export function checkRows(sheet, { headings, columns, defaults, complete }, office) {
+export function checkRows(sheet, { headings, columns, defaults, complete, formattedIn }, office) {
   const described = columns.map((field, at) => {
     const part = partOf(headings[at]);
     return {
@@ -154,7 +154,9 @@ export function checkRows(sheet, { headings, columns, defaults, complete }, offi
     });
     if (complete && texts.length === 0) return [];
 
-    const rowCurrency = textOf(cells[currencyAt]).trim();
+    const drawnIn = otherCurrencyIn(joinTexts(piecesOf('amountDue')), office.currency);
+    const rowCurrency =
+      drawnIn && drawnIn !== formattedIn ? drawnIn : textOf(cells[currencyAt]).trim();
     const checked = { line, ...checkRow(piecesOf, rowCurrency, defaults, office) };
     const fault = faultOfWholeRow(row, checked.case.reference, new Set(texts).size);
     if (fault) return { ...checked, errors: [rowError(null, fault)] };

@@ -60,16 +60,15 @@ function accentedValues({ header, rows }, columns) {
 }
 
 /**
- * A cell's format is only how it is drawn, so another currency there is told but not refused.
+ * A whole column's format may be a template's, so another currency there is told but not refused.
  * @type {(sheet: Sheet, amountColumn: number, currency: string) => string | null}
  */
 function currencyOfFormats({ rows }, amountColumn, currency) {
-  for (const { cells } of rows) {
+  const found = rows.flatMap(({ cells }) => {
     const cell = cells[amountColumn];
-    const found = typeof cell === 'object' && otherCurrencyIn(cell.text, currency);
-    if (found) return found;
-  }
-  return null;
+    return (typeof cell === 'object' && otherCurrencyIn(cell.text, currency)) || [];
+  });
+  return found.length > rows.length / 2 ? found[0] : null;
 }
 
 /** @param {Stored & { office: Office }} input */
@@ -83,6 +82,7 @@ export function check({ choices, office, ...stored }) {
   const { defaults = {} } = choices;
   const missing = missingFields(headings, columns, defaults);
   const complete = missing.length === 0;
+  const formattedIn = currencyOfFormats(sheet, columns.indexOf('amountDue'), office.currency);
 
   return {
     sheet: sheet.name,
@@ -90,13 +90,13 @@ export function check({ choices, office, ...stored }) {
     headerLine: sheet.header?.line ?? null,
     ...decoding,
     accentedValues: decoding.encodingGuessed ? accentedValues(sheet, columns) : [],
-    formattedIn: currencyOfFormats(sheet, columns.indexOf('amountDue'), office.currency),
+    formattedIn,
     columns: columns.map((field, at) => ({ heading: headings[at], sample: samples[at], field })),
     undecided: matching.undecided.filter((at) => samples[at] && !columns[at]),
     remembered: choices.remembered ?? false,
     defaults,
     missingFields: missing,
-    rows: checkRows(sheet, { headings, columns, defaults, complete }, office),
+    rows: checkRows(sheet, { headings, columns, defaults, complete, formattedIn }, office),
   };
 }
 

@@ -148,3 +148,13 @@ test('a UTF-8 file with a single accent is not taken for a Windows one', async (
   ];
   assert.deepEqual(await readFrom(lines), ['Zoé Martin | place de la Nation Paris | 5.00']);
 });
+
+test('a row drawn in dollars among euros is left out', async () => {
+  const formats = ['#,##0.00 "€"', '"$"#,##0.00', '0.00'];
+  const rows = caseRows(3).map((row, at) => row.with(5, { t: 'n', v: 5, z: formats[at] }));
+  const shown = await open(toXlsx([HEADINGS, ...rows]));
+  assert.deepEqual(
+    [shown.formattedIn, shown.rows.map(({ errors }) => errors[0]?.code)],
+    [null, [undefined, 'other_currency', undefined]],
+  );
+});

@@ -47,8 +47,6 @@ test('a workbook’s amounts keep their cents, and an unseen third decimal is ne
     1.255,
     number(-5, '0.00;[Red]0.00'),
     number(0.5, '0%'),
-    number(310.4, '#,##0.00\\ \\M\\A\\D'),
-    number(310.4, '#,##0.00 DH'),
   ]);
   assert.deepEqual(amounts, [
     '1250.50',
@@ -59,9 +57,10 @@ test('a workbook’s amounts keep their cents, and an unseen third decimal is ne
     'amount_decimals',
     'amount_negative',
     'amount_invalid',
-    '310.40',
-    '310.40',
   ]);
+  for (const dirhams of ['#,##0.00\\ \\M\\A\\D', '#,##0.00 DH']) {
+    assert.deepEqual(await workbookColumn(5, [number(310.4, dirhams)]), ['310.40']);
+  }
 });
 
 test('the sheet with the headings is read, with its merged cells, and hidden rows are named', async () => {
