@@ -1,6 +1,5 @@
 /** @import { FastifyInstance, RouteOptions } from 'fastify' */
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import once from 'lodash/once.js';
 import * as z from 'zod';
 import { errorSchema } from './errors.js';
 
@@ -17,10 +16,11 @@ export const fileAnswer = z.unknown().describe('The bytes of the file.');
  */
 export function enforceSchemas(api, routes) {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(({ schema }) => {
-    const compiled = once(() => z.compile(/** @type {z.ZodType} */ (schema)));
-    return (answer) => JSON.stringify(compiled().parse(answer));
-  });
+  api.setSerializerCompiler(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(/** @type {z.ZodType} */ (schema).parse(answer)),
+  );
   api.addHook('onRoute', (route) => {
     if (!route.schema?.response) throw new Error(`${route.url} has no response schema.`);
     route.schema.response = { ...route.schema.response, '4xx': errorSchema };

@@ -1,6 +1,4 @@
 /** @import { CaseDetail } from '../../domain/cases/case-detail.js' */
-import once from 'lodash/once.js';
-import * as z from 'zod';
 import { keptListQuery, keptListSchema } from '../../domain/cases/attachment-schemas.js';
 import { caseDetailSchema } from '../../domain/cases/case-detail.js';
 import { copyPageOf, copyQuery, shortenCase } from '../../domain/offline-copy.js';
@@ -16,9 +14,6 @@ import { readVisibleTasks, withEvents } from '../tasks/read.js';
 import { pageOfCopy } from './pages.js';
 
 const CASE_LETTERS = 40_000;
-
-const servedTask = once(() => z.compile(taskDetailSchema));
-const servedCase = once(() => z.compile(caseDetailSchema));
 
 /** @type {(theCase: CaseDetail) => CaseDetail} */
 function withLatestHistory(theCase) {
@@ -45,7 +40,7 @@ export function offlineRoutes(api, context) {
       async function read(ids) {
         const tasks = await withEvents(db, actor, await readVisibleTasks(db, actor, 't.id', ids));
         return tasks.map((task) =>
-          servedTask().parse(query.missing ? withLatestEvents(task, actor.id) : task),
+          taskDetailSchema.parse(query.missing ? withLatestEvents(task, actor.id) : task),
         );
       }
       const ids = (await tasksToCache(db, actor, context.now())).map(({ id }) => id);
@@ -68,7 +63,7 @@ export function offlineRoutes(api, context) {
       async function read(ids) {
         const cases = await readCaseDetails(db, actor, ids);
         return cases.map((each) =>
-          servedCase().parse(query.missing ? withLatestHistory(each) : each),
+          caseDetailSchema.parse(query.missing ? withLatestHistory(each) : each),
         );
       }
       const ids = await casesToCache(db, actor, context.now());
