@@ -99,8 +99,8 @@ function checkRow(piecesOf, rowCurrency, defaults, { unverifiedReason, country, 
     if (field !== 'amountDue') return false;
     const found =
       otherCurrencyIn(`${values.amountDue} ${pieces[0].heading}`, currency) ??
-      otherCurrencyNamed(rowCurrency, currency);
-    return found !== undefined && rowError(field, 'other_currency', { found, currency });
+      (rowCurrency && otherCurrencyNamed(rowCurrency, currency));
+    return found ? rowError(field, 'other_currency', { found, currency }) : false;
   }
   const errors = IMPORT_FIELDS.map(errorIn).filter((found) => found !== false);
   const amountDue = (errors.length === 0 && data?.amountDue) || values.amountDue;
@@ -154,7 +154,8 @@ export function checkRows(sheet, { headings, columns, defaults, complete, format
     });
     if (complete && texts.length === 0) return [];
 
-    const drawnIn = otherCurrencyIn(joinTexts(piecesOf('amountDue')), office.currency);
+    const amount = cells[columns.indexOf('amountDue')];
+    const drawnIn = typeof amount === 'object' && otherCurrencyIn(amount.text, office.currency);
     const rowCurrency =
       drawnIn && drawnIn !== formattedIn ? drawnIn : textOf(cells[currencyAt]).trim();
     const checked = { line, ...checkRow(piecesOf, rowCurrency, defaults, office) };

@@ -29,7 +29,7 @@ const ADDRESS_ORDER = [
 
 /** What programs and people write for a street or a name that they do not have. */
 const PLACEHOLDER = /^(?:n[./]?[ac]\.?|null|none|unknown|inconnue?|n[ée]ant|m\.|mme|mr\.?|x{3,})$/i;
-const STARTS_AT_POSTCODE = /^\d{5} \D*$/;
+const STARTS_AT_POSTCODE = /^\d{5}\s\D*$/;
 const A_STREET =
   /\b(?:rue|route|avenue|chemin|boulevard|road|rd|street|st|ave|drive|lane|way)\b(?!-)/i;
 
@@ -69,13 +69,13 @@ export function joinAddress(pieces, country) {
   /** @param {Piece} piece */
   const isHome = ({ part, cell }) =>
     part === 'country' && namesOfCountry(country).includes(fold(textOf(cell)));
-  const street = joinTexts(pieces.filter(({ part }) => !part));
+  const street = () => joinTexts(pieces.filter(({ part }) => !part));
   /**
    * Programs write 0 for no number, and people repeat the number in the street.
    * @param {Piece} piece
    */
   const addsNoNumber = ({ part, cell }) =>
-    part === 'houseNumber' && ['0', street.split(/[ ,]/)[0]].includes(textOf(cell).trim());
+    part === 'houseNumber' && ['0', street().split(/[ ,]/)[0]].includes(textOf(cell).trim());
   const said = pieces.filter(
     (piece) => isFilled(piece.cell) && !isHome(piece) && !addsNoNumber(piece),
   );
@@ -99,7 +99,7 @@ export function joinAddress(pieces, country) {
  */
 export const hasMainPart = (pieces) =>
   pieces.some(({ cell, part }) => {
-    const text = tidy(textOf(cell));
+    const text = textOf(cell).trim();
     if (!/\p{L}/u.test(text) || PLACEHOLDER.test(text)) return false;
     if (part)
       return part === 'moreStreet' && (A_STREET.test(text) || !wordsOf(text).some(namesUnit));
