@@ -3,7 +3,7 @@
 /** @import { Workspace } from '../session/workspace' */
 import { hashKey, useQuery } from '@tanstack/react-query';
 import unionBy from 'lodash/unionBy.js';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { LIMITS } from '../../../domain/limits.js';
 import { useStoreInBackground } from '../background-store';
@@ -66,8 +66,14 @@ export function useCopiedDetail(resource, id = '') {
     enabled: id !== '',
   });
 
-  const data = cached ?? (isFailure(query.error, 'not_found') ? undefined : query.data);
-  const error = data || !isLoaded ? null : query.error;
+  // A query without data drops its error while it asks again, and "gone" would blink at each hint.
+  const [last, setLast] = useState({ id, error: query.error });
+  const isAskingAgain = query.isPending && last.id === id && isFailure(last.error, 'not_found');
+  const failure = isAskingAgain ? last.error : query.error;
+  if (failure !== last.error) setLast({ id, error: failure });
+
+  const data = cached ?? (isFailure(failure, 'not_found') ? undefined : query.data);
+  const error = data || !isLoaded ? null : failure;
   return {
     data,
     error,
