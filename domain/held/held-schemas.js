@@ -31,6 +31,7 @@ const draftInput = noteInput.extend({
   outcome: field.oneOf(VISIT_OUTCOMES).optional(),
   recipientName: field.optionalText(LIMITS.name),
   recipientCapacity: field.optionalText(LIMITS.name),
+  returnOn: field.date.nullish(),
 });
 
 /** `body` is what the entry's own call takes. */

@@ -3,6 +3,7 @@
 /** @import { RefusalCode } from '../refusals.js' */
 /** @import { VisitInput } from './task-inputs.js' */
 /** @import { TaskDetail, TaskEvent, TaskStatus } from './task-schemas.js' */
+import sortBy from 'lodash/sortBy.js';
 import { archivedRefusal, caseRefusal } from '../cases/case-rules.js';
 import { holdsPass, judgeFix, PASS_LIFETIME } from './check-in.js';
 import { isLongEnough } from '../limits.js';
@@ -165,9 +166,13 @@ export function applyChange(task, change, actor, stamp) {
     next.updatedAt = event.receivedAt;
     if (change.status === 'in_progress') next.caseStatus = 'in_progress';
   }
-  // A visit can arrive after a later one, whose day to return then stands.
-  if (event.visit && !task.events.some(({ visit, at }) => visit && at > event.at)) {
-    next.returnOn = event.visit.returnOn;
-  }
+  if (event.visit) next.returnOn = returnDayOf([...task.events, event]);
   return { task: next, event };
 }
+
+/**
+ * The day that the latest visit named. A visit can arrive after a later one.
+ * @param {TaskEvent[]} events
+ */
+export const returnDayOf = (events) =>
+  sortBy(events, 'at').findLast(({ visit }) => visit)?.visit?.returnOn ?? null;

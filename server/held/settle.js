@@ -5,7 +5,7 @@
 /** @import { HeldRow } from './read.js' */
 import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
-import { applyChange, makeEvent } from '../../domain/tasks/task-change.js';
+import { applyChange, makeEvent, returnDayOf } from '../../domain/tasks/task-change.js';
 import { visitInput } from '../../domain/tasks/task-inputs.js';
 import { lockCouncil } from '../admin/administer.js';
 import { stopExpectingPhoto } from '../attachments/save.js';
@@ -14,7 +14,7 @@ import { insertRows, newId } from '../db/rows.js';
 import { conflict, found, refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { holdTask } from '../tasks/lock.js';
-import { saveFieldEvent } from '../tasks/save-events.js';
+import { saveFieldEvent, saveReturnDay } from '../tasks/save-events.js';
 import { announceHeld } from './hold.js';
 import { readHeldEntries, selectHeldRecords } from './read.js';
 
@@ -111,6 +111,7 @@ export async function fileRecord(work, id, { taskId, entryCount }) {
     // A later visit looks for its check-in among the task's events.
     task.events.push(event);
   }
+  await saveReturnDay(work, task, returnDayOf(task.events));
   for (const photo of photos) await filePhoto(work, task, record.userId, photo);
 
   const settled = work.db.updateTable('held_records').where('id', '=', id);

@@ -20,7 +20,7 @@ import { notFound, refuse } from '../http/refusal.js';
 import { findReceipt } from '../http/write.js';
 import { nextVersion } from '../restore/epoch.js';
 import { holdTask } from './lock.js';
-import { saveFieldEvent } from './save-events.js';
+import { saveFieldEvent, saveReturnDay } from './save-events.js';
 
 /** @typedef {ReturnType<typeof readClocks>} Clocks */
 
@@ -72,10 +72,7 @@ export async function appendFieldWork(work, id, change, clocks) {
   const result = applyChange(task, judged, work.actor, stamp);
   if ('refusal' in result) throw refuse(result.refusal);
   await saveFieldEvent(work, task, result.event, clocks.capturedAt);
-  const { returnOn } = result.task;
-  if (returnOn !== task.returnOn) {
-    await work.db.updateTable('tasks').set({ returnOn }).where('id', '=', id).execute();
-  }
+  await saveReturnDay(work, task, result.task.returnOn);
   return result;
 }
 

@@ -46,6 +46,12 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
   if (event.visit) await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);
 }
 
+/** @type {(work: Work, task: StoredTask, returnOn: string | null) => Promise<void>} */
+export async function saveReturnDay({ db }, task, returnOn) {
+  if (returnOn === task.returnOn) return;
+  await db.updateTable('tasks').set({ returnOn }).where('id', '=', task.id).execute();
+}
+
 /**
  * Records what a manager has just done to these tasks.
  * @param {Work} work

@@ -10,7 +10,8 @@ import { parseRow, rowsUnder } from './storage.js';
  * @typedef {{ task: TaskDetail, captured?: Captured }} Origin Release 1.1.0 noted no time.
  * @typedef {'note' | 'blocked' | 'cancelled'} NotePurpose
  * @typedef {Origin & { purpose: NotePurpose, text: string }} NoteDraft
- * @typedef {{ outcome?: VisitOutcome, recipientName?: string, recipientCapacity?: string }} Meeting
+ * @typedef {{ recipientName?: string, recipientCapacity?: string }} Recipient
+ * @typedef {Recipient & { outcome?: VisitOutcome, returnOn?: string | null }} Meeting
  * @typedef {Origin & { values: Meeting & { note?: string, photos: KeptPhoto[] } }} VisitDraft
  * @typedef {{ reference?: string, values?: { reference?: string } }} CaseDraft
  *

@@ -193,6 +193,24 @@ test('a complete draft is filed as a visit and an incomplete one as a note, both
   );
 });
 
+test('a filed visit or draft sets its day to return, unless a later visit stands', async () => {
+  const nobody = { outcome: 'nobody_there', returnOn: '2031-05-06' };
+  const earlier = new Date(office.clock.now()).toISOString();
+  async function returnDayAfter(task, kind, body) {
+    const work = handInFor(office.as('agent'));
+    await work.entry(kind, body);
+    await file(await work.record(), task.id);
+    return (await manager.ok.get(`/tasks/${task.id}`)).returnOn;
+  }
+  assert.equal(await returnDayAfter(await office.newTask(), 'draft', nobody), nobody.returnOn);
+  const task = await office.newTask();
+  office.clock.advance(60_000);
+  assert.equal(await returnDayAfter(task, 'visit', nobody), nobody.returnOn);
+  const refusal = { outcome: 'refused', capturedAt: earlier };
+  assert.equal(await returnDayAfter(task, 'visit', refusal), nobody.returnOn);
+  assert.equal(await returnDayAfter(task, 'visit', { outcome: 'refused' }), null);
+});
+
 test('a leaver gets a code only to hand in, and it opens nothing else', async () => {
   const { agent } = await newAgent('signed-out');
   const { email, councilId } = office.people['signed-out'];

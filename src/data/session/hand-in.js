@@ -55,6 +55,7 @@ async function handInDraft(parts, draft) {
     note: text?.slice(0, LIMITS.note),
     ...(draft.kind === 'visit' && {
       outcome: draft.outcome,
+      returnOn: (draft.outcome === 'nobody_there' && draft.returnOn) || undefined,
       recipientName: draft.recipientName?.slice(0, LIMITS.name),
       recipientCapacity: draft.recipientCapacity?.slice(0, LIMITS.name),
     }),
