@@ -80,6 +80,7 @@ function startRefreshing(workspace) {
  * @returns {() => void} stops it
  */
 export function startBackgroundSync(workspace) {
+  const { queryClient } = workspace;
   const sending = startSending(workspace);
   const probe = retrying(() => connect()({ url: '/health' }));
   const rereadOutbox = debounce(() => workspace.outbox.load(), 50);
@@ -99,6 +100,8 @@ export function startBackgroundSync(workspace) {
     startRefreshing(workspace),
     onReachabilityChange((online) => online || probe.run()),
     onBackOnline(catchUp),
+    // Not `refetchOnReconnect`, which would repeat without a pause a read that keeps failing.
+    onBackOnline(() => queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false })),
     onNetworkChange(probe.run),
     workspace.store.subscribe((now, before) => now.sendRequests > before.sendRequests && catchUp()),
     onOtherTabWrite((key) => key.startsWith(workspace.outbox.prefix) && rereadOutbox()),

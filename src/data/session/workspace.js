@@ -29,7 +29,6 @@ const createQueryClient = () =>
         networkMode: 'always',
         retry: false,
         staleTime: 30_000,
-        refetchOnReconnect: 'always',
       },
       mutations: { networkMode: 'always' },
     },
