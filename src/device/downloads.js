@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 /** @typedef {{ url: string, headers?: Record<string, string>, name: string, mimeType: string }} Download */
 
 const DOWNLOADS = 'downloads';
+/** The copies of kept files that were offered to other apps. */
+export const OPENED = 'opened-documents';
 /** Where the pickers leave their copies of what was chosen. */
 const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 
@@ -24,7 +26,7 @@ export async function handOverDownload({ url, headers, name, mimeType }) {
 
 /** Removes what was downloaded or picked. Unsent photos are kept elsewhere. */
 export function clearDownloads() {
-  for (const name of [DOWNLOADS, ...PICKER_FOLDERS]) {
+  for (const name of [DOWNLOADS, OPENED, ...PICKER_FOLDERS]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

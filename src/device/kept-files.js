@@ -1,12 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { safeFileName } from './downloads';
+import { OPENED, safeFileName } from './downloads';
 
 // The cache folder is left out of the phone's backups, and gives way when the phone is full.
 const folder = () => new Directory(Paths.cache, 'kept-documents');
 
 /** @param {string} key */
-const handedOver = (key) => new Directory(Paths.cache, 'opened-documents', key);
+const handedOver = (key) => new Directory(Paths.cache, OPENED, key);
 
 /** Each kept file's address, by key. */
 export async function listKeptFiles() {
