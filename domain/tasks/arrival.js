@@ -1,6 +1,7 @@
 /** @import { Actor } from '../permissions.js' */
-/** @import { TaskDetail, TaskEvent } from './task-schemas.js' */
+/** @import { TaskDetail, TaskEvent, VisitOutcome } from './task-schemas.js' */
 import maxBy from 'lodash/maxBy.js';
+import { searchWords } from '../text.js';
 import { dateAt, MINUTE, startOfDay } from '../time.js';
 import { holdsPass, judgeFix, PASS_LIFETIME, positionOf } from './check-in.js';
 import { firstAssignment, offeredStatuses } from './task-change.js';
@@ -64,7 +65,9 @@ function fixOf({ check, at }) {
 export function sharedFix(task, atDoor, actor, time) {
   const own = atDoor.flatMap(({ events }) => events).filter(({ userId }) => userId === actor.id);
   const latest = maxBy(own.filter(({ check }) => check).reverse(), 'at');
-  const fix = latest && latest.taskId !== task.id ? fixOf(latest) : null;
+  // An earlier save at this door may have given her that position already.
+  const hasIt = latest && task.events.some(({ check, at }) => check && at === latest.at);
+  const fix = latest && !hasIt ? fixOf(latest) : null;
   const assignedAt = Date.parse(firstAssignment(task, actor.id)?.at ?? '') || 0;
   if (!fix || fix.takenAt < Math.max(assignedAt, time - PASS_LIFETIME)) return null;
   return lacksPassSince(task, actor, fix.takenAt - SAME_CALL, time) ? fix : null;
@@ -78,3 +81,22 @@ export function needsOwnCheckIn(task, atDoor, actor, time) {
   const fix = sharedFix(task, atDoor, actor, time);
   return lacksPassSince(task, actor, 0, time) && !(fix && judgeFix(fix, task.address).passed);
 }
+
+/** @param {string} name */
+const spellingOf = (name) => searchWords(name).sort().join(' ');
+
+/**
+ * A door can be a whole building's. Where names are restricted, only the case can tell.
+ * @type {(a: TaskDetail, b: TaskDetail) => boolean}
+ */
+export const isSameDebtor = (a, b) =>
+  a.caseId === b.caseId ||
+  Boolean(a.debtorName && b.debtorName && spellingOf(a.debtorName) === spellingOf(b.debtorName));
+
+/**
+ * The first of the other tasks for which this outcome would be untrue: an act handed to one debtor
+ * in person has not been handed to another.
+ * @type {(task: TaskDetail, others: TaskDetail[], outcome?: VisitOutcome) => TaskDetail | undefined}
+ */
+export const needsOwnVisit = (task, others, outcome) =>
+  outcome === 'handed_to_person' ? others.find((other) => !isSameDebtor(task, other)) : undefined;

@@ -186,6 +186,52 @@ test('one fix and one save serve the tasks that she ticks at a door, and no othe
   }
 });
 
+test('an act handed to one debtor is not recorded as handed to her neighbour', async () => {
+  const task = await taskAt(0, { requiresLocation: false });
+  const address = { text: '0 rue des Essais', ...metresFromDoor(0), verified: true };
+  async function taskOf(debtorName) {
+    const { id: caseId } = await office.newCase({ address, debtorName });
+    return office.newTask({ caseId, dueAt: today() });
+  }
+  const [hers, neighbours] = [await taskOf('LEFEVRE Helene'), await taskOf('Paul Exemple')];
+  await openOffline(task, [hers, neighbours]);
+  await press(HERE);
+  for (const each of [hers, neighbours]) await press(new RegExp(each.caseReference), 'checkbox');
+  expect(screen.getAllByText('Another debtor')).toHaveLength(1);
+  await press('Nobody there', 'radio');
+  expect(screen.getByRole('button', { name: 'Save visit' })).toBeEnabled();
+  await press('Handed to the person', 'radio');
+  await screen.findByText(new RegExp(`${neighbours.caseReference} needs a visit of its own`));
+  expect(screen.getByRole('button', { name: 'Save and finish' })).toBeDisabled();
+  await press('Untick');
+  await press('Save and finish');
+  await screen.findByText('Visit saved on 2 tasks.');
+  await goOnline();
+  await serverHas(hers, { status: 'done' });
+  expect(await kindsOn(neighbours)).toEqual(['assigned']);
+});
+
+test('a second save at a door does not repeat the failed check-in of the first', async () => {
+  const [task, ...others] = [await taskAt(0), await taskAt(0), await taskAt(0)];
+  await openOffline(task, others);
+  standAt(500);
+  await press(HERE);
+  await press('Use my position');
+  await screen.findByText('500 m from the address · accurate to 10 m');
+  for (const outcome of ['Nobody there', 'Refused']) {
+    await press('Record visit');
+    for (const each of others) await press(new RegExp(each.caseReference), 'checkbox');
+    await press(outcome, 'radio');
+    await press('Save visit');
+    await screen.findByText(`Visit: ${outcome}`);
+  }
+  await goOnline();
+  const expected = ['assigned', 'status', 'check_in', 'visit', 'visit'];
+  for (const each of others) {
+    await waitFor(async () => expect(await kindsOn(each)).toEqual(expected));
+  }
+});
+
 test('a ticked task that alone needs a check-in asks for it', async () => {
   const [task, other] = [await taskAt(0, { requiresLocation: false }), await taskAt(0)];
   await openTask(task);
@@ -213,6 +259,16 @@ test('nobody there: a day to return is kept, and one past the deadline is warned
   await waitFor(() => expect(screen.getAllByText(/^Return on /)).toHaveLength(2));
   await goOnline();
   await serverHas(task, { returnOn: addDays(today(), 1), dueAt: task.dueAt });
+});
+
+test('a read that keeps failing while the server answers others is not repeated without a pause', async () => {
+  const task = await taskAt(0);
+  phone.cutsAt = new RegExp(`^GET /api/cases/${task.caseId}/attachments`);
+  await openTask(task);
+  await waitFor(() => expect(phone.cuts).toBeGreaterThan(4));
+  // Without a pause, the app would try again about as often as a colleague gets an answer.
+  for (let call = 0; call < 150; call += 1) await act(() => onServer(task));
+  expect(phone.cuts).toBeLessThan(15);
 });
 
 test('a manager gives instructions with the task, and chooses when a colleague has changed them', async () => {

@@ -3,12 +3,13 @@
 import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash/xor.js';
 import { useController } from 'react-hook-form';
-import { needsOwnCheckIn } from '../../../domain/tasks/arrival.js';
+import { isSameDebtor, needsOwnCheckIn } from '../../../domain/tasks/arrival.js';
 import { awaitsCheckIn } from '../../../domain/tasks/task-steps.js';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Callout } from '../../components/layout/Callout';
 import { CheckboxRow } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { StatusChip } from '../../components/text/StatusChip';
 import { useActor } from '../../data/session/actor';
 import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
@@ -39,7 +40,11 @@ export function OtherTasks({ form: { control }, task, offered }) {
             description={[other.debtorName, other.instructions].filter(Boolean).join('\n')}
             checked={ticked.includes(other)}
             onChange={() => field.onChange(xor(field.value, [other.id]))}
-          />
+          >
+            {other.debtorName && !isSameDebtor(task, other) ? (
+              <StatusChip tone="warning" label={t('door.otherDebtor')} />
+            ) : null}
+          </CheckboxRow>
         ))}
       </Section>
       {unchecked && (

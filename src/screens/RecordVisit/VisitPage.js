@@ -2,10 +2,11 @@
 /** @import { useStoredVisit } from './useVisitDraft' */
 import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import without from 'lodash/without.js';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { mayArrive } from '../../../domain/tasks/arrival.js';
+import { mayArrive, needsOwnVisit } from '../../../domain/tasks/arrival.js';
 import { positionOf } from '../../../domain/tasks/check-in.js';
 import { isOpen } from '../../../domain/tasks/task-filter.js';
 import {
@@ -75,6 +76,9 @@ export function VisitPage({ task, isOutOfSight, stored }) {
   const next = nextStatus ?? 'keep';
   // The outcomes may have scrolled out of sight, so their error stands by the button.
   const problem = errors.outcome ? 'outcome_required' : errors.root;
+  const apart = needsOwnVisit(task, others, outcome);
+
+  const untick = () => form.setValue('otherIds', without(otherIds, apart?.id ?? ''));
 
   const save = form.handleSubmit(async ({ photos, next: _chosen, otherIds: _ticked, ...visit }) => {
     try {
@@ -98,10 +102,18 @@ export function VisitPage({ task, isOutOfSight, stored }) {
         icon: mdiCheck,
         loading: isSubmitting || record.isSuccess,
         // Photos that are still being copied would be left behind.
-        disabled: picker.busy !== null,
+        disabled: picker.busy !== null || Boolean(apart),
         onPress: save,
       }}
-      footer={problem && <ErrorCallout error={problem} />}
+      footer={
+        apart ? (
+          <Callout tone="warning" action={{ label: t('door.untick'), onPress: untick }}>
+            {t('door.ownVisit', { reference: apart.caseReference })}
+          </Callout>
+        ) : (
+          problem && <ErrorCallout error={problem} />
+        )
+      }
     >
       {stored.failed && <Callout tone="danger">{t('tasks.visit.draftNotKept')}</Callout>}
       {stored.draft && (
