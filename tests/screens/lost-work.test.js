@@ -1,6 +1,7 @@
 import { files, photoOnPhone } from '../support/screens/files';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
+import { addDays, dateAt } from '../../domain/time.js';
 import { chooseCouncil, signOut } from '../../src/data/session/session';
 import {
   office,
@@ -126,16 +127,22 @@ test('a leaver’s drafts are handed in with their photos, and she is told what 
   const { id, councilId } = office.people.agent;
   await open(task);
   await draftVisitWithPhoto(task);
+  await press('Tomorrow', 'radio');
+  await screen.findByRole('radio', { name: 'Tomorrow', checked: true });
   await AsyncStorage.setItem(`draft/${id}/${councilId}/case/new`, '{"reference":"N-1"}');
   await deactivate('agent');
   await restartApp();
 
   await screen.findByText(/^Your unsent change was handed in.* 1 item could not be handed in/);
-  expect((await heldRecords())[0].entries).toMatchObject([
+  const [record] = await heldRecords();
+  expect(record.entries).toMatchObject([
     { kind: 'draft', outcome: 'nobody_there' },
     { kind: 'photo' },
   ]);
   await waitFor(async () => expect(await rowsWith(id)).toEqual([]));
+  const filing = { taskId: task.id, entryCount: 2 };
+  await office.as('manager').ok.post(`/held-records/${record.id}/file`, filing);
+  expect((await onServer(task)).returnOn).toBe(addDays(dateAt(Date.now(), 'Europe/Paris'), 1));
 });
 
 async function signOutWithUnsentVisit() {
