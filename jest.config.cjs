@@ -26,4 +26,9 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+  // A worker keeps some of every file that it has run, and would reach Node's heap limit.
+  workerIdleMemoryLimit: '1GB',
+};

@@ -112,7 +112,7 @@ test('a role is created from checkboxes, shown in the audit log, and deleted', a
   await press('Delete this role');
   await press('Delete');
   await screen.findByText('The role is deleted.');
-  await waitFor(() => expect(screen.queryByText('Trainees')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Trainees')).not.toBeOnTheScreen());
 
   await press('Back');
   await press(/Audit log/);

@@ -143,7 +143,7 @@ describe('a manager’s remedies', () => {
     await type('Reason', 'No signal in the basement.');
     await press('Lift');
     await screen.findByText('Check-in requirement lifted');
-    await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
     await press('Done');
     await serverHas(task, { status: 'done', requiresLocation: false });
   });

@@ -81,7 +81,7 @@ test('a manager closes a case over an unfinished task, archives it and reopens i
 
   await press('Archive');
   await confirm('Archive');
-  await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
   expect(screen.queryByLabelText('Edit case')).toBeNull();
   await press('Reopen');
   await confirm('Reopen');

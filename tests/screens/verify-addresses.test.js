@@ -133,7 +133,7 @@ test("the count left is the true one past a page, and follows the list's search"
   await renderApp('secretary', { path: '/records?addressToVerify=true' });
   await screen.findByText('Ferme du Bois-Perdu');
   await type('Reference, name or address', 'essais');
-  await waitFor(() => expect(screen.queryByText('Ferme du Bois-Perdu')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Ferme du Bois-Perdu')).not.toBeOnTheScreen());
   await press('Verify one by one');
   await screen.findByText('52 left');
   await press('Skip');
