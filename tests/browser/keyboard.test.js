@@ -47,7 +47,7 @@ test('a range of days is picked by keyboard, one month at a time', async () => {
   const page = await openApp(await startOffice(), 'agent', { path });
   const enter = (name) => page.getByRole('button', { name, exact: true }).press('Enter');
   await enter(/^Due, /);
-  await page.getByRole('radio', { checked: true }).press('Space');
+  await page.getByRole('radio', { name: /9 Mar 2031/, checked: true }).press('Space');
   await enter('28');
   await enter('Next');
   await enter('4');
