@@ -50,15 +50,17 @@ export function importRoutes(api, context) {
       },
     },
     (request) =>
-      withUpload(context, request, UPLOAD_LIMIT, async ({ bytes, name }) => {
-        const { actor, query } = request;
-        const { sheet, headingsKey } = await reader.read(bytes);
-        return write(context, request, {
-          upload: bytes,
-          apply: (work) => insertPreview(work, { fileName: name, sheet, headingsKey }),
-          answer: (id) => readPreview(context, reader, { actor, id, ...query }),
-        });
-      }),
+      withUpload(context, request, UPLOAD_LIMIT, ({ bytes, name }) =>
+        reader.inTurn(async () => {
+          const { actor, query } = request;
+          const { sheet, headingsKey } = await reader.read(bytes);
+          return write(context, request, {
+            upload: bytes,
+            apply: (work) => insertPreview(work, { fileName: name, sheet, headingsKey }),
+            answer: (id) => readPreview(context, reader, { actor, id, ...query }),
+          });
+        }),
+      ),
   );
 
   api.patch(
@@ -74,10 +76,12 @@ export function importRoutes(api, context) {
     },
     (request) => {
       const { actor, params, query, body } = request;
-      return write(context, request, {
-        apply: (work) => changePreview(work, params.id, body),
-        answer: (id) => readPreview(context, reader, { actor, id, ...query }),
-      });
+      return reader.inTurn(() =>
+        write(context, request, {
+          apply: (work) => changePreview(work, params.id, body),
+          answer: (id) => readPreview(context, reader, { actor, id, ...query }),
+        }),
+      );
     },
   );
 
@@ -93,7 +97,9 @@ export function importRoutes(api, context) {
       },
     },
     async ({ actor, params, query }, reply) => {
-      const workbook = await readLeftOut(context, reader, { actor, id: params.id, ...query });
+      const workbook = await reader.inTurn(() =>
+        readLeftOut(context, reader, { actor, id: params.id, ...query }),
+      );
       return reply
         .type(XLSX_TYPE)
         .header('content-disposition', 'attachment; filename="left-out.xlsx"')
@@ -111,6 +117,6 @@ export function importRoutes(api, context) {
         response: { 200: importResultSchema },
       },
     },
-    (request) => commitImport(context, reader, request, request.params.id),
+    (request) => reader.inTurn(() => commitImport(context, reader, request, request.params.id)),
   );
 }

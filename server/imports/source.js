@@ -4,7 +4,6 @@ import { fileTypeFromBuffer } from 'file-type';
 import { LIMITS } from '../../domain/limits.js';
 import { UnreadableFile } from './problems.js';
 import { encodingOf, readCsv } from './read-csv.js';
-import { textOf } from './sheet.js';
 
 /**
  * What a preview keeps of its file: a workbook's sheet, or a CSV's bytes in base64, so that they
@@ -17,8 +16,6 @@ const MISTAKEN_FORMATS = ['docx', 'odt', 'pptx', 'pdf', 'jpg', 'png', 'heic', 'g
 const ZIPPED_WORKBOOKS = ['xlsx', 'xlsm', 'ods', 'zip'];
 /** The container of XLS, and of any workbook with a password. */
 const OLD_WORKBOOK = 'cfb';
-/** A workbook can repeat one long text in every cell at no cost to its size. */
-const MAX_STORED_LENGTH = 3 * LIMITS.importBytes;
 
 /**
  * Goes by content, since names and declared types are often wrong.
@@ -35,9 +32,11 @@ export async function readSource(bytes) {
   // Loading the workbook library takes longer than reading a morning's CSV.
   const { readWorkbook } = await import('./read-workbook.js');
   const sheet = await readWorkbook(bytes, zipped);
-  const cells = sheet.rows.flatMap((row) => row.cells);
-  if (cells.reduce((sum, cell) => sum + textOf(cell).length + 3, 0) > MAX_STORED_LENGTH) {
-    throw new UnreadableFile('import_too_complex');
+  // A workbook can repeat one long text in every cell at no cost to its size.
+  let storedBytes = 0;
+  for (const cell of sheet.rows.flatMap((row) => row.cells)) {
+    storedBytes += Buffer.byteLength(JSON.stringify(cell));
+    if (storedBytes > LIMITS.importBytes) throw new UnreadableFile('import_too_complex');
   }
   return sheet;
 }

@@ -1,9 +1,10 @@
 import { CFB } from '@e965/xlsx';
 import yauzl from 'yauzl';
-import { LIMITS } from '../../domain/limits.js';
 import { UnreadableFile } from './problems.js';
 import { MAX_FILLED_ROWS, tooManyRows } from './sheet.js';
 
+/** These bytes are held up to three times, outside the heap that the thread's ceiling bounds. */
+export const MAX_UNPACKED_BYTES = 50 * 2 ** 20;
 /** Borders on 40 columns, down to the last row, come to about this much. */
 const MAX_SCANNED_BYTES = 2 ** 30;
 
@@ -15,7 +16,7 @@ const EMPTY_ROW =
 const HOLDS_A_VALUE = /[^>]<\/(?:\w+:)?[vt]>/;
 
 const tooLarge = () =>
-  new UnreadableFile('import_unpacks_too_large', { limit: LIMITS.importUnpackedBytes / 2 ** 20 });
+  new UnreadableFile('import_unpacks_too_large', { limit: MAX_UNPACKED_BYTES / 2 ** 20 });
 
 /**
  * A sheet's XML without its empty rows. A sheet that is plainly too long is refused on the way.
@@ -56,15 +57,17 @@ export async function unpackWorkbook(bytes) {
     const isSheet = WORKSHEET.test(entry.fileName);
     scanned += entry.uncompressedSize;
     if (scanned > MAX_SCANNED_BYTES) throw tooLarge();
-    if (!isSheet && kept + entry.uncompressedSize > LIMITS.importUnpackedBytes) throw tooLarge();
+    if (!isSheet && kept + entry.uncompressedSize > MAX_UNPACKED_BYTES) throw tooLarge();
     const content = await zip.openReadStreamPromise(entry);
-    const chunks = [];
+    // Only the pages that are written to take memory.
+    const part = Buffer.alloc(Math.min(entry.uncompressedSize, MAX_UNPACKED_BYTES - kept));
+    let length = 0;
     for await (const chunk of isSheet ? withoutEmptyRows(content) : content) {
       kept += chunk.length;
-      if (kept > LIMITS.importUnpackedBytes) throw tooLarge();
-      chunks.push(chunk);
+      if (kept > MAX_UNPACKED_BYTES) throw tooLarge();
+      length += chunk.copy(part, length);
     }
-    CFB.utils.cfb_add(unpacked, entry.fileName, Buffer.concat(chunks), { unsafe: true });
+    CFB.utils.cfb_add(unpacked, entry.fileName, part.subarray(0, length), { unsafe: true });
   }
   return CFB.write(unpacked, { fileType: 'zip', type: 'buffer' });
 }

@@ -26,7 +26,8 @@ const ACCENT_SAMPLES = 3;
 const ADDED_HEADINGS = Object.values(LEFT_OUT_WORDS).flatMap(({ line, cause }) => [line, cause]);
 
 /**
- * The same for a client's next file, and for our own file of its rows that were left out.
+ * The key under which a council remembers how these headings were matched. It ignores the line and
+ * cause columns that the download of left-out rows adds, so that file gets the same matching.
  * @param {Sheet} sheet
  */
 function keyOfHeadings(sheet) {

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { utils } from '@e965/xlsx';
+import { CFB, utils } from '@e965/xlsx';
 import JSZip from 'jszip';
 import { withBorders } from '../../bench/support/borders.js';
 import { LIMITS } from '../../domain/limits.js';
+import { MAX_UNPACKED_BYTES } from '../../server/imports/unpack-workbook.js';
 import { open, valuesOf } from '../support/imports.js';
-import { caseRows, HEADINGS, toXlsx } from '../support/uploads.js';
+import { caseRows, HEADINGS, toWorkbook, toXlsx } from '../support/uploads.js';
 
 /** Reads a workbook whose rows differ in one column. */
 async function workbookColumn(column, cells) {
@@ -79,6 +80,18 @@ test('the sheet with the headings is read, with its merged cells, and hidden row
   assert.deepEqual(valuesOf(shown), [...caseRows(2), 'row_hidden', 'not_a_case']);
 });
 
+test('a hidden row of an XLS is named too', async () => {
+  // SheetJS writes no row settings to an XLS, so Excel's record for a hidden third row is added.
+  const hiddenRow = Buffer.from('08021000' + '020000000600ff00' + '0000000020010f00', 'hex');
+  const file = CFB.read(toWorkbook('xls', [HEADINGS, ...caseRows(2)]), { type: 'buffer' });
+  const records = Buffer.from(CFB.find(file, 'Workbook').content);
+  const endOfSheet = records.lastIndexOf(Buffer.from('0a000000', 'hex'));
+  const parts = [records.subarray(0, endOfSheet), hiddenRow, records.subarray(endOfSheet)];
+  CFB.utils.cfb_add(file, 'Workbook', Buffer.concat(parts));
+  const shown = await open(CFB.write(file, { type: 'buffer' }));
+  assert.deepEqual(valuesOf(shown), [...caseRows(1), 'row_hidden']);
+});
+
 test('text in several fonts is read whole', async () => {
   const zip = await JSZip.loadAsync(toXlsx([HEADINGS, ...caseRows(1)]));
   const texts = await zip.file('xl/sharedStrings.xml').async('string');
@@ -108,8 +121,8 @@ async function workbookWith(name, content) {
   return zip.file(name, content).generateAsync(options);
 }
 
-test('a workbook that unpacks to over 100 MB is refused, also when it hides its size', async () => {
-  const file = await workbookWith('xl/padding.xml', Buffer.alloc(LIMITS.importUnpackedBytes + 1));
+test('a workbook that unpacks to over 50 MB is refused, also when it hides its size', async () => {
+  const file = await workbookWith('xl/padding.xml', Buffer.alloc(MAX_UNPACKED_BYTES + 1));
   assert.equal((await open(file)).problem.code, 'import_unpacks_too_large');
   const declaredSizeAt = file.lastIndexOf('PK\x01\x02', undefined, 'latin1') + 24;
   file.writeUInt32LE(1000, declaredSizeAt);
