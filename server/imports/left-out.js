@@ -31,5 +31,9 @@ export function writeLeftOut(sheet, amountColumn, faults, language) {
     dense: true,
   });
   worksheet['!cols'] = [...headings.map(() => ({ wch: 20 })), { wch: 14 }, { wch: 90 }];
-  return write(utils.book_new(worksheet, words.sheet), { type: 'buffer', bookType: 'xlsx' });
+  return write(utils.book_new(worksheet, words.sheet), {
+    type: 'buffer',
+    bookType: 'xlsx',
+    compression: true,
+  });
 }
