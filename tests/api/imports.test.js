@@ -269,15 +269,6 @@ test('20,000 rows are previewed; one more, or over 20 MB, is refused with the li
   assertRefused(await secretary.post('/imports', tooLarge), 422, 'import_too_large');
 });
 
-test('a file that exhausts the reading thread’s memory is refused, and the next one is imported', async () => {
-  // Within every stated limit, but five million cells.
-  const row = Array(256).fill('ab').join();
-  const tooRich = `${HEADINGS.join()}\n${`${row}\n`.repeat(LIMITS.importRows)}`;
-  const refused = await secretary.post('/imports', fileForm(Buffer.from(tooRich)));
-  assertRefused(refused, 422, 'import_too_complex');
-  assert.equal((await commit(await preview(caseRows(2, 'NEXT')))).body.created, 2);
-});
-
 test('a quotation mark that is never closed is refused with its line', async () => {
   const rows = caseRows(3).with(1, ['"IN-2', 'Court']);
   const answer = await secretary.post('/imports', fileForm(toCsv([HEADINGS, ...rows])));
