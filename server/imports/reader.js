@@ -1,5 +1,7 @@
 /** @import { Piscina } from 'piscina' */
 /** @import * as tasks from './worker.js' */
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { Mutex } from 'async-mutex';
 import { readImportProblem } from '../../domain/imports/import-problems.js';
 import { MINUTE } from '../../domain/time.js';
@@ -11,7 +13,14 @@ const MAX_WAITING = 16;
 /** When the process is larger than this after a task, the thread is ended to free its memory. */
 const CROWDED_BYTES = 300 * 2 ** 20;
 
+/** Left to itself, V8 keeps over 100 MB of an earlier import's rows beside the next thread. */
+function collectGarbage() {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc()');
+}
+
 async function startPool() {
+  collectGarbage();
   const { Piscina } = await import('piscina');
   return new Piscina({
     filename: new URL('worker.js', import.meta.url).href,
@@ -79,8 +88,13 @@ export function createReader(onError) {
       return result;
     },
 
-    /** @type {(input: Parameters<typeof tasks.check>[0]) => Promise<ReturnType<typeof tasks.check>>} */
-    check: (input) => run('check', input),
+    /** @param {Parameters<typeof tasks.check>[0]} input */
+    async check(input) {
+      /** @type {ReturnType<typeof tasks.check>} */
+      const result = await run('check', input);
+      if (result.problem) throw fileRefusal(result.problem);
+      return result;
+    },
 
     /** @param {Parameters<typeof tasks.leftOut>[0]} input */
     leftOut: async (input) => Buffer.from(await run('leftOut', input)),

@@ -5,8 +5,9 @@
 /** @import { Fault } from './left-out.js' */
 /** @import { Sheet } from './sheet.js' */
 import { createHash } from 'node:crypto';
+import sumBy from 'lodash/sumBy.js';
 import { otherCurrencyIn } from '../../domain/imports/currency.js';
-import { LEFT_OUT_WORDS } from '../../domain/imports/import-problems.js';
+import { LEFT_OUT_WORDS, readImportProblem } from '../../domain/imports/import-problems.js';
 import { matchColumns, missingFields } from '../../domain/imports/match-columns.js';
 import { fold } from '../../domain/text.js';
 import { checkRows } from './check-rows.js';
@@ -23,6 +24,8 @@ import { openSource, readSource } from './source.js';
  */
 
 const ACCENT_SAMPLES = 3;
+/** Characters in all the cases, which the main thread holds with no ceiling on its memory. */
+const MAX_CASES_LENGTH = 12_000_000;
 const ADDED_HEADINGS = Object.values(LEFT_OUT_WORDS).flatMap(({ line, cause }) => [line, cause]);
 
 /**
@@ -84,6 +87,10 @@ export function check({ choices, office, ...stored }) {
   const missing = missingFields(headings, columns, defaults);
   const complete = missing.length === 0;
   const formattedIn = currencyOfFormats(sheet, columns.indexOf('amountDue'), office.currency);
+  const rows = checkRows(sheet, { headings, columns, defaults, complete, formattedIn }, office);
+  if (sumBy(rows, (row) => JSON.stringify(row.case).length) > MAX_CASES_LENGTH) {
+    return { problem: readImportProblem('import_too_complex') };
+  }
 
   return {
     sheet: sheet.name,
@@ -97,7 +104,7 @@ export function check({ choices, office, ...stored }) {
     remembered: choices.remembered ?? false,
     defaults,
     missingFields: missing,
-    rows: checkRows(sheet, { headings, columns, defaults, complete, formattedIn }, office),
+    rows,
   };
 }
 

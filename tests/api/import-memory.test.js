@@ -26,6 +26,12 @@ test('a file that stays over 8 MB once compressed is refused', async () => {
   assert.equal((await open(toCsv([HEADINGS, row]))).problem.code, 'import_too_complex');
 });
 
+test('cases that hold too much text in all are refused', async () => {
+  const rows = caseRows(13_000).map((row) => [...row, 'n'.repeat(1000)]);
+  const { problem } = await open(toCsv([[...HEADINGS, 'Access notes'], ...rows]));
+  assert.equal(problem.code, 'import_too_complex');
+});
+
 test('imports take turns, and the seventeenth in line is asked to come back', async () => {
   const { inTurn } = createReader(assert.ifError);
   const steps = [];
