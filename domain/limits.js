@@ -15,7 +15,6 @@ export const LIMITS = Object.freeze({
   photosPerVisit: 20,
   importRows: 20_000,
   importBytes: 20 * 1024 * 1024,
-  importUnpackedBytes: 100 * 1024 * 1024,
   exportDays: 366,
 });
 

@@ -20,12 +20,15 @@ function hadClearWay(tap, before, { taps, epoch }) {
 
 function* faultsOnTimeline(tap, task, event, world) {
   const before = task.events.slice(0, task.events.indexOf(event));
-  const missedSomething = before.filter(changesTheTask).some((each) => !tap.seen.has(markOf(each)));
+  const isSameHand = (other) => other?.phone === tap.phone && other.email === tap.email;
+  // A restore can undo what made her own earlier change fail. Sent again, that change is applied.
+  const isOwnResent = (other) => isSameHand(other) && other.predatesRestore;
+  const isKnown = (mark) => tap.seen.has(mark) || isOwnResent(world.taps[mark - 1]);
+  const missedSomething = !before.filter(changesTheTask).map(markOf).every(isKnown);
   if (event.kind === 'status' && missedSomething) yield 'overwrote';
   if (isStale(event) && hadClearWay(tap, before, world)) yield 'refused for no reason';
 
-  const isLaterTap = (other) =>
-    other?.number > tap.number && other.phone === tap.phone && other.email === tap.email;
+  const isLaterTap = (other) => isSameHand(other) && other.number > tap.number;
   if (before.some((each) => isLaterTap(world.taps[markOf(each) - 1]))) yield 'out of order';
 
   if (!event.check || !tap.isSaved) return;

@@ -161,3 +161,13 @@ test('when a role loses the right to see parties, their names leave the screen a
     expect(JSON.stringify(stored)).not.toContain(task.debtorName);
   });
 });
+
+test('an app that was killed while signing out deletes the offline copy when it starts again', async () => {
+  const task = await office.newTask();
+  await renderApp('agent');
+  await savedOnPhone(task.id);
+  await AsyncStorage.removeItem('session');
+
+  await restartApp();
+  await waitFor(async () => expect(await rowsOn('cache/')).toEqual([]));
+});

@@ -10,7 +10,7 @@ import { Mutex } from 'async-mutex';
 import { isFailure } from '../http/failure.js';
 import { dropSent, hasExpired, SENT_AREA } from '../outbox/sent-work.js';
 import { createLeavers } from './leavers.js';
-import { eraseSession, readSession, writeSession } from './stored-session.js';
+import { eraseSession, eraseTraces, readSession, writeSession } from './stored-session.js';
 import {
   claimWork,
   councilsWithWork,
@@ -223,7 +223,7 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
         else {
           setState({ status: 'signedOut' });
           onHandInDue();
-          await device.keychain.eraseToken();
+          await eraseTraces(device);
         }
         dropOthersOldWork(session?.user.id).catch(() => {});
       });

@@ -42,11 +42,19 @@ export async function writeSession(device, { token, user, councilId }) {
 }
 
 /**
+ * The token and the offline copy, which an app that was killed while signing out may still have.
+ * @param {Device} device
+ */
+export async function eraseTraces({ storage, keychain }) {
+  await keychain.eraseToken();
+  await removeUnder(storage, CACHE_AREA);
+}
+
+/**
  * Leaves the outbox and drafts, which wait for their author.
  * @param {Device} device
  */
-export async function eraseSession({ storage, keychain }) {
-  await removeRows(storage, [SESSION_ROW]);
-  await keychain.eraseToken();
-  await removeUnder(storage, CACHE_AREA);
+export async function eraseSession(device) {
+  await removeRows(device.storage, [SESSION_ROW]);
+  await eraseTraces(device);
 }
