@@ -21,8 +21,8 @@ import { statements as reachingTheDebtor } from './migrations/16-reaching-the-de
 import { statements as money } from './migrations/17-money.js';
 import { statements as invitations } from './migrations/18-invitations.js';
 import { statements as importChoices } from './migrations/19-import-choices.js';
-import { statements as atTheDoor } from './migrations/21-at-the-door.js';
-import { statements as searchedLists } from './migrations/22-searched-lists.js';
+import { statements as atTheDoor } from './migrations/20-at-the-door.js';
+import { statements as searchedLists } from './migrations/21-searched-lists.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
@@ -46,8 +46,8 @@ const MIGRATIONS = {
   '17-money': money,
   '18-invitations': invitations,
   '19-import-choices': importChoices,
-  '21-at-the-door': atTheDoor,
-  '22-searched-lists': searchedLists,
+  '20-at-the-door': atTheDoor,
+  '21-searched-lists': searchedLists,
 };
 
 /** A database's format is the name of the last migration that it has had. */

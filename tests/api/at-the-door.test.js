@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import pick from 'lodash/pick.js';
-import { orderRecounts, statements } from '../../server/db/migrations/21-at-the-door.js';
+import { orderRecounts, statements } from '../../server/db/migrations/20-at-the-door.js';
 import { transact } from '../../server/db/transact.js';
 import { rebuildFinance } from '../../server/finance/rebuild.js';
 import { assertRefused } from '../support/client.js';

@@ -70,7 +70,9 @@ export function simulatedPhone({ network, now, codeFor, wrapDevice }) {
       openWorkspace: (opening) => workspaceOn(device, opening, catchUp),
       onHandInDue: () => void own.session.handIn().catch(expectFailure),
       async onEnded(token) {
-        device.connect({ token })({ method: 'post', url: '/auth/sign-out', data: {} }).catch(expectFailure);
+        device
+          .connect({ token })({ method: 'post', url: '/auth/sign-out', data: {} })
+          .catch(expectFailure);
       },
     });
     own.session.restore();
