@@ -69,5 +69,11 @@ export function searchWords(query) {
   return [...new Set(dropPunctuation(spaced).split(' '))].filter(Boolean);
 }
 
+/**
+ * Equal for two ways of writing one name: "Témoin Zoé" is "Zoe TEMOIN".
+ * @param {string} name
+ */
+export const nameKey = (name) => searchWords(name).sort().join(' ');
+
 /** @type {(searched: string, words: string[]) => boolean} */
 export const matchesWords = (searched, words) => words.every((word) => searched.includes(word));

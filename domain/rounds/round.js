@@ -37,7 +37,10 @@ export const hasPosition = (stop) => stop.position !== null;
 export const isDone = (stop) => stop.left.length === 0;
 
 /** @param {Stop[]} stops */
-export const lengthOf = (stops) => loopLength(stops.flatMap(({ position }) => position ?? []));
+export const positionsOf = (stops) => stops.flatMap(({ position }) => position ?? []);
+
+/** @param {Stop[]} stops */
+export const lengthOf = (stops) => loopLength(positionsOf(stops));
 
 /**
  * The doors of one person's round, in the plan's order. A door stays once she has worked there.

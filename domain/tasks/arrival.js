@@ -1,7 +1,7 @@
 /** @import { Actor } from '../permissions.js' */
 /** @import { TaskDetail, TaskEvent, VisitOutcome } from './task-schemas.js' */
 import maxBy from 'lodash/maxBy.js';
-import { searchWords } from '../text.js';
+import { nameKey } from '../text.js';
 import { dateAt, MINUTE, startOfDay } from '../time.js';
 import { holdsPass, judgeFix, PASS_LIFETIME, positionOf } from './check-in.js';
 import { firstAssignment, offeredStatuses } from './task-change.js';
@@ -82,16 +82,13 @@ export function needsOwnCheckIn(task, atDoor, actor, time) {
   return lacksPassSince(task, actor, 0, time) && !(fix && judgeFix(fix, task.address).passed);
 }
 
-/** @param {string} name */
-const spellingOf = (name) => searchWords(name).sort().join(' ');
-
 /**
  * A door can be a whole building's. Where names are restricted, only the case can tell.
  * @type {(a: TaskDetail, b: TaskDetail) => boolean}
  */
 export const isSameDebtor = (a, b) =>
   a.caseId === b.caseId ||
-  Boolean(a.debtorName && b.debtorName && spellingOf(a.debtorName) === spellingOf(b.debtorName));
+  Boolean(a.debtorName && b.debtorName && nameKey(a.debtorName) === nameKey(b.debtorName));
 
 /**
  * The first of the other tasks for which this outcome would be untrue: an act handed to one debtor

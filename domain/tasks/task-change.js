@@ -166,7 +166,7 @@ export function applyChange(task, change, actor, stamp) {
     next.updatedAt = event.receivedAt;
     if (change.status === 'in_progress') next.caseStatus = 'in_progress';
   }
-  if (event.visit) next.returnOn = returnDayOf([...task.events, event]);
+  if (event.visit) next.returnOn = returnDayOf(next.events);
   return { task: next, event };
 }
 

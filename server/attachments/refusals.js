@@ -4,6 +4,8 @@ import { refuse } from '../http/refusal.js';
 export const fileTooLarge = () =>
   refuse('file_too_large', 'file', `A file can be at most ${LIMITS.attachmentBytes / 2 ** 20} MB.`);
 
+export const ATTACHMENT_LIMIT = { maxBytes: LIMITS.attachmentBytes, tooLarge: fileTooLarge };
+
 /** @param {string} wanted */
 export const typeRefused = (wanted) => refuse('file_type_refused', 'file', `Send ${wanted}.`);
 

@@ -8,7 +8,6 @@ import {
   visitPhotoQuery,
 } from '../../domain/cases/attachment-schemas.js';
 import { acknowledged, idParams } from '../../domain/fields.js';
-import { LIMITS } from '../../domain/limits.js';
 import { findHeldPhoto } from '../held/read.js';
 import { found } from '../http/refusal.js';
 import { fileAnswer, OK } from '../http/schemas.js';
@@ -17,7 +16,7 @@ import { write } from '../http/write.js';
 import { removeUnusedFiles, withStoredFiles } from '../jobs/stored-files.js';
 import { prepareFile } from './prepare-file.js';
 import { findAttachment, listCaseAttachments, listTaskAttachments, readOwnUpload } from './read.js';
-import { fileTooLarge } from './refusals.js';
+import { ATTACHMENT_LIMIT } from './refusals.js';
 import {
   assignKeys,
   deleteAttachment,
@@ -27,15 +26,13 @@ import {
   lockOwnVisit,
 } from './save.js';
 
-const UPLOAD_LIMIT = { maxBytes: LIMITS.attachmentBytes, tooLarge: fileTooLarge };
-
 /**
  * @param {Context} context
  * @param {FastifyRequest} request
  * @param {{ allowPdf: boolean, lockPlace: (work: Work) => Promise<Place> }} options
  */
 const attach = (context, request, { allowPdf, lockPlace }) =>
-  withUpload(context, request, UPLOAD_LIMIT, async (upload) => {
+  withUpload(context, request, ATTACHMENT_LIMIT, async (upload) => {
     const { stored, contents } = assignKeys(await prepareFile(upload, { allowPdf }));
     return withStoredFiles(context, contents, (keep) =>
       write(context, request, {

@@ -12,11 +12,10 @@ import {
   heldRecordSchema,
   reviewsHeldRecords,
 } from '../../domain/held/held-schemas.js';
-import { LIMITS } from '../../domain/limits.js';
 import { correctTime } from '../../domain/tasks/clock.js';
 import { HOUR } from '../../domain/time.js';
 import { prepareFile } from '../attachments/prepare-file.js';
-import { fileTooLarge } from '../attachments/refusals.js';
+import { ATTACHMENT_LIMIT } from '../attachments/refusals.js';
 import { assignKeys } from '../attachments/save.js';
 import { transact } from '../db/transact.js';
 import { forbidden } from '../http/refusal.js';
@@ -28,8 +27,6 @@ import { forgetExpiredHandIns, spendHandIns } from './hand-ins.js';
 import { holdEntry } from './hold.js';
 import { listHeldRecords, readHeldRecord } from './read.js';
 import { dismissRecord, fileRecord } from './settle.js';
-
-const PHOTO_LIMIT = { maxBytes: LIMITS.attachmentBytes, tooLarge: fileTooLarge };
 
 const reviewers = {
   /** @param {FastifyRequest} request */
@@ -83,7 +80,7 @@ export function heldRoutes(api, context) {
       },
     },
     (request) =>
-      withUpload(context, request, PHOTO_LIMIT, async (upload) => {
+      withUpload(context, request, ATTACHMENT_LIMIT, async (upload) => {
         const { visitKey, ...origin } = request.query;
         const { stored, contents } = assignKeys(await prepareFile(upload, { allowPdf: false }));
         const { name, mime, size, fileKey, thumbnailKey } = stored;

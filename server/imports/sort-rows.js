@@ -7,16 +7,13 @@ import { isRestrictedField } from '../../domain/cases/case-fields.js';
 import { referenceKey } from '../../domain/cases/case-rules.js';
 import { rowError } from '../../domain/imports/import-problems.js';
 import { can } from '../../domain/permissions.js';
-import { searchWords } from '../../domain/text.js';
+import { nameKey } from '../../domain/text.js';
 
 /** @param {ImportRow} row */
 const keyOf = (row) => referenceKey(row.case.reference);
 
 /** @param {ImportRow} row */
 const hasReference = (row) => !row.errors.some(({ field }) => !field || field === 'reference');
-
-/** "Témoin Zoé" is "Zoe TEMOIN". */
-const nameKey = (/** @type {string} */ name) => searchWords(name).sort().join(' ');
 
 /** @type {(db: Db, councilId: string, rows: ImportRow[]) => Promise<Map<string, string>>} */
 async function debtorsByReference(db, councilId, rows) {

@@ -3,18 +3,13 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 import { dueRanks } from '../../domain/tasks/task-filter.js';
-import { holderIn } from './list.js';
+import { tasksInScope } from './list.js';
 
 /** @type {(context: Context, actor: Member, scope: TaskFilter['scope']) => Promise<TaskCounts>} */
 export async function countTasks(context, actor, scope) {
   const { db } = context.database;
   const now = context.now();
-  const holderId = holderIn(actor, scope);
-  const inCouncil = db
-    .selectFrom('tasks')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where('councilId', '=', actor.councilId);
-  const inScope = holderId ? inCouncil.where('assigneeId', '=', holderId) : inCouncil;
+  const inScope = tasksInScope(db, actor, scope).select(({ fn }) => fn.countAll().as('count'));
   const counts = /** @type {const} */ (['open', 'overdue', 'today']).map((due) => {
     const [first, last] = dueRanks(due, now, actor.timeZone);
     return inScope.where('rank', '>=', first).where('rank', '<=', last).as(due);

@@ -34,6 +34,13 @@ export const FIRST_TASKS = 2000;
 export const holderIn = (actor, scope) =>
   scope === 'office' && can(actor, 'task.view_all') ? undefined : actor.id;
 
+/** @param {Db} db @param {Member} actor @param {TaskFilter['scope']} scope */
+export function tasksInScope(db, actor, scope) {
+  const holderId = holderIn(actor, scope);
+  const inCouncil = db.selectFrom('tasks').where('councilId', '=', actor.councilId);
+  return holderId ? inCouncil.where('assigneeId', '=', holderId) : inCouncil;
+}
+
 /** @typedef {Awaited<ReturnType<typeof findCases>>} FoundCases */
 
 /**

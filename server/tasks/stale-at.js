@@ -3,7 +3,7 @@
 /** @import { Context } from '../context.js' */
 import { dueRanks } from '../../domain/tasks/task-filter.js';
 import { toIso } from '../../domain/time.js';
-import { holderIn } from './list.js';
+import { tasksInScope } from './list.js';
 
 /**
  * When time alone will next change a scope's counts or due filters: just after its next due time,
@@ -12,9 +12,7 @@ import { holderIn } from './list.js';
  */
 export async function readStaleAt({ database, now }, actor, scope) {
   const [start, endOfToday] = dueRanks('today', now(), actor.timeZone);
-  const holderId = holderIn(actor, scope);
-  const tasks = database.db.selectFrom('tasks').where('councilId', '=', actor.councilId);
-  const next = await (holderId ? tasks.where('assigneeId', '=', holderId) : tasks)
+  const next = await tasksInScope(database.db, actor, scope)
     .select('rank')
     .where('rank', '>=', start)
     .where('rank', '<=', endOfToday)

@@ -1,16 +1,13 @@
 /** @import { Stop } from '../../../domain/rounds/round.js' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { isDone, lengthOf } from '../../../domain/rounds/round.js';
+import { isDone, lengthOf, positionsOf } from '../../../domain/rounds/round.js';
 import { Sketch } from '../../components/rounds/Sketch';
 import { Muted } from '../../components/text/Muted';
 import { limitedGrowth, space } from '../../components/theme/theme';
 import { useKeptDocuments } from '../../data/queries/attachments';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-
-/** @param {Stop[]} stops */
-const positionsOf = (stops) => stops.flatMap(({ position }) => position ?? []);
 
 /** @param {{ stops: Stop[], next: Stop | undefined }} props */
 export function RoundSummary({ stops, next }) {
