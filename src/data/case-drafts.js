@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect } from 'react';
 import { restrictDraft } from '../../domain/cases/case-form.js';
 import { can } from '../../domain/permissions.js';
+import { reportAs } from '../device/report-error.js';
 import { useDraft } from './drafts';
 import { useActor } from './session/actor';
 import { useWorkspace } from './session/WorkspaceProvider';
@@ -33,6 +34,7 @@ export function useRestrictedDrafts() {
   const { owner } = useWorkspace();
   const actor = useActor();
   useEffect(() => {
-    if (!can(actor, 'case.view_parties')) restrictStoredDrafts(owner, actor).catch(() => {});
+    if (!can(actor, 'case.view_parties'))
+      restrictStoredDrafts(owner, actor).catch(reportAs('drafts.restrict'));
   }, [owner, actor]);
 }

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import has from 'lodash/has.js';
 import { useCallback, useEffect, useState } from 'react';
+import { reportAs } from '../device/report-error.js';
 import { readDraftRows, toRow } from './draft-contents.js';
 import { prefixOf, readRow, removeRows, saveWork } from './storage.js';
 import { useWorkspace } from './session/WorkspaceProvider';
@@ -51,7 +52,7 @@ export function useDraft(name) {
     let isCurrent = true;
     inOrder
       .runExclusive(() => readRow(AsyncStorage, key))
-      .catch(() => null)
+      .catch(reportAs('drafts.read', null))
       .then((draft) => isCurrent && setLoaded({ key, draft }));
     return () => {
       isCurrent = false;

@@ -1,3 +1,4 @@
+import { reportAs, reportError } from '../device/report-error.js';
 import { ApiFailure } from './http/failure.js';
 
 /**
@@ -61,7 +62,8 @@ export async function removeUnder(storage, prefix) {
 export function parseRow(text) {
   try {
     return JSON.parse(text ?? 'null');
-  } catch {
+  } catch (error) {
+    reportError('storage.parse', error);
     return null;
   }
 }
@@ -84,7 +86,8 @@ export async function tryToWrite(storage, rows) {
   try {
     if (rows.length > 0) await storage.multiSet(rows);
     return true;
-  } catch {
+  } catch (error) {
+    reportError('storage.write', error);
     return false;
   }
 }
@@ -97,9 +100,9 @@ export async function tryToWrite(storage, rows) {
  */
 export async function saveWork(storage, rows) {
   if (await tryToWrite(storage, rows)) return;
-  const cached = await keysUnder(storage, CACHE_AREA).catch(() => []);
+  const cached = await keysUnder(storage, CACHE_AREA).catch(reportAs('storage.list', []));
   for (const keys of [cached.filter((key) => key.includes('/cases/')), cached]) {
-    await removeRows(storage, keys).catch(() => {});
+    await removeRows(storage, keys).catch(reportAs('storage.makeRoom'));
     if (await tryToWrite(storage, rows)) return;
   }
   throw new ApiFailure('storage_full');

@@ -1,6 +1,8 @@
 // It imports nothing of the platform, so every layer and the fault simulation can use it.
 
 const MOST_FRAMES = 8;
+/** A server out of reach, and a call that is no longer wanted, are daily life. */
+const ORDINARY = ['offline', 'ERR_CANCELED'];
 const CLASS_NAME = /^(?:[A-Z][A-Za-z]{0,40})?(?:Error|Exception|Failure)$/;
 /** Ours, such as `storage_full`; Expo's and Node's, such as `ERR_NO_FILE`; and Firebase's. */
 const CODE = /^(?:[a-z]+(?:_[a-z]+){0,5}|E[A-Z_]{2,50}|messaging\/[a-z-]{1,50})$/;
@@ -49,13 +51,13 @@ export function describeError(place, thrown) {
 }
 
 /**
- * Notes a failure that the app goes on from. A server out of reach is daily life, and is left out.
+ * Notes a failure that the app goes on from.
  * @param {string} place fixed text, such as 'push.register'; ESLint refuses anything else
  * @param {unknown} error
  */
 export function reportError(place, error) {
   const report = describeError(place, error);
-  if (report.code !== 'offline') listeners.forEach((listener) => listener(report));
+  if (!ORDINARY.includes(report.code ?? '')) listeners.forEach((listener) => listener(report));
 }
 
 /**

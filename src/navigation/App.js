@@ -12,6 +12,7 @@ import { watchShelves } from '../data/documents/shelves';
 import { startEndingOnServer } from '../data/session/ended-sign-ins';
 import { restoreSession, startHandingIn, useSession } from '../data/session/session';
 import { WorkspaceProvider } from '../data/session/WorkspaceProvider';
+import { reportAs } from '../device/report-error.js';
 import { restoreLanguage, useLanguage } from '../i18n/language';
 import { CrashBoundary } from './CrashBoundary';
 import { describePage } from './describePage';
@@ -33,7 +34,8 @@ function CurrentNavigator() {
   useEffect(watchShelves, []);
 
   useEffect(() => {
-    Promise.allSettled([restoreLanguage(), holdOpeningLink(), restoreSession()]).then(() =>
+    const steps = [restoreLanguage(), holdOpeningLink(), restoreSession()];
+    Promise.all(steps.map((step) => step.catch(reportAs('app.start')))).then(() =>
       setRestored(true),
     );
     return holdLaterLinks();

@@ -4,6 +4,7 @@ import { useLiveUpdates } from '../data/live/live';
 import { usePushRegistration } from '../data/live/push';
 import { keepAppFiles } from '../device/keep-app-files';
 import { nameChannels } from '../device/push';
+import { reportAs } from '../device/report-error.js';
 import { useLanguage } from '../i18n/language';
 import { useT } from '../i18n/translate';
 import { useFollowPushTap } from './pushTaps';
@@ -20,11 +21,11 @@ export function BackgroundWork() {
     nameChannels({
       activity: t('notifications.push.activity'),
       reminders: t('notifications.push.reminders'),
-    }).catch(() => {});
+    }).catch(reportAs('push.channels'));
   }, [t]);
   useEffect(() => {
     // Without it the app still works, and needs a network only to be opened.
-    keepAppFiles().catch(() => {});
+    keepAppFiles().catch(reportAs('app.keepFiles'));
   }, []);
   return null;
 }

@@ -1,5 +1,6 @@
 /** @import { ReactNode } from 'react' */
 import { Component } from 'react';
+import { reportError } from '../device/report-error.js';
 import { CrashScreen } from '../screens/CrashScreen';
 
 /**
@@ -11,6 +12,11 @@ export class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  /** @param {unknown} error */
+  componentDidCatch(error) {
+    reportError('screen', error);
   }
 
   render() {

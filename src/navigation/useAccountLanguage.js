@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { saveLanguage, useSession } from '../data/session/session';
+import { reportAs } from '../device/report-error.js';
 import { forgetChoice, setLanguage, unsavedChoice } from '../i18n/language';
 
 /**
@@ -19,7 +20,7 @@ export function useAccountLanguage(isRestored) {
 
     const choice = unsavedChoice();
     // A failure is tried again when the account is next fetched.
-    if (choice && choice !== user.language) saveLanguage(choice).catch(() => {});
+    if (choice && choice !== user.language) saveLanguage(choice).catch(reportAs('language.save'));
     else if (user.language) setLanguage(user.language);
   }, [isRestored, user]);
 }

@@ -1,4 +1,5 @@
 /** @import { Workspace } from '../session/workspace' */
+import { reportAs } from '../../device/report-error.js';
 import { retrying } from '../http/retrying.js';
 
 /**
@@ -23,7 +24,8 @@ export function startFetchingDocuments({ documents, store, caches, loaded }) {
   });
 
   // Before the copy is read from disk, it would seem that no task is hers.
-  const settle = () => void loaded.then(() => documents.settle()).catch(() => {});
+  const settle = () =>
+    void loaded.then(() => documents.settle()).catch(reportAs('documents.settle'));
   settle();
   const stops = [
     caches.tasks.store.subscribe(settle),

@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { filesToKeep, keptSizeOf } from '../../../domain/cases/attachment-rules.js';
 import { isOpen } from '../../../domain/tasks/task-filter.js';
 import { keepFile, listKeptFiles, readKeptText, removeKeptFile } from '../../device/kept-files';
+import { reportAs, reportError } from '../../device/report-error.js';
 import { isOffline } from '../http/failure.js';
 import { parseRow } from '../storage.js';
 import { clearOtherShelves, fileTurns } from './shelves';
@@ -53,7 +54,10 @@ export function createKeptDocuments({ work, shelf, budgetBytes }) {
 
   /** @type {(name: string, bytes: Uint8Array<ArrayBuffer>, mimeType: string) => Promise<void>} */
   const write = (name, bytes, mimeType) =>
-    keepFile(shelf() + name, bytes, mimeType).catch(() => store.setState({ isFull: true }));
+    keepFile(shelf() + name, bytes, mimeType).catch((error) => {
+      reportError('documents.keep', error);
+      store.setState({ isFull: true });
+    });
 
   /** @param {() => Promise<void>} change */
   const inTurn = (change) =>
@@ -85,7 +89,9 @@ export function createKeptDocuments({ work, shelf, budgetBytes }) {
     inTurn(async () => {
       const held = isLoaded
         ? store.getState().list
-        : (parseRow(await readKeptText(shelf() + LIST).catch(() => null)) ?? NO_LIST);
+        : (parseRow(
+            await readKeptText(shelf() + LIST).catch(reportAs('documents.readList', null)),
+          ) ?? NO_LIST);
       /** @type {List} */
       const whole = fetched ?? held;
       const own = ownCaseIds();
@@ -142,6 +148,7 @@ export function createKeptDocuments({ work, shelf, budgetBytes }) {
           });
         } catch (error) {
           if (signal.aborted || isOffline(error)) throw error;
+          reportError('documents.download', error);
         }
       }
     },

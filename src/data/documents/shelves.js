@@ -4,6 +4,7 @@
 import { Mutex } from 'async-mutex';
 import { can } from '../../../domain/permissions.js';
 import { listKeptFiles, removeKeptFile } from '../../device/kept-files';
+import { reportAs } from '../../device/report-error.js';
 import { sessionStore } from '../session/session-store';
 
 /** Writes and clearings take turns, so that a late write cannot outlive a sign-out. */
@@ -30,6 +31,7 @@ export function clearOtherShelves(user) {
 export function watchShelves() {
   return sessionStore.subscribe(({ status, user }, before) => {
     const hasChanged = status !== before.status || user !== before.user;
-    if (hasChanged && status !== 'loading') clearOtherShelves(user).catch(() => {});
+    if (hasChanged && status !== 'loading')
+      clearOtherShelves(user).catch(reportAs('documents.clear'));
   });
 }

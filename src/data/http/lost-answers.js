@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import omit from 'lodash/omit.js';
 import { createStore } from 'zustand/vanilla';
+import { reportAs } from '../../device/report-error.js';
 import { parseRow, removeRows, rowsUnder, saveWork } from '../storage.js';
 import { ApiFailure, isFailure } from './failure';
 
@@ -34,7 +35,7 @@ function createLostAnswers({ owner, http, clock }) {
 
   const loaded = rowsUnder(AsyncStorage, prefix).then(
     (rows) => rows.flatMap(([, text]) => parseRow(text) ?? []).forEach(show),
-    () => {},
+    reportAs('saves.read'),
   );
 
   /** @param {LostAnswer} save */
@@ -42,7 +43,7 @@ function createLostAnswers({ owner, http, clock }) {
     if (store.getState().byCall[call]?.key === key) {
       store.setState(({ byCall }) => ({ byCall: omit(byCall, [call]) }));
     }
-    await removeRows(AsyncStorage, [prefix + key]).catch(() => {});
+    await removeRows(AsyncStorage, [prefix + key]).catch(reportAs('saves.forget'));
   }
 
   /** The key under which each unanswered submission left, by the submission's own. */
@@ -80,7 +81,9 @@ function createLostAnswers({ owner, http, clock }) {
     const save = { call, key: retriedKey ?? earlier?.key ?? request.key, at: Number(clock.now()) };
     const sharesKey = save.key === earlier?.key;
     // A full disk must not stop the save. The note then lasts until the app closes.
-    await saveWork(AsyncStorage, [[prefix + save.key, JSON.stringify(save)]]).catch(() => {});
+    await saveWork(AsyncStorage, [[prefix + save.key, JSON.stringify(save)]]).catch(
+      reportAs('saves.note'),
+    );
     try {
       const answer = await http({ ...request, key: save.key });
       await forget(save);

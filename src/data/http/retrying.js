@@ -1,3 +1,5 @@
+import { reportAs } from '../../device/report-error.js';
+
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 30_000;
 
@@ -5,8 +7,9 @@ const LONGEST_WAIT_MS = 30_000;
  * Runs a job on demand, never twice at once, and after a failure again and again with growing
  * waits until it succeeds. The waits are jittered so that an office's phones do not return as one.
  * @param {() => Promise<unknown>} job
+ * @param {(error: unknown) => void} [onFailure]
  */
-export function retrying(job) {
+export function retrying(job, onFailure = reportAs('retrying')) {
   let isRunning = false;
   let isWantedAgain = false;
   let isStopped = false;
@@ -23,7 +26,8 @@ export function retrying(job) {
     try {
       await job();
       waitMs = FIRST_WAIT_MS;
-    } catch {
+    } catch (error) {
+      onFailure(error);
       if (!isStopped) timer = setTimeout(run, waitMs * (0.5 + Math.random() / 2));
       waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);
     }

@@ -1,6 +1,7 @@
 /** @import { LiveMessage, Topic } from '../../../domain/live-protocol.js' */
 /** @import { Credentials } from '../http/http.js' */
 import { HEARTBEAT, REFUSED, TOPICS } from '../../../domain/live-protocol.js';
+import { ApiFailure } from '../http/failure.js';
 import { retrying } from '../http/retrying.js';
 import { serverUrl } from '../http/server-address';
 
@@ -71,7 +72,13 @@ export function keepSocketOpen(credentials, onHint) {
   }
 
   const attempts = retrying(async () => {
-    if (!hangUp) await new Promise((resolve, reject) => open(() => resolve(null), reject));
+    if (!hangUp)
+      await new Promise((resolve, reject) =>
+        open(
+          () => resolve(null),
+          () => reject(new ApiFailure('offline')),
+        ),
+      );
   });
   attempts.run();
 

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { TOPICS } from '../../../domain/live-protocol.js';
 import { MINUTE } from '../../../domain/time.js';
+import { reportAs } from '../../device/report-error.js';
 import { keepSocketOpen } from './live-socket';
 import { isOnScreen } from './on-screen';
 import { createPace } from '../http/pace.js';
@@ -85,7 +86,7 @@ function refetchOnHints(workspace) {
       for (const topic of topics) {
         if (topic in workspace.caches) workspace.markOutdated();
         // A change of rights never waits for a round.
-        if (topic === 'account') workspace.refreshUser().catch(() => {});
+        if (topic === 'account') workspace.refreshUser().catch(reportAs('account.refresh'));
         else waiting.add(topic);
         markStale(topic);
       }

@@ -1,5 +1,6 @@
 /** @import { Storage } from '../storage.js' */
 import { Mutex } from 'async-mutex';
+import { reportAs } from '../../device/report-error.js';
 import { MAX_ROW_BYTES, fitRow, fitRows, rowOf } from './fit-rows.js';
 import { parseRow, removeRows, rowsUnder, tryToWrite } from '../storage.js';
 
@@ -22,7 +23,7 @@ export function createCopyRows(options) {
   let bytesById = new Map();
 
   /** @param {() => Promise<unknown>} job */
-  const inTurn = (job) => mutex.runExclusive(job).catch(() => {});
+  const inTurn = (job) => mutex.runExclusive(job).catch(reportAs('copy.write'));
 
   /** @param {string} id */
   async function remove(id) {
@@ -48,7 +49,9 @@ export function createCopyRows(options) {
   return {
     /** @returns {Promise<T[]>} */
     async read() {
-      const rows = await mutex.runExclusive(() => rowsUnder(storage, prefix)).catch(() => []);
+      const rows = await mutex
+        .runExclusive(() => rowsUnder(storage, prefix))
+        .catch(reportAs('copy.read', []));
       return rows.flatMap(([, text]) => {
         const item = parseRow(text);
         if (item) bytesById.set(item.id, rowOf(item, text ?? undefined).bytes);

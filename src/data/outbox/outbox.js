@@ -7,6 +7,7 @@ import differenceBy from 'lodash/differenceBy.js';
 import intersectionBy from 'lodash/intersectionBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { createStore } from 'zustand/vanilla';
+import { reportAs, reportError } from '../../device/report-error.js';
 import { prefixOf, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
 import { moveOlderUploads } from './older-uploads.js';
 import { FORMAT, inOrder, isOnlyHere, readEntry, readReading } from './outbox-entry.js';
@@ -90,10 +91,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     const again = answered.map(({ sent, refusal, ...entry }) => entry);
     const sentRows = again.map(({ key }) => sentPrefix + key);
     // On a full disk they are sent from memory. Their old rows stay, for the next start to find.
-    await write(again).then(
-      () => removeRows(storage, sentRows),
-      () => {},
-    );
+    await write(again).then(() => removeRows(storage, sentRows), reportAs('outbox.sendAgain'));
     return again;
   }
 
@@ -114,7 +112,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     load: () =>
       mutex.runExclusive(async () => {
         // On a full device they stay where they are until the next start.
-        await moveOlderUploads(storage, owner).catch(() => {});
+        await moveOlderUploads(storage, owner).catch(reportAs('outbox.olderUploads'));
         const [listed, sent] = await Promise.all([read(prefix), read(sentPrefix)]);
         const all = uniqBy([...listed, ...sent], 'key');
         // An app that was killed while moving an entry left it in both places.
@@ -165,13 +163,16 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         }));
         try {
           // Work that exists nowhere else comes before work that the server has.
-          await write(added).catch(async () => {
-            await dropSent(device, sentPrefix, (entry) => !isFromLostEpoch(entry)).catch(() => {});
+          await write(added).catch(async (error) => {
+            reportError('outbox.add', error);
+            await dropSent(device, sentPrefix, (entry) => !isFromLostEpoch(entry)).catch(
+              reportAs('outbox.makeRoom'),
+            );
             await write(added);
           });
         } catch (failure) {
           const halfWritten = added.map(({ key }) => prefix + key);
-          await removeRows(storage, halfWritten).catch(() => {});
+          await removeRows(storage, halfWritten).catch(reportAs('outbox.undoWrite'));
           throw failure;
         }
         store.setState({ entries: [...entries(), ...added] });
@@ -194,7 +195,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         const refused = isOnlyHere(marked) ? marked : stamped(marked);
         if (refused.sent && refused.dismissed) return retire(refused);
         // With no room the row stays as it was, and the server repeats its refusal after a restart.
-        await write([refused]).catch(() => {});
+        await write([refused]).catch(reportAs('outbox.markRefused'));
         replace(refused);
       }),
 

@@ -2,6 +2,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { photoFileUri, removePhotoFile, savePhotoFile } from '../../device/photo-files';
+import { reportAs, reportError } from '../../device/report-error.js';
 import { ApiFailure } from '../http/failure';
 import { currentWorkspace } from '../session/session-store';
 
@@ -20,8 +21,9 @@ export async function keepPhoto({ uri, name = 'photo.jpg', mimeType = 'image/jpe
       await currentWorkspace().documents.makeRoom();
       await savePhotoFile(id, uri);
     });
-  } catch {
-    await removePhotoFile(id).catch(() => {});
+  } catch (error) {
+    reportError('photos.keep', error);
+    await removePhotoFile(id).catch(reportAs('photos.remove'));
     throw new ApiFailure('storage_full');
   }
   return { id, name, mimeType };

@@ -4,6 +4,7 @@
 /** @import { Outbox } from './outbox.js' */
 /** @import { FieldWorkEntry } from './outbox-entry.js' */
 /** @import { OfflineCopy } from '../offline-copy/copy.js' */
+import { reportAs } from '../../device/report-error.js';
 import { isRefusal } from '../http/failure.js';
 import { fetchDetail } from '../offline-copy/fetch-copy.js';
 import { deliver } from './deliver.js';
@@ -27,7 +28,7 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
     await outbox.markSent(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    await fetchDetail(http, tasks, 'tasks', id).catch(() => {});
+    await fetchDetail(http, tasks, 'tasks', id).catch(reportAs('outbox.reloadTask'));
     if (isOpen()) await outbox.markRefused(entry.key, error);
   }
 }

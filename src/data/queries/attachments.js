@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { keptSizeOf } from '../../../domain/cases/attachment-rules.js';
 import { handOverDownload } from '../../device/downloads';
 import { handOverKeptFile } from '../../device/kept-files';
+import { reportError } from '../../device/report-error.js';
 import { api, authHeaders } from '../http/api';
 import { ApiFailure, isFailure } from '../http/failure';
 import { serverUrl } from '../http/server-address';
@@ -63,7 +64,8 @@ export function useDownloadAttachment() {
         kept && keptSizeOf(kept) === 'file'
           ? handOverKeptFile(documents.keyOf(kept.id), { name, mimeType: mime }).catch(download)
           : download();
-      await handing.catch(() => {
+      await handing.catch((error) => {
+        reportError('download', error);
         throw new ApiFailure('offline', { code: 'download_failed' });
       });
     },

@@ -3,6 +3,7 @@
 /** @import { Language } from '../../../domain/fields.js' */
 /** @import { LocalFile } from '../../device/local-file' */
 import { useQuery } from '@tanstack/react-query';
+import { reportAs } from '../../device/report-error.js';
 import { api } from '../http/api';
 import { refreshUser } from '../session/session';
 import { auditKey } from './audit';
@@ -15,7 +16,7 @@ const councilKey = ['council'];
 // The app reads the council's name, logo, clock and currency from the account.
 const afterChange = {
   invalidates: [councilKey, auditKey, tasksKey, financeKey],
-  onSuccess: () => refreshUser().catch(() => {}),
+  onSuccess: () => refreshUser().catch(reportAs('account.refresh')),
 };
 
 /** @param {Language} language Of the choices' names. */

@@ -1,6 +1,7 @@
 /** @import { ExportInput, ExportJob } from '../../../domain/exports/export-schemas.js' */
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { handOverDownload } from '../../device/downloads';
+import { reportError } from '../../device/report-error.js';
 import { api } from '../http/api';
 import { ApiFailure } from '../http/failure';
 import { invalidate } from './queries';
@@ -44,7 +45,8 @@ export function useDownloadExport() {
       if (!fileUrl) throw new ApiFailure('not_found', { code: 'export_expired' });
       // This device may know the server under another address than the public one.
       const url = serverUrl(fileUrl.slice(fileUrl.lastIndexOf('/api/')));
-      await handOverDownload({ url, name: fileName, mimeType: 'text/csv' }).catch(() => {
+      await handOverDownload({ url, name: fileName, mimeType: 'text/csv' }).catch((error) => {
+        reportError('download', error);
         throw new ApiFailure('server', { code: 'export_download_failed' });
       });
     },

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy.js';
 import { useEffect, useMemo, useState } from 'react';
+import { reportAs } from '../../device/report-error.js';
 import { fetchChangedRows } from './held-rows';
 import { MAX_ROW_BYTES } from '../offline-copy/fit-rows.js';
 import { prefixOf, readRow, tryToWrite } from '../storage.js';
@@ -48,7 +49,7 @@ function useCopyOnDisk(queryKey, data) {
     const isMissing = () => queryClient.getQueryData(key) === undefined;
     if (!isMissing()) return;
     readRow(AsyncStorage, row)
-      .catch(() => null)
+      .catch(reportAs('queries.readCopy', null))
       .then((copy) => copy && isMissing() && queryClient.setQueryData(key, copy, { updatedAt: 1 }));
   }, [workspace, hash, row]);
 
@@ -102,7 +103,7 @@ export function usePagedQuery(source) {
       const list = client.getQueryCache().find({ queryKey: fullKey });
       /** @type {Promise<Page<T>>} */
       const answer = list && !pageParam ? fetchChangedRows(http, request, list) : http(request);
-      onRequest?.(answer).catch(() => {});
+      onRequest?.(answer).catch(reportAs('queries.onRequest'));
       return answer;
     },
     meta,

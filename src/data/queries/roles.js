@@ -1,5 +1,6 @@
 /** @import { Role, RolePatch } from '../../../domain/accounts/admin-schemas.js' */
 import { useQuery } from '@tanstack/react-query';
+import { reportAs } from '../../device/report-error.js';
 import { api } from '../http/api';
 import { refreshUser } from '../session/session';
 import { auditKey } from './audit';
@@ -36,7 +37,7 @@ export function useSaveRole(id) {
     (input, options) =>
       id ? api.patch(`/roles/${id}`, input, options) : api.post('/roles', input, options),
     // It may be the person's own role.
-    { invalidates, onSuccess: () => refreshUser().catch(() => {}) },
+    { invalidates, onSuccess: () => refreshUser().catch(reportAs('account.refresh')) },
   );
 }
 

@@ -16,6 +16,7 @@ import {
 } from '../../../domain/rounds/round.js';
 import { compareTasks, isOpen } from '../../../domain/tasks/task-filter.js';
 import { dateAt } from '../../../domain/time.js';
+import { reportAs } from '../../device/report-error.js';
 import { useServerTime } from '../http/server-time';
 import { useOfflineCopy } from '../offline-copy/use-copy';
 import { useOutboxEntries } from '../outbox/sync-status';
@@ -75,7 +76,8 @@ function usePlan(day, today) {
   const { data: plans } = useQuery({
     queryKey: roundsKey,
     /** @returns {Promise<Record<string, Plan>>} */
-    queryFn: async () => (await readRow(AsyncStorage, row).catch(() => null)) ?? {},
+    queryFn: async () =>
+      (await readRow(AsyncStorage, row).catch(reportAs('round.read', null))) ?? {},
     staleTime: Infinity,
   });
   /** @param {Plan} plan */

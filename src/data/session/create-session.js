@@ -7,6 +7,7 @@
 /** @import { HandIn } from './leavers.js' */
 /** @import { StoredSession } from './stored-session.js' */
 import { Mutex } from 'async-mutex';
+import { reportAs } from '../../device/report-error.js';
 import { isFailure } from '../http/failure.js';
 import { dropSent, hasExpired, SENT_AREA } from '../outbox/sent-work.js';
 import { createLeavers } from './leavers.js';
@@ -100,11 +101,12 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
     if (!stays) {
       await previous?.close();
       // On a full device the work stays under its old id until the next start.
-      await claimWork(device.storage, user).catch(() => {});
+      await claimWork(device.storage, user).catch(reportAs('session.claimWork'));
     } else if (membership) previous.updateAccount(user, membership);
 
     /** @param {ApiFailure} failure */
-    const onDenied = (failure) => void answerDenial(token, failure).catch(() => {});
+    const onDenied = (failure) =>
+      void answerDenial(token, failure).catch(reportAs('session.denial'));
     const workspace = stays
       ? previous
       : membership && openWorkspace({ token, user, membership, onDenied, refreshUser });
@@ -116,7 +118,7 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
   /** @param {StoredSession} session */
   async function saveAndEnter(session) {
     // With a full disk the sign-in still holds until the app closes, which lets the outbox empty.
-    await writeSession(device, session).catch(() => {});
+    await writeSession(device, session).catch(reportAs('session.write'));
     await enter(session);
   }
 
@@ -225,7 +227,7 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
           onHandInDue();
           await eraseTraces(device);
         }
-        dropOthersOldWork(session?.user.id).catch(() => {});
+        dropOthersOldWork(session?.user.id).catch(reportAs('session.dropOldWork'));
       });
     },
 
@@ -245,7 +247,7 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
 
     /** @param {{email: string, language?: Language}} input */
     async requestCode(input) {
-      const authors = await readAuthors(device.storage).catch(() => []);
+      const authors = await readAuthors(device.storage).catch(reportAs('session.readAuthors', []));
       const handIn = authors.some(({ email = input.email }) => email === input.email);
       await device.connect()({ method: 'post', url: '/auth/request', data: { ...input, handIn } });
     },

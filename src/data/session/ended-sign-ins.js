@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { onNetworkChange } from '../../device/network-changes';
+import { reportAs, reportError } from '../../device/report-error.js';
 import { readEndedTokens, saveEndedTokens } from '../../device/token-store';
 import { connect } from '../http/connection';
 import { retrying } from '../http/retrying.js';
@@ -38,9 +39,10 @@ async function tellAll() {
  * @param {string} token
  */
 export async function endOnServer(token) {
-  await update((tokens) => [...tokens, token].slice(-MOST_KEPT)).catch(
-    () => void tell(token).catch(() => {}),
-  );
+  await update((tokens) => [...tokens, token].slice(-MOST_KEPT)).catch((error) => {
+    reportError('session.noteEnded', error);
+    tell(token).catch(reportAs('session.endOnServer'));
+  });
   telling?.run();
 }
 

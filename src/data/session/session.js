@@ -6,6 +6,7 @@ import { clearDownloads } from '../../device/downloads';
 import { onNetworkChange } from '../../device/network-changes';
 import { onOtherTabWrite } from '../../device/other-tabs';
 import { forgetPush } from '../../device/push';
+import { reportAs } from '../../device/report-error.js';
 import { retrying } from '../http/retrying.js';
 import { createSession } from './create-session.js';
 import { endOnServer } from './ended-sign-ins';
@@ -15,10 +16,13 @@ import { countUnsent } from './stored-work.js';
 import { device } from './this-device';
 import { openWorkspace } from './workspace';
 
-/** What must be cleared besides the cache when a sign-in ends, for whatever reason. */
+/**
+ * What must be cleared besides the cache when a sign-in ends, for whatever reason.
+ * @type {(() => unknown)[]}
+ */
 const cleanUps = [
   // Not awaited: without a network, Firebase would keep the next person from signing in.
-  () => void forgetPush().catch(() => {}),
+  () => void forgetPush().catch(reportAs('push.forget')),
   () => clearDownloads(),
   () => Image.clearMemoryCache(),
 ];
@@ -33,7 +37,9 @@ const session = createSession({
   onHandInDue: () => handingIn?.run(),
   async onEnded(token, because) {
     if (because !== 'expired') await endOnServer(token);
-    await Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp()));
+    await Promise.all(
+      cleanUps.map((cleanUp) => Promise.resolve().then(cleanUp).catch(reportAs('session.cleanUp'))),
+    );
   },
 });
 

@@ -4,19 +4,20 @@
 /** @import { Opening } from './create-session.js' */
 /** @import { ApiFailure } from '../http/failure' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import { createStore } from 'zustand/vanilla';
 import { KEPT } from '../../../domain/cases/attachment-rules.js';
+import { reportAs, reportError } from '../../device/report-error.js';
 import { createKeptDocuments } from '../documents/kept-documents';
 import { shelfOf } from '../documents/shelves';
 import { connect } from '../http/connection';
 import { authorOf, createOfflineWork } from '../offline-work.js';
 import { createServerClock } from '../http/server-clock.js';
 import { prefixOf, removeUnder } from '../storage.js';
-import { isFailure } from '../http/failure';
+import { isFailure, isRefusal } from '../http/failure';
 import { device } from './this-device';
 
 /** @typedef {ReturnType<typeof openWorkspace>} Workspace */
@@ -24,6 +25,13 @@ import { device } from './this-device';
 // Queries fail instead of pausing, so "offline" is one more error that a screen can show.
 const createQueryClient = () =>
   new QueryClient({
+    // A refusal is the server's answer to the person, and no fault.
+    queryCache: new QueryCache({
+      onError: (error) => isRefusal(error) || reportError('read', error),
+    }),
+    mutationCache: new MutationCache({
+      onError: (error) => isRefusal(error) || reportError('write', error),
+    }),
     defaultOptions: {
       queries: {
         networkMode: 'always',
@@ -69,12 +77,13 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
       knownRights = rights;
       if (hasChanged) {
         dropCache();
-        refreshUser().catch(() => {});
+        refreshUser().catch(reportAs('account.refresh'));
       }
     },
     onFailure(failure) {
       if (!isFailure(failure, 'unauthorized', 'forbidden') || !work.isOpen()) return;
-      if (failure.code === 'forbidden') answerMissingRight(failure).catch(() => {});
+      if (failure.code === 'forbidden')
+        answerMissingRight(failure).catch(reportAs('account.missingRight'));
       else onDenied(failure);
     },
   });
@@ -105,7 +114,7 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     if (!work.isOpen()) return;
     work.caches.tasks.replaceAll([]);
     work.caches.cases.replaceAll([]);
-    removeUnder(AsyncStorage, `${prefixOf('cache', owner)}queries/`).catch(() => {});
+    removeUnder(AsyncStorage, `${prefixOf('cache', owner)}queries/`).catch(reportAs('copy.drop'));
     queryClient.resetQueries();
     markOutdated();
   }
@@ -164,7 +173,8 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
         dropCache();
       }
       // If this fails, the copy stays marked as outdated, and its next refresh does the rest.
-      else if (next.erasures !== known.membership.erasures) forgetErased().catch(() => {});
+      else if (next.erasures !== known.membership.erasures)
+        forgetErased().catch(reportAs('copy.forgetErased'));
     },
 
     async close() {

@@ -6,6 +6,7 @@ import { showMessage } from '../../components/layout/messages';
 import { DetailRow } from '../../components/layout/Row';
 import { useAppTheme } from '../../components/theme/theme';
 import { dial } from '../../device/calls';
+import { reportError } from '../../device/report-error.js';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ name: OptionalField, value: string }} props */
@@ -15,7 +16,11 @@ function Fact({ name, value }) {
   const calling = isPhone(name) && {
     accessibilityLabel: t('cases.call', { number: value }),
     trailing: <Icon source={mdiPhoneOutline} size={22} color={colors.primary} />,
-    onPress: () => dial(value).catch(() => showMessage(t('cases.callFailed'))),
+    onPress: () =>
+      dial(value).catch((error) => {
+        reportError('calls.dial', error);
+        showMessage(t('cases.callFailed'));
+      }),
   };
   return (
     <DetailRow label={t(`cases.field.${name}`)} {...calling}>

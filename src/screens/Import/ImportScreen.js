@@ -4,6 +4,7 @@ import { ErrorCallout } from '../../components/layout/Callout';
 import { Screen } from '../../components/layout/Screen';
 import { useImport } from '../../data/queries/imports';
 import { chooseSpreadsheet } from '../../device/pick-documents';
+import { reportAs } from '../../device/report-error.js';
 import { useT } from '../../i18n/translate';
 import { ImportDone } from './ImportDone';
 import { ImportGuide } from './ImportGuide';
@@ -16,7 +17,7 @@ export function ImportScreen() {
   const { preview, read, commit } = intake;
 
   async function choose() {
-    const file = await chooseSpreadsheet().catch(() => null);
+    const file = await chooseSpreadsheet().catch(reportAs('import.pick', null));
     setPickFailed(file === null);
     if (file) intake.start(file);
   }

@@ -15,6 +15,7 @@ import { devicesKey } from '../../data/queries/devices';
 import { invalidate } from '../../data/queries/queries';
 import { useDraftCount } from '../../data/queries/unfinished-work';
 import { countUnsentWork, saveLanguage, signOut, useSession } from '../../data/session/session';
+import { reportError } from '../../device/report-error.js';
 import { useT } from '../../i18n/translate';
 import { Devices } from './Devices';
 import { PersonalData } from './PersonalData';
@@ -34,7 +35,10 @@ function Language() {
           onChange={(language) =>
             saveLanguage(language).then(
               () => setSaved(true),
-              () => setSaved(false),
+              (error) => {
+                reportError('language.save', error);
+                setSaved(false);
+              },
             )
           }
         />

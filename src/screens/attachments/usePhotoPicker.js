@@ -7,6 +7,7 @@ import { isFailure } from '../../data/http/failure';
 import { readBytes } from '../../device/local-file';
 import { choosePdfs } from '../../device/pick-documents';
 import { allowCamera, choosePhotos, recoverPhotos, takePhoto } from '../../device/pick-photos';
+import { reportAs } from '../../device/report-error.js';
 
 const PICKERS = { camera: takePhoto, gallery: choosePhotos, pdf: choosePdfs };
 
@@ -18,7 +19,7 @@ async function faultOf({ uri, mimeType, size = 0, isUnreadable }) {
   if (isUnreadable) return 'not_a_picture';
   if (size > LIMITS.attachmentBytes) return 'file_too_large';
   if (mimeType === 'image/jpeg') return null;
-  const bytes = await readBytes(uri).catch(() => null);
+  const bytes = await readBytes(uri).catch(reportAs('photos.read', null));
   if (!bytes) return 'pick_failed';
   if (bytes.byteLength === 0) return 'attachment_empty';
   if (bytes.byteLength > LIMITS.attachmentBytes) return 'file_too_large';
