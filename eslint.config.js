@@ -43,6 +43,11 @@ const phoneImports = {
       importNames: ['Alert'],
       message: 'Alert does nothing on the web. Use ConfirmDialog or showMessage.',
     },
+    ...['react-native', 'react-native-paper'].map((name) => ({
+      name,
+      importNames: ['Modal', 'Dialog'],
+      message: 'Two modals at once freeze an iPhone. Use AppDialog or Overlay.',
+    })),
   ],
   patterns: [
     { group: ['node:*'], message: nodeOnly },

@@ -1,12 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 
+// Left on, NetInfo's own reachability test would call a Google address.
+// Only once: each call drops every listener.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /**
  * @param {() => void} listener
  * @returns {() => void} stops listening
  */
 export function onNetworkChange(listener) {
-  // Left on, NetInfo's own reachability test would call a Google address.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   /** @type {string | undefined} */
   let known;
   return NetInfo.addEventListener(({ type, isConnected }) => {

@@ -9,11 +9,12 @@ import {
 } from '@mdi/js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
+import { Overlay } from '../dialogs/Overlay';
 import { TapGuard } from '../layout/TapGuard';
 import { Muted } from '../text/Muted';
 import { darkTheme, limitedGrowth, space } from '../theme/theme';
@@ -34,13 +35,7 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
   const zoomed = zoomedKey === key;
   if (!useIsFocused()) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={name}
-      onRequestClose={onClose}
-    >
+    <Overlay label={name} onRequestClose={onClose}>
       <ThemeProvider theme={darkTheme}>
         <TapGuard>
           <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]} testID="viewer">
@@ -94,7 +89,7 @@ export function PhotoViewer({ photos, index, onShow, onClose }) {
           </View>
         </TapGuard>
       </ThemeProvider>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -2,7 +2,7 @@
 /** @import { Action } from '../controls/ActionButton' */
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Surface, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n/translate';
@@ -11,6 +11,7 @@ import { keepFocus } from '../keyboard/keepFocus';
 import { TapGuard } from '../layout/TapGuard';
 import { limitedGrowth, radius, space, useAppTheme, widths } from '../theme/theme';
 import { useIsZoomed } from '../theme/useIsZoomed';
+import { Overlay } from './Overlay';
 
 /**
  * @typedef {object} DialogProps
@@ -26,13 +27,7 @@ import { useIsZoomed } from '../theme/useIsZoomed';
  */
 
 /**
- * react-native-web takes the role from a modal that lies under another, and leaves it `aria-modal`.
- * @type {object}
- */
-const staysDialog = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
-
-/**
- * A Material dialog in the platform's modal. Paper's own Dialog neither holds the focus, nor closes
+ * A Material dialog in an Overlay. Paper's own Dialog neither holds the focus, nor closes
  * on Escape, nor moves out of the keyboard's way.
  * @param {DialogProps} props
  */
@@ -53,15 +48,7 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
   const sides = { paddingHorizontal: isZoomed ? space.md : space.xl };
   const padding = content.rows ? !isZoomed && styles.rows : [styles.content, sides];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      {...staysDialog}
-      onRequestClose={dismiss}
-    >
+    <Overlay label={title} onRequestClose={dismiss}>
       <TapGuard>
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
@@ -105,15 +92,9 @@ export function AppDialog({ visible = true, title, onDismiss, dismissLabel, acti
           </Surface>
         </KeyboardAvoidingView>
       </TapGuard>
-    </Modal>
+    </Overlay>
   );
 }
-
-/**
- * iOS drops a modal that is presented while another is being dismissed.
- * @param {() => void} open
- */
-export const openAfterDialog = (open) => (Platform.OS === 'ios' ? setTimeout(open, 100) : open());
 
 const styles = StyleSheet.create({
   centre: {

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { openAfterDialog } from '../dialogs/AppDialog';
 import { ChoiceDialog } from '../dialogs/ChoiceDialog';
 import { DateRangePicker } from '../dialogs/DatePickers';
 import { FieldFrame } from '../form/FieldFrame';
@@ -46,9 +45,7 @@ export function PeriodField({ value, onChange, error, hint }) {
         options={[...choices, { value: null, label: t('finance.period.custom') }]}
         value={chosen?.value ?? null}
         onChoose={(preset) =>
-          preset
-            ? onChange(PERIOD_PRESETS[preset](today))
-            : openAfterDialog(() => setOpen('calendar'))
+          preset ? onChange(PERIOD_PRESETS[preset](today)) : setOpen('calendar')
         }
         onDismiss={close}
       />

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DUE_FILTERS } from '../../../domain/tasks/task-inputs.js';
 import { TASK_STATUSES, TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
-import { openAfterDialog } from '../../components/dialogs/AppDialog';
 import { DateRangePicker } from '../../components/dialogs/DatePickers';
 import { FilterBar, FilterMenu } from '../../components/lists/Filters';
 import { SearchBox } from '../../components/lists/SearchBox';
@@ -36,7 +35,7 @@ function DueFilter({ filter: { due, dueFrom, dueTo }, onChange }) {
         value={range ? 'range' : due}
         onChange={(value) =>
           value === 'range'
-            ? openAfterDialog(() => setPicking(true))
+            ? setPicking(true)
             : onChange({ due: value, dueFrom: undefined, dueTo: undefined })
         }
       />

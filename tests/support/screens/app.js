@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, StyleSheet } from 'react-native';
+import { endDismissal } from '../../../src/components/dialogs/Overlay';
 import { resumeTaps } from '../../../src/components/layout/TapGuard';
 import { writeSession } from '../../../src/data/session/stored-session';
 import { device } from '../../../src/data/session/this-device';
@@ -61,6 +62,7 @@ function isGuarded(element) {
 
 /** A deliberate tap: the moment for which a new screen ignores taps has passed. */
 export async function tap(control) {
+  act(endDismissal);
   act(resumeTaps);
   // A screen that is still being drawn may not have heard, or may have started another pause.
   while (isGuarded(control)) {

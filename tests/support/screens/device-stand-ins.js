@@ -1,5 +1,6 @@
 // What only a phone can do. A test file that needs more gives its own `jest.mock` for that module.
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
 import { WebSocket } from 'ws';
 import { phone as mockPhone } from './phone';
 
@@ -38,15 +39,21 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
 }));
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure() {},
-  fetch: async () => mockPhone.network(),
-  addEventListener(listener) {
-    mockPhone.networkListeners.add(listener);
-    listener(mockPhone.network());
-    return () => mockPhone.networkListeners.delete(listener);
-  },
-}));
+// iOS presents one modal at a time, and a logged error fails the test.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useLayoutEffect } = require('react');
+  let presented = 0;
+  function Modal(props) {
+    useLayoutEffect(() => {
+      if (++presented > 1) console.error('Two native modals are open at once.');
+      return () => void presented--;
+    }, []);
+    return createElement('Modal', props);
+  }
+  return { __esModule: true, default: Modal };
+});
+
+NativeModules.RNCNetInfo.getCurrentState = async () => mockPhone.network();
 
 jest.mock('expo-location', () => {
   async function permission() {

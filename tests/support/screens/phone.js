@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { DeviceEventEmitter } from 'react-native';
 import { office } from './remote-office';
 
 const sockets = new Set();
@@ -37,10 +38,13 @@ const relay = createServer((socket) => {
   });
 });
 
+const reportNetwork = () =>
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', phone.network());
+
 function setOnline(online) {
   phone.online = online;
   if (!online) sockets.forEach((socket) => socket.destroy());
-  phone.networkListeners.forEach((listener) => listener(phone.network()));
+  reportNetwork();
 }
 
 /** The state behind the stand-ins in device-stand-ins.js. Each test starts with a new phone. */
@@ -75,12 +79,12 @@ export const phone = {
       isDead: false,
       language: 'en',
       keychain: new Map(),
-      networkListeners: new Set(),
       /** `{lat, lon, accuracyM, mocked}`; while it is null, no fix ever comes. */
       position: null,
       /** What the person answers when asked: 'granted', 'approximate' or 'denied'. */
       locationPermission: 'granted',
     });
+    reportNetwork();
   },
   network: () => ({ type: phone.online ? 'cellular' : 'none', isConnected: phone.online }),
   goOffline: () => setOnline(false),
