@@ -6,6 +6,7 @@ export const FLAGS = /** @type {const} */ ([
   'case.view_parties',
   'finance.view',
   'finance.edit',
+  'finance.collect',
   'data.export',
   'admin.users',
   'admin.roles',

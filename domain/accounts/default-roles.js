@@ -24,12 +24,18 @@ export const DEFAULT_ROLES = {
     fr: { name: 'Secrétariat', male: 'Secrétaire', female: 'Secrétaire' },
   },
   agent: {
-    permissions: ['case.view_parties'],
+    permissions: ['case.view_parties', 'finance.collect'],
     en: { name: 'Field agent', male: 'Bailiff', female: 'Bailiffe' },
     fr: { name: 'Agent de terrain', male: 'Huissier', female: 'Huissière' },
   },
   accountant: {
-    permissions: ['finance.view', 'finance.edit', 'data.export', 'case.view_all'],
+    permissions: [
+      'finance.view',
+      'finance.edit',
+      'data.export',
+      'case.view_all',
+      'case.view_parties',
+    ],
     en: { name: 'Accountant', male: 'Accountant', female: 'Accountant' },
     fr: { name: 'Comptabilité', male: 'Comptable', female: 'Comptable' },
   },

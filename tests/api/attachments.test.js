@@ -196,12 +196,13 @@ test('files whose row was never saved, as after a crash, are removed an hour lat
 test('files are for those who see the case and may see parties or uploaded them', async () => {
   const record = await office.newCase();
   await office.addPerson('clerk', ['case.create', 'case.view_all']);
+  await office.addPerson('bookkeeper', ['finance.view', 'finance.edit', 'case.view_all']);
   const { body: secretarys } = await attach(record, photo);
   const { body: clerks } = await attach(record, photo, { by: 'clerk' });
 
   assert.deepEqual(await list(record, 'clerk'), { items: [clerks], next: null, restricted: 1 });
   assert.equal((await download(clerks, 'clerk')).status, 200);
-  for (const reader of ['clerk', 'accountant', 'admin', 'agent', 'other']) {
+  for (const reader of ['clerk', 'bookkeeper', 'admin', 'agent', 'other']) {
     for (const size of ['file', 'thumbnail']) {
       assertRefused(await download(secretarys, reader, size), 404, 'not_found');
     }

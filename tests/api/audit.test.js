@@ -28,7 +28,7 @@ test('the log says who did what to whom, and is filtered by topic, person and th
   assert.deepEqual(role.details, {
     role: 'Field agent',
     added: ['case.view_all'],
-    removed: ['case.view_parties'],
+    removed: ['case.view_parties', 'finance.collect'],
   });
   assert.deepEqual(
     [user.user.fullName, user.subject.fullName, user.details],

@@ -61,7 +61,8 @@ test('a file holds only the rows and columns that its reader may see', async () 
       ['Hélène Lefèvre', 'Hélène Lefèvre'],
     );
   }
-  const money = await rowsOf('finance', { by: office.as('accountant') });
+  const flags = ['finance.view', 'data.export', 'case.view_all'];
+  const money = await rowsOf('finance', { by: await office.addPerson('bookkeeper', flags) });
   assert.equal(money.length, 2);
   assert.doesNotMatch(JSON.stringify(money), /Lefèvre|Banque/);
 });

@@ -127,7 +127,8 @@ test('a person is added to another council only by someone who manages its users
 });
 
 test('managing users alone gives no more than it holds, and never to itself', async () => {
-  const clerk = await office.addPerson('personnel', ['admin.users', 'case.view_parties']);
+  const flags = ['admin.users', 'case.view_parties', 'finance.collect'];
+  const clerk = await office.addPerson('personnel', flags);
   const { id } = await clerk.ok.post('/users', newcomer());
   const greater = { roleId: roles.manager };
   assertRefused(await clerk.post('/users', newcomer(greater)), 422, 'role_beyond_own');

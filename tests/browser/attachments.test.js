@@ -65,7 +65,7 @@ test('files chosen for a new case survive a reload, and are attached upright onc
   assert.deepEqual(await readFile(await download.path()), PDF_BYTES);
 });
 
-test('thumbnails load under the sign-in, a fake PDF is named, and an accountant sees no file', async () => {
+test('thumbnails load under the sign-in, a fake PDF is named, and an administrator sees no file', async () => {
   const office = await startOffice();
   const { id } = await office.newCase();
   for (const colour of ['tan', 'olive']) {
@@ -86,9 +86,9 @@ test('thumbnails load under the sign-in, a fake PDF is named, and an accountant 
   await page.setViewportSize(DESK);
   await screenshot(page, 'attachments-desk');
 
-  const accountant = await openApp(office, 'accountant', { path });
-  await see(accountant, '2 restricted files');
-  assert.equal(await accountant.getByTestId('file-tile').count(), 0);
+  const administrator = await openApp(office, 'admin', { path });
+  await see(administrator, '2 restricted files');
+  assert.equal(await administrator.getByTestId('file-tile').count(), 0);
 });
 
 test('unreadable pictures are named, and those picked with them are kept, on a case and on a visit', async () => {

@@ -29,6 +29,10 @@ export const en = {
   finance: {
     view: { name: 'See finances', hint: 'Totals, charts, and each case’s fees and payments.' },
     edit: { name: 'Enter money', hint: 'Add fees, costs and collections, and reverse them.' },
+    collect: {
+      name: 'Take payments at the door',
+      hint: 'Record a payment with a visit, and give its receipt.',
+    },
   },
   data: { export: { name: 'Export data', hint: 'Download, as CSV, whatever the role may see.' } },
   admin: {
@@ -82,6 +86,10 @@ export const fr = {
     edit: {
       name: 'Saisir des écritures',
       hint: 'Ajouter et extourner des honoraires, des frais et des encaissements.',
+    },
+    collect: {
+      name: 'Encaisser sur place',
+      hint: 'Enregistrer un paiement lors d’une visite, et en remettre le reçu.',
     },
   },
   data: {

@@ -9,6 +9,7 @@ export const FLAGS = [
   'case.view_parties',
   'finance.view',
   'finance.edit',
+  'finance.collect',
   'data.export',
   'admin.users',
   'admin.roles',
