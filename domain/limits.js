@@ -8,6 +8,7 @@ export const LIMITS = Object.freeze({
   search: 200,
   pageSize: 200,
   defaultPageSize: 50,
+  counted: 10_000,
   bulk: 1000,
   copiedItems: 500,
   attachmentBytes: 10 * 1024 * 1024,

@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { FIELD_NAMES } from './case-fields.js';
 import { CASE_STATUSES, caseSchema } from './case-schemas.js';
 import { person } from '../fields.js';
-import { taskEventSchema, taskSchema, VISIT_OUTCOMES } from '../tasks/task-schemas.js';
+import { VISIT_OUTCOMES } from '../tasks/progress.js';
+import { taskEventSchema, taskSchema } from '../tasks/task-schemas.js';
 
 /** `verification` is a suggestion picked for the same text; `position` a manager's correction. */
 const fieldChangeSchema = z.object({

@@ -1,6 +1,6 @@
 /** @import { CaseStatus } from './case-schemas.js' */
 import { isLongEnough } from '../limits.js';
-import { asSeen, searchText } from '../text.js';
+import { asSeen, nameKey, searchText } from '../text.js';
 
 /** @param {CaseStatus} status */
 export const isCaseActive = (status) => status === 'open' || status === 'in_progress';
@@ -25,6 +25,22 @@ export const archivedRefusal = (status) => (status === 'archived' ? 'case_archiv
  * @param {string} reference
  */
 export const referenceKey = (reference) => asSeen(reference).normalize('NFC').toLowerCase();
+
+/**
+ * References sort in this form. Each number follows its length, so that A-9 comes before A-10.
+ * @param {string} reference
+ */
+export const referenceOrder = (reference) =>
+  referenceKey(reference).replace(
+    /0*(\d+)/g,
+    (_, digits) => String.fromCharCode(48 + digits.length) + digits,
+  );
+
+/**
+ * Creditors whose names fold alike are one client. The cut keeps it within an index's entry.
+ * @param {string} name
+ */
+export const creditorKey = (name) => nameKey(name).slice(0, 400);
 
 /**
  * What a search looks in. Restricted names are null, so they give no hit.

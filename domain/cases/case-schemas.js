@@ -5,6 +5,8 @@ import { addressInput, addressSchema } from './address-schemas.js';
 import { CASE_FIELDS, mapOptional } from './case-fields.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { sortOrder, totalQuery } from '../sorting.js';
+import { progressSchema, VISIT_OUTCOMES } from '../tasks/progress.js';
 
 export const CASE_STATUSES = /** @type {const} */ (['open', 'in_progress', 'closed', 'archived']);
 
@@ -35,6 +37,10 @@ export const casePatch = caseEdits.extend({
   reason: field.optionalText(LIMITS.note),
 });
 
+/** `none` is no visit yet. `unserved` is no handing-over at any visit, or no visit. */
+export const OUTCOME_FILTERS = /** @type {const} */ (['unserved', 'none', ...VISIT_OUTCOMES]);
+export const CASE_SORTS = /** @type {const} */ (['reference', 'opened', 'lastVisit']);
+
 const switchedOn = z.union([z.boolean(), z.stringbool()]).optional();
 
 /** `from` and `to` are days of opening, both included. The two switches keep to active cases. */
@@ -42,14 +48,19 @@ export const caseFilter = z.object({
   q: field.search,
   status: field.oneOf(CASE_STATUSES).optional(),
   court: field.name.optional(),
+  creditor: field.name.optional(),
+  lastOutcome: field.oneOf(OUTCOME_FILTERS).optional(),
   from: field.date.optional(),
   to: field.date.optional(),
   addressToVerify: switchedOn,
   withoutTask: switchedOn,
+  sort: field.oneOf(CASE_SORTS).optional(),
+  order: sortOrder,
 });
 
 /** With `ids`, the answer is the visible cases among them, and the filters do not apply. */
 export const caseQuery = caseFilter.extend(field.pageQuery.shape).extend({
+  total: totalQuery,
   ids: z
     .string()
     .transform((list) => list.split(','))
@@ -69,6 +80,9 @@ export const caseSchema = z.object({
   /** Left to pay: the amount due, plus fees and costs, less collections. Never negative. */
   balance: z.string().nullable(),
   ...mapOptional(() => z.string().nullable()),
+  progress: progressSchema,
+  /** Something was handed over, at any of its visits. */
+  served: z.boolean(),
   address: addressSchema,
   createdBy: z.string(),
   createdAt: z.string(),

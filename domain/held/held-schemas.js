@@ -3,7 +3,8 @@ import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { can } from '../permissions.js';
 import { checkInInput, noteInput, taskPatchInput, visitInput } from '../tasks/task-inputs.js';
-import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from '../tasks/task-schemas.js';
+import { VISIT_OUTCOMES } from '../tasks/progress.js';
+import { TASK_STATUSES, TASK_TYPES } from '../tasks/task-schemas.js';
 
 const HELD_CAUSES = /** @type {const} */ (['task_unknown', 'author_unknown', 'author_left']);
 export const HELD_STATUSES = /** @type {const} */ (['held', 'filed', 'dismissed']);

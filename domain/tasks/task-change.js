@@ -9,6 +9,7 @@ import { holdsPass, judgeFix, PASS_LIFETIME } from './check-in.js';
 import { isLongEnough } from '../limits.js';
 import { can, canSeeTask } from '../permissions.js';
 import { toIso } from '../time.js';
+import { withVisit } from './progress.js';
 
 /** @type {Record<TaskStatus, TaskStatus[]>} */
 const TRANSITIONS = {
@@ -163,10 +164,14 @@ export function applyChange(task, change, actor, stamp) {
   const next = { ...task, events: [...task.events, event] };
   if (change.kind === 'status') {
     next.status = change.status;
+    next.blockedReason = change.status === 'blocked' ? event.note : null;
     next.updatedAt = event.receivedAt;
     if (change.status === 'in_progress') next.caseStatus = 'in_progress';
   }
-  if (event.visit) next.returnOn = returnDayOf(next.events);
+  if (event.visit) {
+    next.returnOn = returnDayOf(next.events);
+    next.progress = withVisit(task.progress, { outcome: event.visit.outcome, at: event.at });
+  }
   return { task: next, event };
 }
 

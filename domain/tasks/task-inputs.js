@@ -2,10 +2,13 @@ import * as z from 'zod';
 import { placeSchema } from '../cases/address-schemas.js';
 import * as field from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { sortOrder } from '../sorting.js';
+import { VISIT_OUTCOMES } from './progress.js';
 import { SHARE_RULES } from './share-out.js';
-import { TASK_STATUSES, TASK_TYPES, VISIT_OUTCOMES } from './task-schemas.js';
+import { TASK_STATUSES, TASK_TYPES } from './task-schemas.js';
 
 export const DUE_FILTERS = /** @type {const} */ (['open', 'overdue', 'today', 'week']);
+export const TASK_SORTS = /** @type {const} */ (['reference', 'due', 'lastVisit']);
 
 export const taskScope = z.object({ scope: field.oneOf(['mine', 'office']).default('mine') });
 
@@ -19,6 +22,8 @@ export const taskFilter = taskScope.extend({
   due: field.oneOf(DUE_FILTERS).optional(),
   dueFrom: field.date.optional(),
   dueTo: field.date.optional(),
+  sort: field.oneOf(TASK_SORTS).optional(),
+  order: sortOrder,
 });
 
 export const instructions = field.optionalText(LIMITS.instructions);

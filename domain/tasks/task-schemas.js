@@ -3,6 +3,7 @@ import { placeSchema } from '../cases/address-schemas.js';
 import { CASE_STATUSES } from '../cases/case-schemas.js';
 import { CHECK_FAILURES } from './check-in.js';
 import { person } from '../fields.js';
+import { progressSchema, VISIT_OUTCOMES } from './progress.js';
 
 export const TASK_TYPES = /** @type {const} */ ([
   'service',
@@ -17,14 +18,6 @@ export const TASK_STATUSES = /** @type {const} */ ([
   'blocked',
   'done',
   'cancelled',
-]);
-export const VISIT_OUTCOMES = /** @type {const} */ ([
-  'handed_to_person',
-  'handed_to_other',
-  'nobody_there',
-  'refused',
-  'not_at_address',
-  'other',
 ]);
 const EVENT_KINDS = /** @type {const} */ ([
   'assigned',
@@ -102,6 +95,9 @@ export const taskSchema = z.object({
   instructions: z.string().nullable(),
   /** The day to return, if its latest visit named one. */
   returnOn: z.string().nullable(),
+  progress: progressSchema,
+  /** The note with which it was blocked, while it is. */
+  blockedReason: z.string().nullable(),
   address: placeSchema,
   /** Only where the case has moved since the task was finished. Searches go by this one. */
   caseAddress: z.string().optional(),
@@ -133,7 +129,7 @@ export const taskCountsSchema = z.object({
 
 /** @typedef {(typeof TASK_TYPES)[number]} TaskType */
 /** @typedef {(typeof TASK_STATUSES)[number]} TaskStatus */
-/** @typedef {(typeof VISIT_OUTCOMES)[number]} VisitOutcome */
+/** @typedef {import('./progress.js').VisitOutcome} VisitOutcome */
 /** @typedef {z.infer<typeof taskEventSchema>} TaskEvent */
 /** @typedef {z.infer<typeof taskSchema>} Task */
 /** @typedef {z.infer<typeof taskDetailSchema>} TaskDetail */

@@ -2,13 +2,11 @@
 /** @import { TaskDetail, TaskStatus, VisitOutcome } from './task-schemas.js' */
 import { archivedRefusal } from '../cases/case-rules.js';
 import { holdsPass, positionOf } from './check-in.js';
+import { isHandedOver } from './progress.js';
 import { managesTask, offeredStatuses, recordRefusal } from './task-change.js';
 import { isFinished, isOpen } from './task-filter.js';
 
 /** @typedef {Exclude<TaskStatus, 'assigned'> | 'check_in' | 'visit' | 'reassign'} Step */
-
-/** @param {VisitOutcome | undefined} outcome */
-const isHandedOver = (outcome) => outcome === 'handed_to_person' || outcome === 'handed_to_other';
 
 /** @type {(task: TaskDetail, actor: Actor, time: number) => boolean} */
 export const awaitsCheckIn = (task, actor, time) =>

@@ -3,7 +3,12 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Work } from '../http/write.js' */
 import { isPhone, mapOptional } from '../../domain/cases/case-fields.js';
-import { caseSearchText, referenceKey } from '../../domain/cases/case-rules.js';
+import {
+  caseSearchText,
+  creditorKey,
+  referenceKey,
+  referenceOrder,
+} from '../../domain/cases/case-rules.js';
 import { readPhone } from '../../domain/cases/phone.js';
 import { toCents } from '../../domain/finance/money.js';
 import { isUniqueViolation } from '../db/dialect.js';
@@ -11,6 +16,7 @@ import { bit, insertRows, newId } from '../db/rows.js';
 import { refreshOutstanding } from '../finance/outstanding.js';
 import { refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
+import { NO_VISITS } from '../tasks/progress.js';
 import { addressRow } from './addresses.js';
 import { recordCaseEvents } from './history.js';
 
@@ -28,6 +34,8 @@ export const caseColumns = ({ address, amountDue, ...fields }) => ({
   amountDue: toCents(amountDue),
   addressVerified: bit(address.verified),
   referenceKey: referenceKey(fields.reference),
+  referenceOrder: referenceOrder(fields.reference),
+  creditorKey: creditorKey(fields.creditorName),
   searchAll: caseSearchText({ ...fields, address }),
   searchRestricted: caseSearchText({ reference: fields.reference, address }),
 });
@@ -48,6 +56,8 @@ export async function insertCases(work, inputs) {
     councilId: actor.councilId,
     addressId: addresses[index].id,
     status: /** @type {const} */ ('open'),
+    ...NO_VISITS,
+    served: bit(false),
     createdBy: actor.id,
     createdAt: now,
     updatedAt: now,

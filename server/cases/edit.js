@@ -75,6 +75,10 @@ export async function editCase(work, theCase, edits) {
     .where('id', '=', id)
     .execute()
     .catch(refuseTakenReference);
+  const { referenceOrder } = columns;
+  if (referenceOrder !== theCase.referenceOrder) {
+    await db.updateTable('tasks').set({ referenceOrder }).where('caseId', '=', id).execute();
+  }
   await recordCaseEvents(work, [{ caseId: id, kind: 'edited', changes: JSON.stringify(changes) }]);
   return true;
 }

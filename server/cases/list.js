@@ -3,17 +3,18 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Database } from '../db/dialect.js' */
 /** @import { Tables } from '../db/tables.js' */
+/** @import { Paging } from '../http/sorted-lists.js' */
 import { sql } from 'kysely';
-import * as z from 'zod';
-import { openingRange } from '../../domain/cases/case-filter.js';
-import { id as idField } from '../../domain/fields.js';
+import { NIL } from 'uuid';
+import { isRestrictedField } from '../../domain/cases/case-fields.js';
+import { caseOrder, openingRange } from '../../domain/cases/case-filter.js';
+import { creditorKey } from '../../domain/cases/case-rules.js';
 import { searchWords } from '../../domain/text.js';
 import { readCursor, toPage } from '../http/paging.js';
+import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
 import { amongCasesOf, caseHolder } from './access.js';
 import { presentCase, withAddresses } from './read.js';
-import { holdsWords } from './search.js';
-
-const position = z.tuple([z.int(), idField]);
+import { FEW_CASES, holdsWords } from './search.js';
 
 /**
  * Word for word the condition of the index `cases_to_verify`, which is not used otherwise.
@@ -24,17 +25,33 @@ const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progr
 /** @type {RawBuilder<boolean>} */
 const WITHOUT_TASK = sql`c.status = 'open' and not exists (select 1 from tasks where "caseId" = c.id)`;
 
+const SORTED_INDEXES = { referenceOrder: 'cases_by_reference', lastVisitAt: 'cases_by_visit' };
+
+/** @type {(outcome: NonNullable<CaseFilter['lastOutcome']>) => RawBuilder<boolean>} */
+function hasOutcome(outcome) {
+  if (outcome === 'unserved') return sql`c.served = 0`;
+  return outcome === 'none' ? sql`c."lastOutcome" is null` : sql`c."lastOutcome" = ${outcome}`;
+}
+
+/**
+ * On SQLite `cases_by_age` holds the text and the author, so it passes over a case without reading it.
+ * @param {Member} actor @param {CaseFilter} filter
+ */
+function narrowestIndex(actor, { creditor, q }) {
+  if (creditor) return 'cases_by_creditor';
+  return searchWords(q).length > 0 || caseHolder(actor) ? 'cases_by_age' : undefined;
+}
+
 /**
  * The cases (`c`) that a person may see and a filter keeps, in no order.
- * @param {Database} database @param {Member} actor @param {CaseFilter} filter
+ * @param {Database} database @param {Member} actor @param {CaseFilter} filter @param {string} [index]
  */
-function filteredCases({ db, throughIndex }, actor, filter) {
+function filteredCases({ db, throughIndex }, actor, filter, index = narrowestIndex(actor, filter)) {
   const words = searchWords(filter.q);
   const holderId = caseHolder(actor);
   const [since, until] = openingRange(filter, actor.timeZone);
-  // On SQLite this index holds the text and the author, so it passes over a case without reading it.
   /** @type {RawBuilder<Tables['cases']>} */
-  const cases = words.length > 0 || holderId ? throughIndex('cases', 'cases_by_age') : sql`cases`;
+  const cases = index ? throughIndex('cases', index) : sql`cases`;
 
   let query = db.selectFrom(cases.as('c')).where('c.councilId', '=', actor.councilId);
   if (words.length > 0) query = query.where(holdsWords(actor, words));
@@ -43,25 +60,48 @@ function filteredCases({ db, throughIndex }, actor, filter) {
   if (filter.to) query = query.where('c.createdAt', '<=', until);
   if (filter.status) query = query.where('c.status', '=', filter.status);
   if (filter.court) query = query.where('c.court', '=', filter.court);
+  if (filter.creditor) {
+    query = isRestrictedField(actor, 'creditorName')
+      ? query.where(sql.lit(false))
+      : query.where('c.creditorKey', '=', creditorKey(filter.creditor));
+  }
+  if (filter.lastOutcome) query = query.where(hasOutcome(filter.lastOutcome));
   if (filter.addressToVerify) query = query.where(TO_VERIFY);
   if (filter.withoutTask) query = query.where(WITHOUT_TASK);
   return query;
 }
 
-/** @param {Database} database @param {Member} actor @param {CaseFilter & { cursor?: string, limit: number }} filter */
+/**
+ * The same cases, ready to be put in the filter's order. Every filter's index is by age.
+ * @param {Database} database @param {Member} actor @param {CaseFilter} filter
+ */
+async function casesToSort(database, actor, filter) {
+  const filtered = filteredCases(database, actor, filter);
+  const { column } = caseOrder(filter);
+  if (column === 'createdAt') return filtered;
+  const first = await filtered
+    .select('c.id')
+    .limit(FEW_CASES + 1)
+    .execute();
+  if (first.length > FEW_CASES)
+    return filteredCases(database, actor, filter, SORTED_INDEXES[column]);
+  return database.db
+    .selectFrom('cases as c')
+    .where('c.id', 'in', [NIL, ...first.map(({ id }) => id)]);
+}
+
+/** @param {Database} database @param {Member} actor @param {CaseFilter & Paging} filter */
 export async function listCases(database, actor, filter) {
-  const after = readCursor(filter.cursor, position);
-  let cases = filteredCases(database, actor, filter);
-  if (after) {
-    cases = cases.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('c.createdAt', 'c.id'), '<', tuple(after[0], after[1])),
-    );
-  }
-  const rows = await withAddresses(cases)
-    .orderBy('c.createdAt', 'desc')
-    .orderBy('c.id', 'desc')
+  const { column, keyOf, descending } = caseOrder(filter);
+  const after = readCursor(filter.cursor, positionBy(column));
+  const cases = await casesToSort(database, actor, filter);
+  const rows = await withAddresses(
+    after ? cases.where(comesAfter('c', column, descending, after)) : cases,
+  )
+    .orderBy(inOrder('c', column, descending))
     .limit(filter.limit + 1)
     .execute();
-  const { items, next } = toPage(rows, filter.limit, (row) => [row.createdAt, row.id]);
-  return { items: items.map((row) => presentCase(row, actor)), next };
+  const items = rows.map((row) => presentCase(row, actor));
+  const page = toPage(items, filter.limit, (theCase) => [keyOf(theCase), theCase.id]);
+  return withTotal(database.db, page, filter, () => filteredCases(database, actor, filter));
 }

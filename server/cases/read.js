@@ -7,6 +7,7 @@ import { restrict, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { toIso } from '../../domain/time.js';
 import { balanceOf } from '../finance/balances.js';
+import { progressOf } from '../tasks/progress.js';
 import { visibleCases } from './access.js';
 
 /** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases */
@@ -16,7 +17,8 @@ export const withAddresses = (cases) =>
     .select(['c.id', 'c.status', 'c.createdBy', 'c.createdAt', 'c.updatedAt', 'c.version'])
     .select(TEXT_FIELDS.map((name) => /** @type {const} */ (`c.${name}`)))
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
-    .select(['a.verifyConfidence', 'a.unverifiedReason', 'c.linesTotal']);
+    .select(['a.verifyConfidence', 'a.unverifiedReason', 'c.linesTotal'])
+    .select(['c.attempts', 'c.lastOutcome', 'c.lastVisitAt', 'c.served']);
 
 /** @param {Db} db @param {Member} actor @param {string[]} [ids] */
 export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids));
@@ -47,6 +49,8 @@ export function presentCase(row, actor) {
     id: row.id,
     status: row.status,
     ...restrict(actor, { ...textsOf(row), balance: balanceOf(row) }),
+    progress: progressOf(row),
+    served: Boolean(row.served),
     address: restrict(actor, addressOf(row)),
     createdBy: row.createdBy,
     createdAt: toIso(row.createdAt),

@@ -22,9 +22,9 @@ export function caseRoutes(api, context) {
     '/cases',
     {
       schema: {
-        summary: 'Cases, newest first',
+        summary: 'Cases: unless sorted, newest first',
         querystring: caseQuery,
-        response: { 200: pageOf(caseSchema) },
+        response: { 200: pageOf(caseSchema).extend({ total: z.number().optional() }) },
       },
     },
     async ({ actor, query }) =>

@@ -17,7 +17,9 @@
  *   & import('./migrations/16-reaching-the-debtor.js').Tables
  *   & import('./migrations/18-invitations.js').Tables
  *   & import('./migrations/19-import-choices.js').Tables
- *   & import('./migrations/20-at-the-door.js').Tables} Tables
+ *   & import('./migrations/20-at-the-door.js').Tables
+ *   & import('./migrations/22-progress.js').Tables
+ * } Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect
  * @typedef {(dialect: Dialect) => (string | ((db: Db) => Promise<unknown>))[]} Statements

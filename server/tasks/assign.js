@@ -14,6 +14,7 @@ import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
 import { nextVersion, raisedVersion } from '../restore/epoch.js';
 import { lockMembers } from '../people/members.js';
 import { lockTasks } from './lock.js';
+import { NO_VISITS } from './progress.js';
 import { readTasksUnchecked, readVisibleTasks } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
@@ -78,6 +79,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
       councilId: actor.councilId,
       caseId: theCase.id,
       addressId: theCase.addressId,
+      referenceOrder: theCase.referenceOrder,
       assigneeId: assigneeOf[theCase.id],
       type: input.type,
       dueAt,
@@ -85,6 +87,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
       requiresLocation: bit(input.requiresLocation),
       instructions: input.instructions || null,
       rank: rankOf({ status, caseStatus: theCase.status, dueAt: toIso(dueAt) }),
+      ...NO_VISITS,
       version: 1,
       createdBy: actor.id,
       createdAt: now,

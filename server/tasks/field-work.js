@@ -116,10 +116,11 @@ export async function changeStatus(work, id, change, clocks) {
   }
 
   const next = { ...task, ...result.task, version: nextVersion(work.context, task.version) };
-  const { status, version } = next;
+  const { status, version, blockedReason } = next;
+  const blocked = { blockedReason, blockedBy: blockedReason && work.actor.id };
   await work.db
     .updateTable('tasks')
-    .set({ status, version, rank: rankOf(next), updatedAt: clocks.receivedAt })
+    .set({ status, version, ...blocked, rank: rankOf(next), updatedAt: clocks.receivedAt })
     .where('id', '=', id)
     .execute();
   if (next.caseStatus !== task.caseStatus) await markCaseStarted(work, task.caseId);

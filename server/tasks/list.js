@@ -1,28 +1,23 @@
 /** @import { RawBuilder } from 'kysely' */
 /** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
+/** @import { Part } from '../../domain/tasks/task-order.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../db/dialect.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Paging, Position } from '../http/sorted-lists.js' */
 /** @import { StoredTask } from './read.js' */
 import { sql } from 'kysely';
-import { NIL } from 'uuid';
+import { MAX, NIL } from 'uuid';
 import * as z from 'zod';
-import { id as idField } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
-import { isFinished, rankOf, rankRanges } from '../../domain/tasks/task-filter.js';
+import { isFinished, rankRanges } from '../../domain/tasks/task-filter.js';
+import { partOf, partsOfList, TASK_KEYS } from '../../domain/tasks/task-order.js';
 import { searchWords } from '../../domain/text.js';
-import { holdsWords } from '../cases/search.js';
+import { FEW_CASES, holdsWords } from '../cases/search.js';
 import { readCursor, toPage } from '../http/paging.js';
+import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
 import { presentTask, selectTasks } from './read.js';
-
-const position = z.tuple([z.int(), idField]);
-
-/**
- * Up to this many cases, it is quicker to fetch their tasks and sort them. With more, the list is
- * read in its own order until the page is full.
- */
-export const FEW_CASES = 2000;
 
 /** How many tasks have their cases looked up one by one, before all the cases are gathered. */
 export const FIRST_TASKS = 2000;
@@ -77,8 +72,10 @@ const tasksOfCases = (caseIds, holderId) =>
  * Most tasks are finished, so a type narrows the list more than such a status does.
  * @type {(filter: TaskFilter, holderId?: string) => string}
  */
-function indexFor({ assigneeId, status, type }, holderId) {
+function indexFor({ assigneeId, status, type, sort }, holderId) {
   if (holderId || assigneeId) return status ? 'tasks_by_assignee_status' : 'tasks_by_assignee';
+  if (sort === 'reference') return 'tasks_by_reference';
+  if (sort === 'lastVisit') return 'tasks_by_visit';
   if (type && (!status || isFinished(status))) return 'tasks_by_type';
   return status ? 'tasks_by_status' : 'tasks_by_council';
 }
@@ -102,60 +99,100 @@ function filteredTasks({ db, throughIndex }, actor, filter, caseIds) {
   return query;
 }
 
+/** @typedef {ReturnType<typeof filteredTasks>} Tasks */
+
+/**
+ * `is true` makes PostgreSQL gather the cases once, instead of looking up each task's.
+ * @type {(tasks: Tasks, cases: FoundCases['many']) => Tasks}
+ */
+const amongMany = (tasks, cases) =>
+  cases ? tasks.where(sql`(t."caseId" in ${cases}) is true`.$castTo()) : tasks;
+
+/** @type {(tasks: Tasks, ranges: [number, number][]) => Tasks} */
+const withinRanks = (tasks, ranges) =>
+  tasks.where((eb) => eb.or(ranges.map(([first, last]) => eb.between('t.rank', first, last))));
+
 /**
  * The first of these ordered tasks that belong to one of many cases. Common words fill the page from
  * the head of the list, which spares gathering the cases. The index alone answers for the ids.
  * @param {Db} db
- * @param {ReturnType<typeof filteredTasks>} ordered
+ * @param {Tasks} tasks
+ * @param {Part} part
  * @param {NonNullable<FoundCases['many']>} cases
  * @param {number} limit
  */
-async function firstOfMany(db, ordered, cases, limit) {
+async function firstOfMany(db, tasks, part, cases, limit) {
+  const ordered = tasks.orderBy(orderOf(part));
+  const head = ordered.select(['t.id', `t.${part.key}`, 't.caseId']).limit(FIRST_TASKS);
   const inHead = await db
-    .selectFrom(ordered.select(['t.id', 't.rank', 't.caseId']).limit(FIRST_TASKS).as('t'))
+    .selectFrom(head.as('t'))
     .select('t.id')
     .where(cases.where('c.id', '=', sql`t."caseId"`.$castTo()), 'is not', null)
-    .orderBy('t.rank')
-    .orderBy('t.id')
+    .orderBy(orderOf(part))
     .limit(limit)
     .execute();
-  // `is true` makes PostgreSQL gather the cases once, instead of looking up each task's.
-  const inWholeList = ordered
-    .select('t.id')
-    .where(sql`(t."caseId" in ${cases}) is true`.$castTo())
-    .limit(limit);
+  const inWholeList = amongMany(ordered, cases).select('t.id').limit(limit);
   const pastHead = ordered.select('t.id').limit(1).offset(FIRST_TASKS);
   const mayHaveMore = inHead.length < limit && (await pastHead.executeTakeFirst());
   const found = mayHaveMore ? await inWholeList.execute() : inHead;
   return fewTasks(sql`id in (${sql.join([NIL, ...found.map(({ id }) => id)])})`);
 }
 
-/** @param {Context} context @param {Member} actor @param {TaskFilter & { cursor?: string, limit: number }} filter */
+/** @param {Part} part */
+const orderOf = ({ key, descending }) => inOrder('t', key, descending);
+
+/**
+ * The reads that make up a part of the list, each of which follows one stretch of an index.
+ * @type {(tasks: Tasks, part: Part, ranges: [number, number][], after?: Position) => Tasks[]}
+ */
+function readsOf(tasks, { ranks, key, descending }, ranges, after) {
+  /** @param {Position} start */
+  const from = (start) => tasks.where(comesAfter('t', key, descending, start));
+  if (key !== 'rank') return [withinRanks(after ? from(after) : tasks, ranges)];
+  return ranges.flatMap((range) => {
+    const [first, last] = [Math.max(range[0], ranks[0]), Math.min(range[1], ranks[1])];
+    if (first > last) return [];
+    // Given both a range and a cursor, SQLite would start from the range's edge.
+    const rank = Number(after?.[0]);
+    return descending
+      ? from(after && rank <= last ? after : [last, MAX]).where('t.rank', '>=', first)
+      : from(after && rank >= first ? after : [first, NIL]).where('t.rank', '<=', last);
+  });
+}
+
+/** @param {Context} context @param {Member} actor @param {TaskFilter & Paging} filter */
 export async function listTasks({ database, now }, actor, filter) {
-  const after = readCursor(filter.cursor, position);
-  const { few, many } = await findCases(database.db, actor, filter);
+  const { db } = database;
+  const parts = partsOfList(filter);
+  const position = z.tuple([z.int(), positionBy(parts[0].key)]);
+  const [firstPart, after] = readCursor(filter.cursor, position) ?? [0];
+  const ranges = rankRanges(filter, now(), actor.timeZone);
+  const { few, many } = await findCases(db, actor, filter);
   const filtered = filteredTasks(database, actor, filter, few);
+
   /** @type {StoredTask[]} */
   const tasks = [];
-  for (const [firstRank, lastRank] of rankRanges(filter, now(), actor.timeZone)) {
-    if (tasks.length > filter.limit) break;
-    const [afterRank, afterId] = after && after[0] >= firstRank ? after : [firstRank, NIL];
-    const ordered = filtered
-      .where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('t.rank', 't.id'), '>', tuple(afterRank, afterId)),
-      )
-      .where('t.rank', '<=', lastRank)
-      .orderBy('t.rank')
-      .orderBy('t.id');
-    const limit = filter.limit + 1 - tasks.length;
-    const page = many
-      ? await firstOfMany(database.db, ordered, many, limit)
-      : ordered.selectAll('t').limit(limit);
-    const rows = await selectTasks(database.db, actor.councilId, sql`${page}`)
-      .orderBy('t.rank')
-      .orderBy('t.id')
-      .execute();
-    tasks.push(...rows.map((row) => presentTask(row, actor)));
+  for (const [index, part] of parts.entries()) {
+    if (index < firstPart) continue;
+    for (const read of readsOf(filtered, part, ranges, index === firstPart ? after : undefined)) {
+      const limit = filter.limit + 1 - tasks.length;
+      if (limit === 0) break;
+      const page = many
+        ? await firstOfMany(db, read, part, many, limit)
+        : read.selectAll('t').orderBy(orderOf(part)).limit(limit);
+      const rows = await selectTasks(db, actor.councilId, sql`${page}`)
+        .orderBy(orderOf(part))
+        .execute();
+      tasks.push(...rows.map((row) => presentTask(row, actor)));
+    }
   }
-  return toPage(tasks, filter.limit, (task) => [rankOf(task), task.id]);
+
+  const page = toPage(tasks, filter.limit, (task) => {
+    const index = partOf(parts, task);
+    return [index, [TASK_KEYS[parts[index].key](task), task.id]];
+  });
+  return withTotal(db, page, filter, () => {
+    const unsorted = filteredTasks(database, actor, { ...filter, sort: undefined }, few);
+    return amongMany(withinRanks(unsorted, ranges), many);
+  });
 }

@@ -4,11 +4,12 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { restrict } from '../../domain/cases/case-fields.js';
-import { canSeeTask } from '../../domain/permissions.js';
+import { canReadWorkOf, canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { inCouncil } from '../db/in-council.js';
 import { balanceOf } from '../finance/balances.js';
 import { readEventsOfTask, readEventsOfTasks } from './events.js';
+import { progressOf } from './progress.js';
 
 /**
  * A task as one person may read it, with two columns that answers leave out.
@@ -37,7 +38,8 @@ export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
     .select(['t.id', 't.caseId', 't.addressId', 't.assigneeId', 't.type', 't.dueAt', 't.status'])
     .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
     .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
-    .select(['t.instructions', 't.returnOn'])
+    .select(['t.instructions', 't.returnOn', 't.blockedReason', 't.blockedBy'])
+    .select(['t.attempts', 't.lastOutcome', 't.lastVisitAt'])
     .select(['c.debtorPhone', 'c.accessNotes', 'c.amountDue', 'c.linesTotal'])
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
     .select(CASE_ADDRESS.as('caseAddress'))
@@ -67,6 +69,8 @@ export function presentTask(row, actor) {
       instructions: row.instructions,
     }),
     returnOn: row.returnOn,
+    progress: progressOf(row),
+    blockedReason: canReadWorkOf(actor, row.blockedBy) ? row.blockedReason : null,
     addressId: row.addressId,
     address: {
       text: row.text,

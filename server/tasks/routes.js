@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { caseQuery } from '../../domain/cases/case-schemas.js';
 import { idParams, pageOf, pageQuery } from '../../domain/fields.js';
 import { can } from '../../domain/permissions.js';
+import { totalQuery } from '../../domain/sorting.js';
 import * as input from '../../domain/tasks/task-inputs.js';
 import {
   outOfSightSchema,
@@ -42,14 +43,16 @@ export function taskRoutes(api, context) {
     '/tasks',
     {
       schema: {
-        summary: 'Tasks: open ones by due time, then the others, latest first',
+        summary: 'Tasks: unless sorted, open ones by due time, then the others, latest first',
         querystring: input.taskFilter.extend({
           ...pageQuery.shape,
+          total: totalQuery,
           counts: z.stringbool().optional().describe("Adds the scope's counts to the first page"),
           ids: caseQuery.shape.ids.describe('Just these tasks, whatever the other filters'),
         }),
         response: {
           200: pageOf(taskSchema).extend({
+            total: z.number().optional(),
             counts: taskCountsSchema.optional(),
             staleAt: z
               .string()

@@ -5,6 +5,7 @@
 import { makeEvent } from '../../domain/tasks/task-change.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { announceTaskEvents } from '../notifications/announce.js';
+import { countVisit } from './progress.js';
 
 /** @type {(event: TaskEvent, capturedAt?: number) => Tables['task_events']} */
 const eventRow = (event, capturedAt) => ({
@@ -43,7 +44,10 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
       },
     ]);
   }
-  if (event.visit) await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);
+  if (event.visit) {
+    await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);
+    await countVisit(work, task, { ...origin, ...event.visit });
+  }
 }
 
 /** @type {(work: Work, task: StoredTask, returnOn: string | null) => Promise<void>} */

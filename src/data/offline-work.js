@@ -9,6 +9,7 @@ import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { shortenCase, shortenTask } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
+import { NOT_VISITED } from '../../domain/tasks/progress.js';
 import { compareTasks } from '../../domain/tasks/task-filter.js';
 import { fetchAhead } from './offline-copy/fetch-copy.js';
 import { createOutbox } from './outbox/outbox.js';
@@ -49,6 +50,12 @@ const BUDGET_BYTES = { tasks: 1_800_000, cases: 1_200_000 };
 const activeFirst = (a, b) => Number(isCaseActive(b.status)) - Number(isCaseActive(a.status));
 
 /**
+ * What 1.1.0 kept has none, and must still open without a network.
+ * @type {<T extends object>(item: T) => T}
+ */
+const withProgress = (item) => ({ progress: NOT_VISITED, ...item });
+
+/**
  * Everything that one person needs to work without a network in one council. It knows nothing of
  * React or of the device, so the fault simulation runs this very code.
  * @param {object} parts
@@ -84,12 +91,14 @@ export function createOfflineWork({
     shorten: shortenTask,
     byNeed: compareTasks,
     noDetails: { events: [], shortened: true },
+    upgrade: withProgress,
   });
   const cases = createOfflineCopy({
     ...cacheOptions('cases'),
     shorten: shortenCase,
     byNeed: activeFirst,
     noDetails: { tasks: [], history: [], shortened: true },
+    upgrade: (theCase) => ({ ...withProgress(theCase), tasks: theCase.tasks.map(withProgress) }),
   });
   const seesParties = () => can(author(), 'case.view_parties');
   const outbox = createOutbox({ device, owner, epoch, seesParties });

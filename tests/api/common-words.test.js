@@ -5,8 +5,9 @@ import times from 'lodash/times.js';
 import { LIMITS } from '../../domain/limits.js';
 import { DAY, toIso } from '../../domain/time.js';
 import { insertCases } from '../../server/cases/create.js';
+import { FEW_CASES } from '../../server/cases/search.js';
 import { transact } from '../../server/db/transact.js';
-import { FEW_CASES, FIRST_TASKS } from '../../server/tasks/list.js';
+import { FIRST_TASKS } from '../../server/tasks/list.js';
 import { openOffice } from '../support/office.js';
 import { caseBody } from '../support/records.js';
 
@@ -37,6 +38,16 @@ test('a very common name finds all its tasks and no others, page by page', async
   const second = await search('manager', `q=martin&limit=2&cursor=${first.next}`);
   assert.deepEqual([idsOf(first), idsOf(second)], [[tasks[0], tasks[2]], [tasks[3]]]);
   assert.equal(second.next, null);
+});
+
+test('it is sorted and counted like any other list', async () => {
+  const sorted = await search('manager', 'q=martin&sort=reference&order=desc&limit=2&total=true');
+  assert.deepEqual([idsOf(sorted), sorted.total], [[tasks[0], tasks[3]], 3]);
+  const path = '/cases?q=martin&sort=reference&limit=10&total=true';
+  const first = await office.as('manager').ok.get(path);
+  const second = await office.as('manager').ok.get(`${path}&cursor=${first.next}`);
+  assert.deepEqual([...idsOf(first), ...idsOf(second)], martins.slice(0, 20));
+  assert.equal(first.total, martins.length);
 });
 
 test('it finds nothing that its reader may not see', async () => {

@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { caseMatcher, compareCases } from '../../domain/cases/case-filter.js';
+import { caseMatcher, compareCases, compareCasesBy } from '../../domain/cases/case-filter.js';
+import { CASE_SORTS, OUTCOME_FILTERS } from '../../domain/cases/case-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
 import { compareTasks, countTasks, isOpen, taskMatcher } from '../../domain/tasks/task-filter.js';
+import { TASK_SORTS } from '../../domain/tasks/task-inputs.js';
+import { compareTasksBy } from '../../domain/tasks/task-order.js';
 import { HOUR, toIso } from '../../domain/time.js';
 import { openOffice } from '../support/office.js';
 
@@ -89,6 +92,16 @@ for (const [step, a, b] of fc.sample(steps, { seed: 11, numRuns: 70, unbiased: t
   assert.ok(!(answer?.status >= 500));
 }
 
+for (const [a, b] of fc.sample(fc.tuple(fc.nat(), fc.nat()), { seed: 3, numRuns: 14 })) {
+  const outcome = nth(['handed_to_person', 'nobody_there', 'refused'], b);
+  await manager.ok.post(`${await someTask(a)}/visits`, { outcome });
+  office.clock.advance((b % 2) * 61_000);
+  await change(`/cases/${nth(cases, b).id}`, {
+    reference: `${nth(['b-', 'É', 'A/00'], a)}${a % 1000}${b % 10}`,
+    creditorName: nth(['S.A. Énergie-Nord', 'energie nord SA', 'Garage Exemple'], a),
+  });
+}
+
 test('after days of changes, counts and loads still equal the lists', async () => {
   for (const who of readers) {
     const viewpoint = { userId: who.id, now: office.clock.now(), zone: ZONE };
@@ -139,6 +152,44 @@ test('after days of changes, people find the cases that they opened or have a ta
           JSON.stringify(filter),
         );
       }
+    }
+  }
+});
+
+const inBothOrders = (sorts) =>
+  sorts.flatMap((sort) => ['asc', 'desc'].map((order) => ({ sort, order })));
+
+async function assertListed(who, path, filter, expected) {
+  const label = JSON.stringify(filter);
+  assert.deepEqual(idsOf(await readAll(who, path, filter)), idsOf(expected), label);
+  const query = new URLSearchParams({ ...filter, limit: PAGE, total: true });
+  assert.equal((await who.ok.get(`${path}?${query}`)).total, expected.length, label);
+}
+
+test('every sort of tasks, and its total, is the same online and offline', async () => {
+  const filters = [{}, { due: 'open' }, { q: 'martin' }, { dueFrom: '2027-03-03' }];
+  for (const who of [manager, office.as('agent')]) {
+    const tasks = await everyTask(who);
+    const viewpoint = { userId: who.id, now: office.clock.now(), zone: ZONE };
+    for (const sorting of inBothOrders(TASK_SORTS)) {
+      for (const filter of filters.map((more) => ({ scope: 'office', ...sorting, ...more }))) {
+        const expected = tasks.filter(taskMatcher(filter, viewpoint)).sort(compareTasksBy(filter));
+        await assertListed(who, '/tasks', filter, expected);
+      }
+    }
+  }
+});
+
+test('every sort of cases, by creditor or outcome, is the same online and offline', async () => {
+  const filters = [
+    ...inBothOrders(CASE_SORTS).flatMap((sort) => [sort, { ...sort, creditor: 'ENERGIE NORD sa' }]),
+    ...OUTCOME_FILTERS.map((lastOutcome) => ({ lastOutcome })),
+  ];
+  for (const who of readers) {
+    const all = await readAll(who, '/cases', {}, 200);
+    for (const filter of filters) {
+      const expected = all.filter(caseMatcher(filter, ZONE)).sort(compareCasesBy(filter));
+      await assertListed(who, '/cases', filter, expected);
     }
   }
 });

@@ -15,22 +15,24 @@ const asSeen = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** @param {string[]} parts */
-function searchText(parts) {
-  const folded = parts
-    .join(' ')
-    .replace(/[’‘‛ʼʻʾʿ`´′]/g, "'")
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[\u0300-\u036f]|[\u0610-\u061a\u064b-\u065f\u0670]|\u0640/g, '')
-    .replace(/[ٱىةœæßøłı]/g, (letter) => SPELLINGS[letter]);
-  return asSeen(
-    asSeen(folded)
-      .replace(/(?<!\d)[-.,;:/·،؛]|[-.,;:/·،؛](?!\d)/g, '')
-      .replace(/['"“”„«»‹›()]/g, ''),
+/** @param {string} text */
+export const fold = (text) =>
+  asSeen(
+    text
+      .replace(/[’‘‛ʼʻʾʿ`´′]/g, "'")
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+      .replace(/[\u0300-\u036f]|[\u0610-\u061a\u064b-\u065f\u0670]|\u0640/g, '')
+      .replace(/[ٱىةœæßøłı]/g, (letter) => SPELLINGS[letter]),
   );
-}
+
+/** @param {string} folded */
+export const dropPunctuation = (folded) =>
+  asSeen(folded.replace(/(?<!\d)[-.,;:/·،؛]|[-.,;:/·،؛](?!\d)/g, '').replace(/['"“”„«»‹›()]/g, ''));
+
+/** @param {string[]} parts */
+const searchText = (parts) => dropPunctuation(fold(parts.join(' ')));
 
 /**
  * A case whose new key is taken keeps its old one, so that both still open.

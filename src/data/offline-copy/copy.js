@@ -18,8 +18,9 @@ const contentOf = (item) => (item ? { ...item, digest: undefined } : null);
  * Answers can arrive out of order. A reader takes a `mark()` before it asks and hands it back with
  * the answer, so that a slow answer never replaces what was learned after it was asked for.
  * @template {{id: string}} T
- * @param {Parameters<typeof createCopyRows<T>>[0] & {noDetails: Partial<NoInfer<T>>}} options
- *   `noDetails` completes an item that is known only from its row in a list
+ * @param {Parameters<typeof createCopyRows<T>>[0] & {noDetails: Partial<NoInfer<T>>, upgrade?: (stored: NoInfer<T>) => NoInfer<T>}} options
+ *   `noDetails` completes an item that is known only from its row in a list, and `upgrade` one
+ *   that an earlier release kept
  */
 export function createOfflineCopy(options) {
   const rows = createCopyRows(options);
@@ -142,7 +143,7 @@ export function createOfflineCopy(options) {
     replaceAll,
 
     async load() {
-      const stored = await rows.read();
+      const stored = (await rows.read()).map((item) => options.upgrade?.(item) ?? item);
       const unheardOf = wholeCacheMark > 0 ? [] : stored.filter(({ id }) => !markById.has(id));
       const loaded = new Map(unheardOf.map((item) => [item.id, item]));
       store.setState({ items: new Map([...loaded, ...items()]), isLoaded: true });

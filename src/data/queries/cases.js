@@ -3,7 +3,7 @@
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { useCallback, useMemo } from 'react';
-import { caseMatcher, compareCases } from '../../../domain/cases/case-filter.js';
+import { caseMatcher, compareCasesBy } from '../../../domain/cases/case-filter.js';
 import { fold } from '../../../domain/text.js';
 import { useCouncil } from '../session/actor';
 import { api } from '../http/api';
@@ -25,7 +25,7 @@ export function useCases(filter) {
   const { timeZone } = useCouncil();
   const select = useCallback(
     /** @param {CaseDetail[]} cached */
-    (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCases),
+    (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCasesBy(filter)),
     [filter, timeZone],
   );
   /** @type {Omit<ReturnType<typeof useCopiedList>, 'items'> & { items: Case[] }} */

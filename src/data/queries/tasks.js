@@ -5,7 +5,8 @@
 import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
 import { useCallback, useEffect, useMemo } from 'react';
-import { compareTasks, countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
+import { countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
+import { compareTasksBy } from '../../../domain/tasks/task-order.js';
 import { useActor, useCouncil } from '../session/actor';
 import { useStoreInBackground } from '../background-store';
 import { useRenewTimeWhen, useServerTime } from '../http/server-time';
@@ -76,7 +77,10 @@ export function useTasks(filter) {
   const select = useCallback(
     /** @param {ListedTask[]} cached */
     (cached) =>
-      cached.map(withLocalChanges).filter(taskMatcher(params, viewpoint())).sort(compareTasks),
+      cached
+        .map(withLocalChanges)
+        .filter(taskMatcher(params, viewpoint()))
+        .sort(compareTasksBy(params)),
     [withLocalChanges, params, viewpoint],
   );
   const list = useCopiedList('tasks', { params, select });

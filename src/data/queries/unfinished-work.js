@@ -1,6 +1,7 @@
 /** @import { Task, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Unfinished } from '../draft-contents.js' */
 import { useQuery } from '@tanstack/react-query';
+import { NOT_VISITED } from '../../../domain/tasks/progress.js';
 import { unfinishedIn } from '../draft-contents.js';
 import { draftsKey, readDrafts, writeDraft } from '../drafts';
 import { discardPhoto } from '../outbox/photos';
@@ -33,6 +34,8 @@ export const outlineOf = (task) => ({
   balance: null,
   instructions: null,
   returnOn: null,
+  progress: NOT_VISITED,
+  blockedReason: null,
   address: { text: '', lat: null, lon: null, verified: false, approximate: false },
   events: [],
 });

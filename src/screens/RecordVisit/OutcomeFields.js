@@ -1,6 +1,6 @@
 /** @import { VisitForm } from './useVisitDraft' */
 import { useController } from 'react-hook-form';
-import { VISIT_OUTCOMES } from '../../../domain/tasks/task-schemas.js';
+import { VISIT_OUTCOMES } from '../../../domain/tasks/progress.js';
 import { ChoiceList } from '../../components/dialogs/ChoiceDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { TextField } from '../../components/form/TextField';
