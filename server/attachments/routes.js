@@ -9,6 +9,7 @@ import {
 } from '../../domain/cases/attachment-schemas.js';
 import { acknowledged, idParams } from '../../domain/fields.js';
 import { findHeldPhoto } from '../held/read.js';
+import { downloadHeaders } from '../http/download-headers.js';
 import { found } from '../http/refusal.js';
 import { fileAnswer, OK } from '../http/schemas.js';
 import { withUpload } from '../http/upload.js';
@@ -45,23 +46,6 @@ const attach = (context, request, { allowPdf, lockPlace }) =>
       }),
     );
   });
-
-/**
- * RFC 8187 also reserves four marks that URLs allow.
- * @param {string} text
- */
-const encodeHeaderValue = (text) =>
-  encodeURIComponent(text).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
-
-/**
- * Even opened by its address, a file is saved, and nothing in it runs.
- * @param {string} name
- */
-const downloadHeaders = (name) => ({
-  'content-disposition': `attachment; filename*=UTF-8''${encodeHeaderValue(name)}`,
-  'content-security-policy': "default-src 'none'; sandbox",
-  'x-content-type-options': 'nosniff',
-});
 
 /** @type {import('../app.js').Routes} */
 export function attachmentRoutes(api, context) {
