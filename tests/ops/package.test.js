@@ -8,11 +8,24 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 import ts from 'typescript';
 import manifest from '../../package.json' with { type: 'json' };
+import { WORDS } from '../../server/documents/words.js';
 import { emptyPlaces } from '../support/ops/installed-office.js';
 import { ROOT } from '../support/ops/program.js';
+import { readPdf } from '../support/pdf.js';
 
 /** Not imported, but pinned: their later versions ask for Node 22 or 24. */
 const HELD_BACK = ['@firebase/database-compat', '@firebase/database-types', 'light-my-request'];
+
+const RECEIPT = {
+  template: 'receipt',
+  madeAt: 0,
+  content: {
+    ...{ language: 'en', title: 'Receipt', subject: 'No. 1', amount: '1', sentence: '', made: '' },
+    ...{ facts: [], remarks: [], void: null, agent: { name: 'Agent', title: null } },
+    council: { name: 'Council', logoKey: null },
+    words: { ...WORDS.en.everyPage, title: 'Receipt' },
+  },
+};
 
 const run = async (cwd, file, ...args) => (await promisify(execFile)(file, args, { cwd })).stdout;
 const filesIn = (folder) =>
@@ -24,7 +37,9 @@ function packagesImportedBy(...folders) {
   const names = folders
     .flatMap((folder) => filesIn(ROOT + folder))
     .filter((file) => file.endsWith('.js'))
-    .flatMap((file) => ts.preProcessFile(readFileSync(file, 'utf8'), true, true).importedFiles)
+    // Fonts are found in their packages, and read as files.
+    .map((file) => readFileSync(file, 'utf8').replace(/import\.meta\s*\.resolve/g, 'import'))
+    .flatMap((source) => ts.preProcessFile(source, true, true).importedFiles)
     .filter(({ fileName }) => !fileName.startsWith('.') && !isBuiltin(fileName))
     .map(({ fileName }) => /^(?:@[^/]+\/)?[^/]+/.exec(fileName)[0]);
   return [...new Set(names)];
@@ -51,6 +66,13 @@ test('installed from a tarball, with no engine refused', async (t) => {
   await t.test('the server loads', () =>
     run(folder, process.execPath, `node_modules/${manifest.name}/server/commands/serve.js`),
   );
+  await t.test('it sets a document with its own templates and fonts', async () => {
+    const press = `./node_modules/${manifest.name}/server/documents/press/typeset.js`;
+    const script = `const { typeset } = await import('${press}');
+      process.stdout.write(typeset(${JSON.stringify(RECEIPT)}, new Map()).toString('base64'));`;
+    const pdf = await run(folder, process.execPath, '--input-type=module', '--eval', script);
+    assert.match((await readPdf(Buffer.from(pdf, 'base64'))).text, /Receipt No\. 1/);
+  });
   await t.test('it takes at most 300 MB', () => assert.ok(megabytes <= 300, `${megabytes} MB`));
   await t.test('it brings at most 450 packages', () => assert.ok(added <= 450, added));
 });

@@ -1,0 +1,54 @@
+/** @import { Language } from '../fields.js' */
+/** @import { Actor } from '../permissions.js' */
+import * as z from 'zod';
+import { language } from '../fields.js';
+import { can } from '../permissions.js';
+
+export const DOCUMENTS = /** @type {const} */ (['report', 'receipt', 'statement']);
+
+/** @typedef {(typeof DOCUMENTS)[number]} DocumentKind */
+
+/** What one file holds at most. Typst lays a whole document out in memory. */
+export const DOCUMENT_LIMITS = Object.freeze({
+  reports: 300,
+  /** Visits and check-ins together. */
+  entries: 2000,
+  photos: 1000,
+  statementFiles: 2000,
+});
+
+/** Without a language, a document is in its reader's. */
+export const documentQuery = z.object({ language: language.optional() });
+
+/**
+ * A document is an export that names the parties. Its reader must also see the records in it.
+ * @type {(actor: Pick<Actor, 'permissions'>) => boolean}
+ */
+export const canHaveDocuments = (actor) =>
+  can(actor, 'data.export') && can(actor, 'case.view_parties');
+
+/** @type {(actor: Pick<Actor, 'permissions'>) => boolean} */
+export const canHaveStatements = (actor) => canHaveDocuments(actor) && can(actor, 'finance.view');
+
+/** @type {(actor: Actor, payment: { agentId: string }) => boolean} */
+export const canHaveReceipt = (actor, payment) =>
+  payment.agentId === actor.id || canHaveStatements(actor);
+
+/** @type {Record<Language, Record<DocumentKind, string>>} */
+const FILE_NAMES = {
+  en: { report: 'visit-report', receipt: 'receipt', statement: 'statement' },
+  fr: { report: 'rapport-de-visite', receipt: 'recu', statement: 'releve' },
+};
+
+const LONGEST_PART = 60;
+
+/**
+ * Such as `visit-report_2027-0101.pdf`.
+ * @type {(kind: DocumentKind, language: Language, ...subjects: string[]) => string}
+ */
+export function documentFileName(kind, language, ...subjects) {
+  const parts = subjects.map((subject) =>
+    [...(subject.match(/[\p{L}\p{N}]+/gu) ?? []).join('-')].slice(0, LONGEST_PART).join(''),
+  );
+  return `${[FILE_NAMES[language][kind], ...parts].filter(Boolean).join('_')}.pdf`;
+}

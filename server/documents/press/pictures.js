@@ -1,0 +1,50 @@
+/** @import { FileStore } from '../../outside/file-store.js' */
+/** @import { Order } from './process.js' */
+import { buffer } from 'node:stream/consumers';
+import clamp from 'lodash/clamp.js';
+import sharp from 'sharp';
+
+/** @typedef {{ bytes: Buffer, width: number, height: number }} Picture */
+
+/** In pixels. At the size printed, the largest gives 580 dots an inch and the smallest 200. */
+const SIDE = { largest: 1280, smallest: 440 };
+/** The squares of all photos' sides add up to this at most, which bounds the file and the memory. */
+const PIXELS_PER_DOCUMENT = 450 * 640 ** 2;
+const LOGO_SIDE = 256;
+const AT_ONCE = 3;
+
+// No picture is drawn twice, and several are drawn at once.
+sharp.cache(false);
+sharp.concurrency(1);
+
+/** @type {(files: FileStore, key: string, side: number) => Promise<Picture | undefined>} */
+async function shrink(files, key, side) {
+  const stored = await files.read(key);
+  if (!stored) return undefined;
+  const { data, info } = await sharp(await buffer(stored))
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .toBuffer({ resolveWithObject: true });
+  return { bytes: data, width: info.width, height: info.height };
+}
+
+/**
+ * A document's pictures by key, at the size that it needs. One that the store has lost is left out.
+ * @type {(files: FileStore, order: Order, onProgress: (share: number) => void) => Promise<Map<string, Picture>>}
+ */
+export async function readPictures(files, { logoKey, photoKeys }, onProgress) {
+  const fitting = Math.floor(Math.sqrt(PIXELS_PER_DOCUMENT / photoKeys.length));
+  const side = clamp(fitting, SIDE.smallest, SIDE.largest);
+  const keys = logoKey ? [logoKey, ...photoKeys] : photoKeys;
+  /** @type {Map<string, Picture>} */
+  const pictures = new Map();
+  const waiting = keys.values();
+  async function work() {
+    for (const key of waiting) {
+      const picture = await shrink(files, key, key === logoKey ? LOGO_SIDE : side);
+      if (picture) pictures.set(key, picture);
+      onProgress(pictures.size / keys.length);
+    }
+  }
+  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  return pictures;
+}

@@ -1,0 +1,36 @@
+/** @import { Picture } from './pictures.js' */
+/** @import { Order } from './process.js' */
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+import { FONTS, printable } from './fonts.js';
+
+/** Typst can read nothing outside this folder. */
+const TEMPLATES = fileURLToPath(new URL('../templates', import.meta.url));
+
+const compiler = NodeCompiler.create({ workspace: TEMPLATES, fontArgs: [{ fontBlobs: FONTS }] });
+
+/**
+ * The content reaches the template as JSON, so nothing in it is ever read as markup.
+ * @type {(order: Order, pictures: Map<string, Picture>) => Buffer}
+ */
+export function typeset({ template, content, madeAt }, pictures) {
+  const sizes = [...pictures].map(([key, { width, height }]) => [key, { width, height }]);
+  const inputs = {
+    content: JSON.stringify(content, (_name, value) =>
+      typeof value === 'string' ? printable(value) : value,
+    ),
+    pictures: JSON.stringify(Object.fromEntries(sizes)),
+  };
+  try {
+    for (const [key, { bytes }] of pictures) compiler.mapShadow(path.join(TEMPLATES, key), bytes);
+    const mainFilePath = path.join(TEMPLATES, `${template}.typ`);
+    const compiled = compiler.compile({ mainFilePath, inputs });
+    if (!compiled.result) throw new Error(compiled.takeError()?.shortDiagnostics[0]?.message);
+    const creationTimestamp = Math.floor(madeAt / 1000);
+    return compiler.pdf(compiled.result, { pdfStandard: 'a-2b', creationTimestamp });
+  } finally {
+    compiler.resetShadow();
+    compiler.evictCache(0);
+  }
+}

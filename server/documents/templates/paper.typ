@@ -1,0 +1,115 @@
+// What the three documents share. Every word comes from the server, already in its language.
+
+#let data = json(bytes(sys.inputs.content))
+#let pictures = json(bytes(sys.inputs.pictures))
+#let words = data.words
+
+#let navy = rgb("#12264A")
+#let brass = rgb("#C9A45A")
+#let grey = rgb("#4F5B70")
+#let red = rgb("#A3231B")
+#let amber = rgb("#7A4A00")
+#let hairline = 0.4pt + rgb("#B9C2D2")
+
+#let muted(body) = text(fill: grey, body)
+#let bold(body) = text(weight: 600, body)
+
+// Lets a word of more than `letters` signs break, where it would otherwise run over its neighbour.
+#let fit(string, letters: 28) = string.replace(
+  regex("[^\\s-]{" + str(letters + 1) + ",}"),
+  word => word.text.clusters().chunks(4).map(array.join).join("\u{200B}"),
+)
+
+// Typst holds a picture's pixels in memory, unless an SVG links to it: 450 photos would take 500 MB.
+#let photo(key, side) = {
+  let (width, height) = pictures.at(key)
+  let size = "width='" + str(width) + "' height='" + str(height) + "'"
+  let svg = "<svg xmlns='http://www.w3.org/2000/svg' " + size + "><image " + size + " href='" + key + "'/></svg>"
+  image(bytes(svg), format: "svg", width: side * width / calc.max(width, height))
+}
+
+#let letterhead = {
+  let name = text(size: 13pt, weight: 600, fill: navy, fit(data.council.name))
+  let logo = data.council.logoKey
+  block(below: 3mm, if logo != none and logo in pictures {
+    let (width, height) = pictures.at(logo)
+    let scale = calc.min(45mm / width, 15mm / height)
+    grid(columns: (auto, 1fr), column-gutter: 4.5mm, align: horizon, image(logo, width: width * scale), name)
+  } else { name })
+  block(above: 0pt, below: 7mm, stack(
+    spacing: 1.4pt,
+    line(length: 100%, stroke: 1pt + navy),
+    line(length: 100%, stroke: 0.5pt + brass),
+  ))
+}
+
+// The title, with what the paper is about at its right. A reader's bookmark names both.
+#let opening(title, subject) = {
+  letterhead
+  place(hide(heading(title + " · " + subject)))
+  block(below: 6mm, grid(
+    columns: (auto, 1fr),
+    column-gutter: 8mm,
+    align: (left + bottom, right + bottom),
+    text(size: 21pt, weight: 600, fill: navy, title),
+    text(size: 12pt, weight: 600, fit(subject)),
+  ))
+}
+
+#let section(title) = block(
+  above: 7mm,
+  below: 2.5mm,
+  sticky: true,
+  text(size: 11.5pt, weight: 600, fill: navy, title),
+)
+
+// Pairs of a label and its value.
+#let facts(pairs, ruled: true, label-width: 34mm) = grid(
+  columns: (label-width, 1fr),
+  inset: (y: if ruled { 1.9mm } else { 1.2mm }),
+  stroke: if ruled { (y: hairline) },
+  ..pairs.map(((name, value)) => (muted(name), fit(value))).flatten(),
+)
+
+#let warning(body) = text(fill: amber, weight: 600, body)
+
+#let signature(statement) = block(above: 9mm, breakable: false, grid(
+  columns: (1fr, 68mm),
+  column-gutter: 10mm,
+  muted(data.made),
+  {
+    bold(fit(statement.name))
+    if statement.title != none { linebreak(); fit(statement.title) }
+    block(above: 15mm, width: 100%, stroke: (top: 0.5pt + grey), inset: (top: 1.5mm), text(size: 8pt, fill: grey, words.signature))
+  },
+))
+
+// A run of pages that is numbered by itself, as each report in a file of many is.
+#let pages(subject, index: 0, body) = {
+  let end = label("end-" + str(index))
+  let number = context [#words.page #counter(page).get().first() / #counter(page).at(end).first()]
+  set page(footer: {
+    set text(size: 7.5pt, fill: grey)
+    block(width: 100%, stroke: (top: hairline), inset: (top: 2mm), grid(
+      columns: (1fr, auto),
+      column-gutter: 6mm,
+      row-gutter: 1.6mm,
+      align: (left, right),
+      words.record, subject,
+      words.notice, number,
+    ))
+  })
+  counter(page).update(1)
+  body
+  [#metadata(none)#end]
+}
+
+#let paper(flipped: false, body) = {
+  set document(title: data.title, author: data.council.name)
+  set page(paper: "a4", flipped: flipped, margin: (x: 20mm, top: 16mm, bottom: 24mm))
+  // Without fallback, no font of the system is ever used.
+  set text(font: ("Source Serif 4", "Noto Naskh Arabic"), fallback: false)
+  set text(size: 10pt, fill: rgb("#141C2B"), lang: data.language, top-edge: 0.7em, bottom-edge: -0.05em)
+  set par(leading: 0.6em)
+  body
+}
