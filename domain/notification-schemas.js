@@ -7,6 +7,9 @@ export const EVENT_TYPES = /** @type {const} */ ([
   'task_blocked',
   'note_added',
   'visit_recorded',
+  'position_corrected',
+  'location_lifted',
+  'instructions_changed',
   'check_in_failed',
   'change_not_applied',
   'record_held',
@@ -14,6 +17,18 @@ export const EVENT_TYPES = /** @type {const} */ ([
   'overdue',
   'case_created',
 ]);
+
+/**
+ * The events that call on their reader to do something.
+ * @type {readonly EventType[]}
+ */
+export const TROUBLE = [
+  'task_blocked',
+  'check_in_failed',
+  'change_not_applied',
+  'record_held',
+  'overdue',
+];
 
 /** The unread count stops here, so that it stays quick after a long absence. */
 export const MAX_UNREAD_COUNT = 1000;
@@ -31,13 +46,18 @@ export const notificationSchema = z.object({
   targetId: z.string(),
   /** How many things it is about. The target is the first of them. */
   count: z.number(),
+  groupId: z.string().optional().describe('The filter of that name lists exactly these records'),
+  needsAction: z.boolean().describe('It tells of trouble that has not been settled'),
   /** False once the reader may no longer see the target. */
   visible: z.boolean(),
   read: z.boolean(),
   at: z.string(),
 });
 
-export const notificationQuery = pageQuery.extend({ language: language.optional() });
+export const notificationQuery = pageQuery.extend({
+  language: language.optional(),
+  needsAction: z.stringbool().optional().describe('Only those that need action'),
+});
 
 /** Only the first page counts what is unread. */
 export const notificationPage = pageOf(notificationSchema).extend({
@@ -65,18 +85,13 @@ export const pushData = z.object({
   notificationId: id.optional(),
   eventType: eventType.optional().catch(undefined),
   count: z.coerce.number().default(1),
+  groupId: id.optional(),
 });
-
-/**
- * Android's channel for an event. Reminders make no sound: a day's tasks fall due at midnight.
- * @param {EventType | undefined} type
- */
-export const channelOf = (type) =>
-  type === 'due_soon' || type === 'overdue' ? 'reminders' : 'activity';
 
 /** @typedef {(typeof EVENT_TYPES)[number]} EventType */
 /** @typedef {z.infer<typeof targetType>} TargetType */
 /** @typedef {z.infer<typeof notificationSchema>} Notification */
+/** @typedef {z.output<typeof notificationQuery>} NotificationQuery */
 /** @typedef {z.infer<typeof notificationPage>} NotificationPage */
 /** @typedef {z.infer<typeof ruleSchema>} NotificationRule */
 /** @typedef {z.infer<typeof pushData>} PushData */

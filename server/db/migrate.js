@@ -24,6 +24,7 @@ import { statements as importChoices } from './migrations/19-import-choices.js';
 import { statements as atTheDoor } from './migrations/20-at-the-door.js';
 import { statements as searchedLists } from './migrations/21-searched-lists.js';
 import { statements as progress } from './migrations/22-progress.js';
+import { statements as overview } from './migrations/23-overview.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
@@ -50,6 +51,7 @@ const MIGRATIONS = {
   '20-at-the-door': atTheDoor,
   '21-searched-lists': searchedLists,
   '22-progress': progress,
+  '23-overview': overview,
 };
 
 /** A database's format is the name of the last migration that it has had. */

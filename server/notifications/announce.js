@@ -1,6 +1,7 @@
 /** @import { Transaction } from '../db/transact.js' */
 /** @import { Work } from '../http/write.js' */
 /** @import { Concern, Happening } from './concerns.js' */
+import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { audience, hint } from '../live/hints.js';
 import { concernsOf } from './concerns.js';
@@ -48,8 +49,7 @@ export async function announceTaskEvents(work, happenings) {
       councilId,
       actorId,
       targetType: 'task',
-      targetId: tasks[0].id,
-      count: tasks.length,
+      targetIds: uniq(tasks.map((task) => task.id)),
       ...(concern.detail === 'taken' && {
         caseReferences: listReferences(tasks.map((task) => task.caseReference)),
       }),
@@ -71,8 +71,7 @@ export async function announceTasksOfCase(work, detail, tasks) {
       eventType: 'status_changed',
       detail,
       targetType: 'task',
-      targetId: id,
-      count: 1,
+      targetIds: [id],
       assigneeId,
       followerId: null,
       managers: false,
@@ -120,8 +119,7 @@ export async function announceCases(work, kind, cases) {
     eventType: 'case_created',
     detail: null,
     targetType: 'case',
-    targetId: ids[0],
-    count: ids.length,
+    targetIds: ids,
     assigneeId: null,
     followerId: null,
     managers: true,

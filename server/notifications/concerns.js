@@ -7,7 +7,8 @@ import { can } from '../../domain/permissions.js';
 
 /**
  * @typedef {{ task: StoredTask, event: TaskEvent, previousAssigneeId?: string }} Happening
- * @typedef {Pick<Notice, 'eventType' | 'detail' | 'assigneeId' | 'followerId' | 'managers'>} Concern
+ * @typedef {Pick<Notice, 'eventType' | 'detail' | 'assigneeId' | 'followerId' | 'managers' | 'thread'>} Concern
+ * @typedef {'door' | 'check_in' | 'not_applied'} Thread A person has one notification in each for a task.
  */
 
 const NOBODY = { detail: null, assigneeId: null, followerId: null, managers: false };
@@ -29,6 +30,7 @@ export function concernsOf({ task, event, previousAssigneeId }, actor) {
   const assignee = { ...NOBODY, assigneeId: task.assigneeId };
   const assigneeAndAuthor = { ...assignee, followerId: task.createdBy };
   const managers = { ...NOBODY, managers: true };
+  const thread = task.assigneeId === actor.id ? 'door' : undefined;
 
   switch (event.kind) {
     case 'assigned':
@@ -39,22 +41,34 @@ export function concernsOf({ task, event, previousAssigneeId }, actor) {
       ];
     case 'status':
       return event.toStatus === 'blocked'
-        ? [{ ...assigneeAndAuthor, managers: true, eventType: 'task_blocked' }]
-        : [{ ...assigneeAndAuthor, eventType: 'status_changed', detail: statusDetail(event) }];
+        ? [{ ...assigneeAndAuthor, thread, managers: true, eventType: 'task_blocked' }]
+        : [
+            {
+              ...assigneeAndAuthor,
+              thread,
+              eventType: 'status_changed',
+              detail: statusDetail(event),
+            },
+          ];
     case 'not_applied':
-      return [{ ...managers, eventType: 'change_not_applied' }];
+      return [{ ...managers, thread: 'not_applied', eventType: 'change_not_applied' }];
     case 'note':
-      return [{ ...assigneeAndAuthor, managers: isLate(task, actor), eventType: 'note_added' }];
-    case 'visit':
-      return [{ ...assigneeAndAuthor, managers: isLate(task, actor), eventType: 'visit_recorded' }];
+    case 'visit': {
+      const eventType = event.kind === 'note' ? 'note_added' : 'visit_recorded';
+      if (isLate(task, actor)) return [{ ...assigneeAndAuthor, managers: true, eventType }];
+      // It must not take the place of the news that the task is blocked.
+      if (task.status === 'blocked') return [{ ...assigneeAndAuthor, eventType }];
+      return [{ ...assigneeAndAuthor, thread, eventType }];
+    }
     case 'check_in':
-      if (!event.check?.passed) return [{ ...managers, eventType: 'check_in_failed' }];
+      if (!event.check?.passed)
+        return [{ ...managers, thread: 'check_in', eventType: 'check_in_failed' }];
       if (!isLate(task, actor)) return [];
       return [{ ...managers, eventType: 'visit_recorded', detail: 'late_check_in' }];
     case 'position_corrected':
     case 'location_lifted':
     case 'instructions_changed':
-      return [{ ...assignee, eventType: 'note_added', detail: event.kind }];
+      return [{ ...assignee, eventType: event.kind }];
   }
 }
 

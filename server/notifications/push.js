@@ -1,11 +1,11 @@
 /** @import { TokenMessage } from 'firebase-admin/messaging' */
 /** @import { Api } from '../app.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Db } from '../db/tables.js' */
+/** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import * as z from 'zod';
-import { channelOf } from '../../domain/notification-schemas.js';
-import { DAY } from '../../domain/time.js';
+import { TROUBLE } from '../../domain/notification-schemas.js';
+import { DAY, MINUTE } from '../../domain/time.js';
 import { transact } from '../db/transact.js';
 import { enqueue } from '../jobs/queue.js';
 import { backOff } from '../jobs/runner.js';
@@ -19,12 +19,26 @@ const JOB = 'push';
 const CONCURRENCY = 8;
 /** An older push is no longer news. The notification stays in the list. */
 const LIFETIME = DAY;
+/** A door's progress waits this long, and is dropped if the next step has replaced it by then. */
+const SETTLING_TIME = MINUTE;
+
+/** @typedef {Pick<Tables['notifications'], 'id' | 'councilId' | 'eventType' | 'thread'>} Pushed */
+
+/**
+ * Android's channel. Only `activity` makes a sound: a day's tasks fall due at midnight, and a
+ * manager follows hundreds of doors.
+ * @param {Pushed} notification
+ */
+function channelOf({ eventType, thread }) {
+  if (eventType === 'due_soon' || eventType === 'overdue') return 'reminders';
+  return thread === 'door' && !TROUBLE.includes(eventType) ? 'progress' : 'activity';
+}
 
 const pushJob = z.object({ id: z.string(), councilId: z.string(), sessionId: z.string() });
 
 /**
  * One job for each device, so that a retry reaches only the phone that was missed.
- * @type {(transaction: Transaction, notification: { id: string, councilId: string }, userIds: string[]) => Promise<void>}
+ * @type {(transaction: Transaction, notification: Pushed, userIds: string[]) => Promise<void>}
  */
 export async function enqueuePushes(transaction, notification, userIds) {
   if (!transaction.context.settings.firebaseCredentials) return;
@@ -32,7 +46,10 @@ export async function enqueuePushes(transaction, notification, userIds) {
     .select('d.sessionId')
     .where('s.userId', 'in', userIds)
     .execute();
-  for (const device of devices) await enqueue(transaction, JOB, { ...notification, ...device });
+  const { id, councilId } = notification;
+  const runAt = transaction.now + (channelOf(notification) === 'progress' ? SETTLING_TIME : 0);
+  for (const device of devices)
+    await enqueue(transaction, JOB, { id, councilId, ...device }, runAt);
 }
 
 /** @param {Db} db @param {z.infer<typeof pushJob>} job */
@@ -49,25 +66,38 @@ async function findRecipient(db, { councilId, sessionId }) {
  * The message as things stand now, if there is still someone to tell and something to say.
  * @type {(context: Context, job: z.infer<typeof pushJob>) => Promise<TokenMessage | undefined>}
  */
-async function composePush({ database: { db }, now }, job) {
+async function composePush(context, job) {
+  const { db } = context.database;
   const reader = await findRecipient(db, job);
   if (!reader) return undefined;
-  const row = await selectNotifications(db, reader).where('n.id', '=', job.id).executeTakeFirst();
-  if (!row || row.read || now() - row.at > LIFETIME) return undefined;
+  const row = await selectNotifications(context, reader)
+    .where('n.id', '=', job.id)
+    .executeTakeFirst();
+  if (!row || row.read || context.now() - row.at > LIFETIME) return undefined;
   const target = (await readTargets(db, reader, [row])).get(row.targetId);
   if (!target && row.count === 1 && !row.caseReferences) return undefined;
 
-  const { id, councilId, eventType, targetType, targetId, count } = row;
-  const channelId = channelOf(eventType);
+  const { id, councilId, eventType, targetType, targetId, count, groupId, thread } = row;
+  const channelId = channelOf(row);
+  const tag = thread ? `${thread}:${targetId}` : id;
   return {
     token: reader.pushToken,
     // A message of data alone would show nothing, and could not be tapped.
     notification: wordNotification(row, target, await languageOf(db, reader)),
-    data: { targetType, targetId, councilId, eventType, notificationId: id, count: String(count) },
-    // With the tag and the collapse id, a push that is sent twice replaces itself.
-    android: { priority: 'high', ttl: LIFETIME, notification: { channelId, tag: id } },
+    data: {
+      targetType,
+      targetId,
+      councilId,
+      eventType,
+      notificationId: id,
+      count: String(count),
+      tag,
+      ...(groupId && { groupId }),
+    },
+    // With the tag and the collapse id, a push replaces its own copy, or the door's earlier one.
+    android: { priority: 'high', ttl: LIFETIME, notification: { channelId, tag } },
     apns: {
-      headers: { 'apns-collapse-id': id },
+      headers: { 'apns-collapse-id': tag },
       payload: { aps: channelId === 'activity' ? { sound: 'default' } : {} },
     },
   };

@@ -1,7 +1,9 @@
+/** @import { InferResult, RawBuilder } from 'kysely' */
 /** @import { Language } from '../../domain/fields.js' */
-/** @import { Notification, NotificationPage } from '../../domain/notification-schemas.js' */
+/** @import { Notification, NotificationPage, NotificationQuery } from '../../domain/notification-schemas.js' */
 /** @import { TaskType } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
+/** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { id as idField } from '../../domain/fields.js';
@@ -12,25 +14,26 @@ import { readHeldTargets } from '../held/read.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { languageOf } from '../people/active-member.js';
 import { readVisibleTasks } from '../tasks/read.js';
+import { needsAction } from './needs-action.js';
 import { wordNotification } from './wording.js';
 
-/** @typedef {Tables['notifications']} Row */
+/** @typedef {InferResult<ReturnType<typeof selectNotifications>>[number]} Row */
 
-/** @param {Db} db @param {Member} reader */
-const ownNotifications = (db, reader) =>
+/** @param {Db} db @param {Member} reader @param {RawBuilder<Tables['notifications']>} [table] */
+const ownNotifications = (db, reader, table = sql`notifications`) =>
   db
-    .selectFrom('notifications as n')
+    .selectFrom(table.as('n'))
     .where('n.userId', '=', reader.id)
     .where('n.councilId', '=', reader.councilId);
 
-/** @param {Db} db @param {Member} reader */
-export const selectNotifications = (db, reader) =>
-  ownNotifications(db, reader)
+/** @param {Context} context @param {Member} reader */
+export const selectNotifications = ({ database, now }, reader) =>
+  ownNotifications(database.db, reader)
     .leftJoin('memberships as actor', (join) =>
       join.onRef('actor.councilId', '=', 'n.councilId').onRef('actor.userId', '=', 'n.actorId'),
     )
     .selectAll('n')
-    .select('actor.fullName');
+    .select(['actor.fullName', needsAction(reader, now()).as('needsAction')]);
 
 /**
  * The targets that this reader may see today, by id.
@@ -52,7 +55,7 @@ export async function readTargets(db, reader, rows) {
   return new Map(targets.map((target) => [target.id, target]));
 }
 
-/** @type {(db: Db, reader: Member, rows: (Row & { fullName: string | null })[], language?: Language) => Promise<Notification[]>} */
+/** @type {(db: Db, reader: Member, rows: Row[], language?: Language) => Promise<Notification[]>} */
 export async function presentNotifications(db, reader, rows, asked) {
   if (rows.length === 0) return [];
   const language = asked ?? (await languageOf(db, reader));
@@ -63,7 +66,10 @@ export async function presentNotifications(db, reader, rows, asked) {
     return {
       ...row,
       ...wordNotification(row, target, language, actor),
-      visible: row.count > 1 || Boolean(target),
+      groupId: row.groupId ?? undefined,
+      needsAction: Boolean(row.needsAction),
+      // Of several records some may be left in sight, unless they were all taken away.
+      visible: Boolean(target) || (row.count > 1 && row.detail !== 'taken'),
       read: Boolean(row.read),
       at: toIso(row.at),
     };
@@ -83,13 +89,23 @@ export async function countUnread(db, reader) {
   return Number(count);
 }
 
-/** @type {(db: Db, reader: Member, query: { cursor?: string, limit: number, language?: Language }) => Promise<NotificationPage>} */
-export async function listNotifications(db, reader, { cursor, limit, language }) {
+/** @type {(context: Context, reader: Member, query: NotificationQuery) => Promise<NotificationPage>} */
+export async function listNotifications(context, reader, { cursor, limit, language, ...filter }) {
+  const { db, throughIndex } = context.database;
   const before = readCursor(cursor, idField);
-  const newestFirst = selectNotifications(db, reader)
+  let query = selectNotifications(context, reader);
+  if (before) query = query.where('n.id', '<', before);
+  if (filter.needsAction) {
+    const troubles = throughIndex('notifications', 'notifications_of_trouble');
+    const unsettled = ownNotifications(db, reader, troubles)
+      .select('n.id')
+      .where(needsAction(reader, context.now()));
+    query = query.where('n.id', 'in', unsettled);
+  }
+  const rows = await query
     .orderBy('n.id', 'desc')
-    .limit(limit + 1);
-  const rows = await (before ? newestFirst.where('n.id', '<', before) : newestFirst).execute();
+    .limit(limit + 1)
+    .execute();
   const { items, next } = toPage(rows, limit, (row) => row.id);
   return {
     items: await presentNotifications(db, reader, items, language),

@@ -51,7 +51,7 @@ export function notificationRoutes(api, context) {
         response: { 200: schemas.notificationPage },
       },
     },
-    ({ actor, query }) => listNotifications(db, actor, query),
+    ({ actor, query }) => listNotifications(context, actor, query),
   );
 
   api.patch(
@@ -72,7 +72,7 @@ export function notificationRoutes(api, context) {
           return found(await marked.executeTakeFirst());
         },
         async answer(id) {
-          const rows = await selectNotifications(db, actor).where('n.id', '=', id).execute();
+          const rows = await selectNotifications(context, actor).where('n.id', '=', id).execute();
           return found((await presentNotifications(db, actor, rows)).at(0));
         },
       });

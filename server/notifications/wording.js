@@ -49,6 +49,7 @@ const en = {
   },
   formerMember: 'Former member',
   workKept: 'What you recorded is kept.',
+  notes: { one: '1 note', several: '# notes' },
 };
 
 /** @type {typeof en} */
@@ -98,6 +99,7 @@ const fr = {
   },
   formerMember: 'Ancien membre',
   workKept: 'Ce que vous avez saisi est conservé.',
+  notes: { one: '1 note', several: '# notes' },
 };
 
 /** @typedef {Exclude<keyof typeof en.one, EventType>} Detail Narrows an event type's title. */
@@ -114,14 +116,14 @@ export function listReferences(references) {
 
 /**
  * @param {{ eventType: EventType, detail: Detail | null, targetType: TargetType, count: number,
- *   caseReferences: string | null }} notification
+ *   notes: number, caseReferences: string | null }} notification
  * @param {{ reference: string, type?: keyof typeof en.taskType } | undefined} target
  *   Missing when the reader may not see it.
  * @param {Language} language
  * @param {{ fullName: string | null }} [actor] The colleague to name.
  */
 export function wordNotification(
-  { eventType, detail, targetType, count, caseReferences },
+  { eventType, detail, targetType, count, notes, caseReferences },
   target,
   language,
   actor,
@@ -143,5 +145,8 @@ export function wordNotification(
   const reference = target?.reference ?? caseReferences;
   if (!reference) return { title: text.one[eventType], body: text.hidden[targetType] };
   const type = target?.type && text.taskType[target.type];
-  return { title: text.one[subject], body: line([type, reference, by, kept]) };
+  const titleTellsAll = notes <= (eventType === 'note_added' ? 1 : 0);
+  const noted = notes === 1 ? text.notes.one : text.notes.several.replace('#', String(notes));
+  const facts = [type, reference, titleTellsAll ? undefined : noted];
+  return { title: text.one[subject], body: line([...facts, by, kept]) };
 }

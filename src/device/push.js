@@ -27,11 +27,12 @@ export async function askPushPermission() {
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
 
-/** @param {{ activity: string, reminders: string }} names as Android's settings list them */
-export async function nameChannels({ activity, reminders }) {
+/** @param {Record<'activity' | 'progress' | 'reminders', string>} names as Android's settings list them */
+export async function nameChannels({ activity, progress, reminders }) {
   if (!messaging()) return;
   const { HIGH, LOW } = Notifications.AndroidImportance;
   await Notifications.setNotificationChannelAsync('activity', { name: activity, importance: HIGH });
+  await Notifications.setNotificationChannelAsync('progress', { name: progress, importance: LOW });
   await Notifications.setNotificationChannelAsync('reminders', {
     name: reminders,
     importance: LOW,
@@ -61,7 +62,7 @@ export async function forgetPush() {
 function showInForeground({ notification, data = {} }) {
   const channelId = notification?.android?.channelId;
   return Notifications.scheduleNotificationAsync({
-    identifier: typeof data.notificationId === 'string' ? data.notificationId : undefined,
+    identifier: typeof data.tag === 'string' ? data.tag : undefined,
     content: { title: notification?.title, body: notification?.body, data },
     trigger: channelId ? { channelId } : null,
   });

@@ -20,6 +20,7 @@ export function BackgroundWork() {
     // Without its channels, Android files a push under a general one.
     nameChannels({
       activity: t('notifications.push.activity'),
+      progress: t('notifications.push.progress'),
       reminders: t('notifications.push.reminders'),
     }).catch(reportAs('push.channels'));
   }, [t]);

@@ -6,6 +6,7 @@ import { transact } from '../../server/db/transact.js';
 import { announceCases } from '../../server/notifications/announce.js';
 import { sendReminders } from '../../server/notifications/reminders.js';
 import { assertRefused } from '../support/client.js';
+import { inboxesOf } from '../support/inboxes.js';
 import { openOffice } from '../support/office.js';
 import { metresFromDoor } from '../support/records.js';
 
@@ -13,28 +14,8 @@ const office = await openOffice();
 after(office.close);
 const [agent, manager, admin] = ['agent', 'manager', 'admin'].map((name) => office.as(name));
 
-const inbox = async (name, council) =>
-  (await office.as(name, council).ok.get('/notifications?limit=200')).items;
-
-const clear = () => transact(office.context, ({ db }) => db.deleteFrom('notifications').execute());
+const { inbox, clear, told, quietTask } = inboxesOf(office);
 beforeEach(clear);
-
-/** The titles that each person got since the last look. */
-async function told() {
-  const titles = {};
-  for (const name of Object.keys(office.people)) {
-    const items = await inbox(name);
-    if (items.length > 0) titles[name] = items.map(({ title }) => title).reverse();
-  }
-  await clear();
-  return titles;
-}
-
-async function quietTask(changes) {
-  const task = await office.newTask(changes);
-  await clear();
-  return task;
-}
 
 test('the assignee is told of a new task, and the managers of a new case', async () => {
   const record = await office.newCase({ reference: 'N-100' });
@@ -51,6 +32,7 @@ test('the assignee is told of a new task, and the managers of a new case', async
     targetType: 'task',
     targetId: task.id,
     count: 1,
+    needsAction: false,
     visible: true,
     read: false,
   });
@@ -62,10 +44,12 @@ test('progress goes to whoever assigned the task, and trouble to every manager',
   const task = await quietTask({ requiresLocation: true });
   const path = `/tasks/${task.id}`;
   const started = await office.advance(task, ['in_progress']);
+  assert.deepEqual(await told(), { manager: ['Task started'] });
   await agent.ok.post(`${path}/notes`, { note: 'Mme Lefèvre is back at six.' });
+  assert.deepEqual(await told(), { manager: ['Note added'] });
   await agent.ok.post('/location-checks', { taskId: task.id, ...metresFromDoor(5), accuracyM: 9 });
   await agent.ok.post(`${path}/visits`, { outcome: 'nobody_there' });
-  assert.deepEqual(await told(), { manager: ['Task started', 'Note added', 'Visit recorded'] });
+  assert.deepEqual(await told(), { manager: ['Visit recorded'] });
 
   await agent.ok.post('/location-checks', {
     taskId: task.id,

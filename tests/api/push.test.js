@@ -47,9 +47,12 @@ test('no push carries a party, an address, a note or a colleague’s name', asyn
   const { office, firebase, register, wait } = await openPushingOffice(t);
   await register('manager', 'manager-phone');
   const agent = office.as('agent');
-  const task = await office.newTask();
+  const manager = office.as('manager');
+  const task = await office.newTask({ requiresLocation: true });
   const path = `/tasks/${task.id}`;
-  await office.advance(task, ['in_progress', 'blocked']);
+  const started = await office.advance(task, ['in_progress']);
+  await wait(MINUTE);
+  await office.advance(started, ['blocked']);
   await agent.ok.post(`${path}/notes`, { note: 'Lefèvre hides behind the gate.' });
   await agent.ok.post(`${path}/visits`, {
     outcome: 'handed_to_other',
@@ -61,6 +64,10 @@ test('no push carries a party, an address, a note or a colleague’s name', asyn
     ...metresFromDoor(900),
     accuracyM: 5,
   });
+  const reason = 'The gate is elsewhere.';
+  await manager.ok.post(`${path}/position`, { ...metresFromDoor(300), reason });
+  await manager.ok.post(`${path}/lift-location`, { reason });
+  await manager.ok.patch(path, { instructions: 'Lefèvre opens the gate at six.' });
   await agent.patch(path, { version: 1, status: 'blocked', note: 'The gate again.' });
   await agent.ok.post('/hand-in/entries', {
     key: randomUUID(),
@@ -97,6 +104,35 @@ test('sixty tasks assigned together make one push for each phone, in its owner�
   assert.deepEqual(firebase.delivered.map((it) => [it.token, it.notification.title]).sort(), [
     ['agent-phone', '60 tâches vous sont attribuées'],
     ['agent-tablet', '60 tâches vous sont attribuées'],
+  ]);
+});
+
+test('a door’s progress is one silent push that replaces the last, and trouble rings at once', async (t) => {
+  const { office, firebase, register, wait } = await openPushingOffice(t);
+  const tasks = [await office.newTask(), await office.newTask()];
+  await register('manager', 'manager-phone');
+  const pushes = () =>
+    firebase.delivered
+      .filter(({ token }) => token === 'manager-phone')
+      .map(({ notification, android, apns }) => [
+        notification.title,
+        android.notification.tag,
+        apns.payload.aps.sound,
+      ]);
+  const [first, second] = tasks.map(({ id }) => `door:${id}`);
+
+  const started = await office.advance(tasks[0], ['in_progress']);
+  await wait(MINUTE);
+  await office.as('agent').ok.post(`/tasks/${started.id}/visits`, { outcome: 'nobody_there' });
+  await wait();
+  await office.advance(started, ['done']);
+  await office.advance(tasks[1], ['in_progress', 'blocked']);
+  await wait();
+  await wait(MINUTE);
+  assert.deepEqual(pushes(), [
+    ['Task started', first, undefined],
+    ['Task blocked', second, 'default'],
+    ['Task done', first, undefined],
   ]);
 });
 

@@ -54,6 +54,25 @@ export function useNotifications(language) {
   return { ...list, ...withReadings(list.items, firstPage?.unread ?? 0, readings) };
 }
 
+/**
+ * Those that need action. Without an answer from the server, they are picked from the kept page.
+ * @param {Language} language
+ * @param {boolean} enabled
+ */
+export function useNotificationsToActOn(language, enabled) {
+  const all = useNotifications(language);
+  /** @type {ReturnType<typeof usePagedQuery<Notification>>} */
+  const list = usePagedQuery({
+    ...LIST,
+    path: '/notifications',
+    params: { language, limit: PAGE_SIZE, needsAction: true },
+    enabled,
+  });
+  const readings = useStore(useWorkspace().outbox.readings);
+  if (!list.error) return { ...list, items: withReadings(list.items, 0, readings).items };
+  return { ...all, items: all.items.filter((item) => item.needsAction), hasMore: false };
+}
+
 /** Drops the later pages when a screen closes, or the bell would refetch them at every hint. */
 export function useForgetLaterPages() {
   const queryClient = useQueryClient();

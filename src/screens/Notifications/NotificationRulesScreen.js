@@ -9,9 +9,10 @@ import { isFailure } from '../../data/http/failure';
 import { useNotificationRules, useSetNotificationRule } from '../../data/queries/notifications';
 import { useErrorText, useT } from '../../i18n/translate';
 
-/** @type {['work' | 'trouble' | 'deadlines', EventType[]][]} */
+/** @type {['work' | 'changes' | 'trouble' | 'deadlines', EventType[]][]} */
 const groups = [
   ['work', ['case_created', 'task_assigned', 'status_changed', 'note_added', 'visit_recorded']],
+  ['changes', ['position_corrected', 'location_lifted', 'instructions_changed']],
   ['trouble', ['task_blocked', 'check_in_failed', 'change_not_applied', 'record_held']],
   ['deadlines', ['due_soon', 'overdue']],
 ];

@@ -1,7 +1,9 @@
 import { mdiBellOutline, mdiCheckAll } from '@mdi/js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_UNREAD_COUNT } from '../../../domain/notification-schemas.js';
 import { ActionButton } from '../../components/controls/ActionButton';
+import { Segments } from '../../components/controls/Segments';
 import { ErrorCallout } from '../../components/layout/Callout';
 import { Muted } from '../../components/text/Muted';
 import { NotificationSummary } from '../../components/NotificationSummary';
@@ -12,6 +14,7 @@ import {
   useForgetLaterPages,
   useMarkRead,
   useNotifications,
+  useNotificationsToActOn,
 } from '../../data/queries/notifications';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
@@ -20,11 +23,15 @@ import { useOpenNotification } from './useOpenNotification';
 
 export function NotificationsScreen() {
   const t = useT();
-  const list = useNotifications(useLanguage());
+  const language = useLanguage();
+  const [shown, setShown] = useState(/** @type {'all' | 'needsAction'} */ ('all'));
+  const all = useNotifications(language);
+  const toActOn = useNotificationsToActOn(language, shown === 'needsAction');
+  const list = shown === 'all' ? all : toActOn;
   const open = useOpenNotification();
   const markRead = useMarkRead();
   useForgetLaterPages();
-  const { items, unread } = list;
+  const { items, unread } = all;
 
   function standing() {
     if (unread === 0) return t('notifications.allRead');
@@ -32,11 +39,35 @@ export function NotificationsScreen() {
     return t('notifications.manyUnread');
   }
 
+  const empty = {
+    all: {
+      icon: mdiBellOutline,
+      title: t('notifications.empty'),
+      body: t('notifications.emptyHint'),
+    },
+    needsAction: {
+      icon: mdiCheckAll,
+      title: t('notifications.nothingToDo'),
+      body: t('notifications.nothingToDoHint'),
+    },
+  };
+
   const header = (
     <View style={styles.header}>
       <PushInvitation />
       <ErrorCallout error={markRead.error} />
       {items.length > 0 && (
+        <Segments
+          label={t('notifications.show')}
+          options={[
+            { value: 'all', label: t('notifications.all') },
+            { value: 'needsAction', label: t('notifications.needsAction') },
+          ]}
+          value={shown}
+          onChange={setShown}
+        />
+      )}
+      {items.length > 0 && shown === 'all' && (
         <View style={styles.standing}>
           <Muted>{standing()}</Muted>
           {unread > 0 && (
@@ -60,11 +91,7 @@ export function NotificationsScreen() {
         renderItem={(notification) => <NotificationSummary notification={notification} />}
         onOpen={open}
         rowTestID="notification"
-        empty={{
-          icon: mdiBellOutline,
-          title: t('notifications.empty'),
-          body: t('notifications.emptyHint'),
-        }}
+        empty={empty[shown]}
       />
     </Screen>
   );
