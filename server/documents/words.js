@@ -109,7 +109,7 @@ const en = {
 /** @type {typeof en} */
 const fr = {
   everyPage: {
-    record: 'Ce document est un relevé d’informations, et non un acte juridique.',
+    record: 'Ce document est une pièce de suivi, et non un acte juridique.',
     notice: 'Produit privé. Ce n’est pas un service de l’État.',
     page: 'Page',
     signature: 'Signature',

@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { create } from 'fontkit';
 
+// Scheherazade draws each Arabic letter whole. Noto draws the dots apart, and a name in it can be
+// neither searched for nor copied.
 export const FONTS = [
   import.meta.resolve('@expo-google-fonts/source-serif-4/400Regular/SourceSerif4_400Regular.ttf'),
   import.meta.resolve('@expo-google-fonts/source-serif-4/600SemiBold/SourceSerif4_600SemiBold.ttf'),
   import.meta
-    .resolve('@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf'),
+    .resolve('@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'),
   import.meta
-    .resolve('@expo-google-fonts/noto-naskh-arabic/600SemiBold/NotoNaskhArabic_600SemiBold.ttf'),
+    .resolve('@expo-google-fonts/scheherazade-new/600SemiBold/ScheherazadeNew_600SemiBold.ttf'),
 ].map((url) => readFileSync(new URL(url)));
 
 const REPERTOIRES = FONTS.map((bytes) => create(bytes)).flatMap((font) =>

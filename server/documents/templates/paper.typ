@@ -14,11 +14,18 @@
 #let muted(body) = text(fill: grey, body)
 #let bold(body) = text(weight: 600, body)
 
-// Lets a word of more than `letters` signs break, where it would otherwise run over its neighbour.
-#let fit(string, letters: 28) = string.replace(
-  regex("[^\\s-]{" + str(letters + 1) + ",}"),
-  word => word.text.clusters().chunks(4).map(array.join).join("\u{200B}"),
-)
+#let arabic = regex("[\u{600}-\u{8ff}]+")
+
+// Text that a user typed. A word of more than `letters` signs may break, where it would otherwise
+// run over its neighbour, and Arabic is raised to the size of the Latin beside it.
+#let typed(string, letters: 28) = {
+  let long = regex("[^\\s-]{" + str(letters + 1) + ",}")
+  if string.contains(long) or string.contains(arabic) {
+    show arabic: set text(size: 1.2em, top-edge: 0.58em)
+    show long: word => word.text.clusters().chunks(4).map(array.join).join(h(0pt))
+    string
+  } else { string }
+}
 
 // Typst holds a picture's pixels in memory, unless an SVG links to it: 450 photos would take 500 MB.
 #let photo(key, side) = {
@@ -29,7 +36,7 @@
 }
 
 #let letterhead = {
-  let name = text(size: 13pt, weight: 600, fill: navy, fit(data.council.name))
+  let name = text(size: 13pt, weight: 600, fill: navy, typed(data.council.name))
   let logo = data.council.logoKey
   block(below: 3mm, if logo != none and logo in pictures {
     let (width, height) = pictures.at(logo)
@@ -52,7 +59,7 @@
     column-gutter: 8mm,
     align: (left + bottom, right + bottom),
     text(size: 21pt, weight: 600, fill: navy, title),
-    text(size: 12pt, weight: 600, fit(subject)),
+    text(size: 12pt, weight: 600, typed(subject)),
   ))
 }
 
@@ -68,19 +75,19 @@
   columns: (label-width, 1fr),
   inset: (y: if ruled { 1.9mm } else { 1.2mm }),
   stroke: if ruled { (y: hairline) },
-  ..pairs.map(((name, value)) => (muted(name), fit(value))).flatten(),
+  ..pairs.map(((name, value)) => (muted(name), typed(value))).flatten(),
 )
 
 #let warning(body) = text(fill: amber, weight: 600, body)
 
-#let signature(statement) = block(above: 9mm, breakable: false, grid(
+#let signature(statement) = block(above: 8mm, breakable: false, grid(
   columns: (1fr, 68mm),
   column-gutter: 10mm,
   muted(data.made),
   {
-    bold(fit(statement.name))
-    if statement.title != none { linebreak(); fit(statement.title) }
-    block(above: 15mm, width: 100%, stroke: (top: 0.5pt + grey), inset: (top: 1.5mm), text(size: 8pt, fill: grey, words.signature))
+    bold(typed(statement.name))
+    if statement.title != none { linebreak(); typed(statement.title) }
+    block(above: 13mm, width: 100%, stroke: (top: 0.5pt + grey), inset: (top: 1.5mm), text(size: 8pt, fill: grey, words.signature))
   },
 ))
 
@@ -108,7 +115,7 @@
   set document(title: data.title, author: data.council.name)
   set page(paper: "a4", flipped: flipped, margin: (x: 20mm, top: 16mm, bottom: 24mm))
   // Without fallback, no font of the system is ever used.
-  set text(font: ("Source Serif 4", "Noto Naskh Arabic"), fallback: false)
+  set text(font: ("Source Serif 4", "Scheherazade New"), fallback: false)
   set text(size: 10pt, fill: rgb("#141C2B"), lang: data.language, top-edge: 0.7em, bottom-edge: -0.05em)
   set par(leading: 0.6em)
   body

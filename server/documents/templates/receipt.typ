@@ -14,7 +14,7 @@
   }
   let amount = text(size: 24pt, weight: 600, fill: navy, data.amount)
   block(below: 5mm, if is-void { strike(amount) } else { amount })
-  block(below: 6mm, text(size: 11pt, fit(data.sentence)))
+  block(below: 6mm, text(size: 11pt, typed(data.sentence)))
   facts(data.facts)
   for remark in data.remarks { par(remark) }
   signature(data.agent)

@@ -11,28 +11,39 @@
   }),
 )
 
-#let entry(number, item) = {
-  block(above: 4mm, below: 2mm, sticky: item.photoKeys.len() > 0, breakable: false, stroke: (top: hairline), inset: (top: 3mm), grid(
-    columns: (indent, 1fr),
-    text(weight: 600, fill: navy, number),
-    {
+// The last entry takes the signature along, which must not stand alone on a page.
+#let entry(number, item, is-last) = {
+  let rows = item.photoKeys.chunks(3)
+  block(
+    above: 4mm,
+    below: 2.5mm,
+    sticky: is-last or rows.len() > 0,
+    breakable: false,
+    stroke: (top: hairline),
+    inset: (top: 3mm),
+    grid(columns: (indent, 1fr), text(weight: 600, fill: navy, number), {
       bold(item.when)
       if item.doubt != none { linebreak(); warning(item.doubt) }
       block(above: 2.2mm, facts(item.facts, ruled: false, label-width: 34mm - indent))
-    },
-  ))
-  if item.photoKeys.len() > 0 { pad(left: indent, photos(item.photoKeys)) }
+    }),
+  )
+  for (place, keys) in rows.enumerate(start: 1) {
+    block(spacing: 2.5mm, inset: (left: indent), sticky: is-last and place == rows.len(), photos(keys))
+  }
 }
 
 #for (index, report) in data.reports.enumerate() {
+  let (attempts, checkIns) = report
   pages(report.subject, index: index, {
     opening(words.title, report.subject)
     facts(report.facts)
     section(words.attempts)
-    if report.attempts.len() == 0 { words.noAttempt }
-    for (number, attempt) in report.attempts.enumerate(start: 1) { entry([#number.], attempt) }
-    if report.checkIns.len() > 0 { section(words.otherCheckIns) }
-    for item in report.checkIns { entry(none, item) }
+    if attempts.len() == 0 { words.noAttempt }
+    for (place, attempt) in attempts.enumerate(start: 1) {
+      entry([#place.], attempt, place == attempts.len() and checkIns.len() == 0)
+    }
+    if checkIns.len() > 0 { section(words.otherCheckIns) }
+    for (place, item) in checkIns.enumerate(start: 1) { entry(none, item, place == checkIns.len()) }
     signature(report.agent)
   })
 }

@@ -5,15 +5,15 @@
 #let amount(figure) = if figure.len() > 19 { text(size: 0.75em, figure) } else { figure }
 
 #let row(file) = (
-  fit(file.reference, letters: 12),
-  fit(file.debtor, letters: 18),
+  typed(file.reference, letters: 12),
+  typed(file.debtor, letters: 18),
   file.progress,
   ..file.amounts.map(amount),
 )
 
 #pages(data.period, {
   opening(words.title, data.period)
-  block(below: 5mm, text(size: 13pt, weight: 600, fit(data.creditor)))
+  block(below: 5mm, text(size: 13pt, weight: 600, typed(data.creditor)))
   block(stroke: (y: hairline), inset: (y: 3mm), grid(
     columns: data.summary.map(_ => 1fr),
     row-gutter: 2.5mm,
