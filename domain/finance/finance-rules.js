@@ -45,13 +45,17 @@ export function reversalRefusal({ reversesId, reversedById }) {
 export const defaultReversalDate = (line, today) => (today < line.date ? line.date : today);
 
 /**
+ * @typedef {object} DebtHistory
+ * @property {number} amountDue As it stands now.
+ * @property {{ date: string, cents: number }[]} corrections What each one added to the amount due.
+ * @property {{ date: string, status: CaseStatus }[]} statuses In order, from the case's creation.
+ * @property {{ date: string, kind: LineKind, amount: number }[]} lines
+ */
+
+/**
  * The days on which a case moves the outstanding total, and by how much. Their sum up to any day
  * is what the case owed that evening, or nothing if it did not exist yet or was not active.
- * @param {object} history
- * @param {number} history.amountDue As it stands now.
- * @param {{ date: string, cents: number }[]} history.corrections What each one added to the amount due.
- * @param {{ date: string, status: CaseStatus }[]} history.statuses In order, from its creation.
- * @param {{ date: string, kind: LineKind, amount: number }[]} history.lines
+ * @param {DebtHistory} history
  * @returns {[date: string, change: bigint][]}
  */
 export function outstandingChanges({ amountDue, corrections, statuses, lines }) {

@@ -1,8 +1,12 @@
 import * as z from 'zod';
-import { amount, date, id, oneOf, pageQuery, person, reason } from '../fields.js';
+import { amount, date, id, ids, oneOf, optionalText, pageQuery, person, reason } from '../fields.js';
+import { LIMITS } from '../limits.js';
 import { periodInput } from './periods.js';
 
 export const LINE_KINDS = /** @type {const} */ (['fee', 'cost', 'collection']);
+/** What can be added to many cases at once. */
+export const CHARGE_KINDS = /** @type {const} */ (['fee', 'cost']);
+export const PAYMENT_METHODS = /** @type {const} */ (['cash', 'cheque', 'card', 'transfer']);
 
 /** Ten years. */
 const REPORT_DAYS = 3653;
@@ -16,9 +20,24 @@ export const lineInput = z.object({
   amount,
   date,
   agentId: id.nullish(),
+  method: oneOf(PAYMENT_METHODS).nullish(),
+  label: optionalText(LIMITS.name),
 });
 
+export const bulkLineInput = lineInput
+  .omit({ caseId: true })
+  .extend({ caseIds: ids, kind: oneOf(CHARGE_KINDS) });
+
 export const reversalInput = z.object({ reason, date: date.optional() });
+
+export const closingInput = z.object({ through: date });
+
+export const reopeningInput = z.object({
+  from: date.optional().describe('The first day to open again. Without it, all are.'),
+  reason,
+});
+
+export const booksSchema = z.object({ closedThrough: z.string().nullable() });
 
 export const reportQuery = periodInput(REPORT_DAYS);
 
@@ -35,7 +54,10 @@ export const linesQuery = pageQuery
     error: 'end_before_start',
   });
 
-/** A reversal has a negative amount. Its reason is null for those who may not read others' notes. */
+/**
+ * A reversal has a negative amount. `reason` and `label` are null for those who may not read
+ * others' notes.
+ */
 export const lineSchema = z.object({
   id: z.string(),
   caseId: z.string(),
@@ -45,6 +67,8 @@ export const lineSchema = z.object({
   date: z.string(),
   agentId: z.string().nullable(),
   agent: person.nullable(),
+  method: z.enum(PAYMENT_METHODS).nullable(),
+  label: z.string().nullable(),
   reversesId: z.string().nullable(),
   reversedById: z.string().nullable(),
   reason: z.string().nullable(),
@@ -71,7 +95,11 @@ export const reportSchema = totalsSchema.extend({
 });
 
 /** @typedef {(typeof LINE_KINDS)[number]} LineKind */
+/** @typedef {(typeof PAYMENT_METHODS)[number]} PaymentMethod */
 /** @typedef {z.output<typeof lineInput>} LineInput */
+/** @typedef {z.output<typeof bulkLineInput>} BulkLineInput */
+/** @typedef {z.output<typeof reopeningInput>} ReopeningInput */
+/** @typedef {z.infer<typeof booksSchema>} ClosedBooks */
 /** @typedef {z.output<typeof reversalInput>} ReversalInput */
 /** @typedef {Omit<z.output<typeof linesQuery>, 'cursor' | 'limit'>} LineFilter */
 /** @typedef {z.infer<typeof lineSchema>} FinanceLine */

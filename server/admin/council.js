@@ -5,6 +5,7 @@
 import pickBy from 'lodash/pickBy.js';
 import { audit } from '../audit/record.js';
 import { presentCouncil } from '../councils/councils.js';
+import { protectClosedBooks } from '../finance/closing.js';
 import { refreshCouncilOutstanding } from '../finance/rebuild.js';
 import { refuseIfChanged } from '../http/seen.js';
 import { announceAccess } from '../notifications/announce.js';
@@ -26,12 +27,14 @@ export async function changeCouncil(work, { seen, ...patch }) {
   const changes = pickBy(wanted, (value, key) => value !== council[key]);
   const refusal = regionRefusal(changes);
   if (refusal) throw refusal;
+  await protectClosedBooks(work, changes);
   const fields = Object.keys(changes);
   if (fields.length > 0) {
     await db.updateTable('councils').set(changes).where('id', '=', actor.councilId).execute();
     announceAccess(work, { councilId: actor.councilId });
     await audit(work, 'council.changed', { details: { fields } });
   }
+  // Another zone moves the days on which cases opened and closed.
   if (changes.timeZone) await refreshCouncilOutstanding(work, actor.councilId);
   return actor.councilId;
 }

@@ -7,22 +7,22 @@ import { owed } from '../../domain/finance/finance-rules.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { dateAt, startOfDay } from '../../domain/time.js';
 import { enqueue } from '../jobs/queue.js';
-import { readTimeZone } from './outstanding.js';
+import { readBooks } from './books.js';
 
 export const RECOUNT_JOB = 'recount_balance';
 
 /**
  * As in the reports, a line that an earlier release took with a future date counts from that day.
- * @type {(db: Db, column: 'id' | 'councilId', value: string, today: string) => Promise<unknown>}
+ * @type {(db: Db, column: 'id' | 'councilId', values: string[], today: string) => Promise<unknown>}
  */
-export function recountBalances(db, column, value, today) {
+export function recountBalances(db, column, values, today) {
   /** @type {RawBuilder<number | null>} */
   const linesTotal = sql`(select sum(case when kind = 'collection' then -amount else amount end)
     from finance_lines where "caseId" = cases.id and date <= ${today})`;
   return db
     .updateTable('cases')
     .set({ linesTotal })
-    .where(column, '=', value)
+    .where(column, 'in', values)
     .where('linesTotal', 'is distinct from', linesTotal)
     .execute();
 }
@@ -35,9 +35,9 @@ export async function followFutureLines(transaction, caseId) {
   const { context, db, now } = transaction;
   const theCase = db.selectFrom('cases').select('councilId').where('id', '=', caseId);
   const { councilId } = await context.database.forUpdate(theCase).executeTakeFirstOrThrow();
-  const zone = await readTimeZone(db, councilId);
+  const { timeZone: zone } = await readBooks(db, councilId);
   const today = dateAt(now, zone);
-  await recountBalances(db, 'id', caseId, today);
+  await recountBalances(db, 'id', [caseId], today);
   const next = await db
     .selectFrom('finance_lines')
     .select('date')

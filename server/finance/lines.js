@@ -1,18 +1,20 @@
-/** @import { LineInput, ReversalInput } from '../../domain/finance/finance-schemas.js' */
+/** @import { BulkLineInput, LineInput, ReversalInput } from '../../domain/finance/finance-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
+/** @import { LockedBooks } from './books.js' */
 import { archivedRefusal } from '../../domain/cases/case-rules.js';
+import { firstOpenDayFrom, isClosed } from '../../domain/finance/books.js';
 import { defaultReversalDate, reversalRefusal } from '../../domain/finance/finance-rules.js';
 import { toCents } from '../../domain/finance/money.js';
 import { can } from '../../domain/permissions.js';
-import { dateAt } from '../../domain/time.js';
 import { audit } from '../audit/record.js';
 import { lockCases } from '../cases/access.js';
-import { newId } from '../db/rows.js';
+import { insertRows, newId } from '../db/rows.js';
 import { forbidden, refuse, refuseIf } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { recountBalances } from './balances.js';
-import { lockFinance, refreshOutstanding } from './outstanding.js';
+import { lockBooks } from './books.js';
+import { refreshOutstanding } from './outstanding.js';
 import { findLine } from './read-lines.js';
 import { addToSums } from './sums.js';
 
@@ -24,26 +26,51 @@ async function lockCaseForMoney(work, caseId) {
 }
 
 /**
- * @param {Work} work
- * @param {Tables['cases']} theCase
- * @param {Pick<Tables['finance_lines'], 'kind' | 'amount' | 'date' | 'agentId' | 'reversesId' | 'reason'>} entry
+ * @typedef {Pick<Tables['finance_lines'], 'kind' | 'amount' | 'date' | 'agentId'>
+ *   & Partial<Pick<Tables['finance_lines'], 'method' | 'label' | 'reversesId' | 'reason'>>} Entry
+ *   The amount is in cents.
  */
-async function saveLine(work, theCase, entry) {
+
+/**
+ * Adds the same line to each case, and gives the id of the first.
+ * @type {(work: Work, books: LockedBooks, cases: Tables['cases'][], entry: Entry) => Promise<string>}
+ */
+async function saveLines(work, books, cases, entry) {
+  if (isClosed(entry.date, books.closedThrough)) {
+    throw refuse('books_closed', 'date', `The books are closed through ${books.closedThrough}.`);
+  }
   const { db, actor, now } = work;
-  const { councilId, id: caseId } = theCase;
-  const line = { ...entry, id: newId(), councilId, caseId, createdBy: actor.id, createdAt: now };
-  await db.insertInto('finance_lines').values(line).execute();
-  await recountBalances(db, 'id', caseId, dateAt(now, actor.timeZone));
-  await audit(work, line.reversesId ? 'finance.line_reversed' : 'finance.line_added', {
-    targetId: line.id,
-    details: { caseId, kind: line.kind },
-    note: line.reason ?? undefined,
-  });
-  await announceCases(work, 'changed', [theCase]);
-  await lockFinance(work, councilId);
-  await addToSums(db, line);
-  await refreshOutstanding(work, [caseId]);
-  return line.id;
+  const shared = { ...entry, councilId: actor.councilId, createdBy: actor.id, createdAt: now };
+  const lines = cases.map(({ id }) => ({ ...shared, id: newId(), caseId: id }));
+  const caseIds = cases.map(({ id }) => id);
+  await insertRows(db, 'finance_lines', lines);
+  await recountBalances(db, 'id', caseIds, books.today);
+  const [{ id, caseId, kind }] = lines;
+  if (lines.length > 1) {
+    await audit(work, 'finance.lines_added', { details: { kind, cases: lines.length } });
+  } else {
+    await audit(work, entry.reversesId ? 'finance.line_reversed' : 'finance.line_added', {
+      targetId: id,
+      details: { caseId, kind },
+      note: entry.reason ?? undefined,
+    });
+  }
+  await announceCases(work, 'changed', cases);
+  await addToSums(db, shared, lines.length);
+  await refreshOutstanding(work, caseIds);
+  return id;
+}
+
+/**
+ * For money that has already changed hands, so nothing is refused: a closed day becomes the first
+ * open one, and a future day becomes today. The caller has locked the case and checked the rights.
+ * @type {(work: Work, theCase: Tables['cases'], entry: Entry) => Promise<{ id: string, date: string }>}
+ */
+export async function bookOnOpenDay(work, theCase, entry) {
+  const books = await lockBooks(work, theCase.councilId);
+  const date =
+    entry.date > books.today ? books.today : firstOpenDayFrom(entry.date, books.closedThrough);
+  return { id: await saveLines(work, books, [theCase], { ...entry, date }), date };
 }
 
 const refuseFutureDate = () =>
@@ -53,21 +80,37 @@ const refuseFutureDate = () =>
     'A line cannot be dated after today, in the council’s time zone.',
   );
 
-/** @type {(work: Work, input: LineInput) => Promise<string>} */
-export async function addLine(work, { caseId, kind, amount, date, agentId = null }) {
-  const theCase = await lockCaseForMoney(work, caseId);
-  if (date > dateAt(work.now, work.actor.timeZone)) throw refuseFutureDate();
+/** @type {(work: Work, cases: Tables['cases'][], input: Omit<LineInput, 'caseId'>) => Promise<string>} */
+async function addTypedLines(work, cases, { kind, amount, date, agentId = null, method, label }) {
+  const { councilId } = work.actor;
+  const books = await lockBooks(work, councilId);
+  if (date > books.today) throw refuseFutureDate();
   // Deactivated members count too: a payment can arrive after its agent has left.
   const agent = work.db
     .selectFrom('memberships')
     .select('userId')
-    .where('councilId', '=', theCase.councilId)
+    .where('councilId', '=', councilId)
     .where('userId', '=', agentId);
   if (agentId && !(await agent.executeTakeFirst())) {
     throw refuse('agent_unknown', 'agentId', 'The agent is not a member of this council.');
   }
-  const entry = { kind, amount: toCents(amount), date, agentId, reversesId: null, reason: null };
-  return saveLine(work, theCase, entry);
+  const entry = { kind, amount: toCents(amount), date, agentId, method, label: label || null };
+  return saveLines(work, books, cases, entry);
+}
+
+/** @type {(work: Work, input: LineInput) => Promise<string>} */
+export const addLine = async (work, input) =>
+  addTypedLines(work, [await lockCaseForMoney(work, input.caseId)], input);
+
+/** @type {(work: Work, input: BulkLineInput) => Promise<string>} */
+export async function addLineToEach(work, input) {
+  const cases = await lockCases(work, input.caseIds);
+  const archived = cases.filter(({ status }) => archivedRefusal(status));
+  if (archived.length > 0) {
+    const message = `Nothing was added: ${archived.length} archived, such as ${archived[0].reference}.`;
+    throw refuse('case_archived', 'caseIds', message);
+  }
+  return addTypedLines(work, cases, input);
 }
 
 const REVERSAL_MESSAGES = {
@@ -77,7 +120,7 @@ const REVERSAL_MESSAGES = {
 
 /** @type {(work: Work, id: string, input: ReversalInput) => Promise<string>} */
 export async function reverseLine(work, id, input) {
-  const { db, actor, now } = work;
+  const { db, actor } = work;
   // The answer shows the line's amount, so reversing also needs the right to read it.
   if (!can(actor, 'finance.view')) throw forbidden();
   const theCase = await lockCaseForMoney(work, (await findLine(db, actor, id)).caseId);
@@ -85,13 +128,14 @@ export async function reverseLine(work, id, input) {
   const line = await findLine(db, actor, id);
   const refusal = reversalRefusal(line);
   if (refusal) throw refuse(refusal, undefined, REVERSAL_MESSAGES[refusal]);
-  const latest = defaultReversalDate(line, dateAt(now, actor.timeZone));
+  const books = await lockBooks(work, theCase.councilId);
+  const latest = defaultReversalDate(line, books.today);
   const date = input.date ?? latest;
   if (date > latest) throw refuseFutureDate();
   if (date < line.date) {
     throw refuse('reversal_before_line', 'date', 'A reversal cannot be dated before its line.');
   }
-  const { kind, agentId } = line;
-  const entry = { kind, amount: -line.amount, date, agentId, reversesId: id, reason: input.reason };
-  return saveLine(work, theCase, entry);
+  const { kind, agentId, method } = line;
+  const entry = { kind, amount: -line.amount, date, agentId, method };
+  return saveLines(work, books, [theCase], { ...entry, reversesId: id, reason: input.reason });
 }

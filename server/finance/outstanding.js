@@ -1,13 +1,11 @@
 // Keeps each day's change to the outstanding total, so that a report never walks the cases.
-/** @import { StoredChange } from '../cases/history.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
 import { outstandingChanges } from '../../domain/finance/finance-rules.js';
-import { toCents } from '../../domain/finance/money.js';
-import { dateAt } from '../../domain/time.js';
+import { lockBooks } from './books.js';
+import { bookLateEvents, CASES_AT_ONCE, readDebtHistories } from './histories.js';
 import { periodsOf } from './sums.js';
 
 const BATCH = 500;
@@ -16,83 +14,21 @@ const BATCH = 500;
 export const readChanges = (stored) => JSON.parse(stored ?? '[]');
 
 /**
- * Writers of one council's roll-ups take turns, so each sees the others' lines and time zone.
- * @type {(transaction: Transaction, councilId: string) => Promise<unknown>}
- */
-export const lockFinance = ({ context, db }, councilId) =>
-  context.database.lock(db, `finance:${councilId}`);
-
-/** @type {(db: Db, councilId: string) => Promise<string>} */
-export async function readTimeZone(db, councilId) {
-  const council = db.selectFrom('councils').select('timeZone').where('id', '=', councilId);
-  return (await council.executeTakeFirstOrThrow()).timeZone;
-}
-
-/**
- * What each edit of these cases added to their amount due, from their history.
- * @param {Db} db @param {string[]} caseIds @param {string} timeZone
- */
-async function readCorrections(db, caseIds, timeZone) {
-  const edits = await db
-    .selectFrom('case_events')
-    .select(['caseId', 'at', 'changes'])
-    .where('caseId', 'in', caseIds)
-    .where('kind', '=', 'edited')
-    .execute();
-  return edits.flatMap(({ caseId, at, changes }) => {
-    /** @type {StoredChange[]} */
-    const fields = JSON.parse(changes ?? '[]');
-    const { from, to } = fields.find(({ field }) => field === 'amountDue') ?? {};
-    if (!from || !to) return [];
-    return { caseId, date: dateAt(at, timeZone), cents: toCents(to) - toCents(from) };
-  });
-}
-
-/**
  * The cases whose history no longer gives what is stored for them.
  * @param {Db} db @param {string[]} caseIds @param {string} timeZone
  */
 async function findStale(db, caseIds, timeZone) {
-  const cases = await db
-    .selectFrom('cases as c')
-    .leftJoin('case_outstanding as o', 'o.caseId', 'c.id')
-    .select(['c.id', 'c.amountDue', 'c.createdAt', 'o.changes'])
-    .where('c.id', 'in', caseIds)
-    .execute();
-  const events = await db
-    .selectFrom('case_events')
-    .select((eb) => ['caseId', 'at', eb.ref('toStatus').$notNull().as('status')])
-    .where('caseId', 'in', caseIds)
-    .where('kind', '=', 'status')
-    // Starting leaves a case active. Its event is skipped: on a server whose clock is ahead, it
-    // could sort after the closing, and seem to reopen the case.
-    .where((eb) => eb('toStatus', '!=', 'in_progress').or('fromStatus', '!=', 'open'))
-    .orderBy('at')
-    .orderBy('id')
-    .execute();
-  const lines = await db
-    .selectFrom('finance_lines')
-    .select(['caseId', 'date', 'kind', 'amount'])
+  const rows = await db
+    .selectFrom('case_outstanding')
+    .selectAll()
     .where('caseId', 'in', caseIds)
     .execute();
-  const eventsOf = groupBy(events, 'caseId');
-  const linesOf = groupBy(lines, 'caseId');
-  const correctionsOf = groupBy(await readCorrections(db, caseIds, timeZone), 'caseId');
-
-  return cases.flatMap(({ id, amountDue, createdAt, changes: before }) => {
-    const opening = { at: createdAt, status: /** @type {const} */ ('open') };
-    const statuses = [opening, ...(eventsOf[id] ?? [])].map(({ at, status }) => ({
-      date: dateAt(at, timeZone),
-      status,
-    }));
-    const changes = outstandingChanges({
-      amountDue,
-      corrections: correctionsOf[id] ?? [],
-      statuses,
-      lines: linesOf[id] ?? [],
-    });
+  const stored = new Map(rows.map(({ caseId, changes }) => [caseId, changes]));
+  return (await readDebtHistories(db, caseIds, timeZone)).flatMap((history) => {
+    const before = stored.get(history.id) ?? null;
+    const changes = outstandingChanges(history);
     const after = JSON.stringify(changes.map(([date, cents]) => [date, String(cents)]));
-    return after === before ? [] : [{ id, before, after }];
+    return after === before ? [] : [{ id: history.id, before, after }];
   });
 }
 
@@ -127,8 +63,7 @@ async function applyMoves(db, councilId, moves) {
  */
 export async function refreshOutstanding(work, caseIds) {
   const { db, actor } = work;
-  await lockFinance(work, actor.councilId);
-  const timeZone = await readTimeZone(db, actor.councilId);
+  const books = await lockBooks(work, actor.councilId);
 
   /** @type {Map<string, bigint>} */
   const moves = new Map();
@@ -138,9 +73,10 @@ export async function refreshOutstanding(work, caseIds) {
       moves.set(date, (moves.get(date) ?? 0n) + sign * BigInt(cents));
     }
   };
-  for (const [index, some] of chunk(caseIds, BATCH).entries()) {
+  for (const [index, some] of chunk(caseIds, CASES_AT_ONCE).entries()) {
     if (index > 0) await setImmediate();
-    const stale = await findStale(db, some, timeZone);
+    await bookLateEvents(work, books, some);
+    const stale = await findStale(db, some, books.timeZone);
     if (stale.length === 0) continue;
     for (const { before, after } of stale) {
       move(before, -1n);

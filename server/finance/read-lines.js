@@ -29,6 +29,7 @@ const presentLine = (row, actor) => ({
   ...row,
   amount: toDecimal(row.amount),
   agent: row.agentId ? { id: row.agentId, fullName: row.agentName } : null,
+  label: canReadWorkOf(actor, row.createdBy) ? row.label : null,
   reason: canReadWorkOf(actor, row.createdBy) ? row.reason : null,
   createdAt: toIso(row.createdAt),
 });

@@ -1,13 +1,11 @@
 /** @import { Transaction } from '../db/transact.js' */
 import { dateAt } from '../../domain/time.js';
 import { recountBalances } from './balances.js';
-import { lockFinance, readTimeZone, refreshOutstanding } from './outstanding.js';
+import { lockFinance, readBooks } from './books.js';
+import { refreshOutstanding } from './outstanding.js';
 import { rebuildSums } from './sums.js';
 
-/**
- * Call it after changing a council's time zone, which moves the days on which cases opened and closed.
- * @type {(transaction: Transaction, councilId: string) => Promise<void>}
- */
+/** @type {(transaction: Transaction, councilId: string) => Promise<void>} */
 export async function refreshCouncilOutstanding(transaction, councilId) {
   await lockFinance(transaction, councilId);
   const cases = await transaction.db
@@ -28,8 +26,8 @@ export async function refreshCouncilOutstanding(transaction, councilId) {
  */
 export async function rebuildFinance(transaction, councilId) {
   const { db } = transaction;
-  const today = dateAt(transaction.now, await readTimeZone(db, councilId));
-  await recountBalances(db, 'councilId', councilId, today);
+  const today = dateAt(transaction.now, (await readBooks(db, councilId)).timeZone);
+  await recountBalances(db, 'councilId', [councilId], today);
   await lockFinance(transaction, councilId);
   await rebuildSums(db, councilId);
   await db.deleteFrom('outstanding_changes').where('councilId', '=', councilId).execute();

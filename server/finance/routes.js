@@ -1,9 +1,14 @@
+import * as z from 'zod';
 import { idParams, pageOf } from '../../domain/fields.js';
 import {
   balanceSchema,
+  booksSchema,
+  bulkLineInput,
+  closingInput,
   lineInput,
   lineSchema,
   linesQuery,
+  reopeningInput,
   reportQuery,
   reportSchema,
   reversalInput,
@@ -11,7 +16,9 @@ import {
 import { transact } from '../db/transact.js';
 import { write } from '../http/write.js';
 import { followFutureLines, RECOUNT_JOB } from './balances.js';
-import { addLine, reverseLine } from './lines.js';
+import { readBooks } from './books.js';
+import { closeBooks, reopenBooks } from './closing.js';
+import { addLine, addLineToEach, reverseLine } from './lines.js';
 import { listLines, readBalance, readLine } from './read-lines.js';
 import { readReport } from './report.js';
 
@@ -93,6 +100,66 @@ export function financeRoutes(api, context) {
       write(context, request, {
         apply: async (work) => ({ id: await reverseLine(work, request.params.id, request.body) }),
         answer: (id) => readLine(db, request.actor, id),
+      }),
+  );
+
+  api.post(
+    '/finance/lines/bulk',
+    {
+      config: { flags: ['finance.edit'] },
+      schema: {
+        summary: 'Add the same fee or cost to each case, all or none',
+        body: bulkLineInput,
+        response: { 200: z.object({ count: z.number() }) },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => ({ id: await addLineToEach(work, request.body) }),
+        answer: () => ({ count: new Set(request.body.caseIds).size }),
+      }),
+  );
+
+  api.get(
+    '/finance/books',
+    {
+      config: { flags: ['finance.view', 'finance.edit'] },
+      schema: { summary: 'The last closed day', response: { 200: booksSchema } },
+    },
+    ({ actor }) => readBooks(db, actor.councilId),
+  );
+
+  api.post(
+    '/finance/close',
+    {
+      config: { flags: ['finance.edit'] },
+      schema: {
+        summary: 'Close the books through a day that has ended. Also needs `case.view_all`',
+        body: closingInput,
+        response: { 200: booksSchema },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => ({ id: await closeBooks(work, request.body.through) }),
+        answer: (councilId) => readBooks(db, councilId),
+      }),
+  );
+
+  api.post(
+    '/finance/reopen',
+    {
+      config: { flags: ['finance.edit'] },
+      schema: {
+        summary: 'Reopen closed days, with a reason. Also needs `case.view_all`',
+        body: reopeningInput,
+        response: { 200: booksSchema },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => ({ id: await reopenBooks(work, request.body) }),
+        answer: (councilId) => readBooks(db, councilId),
       }),
   );
 }

@@ -23,17 +23,20 @@ export const lineAsTotals = sql.join(
   ),
 );
 
-/** @type {(db: Db, line: Tables['finance_lines']) => Promise<unknown>} */
-export function addToSums(db, { councilId, agentId, date, kind, amount }) {
+/** @typedef {Pick<Tables['finance_lines'], 'councilId' | 'agentId' | 'date' | 'kind' | 'amount'>} SummedLine */
+
+/** @type {(db: Db, line: SummedLine, count: number) => Promise<unknown>} */
+export function addToSums(db, { councilId, agentId, date, kind, amount }, count) {
   const total = TOTAL_OF_KIND[kind];
-  const sums = { billed: 0n, costs: 0n, collected: 0n, [total]: BigInt(amount) };
+  const cents = BigInt(amount) * BigInt(count);
+  const sums = { billed: 0n, costs: 0n, collected: 0n, [total]: cents };
   return db
     .insertInto('finance_sums')
     .values(periodsOf(date).map((key) => ({ councilId, agentId: agentId ?? NIL, ...key, ...sums })))
     .onConflict((clash) =>
       clash
         .columns(['councilId', 'span', 'period', 'agentId'])
-        .doUpdateSet({ [total]: sql`${sql.ref(`finance_sums.${total}`)} + ${BigInt(amount)}` }),
+        .doUpdateSet({ [total]: sql`${sql.ref(`finance_sums.${total}`)} + ${cents}` }),
     )
     .execute();
 }

@@ -12,7 +12,7 @@ import { readUser, readUsers } from '../admin/read-users.js';
 import { insertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { removeExportsOf } from '../exports/remove.js';
-import { lockFinance } from '../finance/outstanding.js';
+import { lockFinance } from '../finance/books.js';
 import { eraseHeldPositions } from '../held/positions.js';
 import { enqueue } from '../jobs/queue.js';
 import { announceAccess } from '../notifications/announce.js';
