@@ -37,7 +37,13 @@ export const AUDIT_ACTIONS = /** @type {const} */ ({
   cases: ['case.closed', 'case.archived', 'case.reopened'],
   held: ['held.filed', 'held.dismissed'],
   location: ['task.position_corrected', 'task.location_lifted'],
-  finance: ['finance.line_added', 'finance.line_reversed'],
+  finance: [
+    'finance.line_added',
+    'finance.lines_added',
+    'finance.line_reversed',
+    'finance.books_closed',
+    'finance.books_reopened',
+  ],
 });
 
 /** @typedef {keyof typeof AUDIT_ACTIONS} AuditTopic */
@@ -70,6 +76,8 @@ const details = z
     scope: z.enum(EXPORT_SCOPES),
     from: z.string(),
     to: z.string(),
+    through: z.string(),
+    cases: z.number(),
     rows: z.number(),
     kind: z.enum(LINE_KINDS),
     eventType: z.enum(EVENT_TYPES),

@@ -64,7 +64,7 @@ function particulars(row, actor, references) {
   const readable = !hidesMoney && seesRecord && canReadWorkOf(actor, row.userId);
   return {
     details: hidesMoney
-      ? { scope: details.scope, from: details.from, to: details.to }
+      ? { scope: details.scope, from: details.from, to: details.to, through: details.through }
       : { ...details, reference: can(actor, 'case.view_all') ? reference : undefined },
     note: readable ? row.note : null,
     restricted: !readable && row.note !== null,

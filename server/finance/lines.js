@@ -108,7 +108,7 @@ export async function addLineToEach(work, input) {
   const archived = cases.filter(({ status }) => archivedRefusal(status));
   if (archived.length > 0) {
     const message = `Nothing was added: ${archived.length} archived, such as ${archived[0].reference}.`;
-    throw refuse('case_archived', 'caseIds', message);
+    throw refuse(`cases_archived:${archived.length}`, 'caseIds', message);
   }
   return addTypedLines(work, cases, input);
 }

@@ -233,3 +233,61 @@ test('totals stay exact beyond what a floating-point number holds', async () => 
     [billed, billed, billed + 100_000n].map(toDecimal),
   );
 });
+
+test('a line keeps its method, which its reversal shares, and a label as restricted as a note', async () => {
+  const line = await add({ kind: 'collection', method: 'cheque', label: ' Cheque of Zoé Témoin ' });
+  assert.deepEqual([line.method, line.label], ['cheque', 'Cheque of Zoé Témoin']);
+  await office.addPerson('bookkeeper', ['finance.view', 'finance.edit', 'case.view_all']);
+  const bookkeeper = office.as('bookkeeper');
+  await bookkeeper.ok.post(`/finance/lines/${line.id}/reversal`, { reason: 'It bounced' });
+  await bookkeeper.ok.post(
+    '/finance/lines',
+    lineBody(record, { date: '2027-03-01', label: 'Stamp' }),
+  );
+  assert.deepEqual(
+    (await lines(MARCH, bookkeeper)).map(({ method, label }) => [method, label]),
+    [
+      ['cheque', null],
+      ['cheque', null],
+      [null, 'Stamp'],
+    ],
+  );
+  assertRefused(
+    await accountant.post('/finance/lines', lineBody(record, { method: 'gold' })),
+    422,
+    'invalid',
+  );
+});
+
+const addToEach = (cases, changes, options) => {
+  const body = { ...lineBody(record, changes), caseIds: cases.map(({ id }) => id) };
+  return accountant.post('/finance/lines/bulk', body, options);
+};
+
+test('a fee on a selection reaches each case once, also when sent twice', async () => {
+  const other = await office.newCase({ amountDue: '5.00' });
+  const key = randomUUID();
+  const send = () =>
+    addToEach([record, other, other], { amount: '25,50', label: 'Service' }, { key });
+  for (const { body } of await Promise.all([send(), send()])) assert.deepEqual(body, { count: 2 });
+
+  const { billed, outstanding } = await report();
+  assert.deepEqual([billed, outstanding], ['51.00', '1056.00']);
+  assert.equal((await accountant.ok.get(`/cases/${other.id}`)).balance, '30.50');
+  assert.deepEqual(
+    (await lines(MARCH)).map(({ label }) => label),
+    ['Service', 'Service'],
+  );
+});
+
+test('one archived or unknown case stops the whole selection, and a collection is never spread', async () => {
+  const other = await office.newCase();
+  await moveCase('closed');
+  await moveCase('archived');
+  const refused = await addToEach([other, record]);
+  assertRefused(refused, 422, 'cases_archived');
+  assert.ok(refused.body.message.includes(record.reference));
+  assertRefused(await addToEach([other, { id: randomUUID() }]), 404, 'not_found');
+  assertRefused(await addToEach([other], { kind: 'collection' }), 422, 'invalid');
+  assert.deepEqual(await lines(MARCH), []);
+});

@@ -18,7 +18,12 @@ export function LineSummary({ line, showCase }) {
   const format = useFormat();
   const isToCome = line.date > useToday();
   const kind = t(`finance.${line.reversesId ? 'reversalOf' : 'kind'}.${line.kind}`);
-  const facts = [showCase && kind, format.date(line.date), line.agent && format.person(line.agent)];
+  const facts = [
+    showCase && kind,
+    format.date(line.date),
+    line.method && t(`finance.method.${line.method}`),
+    line.agent && format.person(line.agent),
+  ];
   return (
     <>
       <View style={styles.top}>
@@ -30,6 +35,7 @@ export function LineSummary({ line, showCase }) {
         </Text>
       </View>
       <Muted>{facts.filter(Boolean).join(' · ')}</Muted>
+      {line.label ? <Text>{line.label}</Text> : null}
       {line.reversesId && (line.reason === null ? <Restricted /> : <Text>{line.reason}</Text>)}
       {isToCome && <StatusChip tone="warning" label={t('finance.line.toCome')} />}
       {line.reversedById && <StatusChip tone="neutral" label={t('finance.line.reversed')} />}

@@ -1,4 +1,4 @@
-/** @import { CaseBalance, FinanceLine, FinanceReport, LineFilter, LineInput, ReversalInput } from '../../../domain/finance/finance-schemas.js' */
+/** @import { BulkLineInput, CaseBalance, ClosedBooks, FinanceLine, FinanceReport, LineFilter, LineInput, ReopeningInput, ReversalInput } from '../../../domain/finance/finance-schemas.js' */
 /** @import { Period } from '../../../domain/finance/periods.js' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
@@ -60,6 +60,33 @@ export function useReverseLine(lineId) {
   return useWrite(
     /** @type {(reversal: ReversalInput, options: { key: string }) => Promise<FinanceLine>} */
     (reversal, options) => api.post(`/finance/lines/${lineId}/reversal`, reversal, options),
+    { invalidates },
+  );
+}
+
+export function useAddLineToEach() {
+  return useWrite(
+    /** @type {(line: BulkLineInput, options: { key: string }) => Promise<{ count: number }>} */
+    (line, options) => api.post('/finance/lines/bulk', line, options),
+    { invalidates },
+  );
+}
+
+/** @type {() => ReturnType<typeof useFigures<ClosedBooks>>} */
+export const useBooks = () => useFigures('/finance/books');
+
+export function useCloseBooks() {
+  return useWrite(
+    /** @type {(closing: { through: string }, options: { key: string }) => Promise<ClosedBooks>} */
+    (closing, options) => api.post('/finance/close', closing, options),
+    { invalidates },
+  );
+}
+
+export function useReopenBooks() {
+  return useWrite(
+    /** @type {(reopening: ReopeningInput, options: { key: string }) => Promise<ClosedBooks>} */
+    (reopening, options) => api.post('/finance/reopen', reopening, options),
     { invalidates },
   );
 }

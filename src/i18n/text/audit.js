@@ -13,6 +13,8 @@ export const en = {
   handedOver: { one: '{{count}} task handed over', other: '{{count}} tasks handed over' },
   created: { one: '{{count}} case created', other: '{{count}} cases created' },
   skipped: { one: '{{count}} row skipped', other: '{{count}} rows skipped' },
+  through: 'Through {{day}}',
+  cases: { one: '{{count}} case', other: '{{count}} cases' },
   rows: { one: '{{count}} row', other: '{{count}} rows' },
   topics: {
     sign_ins: 'Sign-ins',
@@ -60,7 +62,13 @@ export const en = {
       location_lifted: 'Check-in requirement lifted',
     },
     held: { filed: 'Held record filed', dismissed: 'Held record dismissed' },
-    finance: { line_added: 'Finance line added', line_reversed: 'Finance line reversed' },
+    finance: {
+      line_added: 'Finance line added',
+      lines_added: 'Finance line added to several cases',
+      books_closed: 'Books closed',
+      books_reopened: 'Books reopened',
+      line_reversed: 'Finance line reversed',
+    },
   },
   errors: {},
 };
@@ -82,6 +90,8 @@ export const fr = {
   handedOver: { one: '{{count}} tâche transmise', other: '{{count}} tâches transmises' },
   created: { one: '{{count}} dossier créé', other: '{{count}} dossiers créés' },
   skipped: { one: '{{count}} ligne ignorée', other: '{{count}} lignes ignorées' },
+  through: 'Jusqu’au {{day}}',
+  cases: { one: '{{count}} dossier', other: '{{count}} dossiers' },
   rows: { one: '{{count}} ligne', other: '{{count}} lignes' },
   topics: {
     sign_ins: 'Connexions',
@@ -129,7 +139,13 @@ export const fr = {
       location_lifted: 'Obligation de pointer levée',
     },
     held: { filed: 'Élément en suspens classé', dismissed: 'Élément en suspens écarté' },
-    finance: { line_added: 'Écriture ajoutée', line_reversed: 'Écriture extournée' },
+    finance: {
+      line_added: 'Écriture ajoutée',
+      lines_added: 'Écriture ajoutée à plusieurs dossiers',
+      books_closed: 'Comptes clôturés',
+      books_reopened: 'Comptes rouverts',
+      line_reversed: 'Écriture extournée',
+    },
   },
   errors: {},
 };

@@ -34,6 +34,8 @@ function useParticulars({ user, subject, details }) {
     skipped && t('audit.skipped', { count: skipped }),
     scope && t(`finance.scope.${scope}`),
     from && to && format.range({ from, to }),
+    details.through && t('audit.through', { day: format.date(details.through) }),
+    details.cases && t('audit.cases', { count: details.cases }),
     rows !== undefined && t('audit.rows', { count: rows }),
     details.kind && t(`finance.kind.${details.kind}`),
     details.fields?.map((name) => t(`admin.council.${name}.label`)).join(', '),

@@ -10,6 +10,7 @@ import { useCan } from '../../data/session/actor';
 import { useFinanceReport } from '../../data/queries/finance';
 import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
+import { Books } from './Books';
 import { Breakdowns } from './Breakdowns';
 import { PeriodTotals } from './PeriodTotals';
 import { usePeriod } from './usePeriod';
@@ -49,6 +50,7 @@ export function FinanceScreen({ route }) {
           </>
         )}
       </QueryState>
+      <Books />
     </Screen>
   );
 }

@@ -1,17 +1,14 @@
 /** @import { LineInput, LineKind } from '../../../domain/finance/finance-schemas.js' */
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { LINE_KINDS, lineInput } from '../../../domain/finance/finance-schemas.js';
 import { useToday } from '../../components/finance/useToday';
-import { DateField } from '../../components/form/DateField';
-import { AmountField } from '../../components/form/TextField';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { showMessage } from '../../components/layout/messages';
-import { Segments } from '../../components/controls/Segments';
 import { useAddLine } from '../../data/queries/finance';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { AgentField } from './AgentField';
+import { LineFields } from './LineFields';
 
 /** @param {{ caseId: string, onDismiss: () => void }} props */
 export function LineDialog({ caseId, onDismiss }) {
@@ -27,13 +24,15 @@ export function LineDialog({ caseId, onDismiss }) {
       amount: '',
       date: today,
       agentId: null,
+      method: null,
+      label: '',
     },
   });
-  const { control } = form;
 
   /** @param {LineInput} input */
   async function save(input) {
-    const line = await addLine.mutateAsync(input);
+    const method = input.kind === 'collection' ? input.method : null;
+    const line = await addLine.mutateAsync({ ...input, method });
     showMessage(t(`finance.line.added.${line.kind}`, { amount: format.amount(line.amount) }));
   }
 
@@ -45,27 +44,9 @@ export function LineDialog({ caseId, onDismiss }) {
       onSubmit={save}
       onDismiss={onDismiss}
     >
-      <Controller
-        control={control}
-        name="kind"
-        render={({ field }) => (
-          <Segments
-            label={t('finance.line.kind')}
-            options={LINE_KINDS.map((value) => ({ value, label: t(`finance.shortKind.${value}`) }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <AmountField control={control} name="amount" label={t('finance.line.amount')} autoFocus />
-      <DateField control={control} name="date" label={t('finance.line.date')} max={today} />
-      <Controller
-        control={control}
-        name="agentId"
-        render={({ field, fieldState }) => (
-          <AgentField value={field.value} onChange={field.onChange} error={fieldState.error} />
-        )}
-      />
+      <FormProvider {...form}>
+        <LineFields kinds={LINE_KINDS} amountLabel={t('finance.line.amount')} />
+      </FormProvider>
     </FormDialog>
   );
 }

@@ -2,6 +2,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { firstOpenDayFrom } from '../../../domain/finance/books.js';
 import { defaultReversalDate } from '../../../domain/finance/finance-rules.js';
 import { reversalInput } from '../../../domain/finance/finance-schemas.js';
 import { LineSummary } from '../../components/finance/LineSummary';
@@ -11,7 +12,7 @@ import { TextField } from '../../components/form/TextField';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
-import { useReverseLine } from '../../data/queries/finance';
+import { useBooks, useReverseLine } from '../../data/queries/finance';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ line: FinanceLine, onDismiss: () => void }} props */
@@ -19,6 +20,7 @@ export function ReversalDialog({ line, onDismiss }) {
   const t = useT();
   const reverse = useReverseLine(line.id);
   const latest = defaultReversalDate(line, useToday());
+  const closedThrough = useBooks().data?.closedThrough ?? null;
   const form = useForm({
     resolver: zodResolver(reversalInput),
     defaultValues: { reason: '', date: latest },
@@ -44,7 +46,7 @@ export function ReversalDialog({ line, onDismiss }) {
         control={control}
         name="date"
         label={t('finance.reversal.date')}
-        min={line.date}
+        min={firstOpenDayFrom(line.date, closedThrough)}
         max={latest}
       />
     </FormDialog>
