@@ -25,6 +25,7 @@ import { statements as atTheDoor } from './migrations/20-at-the-door.js';
 import { statements as searchedLists } from './migrations/21-searched-lists.js';
 import { statements as progress } from './migrations/22-progress.js';
 import { statements as overview } from './migrations/23-overview.js';
+import { statements as books } from './migrations/25-books.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
@@ -52,6 +53,7 @@ const MIGRATIONS = {
   '21-searched-lists': searchedLists,
   '22-progress': progress,
   '23-overview': overview,
+  '25-books': books,
 };
 
 /** A database's format is the name of the last migration that it has had. */
