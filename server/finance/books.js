@@ -24,12 +24,15 @@ export const lockFinance = ({ context, db }, councilId) =>
   context.database.lock(db, `finance:${councilId}`);
 
 /**
- * `today` is never a closed day, even for a write that began before midnight and has waited.
- * @type {(transaction: Transaction, councilId: string) => Promise<LockedBooks>}
+ * Never a closed day, even for a write that began before midnight and has waited.
+ * @type {(books: Books, now: number) => string}
  */
+export const todayIn = ({ timeZone, closedThrough }, now) =>
+  firstOpenDayFrom(dateAt(now, timeZone), closedThrough);
+
+/** @type {(transaction: Transaction, councilId: string) => Promise<LockedBooks>} */
 export async function lockBooks(transaction, councilId) {
   await lockFinance(transaction, councilId);
   const books = await readBooks(transaction.db, councilId);
-  const today = firstOpenDayFrom(dateAt(transaction.now, books.timeZone), books.closedThrough);
-  return { ...books, today };
+  return { ...books, today: todayIn(books, transaction.now) };
 }

@@ -1,7 +1,6 @@
 /** @import { Transaction } from '../db/transact.js' */
-import { dateAt } from '../../domain/time.js';
 import { recountBalances } from './balances.js';
-import { lockFinance, readBooks } from './books.js';
+import { lockFinance, readBooks, todayIn } from './books.js';
 import { refreshOutstanding } from './outstanding.js';
 import { rebuildSums } from './sums.js';
 
@@ -26,7 +25,7 @@ export async function refreshCouncilOutstanding(transaction, councilId) {
  */
 export async function rebuildFinance(transaction, councilId) {
   const { db } = transaction;
-  const today = dateAt(transaction.now, (await readBooks(db, councilId)).timeZone);
+  const today = todayIn(await readBooks(db, councilId), transaction.now);
   await recountBalances(db, 'councilId', [councilId], today);
   await lockFinance(transaction, councilId);
   await rebuildSums(db, councilId);
