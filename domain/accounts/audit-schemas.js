@@ -28,6 +28,7 @@ export const AUDIT_ACTIONS = /** @type {const} */ ({
     'notification_rule.changed',
   ],
   transfers: ['import.committed', 'export.requested', 'export.downloaded'],
+  documents: ['document.report', 'document.receipt', 'document.statement'],
   deletions: [
     'deletion.requested',
     'deletion.completed',

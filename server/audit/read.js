@@ -15,6 +15,7 @@ import { readCursor, toPage } from '../http/paging.js';
 
 /** The target of these is a person. */
 const ABOUT_A_PERSON = /^(?:user\.|deletion\.|council\.(?:created|recovered))/;
+const ABOUT_MONEY = /^(?:finance\.|document\.(?:receipt|statement))/;
 
 /**
  * The last entry that each deleted person's name was taken from. Being invited again does not
@@ -57,7 +58,7 @@ async function readReferences(db, rows) {
  */
 function particulars(row, actor, references) {
   const { reference = references.get(caseIdOf(row) ?? ''), ...details } = JSON.parse(row.details);
-  const aboutMoney = row.action.startsWith('finance.') || details.scope === 'finance';
+  const aboutMoney = ABOUT_MONEY.test(row.action) || details.scope === 'finance';
   const hidesMoney = aboutMoney && !can(actor, 'finance.view');
   const seesAll = can(actor, row.action.startsWith('task.') ? 'task.view_all' : 'case.view_all');
   const seesRecord = seesAll || row.userId === actor.id;

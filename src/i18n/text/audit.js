@@ -22,6 +22,7 @@ export const en = {
     roles: 'Roles',
     settings: 'Settings',
     transfers: 'Imports and exports',
+    documents: 'Documents',
     deletions: 'Deletions',
     cases: 'Closed and reopened cases',
     held: 'Held records',
@@ -50,6 +51,11 @@ export const en = {
     notification_rule: { changed: 'Notification rule changed' },
     import: { committed: 'Cases imported' },
     export: { requested: 'Export requested', downloaded: 'Export downloaded' },
+    document: {
+      report: 'Visit report made',
+      receipt: 'Receipt made',
+      statement: 'Client statement made',
+    },
     deletion: {
       requested: 'Data deletion requested',
       completed: 'Personal data deleted',
@@ -99,6 +105,7 @@ export const fr = {
     roles: 'Rôles',
     settings: 'Réglages',
     transfers: 'Imports et exports',
+    documents: 'Documents',
     deletions: 'Suppressions',
     cases: 'Dossiers clos et rouverts',
     held: 'Éléments en suspens',
@@ -127,6 +134,11 @@ export const fr = {
     notification_rule: { changed: 'Règle de notification modifiée' },
     import: { committed: 'Dossiers importés' },
     export: { requested: 'Export demandé', downloaded: 'Export téléchargé' },
+    document: {
+      report: 'Rapport de visite établi',
+      receipt: 'Reçu établi',
+      statement: 'Relevé client établi',
+    },
     deletion: {
       requested: 'Suppression des données demandée',
       completed: 'Données personnelles supprimées',

@@ -61,12 +61,15 @@ export function AuditLine({ entry }) {
   const action = WORDED_ACTIONS.find((known) => known === entry.action);
   const author = entry.user ? format.person(entry.user) : t('audit.operator');
   const when = format.dateTime(entry.at);
+  // A statement's note is its client's name.
+  const note =
+    action === 'document.statement' ? entry.note : t('audit.reason', { note: entry.note ?? '' });
 
   const what = (
     <View style={isWide && styles.what}>
       <Text variant="titleMedium">{action ? t(`audit.actions.${action}`) : entry.action}</Text>
       {particulars ? <Text variant="bodyMedium">{particulars}</Text> : null}
-      {entry.note ? <Muted>{t('audit.reason', { note: entry.note })}</Muted> : null}
+      {entry.note ? <Muted>{note}</Muted> : null}
       {entry.restricted && <Restricted />}
     </View>
   );
