@@ -1,4 +1,4 @@
-/** @import { CsvDialect, ExportScope } from './export-schemas.js' */
+/** @import { CsvDialect, ExportFormat, ExportScope } from './export-schemas.js' */
 /** @import { Language } from '../fields.js' */
 /** @import { Actor, Flag } from '../permissions.js' */
 import { can } from '../permissions.js';
@@ -17,7 +17,7 @@ export const canExport = (actor, scope) =>
 export const SHAPING_FLAGS = {
   finance: ['case.view_all', 'case.view_parties'],
   cases: ['case.view_all', 'case.view_parties', 'finance.view'],
-  tasks: ['task.view_all', 'case.view_parties'],
+  tasks: ['task.view_all', 'case.view_parties', 'finance.view'],
 };
 
 /**
@@ -32,3 +32,9 @@ export const exportsOwnOnly = (actor, scope) =>
  * @type {Record<Language, CsvDialect>}
  */
 export const DIALECT_OF_LANGUAGE = { en: 'comma', fr: 'semicolon' };
+
+/** @type {Record<ExportFormat, string>} */
+export const EXPORT_MEDIA_TYPES = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};

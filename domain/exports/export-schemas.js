@@ -1,16 +1,46 @@
 import * as z from 'zod';
-import { language, oneOf } from '../fields.js';
+import { caseFilter } from '../cases/case-schemas.js';
+import { date, language, oneOf } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { periodInput } from '../finance/periods.js';
+import { taskFilter } from '../tasks/task-inputs.js';
 
 export const EXPORT_SCOPES = /** @type {const} */ (['finance', 'cases', 'tasks']);
+export const EXPORT_FORMATS = /** @type {const} */ (['csv', 'xlsx']);
 export const CSV_DIALECTS = /** @type {const} */ (['comma', 'semicolon']);
 
-export const exportInput = periodInput(LIMITS.exportDays).safeExtend({
-  scope: oneOf(EXPORT_SCOPES),
-  language: language.optional(),
-  dialect: oneOf(CSV_DIALECTS).optional(),
-});
+export const exportPeriod = periodInput(LIMITS.exportDays);
+
+/**
+ * A criterion that was passed over would put more in the file than was asked for.
+ * @type {Partial<Record<ExportScope, z.ZodType>>}
+ */
+const LIST_FILTERS = { cases: caseFilter.strict(), tasks: taskFilter.strict() };
+const noFilter = z.never('filter_not_taken');
+
+// The first five keep their order of 1.1.0: a receipt's fingerprint depends on it.
+export const exportInput = z
+  .object({
+    from: date.optional(),
+    to: date.optional(),
+    scope: oneOf(EXPORT_SCOPES),
+    language: language.optional(),
+    dialect: oneOf(CSV_DIALECTS).optional(),
+    format: oneOf(EXPORT_FORMATS).optional().describe('`csv`, unless given'),
+    filter: z
+      .record(z.string(), z.unknown())
+      .optional()
+      .describe('The query of `GET /cases` or `GET /tasks`. With it, the period may be left out'),
+  })
+  .superRefine(({ from, to, scope, filter }, context) => {
+    /** @type {(schema: z.ZodType, value: unknown, place: string[]) => void} */
+    const check = (schema, value, place) =>
+      schema.safeParse(value).error?.issues.forEach(({ path, message }) => {
+        context.addIssue({ code: 'custom', path: [...place, ...path], message });
+      });
+    if (filter) check(LIST_FILTERS[scope] ?? noFilter, filter, ['filter']);
+    if (!filter || from || to) check(exportPeriod, { from, to }, []);
+  });
 
 /**
  * `fileUrl` is there only from the moment the file is ready until `expiresAt`. With `ownOnly`, the
@@ -24,6 +54,9 @@ export const exportSchema = z.object({
   to: z.string(),
   language,
   dialect: z.enum(CSV_DIALECTS),
+  format: z.enum(EXPORT_FORMATS),
+  /** It was asked for with a `filter`. */
+  ofList: z.boolean(),
   ownOnly: z.boolean(),
   status: z.enum(['queued', 'ready', 'failed']),
   failure: z.string().nullable(),
@@ -36,6 +69,7 @@ export const exportSchema = z.object({
 });
 
 /** @typedef {(typeof EXPORT_SCOPES)[number]} ExportScope */
+/** @typedef {(typeof EXPORT_FORMATS)[number]} ExportFormat */
 /** @typedef {(typeof CSV_DIALECTS)[number]} CsvDialect */
 /** @typedef {z.output<typeof exportInput>} ExportInput */
 /** @typedef {z.infer<typeof exportSchema>} ExportJob */

@@ -1,4 +1,5 @@
 /** @import { Language } from '../fields.js' */
+/** @import { VisitOutcome } from './progress.js' */
 /** @import { Task } from './task-schemas.js' */
 
 /**
@@ -18,6 +19,26 @@ export const TASK_TYPE_LABELS = {
     seizure: 'Saisie',
     inventory: 'Inventaire',
     report: 'Constat',
+    other: 'Autre',
+  },
+};
+
+/** @type {Record<Language, Record<VisitOutcome, string>>} */
+export const OUTCOME_LABELS = {
+  en: {
+    handed_to_person: 'Handed to the person',
+    handed_to_other: 'Handed to someone else',
+    nobody_there: 'Nobody there',
+    refused: 'Refused',
+    not_at_address: 'Not at this address',
+    other: 'Other',
+  },
+  fr: {
+    handed_to_person: 'Remis à personne',
+    handed_to_other: 'Remis à un tiers',
+    nobody_there: 'Personne sur place',
+    refused: 'Refus',
+    not_at_address: 'N’habite pas à cette adresse',
     other: 'Autre',
   },
 };

@@ -46,7 +46,12 @@ function narrowestIndex(actor, { creditor, q }) {
  * The cases (`c`) that a person may see and a filter keeps, in no order.
  * @param {Database} database @param {Member} actor @param {CaseFilter} filter @param {string} [index]
  */
-function filteredCases({ db, throughIndex }, actor, filter, index = narrowestIndex(actor, filter)) {
+export function filteredCases(
+  { db, throughIndex },
+  actor,
+  filter,
+  index = narrowestIndex(actor, filter),
+) {
   const words = searchWords(filter.q);
   const holderId = caseHolder(actor);
   const [since, until] = openingRange(filter, actor.timeZone);

@@ -13,6 +13,8 @@ import { openSqlite } from './sqlite.js';
  * @property {<T>(work: (trx: Db) => Promise<T>) => Promise<T>} transaction
  * @property {<T>(work: (trx: Db) => Promise<T>) => Promise<T>} longTransaction For a migration or
  *   a copy, which may pause for minutes and which no caller waits on.
+ * @property {<T>(read: (db: Db) => Promise<T>) => Promise<T>} atOneInstant Many reads that see
+ *   the same data. For a database that was opened read-only, and that nothing else uses.
  * @property {<Name extends keyof Tables>(table: Name, index: string) => RawBuilder<Tables[Name]>} throughIndex
  *   SQLite keeps no statistics here, and left to itself takes the narrowest index that fits.
  * @property {(trx: Db, name: string) => Promise<unknown>} lock Holds a name until the commit.

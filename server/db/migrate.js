@@ -25,6 +25,7 @@ import { statements as atTheDoor } from './migrations/20-at-the-door.js';
 import { statements as searchedLists } from './migrations/21-searched-lists.js';
 import { statements as progress } from './migrations/22-progress.js';
 import { statements as overview } from './migrations/23-overview.js';
+import { statements as plans } from './migrations/24-plans.js';
 import { statements as books } from './migrations/25-books.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
@@ -53,6 +54,7 @@ const MIGRATIONS = {
   '21-searched-lists': searchedLists,
   '22-progress': progress,
   '23-overview': overview,
+  '24-plans': plans,
   '25-books': books,
 };
 

@@ -49,6 +49,7 @@ export function openPostgres(connectionString, forLongWork) {
         .execute(work)
         .finally(() => own.destroy());
     },
+    atOneInstant: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
     throughIndex: (table) => sql`${sql.id(table)}`,
     lock: (trx, name) =>
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx),

@@ -53,6 +53,10 @@ export function openSqlite(file, readOnly) {
     writer,
     transaction,
     longTransaction: transaction,
+    async atOneInstant(read) {
+      await sql`begin deferred`.execute(db);
+      return read(db).finally(() => sql`rollback`.execute(db));
+    },
     throughIndex: (table, index) =>
       sql`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`,
     lock: async () => {},

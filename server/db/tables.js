@@ -20,6 +20,7 @@
  *   & import('./migrations/20-at-the-door.js').Tables
  *   & import('./migrations/22-progress.js').Tables
  *   & import('./migrations/23-overview.js').Tables
+ *   & import('./migrations/24-plans.js').Tables
  *   & import('./migrations/25-books.js').Tables
  * } Tables
  * @typedef {import('kysely').Kysely<Tables>} Db

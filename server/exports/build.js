@@ -1,6 +1,6 @@
+/** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
-/** @import { Reader } from './sheet.js' */
 import { HOUR } from '../../domain/time.js';
 import { isDiskFull } from '../db/dialect.js';
 import { transact } from '../db/transact.js';
@@ -15,11 +15,11 @@ const ATTEMPTS = 3;
 const LINK_LIFE = HOUR;
 
 /**
- * @param {Context} context @param {Tables['exports']} job @param {Reader} actor
+ * @param {Context} context @param {Tables['exports']} job @param {Member} actor
  * @returns {Promise<number>} How many rows the file has.
  */
 async function writeFile(context, job, actor) {
-  const commission = { settings: context.settings, order: { ...job, actor }, fileKey: job.fileKey };
+  const commission = { settings: context.settings, order: { ...job, actor, now: context.now() } };
   let rows = 0;
   for await (const progress of writeInThread(commission)) {
     rows = progress.rowsWritten;

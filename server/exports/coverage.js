@@ -1,6 +1,6 @@
 /** @import { ExportScope } from '../../domain/exports/export-schemas.js' */
+/** @import { Member } from '../auth/identify.js' */
 /** @import { Tables } from '../db/tables.js' */
-/** @import { Reader } from './sheet.js' */
 import {
   DIALECT_OF_LANGUAGE,
   exportsOwnOnly,
@@ -22,11 +22,12 @@ const NAMES = {
   },
 };
 
-const FORMAT_NAMES = { comma: 'excel-en', semicolon: 'excel-fr' };
+const LIST_NAMES = { en: 'list', fr: 'liste' };
+const DIALECT_NAMES = { comma: 'excel-en', semicolon: 'excel-fr' };
 
 /**
  * The person's flags that shape a file, as an export's row stores them.
- * @type {(actor: Reader, scope: ExportScope) => string}
+ * @type {(actor: Member, scope: ExportScope) => string}
  */
 export const shapingFlagsOf = (actor, scope) =>
   JSON.stringify(SHAPING_FLAGS[scope].filter((flag) => can(actor, flag)));
@@ -35,13 +36,21 @@ export const shapingFlagsOf = (actor, scope) =>
 export const isOwnOnly = ({ permissions, scope }) =>
   exportsOwnOnly({ permissions: JSON.parse(permissions) }, scope);
 
+/** @param {Tables['exports']} job */
+export function contentNameOf(job) {
+  const [ofOffice, ofPerson] = NAMES[job.language][job.scope];
+  const name = isOwnOnly(job) ? ofPerson : ofOffice;
+  return job.filter ? `${name}-${LIST_NAMES[job.language]}` : name;
+}
+
 /**
- * Two files of one period have one name only if they have the same coverage, language and format.
+ * Two files of one period have one name only if they have the same coverage, language and format,
+ * or are both of a list: its search may be a party's name, which has no place there.
  * @param {Tables['exports']} job
  */
 export function fileNameOf(job) {
-  const { scope, from, to, language, dialect } = job;
-  const [ofOffice, ofPerson] = NAMES[language][scope];
-  const format = dialect === DIALECT_OF_LANGUAGE[language] ? '' : `_${FORMAT_NAMES[dialect]}`;
-  return `${isOwnOnly(job) ? ofPerson : ofOffice}_${from}_${to}${format}.csv`;
+  const { from, to, language, dialect, format } = job;
+  const isUsual = format !== 'csv' || dialect === DIALECT_OF_LANGUAGE[language];
+  const ending = isUsual ? '' : `_${DIALECT_NAMES[dialect]}`;
+  return `${contentNameOf(job)}_${from}_${to}${ending}.${format}`;
 }

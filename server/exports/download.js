@@ -39,5 +39,5 @@ export async function openDownload(context, id, token) {
   );
   const content = await context.files.read(job.fileKey);
   if (!content) throw expired();
-  return { content, name: fileNameOf(job) };
+  return { content, name: fileNameOf(job), format: job.format };
 }

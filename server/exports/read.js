@@ -31,6 +31,7 @@ function presentExport(context, job) {
   const link = `${context.settings.publicUrl}/api/exports/${job.id}/file?token=${linkToken(context, job)}`;
   return {
     ...job,
+    ofList: job.filter !== null,
     ownOnly: isOwnOnly(job),
     fileName: fileNameOf(job),
     fileUrl: hasFile(job, context.now()) ? link : null,

@@ -8,6 +8,7 @@ import { enqueue } from '../jobs/queue.js';
 import { newFileKey } from '../outside/files.js';
 import { languageOf } from '../people/active-member.js';
 import { shapingFlagsOf } from './coverage.js';
+import { periodOf } from './days.js';
 import { exportsOf } from './read.js';
 
 export const BUILD_JOB = 'export.build';
@@ -16,16 +17,18 @@ export const BUILD_JOB = 'export.build';
 const MAX_QUEUED = 10;
 
 /** @type {(work: Work, input: ExportInput) => Promise<string>} */
-export async function requestExport(work, { scope, from, to, ...format }) {
+export async function requestExport(work, input) {
   const { db, actor, now } = work;
+  const { scope, filter } = input;
   if (!canExport(actor, scope)) throw forbidden();
   const queued = await exportsOf(db, actor).select('id').where('status', '=', 'queued').execute();
   if (queued.length >= MAX_QUEUED) {
     throw refuse('exports_waiting', undefined, 'Wait for your earlier exports to finish.');
   }
 
+  const { from, to } = await periodOf(work.context, actor, input);
   const id = newId();
-  const language = format.language ?? (await languageOf(db, actor));
+  const language = input.language ?? (await languageOf(db, actor));
   await db
     .insertInto('exports')
     .values({
@@ -36,7 +39,9 @@ export async function requestExport(work, { scope, from, to, ...format }) {
       from,
       to,
       language,
-      dialect: format.dialect ?? DIALECT_OF_LANGUAGE[language],
+      dialect: input.dialect ?? DIALECT_OF_LANGUAGE[language],
+      format: input.format ?? 'csv',
+      filter: filter ? JSON.stringify(filter) : null,
       status: 'queued',
       rowsWritten: 0,
       permissions: shapingFlagsOf(actor, scope),

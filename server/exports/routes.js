@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { EXPORT_MEDIA_TYPES } from '../../domain/exports/export-rules.js';
 import { exportInput, exportSchema } from '../../domain/exports/export-schemas.js';
 import { idParams, pageOf } from '../../domain/fields.js';
 import { fileAnswer } from '../http/schemas.js';
@@ -20,7 +21,7 @@ export function exportRoutes(api, context) {
     {
       config: { flags: ['data.export'] },
       schema: {
-        summary: 'Ask for a CSV file of cases, tasks or finance lines',
+        summary: 'Ask for a file of cases, tasks or finance lines: those of a period, or of a list',
         body: exportInput,
         response: { 200: exportSchema },
       },
@@ -71,9 +72,9 @@ export function exportRoutes(api, context) {
       },
     },
     async ({ params, query }, reply) => {
-      const { content, name } = await openDownload(context, params.id, query.token);
+      const { content, name, format } = await openDownload(context, params.id, query.token);
       return reply
-        .type('text/csv; charset=utf-8')
+        .type(format === 'csv' ? 'text/csv; charset=utf-8' : EXPORT_MEDIA_TYPES[format])
         .header('content-disposition', `attachment; filename="${name}"`)
         .send(content);
     },

@@ -4,7 +4,7 @@ import { on } from 'node:events';
 import { performance } from 'node:perf_hooks';
 import { Worker } from 'node:worker_threads';
 
-/** @typedef {{ settings: Settings, order: Order, fileKey: string }} Commission */
+/** @typedef {{ settings: Settings, order: Order }} Commission */
 
 const LOAD_EVERY = 50;
 

@@ -160,14 +160,30 @@ function readsOf(tasks, { ranks, key, descending }, ranges, after) {
   });
 }
 
-/** @param {Context} context @param {Member} actor @param {TaskFilter & Paging} filter */
+/** @typedef {Pick<Context, 'database' | 'now'>} Source */
+
+/**
+ * All the tasks (`t`) of a list, in no order.
+ * @param {Source} source @param {Member} actor @param {TaskFilter} filter @param {FoundCases} found
+ */
+function wholeList({ database, now }, actor, filter, { few, many }) {
+  const unsorted = filteredTasks(database, actor, { ...filter, sort: undefined }, few);
+  return amongMany(withinRanks(unsorted, rankRanges(filter, now(), actor.timeZone)), many);
+}
+
+/** @param {Source} source @param {Member} actor @param {TaskFilter} filter */
+export const matchingTasks = async (source, actor, filter) =>
+  wholeList(source, actor, filter, await findCases(source.database.db, actor, filter));
+
+/** @param {Source} source @param {Member} actor @param {TaskFilter & Paging} filter */
 export async function listTasks({ database, now }, actor, filter) {
   const { db } = database;
   const parts = partsOfList(filter);
   const position = z.tuple([z.int(), positionBy(parts[0].key)]);
   const [firstPart, after] = readCursor(filter.cursor, position) ?? [0];
   const ranges = rankRanges(filter, now(), actor.timeZone);
-  const { few, many } = await findCases(db, actor, filter);
+  const found = await findCases(db, actor, filter);
+  const { few, many } = found;
   const filtered = filteredTasks(database, actor, filter, few);
 
   /** @type {StoredTask[]} */
@@ -191,8 +207,5 @@ export async function listTasks({ database, now }, actor, filter) {
     const index = partOf(parts, task);
     return [index, [TASK_KEYS[parts[index].key](task), task.id]];
   });
-  return withTotal(db, page, filter, () => {
-    const unsorted = filteredTasks(database, actor, { ...filter, sort: undefined }, few);
-    return amongMany(withinRanks(unsorted, ranges), many);
-  });
+  return withTotal(db, page, filter, () => wholeList({ database, now }, actor, filter, found));
 }

@@ -1,3 +1,4 @@
+/** @import { ListFilter } from '../data/queries/exports' */
 import { mdiCheckboxMultipleMarkedOutline, mdiTrayArrowDown } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { IconAction } from '../components/controls/ActionButton';
@@ -6,9 +7,9 @@ import { useT } from '../i18n/translate';
 
 /**
  * Select and Export, in the masthead of Tasks and Records.
- * @param {{ scope: 'tasks' | 'cases', onSelect: () => void }} props
+ * @param {{ scope: 'tasks' | 'cases', filter?: ListFilter, onSelect: () => void }} props
  */
-export function ListTools({ scope, onSelect }) {
+export function ListTools({ scope, filter, onSelect }) {
   const t = useT();
   const navigation = useNavigation();
   const canAssign = useCan('task.assign');
@@ -26,7 +27,7 @@ export function ListTools({ scope, onSelect }) {
         <IconAction
           icon={mdiTrayArrowDown}
           label={t('finance.export.title')}
-          onPress={() => navigation.navigate('Export', { scope })}
+          onPress={() => navigation.navigate('Export', { scope, list: filter })}
         />
       )}
     </>

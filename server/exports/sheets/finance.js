@@ -1,12 +1,19 @@
-/** @import { Db } from '../../db/tables.js' */
+/** @import { LineKind } from '../../../domain/finance/finance-schemas.js' */
+/** @import { Database } from '../../db/dialect.js' */
 /** @import { Order, Sheet } from '../sheet.js' */
+import { toDecimal } from '../../../domain/finance/money.js';
 import { can, canReadWorkOf } from '../../../domain/permissions.js';
 import { visibleLines, withAgent } from '../../finance/access.js';
+import { countRows, PAGE_ROWS } from '../sheet.js';
 import { columnsOfCase } from './case-columns.js';
 import { WORDS } from './words.js';
 
-/** @param {Db} db @param {Order} order */
-export function openSheet(db, { actor, from, to, language }) {
+/** @param {LineKind} kind */
+const amountIf = (kind) => (/** @type {{ kind: LineKind, amount: number }} */ line) =>
+  line.kind === kind ? toDecimal(line.amount) : null;
+
+/** @param {Database} database @param {Order} order */
+export function openSheet({ db }, { actor, from, to, language }) {
   const words = WORDS[language];
   const lines = visibleLines(db, actor).where('l.date', '<=', to);
   // For someone who sees every case, counting the lines needs no join.
@@ -19,26 +26,34 @@ export function openSheet(db, { actor, from, to, language }) {
     .select(['l.id', 'l.date', 'l.kind', 'l.amount', 'l.agentId', 'l.reversesId', 'l.reason'])
     .select(['l.createdBy', 'c.reference', 'c.creditorName', 'c.debtorName'])
     .orderBy('l.date')
-    .orderBy('l.id');
+    .orderBy('l.id')
+    .limit(PAGE_ROWS);
 
   /** @type {Sheet<import('kysely').InferResult<typeof rows>[number]>} */
   const sheet = {
-    everyRow: can(actor, 'case.view_all') ? councilLines : lines.where('l.date', '>=', from),
-    rowsAfter: (last) =>
-      last
-        ? rows.where(({ eb, refTuple, tuple }) =>
-            eb(refTuple('l.date', 'l.id'), '>', tuple(last.date, last.id)),
-          )
-        : rows.where('l.date', '>=', from),
+    count: () =>
+      can(actor, 'case.view_all')
+        ? countRows(councilLines)
+        : countRows(lines.where('l.date', '>=', from)),
+    async *pages() {
+      let page = await rows.where('l.date', '>=', from).execute();
+      while (page.length > 0) {
+        yield page;
+        const { date, id } = page[page.length - 1];
+        page = await rows
+          .where(({ eb, refTuple, tuple }) => eb(refTuple('l.date', 'l.id'), '>', tuple(date, id)))
+          .execute();
+      }
+    },
     columns: [
-      [words.date, (line) => line.date],
+      [words.date, (line) => line.date, 'date'],
       ...columnsOfCase({ actor, language }, ['reference', 'creditorName', 'debtorName']),
       [words.kind, (line) => words.kinds[line.kind]],
-      [words.amount, (line) => line.amount],
+      [words.amount, (line) => toDecimal(line.amount), 'amount'],
       [words.agent, (line) => line.agentId && (line.agentName ?? words.formerMember)],
-      [words.billed, (line) => (line.kind === 'fee' ? line.amount : null)],
-      [words.costs, (line) => (line.kind === 'cost' ? line.amount : null)],
-      [words.collected, (line) => (line.kind === 'collection' ? line.amount : null)],
+      [words.billed, amountIf('fee'), 'amount'],
+      [words.costs, amountIf('cost'), 'amount'],
+      [words.collected, amountIf('collection'), 'amount'],
       [words.reason, (line) => (canReadWorkOf(actor, line.createdBy) ? line.reason : null)],
       [words.id, (line) => line.id],
       [words.reverses, (line) => line.reversesId],

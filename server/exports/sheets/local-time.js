@@ -8,8 +8,10 @@ import { toIso } from '../../../domain/time.js';
 export function localTimeIn(timeZone) {
   const zone = moment.tz.zone(timeZone);
   // Far quicker than making a moment for every cell.
-  return (/** @type {number} */ time) =>
-    toIso(time - (zone?.utcOffset(time) ?? 0) * 60_000)
+  return (/** @type {string} */ instant) => {
+    const time = Date.parse(instant);
+    return toIso(time - (zone?.utcOffset(time) ?? 0) * 60_000)
       .slice(0, 16)
       .replace('T', ' ');
+  };
 }

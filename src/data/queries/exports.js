@@ -1,10 +1,15 @@
+/** @import { CaseFilter } from '../../../domain/cases/case-schemas.js' */
 /** @import { ExportInput, ExportJob } from '../../../domain/exports/export-schemas.js' */
+/** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { EXPORT_MEDIA_TYPES } from '../../../domain/exports/export-rules.js';
 import { handOverDownload } from '../../device/downloads';
 import { reportError } from '../../device/report-error.js';
 import { api } from '../http/api';
 import { ApiFailure } from '../http/failure';
+import { casesKey } from './cases';
 import { invalidate } from './queries';
+import { tasksKey } from './tasks';
 import { serverUrl } from '../http/server-address';
 import { useServerTime } from '../http/server-time';
 import { useWrite } from './write';
@@ -27,6 +32,18 @@ export function useExports() {
   });
 }
 
+/** @typedef {CaseFilter | TaskFilter} ListFilter */
+
+/** @type {(scope: 'cases' | 'tasks', filter: ListFilter) => number | undefined} */
+export function useListLength(scope, filter) {
+  const params = { ...filter, limit: 1, total: true };
+  return useQuery({
+    queryKey: [...(scope === 'cases' ? casesKey : tasksKey), 'length', filter],
+    /** @returns {Promise<number>} */
+    queryFn: async ({ signal }) => (await api.get(`/${scope}`, { params, signal })).total,
+  }).data;
+}
+
 export function useRequestExport() {
   return useWrite(
     /** @type {(input: ExportInput, options: { key: string }) => Promise<ExportJob>} */
@@ -41,11 +58,12 @@ export function useDownloadExport() {
     /** @param {string} id */
     async mutationFn(id) {
       /** @type {ExportJob} */
-      const { fileUrl, fileName } = await api.get(`/exports/${id}`);
+      const { fileUrl, fileName, format } = await api.get(`/exports/${id}`);
       if (!fileUrl) throw new ApiFailure('not_found', { code: 'export_expired' });
       // This device may know the server under another address than the public one.
       const url = serverUrl(fileUrl.slice(fileUrl.lastIndexOf('/api/')));
-      await handOverDownload({ url, name: fileName, mimeType: 'text/csv' }).catch((error) => {
+      const mimeType = EXPORT_MEDIA_TYPES[format];
+      await handOverDownload({ url, name: fileName, mimeType }).catch((error) => {
         reportError('download', error);
         throw new ApiFailure('server', { code: 'export_download_failed' });
       });

@@ -19,5 +19,12 @@ export const financeRoutes = [
     screen: () => FinanceLinesScreen,
     needs: ['finance.view'],
   },
-  { name: 'Export', path: 'export', screen: () => ExportScreen, needs: ['data.export'] },
+  {
+    name: 'Export',
+    path: 'export',
+    screen: () => ExportScreen,
+    needs: ['data.export'],
+    // A list's search may be a party's name, which has no place in a browser's history.
+    stringify: { list: () => 'lost' },
+  },
 ];

@@ -1,50 +1,55 @@
-/** @import { CsvDialect, ExportScope } from '../../../domain/exports/export-schemas.js' */
-/** @import { Period } from '../../../domain/finance/periods.js' */
+/** @import { CsvDialect, ExportFormat, ExportScope } from '../../../domain/exports/export-schemas.js' */
 import { CSV_DIALECTS } from '../../../domain/exports/export-schemas.js';
 import { ChoiceList } from '../../components/dialogs/ChoiceDialog';
-import { PeriodField } from '../../components/finance/PeriodField';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Section } from '../../components/layout/Section';
 import { Segments } from '../../components/controls/Segments';
 import { useT } from '../../i18n/translate';
-import { ExportCoverage } from './ExportCoverage';
 
-/** @typedef {Period & { scope: ExportScope, dialect: CsvDialect }} Choices */
-
-/** @param {{ scopes: ExportScope[], value: Choices, periodProblem?: string, onChange: (change: Partial<Choices>) => void }} props */
-export function ExportChoices({ scopes, value, periodProblem, onChange }) {
+/** @param {{ scopes: ExportScope[], value: ExportScope, onChange: (scope: ExportScope) => void }} props */
+export function ScopeChoice({ scopes, value, onChange }) {
   const t = useT();
   return (
-    <>
-      <FieldFrame label={t('finance.export.content')}>
-        <Segments
-          label={t('finance.export.content')}
-          options={scopes.map((scope) => ({ value: scope, label: t(`finance.scope.${scope}`) }))}
-          value={value.scope}
-          onChange={(scope) => onChange({ scope })}
-        />
-      </FieldFrame>
-      <PeriodField
+    <FieldFrame label={t('finance.export.content')}>
+      <Segments
+        label={t('finance.export.content')}
+        options={scopes.map((scope) => ({ value: scope, label: t(`finance.scope.${scope}`) }))}
         value={value}
         onChange={onChange}
-        error={periodProblem}
-        hint={t(`finance.export.holds.${value.scope}`)}
       />
-      <ExportCoverage scope={value.scope} />
-      <FieldFrame label={t('finance.export.format')}>
-        <Section>
-          <ChoiceList
-            label={t('finance.export.format')}
-            options={CSV_DIALECTS.map((dialect) => ({
-              value: dialect,
-              label: t(`finance.export.${dialect}`),
-              description: t(`finance.export.${dialect}Means`),
-            }))}
-            value={value.dialect}
-            onChoose={(dialect) => onChange({ dialect })}
-          />
-        </Section>
-      </FieldFrame>
-    </>
+    </FieldFrame>
+  );
+}
+
+/** @typedef {{ format: ExportFormat, dialect: CsvDialect }} FileKind */
+
+/**
+ * One list offers the workbook and both dialects of CSV.
+ * @param {FileKind} kind
+ */
+export const nameOfKind = ({ format, dialect }) => (format === 'csv' ? dialect : format);
+
+/** @param {{ value: FileKind, onChange: (change: Partial<FileKind>) => void }} props */
+export function FormatChoice({ value, onChange }) {
+  const t = useT();
+  return (
+    <FieldFrame label={t('finance.export.format')}>
+      <Section>
+        <ChoiceList
+          label={t('finance.export.format')}
+          options={
+            /** @type {const} */ (['xlsx', ...CSV_DIALECTS]).map((name) => ({
+              value: name,
+              label: t(`finance.export.${name}`),
+              description: t(`finance.export.${name}Means`),
+            }))
+          }
+          value={nameOfKind(value)}
+          onChoose={(name) =>
+            onChange(name === 'xlsx' ? { format: name } : { format: 'csv', dialect: name })
+          }
+        />
+      </Section>
+    </FieldFrame>
   );
 }

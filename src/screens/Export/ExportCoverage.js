@@ -8,17 +8,17 @@ import { useT } from '../../i18n/translate';
 
 /**
  * Whose work the file will hold, and which columns this person's role leaves out of it.
- * @param {{ scope: ExportScope }} props
+ * @param {{ scope: ExportScope, ofList: boolean }} props
  */
-export function ExportCoverage({ scope }) {
+export function ExportCoverage({ scope, ofList }) {
   const t = useT();
   const actor = useActor();
   const limits = [
-    exportsOwnOnly(actor, scope) && t(`finance.export.ownOnlyBecause.${scope}`),
+    !ofList && exportsOwnOnly(actor, scope) && t(`finance.export.ownOnlyBecause.${scope}`),
     !can(actor, 'case.view_parties') && t('finance.export.withoutParties'),
-    scope === 'cases' && !canSeeAmountDue(actor) && t('finance.export.withoutAmounts'),
+    scope !== 'finance' && !canSeeAmountDue(actor) && t('finance.export.withoutAmounts'),
   ].filter(Boolean);
-  if (limits.length === 0) return <Muted>{t('finance.export.coversAll')}</Muted>;
+  if (limits.length === 0) return ofList ? null : <Muted>{t('finance.export.coversAll')}</Muted>;
   return (
     <Callout tone="warning" title={t('finance.export.partial')}>
       {limits.join(' ')}

@@ -1,28 +1,35 @@
 /** @import { ExportInput } from '../../../domain/exports/export-schemas.js' */
+/** @import { ListFilter } from '../../data/queries/exports' */
 import { mdiTrayArrowDown } from '@mdi/js';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { canExport, DIALECT_OF_LANGUAGE } from '../../../domain/exports/export-rules.js';
 import {
   CSV_DIALECTS,
+  EXPORT_FORMATS,
   EXPORT_SCOPES,
-  exportInput,
+  exportPeriod,
 } from '../../../domain/exports/export-schemas.js';
+import { PeriodField } from '../../components/finance/PeriodField';
 import { Callout, ErrorCallout } from '../../components/layout/Callout';
 import { Screen } from '../../components/layout/Screen';
 import { useActor } from '../../data/session/actor';
 import { useDownloadExport, useExports, useRequestExport } from '../../data/queries/exports';
+import { isRefusal } from '../../data/http/failure';
 import { useOnline } from '../../data/http/reachability';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { usePeriod } from '../Finance/usePeriod';
-import { ExportChoices } from './ExportChoices';
+import { FormatChoice, ScopeChoice } from './ExportChoices';
+import { ExportCoverage } from './ExportCoverage';
+import { ExportedList } from './ExportedList';
 import { ExportProgress } from './ExportProgress';
 import { RecentExports } from './RecentExports';
 
 /**
- * The choices live in the address, so that a reload keeps them.
- * @param {{ route: { params?: Partial<ExportInput> } }} props
+ * The choices live in the address, so that a reload keeps them. A list's filter does not, and is
+ * then `lost`.
+ * @param {{ route: { params?: Partial<ExportInput> & { list?: ListFilter | 'lost' } } }} props
  */
 export function ExportScreen({ route: { params } }) {
   const t = useT();
@@ -30,15 +37,21 @@ export function ExportScreen({ route: { params } }) {
   const actor = useActor();
   const language = useLanguage();
   const online = useOnline();
+  /** @param {Partial<ExportInput>} change */
+  const choose = (change) => navigation.dispatch(CommonActions.setParams(change));
+
   const scopes = EXPORT_SCOPES.filter((scope) => canExport(actor, scope));
+  const scope = scopes.find((it) => it === params?.scope) ?? scopes[0];
+  const list = typeof params?.list === 'object' &&
+    (scope === 'cases' || scope === 'tasks') && { scope, filter: params.list };
+  const [isCut, setIsCut] = useState(false);
   const { period } = usePeriod(params);
-  const choices = {
-    scope: scopes.find((scope) => scope === params?.scope) ?? scopes[0],
-    ...period,
-    dialect:
-      CSV_DIALECTS.find((dialect) => dialect === params?.dialect) ?? DIALECT_OF_LANGUAGE[language],
+  const hasPeriod = !list || isCut;
+  const problem = hasPeriod ? exportPeriod.safeParse(period).error?.issues[0].message : undefined;
+  const kind = {
+    format: EXPORT_FORMATS.find((it) => it === params?.format) ?? (list ? 'xlsx' : 'csv'),
+    dialect: CSV_DIALECTS.find((it) => it === params?.dialect) ?? DIALECT_OF_LANGUAGE[language],
   };
-  const problem = exportInput.safeParse(choices).error?.issues[0].message;
 
   const exports = useExports();
   const request = useRequestExport();
@@ -52,7 +65,10 @@ export function ExportScreen({ route: { params } }) {
 
   function start() {
     download.reset();
-    request.mutate({ ...choices, language });
+    request.mutate(
+      { scope, ...list, ...(hasPeriod && period), ...kind, language },
+      { onError: (error) => isRefusal(error) && error.code === 'list_too_long' && setIsCut(true) },
+    );
   }
 
   const building = asked?.status === 'queued';
@@ -67,19 +83,29 @@ export function ExportScreen({ route: { params } }) {
         (failure && <ErrorCallout error={failure} />)
       }
       mainAction={{
-        label: t('finance.export.submit'),
+        label: t('finance.export.submit', { format: kind.format.toUpperCase() }),
         icon: mdiTrayArrowDown,
         loading: request.isPending || building || download.isPending,
         disabled: !online || Boolean(problem),
         onPress: start,
       }}
     >
-      <ExportChoices
-        scopes={scopes}
-        value={choices}
-        periodProblem={problem}
-        onChange={(change) => navigation.dispatch(CommonActions.setParams(change))}
-      />
+      {params?.list === 'lost' && <Callout tone="warning">{t('finance.export.list.lost')}</Callout>}
+      {list ? (
+        <ExportedList {...list} isCut={isCut} onCut={setIsCut} />
+      ) : (
+        <ScopeChoice scopes={scopes} value={scope} onChange={(it) => choose({ scope: it })} />
+      )}
+      {hasPeriod && (
+        <PeriodField
+          value={period}
+          onChange={choose}
+          error={problem}
+          hint={t(`finance.export.holds.${scope}`)}
+        />
+      )}
+      <ExportCoverage scope={scope} ofList={Boolean(list)} />
+      <FormatChoice value={kind} onChange={choose} />
       <RecentExports jobs={exports.data ?? []} onDownload={handOver} />
     </Screen>
   );

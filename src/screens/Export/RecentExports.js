@@ -8,6 +8,7 @@ import { StatusChip } from '../../components/text/StatusChip';
 import { useOnline } from '../../data/http/reachability';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
+import { nameOfKind } from './ExportChoices';
 import { ExportProgress } from './ExportProgress';
 
 /** @param {{ job: ExportJob }} props */
@@ -39,9 +40,10 @@ export function RecentExports({ jobs, onDownload }) {
     <Section title={t('finance.export.recent')}>
       {jobs.map((job) => {
         const name = `${t(`finance.scope.${job.scope}`)}, ${format.range(job)}`;
-        const covers = job.ownOnly
+        const whose = job.ownOnly
           ? t(`finance.export.ownOnly.${job.scope}`)
           : t('finance.export.wholeOffice');
+        const covers = job.ofList ? t('finance.export.list.made') : whose;
         const download = job.fileUrl && (
           <IconAction
             icon={mdiTrayArrowDown}
@@ -52,7 +54,7 @@ export function RecentExports({ jobs, onDownload }) {
         );
         return (
           <Row key={job.id} title={name} trailing={download} testID="export-row">
-            <Muted>{`${covers} · ${t(`finance.export.${job.dialect}`)}`}</Muted>
+            <Muted>{`${covers} · ${t(`finance.export.${nameOfKind(job)}`)}`}</Muted>
             <ExportState job={job} />
           </Row>
         );
