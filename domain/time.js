@@ -26,6 +26,12 @@ export const startOfDay = (date, zone) => moment.tz(date, DATE, zone).valueOf();
 export const endOfDay = (date, zone) => startOfDay(addDays(date, 1), zone) - 1;
 
 /**
+ * A week runs from Monday.
+ * @type {(time: number, zone: string) => number}
+ */
+export const startOfWeek = (time, zone) => moment.tz(time, zone).startOf('isoWeek').valueOf();
+
+/**
  * A bare date falls due when that day ends.
  * @type {(dateOrTime: string, zone: string) => number}
  */

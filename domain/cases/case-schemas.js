@@ -54,6 +54,7 @@ export const caseFilter = z.object({
   to: field.date.optional(),
   addressToVerify: switchedOn,
   withoutTask: switchedOn,
+  groupId: field.id.optional().describe('The cases of a notification about several'),
   sort: field.oneOf(CASE_SORTS).optional(),
   order: sortOrder,
 });

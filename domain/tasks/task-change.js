@@ -166,6 +166,7 @@ export function applyChange(task, change, actor, stamp) {
     next.status = change.status;
     next.blockedReason = change.status === 'blocked' ? event.note : null;
     next.updatedAt = event.receivedAt;
+    if (change.status === 'done') next.doneAt = event.at;
     if (change.status === 'in_progress') next.caseStatus = 'in_progress';
   }
   if (event.visit) {

@@ -2,7 +2,7 @@
 /** @import { Task, TaskCounts, TaskStatus } from './task-schemas.js' */
 import { caseSearchText, isCaseActive } from '../cases/case-rules.js';
 import { matchesWords, searchWords } from '../text.js';
-import { addDays, dateAt, endOfDay, startOfDay } from '../time.js';
+import { addDays, dateAt, endOfDay, startOfDay, startOfWeek } from '../time.js';
 
 /** Ranks up to this one belong to open tasks. It lies beyond any due time. */
 export const LAST_OPEN_RANK = 1e14;
@@ -77,10 +77,12 @@ const textOfCase = (task) =>
 export function taskMatcher(filter, { userId, now, zone }) {
   const words = searchWords(filter.q);
   const ranges = rankRanges(filter, now, zone);
+  const weekStart = startOfWeek(now, zone);
   const exact = /** @type {const} */ (['status', 'type', 'caseId', 'assigneeId']);
   return (task) =>
     (filter.scope === 'office' || task.assigneeId === userId) &&
     exact.every((key) => !filter[key] || filter[key] === task[key]) &&
+    (!filter.done || Date.parse(task.doneAt ?? '') >= weekStart) &&
     ranges.some((range) => within(rankOf(task), range)) &&
     (words.length === 0 || matchesWords(textOfCase(task), words));
 }

@@ -22,6 +22,8 @@ export const taskFilter = taskScope.extend({
   due: field.oneOf(DUE_FILTERS).optional(),
   dueFrom: field.date.optional(),
   dueTo: field.date.optional(),
+  done: field.oneOf(['week']).optional().describe('Done since Monday'),
+  groupId: field.id.optional().describe('The tasks of a notification about several'),
   sort: field.oneOf(TASK_SORTS).optional(),
   order: sortOrder,
 });

@@ -98,6 +98,8 @@ export const taskSchema = z.object({
   progress: progressSchema,
   /** The note with which it was blocked, while it is. */
   blockedReason: z.string().nullable(),
+  /** Once it is done: the time of the tap, which may be days before the server heard of it. */
+  doneAt: z.string().optional(),
   address: placeSchema,
   /** Only where the case has moved since the task was finished. Searches go by this one. */
   caseAddress: z.string().optional(),

@@ -10,8 +10,10 @@ import { isRestrictedField } from '../../domain/cases/case-fields.js';
 import { caseOrder, openingRange } from '../../domain/cases/case-filter.js';
 import { creditorKey } from '../../domain/cases/case-rules.js';
 import { searchWords } from '../../domain/text.js';
+import { inCouncil } from '../db/in-council.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
+import { inGroup } from '../notifications/groups.js';
 import { amongCasesOf, caseHolder } from './access.js';
 import { presentCase, withAddresses } from './read.js';
 import { FEW_CASES, holdsWords } from './search.js';
@@ -37,7 +39,8 @@ function hasOutcome(outcome) {
  * On SQLite `cases_by_age` holds the text and the author, so it passes over a case without reading it.
  * @param {Member} actor @param {CaseFilter} filter
  */
-function narrowestIndex(actor, { creditor, q }) {
+function narrowestIndex(actor, { creditor, groupId, q }) {
+  if (groupId) return undefined;
   if (creditor) return 'cases_by_creditor';
   return searchWords(q).length > 0 || caseHolder(actor) ? 'cases_by_age' : undefined;
 }
@@ -58,7 +61,12 @@ export function filteredCases(
   /** @type {RawBuilder<Tables['cases']>} */
   const cases = index ? throughIndex('cases', index) : sql`cases`;
 
-  let query = db.selectFrom(cases.as('c')).where('c.councilId', '=', actor.councilId);
+  const all = db.selectFrom(cases.as('c'));
+  let query =
+    filter.groupId && !index
+      ? all.where(inCouncil('c.councilId', actor.councilId))
+      : all.where('c.councilId', '=', actor.councilId);
+  if (filter.groupId) query = query.where(inGroup('c.id', filter.groupId));
   if (words.length > 0) query = query.where(holdsWords(actor, words));
   if (holderId) query = query.where(amongCasesOf(holderId, actor.councilId));
   if (filter.from) query = query.where('c.createdAt', '>=', since);

@@ -118,9 +118,10 @@ export async function changeStatus(work, id, change, clocks) {
   const next = { ...task, ...result.task, version: nextVersion(work.context, task.version) };
   const { status, version, blockedReason } = next;
   const blocked = { blockedReason, blockedBy: blockedReason && work.actor.id };
+  const doneAt = status === 'done' ? stamp.at : null;
   await work.db
     .updateTable('tasks')
-    .set({ status, version, ...blocked, rank: rankOf(next), updatedAt: clocks.receivedAt })
+    .set({ status, version, ...blocked, doneAt, rank: rankOf(next), updatedAt: clocks.receivedAt })
     .where('id', '=', id)
     .execute();
   if (next.caseStatus !== task.caseStatus) await markCaseStarted(work, task.caseId);

@@ -14,9 +14,11 @@ import { can } from '../../domain/permissions.js';
 import { isFinished, rankRanges } from '../../domain/tasks/task-filter.js';
 import { partOf, partsOfList, TASK_KEYS } from '../../domain/tasks/task-order.js';
 import { searchWords } from '../../domain/text.js';
+import { startOfWeek } from '../../domain/time.js';
 import { FEW_CASES, holdsWords } from '../cases/search.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
+import { inGroup } from '../notifications/groups.js';
 import { presentTask, selectTasks } from './read.js';
 
 /** How many tasks have their cases looked up one by one, before all the cases are gathered. */
@@ -82,16 +84,23 @@ function indexFor({ assigneeId, status, type, sort }, holderId) {
 
 /**
  * The tasks (`t`) that a person may see and a filter keeps, apart from its words and due times.
- * @param {Database} database @param {Member} actor @param {TaskFilter} filter
+ * @param {Source} source @param {Member} actor @param {TaskFilter} filter
  * @param {string[]} [caseIds] Only those of these cases.
  */
-function filteredTasks({ db, throughIndex }, actor, filter, caseIds) {
+function filteredTasks({ database: { db, throughIndex }, now }, actor, filter, caseIds) {
   const holderId = holderIn(actor, filter.scope);
-  const tasks = caseIds
-    ? tasksOfCases(caseIds, holderId)
-    : throughIndex('tasks', indexFor(filter, holderId));
+  const doneSince = filter.done && startOfWeek(now(), actor.timeZone);
 
-  let query = db.selectFrom(tasks.as('t')).where('t.councilId', '=', actor.councilId);
+  function narrowest() {
+    if (caseIds) return tasksOfCases(caseIds, holderId);
+    if (filter.groupId) return fewTasks(inGroup('id', filter.groupId));
+    if (!doneSince) return throughIndex('tasks', indexFor(filter, holderId));
+    return fewTasks(sql`"councilId" = ${actor.councilId} and "doneAt" >= ${doneSince}`);
+  }
+
+  let query = db.selectFrom(narrowest().as('t')).where('t.councilId', '=', actor.councilId);
+  if (filter.groupId) query = query.where(inGroup('t.id', filter.groupId));
+  if (doneSince) query = query.where('t.doneAt', '>=', doneSince);
   if (holderId) query = query.where('t.assigneeId', '=', holderId);
   if (filter.assigneeId) query = query.where('t.assigneeId', '=', filter.assigneeId);
   if (filter.status) query = query.where('t.status', '=', filter.status);
@@ -167,7 +176,7 @@ function readsOf(tasks, { ranks, key, descending }, ranges, after) {
  * @param {Source} source @param {Member} actor @param {TaskFilter} filter @param {FoundCases} found
  */
 function wholeList({ database, now }, actor, filter, { few, many }) {
-  const unsorted = filteredTasks(database, actor, { ...filter, sort: undefined }, few);
+  const unsorted = filteredTasks({ database, now }, actor, { ...filter, sort: undefined }, few);
   return amongMany(withinRanks(unsorted, rankRanges(filter, now(), actor.timeZone)), many);
 }
 
@@ -184,7 +193,7 @@ export async function listTasks({ database, now }, actor, filter) {
   const ranges = rankRanges(filter, now(), actor.timeZone);
   const found = await findCases(db, actor, filter);
   const { few, many } = found;
-  const filtered = filteredTasks(database, actor, filter, few);
+  const filtered = filteredTasks({ database, now }, actor, filter, few);
 
   /** @type {StoredTask[]} */
   const tasks = [];

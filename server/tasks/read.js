@@ -38,7 +38,7 @@ export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
     .select(['t.id', 't.caseId', 't.addressId', 't.assigneeId', 't.type', 't.dueAt', 't.status'])
     .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
     .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
-    .select(['t.instructions', 't.returnOn', 't.blockedReason', 't.blockedBy'])
+    .select(['t.instructions', 't.returnOn', 't.doneAt', 't.blockedReason', 't.blockedBy'])
     .select(['t.attempts', 't.lastOutcome', 't.lastVisitAt'])
     .select(['c.debtorPhone', 'c.accessNotes', 'c.amountDue', 'c.linesTotal'])
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
@@ -84,6 +84,7 @@ export function presentTask(row, actor) {
     assignee: { id: row.assigneeId, fullName: row.fullName },
     type: row.type,
     dueAt: toIso(row.dueAt),
+    doneAt: row.doneAt === null ? undefined : toIso(row.doneAt),
     status: row.status,
     requiresLocation: Boolean(row.requiresLocation),
     createdBy: row.createdBy,

@@ -6,6 +6,7 @@ import { assertRefused } from '../support/client.js';
 import { inboxesOf } from '../support/inboxes.js';
 import { openOffice } from '../support/office.js';
 import { metresFromDoor } from '../support/records.js';
+import { caseRows, fileForm, HEADINGS, toCsv } from '../support/uploads.js';
 
 const office = await openOffice();
 after(office.close);
@@ -106,6 +107,48 @@ test('silencing notes leaves corrected positions and lifted check-ins, which hav
   await setRule('position_corrected', false);
   assert.deepEqual(await remedies(), ['Note added', 'Check-in no longer required']);
   await setRule('position_corrected', true);
+});
+
+const idsOf = ({ items }) => items.map(({ id }) => id).sort();
+
+test('a notification about several tasks lists exactly those, for whoever may see them', async () => {
+  await quietTask();
+  const cases = [await office.newCase(), await office.newCase(), await office.newCase()];
+  await manager.ok.post('/tasks/bulk', {
+    caseIds: cases.map(({ id }) => id),
+    assigneeIds: [agent.id],
+    type: 'service',
+    dueAt: new Date(office.clock.now() + 3 * DAY).toISOString(),
+  });
+  const [{ title, groupId }] = await inbox('agent');
+  const path = `/tasks?scope=office&groupId=${groupId}`;
+  const { items } = await agent.ok.get(path);
+  assert.equal(title, '3 tasks assigned to you');
+  assert.deepEqual(items.map(({ caseId }) => caseId).sort(), idsOf({ items: cases }));
+  assert.equal((await agent.ok.get(`${path}&q=${cases[0].reference}`)).items.length, 1);
+  assert.equal((await agent.ok.get(`${path}&sort=reference&limit=1&total=true`)).total, 3);
+
+  const assigneeId = office.people.agent2.id;
+  await manager.ok.patch(`/tasks/${items[0].id}`, { version: 1, assigneeId });
+  assert.deepEqual(idsOf(await agent.ok.get(path)), idsOf({ items: items.slice(1) }));
+  assert.deepEqual(idsOf(await manager.ok.get(path)), idsOf({ items }));
+  assert.deepEqual(idsOf(await office.as('other').ok.get(path)), []);
+});
+
+test('a notification about an import lists exactly its cases, for whoever may see them', async () => {
+  await office.newCase();
+  const secretary = office.as('secretary');
+  const preview = await secretary.ok.post('/imports', fileForm(toCsv([HEADINGS, ...caseRows(3)])));
+  const { caseIds } = await secretary.ok.post(`/imports/${preview.id}/commit`);
+  const [{ title, groupId }] = await inbox('manager');
+  assert.equal(title, '3 new cases');
+
+  await office.newTask({ caseId: caseIds[0] });
+  for (const path of ['', '&sort=reference'].map((sort) => `/cases?groupId=${groupId}${sort}`)) {
+    assert.deepEqual(idsOf(await manager.ok.get(path)), [...caseIds].sort());
+    assert.deepEqual(idsOf(await agent.ok.get(path)), [caseIds[0]]);
+    assert.deepEqual(idsOf(await office.as('other').ok.get(path)), []);
+  }
 });
 
 test('overdue tasks need action while one of them is still late, for a month at most', async () => {

@@ -8,12 +8,20 @@
  *   A person has one row for each `thread` of a task, and `notes` counts the notes that it took in.
  * @property {{ groupId: string, recordId: string }} notification_groups
  *   The tasks or cases of a notification that is about several.
+ * @property {{ doneAt: number | null }} tasks The time of the tap on Done.
  */
 
 const REMEDIES = ['position_corrected', 'location_lifted'];
 
 /** @type {import('../tables.js').Statements} */
 export const statements = ({ kind, uuid }) => [
+  `alter table tasks add column "doneAt" bigint`,
+  `update tasks set "doneAt" = (select max(at) from task_events
+      where "taskId" = tasks.id and kind = 'status' and "toStatus" = 'done')
+    where status = 'done'`,
+  `create index tasks_by_done on tasks ("councilId", "doneAt", "assigneeId")
+    where "doneAt" is not null`,
+
   'alter table notifications add column thread text',
   'alter table notifications add column notes integer not null default 0',
   'alter table notifications add column trouble smallint not null default 0',

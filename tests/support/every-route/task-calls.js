@@ -53,10 +53,23 @@ const photoOf = (visit) => ({
   file: PHOTO,
 });
 
+/** The group of a notification that the colleague got, about tasks on cases of her own. */
+async function groupOf({ colleague, reader, foreign }) {
+  await reader().ok.post('/tasks/bulk', {
+    caseIds: [foreign.workCase.id, foreign.movedTask.caseId],
+    assigneeIds: [colleague.id],
+    type: 'service',
+    dueAt: '2027-03-20',
+  });
+  return (await colleague.ok.get('/notifications?limit=1')).items[0].groupId;
+}
+
 export const TASK_CALLS = {
   'GET /people': { needs: picksPeople },
   'GET /tasks': [
     { build: () => ({ query: { scope: 'mine', due: 'open', limit: 20 } }) },
+    { build: () => ({ query: { scope: 'office', done: 'week' } }) },
+    { build: async (scene) => ({ query: { scope: 'office', groupId: await groupOf(scene) } }) },
     { build: () => ({ query: { scope: 'office', dueFrom: YEAR.from, dueTo: YEAR.to } }) },
     {
       build: ({ foreign, colleague, textsOf }) => ({
@@ -71,6 +84,7 @@ export const TASK_CALLS = {
       }),
     },
   ],
+  'GET /home': ['mine', 'office'].map((scope) => ({ build: () => ({ query: { scope } }) })),
   'GET /tasks/counts': { build: () => ({ query: { scope: 'office' } }) },
   'GET /tasks/:id': SIDES.map((side) => ({
     side,
