@@ -1,14 +1,18 @@
 import * as z from 'zod';
 import { caseDetailSchema } from '../../domain/cases/case-detail.js';
 import { caseInput, casePatch, caseQuery, caseSchema } from '../../domain/cases/case-schemas.js';
-import { idParams, pageOf } from '../../domain/fields.js';
+import { CREDITORS_OFFERED } from '../../domain/cases/creditors.js';
+import { neighbourSchema } from '../../domain/cases/same-address.js';
+import { idParams, pageOf, search } from '../../domain/fields.js';
 import { geocoderSchema } from '../../domain/cases/geocoder.js';
 import { write } from '../http/write.js';
 import { listCourts } from './courts.js';
 import { insertCases } from './create.js';
+import { listCreditors } from './creditors.js';
 import { readCase } from './detail.js';
 import { listCases } from './list.js';
 import { readVisibleCases } from './read.js';
+import { listAtSameAddress } from './same-address.js';
 import { updateCase } from './update.js';
 
 const detail = { 200: caseDetailSchema };
@@ -42,6 +46,32 @@ export function caseRoutes(api, context) {
       },
     },
     async ({ actor }) => ({ items: await listCourts(db, actor) }),
+  );
+
+  api.get(
+    '/cases/creditors',
+    {
+      config: { flags: ['case.view_parties'] },
+      schema: {
+        summary: 'The creditors that the visible cases name, each in one spelling',
+        description: `The first ${CREDITORS_OFFERED} whose names hold every word of \`q\`.`,
+        querystring: z.object({ q: search }),
+        response: { 200: z.object({ items: z.array(z.string()) }) },
+      },
+    },
+    async ({ actor, query }) => ({ items: await listCreditors(db, actor, query.q) }),
+  );
+
+  api.get(
+    '/cases/:id/same-address',
+    {
+      schema: {
+        summary: 'The other visible cases at a case’s address, newest first',
+        params: idParams,
+        response: { 200: z.object({ items: z.array(neighbourSchema) }) },
+      },
+    },
+    async ({ actor, params }) => ({ items: await listAtSameAddress(database, actor, params.id) }),
   );
 
   api.get(

@@ -10,13 +10,19 @@ import { can } from '../../domain/permissions.js';
 export const FEW_CASES = 2000;
 
 /**
- * The case (`c`) holds every word, in what this person may see of it. There is at least one word.
- * @type {(actor: Pick<Member, 'permissions'>, words: string[]) => RawBuilder<boolean>}
+ * There is at least one word.
+ * @type {(column: string, words: string[]) => RawBuilder<boolean>}
  */
-export function holdsWords(actor, words) {
-  const text = sql.ref(can(actor, 'case.view_parties') ? 'c.searchAll' : 'c.searchRestricted');
+export function columnHolds(column, words) {
   const conditions = words.map(
-    (word) => sql`${text} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+    (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
   );
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
+
+/**
+ * The case (`c`) holds every word, in what this person may see of it.
+ * @type {(actor: Pick<Member, 'permissions'>, words: string[]) => RawBuilder<boolean>}
+ */
+export const holdsWords = (actor, words) =>
+  columnHolds(can(actor, 'case.view_parties') ? 'c.searchAll' : 'c.searchRestricted', words);

@@ -7,8 +7,9 @@ import { isFinished, isOverdue } from '../../domain/tasks/task-filter.js';
 import { useNow } from '../i18n/clock';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
+import { progressText, waitingText } from './cases/progress';
 import { StatusChip, TaskStatusChip } from './text/StatusChip';
-import { space } from './theme/theme';
+import { space, useAppTheme } from './theme/theme';
 import { Muted } from './text/Muted';
 
 /**
@@ -37,56 +38,41 @@ export function TaskMarks({ task }) {
  * @param {object} props
  * @param {Task & { unsent?: unknown }} props.task
  * @param {boolean} [props.showAssignee]
- * @param {boolean} [props.columns] Side by side, for a list that has a wide screen to itself.
  */
-export function TaskSummary({ task, showAssignee, columns }) {
+export function TaskSummary({ task, showAssignee }) {
   const t = useT();
   const format = useFormat();
-  const type = t(`common.taskType.${task.type}`);
-
-  const what = (
-    <Text variant="titleMedium" style={columns ? undefined : styles.fill}>
-      {`${type} · ${task.caseReference}`}
-    </Text>
-  );
-  const who = task.debtorName ? <Text variant="bodyMedium">{task.debtorName}</Text> : null;
-  const where = <Muted>{task.address.text}</Muted>;
-  const when = <Text variant="bodyMedium">{format.due(task.dueAt)}</Text>;
-  const assignee = showAssignee && <Muted>{format.person(task.assignee)}</Muted>;
-  const status = <TaskStatusChip status={task.status} />;
-  const marks = <TaskMarks task={task} />;
-
-  if (columns) {
-    return (
-      <View style={styles.columns}>
-        <View style={styles.major}>
-          {what}
-          {who}
-        </View>
-        <View style={styles.major}>{where}</View>
-        <View style={styles.minor}>
-          {when}
-          {assignee}
-        </View>
-        <View style={[styles.minor, styles.chips]}>
-          {marks}
-          {status}
-        </View>
-      </View>
-    );
-  }
+  const { tones } = useAppTheme();
+  const progress = progressText(task.progress, { t, format });
+  const waiting = waitingText(task, { t, format });
   return (
     <>
       <View style={styles.top}>
-        {what}
-        {status}
+        <Text variant="titleMedium" style={styles.fill}>
+          {`${t(`common.taskType.${task.type}`)} · ${task.caseReference}`}
+        </Text>
+        <TaskStatusChip status={task.status} />
       </View>
-      {who}
-      {where}
+      {task.debtorName ? <Text variant="bodyMedium">{task.debtorName}</Text> : null}
+      <Muted>{task.address.text}</Muted>
+      {progress && <Text variant="labelLarge">{progress}</Text>}
+      {waiting !== '' && (
+        <Text
+          variant="bodyMedium"
+          numberOfLines={3}
+          style={{ color: tones[task.blockedReason ? 'warning' : 'info'].text }}
+        >
+          {waiting}
+        </Text>
+      )}
       <View style={styles.bottom}>
-        {when}
-        {marks}
-        {assignee && <View style={styles.end}>{assignee}</View>}
+        <Text variant="bodyMedium">{format.due(task.dueAt)}</Text>
+        <TaskMarks task={task} />
+        {showAssignee && (
+          <View style={styles.end}>
+            <Muted>{format.person(task.assignee)}</Muted>
+          </View>
+        )}
       </View>
     </>
   );
@@ -104,8 +90,4 @@ const styles = StyleSheet.create({
     marginTop: space.xs,
   },
   end: { marginLeft: 'auto', maxWidth: '100%' },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  major: { flex: 4 },
-  minor: { flex: 3 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs },
 });

@@ -11,6 +11,7 @@ import * as finance from './text/finance';
 import * as held from './text/held';
 import * as home from './text/home';
 import * as imports from './text/imports';
+import * as lists from './text/lists';
 import * as notifications from './text/notifications';
 import * as offline from './text/offline';
 import * as permissions from './text/permissions';
@@ -25,6 +26,7 @@ const features = {
   signIn,
   home,
   tasks,
+  lists,
   round,
   offline,
   held,

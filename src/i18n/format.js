@@ -78,6 +78,14 @@ export function formatsFor(language, { timeZone, currency }, now = Date.now()) {
     time,
     /** @param {When} when */
     day: (when) => dayOf(local(when)),
+    /**
+     * "5 Jan", with its year if that is another.
+     * @param {When} when
+     */
+    shortDate(when) {
+      const then = local(when);
+      return then.format(then.year() === local(now).year() ? 'D MMM' : DATE);
+    },
     longDate: as('dddd D MMMM'),
     month: as('MMMM YYYY'),
     shortMonth: as('MMM'),

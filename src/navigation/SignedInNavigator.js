@@ -15,6 +15,7 @@ import { navigationRef } from './navigationRef';
 import { routesFor } from './routeTable';
 import { SaveStateProvider } from './SaveStateProvider';
 import { SyncBanner } from './SyncBanner';
+import { BesideRail } from './TabRail';
 import { Tabs } from './Tabs';
 import { stackOptions, useContainerProps } from './useContainerProps';
 
@@ -57,7 +58,19 @@ export function SignedInNavigator() {
       >
         <SaveStateProvider>
           <Portal.Host>
-            <Stack.Navigator screenOptions={stackOptions} layout={guardTaps}>
+            <Stack.Navigator
+              screenOptions={stackOptions}
+              layout={({ state, children }) =>
+                guardTaps({
+                  state,
+                  children: (
+                    <BesideRail routes={routes.tabs} state={state}>
+                      {children}
+                    </BesideRail>
+                  ),
+                })
+              }
+            >
               <Stack.Screen name="Tabs">{() => <Tabs routes={routes.tabs} />}</Stack.Screen>
               {routes.stack.map(({ name, screen }) => (
                 <Stack.Screen

@@ -1,36 +1,31 @@
+/** @import { NavigationState } from '@react-navigation/native' */
+/** @import { ReactNode } from 'react' */
 /** @import { Routes } from './routeTable' */
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  useNavigationState,
-} from '@react-navigation/native';
+import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pressOnSpace } from '../components/keyboard/pressOnSpace';
 import { ProductMark } from '../components/ProductMark';
 import { mastheadTheme, radius, space, useAppTheme } from '../components/theme/theme';
+import { useIsWide } from '../components/theme/useIsWide';
 import { useT } from '../i18n/translate';
 import { navigationRef } from './navigationRef';
 
 const { onSurface, onSurfaceVariant, brass } = mastheadTheme.colors;
 
 /**
- * Merging keeps the filters that the tab was left with.
- * @param {string} name
+ * Closes what lies over the tabs. Merging keeps the filters that the tab was left with.
+ * @param {string} screen
  */
-const openTab = (name) => navigationRef.dispatch(CommonActions.navigate(name, {}, { merge: true }));
+const openTab = (screen) =>
+  navigationRef.dispatch(CommonActions.navigate('Tabs', { screen, merge: true }, { pop: true }));
 
-/**
- * The tabs of a wide screen, where width is plentiful and height is not.
- * @param {{ routes: Routes['tabs'] }} props
- */
-export function TabRail({ routes }) {
+/** @param {{ routes: Routes['tabs'], current: string }} props */
+function TabRail({ routes, current }) {
   const t = useT();
   const { masthead } = useAppTheme().colors;
   const { top, left } = useSafeAreaInsets();
-  const current =
-    useNavigationState((stack) => getFocusedRouteNameFromRoute(stack.routes[0])) ?? routes[0].name;
 
   return (
     <View style={{ backgroundColor: masthead, paddingTop: top, paddingLeft: left }}>
@@ -74,7 +69,24 @@ export function TabRail({ routes }) {
   );
 }
 
+/**
+ * On a wide screen, where width is plentiful and height is not, the tabs stand beside every page.
+ * @param {{ routes: Routes['tabs'], state: NavigationState, children: ReactNode }} props
+ */
+export function BesideRail({ routes, state, children }) {
+  const isWide = useIsWide();
+  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? routes[0].name;
+  return (
+    <View style={styles.row}>
+      {isWide && <TabRail routes={routes} current={current} />}
+      <View style={styles.pages}>{children}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  pages: { flex: 1, overflow: 'hidden' },
   mark: { height: 60, alignItems: 'center', justifyContent: 'center' },
   tabs: { padding: space.sm, gap: space.xs },
   tab: { borderRadius: radius.control },

@@ -1,7 +1,7 @@
 /** @import { Routes } from './routeTable' */
 import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
 import { createElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { ScreenChrome } from '../components/layout/ScreenChrome';
 import { useAppTheme } from '../components/theme/theme';
@@ -12,7 +12,6 @@ import { ProfileButton } from './ProfileButton';
 import { NotificationBell } from './NotificationBell';
 import { SyncBanner } from './SyncBanner';
 import { TabLabel } from './TabLabel';
-import { TabRail } from './TabRail';
 
 const Tab = createMaterialBottomTabNavigator();
 
@@ -37,42 +36,38 @@ export function Tabs({ routes }) {
   const labels = Object.fromEntries(routes.map(({ name, tab }) => [name, t(tab.label)]));
   return (
     <ScreenChrome value={isWide ? besideRail : aboveBar}>
-      <View style={styles.row}>
-        {isWide && <TabRail routes={routes} />}
-        <Tab.Navigator
-          renderLabel={(
-            /** @type {{ route: { name: string }, color: string }} */ { route, color },
-          ) => <TabLabel label={labels[route.name]} color={color} width={tabWidth} />}
-          activeColor={colors.onSurface}
-          inactiveColor={colors.onSurfaceVariant}
-          activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer, maxWidth: tabWidth }}
-          barStyle={isWide ? styles.hidden : { backgroundColor: colors.surface }}
-        >
-          {routes.map(({ name, screen, tab }) => (
-            <Tab.Screen
-              key={name}
-              name={name}
-              options={{
-                title: labels[name],
-                tabBarAccessibilityLabel: labels[name],
-                tabBarTestID: `tab-${name}`,
-                tabBarIcon: (
-                  /** @type {{ focused: boolean, color: string }} */ { focused, color },
-                ) => <Icon source={focused ? tab.activeIcon : tab.icon} size={24} color={color} />,
-              }}
-            >
-              {(/** @type {object} */ props) => (
-                <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
-              )}
-            </Tab.Screen>
-          ))}
-        </Tab.Navigator>
-      </View>
+      <Tab.Navigator
+        renderLabel={(
+          /** @type {{ route: { name: string }, color: string }} */ { route, color },
+        ) => <TabLabel label={labels[route.name]} color={color} width={tabWidth} />}
+        activeColor={colors.onSurface}
+        inactiveColor={colors.onSurfaceVariant}
+        activeIndicatorStyle={{ backgroundColor: colors.tertiaryContainer, maxWidth: tabWidth }}
+        barStyle={isWide ? styles.hidden : { backgroundColor: colors.surface }}
+      >
+        {routes.map(({ name, screen, tab }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title: labels[name],
+              tabBarAccessibilityLabel: labels[name],
+              tabBarTestID: `tab-${name}`,
+              tabBarIcon: (
+                /** @type {{ focused: boolean, color: string }} */ { focused, color },
+              ) => <Icon source={focused ? tab.activeIcon : tab.icon} size={24} color={color} />,
+            }}
+          >
+            {(/** @type {object} */ props) => (
+              <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
+            )}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
     </ScreenChrome>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
   hidden: { display: 'none' },
 });

@@ -1,7 +1,7 @@
 /**
  * In a browser, react-native-web lets the space bar press buttons only. Check boxes, radio buttons
  * and switches are expected to answer it too.
- * @param {() => unknown} press
+ * @param {(event: object) => unknown} press
  * @returns {object} Props for a touchable.
  */
 export const pressOnSpace = (press) => ({
@@ -9,6 +9,6 @@ export const pressOnSpace = (press) => ({
   onKeyDown(event) {
     if (event.key !== ' ') return;
     event.preventDefault();
-    press();
+    press(event);
   },
 });

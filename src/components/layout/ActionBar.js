@@ -6,6 +6,7 @@ import { ActionButton } from '../controls/ActionButton';
 import { Muted } from '../text/Muted';
 import { limitedGrowth, space } from '../theme/theme';
 import { useIsWide } from '../theme/useIsWide';
+import { MoreActions } from './MoreActions';
 
 /**
  * A long message scrolls, rather than take more of the window than this. Large text gets less,
@@ -18,14 +19,16 @@ const FOOTER_SHARE = { usual: 0.4, largeText: 0.25 };
  * @param {object} props
  * @param {Action | false | null} [props.mainAction]
  * @param {Action | false | null} [props.secondaryAction]
+ * @param {(Action | false)[]} [props.moreActions]
  * @param {ReactNode} [props.footer]
  */
-export function ActionBar({ mainAction, secondaryAction, footer }) {
+export function ActionBar({ mainAction, secondaryAction, moreActions = [], footer }) {
   const t = useT();
   const isWide = useIsWide();
   const { fontScale, height } = useWindowDimensions();
   const maxHeight = height * FOOTER_SHARE[fontScale > 1 ? 'largeText' : 'usual'];
-  const hasButtons = Boolean(mainAction || secondaryAction);
+  const more = moreActions.filter((action) => action !== false);
+  const hasButtons = Boolean(mainAction || secondaryAction) || more.length > 0;
   const inLine = isWide && hasButtons;
   const button = isWide ? styles.wideButton : styles.button;
   return (
@@ -41,6 +44,7 @@ export function ActionBar({ mainAction, secondaryAction, footer }) {
             {secondaryAction && (
               <ActionButton mode="outlined" compact={!isWide} style={button} {...secondaryAction} />
             )}
+            <MoreActions actions={more} style={!isWide && styles.button} />
             {mainAction && (
               <ActionButton mode="contained" compact={!isWide} style={button} {...mainAction} />
             )}
@@ -67,9 +71,15 @@ const styles = StyleSheet.create({
     gap: space.lg,
     paddingBottom: space.sm,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  buttons: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
   button: { flexGrow: 1 },
   wideButton: { minWidth: 160 },
   notice: { textAlign: 'center', paddingVertical: 6 },
-  noticeBeside: { flex: 1 },
+  noticeBeside: { flex: 1, minWidth: 140 },
 });

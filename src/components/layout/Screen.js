@@ -36,9 +36,10 @@ const roomForRows = { frame: { overflowX: 'hidden', overflowY: 'auto' }, body: {
  * @param {() => unknown} [props.onRefresh]
  * @param {boolean} [props.scroll] False when the child scrolls by itself, as PagedList does.
  * @param {Ref<ScrollView>} [props.scrollRef] To bring a part of the page into view.
- * @param {boolean} [props.wide] For lists and reports, which use the room of a large screen.
+ * @param {boolean | 'table'} [props.wide] For lists and reports, which use the room of a large screen.
  * @param {Action | false | null} [props.mainAction]
  * @param {Action | false | null} [props.secondaryAction]
+ * @param {(Action | false)[]} [props.moreActions] Behind one button, where they do not all fit.
  * @param {ReactNode} [props.footer] Stays in view, above the main action.
  * @param {string} [props.stage] Changes when the screen's buttons take on other meanings.
  * @param {ReactNode} props.children
@@ -57,7 +58,7 @@ export function Screen({
   const isZoomed = useIsZoomed();
   const refresh = useRefresh(props.onRefresh);
   useTapPause(props.stage);
-  const column = wide ? styles.wide : styles.readable;
+  const column = wide === 'table' ? styles.table : wide ? styles.wide : styles.readable;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   // A browser has no pull gesture, and gets a button instead.
   const pulls = props.onRefresh && !inBrowser;
@@ -91,6 +92,7 @@ export function Screen({
       column={column}
       mainAction={mainAction}
       secondaryAction={secondaryAction}
+      moreActions={props.moreActions}
       footer={footer}
     />
   );
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
   upsideDown: { flexDirection: 'column-reverse' },
   readable: { width: '100%', maxWidth: widths.readable, alignSelf: 'center' },
   wide: { width: '100%', maxWidth: widths.wide, alignSelf: 'center' },
+  table: { width: '100%', maxWidth: widths.table, alignSelf: 'center' },
   page: { flexGrow: 1, padding: space.lg, gap: space.lg },
   zoomed: { paddingHorizontal: space.xs },
 });

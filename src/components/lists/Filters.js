@@ -3,32 +3,22 @@
 /** @import { DayLimits, DayRange } from '../dialogs/DatePickers' */
 import { mdiCalendarBlankOutline, mdiChevronDown, mdiClose } from '@mdi/js';
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { ChoiceDialog } from '../dialogs/ChoiceDialog';
 import { DateRangePicker } from '../dialogs/DatePickers';
 import { radius, space, touchTarget, useAppTheme } from '../theme/theme';
-import { useIsWide } from '../theme/useIsWide';
-
-/** @param {{ children: ReactNode }} props */
-function ChipRow({ children }) {
-  const isWide = useIsWide();
-  return (
-    <ScrollView
-      horizontal={!isWide}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 /**
- * What stands above a list: a search box, then chips, which scroll sideways on a phone.
+ * Chips wrap, so that none lies off the edge of a phone.
+ * @param {{ children: ReactNode }} props
+ */
+export const ChipRow = ({ children }) => <View style={styles.chips}>{children}</View>;
+
+/**
+ * What stands above a list: a search box, then chips.
  * @param {{ search?: ReactNode, children?: ReactNode }} props
  */
 export function FilterBar({ search, children }) {
@@ -137,8 +127,12 @@ export function DateRangeFilter({ label, value, onChange, ...limits }) {
 const styles = StyleSheet.create({
   bar: { paddingTop: space.md, paddingBottom: space.xs, gap: space.xs },
   search: { paddingHorizontal: space.lg, gap: space.sm },
-  chips: { flexDirection: 'row', paddingHorizontal: space.lg, columnGap: space.sm },
-  wrapped: { flexWrap: 'wrap' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.lg,
+    columnGap: space.sm,
+  },
   target: {
     maxWidth: '100%',
     minHeight: touchTarget,

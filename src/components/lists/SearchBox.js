@@ -11,9 +11,9 @@ const PAUSE_MS = 250;
 
 /**
  * Reports what was typed once the typing pauses.
- * @param {{ label: string, value: string, onChange: (text: string) => void }} props
+ * @param {{ label: string, value: string, onChange: (text: string) => void, autoFocus?: boolean }} props
  */
-export function SearchBox({ label, value, onChange }) {
+export function SearchBox({ label, value, onChange, autoFocus }) {
   const t = useT();
   const { colors, fonts } = useAppTheme();
   const [focused, setFocused] = useState(false);
@@ -56,6 +56,7 @@ export function SearchBox({ label, value, onChange }) {
         onBlur={() => setFocused(false)}
         maxLength={LIMITS.search}
         autoCapitalize="none"
+        autoFocus={autoFocus}
         autoCorrect={false}
         enterKeyHint="search"
         style={[

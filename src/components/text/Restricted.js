@@ -5,14 +5,17 @@ import { useT } from '../../i18n/translate';
 import { Muted } from './Muted';
 import { space, useAppTheme } from '../theme/theme';
 
-/** Stands where the server withheld a value. */
-export function Restricted() {
+/**
+ * Stands where the server withheld a value.
+ * @param {{ small?: boolean }} props
+ */
+export function Restricted({ small }) {
   const t = useT();
   const { colors } = useAppTheme();
   return (
     <View style={styles.row}>
-      <Icon source={mdiLockOutline} size={16} color={colors.onSurfaceVariant} />
-      <Muted>{t('common.restricted')}</Muted>
+      <Icon source={mdiLockOutline} size={small ? 14 : 16} color={colors.onSurfaceVariant} />
+      <Muted variant={small ? 'bodySmall' : 'bodyMedium'}>{t('common.restricted')}</Muted>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { headingFontFamily } from './headingFont';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { chip: 4, control: 8, dialog: 12 };
-export const widths = { dialog: 480, readable: 720, columnsFrom: 840, wide: 1080 };
+export const widths = { dialog: 480, readable: 720, columnsFrom: 840, wide: 1080, table: 1840 };
 export const touchTarget = 48;
 
 /** Headings start large, and what never scrolls away must leave room for the page. */

@@ -14,6 +14,8 @@ export const casesRoutes = [
     name: 'Records',
     path: 'records',
     screen: () => RecordsScreen,
+    // A party's name has no place in a browser's history.
+    stringify: { q: leftOut, creditor: leftOut },
     tab: { label: 'cases.title', icon: mdiFolderOutline, activeIcon: mdiFolder },
   },
   { name: 'CaseDetail', path: 'cases/:id', screen: () => CaseDetailScreen },
@@ -30,7 +32,7 @@ export const casesRoutes = [
     needs: ['case.create'],
     // None of these stands in an address: the search may be a party's name, the ids are so many that
     // the device keeps them, and a link or a reload must not spend the geocoder's credits.
-    stringify: { q: leftOut, caseIds: () => 'kept', all: leftOut },
+    stringify: { q: leftOut, creditor: leftOut, caseIds: () => 'kept', all: leftOut },
     parse: { caseIds: () => [], all: () => false },
   },
 ];

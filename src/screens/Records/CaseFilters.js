@@ -1,30 +1,49 @@
 /** @import { CaseFilter } from '../../../domain/cases/case-schemas.js' */
-import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+/** @import { ChangeFilter } from './CreditorFilter' */
+import { memo } from 'react';
 import { CASE_STATUSES } from '../../../domain/cases/case-schemas.js';
+import { VISIT_OUTCOMES } from '../../../domain/tasks/progress.js';
 import {
   DateRangeFilter,
-  FilterBar,
   FilterChip,
   FilterMenu,
   RemovableChip,
 } from '../../components/lists/Filters';
-import { SearchBox } from '../../components/lists/SearchBox';
 import { useCan } from '../../data/session/actor';
 import { useCourts } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
-import { useSearchLabel } from '../useSearchLabel';
+import { CreditorFilter } from './CreditorFilter';
 
-/** @param {{ filter: CaseFilter }} props */
-function Chips({ filter }) {
+/** @typedef {{ filter: CaseFilter, onChange: ChangeFilter }} Props */
+
+/** @param {Props} props */
+function OutcomeFilter({ filter, onChange }) {
+  const t = useT();
+  return (
+    <FilterMenu
+      label={t('lists.lastOutcome')}
+      options={[
+        {
+          value: 'unserved',
+          label: t('lists.outcomeFilter.unserved'),
+          description: t('lists.unservedHint'),
+        },
+        { value: 'none', label: t('lists.outcomeFilter.none') },
+        ...VISIT_OUTCOMES.map((value) => ({ value, label: t(`tasks.outcome.${value}`) })),
+      ]}
+      value={filter.lastOutcome}
+      onChange={(lastOutcome) => onChange({ lastOutcome })}
+    />
+  );
+}
+
+/** @param {Props} props */
+function Chips({ filter, onChange }) {
   const t = useT();
   const courts = useCourts();
-  const navigation = useNavigation();
-  /** @param {CaseFilter} changes */
-  const onChange = (changes) => navigation.setParams(changes);
-  const { from, to } = filter;
+  const seesParties = useCan('case.view_parties');
+  const { from, to, creditor } = filter;
 
-  // These come first, so that a phone shows one that a link has switched on.
   const switches = /** @type {const} */ ([
     { name: 'addressToVerify', offered: useCan('case.create') },
     { name: 'withoutTask', offered: useCan('task.assign') },
@@ -32,13 +51,10 @@ function Chips({ filter }) {
 
   return (
     <>
-      {switches.map(({ name }) => {
-        const label = t(`cases.filter.${name}`);
-        const set = (/** @type {true | undefined} */ value) => () => onChange({ [name]: value });
-        if (filter[name])
-          return <RemovableChip key={name} label={label} onRemove={set(undefined)} />;
-        return <FilterChip key={name} label={label} onPress={set(true)} />;
-      })}
+      {(seesParties || Boolean(creditor)) && (
+        <CreditorFilter creditor={creditor} onChange={onChange} />
+      )}
+      <OutcomeFilter filter={filter} onChange={onChange} />
       <FilterMenu
         label={t('cases.filter.status')}
         options={CASE_STATUSES.map((value) => ({ value, label: t(`common.caseStatus.${value}`) }))}
@@ -56,17 +72,16 @@ function Chips({ filter }) {
         value={from && to ? { from, to } : undefined}
         onChange={(range) => onChange({ from: range?.from, to: range?.to })}
       />
+      {switches.map(({ name }) => {
+        const label = t(`cases.filter.${name}`);
+        const set = (/** @type {true | undefined} */ value) => () => onChange({ [name]: value });
+        if (filter[name])
+          return <RemovableChip key={name} label={label} onRemove={set(undefined)} />;
+        return <FilterChip key={name} label={label} onPress={set(true)} />;
+      })}
     </>
   );
 }
 
-/** @param {{ criteria: CaseFilter, q?: string, onSearch: (q: string) => void }} props */
-export function CaseFilters({ criteria, q = '', onSearch }) {
-  const label = useSearchLabel();
-  const chips = useMemo(() => <Chips filter={criteria} />, [criteria]);
-  return (
-    <FilterBar search={<SearchBox label={label} value={q} onChange={onSearch} />}>
-      {chips}
-    </FilterBar>
-  );
-}
+/** A search leaves the chips as they are. */
+export const CaseFilters = memo(Chips);

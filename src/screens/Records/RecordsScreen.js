@@ -2,37 +2,41 @@
 /** @import { Selection } from '../../components/lists/useSelection' */
 import { mdiFileSearchOutline, mdiFolderOutline, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { caseFilter } from '../../../domain/cases/case-schemas.js';
 import { CaseSummary } from '../../components/cases/CaseSummary';
-import { PagedList } from '../../components/lists/PagedList';
+import { FilteredList } from '../../components/lists/FilteredList';
+import { SearchBox } from '../../components/lists/SearchBox';
 import { Screen } from '../../components/layout/Screen';
-import { space } from '../../components/theme/theme';
-import { useIsWide } from '../../components/theme/useIsWide';
 import { useSelection } from '../../components/lists/useSelection';
-import { Muted } from '../../components/text/Muted';
 import { useCan } from '../../data/session/actor';
 import { useCases } from '../../data/queries/cases';
 import { useGeocoder } from '../../data/queries/geocoder';
 import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
+import { useListCount } from '../useListCount';
+import { useListFilter } from '../useListFilter';
+import { useSearchLabel } from '../useSearchLabel';
+import { caseColumns, nameOfCase } from './caseColumns';
 import { CaseFilters } from './CaseFilters';
 import { useBulkBar } from './useBulkBar';
-import { useCaseFilter } from './useCaseFilter';
+
+const NEWEST_FIRST = /** @type {const} */ ({ sort: 'opened', order: 'desc' });
 
 export function RecordsScreen() {
   const t = useT();
   const navigation = useNavigation();
-  const isWide = useIsWide();
+  const searchLabel = useSearchLabel();
   const online = useOnline();
   const canCreate = useCan('case.create');
   const canAssign = useCan('task.assign');
-  const { filter, criteria, search, clear, isFiltered } = useCaseFilter();
-  const list = useCases(filter);
+  const { filter, ...view } = useListFilter(caseFilter, NEWEST_FIRST);
+  const list = useCases(view.query);
+  const count = useListCount('cases', list);
   const geocoder = useGeocoder(Boolean(filter.addressToVerify));
   /** @type {Selection<Case>} */
   const selection = useSelection();
-  const bulkBar = useBulkBar(selection, { filter, hasMore: list.hasMore });
+  const { bar, dialogs } = useBulkBar(selection, { filter, hasMore: list.hasMore });
 
   const creating = {
     mainAction: {
@@ -65,7 +69,7 @@ export function RecordsScreen() {
     icon: mdiFileSearchOutline,
     title: t('cases.noMatch'),
     body: t('cases.noMatchHint'),
-    action: { label: t('common.clearFilters'), onPress: clear },
+    action: { label: t('common.clearFilters'), onPress: view.clear },
   };
   const noCases = {
     icon: mdiFolderOutline,
@@ -74,25 +78,28 @@ export function RecordsScreen() {
   };
 
   return (
-    <Screen wide scroll={false} {...(selection.active ? bulkBar : usualBar)}>
-      <CaseFilters criteria={criteria} q={filter.q} onSearch={search} />
-      {list.fromCache && !online && isFiltered && (
-        <Muted variant="bodySmall" style={styles.note}>
-          {t('cases.searchingOffline')}
-        </Muted>
-      )}
-      <PagedList
+    <Screen wide="table" scroll={false} {...(selection.active ? bar : usualBar)}>
+      <FilteredList
+        search={<SearchBox label={searchLabel} value={filter.q ?? ''} onChange={view.search} />}
+        chips={<CaseFilters filter={view.criteria} onChange={view.change} />}
+        count={view.isCounted ? count : undefined}
+        note={list.fromCache && !online && view.isNarrowed && t('cases.searchingOffline')}
+        table={{
+          label: t('cases.title'),
+          columns: caseColumns,
+          nameOf: nameOfCase,
+          sorting: view.sorting,
+          onSort: view.change,
+        }}
+        onUnsort={view.unsort}
         list={list}
-        renderItem={(theCase) => <CaseSummary theCase={theCase} columns={isWide} />}
+        renderItem={(theCase) => <CaseSummary theCase={theCase} />}
         onOpen={({ id }) => navigation.navigate('CaseDetail', { id })}
-        empty={isFiltered ? noMatch : noCases}
+        empty={view.isNarrowed ? noMatch : noCases}
         selection={canAssign && selection}
         rowTestID="case-row"
       />
+      {dialogs}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-});

@@ -1,4 +1,5 @@
 /** @import { Case, CaseFilter } from '../../../domain/cases/case-schemas.js' */
+/** @import { Action } from '../../components/controls/ActionButton' */
 /** @import { Selection } from '../../components/lists/useSelection' */
 import { useNavigation } from '@react-navigation/native';
 import { isCaseActive } from '../../../domain/cases/case-rules.js';
@@ -8,7 +9,7 @@ import { useErrorText, useT } from '../../i18n/translate';
 import { useSelectionBar } from '../useSelectionBar';
 
 /**
- * The title and buttons of Records while cases are being selected.
+ * The title and buttons of Records while cases are being selected, and the dialogs that they open.
  * @param {Selection<Case>} selection
  * @param {{ filter: CaseFilter, hasMore: boolean }} list
  */
@@ -16,7 +17,7 @@ export function useBulkBar(selection, { filter, hasMore }) {
   const t = useT();
   const errorText = useErrorText();
   const navigation = useNavigation();
-  const bar = useSelectionBar(selection, {
+  const shared = useSelectionBar(selection, {
     path: '/cases',
     filter,
     hasMore,
@@ -30,8 +31,13 @@ export function useBulkBar(selection, { filter, hasMore }) {
     selection.stop();
   }
 
-  return {
-    ...bar,
+  /** @type {(Action | false)[]} */
+  const moreActions = [];
+
+  const bar = {
+    ...shared,
     mainAction: { label: t('cases.bulk.createTasks'), disabled: count === 0, onPress: createTasks },
+    moreActions,
   };
+  return { bar, dialogs: null };
 }

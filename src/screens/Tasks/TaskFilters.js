@@ -1,22 +1,15 @@
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
-/** @import { ChangeFilter } from './useTaskFilter' */
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DUE_FILTERS } from '../../../domain/tasks/task-inputs.js';
 import { TASK_STATUSES, TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
 import { DateRangePicker } from '../../components/dialogs/DatePickers';
-import { FilterBar, FilterMenu } from '../../components/lists/Filters';
-import { SearchBox } from '../../components/lists/SearchBox';
-import { space } from '../../components/theme/theme';
-import { useIsWide } from '../../components/theme/useIsWide';
+import { FilterMenu } from '../../components/lists/Filters';
 import { usePeople } from '../../data/queries/people';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { useSearchLabel } from '../useSearchLabel';
 import { CaseFilter } from './CaseFilter';
-import { TaskViews } from './TaskViews';
 
-/** @typedef {{ filter: TaskFilter, onChange: ChangeFilter }} Props */
+/** @typedef {{ filter: TaskFilter, onChange: (changes: Partial<TaskFilter>) => void }} Props */
 
 /** @param {Props} props */
 function DueFilter({ filter: { due, dueFrom, dueTo }, onChange }) {
@@ -80,26 +73,8 @@ function AssigneeFilter({ filter: { assigneeId }, onChange }) {
 /** @param {Props} props */
 export function TaskFilters({ filter, onChange }) {
   const t = useT();
-  const isWide = useIsWide();
-  const searchLabel = useSearchLabel();
-
-  const search = (
-    <View style={[styles.search, isWide && styles.sideBySide]}>
-      <View style={isWide && styles.views}>
-        <TaskViews value={filter.scope} />
-      </View>
-      <View style={isWide && styles.fill}>
-        <SearchBox
-          label={searchLabel}
-          value={filter.q ?? ''}
-          onChange={(q) => onChange({ q: q || undefined })}
-        />
-      </View>
-    </View>
-  );
-
   return (
-    <FilterBar search={search}>
+    <>
       <DueFilter filter={filter} onChange={onChange} />
       <FilterMenu
         label={t('tasks.status')}
@@ -115,13 +90,6 @@ export function TaskFilters({ filter, onChange }) {
       />
       <CaseFilter filter={filter} onChange={(caseId) => onChange({ caseId })} />
       {filter.scope === 'office' && <AssigneeFilter filter={filter} onChange={onChange} />}
-    </FilterBar>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { gap: space.sm },
-  sideBySide: { flexDirection: 'row' },
-  views: { width: 340 },
-  fill: { flex: 1 },
-});

@@ -1,67 +1,61 @@
 /** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Selection } from '../../components/lists/useSelection' */
-import { mdiAccountArrowRightOutline, mdiClipboardCheckOutline, mdiMagnify } from '@mdi/js';
+import { mdiClipboardCheckOutline, mdiMagnify } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { isOver } from '../../../domain/tasks/task-steps.js';
-import { Muted } from '../../components/text/Muted';
-import { PagedList } from '../../components/lists/PagedList';
+import { taskFilter } from '../../../domain/tasks/task-inputs.js';
 import { Screen } from '../../components/layout/Screen';
-import { TaskSummary } from '../../components/TaskSummary';
-import { useIsWide } from '../../components/theme/useIsWide';
+import { FilteredList } from '../../components/lists/FilteredList';
+import { SearchBox } from '../../components/lists/SearchBox';
 import { useSelection } from '../../components/lists/useSelection';
-import { useCan } from '../../data/session/actor';
-import { useRereadTasks } from '../../data/queries/task-management';
+import { TaskSummary } from '../../components/TaskSummary';
 import { useTasks } from '../../data/queries/tasks';
+import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { ListTools } from '../ListTools';
 import { RoundView } from '../Round/RoundView';
-import { useSelectionBar } from '../useSelectionBar';
-import { ReassignConflict, ReassignDialog } from './ReassignDialog';
+import { useListCount } from '../useListCount';
+import { useListFilter } from '../useListFilter';
+import { useSearchLabel } from '../useSearchLabel';
+import { nameOfTask, taskColumns } from './taskColumns';
 import { TaskFilters } from './TaskFilters';
-import { useTaskFilter } from './useTaskFilter';
+import { TaskViews } from './TaskViews';
+import { useTaskSelection } from './useTaskSelection';
 
-/** @param {{ route: { params?: { view?: string, day?: string } } }} props */
+const SOONEST_FIRST = /** @type {const} */ ({ sort: 'due', order: 'asc' });
+
+/** @param {{ route: { params?: { view?: string, day?: string, scope?: string } } }} props */
 export function TasksScreen({ route: { params } }) {
-  return params?.view === 'round' ? <RoundView day={params.day} /> : <TaskList />;
+  const seesOffice = useCan('task.view_all');
+  if (params?.view === 'round') return <RoundView day={params.day} />;
+  return <TaskList scope={seesOffice && params?.scope !== 'mine' ? 'office' : 'mine'} />;
 }
 
-function TaskList() {
+/** @param {{ scope: 'mine' | 'office' }} props */
+function TaskList({ scope }) {
   const t = useT();
   const navigation = useNavigation();
-  const isWide = useIsWide();
+  const searchLabel = useSearchLabel();
   const assigns = useCan('task.assign');
-  const { filter, isNarrowed, change, clear } = useTaskFilter();
-  const list = useTasks(filter);
+  const { filter, ...view } = useListFilter(taskFilter, SOONEST_FIRST, { scope });
+  const list = useTasks(view.query);
+  const count = useListCount('tasks', list);
   /** @type {Selection<Task>} */
   const selection = useSelection();
-  const [reassigning, setReassigning] = useState(/** @type {'open' | 'conflict' | null} */ (null));
+  const { bar, dialogs } = useTaskSelection(selection, { ...list, filter });
+  const isOffice = scope === 'office';
 
-  const reread = useRereadTasks();
-  const bar = useSelectionBar(selection, {
-    path: '/tasks',
-    filter,
-    hasMore: list.hasMore,
-    qualifies: (/** @type {Task} */ task) => !isOver(task),
-  });
+  const usualBar = {
+    title: t('tasks.title'),
+    actions: <ListTools scope="tasks" onSelect={selection.start} />,
+    onRefresh: list.refetch,
+  };
 
-  const isOffice = filter.scope === 'office';
-  const listed = new Map(list.items.map((task) => [task.id, task]));
-  const selected = selection.items.map((task) => listed.get(task.id) ?? task);
-  const movable = selected.filter((task) => !isOver(task));
-  const leftOut = selected.length - movable.length;
-
-  function stopSelecting() {
-    selection.stop();
-    setReassigning(null);
-  }
-
-  const empty = isNarrowed
+  const empty = view.isNarrowed
     ? {
         icon: mdiMagnify,
         title: t('tasks.noMatch'),
         body: t('tasks.noMatchHint'),
-        action: { label: t('common.clearFilters'), onPress: clear },
+        action: { label: t('common.clearFilters'), onPress: view.clear },
       }
     : {
         icon: mdiClipboardCheckOutline,
@@ -69,55 +63,29 @@ function TaskList() {
         body: t(isOffice && assigns ? 'tasks.emptyOfficeHint' : 'tasks.emptyHint'),
       };
 
-  const whileSelecting = selection.active && {
-    ...bar,
-    actions: null,
-    onRefresh: undefined,
-    onBack: stopSelecting,
-    mainAction: {
-      label: t('tasks.step.reassign'),
-      icon: mdiAccountArrowRightOutline,
-      loading: reread.isPending,
-      disabled: movable.length === 0,
-      onPress: () => setReassigning('open'),
-    },
-    footer: (reassigning === 'conflict' || leftOut > 0) && (
-      <>
-        {reassigning === 'conflict' && <ReassignConflict />}
-        {leftOut > 0 && <Muted>{t('tasks.finishedLeftOut', { count: leftOut })}</Muted>}
-      </>
-    ),
-  };
-
   return (
-    <Screen
-      wide
-      scroll={false}
-      title={t('tasks.title')}
-      actions={<ListTools scope="tasks" onSelect={selection.start} />}
-      onRefresh={list.refetch}
-      {...whileSelecting}
-    >
-      <TaskFilters filter={filter} onChange={change} />
-      <PagedList
+    <Screen wide="table" scroll={false} {...(selection.active ? bar : usualBar)}>
+      <FilteredList
+        views={<TaskViews value={scope} />}
+        search={<SearchBox label={searchLabel} value={filter.q ?? ''} onChange={view.search} />}
+        chips={<TaskFilters filter={view.criteria} onChange={view.change} />}
+        count={view.isCounted ? count : undefined}
+        table={{
+          label: t('tasks.title'),
+          columns: taskColumns[scope],
+          nameOf: nameOfTask,
+          sorting: view.sorting,
+          onSort: view.change,
+        }}
+        onUnsort={view.unsort}
         list={list}
-        renderItem={(task) => <TaskSummary task={task} showAssignee={isOffice} columns={isWide} />}
+        renderItem={(task) => <TaskSummary task={task} showAssignee={isOffice} />}
         onOpen={({ id }) => navigation.navigate('TaskDetail', { id })}
         empty={empty}
         selection={assigns && selection}
         rowTestID="task-row"
       />
-      {reassigning === 'open' && (
-        <ReassignDialog
-          tasks={movable}
-          onDismiss={() => setReassigning(null)}
-          onReassigned={stopSelecting}
-          onConflict={() => {
-            setReassigning('conflict');
-            reread.mutate(selection.ids, { onSuccess: selection.update });
-          }}
-        />
-      )}
+      {dialogs}
     </Screen>
   );
 }

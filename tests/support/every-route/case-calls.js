@@ -56,6 +56,11 @@ export const CASE_CALLS = {
     { build: ({ own, foreign }) => ({ query: { ids: `${own.record.id},${foreign.record.id}` } }) },
   ],
   'GET /cases/courts': {},
+  'GET /cases/creditors': [undefined, 'a'].map((q) => ({
+    needs: allOf(PARTIES),
+    build: () => ({ query: q && { q } }),
+  })),
+  'GET /cases/:id/same-address': onEachCase({}, ofCase),
   'GET /cases/:id': onEachCase({}, ofCase),
   'GET /offline/cases': [false, true].map((missing) => ({
     build: () => ({ query: { limit: 6, missing } }),

@@ -1,0 +1,45 @@
+/** @import { Selection } from '../lists/useSelection' */
+import { useRef } from 'react';
+
+/**
+ * Ticking in a table, where the boxes always show: the first tick starts the selection, and it ends
+ * with the last.
+ * @template {{ id: string }} Item
+ * @param {Item[]} items
+ * @param {Selection<Item> | false | undefined} selection
+ */
+export function useTicks(items, selection) {
+  const lastTouched = useRef('');
+  const ticked = new Set(selection ? selection.ids : []);
+
+  /** @param {Item[]} rows @param {boolean} checked */
+  function set(rows, checked) {
+    if (!selection) return;
+    if (checked) {
+      if (!selection.active) selection.start();
+      return selection.add(rows);
+    }
+    const leavesNone = rows.filter(({ id }) => ticked.has(id)).length === ticked.size;
+    return leavesNone ? selection.stop() : selection.remove(rows);
+  }
+
+  /** @param {string} wanted */
+  const indexOf = (wanted) => items.findIndex(({ id }) => id === wanted);
+
+  return {
+    ticked,
+    set,
+    /**
+     * With Shift, the rows from the last one touched change with it.
+     * @param {Item} item @param {boolean} withShift
+     */
+    toggle(item, withShift) {
+      const here = indexOf(item.id);
+      const there = withShift && ticked.size > 0 ? indexOf(lastTouched.current) : -1;
+      const range =
+        there < 0 ? [item] : items.slice(Math.min(here, there), Math.max(here, there) + 1);
+      set(range, !ticked.has(item.id));
+      lastTouched.current = item.id;
+    },
+  };
+}
