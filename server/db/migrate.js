@@ -27,6 +27,7 @@ import { statements as progress } from './migrations/22-progress.js';
 import { statements as overview } from './migrations/23-overview.js';
 import { statements as plans } from './migrations/24-plans.js';
 import { statements as books } from './migrations/25-books.js';
+import { statements as payments } from './migrations/26-payments.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
@@ -56,6 +57,7 @@ const MIGRATIONS = {
   '23-overview': overview,
   '24-plans': plans,
   '25-books': books,
+  '26-payments': payments,
 };
 
 /** A database's format is the name of the last migration that it has had. */

@@ -22,6 +22,7 @@
  *   & import('./migrations/23-overview.js').Tables
  *   & import('./migrations/24-plans.js').Tables
  *   & import('./migrations/25-books.js').Tables
+ *   & import('./migrations/26-payments.js').Tables
  * } Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect

@@ -13,6 +13,7 @@ const MEMBER_COLUMNS = {
   imports: ['userId'],
   finance_lines: ['agentId', 'createdBy'],
   finance_sums: ['agentId'],
+  payments: ['agentId', 'handedOverTo'],
   notifications: ['actorId'],
   held_records: ['userId', 'settledBy'],
   hand_ins: ['userId'],
