@@ -1,5 +1,6 @@
 /** @import { CaseStatus } from '../cases/case-schemas.js' */
 /** @import { LineKind } from './finance-schemas.js' */
+/** @import { Period } from './periods.js' */
 import { isCaseActive } from '../cases/case-rules.js';
 import { LINE_KINDS } from './finance-schemas.js';
 
@@ -81,3 +82,30 @@ export function outstandingChanges({ amountDue, corrections, statuses, lines }) 
   }
   return changes;
 }
+
+/**
+ * A case's debt on the evening of a day. `leftToPay` is its part of the outstanding total.
+ * @param {DebtHistory} history
+ * @param {string} day
+ */
+export function standingOn(history, day) {
+  const { amountDue, corrections, statuses, lines } = history;
+  /** @param {bigint[]} amounts */
+  const sum = (amounts) => amounts.reduce((total, cents) => total + cents, 0n);
+  const later = corrections.filter(({ date }) => date > day);
+  const collections = lines.filter(({ date, kind }) => date <= day && kind === 'collection');
+  const changes = outstandingChanges(history).filter(([date]) => date <= day);
+  return {
+    active: isCaseActive(statuses.findLast(({ date }) => date <= day)?.status ?? 'open'),
+    amountDue: BigInt(amountDue) - sum(later.map(({ cents }) => BigInt(cents))),
+    collectedToDate: sum(collections.map(({ amount }) => BigInt(amount))),
+    leftToPay: sum(changes.map(([, change]) => change)),
+  };
+}
+
+/** @type {(history: DebtHistory, period: Period) => boolean} */
+export const wasActiveDuring = ({ statuses }, { from, to }) =>
+  statuses.some(
+    ({ date, status }, index) =>
+      isCaseActive(status) && date <= to && (statuses[index + 1]?.date ?? to) >= from,
+  );

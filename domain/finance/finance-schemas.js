@@ -1,5 +1,16 @@
 import * as z from 'zod';
-import { amount, date, id, ids, oneOf, optionalText, pageQuery, person, reason } from '../fields.js';
+import {
+  amount,
+  date,
+  id,
+  ids,
+  name,
+  oneOf,
+  optionalText,
+  pageQuery,
+  person,
+  reason,
+} from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { periodInput } from './periods.js';
 
@@ -44,6 +55,7 @@ export const reportQuery = periodInput(REPORT_DAYS);
 export const linesQuery = pageQuery
   .extend({
     caseId: id.optional(),
+    creditor: name.optional(),
     agentId: z.union([id, z.literal(NO_AGENT)]).optional(),
     kind: oneOf(LINE_KINDS).optional(),
     from: date.optional(),
@@ -76,7 +88,11 @@ export const lineSchema = z.object({
   createdAt: z.string(),
 });
 
-const totalsSchema = z.object({ billed: z.string(), costs: z.string(), collected: z.string() });
+export const totalsSchema = z.object({
+  billed: z.string(),
+  costs: z.string(),
+  collected: z.string(),
+});
 
 export const balanceSchema = totalsSchema.extend({
   amountDue: z.string(),

@@ -2,6 +2,7 @@
 /** @import { Work } from '../http/write.js' */
 import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { can } from '../../domain/permissions.js';
+import { followCreditor } from '../finance/attribution.js';
 import { refreshOutstanding } from '../finance/outstanding.js';
 import { conflict, forbidden } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
@@ -29,8 +30,9 @@ export async function updateCase(work, id, { version, status: asked, reason, ...
     .updateTable('cases')
     .set({ version: nextVersion(work.context, version), updatedAt: work.now })
     .where('id', '=', id)
-    .returning(['id', 'reference'])
+    .returning(['id', 'reference', 'creditorKey'])
     .execute();
+  if (changed[0].creditorKey !== theCase.creditorKey) await followCreditor(work, theCase);
   await refreshOutstanding(work, [id]);
   await announceCases(work, 'changed', changed);
 }

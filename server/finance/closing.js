@@ -5,6 +5,7 @@ import { addDays, dateAt } from '../../domain/time.js';
 import { audit } from '../audit/record.js';
 import { forbidden, refuse } from '../http/refusal.js';
 import { audience, hint } from '../live/hints.js';
+import { releaseReopenedDays } from './attribution.js';
 import { lockBooks } from './books.js';
 import { pinClosedDays } from './histories.js';
 
@@ -48,6 +49,7 @@ export async function reopenBooks(work, { from, reason }) {
   }
   const through = from ? addDays(from, -1) : null;
   await setClosedThrough(work, through);
+  await releaseReopenedDays(work.db, work.actor.councilId, through);
   const details = from ? { from, to: closedThrough } : { through: closedThrough };
   await audit(work, 'finance.books_reopened', { details, note: reason });
   return work.actor.councilId;

@@ -41,7 +41,7 @@ export async function readDebtHistories(db, caseIds, timeZone) {
     .execute();
   const lines = await db
     .selectFrom('finance_lines')
-    .select(['caseId', 'date', 'kind', 'amount'])
+    .select(['caseId', 'date', 'kind', 'amount', 'creditorKey'])
     .where('caseId', 'in', caseIds)
     .execute();
   const eventsOf = groupBy(events, 'caseId');
@@ -58,7 +58,8 @@ export async function readDebtHistories(db, caseIds, timeZone) {
       // Starting leaves a case active. Its event is skipped: on a server whose clock is ahead, it
       // could sort after the closing, and seem to reopen the case.
       const isStart = fromStatus === 'open' && toStatus === 'in_progress';
-      if (kind === 'status' && toStatus && !isStart) statuses.push({ date: date(), status: toStatus });
+      if (kind === 'status' && toStatus && !isStart)
+        statuses.push({ date: date(), status: toStatus });
       const cents = kind === 'edited' && correctionIn(changes);
       if (cents) corrections.push({ date: date(), cents });
     }

@@ -27,7 +27,8 @@ async function lockCaseForMoney(work, caseId) {
 
 /**
  * @typedef {Pick<Tables['finance_lines'], 'kind' | 'amount' | 'date' | 'agentId'>
- *   & Partial<Pick<Tables['finance_lines'], 'method' | 'label' | 'reversesId' | 'reason'>>} Entry
+ *   & Partial<Pick<Tables['finance_lines'], 'method' | 'label' | 'reversesId' | 'reason'>>
+ *   & { creditorKey?: string }} Entry
  *   The amount is in cents.
  */
 
@@ -41,7 +42,12 @@ async function saveLines(work, books, cases, entry) {
   }
   const { db, actor, now } = work;
   const shared = { ...entry, councilId: actor.councilId, createdBy: actor.id, createdAt: now };
-  const lines = cases.map(({ id }) => ({ ...shared, id: newId(), caseId: id }));
+  const lines = cases.map(({ id, creditorKey }) => ({
+    creditorKey,
+    ...shared,
+    id: newId(),
+    caseId: id,
+  }));
   const caseIds = cases.map(({ id }) => id);
   await insertRows(db, 'finance_lines', lines);
   await recountBalances(db, 'id', caseIds, books.today);
@@ -56,7 +62,10 @@ async function saveLines(work, books, cases, entry) {
     });
   }
   await announceCases(work, 'changed', cases);
-  await addToSums(db, shared, lines.length);
+  await addToSums(
+    db,
+    lines.map((line) => line.id),
+  );
   await refreshOutstanding(work, caseIds);
   return id;
 }
@@ -124,18 +133,18 @@ export async function reverseLine(work, id, input) {
   // The answer shows the line's amount, so reversing also needs the right to read it.
   if (!can(actor, 'finance.view')) throw forbidden();
   const theCase = await lockCaseForMoney(work, (await findLine(db, actor, id)).caseId);
-  // Read again under the lock, in case a colleague has just reversed it.
+  const books = await lockBooks(work, theCase.councilId);
+  // Read again under the locks, in case a colleague has just reversed it.
   const line = await findLine(db, actor, id);
   const refusal = reversalRefusal(line);
   if (refusal) throw refuse(refusal, undefined, REVERSAL_MESSAGES[refusal]);
-  const books = await lockBooks(work, theCase.councilId);
   const latest = defaultReversalDate(line, books.today);
   const date = input.date ?? latest;
   if (date > latest) throw refuseFutureDate();
   if (date < line.date) {
     throw refuse('reversal_before_line', 'date', 'A reversal cannot be dated before its line.');
   }
-  const { kind, agentId, method } = line;
-  const entry = { kind, amount: -line.amount, date, agentId, method };
+  const { kind, agentId, method, creditorKey } = line;
+  const entry = { kind, amount: -line.amount, date, agentId, method, creditorKey };
   return saveLines(work, books, [theCase], { ...entry, reversesId: id, reason: input.reason });
 }

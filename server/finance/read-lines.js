@@ -2,7 +2,10 @@
 /** @import { CaseBalance, FinanceLine, LineFilter } from '../../domain/finance/finance-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
+import { sql } from 'kysely';
 import * as z from 'zod';
+import { isRestrictedField } from '../../domain/cases/case-fields.js';
+import { creditorKey } from '../../domain/cases/case-rules.js';
 import { date, id as idField } from '../../domain/fields.js';
 import { effectOnBalance, owed, TOTAL_OF_KIND } from '../../domain/finance/finance-rules.js';
 import { NO_AGENT } from '../../domain/finance/finance-schemas.js';
@@ -42,16 +45,22 @@ export const findLine = async (db, actor, id) =>
 export const readLine = async (db, actor, id) => presentLine(await findLine(db, actor, id), actor);
 
 /** @param {Db} db @param {Member} actor @param {LineFilter & { cursor?: string, limit: number }} filter */
-export async function listLines(db, actor, { caseId, agentId, kind, from, to, cursor, limit }) {
+export async function listLines(db, actor, filter) {
+  const { caseId, creditor, agentId, kind, from, to, cursor, limit } = filter;
   const before = readCursor(cursor, position);
   let query = selectLines(db, actor);
   if (caseId) query = query.where('l.caseId', '=', caseId);
   if (agentId === NO_AGENT) query = query.where('l.agentId', 'is', null);
   else if (agentId) query = query.where('l.agentId', '=', agentId);
+  if (creditor) {
+    query = isRestrictedField(actor, 'creditorName')
+      ? query.where(sql.lit(false))
+      : query.where('l.creditorKey', '=', creditorKey(creditor));
+  }
   if (kind) query = query.where('l.kind', '=', kind);
   // With both ends of a period, SQLite picks the date index over the agent's, which is far slower.
-  // For one agent, the start is therefore applied to the rows below.
-  if (from && !agentId) query = query.where('l.date', '>=', from);
+  // For one agent or creditor, the start is therefore applied to the rows below.
+  if (from && !agentId && !creditor) query = query.where('l.date', '>=', from);
   if (before) {
     query = query.where(({ eb, refTuple, tuple }) =>
       eb(refTuple('l.date', 'l.id'), '<', tuple(...before)),

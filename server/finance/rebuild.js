@@ -1,4 +1,6 @@
 /** @import { Transaction } from '../db/transact.js' */
+import { sql } from 'kysely';
+import { setCreditorOfLines } from './attribution.js';
 import { recountBalances } from './balances.js';
 import { lockFinance, readBooks, todayIn } from './books.js';
 import { refreshOutstanding } from './outstanding.js';
@@ -20,7 +22,7 @@ export async function refreshCouncilOutstanding(transaction, councilId) {
 }
 
 /**
- * Derives a council's roll-ups afresh from its lines, cases and their `status` events.
+ * Derives a council's roll-ups afresh from its lines, cases and their events.
  * @type {(transaction: Transaction, councilId: string) => Promise<void>}
  */
 export async function rebuildFinance(transaction, councilId) {
@@ -28,6 +30,7 @@ export async function rebuildFinance(transaction, councilId) {
   const today = todayIn(await readBooks(db, councilId), transaction.now);
   await recountBalances(db, 'councilId', [councilId], today);
   await lockFinance(transaction, councilId);
+  await setCreditorOfLines(db, sql`l."councilId" = ${councilId}`);
   await rebuildSums(db, councilId);
   await db.deleteFrom('outstanding_changes').where('councilId', '=', councilId).execute();
   await db

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idParams, pageOf } from '../../domain/fields.js';
+import { creditorsQuery, creditorTotalsSchema } from '../../domain/finance/creditor-schemas.js';
 import {
   balanceSchema,
   booksSchema,
@@ -18,6 +19,7 @@ import { write } from '../http/write.js';
 import { followFutureLines, RECOUNT_JOB } from './balances.js';
 import { readBooks } from './books.js';
 import { closeBooks, reopenBooks } from './closing.js';
+import { listCreditors } from './creditors.js';
 import { addLine, addLineToEach, reverseLine } from './lines.js';
 import { listLines, readBalance, readLine } from './read-lines.js';
 import { readReport } from './report.js';
@@ -40,6 +42,19 @@ export function financeRoutes(api, context) {
       },
     },
     ({ actor, query }) => readReport(db, actor, query),
+  );
+
+  api.get(
+    '/finance/creditors',
+    {
+      config: { flags: ['finance.view'] },
+      schema: {
+        summary: 'The totals of a period by creditor. Also needs `case.view_parties`',
+        querystring: creditorsQuery,
+        response: { 200: pageOf(creditorTotalsSchema) },
+      },
+    },
+    ({ actor, query }) => listCreditors(db, actor, query),
   );
 
   api.get(

@@ -1,4 +1,5 @@
-/** @import { Db, Tables } from '../db/tables.js' */
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import { TOTAL_OF_KIND } from '../../domain/finance/finance-rules.js';
@@ -23,37 +24,51 @@ export const lineAsTotals = sql.join(
   ),
 );
 
-/** @typedef {Pick<Tables['finance_lines'], 'councilId' | 'agentId' | 'date' | 'kind' | 'amount'>} SummedLine */
+/** Each roll-up, with the column that divides it, and that column's value for a line (`l`). */
+export const ROLL_UPS = {
+  finance_sums: { column: sql.ref('agentId'), ofLine: sql`coalesce(l."agentId", ${sql.lit(NIL)})` },
+  creditor_sums: { column: sql.ref('creditorKey'), ofLine: sql.ref('l.creditorKey') },
+};
 
-/** @type {(db: Db, line: SummedLine, count: number) => Promise<unknown>} */
-export function addToSums(db, { councilId, agentId, date, kind, amount }, count) {
-  const total = TOTAL_OF_KIND[kind];
-  const cents = BigInt(amount) * BigInt(count);
-  const sums = { billed: 0n, costs: 0n, collected: 0n, [total]: cents };
-  return db
-    .insertInto('finance_sums')
-    .values(periodsOf(date).map((key) => ({ councilId, agentId: agentId ?? NIL, ...key, ...sums })))
-    .onConflict((clash) =>
-      clash
-        .columns(['councilId', 'span', 'period', 'agentId'])
-        .doUpdateSet({ [total]: sql`${sql.ref(`finance_sums.${total}`)} + ${cents}` }),
-    )
-    .execute();
+/** @typedef {keyof typeof ROLL_UPS} RollUp */
+
+const TABLES = /** @type {RollUp[]} */ (Object.keys(ROLL_UPS));
+
+/**
+ * @param {Db} db
+ * @param {RollUp} rollUp
+ * @param {RawBuilder<unknown>} which A condition on stored lines (`l`).
+ * @param {1 | -1} [sign] Minus takes them out again.
+ */
+export function addToRollUp(db, rollUp, which, sign = 1) {
+  const { column, ofLine } = ROLL_UPS[rollUp];
+  const totals = Object.values(TOTAL_OF_KIND).map((name) => sql.ref(name));
+  const table = sql.table(rollUp);
+  return sql`
+    insert into ${table} ("councilId", span, period, ${column}, ${sql.join(totals)})
+    select "councilId", span, period, owner,
+      ${sql.join(totals.map((total) => sql`${sql.lit(sign)} * sum(${total})`))}
+    from (
+      select l."councilId", span, ${ofLine} as owner, ${lineAsTotals},
+        case span when 'day' then l.date else substr(l.date, 1, 7) end as period
+      from finance_lines as l cross join (select 'day' as span union all select 'month') as spans
+      where ${which}) as lines
+    group by "councilId", span, period, owner
+    on conflict ("councilId", span, period, ${column}) do update
+    set ${sql.join(totals.map((total) => sql`${total} = ${table}.${total} + excluded.${total}`))}`.execute(
+    db,
+  );
+}
+
+/** @type {(db: Db, lineIds: string[]) => Promise<void>} */
+export async function addToSums(db, lineIds) {
+  for (const table of TABLES) await addToRollUp(db, table, sql`l.id in (${sql.join(lineIds)})`);
 }
 
 /** @type {(db: Db, councilId: string) => Promise<void>} */
 export async function rebuildSums(db, councilId) {
-  await db.deleteFrom('finance_sums').where('councilId', '=', councilId).execute();
-  await sql`
-    insert into finance_sums
-    select "councilId", 'day', date, coalesce("agentId", ${NIL}), sum(billed), sum(costs), sum(collected)
-    from (
-      select "councilId", date, "agentId", ${lineAsTotals}
-      from finance_lines as l where "councilId" = ${councilId}) as lines
-    group by "councilId", date, "agentId"`.execute(db);
-  await sql`
-    insert into finance_sums
-    select "councilId", 'month', substr(period, 1, 7), "agentId", sum(billed), sum(costs), sum(collected)
-    from finance_sums where "councilId" = ${councilId}
-    group by "councilId", substr(period, 1, 7), "agentId"`.execute(db);
+  for (const table of TABLES) {
+    await db.deleteFrom(table).where('councilId', '=', councilId).execute();
+    await addToRollUp(db, table, sql`l."councilId" = ${councilId}`);
+  }
 }

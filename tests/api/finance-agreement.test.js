@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { recountCorrectedCases } from '../../server/db/migrations/17-money.js';
 import { transact } from '../../server/db/transact.js';
 import { rebuildFinance } from '../../server/finance/rebuild.js';
-import { cents, exportedFile, readCsv, sumOf } from '../support/finance.js';
+import { allPages, cents, exportedFile, readCsv, sumOf } from '../support/finance.js';
 import { openOffice } from '../support/office.js';
 
 // Few days, at the edges of months and years, so that lines often fall on a period's first or last.
@@ -116,19 +116,6 @@ function outstandingOn(end, { cases, lines }) {
   return sum;
 }
 
-async function listedLines(client, query) {
-  const lines = [];
-  let next;
-  do {
-    const page = await client.ok.get(
-      `/finance/lines?${query}&limit=7${next ? `&cursor=${next}` : ''}`,
-    );
-    lines.push(...page.items);
-    next = page.next;
-  } while (next);
-  return lines;
-}
-
 async function checkReport(client, books, [from, to]) {
   const report = await client.ok.get(`/finance?from=${from}&to=${to}`);
   const lines = books.lines.filter(({ date }) => date >= from && date <= to);
@@ -155,7 +142,7 @@ async function checkReport(client, books, [from, to]) {
 async function checkLinesAndFile(office, client, { from, to, ...report }) {
   for (const { agentId, billed } of report.byAgent) {
     const query = `from=${from}&to=${to}&kind=fee&agentId=${agentId ?? 'none'}`;
-    assert.equal(sumOf(await listedLines(client, query), 'amount'), cents(billed));
+    assert.equal(sumOf(await allPages(client, `/finance/lines?${query}`), 'amount'), cents(billed));
   }
   const body = { scope: 'finance', from, to, language: 'fr' };
   const rows = readCsv(await exportedFile(office, client, body), ';');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import Papa from 'papaparse';
+import { readStatement } from '../../server/finance/statement.js';
 
 export const lineBody = (record, changes = {}) => ({
   caseId: record.id,
@@ -8,6 +9,25 @@ export const lineBody = (record, changes = {}) => ({
   date: '2027-03-10',
   ...changes,
 });
+
+/** Every item of a paged list, read a few at a time. */
+export async function allPages(client, path, limit = 7) {
+  const items = [];
+  let next;
+  do {
+    const page = await client.ok.get(`${path}&limit=${limit}${next ? `&cursor=${next}` : ''}`);
+    items.push(...page.items);
+    next = page.next;
+  } while (next);
+  return items;
+}
+
+/** The data of a creditor's statement, as a member of the first council would get it. */
+export async function statementFor(office, name, query, limits) {
+  const { id, memberships } = await office.as(name).ok.get('/me');
+  const [{ council, permissions }] = memberships;
+  return readStatement(office.db, { id, councilId: council.id, permissions }, query, limits);
+}
 
 /** An export's rows by heading. */
 export function readCsv(bytes, delimiter = ',') {

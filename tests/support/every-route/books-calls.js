@@ -1,5 +1,7 @@
 import { allOf, anyOf, seesCase } from './markers.js';
+import { YEAR } from './scene.js';
 
+const readsCreditors = allOf('finance.view', 'case.view_parties');
 const closes = allOf('finance.edit', 'case.view_all');
 
 async function reopenAll({ colleague }) {
@@ -19,6 +21,16 @@ export const BOOKS_CALLS = {
       },
     }),
   })),
+  'GET /finance/creditors': [
+    { needs: readsCreditors, build: () => ({ query: { limit: 200, ...YEAR } }) },
+    ...['own', 'foreign'].map((side) => ({
+      needs: readsCreditors,
+      build(scene) {
+        const { creditor } = scene.textsOf(side);
+        return { query: { creditor, q: creditor, ...YEAR } };
+      },
+    })),
+  ],
   'GET /finance/books': { needs: anyOf('finance.view', 'finance.edit') },
   'POST /finance/close': {
     needs: closes,
