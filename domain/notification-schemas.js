@@ -10,6 +10,7 @@ export const EVENT_TYPES = /** @type {const} */ ([
   'position_corrected',
   'location_lifted',
   'instructions_changed',
+  'plan_changed',
   'check_in_failed',
   'change_not_applied',
   'record_held',

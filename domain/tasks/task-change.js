@@ -51,6 +51,7 @@ function statusRefusal(task, { status, note }, actor, time) {
   if (!TRANSITIONS[task.status].includes(status)) return 'transition_not_allowed';
   const ended = caseRefusal(task.caseStatus);
   if (ended) return ended;
+  if (task.withdrawn) return 'task_withdrawn';
   if (needsNote(status) && !isLongEnough(note)) return 'note_required';
   if (status === 'done' && task.requiresLocation && !holdsPass(task.events, actor.id, time)) {
     return 'check_in_required';

@@ -13,16 +13,17 @@ export const FINISHED_STATUSES = ['done', 'cancelled'];
 /** @param {TaskStatus} status */
 export const isFinished = (status) => FINISHED_STATUSES.includes(status);
 
-/** @param {Pick<Task, 'status' | 'caseStatus'>} task */
-export const isOpen = (task) => !isFinished(task.status) && isCaseActive(task.caseStatus);
+/** @param {Pick<Task, 'status' | 'caseStatus' | 'withdrawn'>} task */
+export const isOpen = (task) =>
+  !isFinished(task.status) && !task.withdrawn && isCaseActive(task.caseStatus);
 
-/** @type {(task: Pick<Task, 'status' | 'caseStatus' | 'dueAt'>, now: number) => boolean} */
+/** @type {(task: Pick<Task, 'status' | 'caseStatus' | 'withdrawn' | 'dueAt'>, now: number) => boolean} */
 export const isOverdue = (task, now) => isOpen(task) && Date.parse(task.dueAt) < now;
 
 /**
  * A task's place in every list: open tasks by due time, then the others, latest first.
  * One index on it serves the order, the due filters and Home's counts.
- * @param {Pick<Task, 'status' | 'caseStatus' | 'dueAt'>} task
+ * @param {Pick<Task, 'status' | 'caseStatus' | 'withdrawn' | 'dueAt'>} task
  */
 export const rankOf = (task) =>
   isOpen(task) ? Date.parse(task.dueAt) : 2 * LAST_OPEN_RANK - Date.parse(task.dueAt);

@@ -36,6 +36,13 @@ const assignmentInput = z.object({
   dueAt: field.dateOrTime,
   requiresLocation: z.boolean().default(false),
   instructions,
+  doubles: z
+    .array(field.id)
+    .max(LIMITS.bulk, `too_many:${LIMITS.bulk}`)
+    .optional()
+    .describe(
+      'The cases that may get a second open task of this type. If given, any other is refused',
+    ),
 });
 export const taskInput = assignmentInput.extend({ caseId: field.id });
 /** The cases are shared out evenly between the assignees. */

@@ -29,6 +29,9 @@ const EVENT_KINDS = /** @type {const} */ ([
   'position_corrected',
   'location_lifted',
   'instructions_changed',
+  'rescheduled',
+  'withdrawn',
+  'reinstated',
 ]);
 
 const status = z.enum(TASK_STATUSES);
@@ -77,6 +80,8 @@ export const taskEventSchema = z.object({
   /** Why a `not_applied` change was refused. */
   refusal: z.string().nullable(),
   assignee: person.nullable(),
+  /** On a `rescheduled` event alone. */
+  due: z.object({ from: z.string(), to: z.string() }).optional(),
   check: checkSchema.nullable(),
   visit: visitSchema.nullable(),
 });
@@ -108,6 +113,8 @@ export const taskSchema = z.object({
   type: z.enum(TASK_TYPES),
   dueAt: z.string(),
   status,
+  /** A manager has called off the started work. It keeps its status, and is not open. */
+  withdrawn: z.boolean(),
   requiresLocation: z.boolean(),
   updatedAt: z.string(),
   version: z.number(),

@@ -25,7 +25,7 @@ async function lastActiveStatus({ db }, caseId) {
 
 /**
  * Closes, archives or reopens a locked case. Its unfinished tasks keep their status and version,
- * and leave or rejoin the open lists.
+ * and leave or rejoin the open lists. Withdrawn ones stay out of them either way.
  * @type {(work: Work, record: Tables['cases'], change: { status: CaseStatus, reason?: string | null }) => Promise<void>}
  */
 export async function changeCaseStatus(work, { id, reference, status: fromStatus }, change) {
@@ -34,6 +34,7 @@ export async function changeCaseStatus(work, { id, reference, status: fromStatus
     .selectFrom('tasks')
     .select(['id', 'status', 'dueAt', 'assigneeId'])
     .where('caseId', '=', id)
+    .where('withdrawn', '=', 0)
     .execute();
   const unfinished = tasks.filter((task) => !isFinished(task.status));
   const refusal = statusRefusal({ status: fromStatus, unfinishedTasks: unfinished.length }, change);
@@ -43,7 +44,12 @@ export async function changeCaseStatus(work, { id, reference, status: fromStatus
   const status = reopens ? await lastActiveStatus(work, id) : change.status;
   await db.updateTable('cases').set({ status }).where('id', '=', id).execute();
   for (const task of unfinished) {
-    const rank = rankOf({ status: task.status, caseStatus: status, dueAt: toIso(task.dueAt) });
+    const rank = rankOf({
+      ...task,
+      withdrawn: false,
+      caseStatus: status,
+      dueAt: toIso(task.dueAt),
+    });
     await db.updateTable('tasks').set({ rank, updatedAt: now }).where('id', '=', task.id).execute();
   }
   if (reopens !== isCaseActive(fromStatus)) {

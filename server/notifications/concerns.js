@@ -14,11 +14,12 @@ import { can } from '../../domain/permissions.js';
 const NOBODY = { detail: null, assigneeId: null, followerId: null, managers: false };
 
 /**
- * A record that arrives after its task was reassigned, cancelled or closed needs a manager's eye.
+ * A record that arrives after its task was reassigned, called off or closed needs a manager's eye.
  * @type {(task: StoredTask, actor: Member) => boolean}
  */
 const isLate = (task, actor) =>
   task.status === 'cancelled' ||
+  task.withdrawn ||
   !isCaseActive(task.caseStatus) ||
   (task.assigneeId !== actor.id && !can(actor, 'task.assign'));
 
@@ -69,6 +70,10 @@ export function concernsOf({ task, event, previousAssigneeId }, actor) {
     case 'location_lifted':
     case 'instructions_changed':
       return [{ ...assignee, eventType: event.kind }];
+    case 'rescheduled':
+    case 'withdrawn':
+    case 'reinstated':
+      return [{ ...assignee, eventType: 'plan_changed', detail: event.kind }];
   }
 }
 

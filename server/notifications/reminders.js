@@ -1,6 +1,7 @@
 /** @import { Context } from '../context.js' */
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
+/** @import { Work } from '../http/write.js' */
 import { setImmediate } from 'node:timers/promises';
 import groupBy from 'lodash/groupBy.js';
 import { DAY } from '../../domain/time.js';
@@ -12,6 +13,9 @@ const DUE_SOON = DAY;
 /** How long the server may have been stopped without a late task going unannounced. */
 const LOOK_BACK = 30 * DAY;
 const BATCH = 1000;
+
+/** @param {string} councilId */
+const lockOf = (councilId) => `reminders ${councilId}`;
 
 /** @typedef {{ councilId: string, eventType: 'due_soon' | 'overdue', from: number, to: number }} DueRange */
 
@@ -45,7 +49,7 @@ const unannounced = (db, { councilId, eventType, from, to }) =>
 async function remind(transaction, dueRange) {
   const { context, db } = transaction;
   const { councilId, eventType } = dueRange;
-  await context.database.lock(db, `reminders ${councilId}`);
+  await context.database.lock(db, lockOf(councilId));
   const tasks = await unannounced(db, dueRange).execute();
   if (tasks.length === 0) return;
   await db
@@ -75,6 +79,17 @@ async function remind(transaction, dueRange) {
   for (const [assigneeId, own] of Object.entries(groupBy(tasks, 'assigneeId'))) {
     await tell(own, assigneeId);
   }
+}
+
+/**
+ * Lets these tasks be announced again: their date or their assignee is new. The lock keeps a round
+ * of reminders that read the old date from marking them as done afterwards.
+ * @type {(work: Work, tasks: { id: string }[]) => Promise<void>}
+ */
+export async function restartReminders({ context, db, actor }, tasks) {
+  const ids = tasks.map(({ id }) => id);
+  await context.database.lock(db, lockOf(actor.councilId));
+  await db.deleteFrom('task_reminders').where('taskId', 'in', ids).execute();
 }
 
 /**

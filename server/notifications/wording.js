@@ -19,6 +19,10 @@ const en = {
     position_corrected: 'Position corrected',
     location_lifted: 'Check-in no longer required',
     instructions_changed: 'Instructions changed',
+    plan_changed: 'Plan changed',
+    rescheduled: 'Due date moved',
+    withdrawn: 'Your task was withdrawn',
+    reinstated: 'Your task is open again',
     visit_recorded: 'Visit recorded',
     late_check_in: 'Check-in received late',
     check_in_failed: 'Check-in failed',
@@ -32,6 +36,10 @@ const en = {
     task_assigned: '# tasks assigned to you',
     taken: '# of your tasks were reassigned',
     position_corrected: 'Position corrected on # tasks',
+    cancelled: '# tasks cancelled',
+    rescheduled: '# due dates moved',
+    withdrawn: '# of your tasks were withdrawn',
+    reinstated: '# of your tasks are open again',
     due_soon: '# tasks due soon',
     overdue: '# tasks overdue',
     case_created: '# new cases',
@@ -69,6 +77,10 @@ const fr = {
     position_corrected: 'Position corrigée',
     location_lifted: 'Le pointage n’est plus exigé',
     instructions_changed: 'Consignes modifiées',
+    plan_changed: 'Planning modifié',
+    rescheduled: 'Échéance changée',
+    withdrawn: 'Votre tâche a été retirée',
+    reinstated: 'Votre tâche a été rétablie',
     visit_recorded: 'Visite enregistrée',
     late_check_in: 'Pointage reçu tardivement',
     check_in_failed: 'Pointage échoué',
@@ -82,6 +94,10 @@ const fr = {
     task_assigned: '# tâches vous sont attribuées',
     taken: '# de vos tâches ont été réattribuées',
     position_corrected: 'Position corrigée sur # tâches',
+    cancelled: '# tâches annulées',
+    rescheduled: '# échéances changées',
+    withdrawn: '# de vos tâches ont été retirées',
+    reinstated: '# de vos tâches ont été rétablies',
     due_soon: '# tâches arrivent à échéance',
     overdue: '# tâches en retard',
     case_created: '# nouveaux dossiers',
@@ -103,6 +119,8 @@ const fr = {
 };
 
 /** @typedef {Exclude<keyof typeof en.one, EventType>} Detail Narrows an event type's title. */
+
+const TAKES_WORK_AWAY = ['taken', 'case_closed', 'withdrawn'];
 
 /** Keeps a push well within Firebase's 4 KB. */
 const MAX_REFERENCES = 20;
@@ -133,7 +151,7 @@ export function wordNotification(
   const by = actor && (actor.fullName ?? text.formerMember);
   /** @param {(string | undefined)[]} parts */
   const line = (parts) => parts.filter(Boolean).join(' · ');
-  const kept = detail === 'taken' || detail === 'case_closed' ? text.workKept : undefined;
+  const kept = TAKES_WORK_AWAY.includes(subject) ? text.workKept : undefined;
 
   if (count > 1) {
     /** @type {Record<string, string | undefined>} */

@@ -11,8 +11,10 @@ import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
+import { restartReminders } from '../notifications/reminders.js';
 import { nextVersion, raisedVersion } from '../restore/epoch.js';
 import { lockMembers } from '../people/members.js';
+import { refuseDoubles } from './doubles.js';
 import { lockTasks } from './lock.js';
 import { NO_VISITS } from './progress.js';
 import { readTasksUnchecked, readVisibleTasks } from './read.js';
@@ -64,6 +66,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   const assignees = await lockAssignees(work, assigneeIds);
   const cases = await lockCases(work, caseIds);
   if (assignees.length < new Set(assigneeIds).size) throw refuse('assignee_unknown', 'assigneeId');
+  if (input.doubles) await refuseDoubles(work, caseIds, input.type, input.doubles);
   const shares =
     input.share === 'district'
       ? shareByDistrict(await withAddresses(db, cases), assigneeIds)
@@ -84,9 +87,10 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
       type: input.type,
       dueAt,
       status,
+      withdrawn: bit(false),
       requiresLocation: bit(input.requiresLocation),
       instructions: input.instructions || null,
-      rank: rankOf({ status, caseStatus: theCase.status, dueAt: toIso(dueAt) }),
+      rank: rankOf({ status, withdrawn: false, caseStatus: theCase.status, dueAt: toIso(dueAt) }),
       ...NO_VISITS,
       version: 1,
       createdBy: actor.id,
@@ -131,6 +135,7 @@ export async function reassignTasks(work, seen, assigneeId, note) {
       moving.map(({ id }) => id),
     )
     .execute();
+  await restartReminders(work, moving);
   await saveOfficeEvents(
     work,
     moving.map((task) => ({
@@ -143,18 +148,14 @@ export async function reassignTasks(work, seen, assigneeId, note) {
 }
 
 /**
- * How many of these tasks the request with this Idempotency-Key moved, for answering its replay.
- * @type {(db: Db, actor: Member, key: string | null, tasks: { id: string }[]) => Promise<number>}
+ * How many of these tasks the request with this Idempotency-Key changed, for answering its replay.
+ * @type {(db: Db, actor: Member, key: string | null, taskIds: string[]) => Promise<number>}
  */
-export async function countReassigned(db, actor, key, tasks) {
+export async function countChanged(db, actor, key, taskIds) {
   const events = await db
     .selectFrom('task_events')
     .select('id')
-    .where(
-      'taskId',
-      'in',
-      tasks.map(({ id }) => id),
-    )
+    .where('taskId', 'in', taskIds)
     .where('userId', '=', actor.id)
     .where('key', '=', key)
     .execute();

@@ -22,7 +22,7 @@ import { toIso } from '../../domain/time.js';
 /** @type {(councilId: string, taskIds: string[]) => RawBuilder<EventRow>} */
 const selectEvents = (councilId, taskIds) => sql`
   select e.id, e."taskId", e."userId", e.kind, e.key, e."fromStatus", e."toStatus", e."assigneeId",
-    e.note, e.refusal, e.at, e."receivedAt", e."timeUnconfirmed",
+    e.note, e.refusal, e."fromDueAt", e."toDueAt", e.at, e."receivedAt", e."timeUnconfirmed",
     u."fullName", m."fullName" as "assigneeName",
     l."addressId", l.lat, l.lon, l."accuracyM", l."distanceM", l.passed, l.failure, l."arrivedVoid",
     v.outcome, v."recipientName", v."recipientCapacity", v."checkId", v."photosToCome", v."returnOn"
@@ -55,6 +55,8 @@ function presentEvent(row, actor, task) {
     restricted: !readable && Boolean(row.note ?? row.recipientName),
     refusal: row.refusal,
     assignee: row.assigneeId === null ? null : { id: row.assigneeId, fullName: row.assigneeName },
+    ...(row.fromDueAt !== null &&
+      row.toDueAt !== null && { due: { from: toIso(row.fromDueAt), to: toIso(row.toDueAt) } }),
     check:
       row.passed === null
         ? null

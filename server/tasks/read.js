@@ -38,7 +38,14 @@ export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
     .select(['t.id', 't.caseId', 't.addressId', 't.assigneeId', 't.type', 't.dueAt', 't.status'])
     .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
     .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
-    .select(['t.instructions', 't.returnOn', 't.doneAt', 't.blockedReason', 't.blockedBy'])
+    .select([
+      't.instructions',
+      't.returnOn',
+      't.withdrawn',
+      't.doneAt',
+      't.blockedReason',
+      't.blockedBy',
+    ])
     .select(['t.attempts', 't.lastOutcome', 't.lastVisitAt'])
     .select(['c.debtorPhone', 'c.accessNotes', 'c.amountDue', 'c.linesTotal'])
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
@@ -86,6 +93,7 @@ export function presentTask(row, actor) {
     dueAt: toIso(row.dueAt),
     doneAt: row.doneAt === null ? undefined : toIso(row.doneAt),
     status: row.status,
+    withdrawn: Boolean(row.withdrawn),
     requiresLocation: Boolean(row.requiresLocation),
     createdBy: row.createdBy,
     updatedAt: toIso(row.updatedAt),

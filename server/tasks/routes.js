@@ -13,11 +13,12 @@ import {
 } from '../../domain/tasks/task-schemas.js';
 import { forbidden, found } from '../http/refusal.js';
 import { keyOf, write } from '../http/write.js';
-import { countReassigned, createTasks, reassignTasks } from './assign.js';
+import { countChanged, createTasks, reassignTasks } from './assign.js';
 import { changeStatus, readClocks } from './field-work.js';
 import { countTasks } from './counts.js';
 import { changeInstructions } from './instructions.js';
 import { listTasks } from './list.js';
+import { planRoutes } from './plan-routes.js';
 import { ifVisible, readTaskUnchecked, readVisibleTasks } from './read.js';
 import { correctPosition, liftLocation } from './remedies.js';
 import { readStaleAt } from './stale-at.js';
@@ -31,6 +32,7 @@ const managers = { flags: ['task.assign'] };
 /** @type {import('../app.js').Routes} */
 export function taskRoutes(api, context) {
   const { db } = context.database;
+  planRoutes(api, context);
 
   /** @param {Member} actor */
   const answerFor = (actor) => async (/** @type {string} */ id) =>
@@ -152,7 +154,12 @@ export function taskRoutes(api, context) {
           return { id: assigneeId, answer: { count } };
         },
         answer: async () => ({
-          count: await countReassigned(db, request.actor, keyOf(request), tasks),
+          count: await countChanged(
+            db,
+            request.actor,
+            keyOf(request),
+            tasks.map(({ id }) => id),
+          ),
         }),
       });
     },

@@ -19,6 +19,8 @@ const eventRow = (event, capturedAt) => ({
   assigneeId: event.assignee?.id ?? null,
   note: event.note,
   refusal: event.refusal,
+  fromDueAt: event.due ? Date.parse(event.due.from) : null,
+  toDueAt: event.due ? Date.parse(event.due.to) : null,
   at: Date.parse(event.at),
   capturedAt: capturedAt ?? null,
   receivedAt: Date.parse(event.receivedAt),

@@ -2,6 +2,7 @@
 /** @import { Tone } from './theme/theme' */
 import {
   mdiAlertOctagonOutline,
+  mdiCalendarArrowRight,
   mdiClipboardAccountOutline,
   mdiClipboardTextOutline,
   mdiClockAlertOutline,
@@ -35,6 +36,7 @@ const marks = {
   position_corrected: [mdiMapMarkerCheckOutline, 'info'],
   location_lifted: [mdiMapMarkerMinusOutline, 'info'],
   instructions_changed: [mdiClipboardTextOutline, 'info'],
+  plan_changed: [mdiCalendarArrowRight, 'info'],
   check_in_failed: [mdiMapMarkerOffOutline, 'danger'],
   change_not_applied: [mdiSyncAlert, 'danger'],
   record_held: [mdiInboxOutline, 'warning'],

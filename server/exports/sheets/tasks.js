@@ -25,6 +25,7 @@ export function openSheet(database, order) {
       [words.updatedAt, (task) => localTime(task.updatedAt), 'time'],
       [words.id, (task) => task.id],
       ...columnsOfProgress(order),
+      [words.withdrawn, (task) => (task.withdrawn ? words.yes : words.no)],
     ],
   };
 }

@@ -24,6 +24,7 @@ export const outlineOf = (task) => ({
   type: task.type,
   dueAt: task.dueAt,
   status: task.status,
+  withdrawn: task.withdrawn,
   requiresLocation: task.requiresLocation,
   updatedAt: task.updatedAt,
   version: task.version,

@@ -46,6 +46,7 @@ export const en = {
     position_corrected: { name: 'Position corrected', who: 'To the assignee' },
     location_lifted: { name: 'Check-in no longer required', who: 'To the assignee' },
     instructions_changed: { name: 'Instructions changed', who: 'To the assignee' },
+    plan_changed: { name: 'Due date moved, or task withdrawn', who: 'To the assignee' },
     check_in_failed: { name: 'Check-in failed', who: 'To all managers' },
     change_not_applied: { name: 'Change not applied', who: 'To all managers' },
     record_held: { name: 'Field work to file', who: 'To all managers' },
@@ -117,6 +118,10 @@ export const fr = {
     position_corrected: { name: 'Position corrigée', who: 'À la personne chargée de la tâche' },
     location_lifted: { name: 'Pointage levé', who: 'À la personne chargée de la tâche' },
     instructions_changed: { name: 'Consignes modifiées', who: 'À la personne chargée de la tâche' },
+    plan_changed: {
+      name: 'Échéance changée, ou tâche retirée',
+      who: 'À la personne chargée de la tâche',
+    },
     check_in_failed: { name: 'Pointage échoué', who: 'Aux responsables' },
     change_not_applied: { name: 'Modification non appliquée', who: 'Aux responsables' },
     record_held: { name: 'Travail de terrain à classer', who: 'Aux responsables' },

@@ -12,7 +12,7 @@ import { useErrorText, useT } from '../../i18n/translate';
 /** @type {['work' | 'changes' | 'trouble' | 'deadlines', EventType[]][]} */
 const groups = [
   ['work', ['case_created', 'task_assigned', 'status_changed', 'note_added', 'visit_recorded']],
-  ['changes', ['position_corrected', 'location_lifted', 'instructions_changed']],
+  ['changes', ['plan_changed', 'position_corrected', 'location_lifted', 'instructions_changed']],
   ['trouble', ['task_blocked', 'check_in_failed', 'change_not_applied', 'record_held']],
   ['deadlines', ['due_soon', 'overdue']],
 ];

@@ -34,10 +34,10 @@ function exportOf(scene, person) {
   return scene.exports[person.id];
 }
 
-const exportCall = (scope, needs, variesWith) => ({
+const exportCall = (scope, needs, variesWith, list = () => YEAR) => ({
   needs,
   variesWith,
-  build: () => ({ body: { scope, ...YEAR, language: 'en', dialect: 'comma' } }),
+  build: (scene) => ({ body: { scope, ...list(scene), language: 'en', dialect: 'comma' } }),
   async download(office, client, { id }) {
     await office.context.jobs.catchUp();
     return (await fetch((await client.ok.get(`/exports/${id}`)).fileUrl)).text();
@@ -157,7 +157,13 @@ export const CASE_CALLS = {
 
   'POST /exports': [
     exportCall('cases', exportsData, ['case.view_all', PARTIES, 'finance.view']),
-    exportCall('tasks', exportsData, ['task.view_all', PARTIES]),
+    exportCall('tasks', exportsData, ['task.view_all', PARTIES, 'finance.view']),
+    exportCall('cases', exportsData, ['case.view_all', PARTIES], ({ foreign }) => ({
+      filter: { creditor: foreign.record.creditorName, sort: 'lastVisit' },
+    })),
+    exportCall('tasks', exportsData, ['task.view_all', PARTIES], ({ foreign }) => ({
+      filter: { scope: 'office', q: foreign.record.debtorName },
+    })),
     exportCall('finance', allOf(exportsData, readsMoney), ['case.view_all', PARTIES]),
   ],
   'GET /exports': { needs: exportsData },

@@ -64,6 +64,20 @@ async function groupOf({ colleague, reader, foreign }) {
   return (await colleague.ok.get('/notifications?limit=1')).items[0].groupId;
 }
 
+const reason = 'The client asked for it.';
+
+async function withdrawnTask(scene, side) {
+  const { id, version } = await newTask(scene, side);
+  await scene.colleague.ok.patch(`/tasks/${id}`, { version, status: 'in_progress' });
+  await scene.colleague.ok.post('/tasks/withdraw', { taskIds: [id], reason });
+  return { id };
+}
+
+const changeOfPlan = (makeTask, terms) =>
+  managed(seesTask, async (scene, side) => ({
+    body: { taskIds: [(await makeTask(scene, side)).id], reason, ...terms },
+  }));
+
 export const TASK_CALLS = {
   'GET /people': { needs: picksPeople },
   'GET /tasks': [
@@ -113,12 +127,20 @@ export const TASK_CALLS = {
       ...terms,
       caseIds: [scene.own.workCase.id, scene[side].workCase.id],
       assigneeIds: [scene.colleague.id],
+      doubles: [scene.own.workCase.id, scene[side].workCase.id],
     },
   })),
   'POST /tasks/reassign': managed(seesTask, async (scene, side) => {
     const { id, version } = await newTask(scene, side);
     return { body: { assigneeId: scene.office.people.agent.id, tasks: [{ id, version }] } };
   }),
+  'POST /tasks/reschedule': changeOfPlan(newTask, { dueAt: '2027-04-02' }),
+  'POST /tasks/withdraw': changeOfPlan(newTask),
+  'POST /tasks/reinstate': changeOfPlan(withdrawnTask),
+  'GET /tasks/open-types': {
+    needs: assigns,
+    build: ({ own, foreign }) => ({ query: { caseIds: `${own.record.id},${foreign.record.id}` } }),
+  },
   'PATCH /tasks/:id': [
     statusChange('own', 'in_progress', always),
     statusChange('own', 'cancelled', assigns),
