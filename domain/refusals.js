@@ -57,9 +57,6 @@ const MESSAGES = {
   storage_full: 'The server has no disk space left. Nothing was saved.',
   unavailable: 'The database cannot be reached. Try again shortly.',
   server_error: 'Something went wrong on the server.',
-  too_many_visits: 'One file of reports holds at most {{limit}} visits and check-ins.',
-  too_many_photos_to_print: 'One file of reports holds at most {{limit}} photos.',
-  documents_waiting: 'The server is making other documents. Try again in a few seconds.',
   reference_taken: 'Another case already has this reference.',
 };
 

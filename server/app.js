@@ -16,6 +16,7 @@ import { guardRoutes } from './auth/guard.js';
 import { authRoutes } from './auth/routes.js';
 import { caseRoutes } from './cases/routes.js';
 import { councilRoutes } from './councils/routes.js';
+import { documentRoutes } from './documents/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { financeRoutes } from './finance/routes.js';
 import { compressAnswers } from './http/compression.js';
@@ -61,6 +62,7 @@ const FEATURES = [
   importRoutes,
   financeRoutes,
   exportRoutes,
+  documentRoutes,
   notificationRoutes,
   overviewRoutes,
   adminRoutes,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { councilInput } from './account-schemas.js';
-import { EXPORT_SCOPES } from '../exports/export-schemas.js';
+import { JOB_SCOPES } from '../exports/export-schemas.js';
 import * as field from '../fields.js';
 import { LINE_KINDS } from '../finance/finance-schemas.js';
 import { EVENT_TYPES } from '../notification-schemas.js';
@@ -74,7 +74,7 @@ const details = z
     tasks: z.number(),
     created: z.number(),
     skipped: z.number(),
-    scope: z.enum(EXPORT_SCOPES),
+    scope: z.enum(JOB_SCOPES),
     from: z.string(),
     to: z.string(),
     through: z.string(),

@@ -1,7 +1,7 @@
 /** @import { Language } from '../fields.js' */
 /** @import { Actor } from '../permissions.js' */
 import * as z from 'zod';
-import { language } from '../fields.js';
+import { id, language } from '../fields.js';
 import { can } from '../permissions.js';
 
 export const DOCUMENTS = /** @type {const} */ (['report', 'receipt', 'statement']);
@@ -20,6 +20,15 @@ export const DOCUMENT_LIMITS = Object.freeze({
 /** Without a language, a document is in its reader's. */
 export const documentQuery = z.object({ language: language.optional() });
 
+export const reportsInput = documentQuery.extend({
+  taskIds: z
+    .array(id)
+    .min(1, 'required')
+    .max(DOCUMENT_LIMITS.reports, `too_many:${DOCUMENT_LIMITS.reports}`),
+});
+
+/** @typedef {z.output<typeof reportsInput>} ReportsInput */
+
 /**
  * A document is an export that names the parties. Its reader must also see the records in it.
  * @type {(actor: Pick<Actor, 'permissions'>) => boolean}
@@ -27,12 +36,19 @@ export const documentQuery = z.object({ language: language.optional() });
 export const canHaveDocuments = (actor) =>
   can(actor, 'data.export') && can(actor, 'case.view_parties');
 
+/**
+ * As far as the task tells: someone who created its case sees that too.
+ * @type {(actor: Actor, task: { assigneeId: string }) => boolean}
+ */
+export const canHaveReport = (actor, task) =>
+  canHaveDocuments(actor) && (task.assigneeId === actor.id || can(actor, 'case.view_all'));
+
 /** @type {(actor: Pick<Actor, 'permissions'>) => boolean} */
 export const canHaveStatements = (actor) => canHaveDocuments(actor) && can(actor, 'finance.view');
 
-/** @type {(actor: Actor, payment: { agentId: string }) => boolean} */
+/** @type {(actor: Actor, payment: { agent: { id: string } }) => boolean} */
 export const canHaveReceipt = (actor, payment) =>
-  payment.agentId === actor.id || canHaveStatements(actor);
+  payment.agent.id === actor.id || canHaveStatements(actor);
 
 /** @type {Record<Language, Record<DocumentKind, string>>} */
 const FILE_NAMES = {

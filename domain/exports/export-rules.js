@@ -1,6 +1,8 @@
 /** @import { CsvDialect, ExportFormat, ExportScope } from './export-schemas.js' */
 /** @import { Language } from '../fields.js' */
 /** @import { Actor, Flag } from '../permissions.js' */
+import { PDF } from '../cases/attachment-schemas.js';
+import { canHaveDocuments } from '../documents/document-rules.js';
 import { can } from '../permissions.js';
 
 /**
@@ -8,7 +10,9 @@ import { can } from '../permissions.js';
  * @type {(actor: Pick<Actor, 'permissions'>, scope: ExportScope) => boolean}
  */
 export const canExport = (actor, scope) =>
-  can(actor, 'data.export') && (scope !== 'finance' || can(actor, 'finance.view'));
+  scope === 'reports'
+    ? canHaveDocuments(actor)
+    : can(actor, 'data.export') && (scope !== 'finance' || can(actor, 'finance.view'));
 
 /**
  * The flags that decide which rows and columns a file holds.
@@ -18,6 +22,7 @@ export const SHAPING_FLAGS = {
   finance: ['case.view_all', 'case.view_parties'],
   cases: ['case.view_all', 'case.view_parties', 'finance.view'],
   tasks: ['task.view_all', 'case.view_parties', 'finance.view'],
+  reports: ['task.view_all', 'case.view_all'],
 };
 
 /**
@@ -37,4 +42,5 @@ export const DIALECT_OF_LANGUAGE = { en: 'comma', fr: 'semicolon' };
 export const EXPORT_MEDIA_TYPES = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  pdf: PDF,
 };

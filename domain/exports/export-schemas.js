@@ -7,6 +7,9 @@ import { taskFilter } from '../tasks/task-inputs.js';
 
 export const EXPORT_SCOPES = /** @type {const} */ (['finance', 'cases', 'tasks']);
 export const EXPORT_FORMATS = /** @type {const} */ (['csv', 'xlsx']);
+/** A file of visit reports is asked for apart, and is then an export like the others. */
+export const JOB_SCOPES = /** @type {const} */ ([...EXPORT_SCOPES, 'reports']);
+const JOB_FORMATS = /** @type {const} */ ([...EXPORT_FORMATS, 'pdf']);
 export const CSV_DIALECTS = /** @type {const} */ (['comma', 'semicolon']);
 
 export const exportPeriod = periodInput(LIMITS.exportDays);
@@ -49,12 +52,12 @@ export const exportInput = z
 export const exportSchema = z.object({
   id: z.string(),
   userId: z.string(),
-  scope: z.enum(EXPORT_SCOPES),
+  scope: z.enum(JOB_SCOPES),
   from: z.string(),
   to: z.string(),
   language,
   dialect: z.enum(CSV_DIALECTS),
-  format: z.enum(EXPORT_FORMATS),
+  format: z.enum(JOB_FORMATS),
   /** It was asked for with a `filter`. */
   ofList: z.boolean(),
   ownOnly: z.boolean(),
@@ -68,8 +71,10 @@ export const exportSchema = z.object({
   expiresAt: z.string().nullable(),
 });
 
-/** @typedef {(typeof EXPORT_SCOPES)[number]} ExportScope */
-/** @typedef {(typeof EXPORT_FORMATS)[number]} ExportFormat */
+/** @typedef {(typeof EXPORT_SCOPES)[number]} SheetScope */
+/** @typedef {(typeof JOB_SCOPES)[number]} ExportScope */
+/** @typedef {(typeof EXPORT_FORMATS)[number]} SheetFormat */
+/** @typedef {(typeof JOB_FORMATS)[number]} ExportFormat */
 /** @typedef {(typeof CSV_DIALECTS)[number]} CsvDialect */
 /** @typedef {z.output<typeof exportInput>} ExportInput */
 /** @typedef {z.infer<typeof exportSchema>} ExportJob */

@@ -1,9 +1,12 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
+/** @import { Progress } from './sheet.js' */
 import { HOUR } from '../../domain/time.js';
 import { isDiskFull } from '../db/dialect.js';
 import { transact } from '../db/transact.js';
+import { writeReports } from '../documents/reports-job.js';
+import { Refusal } from '../http/refusal.js';
 import { enqueue } from '../jobs/queue.js';
 import { shapingFlagsOf } from './coverage.js';
 import { entitledOwner } from './owner.js';
@@ -19,13 +22,20 @@ const LINK_LIFE = HOUR;
  * @returns {Promise<number>} How many rows the file has.
  */
 async function writeFile(context, job, actor) {
-  const commission = { settings: context.settings, order: { ...job, actor, now: context.now() } };
-  let rows = 0;
-  for await (const progress of writeInThread(commission)) {
-    rows = progress.rowsWritten;
-    await transact(context, ({ db }) =>
+  /** @param {Progress} progress */
+  const saveProgress = (progress) =>
+    transact(context, ({ db }) =>
       db.updateTable('exports').set(progress).where('id', '=', job.id).execute(),
     );
+  const { scope, format } = job;
+  if (scope === 'reports' || format === 'pdf')
+    return writeReports(context, job, actor, saveProgress);
+
+  const order = { ...job, scope, format, actor, now: context.now() };
+  let rows = 0;
+  for await (const progress of writeInThread({ settings: context.settings, order })) {
+    rows = progress.rowsWritten;
+    await saveProgress(progress);
   }
   return rows;
 }
@@ -64,6 +74,9 @@ export async function buildExport(context, id, attempts) {
     const permissions = shapingFlagsOf(actor, job.scope);
     await finish(context, job, { status: 'ready', rowsWritten: rows, rowCount: rows, permissions });
   } catch (error) {
+    // A selection was sound when it was asked for, and has since gone out of sight or grown.
+    if (error instanceof Refusal)
+      return fail(error.status === 404 ? 'not_allowed' : 'selection_grew');
     if (isDiskFull(error)) await fail('storage_full');
     else if (attempts === ATTEMPTS) await fail('server_error');
     throw error;

@@ -14,11 +14,13 @@ const NAMES = {
     finance: ['finance', 'finance-my-cases'],
     cases: ['cases', 'my-cases'],
     tasks: ['tasks', 'my-tasks'],
+    reports: ['visit-reports', 'visit-reports'],
   },
   fr: {
     finance: ['finances', 'finances-mes-dossiers'],
     cases: ['dossiers', 'mes-dossiers'],
     tasks: ['taches', 'mes-taches'],
+    reports: ['rapports-de-visite', 'rapports-de-visite'],
   },
 };
 
@@ -50,6 +52,7 @@ export function contentNameOf(job) {
  */
 export function fileNameOf(job) {
   const { from, to, language, dialect, format } = job;
+  if (job.scope === 'reports') return `${NAMES[language].reports[0]}_${from}.${format}`;
   const isUsual = format !== 'csv' || dialect === DIALECT_OF_LANGUAGE[language];
   const ending = isUsual ? '' : `_${DIALECT_NAMES[dialect]}`;
   return `${contentNameOf(job)}_${from}_${to}${ending}.${format}`;

@@ -1,9 +1,10 @@
+/** @import { SheetFormat, SheetScope } from '../../domain/exports/export-schemas.js' */
 /** @import { SelectQueryBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Tables } from '../db/tables.js' */
 
 /**
- * @typedef {Tables['exports'] & { actor: Member, now: number }} Order
+ * @typedef {Tables['exports'] & { scope: SheetScope, format: SheetFormat, actor: Member, now: number }} Order
  * @typedef {{ rowsWritten: number, rowCount: number }} Progress
  *
  * @typedef {string | null} Cell An amount is `1250.50`, a date `2027-03-10` and a time

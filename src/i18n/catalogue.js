@@ -6,6 +6,7 @@ import * as attachments from './text/attachments';
 import * as audit from './text/audit';
 import * as cases from './text/cases';
 import * as common from './text/common';
+import * as documents from './text/documents';
 import * as door from './text/door';
 import * as finance from './text/finance';
 import * as held from './text/held';
@@ -31,6 +32,7 @@ const features = {
   offline,
   held,
   door,
+  documents,
   attachments,
   imports,
   cases,

@@ -126,18 +126,21 @@ test('every request that was refused succeeds for someone who is entitled', asyn
 async function assertUnnoticed(flags, work) {
   await rounds.prepare(flags);
   const reads = rounds.calls.filter(({ method, access }) => method === 'GET' && access !== 'link');
-  async function readEverything() {
+  const documents = reads.filter(({ isDocument }) => isDocument);
+  const others = reads.filter(({ route, isDocument }) => route !== 'GET /live' && !isDocument);
+  async function read(calls) {
     const answers = {};
-    for (const call of reads.filter(({ route }) => route !== 'GET /live')) {
+    for (const call of calls) {
       answers[call.name] = (
         await send(office, call, rounds.requests.get(call), member(flags))
       ).body;
     }
     return answers;
   }
-  const before = await readEverything();
+  // Making a document adds to the audit log, so none is made between the log's two readings.
+  const before = await read([...documents, ...others]);
   await work();
-  const later = await readEverything();
+  const later = await read([...others, ...documents]);
   assert.deepEqual(
     Object.keys(before).filter((name) => before[name] !== later[name]),
     [],

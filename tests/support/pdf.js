@@ -35,6 +35,7 @@ export async function readPdf(bytes) {
     /** Words that run into the right margin. */
     overflowing: overflowing.map(({ str }) => str),
     photos: source.match(/\/DCTDecode/g)?.length ?? 0,
+    pictures: source.match(/\/Subtype \/Image/g)?.length ?? 0,
     fonts: [...new Set(source.match(/(?<=\/FontName \/[A-Z]{6}\+)[\w-]+/g))].sort(),
   };
 }

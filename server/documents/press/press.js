@@ -48,7 +48,8 @@ export async function print(settings, order, onProgress) {
   if (!press?.child.connected) press = startPress();
   const { child, orders } = press;
   if (orders.size >= MAX_ORDERS && !order.fileKey) {
-    throw new Refusal(429, 'documents_waiting', { retryAfterSeconds: 5 });
+    const message = 'The server is making other documents. Try again in a few seconds.';
+    throw new Refusal(429, 'documents_waiting', { message, retryAfterSeconds: 5 });
   }
   const id = (lastId += 1);
   const emitter = new EventEmitter();

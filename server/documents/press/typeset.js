@@ -8,6 +8,9 @@ import { FONTS, printable } from './fonts.js';
 /** Typst can read nothing outside this folder. */
 const TEMPLATES = fileURLToPath(new URL('../templates', import.meta.url));
 
+/** Tags help screen readers, and make a long statement ten times as large. */
+const MAX_TAGGED_PAGES = 20;
+
 const compiler = NodeCompiler.create({ workspace: TEMPLATES, fontArgs: [{ fontBlobs: FONTS }] });
 
 /**
@@ -28,7 +31,8 @@ export function typeset({ template, content, madeAt }, pictures) {
     const compiled = compiler.compile({ mainFilePath, inputs });
     if (!compiled.result) throw new Error(compiled.takeError()?.shortDiagnostics[0]?.message);
     const creationTimestamp = Math.floor(madeAt / 1000);
-    return compiler.pdf(compiled.result, { pdfStandard: 'a-2b', creationTimestamp });
+    const pdfTags = compiled.result.numOfPages <= MAX_TAGGED_PAGES;
+    return compiler.pdf(compiled.result, { pdfStandard: 'a-2b', pdfTags, creationTimestamp });
   } finally {
     compiler.resetShadow();
     compiler.evictCache(0);

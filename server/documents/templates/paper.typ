@@ -4,6 +4,7 @@
 #let pictures = json(bytes(sys.inputs.pictures))
 #let words = data.words
 
+#let fonts = ("Source Serif 4", "Scheherazade New")
 #let navy = rgb("#12264A")
 #let brass = rgb("#C9A45A")
 #let grey = rgb("#4F5B70")
@@ -14,15 +15,15 @@
 #let muted(body) = text(fill: grey, body)
 #let bold(body) = text(weight: 600, body)
 
-#let arabic = regex("[\u{600}-\u{8ff}]+")
+#let arabic = regex("[\u{600}-\u{8ff}]+( [\u{600}-\u{8ff}]+)*")
 
 // Text that a user typed. A word of more than `letters` signs may break, where it would otherwise
 // run over its neighbour, and Arabic is raised to the size of the Latin beside it.
 #let typed(string, letters: 28) = {
   let long = regex("[^\\s-]{" + str(letters + 1) + ",}")
   if string.contains(long) or string.contains(arabic) {
-    show arabic: set text(size: 1.2em, top-edge: 0.58em)
-    show long: word => word.text.clusters().chunks(4).map(array.join).join(h(0pt))
+    show arabic: set text(font: fonts.rev(), size: 1.2em, top-edge: 0.58em)
+    show long: word => word.text.clusters().chunks(4).map(array.join).join(h(0.01pt))
     string
   } else { string }
 }
@@ -115,7 +116,7 @@
   set document(title: data.title, author: data.council.name)
   set page(paper: "a4", flipped: flipped, margin: (x: 20mm, top: 16mm, bottom: 24mm))
   // Without fallback, no font of the system is ever used.
-  set text(font: ("Source Serif 4", "Scheherazade New"), fallback: false)
+  set text(font: fonts, fallback: false)
   set text(size: 10pt, fill: rgb("#141C2B"), lang: data.language, top-edge: 0.7em, bottom-edge: -0.05em)
   set par(leading: 0.6em)
   body

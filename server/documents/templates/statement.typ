@@ -1,39 +1,47 @@
 #import "paper.typ": *
 #show: paper.with(flipped: true)
 
-// A sum of thirteen digits or more is set smaller, to stay in its column.
-#let amount(figure) = if figure.len() > 19 { text(size: 0.75em, figure) } else { figure }
+// A sum of hundreds of millions is set smaller, to stay in its column.
+#let amount(figure) = if figure.clusters().len() > 13 { text(size: 0.8em, figure) } else { figure }
 
-#let row(file) = (
-  typed(file.reference, letters: 12),
-  typed(file.debtor, letters: 18),
-  file.progress,
-  ..file.amounts.map(amount),
+// Each row is a grid of its own: one table of 2,000 rows takes 110 MB more.
+#let row(cells, rule: hairline, sticky: false) = block(
+  spacing: 0pt,
+  breakable: false,
+  sticky: sticky,
+  stroke: (bottom: rule),
+  inset: (y: 1.6mm),
+  grid(
+    columns: (26mm, 1fr, 54mm) + (22mm,) * 6,
+    column-gutter: (2mm, 2mm, 0mm),
+    align: (left,) * 3 + (right,) * 6,
+    ..cells,
+  ),
 )
 
-#pages(data.period, {
+#let strong-rule = 0.7pt + navy
+#let small(body) = text(size: 8.5pt, body)
+#let headings = row(data.columns.map(name => grid.cell(align: bottom, bold(name))), rule: strong-rule, sticky: true)
+
+#set page(margin: (top: 22mm), header-ascent: 0pt, header: context if here().page() > 1 { small(headings) })
+
+#pages(data.subject, {
   opening(words.title, data.period)
   block(below: 5mm, text(size: 13pt, weight: 600, typed(data.creditor)))
-  block(stroke: (y: hairline), inset: (y: 3mm), grid(
+  block(below: 3mm, stroke: (y: hairline), inset: (y: 3mm), grid(
     columns: data.summary.map(_ => 1fr),
     row-gutter: 2.5mm,
     ..data.summary.map(((name, _)) => muted(name)),
-    ..data.summary.map(((_, value)) => text(size: 14pt, weight: 600, fill: navy, amount(value))),
+    ..data.summary.map(((_, value)) => text(size: 14pt, weight: 600, fill: navy, value)),
   ))
-  set text(size: 8.5pt)
-  block(above: 5mm, table(
-    columns: (28mm, 1fr, 1.15fr) + (23mm,) * 6,
-    align: (left,) * 3 + (right,) * 6,
-    inset: (x, _) => (y: 1.6mm, right: if x < 3 { 3mm } else { 0mm }),
-    stroke: (bottom: hairline),
-    table.header(..data.columns.map(name => table.cell(align: bottom, bold(name))), table.hline(stroke: 0.7pt + navy)),
-    ..data.files.map(row).flatten(),
-    table.footer(
-      repeat: false,
-      table.hline(stroke: 0.7pt + navy),
-      table.cell(colspan: 3, bold(words.total)),
-      ..data.totals.map(figure => bold(amount(figure))),
-    ),
-  ))
-  block(above: 5mm, breakable: false, muted((..data.remarks, data.made).join(linebreak())))
+  small({
+    headings
+    for file in data.files {
+      let texts = (typed(file.reference, letters: 12), typed(file.debtor, letters: 18), file.progress.join("\n"))
+      row(texts + file.amounts.map(amount))
+    }
+    let totals = (words.total, "", "") + data.totals.map(amount)
+    row(totals.map(bold), rule: strong-rule, sticky: true)
+    block(above: 5mm, breakable: false, muted((..data.remarks, data.made).join(linebreak())))
+  })
 })

@@ -1,4 +1,5 @@
 /** @import { CaseFilter } from '../../../domain/cases/case-schemas.js' */
+/** @import { ReportsInput } from '../../../domain/documents/document-rules.js' */
 /** @import { ExportInput, ExportJob } from '../../../domain/exports/export-schemas.js' */
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -48,6 +49,14 @@ export function useRequestExport() {
   return useWrite(
     /** @type {(input: ExportInput, options: { key: string }) => Promise<ExportJob>} */
     (input, options) => api.post('/exports', input, options),
+    { invalidates: [exportsKey] },
+  );
+}
+
+export function useRequestReports() {
+  return useWrite(
+    /** @type {(input: ReportsInput, options: { key: string }) => Promise<ExportJob>} */
+    (input, options) => api.post('/exports/reports', input, options),
     { invalidates: [exportsKey] },
   );
 }

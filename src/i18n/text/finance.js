@@ -99,7 +99,7 @@ export const en = {
     submit: 'Reverse',
     done: 'The line is reversed.',
   },
-  scope: { finance: 'Finance', cases: 'Cases', tasks: 'Tasks' },
+  scope: { finance: 'Finance', cases: 'Cases', tasks: 'Tasks', reports: 'Visit reports' },
   export: {
     title: 'Export',
     content: 'Content',
@@ -276,7 +276,7 @@ export const fr = {
     submit: 'Extourner',
     done: 'L’écriture est extournée.',
   },
-  scope: { finance: 'Finances', cases: 'Dossiers', tasks: 'Tâches' },
+  scope: { finance: 'Finances', cases: 'Dossiers', tasks: 'Tâches', reports: 'Rapports de visite' },
   export: {
     title: 'Exporter',
     content: 'Contenu',

@@ -1,4 +1,4 @@
-/** @import { CsvDialect, ExportFormat, ExportScope } from '../../../domain/exports/export-schemas.js' */
+/** @import { CsvDialect, SheetFormat, SheetScope } from '../../../domain/exports/export-schemas.js' */
 import { CSV_DIALECTS } from '../../../domain/exports/export-schemas.js';
 import { ChoiceList } from '../../components/dialogs/ChoiceDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
@@ -6,7 +6,7 @@ import { Section } from '../../components/layout/Section';
 import { Segments } from '../../components/controls/Segments';
 import { useT } from '../../i18n/translate';
 
-/** @param {{ scopes: ExportScope[], value: ExportScope, onChange: (scope: ExportScope) => void }} props */
+/** @param {{ scopes: SheetScope[], value: SheetScope, onChange: (scope: SheetScope) => void }} props */
 export function ScopeChoice({ scopes, value, onChange }) {
   const t = useT();
   return (
@@ -21,7 +21,7 @@ export function ScopeChoice({ scopes, value, onChange }) {
   );
 }
 
-/** @typedef {{ format: ExportFormat, dialect: CsvDialect }} FileKind */
+/** @typedef {{ format: SheetFormat, dialect: CsvDialect }} FileKind */
 
 /**
  * One list offers the workbook and both dialects of CSV.

@@ -1,4 +1,4 @@
-/** @import { ExportScope } from '../../../domain/exports/export-schemas.js' */
+/** @import { SheetScope } from '../../../domain/exports/export-schemas.js' */
 import { exportsOwnOnly } from '../../../domain/exports/export-rules.js';
 import { can, canSeeAmountDue } from '../../../domain/permissions.js';
 import { Callout } from '../../components/layout/Callout';
@@ -8,7 +8,7 @@ import { useT } from '../../i18n/translate';
 
 /**
  * Whose work the file will hold, and which columns this person's role leaves out of it.
- * @param {{ scope: ExportScope, ofList: boolean }} props
+ * @param {{ scope: SheetScope, ofList: boolean }} props
  */
 export function ExportCoverage({ scope, ofList }) {
   const t = useT();

@@ -6,12 +6,12 @@ import { space } from '../../components/theme/theme';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
-/** @param {{ job: ExportJob }} props */
-export function ExportProgress({ job: { rowsWritten, rowCount } }) {
+/** @param {{ job: Pick<ExportJob, 'scope' | 'rowsWritten' | 'rowCount'> }} props */
+export function ExportProgress({ job: { scope, rowsWritten, rowCount } }) {
   const t = useT();
   const format = useFormat();
   const text = rowCount
-    ? t('finance.export.progress', {
+    ? t(scope === 'reports' ? 'documents.progress' : 'finance.export.progress', {
         done: format.number(rowsWritten),
         all: format.number(rowCount),
       })

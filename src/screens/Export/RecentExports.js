@@ -12,6 +12,15 @@ import { nameOfKind } from './ExportChoices';
 import { ExportProgress } from './ExportProgress';
 
 /** @param {{ job: ExportJob }} props */
+function SheetKind({ job: { scope, format, dialect, ownOnly, ofList } }) {
+  const t = useT();
+  if (scope === 'reports' || format === 'pdf') return null;
+  const whose = ownOnly ? t(`finance.export.ownOnly.${scope}`) : t('finance.export.wholeOffice');
+  const covers = ofList ? t('finance.export.list.made') : whose;
+  return <Muted>{`${covers} · ${t(`finance.export.${nameOfKind({ format, dialect })}`)}`}</Muted>;
+}
+
+/** @param {{ job: ExportJob }} props */
 function ExportState({ job }) {
   const t = useT();
   const format = useFormat();
@@ -27,7 +36,8 @@ function ExportState({ job }) {
   }
   const count = job.rowsWritten;
   const until = format.time(job.expiresAt);
-  return <Muted>{t('finance.export.ready', { count, rows: format.number(count), until })}</Muted>;
+  const ready = job.scope === 'reports' ? 'documents.readyUntil' : 'finance.export.ready';
+  return <Muted>{t(ready, { count, rows: format.number(count), until })}</Muted>;
 }
 
 /** @param {{ jobs: ExportJob[], onDownload: (id: string) => void }} props */
@@ -40,10 +50,6 @@ export function RecentExports({ jobs, onDownload }) {
     <Section title={t('finance.export.recent')}>
       {jobs.map((job) => {
         const name = `${t(`finance.scope.${job.scope}`)}, ${format.range(job)}`;
-        const whose = job.ownOnly
-          ? t(`finance.export.ownOnly.${job.scope}`)
-          : t('finance.export.wholeOffice');
-        const covers = job.ofList ? t('finance.export.list.made') : whose;
         const download = job.fileUrl && (
           <IconAction
             icon={mdiTrayArrowDown}
@@ -54,7 +60,7 @@ export function RecentExports({ jobs, onDownload }) {
         );
         return (
           <Row key={job.id} title={name} trailing={download} testID="export-row">
-            <Muted>{`${covers} · ${t(`finance.export.${nameOfKind(job)}`)}`}</Muted>
+            <SheetKind job={job} />
             <ExportState job={job} />
           </Row>
         );

@@ -15,6 +15,7 @@ import { useActor } from '../../data/session/actor';
 import { isFailure } from '../../data/http/failure';
 import { useTask } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
+import { useReportAction } from '../documents/documentActions';
 import { CaseDocuments } from './CaseDocuments';
 import { CaseVisits } from './CaseVisits';
 import { TaskFacts } from './TaskFacts';
@@ -36,6 +37,8 @@ export function TaskDetailScreen({ route }) {
   if (task && task.caseReference !== reference) setReference(task.caseReference);
   const { next, others, addNote, take, continueNote, problem, needsCheckIn, dialog } =
     useTaskActions(task);
+  const report = useReportAction(task);
+  const buttons = report ? [...others, report] : others;
 
   // A refused status change answers a tap, so it stands by the buttons, where it cannot scroll away.
   const [refusedChanges, refusedRecords] = partition(query.refused, { kind: 'status' });
@@ -94,9 +97,9 @@ export function TaskDetailScreen({ route }) {
                 <TaskFacts task={shown} onEditInstructions={editInstructions} />
                 <CaseDocuments task={shown} />
                 <CaseVisits task={shown} />
-                {others.length > 0 && (
+                {buttons.length > 0 && (
                   <View style={styles.actions}>
-                    {others.map((action) => (
+                    {buttons.map((action) => (
                       <ActionButton
                         key={action.label}
                         mode="outlined"

@@ -8,14 +8,23 @@
 //   keepsRefusal        a status change by a present or former assignee: refused, it is still kept
 //   variesWith          for a slow call, the flags that shape its answer
 //   download            fetches the file that the call leads to
+//   isDocument          answers with a PDF, whose text stands for the body
 import { BOOKS_CALLS } from './books-calls.js';
 import { CASE_CALLS } from './case-calls.js';
+import { DOCUMENT_CALLS } from './document-calls.js';
 import { HELD_CALLS } from './held-calls.js';
 import { always } from './markers.js';
 import { OFFICE_CALLS } from './office-calls.js';
 import { TASK_CALLS } from './task-calls.js';
 
-const BY_ROUTE = { ...TASK_CALLS, ...CASE_CALLS, ...BOOKS_CALLS, ...OFFICE_CALLS, ...HELD_CALLS };
+const BY_ROUTE = {
+  ...TASK_CALLS,
+  ...CASE_CALLS,
+  ...BOOKS_CALLS,
+  ...OFFICE_CALLS,
+  ...HELD_CALLS,
+  ...DOCUMENT_CALLS,
+};
 
 /** The calls to each of a server's routes. A route that has none stops the test. */
 export const callsTo = (routes) =>

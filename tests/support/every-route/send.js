@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { stringify } from 'node:querystring';
 import { openSocket } from '../live-client.js';
+import { textOfDocument } from './document-calls.js';
 import { TODAY } from './scene.js';
 
 const BOUNDARY = 'every-route-boundary';
@@ -48,6 +49,8 @@ export async function send(office, call, request, { person, council } = {}) {
   const answer = await office.app.inject(encode(call, request, client));
   const status = answer.statusCode;
   if (call.route === 'POST /auth/sign-out' && status === 200) await office.signIn(person);
-  const { headers, body, json } = answer;
+  const { headers, json } = answer;
+  const isPdf = call.isDocument && status === 200;
+  const body = isPdf ? await textOfDocument(answer.rawPayload) : answer.body;
   return { status, body, json, text: JSON.stringify(headers) + body };
 }

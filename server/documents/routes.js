@@ -1,0 +1,95 @@
+/** @import { FastifyReply } from 'fastify' */
+/** @import { Language } from '../../domain/fields.js' */
+/** @import { Member } from '../auth/identify.js' */
+/** @import { Order } from './press/process.js' */
+import { PDF } from '../../domain/cases/attachment-schemas.js';
+import {
+  canHaveDocuments,
+  documentFileName,
+  documentQuery,
+  reportsInput,
+} from '../../domain/documents/document-rules.js';
+import { exportSchema } from '../../domain/exports/export-schemas.js';
+import { idParams } from '../../domain/fields.js';
+import { audit } from '../audit/record.js';
+import { transact } from '../db/transact.js';
+import { readExport } from '../exports/read.js';
+import { downloadHeaders } from '../http/download-headers.js';
+import { forbidden } from '../http/refusal.js';
+import { fileAnswer } from '../http/schemas.js';
+import { write } from '../http/write.js';
+import { languageOf } from '../people/active-member.js';
+import { openPaper } from './paper.js';
+import { print } from './press/press.js';
+import { readReported } from './read-reports.js';
+import { composeReports } from './report.js';
+import { requestReports } from './reports-job.js';
+
+/** @type {import('../app.js').Routes} */
+export function documentRoutes(api, context) {
+  const { db } = context.database;
+  const response = { 200: fileAnswer };
+
+  /** @param {Member} actor @param {{ language?: Language }} query */
+  const paperFor = async (actor, { language }) =>
+    openPaper(db, actor, {
+      language: language ?? (await languageOf(db, actor)),
+      now: context.now(),
+    });
+
+  /**
+   * No document leaves without its entry in the audit log.
+   * @param {FastifyReply} reply
+   * @param {{ order: Order, name: string, entry: Parameters<typeof audit>[2] }} document
+   */
+  async function issue(reply, { order, name, entry }) {
+    const pdf = await print(context.settings, order);
+    const { actor } = reply.request;
+    await transact(context, (work) =>
+      audit({ ...work, actor }, `document.${order.template}`, entry),
+    );
+    return reply.type(PDF).headers(downloadHeaders(name)).send(pdf);
+  }
+
+  api.get(
+    '/tasks/:id/report',
+    {
+      config: { flags: ['data.export'] },
+      schema: {
+        summary: 'A task’s visit report, as PDF. It also needs `case.view_parties`',
+        params: idParams,
+        querystring: documentQuery,
+        response,
+      },
+    },
+    async ({ actor, params, query }, reply) => {
+      if (!canHaveDocuments(actor)) throw forbidden();
+      const paper = await paperFor(actor, query);
+      const { order, references } = await composeReports(
+        paper,
+        readReported(db, actor, [params.id]),
+      );
+      const [reference] = references;
+      const name = documentFileName('report', paper.language, reference);
+      return issue(reply, { order, name, entry: { targetId: params.id, details: { reference } } });
+    },
+  );
+
+  api.post(
+    '/exports/reports',
+    {
+      config: { flags: ['data.export'] },
+      schema: {
+        summary:
+          'Ask for the visit reports of these tasks in one PDF. It also needs `case.view_parties`',
+        body: reportsInput,
+        response: { 200: exportSchema },
+      },
+    },
+    (request) =>
+      write(context, request, {
+        apply: async (work) => ({ id: await requestReports(work, request.body) }),
+        answer: (id) => readExport(context, request.actor, id),
+      }),
+  );
+}

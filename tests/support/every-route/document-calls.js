@@ -1,0 +1,33 @@
+import { readPdf } from '../pdf.js';
+import { allOf, seesCase, seesTask } from './markers.js';
+
+const hasDocuments = allOf('data.export', 'case.view_parties');
+
+/** Amounts lose the commas that group them, and so read as the API writes them. */
+export async function textOfDocument(bytes) {
+  const { text, title, bookmarks } = await readPdf(bytes);
+  return [text.replace(/(?<=\d),(?=\d)/g, ''), title, ...bookmarks].join('\n');
+}
+
+const onEachTask = (call) =>
+  ['own', 'beside', 'foreign', 'former'].map((side) => ({
+    side,
+    needs: hasDocuments,
+    sees: allOf(seesTask(side), seesCase(side)),
+    ...call,
+  }));
+
+export const DOCUMENT_CALLS = {
+  'GET /tasks/:id/report': onEachTask({
+    isDocument: true,
+    build: (scene, side) => ({ params: { id: scene[side].task.id }, query: { language: 'en' } }),
+  }),
+  'POST /exports/reports': onEachTask({
+    build: (scene, side) => ({ body: { taskIds: [scene[side].task.id], language: 'fr' } }),
+    async download(office, client, { id }) {
+      await office.context.jobs.catchUp();
+      const response = await fetch((await client.ok.get(`/exports/${id}`)).fileUrl);
+      return textOfDocument(Buffer.from(await response.arrayBuffer()));
+    },
+  }),
+};
