@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
+import { isOlder, OLDEST_APP, VERSION } from '../domain/accounts/app-versions.js';
+import manifest from '../package.json' with { type: 'json' };
 
 /** @type {(protocol: RegExp, example: string) => z.ZodURL} */
 const url = (protocol, example) =>
@@ -55,6 +57,14 @@ const environment = z.object({
     'https://api.stadiamaps.com/geocoding',
   ),
   FIREBASE_CREDENTIALS: z.string().optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(VERSION, { abort: true, error: 'give three numbers, such as 1.2.0' })
+    .refine(
+      (version) => !isOlder(manifest.version, version),
+      `give this server's release, ${manifest.version}, or an earlier one`,
+    )
+    .default(OLDEST_APP),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'give silent, error, warn or info')
     .default('info'),
@@ -99,6 +109,7 @@ export function readSettings(variables) {
     stadiaApiKey: env.STADIA_API_KEY,
     geocoderUrl: env.GEOCODER_URL.replace(/\/$/, ''),
     firebaseCredentials: env.FIREBASE_CREDENTIALS,
+    minAppVersion: env.MIN_APP_VERSION,
     logLevel: env.LOG_LEVEL,
     webRoot: fileURLToPath(new URL('../dist/web', import.meta.url)),
   };

@@ -30,7 +30,19 @@ export const deviceSchema = z.object({
   lastSeenAt: z.string(),
 });
 
+/** A colleague's sign-in, as an administrator sees it. */
+export const councilDeviceSchema = deviceSchema
+  .pick({ id: true, name: true, lastSeenAt: true })
+  .extend({
+    userId: z.string(),
+    fullName: z.string(),
+    /** Null for an app before 1.2.0, and for another program. */
+    appVersion: z.string().nullable(),
+    needsUpdate: z.boolean(),
+  });
+
 /** @typedef {(typeof DELETION_STATUSES)[number]} DeletionStatus */
 /** @typedef {z.output<typeof deletionAnswer>} DeletionAnswer */
 /** @typedef {z.output<typeof deletionRequestSchema>} DeletionRequest */
 /** @typedef {z.output<typeof deviceSchema>} Device */
+/** @typedef {z.output<typeof councilDeviceSchema>} CouncilDevice */

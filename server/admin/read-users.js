@@ -11,6 +11,9 @@ import { selectMembers } from '../people/members.js';
 /** Keeps a cursor short whatever the length of a name. */
 const SORTED_LETTERS = 60;
 
+/** @param {string} fullName */
+export const sortedName = (fullName) => fold(fullName).slice(0, SORTED_LETTERS);
+
 /** @type {(db: Db, councilId: string, id?: string) => Promise<User[]>} */
 export async function readUsers(db, councilId, id) {
   const members = selectMembers(db)
@@ -30,8 +33,7 @@ export async function readUsers(db, councilId, id) {
 export const readUser = async (db, councilId, id) => found((await readUsers(db, councilId, id))[0]);
 
 /** @param {User} user */
-const positionOf = ({ active, fullName, id }) =>
-  `${active ? 0 : 1}${fold(fullName).slice(0, SORTED_LETTERS)}\t${id}`;
+const positionOf = ({ active, fullName, id }) => `${active ? 0 : 1}${sortedName(fullName)}\t${id}`;
 
 /**
  * Active people first, by name. A council's people are few enough to be searched in memory.

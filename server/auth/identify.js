@@ -1,9 +1,11 @@
+/** @import { FastifyRequest } from 'fastify' */
 /** @import { RawBuilder } from 'kysely' */
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { Flag } from '../../domain/permissions.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
+import { isOlder, VERSION } from '../../domain/accounts/app-versions.js';
 import { MINUTE } from '../../domain/time.js';
 import { transact } from '../db/transact.js';
 import { findHandIns } from '../held/hand-ins.js';
@@ -23,14 +25,14 @@ const LAST_SEEN_PRECISION = 10 * MINUTE;
 /**
  * One row for each of the person's councils.
  * @param {string} tokenHash
- * @returns {RawBuilder<Pick<Tables['sessions'], 'id' | 'userId' | 'ended' | 'lastSeenAt'>
+ * @returns {RawBuilder<Pick<Tables['sessions'], 'id' | 'userId' | 'ended' | 'lastSeenAt' | 'appVersion'>
  *   & Pick<Tables['memberships'], 'councilId' | 'fullName' | 'active'>
  *   & Pick<Tables['councils'], 'timeZone' | 'language' | 'country'>
  *   & { councilActive: 0 | 1, permissions: string | null }>}
  */
 const selectSignIn = (tokenHash) => sql`
-  select s.id, s."userId", s.ended, s."lastSeenAt", m."councilId", m."fullName", m.active,
-    c.active as "councilActive", c."timeZone", c.language, c.country, r.permissions
+  select s.id, s."userId", s.ended, s."lastSeenAt", s."appVersion", m."councilId", m."fullName",
+    m.active, c.active as "councilActive", c."timeZone", c.language, c.country, r.permissions
   from sessions as s
   join memberships as m on m."userId" = s."userId"
   join councils as c on c.id = m."councilId"
@@ -40,11 +42,14 @@ const selectSignIn = (tokenHash) => sql`
 const signedOut = () => new Refusal(401, 'signed_out');
 export const accessDisabled = () => new Refusal(403, 'access_disabled');
 
+/** @param {FastifyRequest} request */
+export const appVersionOf = ({ headers }) => VERSION.exec(String(headers['x-app-version']))?.[0];
+
 /**
  * Read afresh on every call, so that a change of rights holds at once on every server process.
- * @type {(context: Context, token: string | undefined) => Promise<SignIn>}
+ * @type {(context: Context, token: string | undefined, appVersion?: string) => Promise<SignIn>}
  */
-export async function identify(context, token) {
+export async function identify(context, token, appVersion) {
   if (!token) throw signedOut();
   const { rows } = await selectSignIn(hashToken(token)).execute(context.database.db);
   const [session] = rows;
@@ -69,11 +74,17 @@ export async function identify(context, token) {
   if (members.length === 0) throw accessDisabled();
   if (session.ended) throw signedOut();
 
-  if (idleFor > LAST_SEEN_PRECISION) {
+  // Only a newer version is noted at once, or two tabs of different ages would write on each call.
+  const isUpdated = appVersion && isOlder(session.appVersion ?? '0.0.0', appVersion);
+  if (isUpdated || idleFor > LAST_SEEN_PRECISION) {
     await transact(
       context,
       ({ db, now }) =>
-        db.updateTable('sessions').set({ lastSeenAt: now }).where('id', '=', session.id).execute(),
+        db
+          .updateTable('sessions')
+          .set({ lastSeenAt: now, appVersion })
+          .where('id', '=', session.id)
+          .execute(),
       // Reading must go on when the disk is full; the next call tries again.
     ).catch(() => {});
   }

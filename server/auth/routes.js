@@ -11,6 +11,7 @@ import { found, Refusal } from '../http/refusal.js';
 import { OK } from '../http/schemas.js';
 import { announceAccess } from '../notifications/announce.js';
 import { readAccount } from '../people/account.js';
+import { appVersionOf } from './identify.js';
 import { forgetExpired } from './sessions.js';
 import { prepareCodeMail, signInWithCode } from './sign-in.js';
 
@@ -49,7 +50,8 @@ export function authRoutes(api, context) {
         response: { 200: z.object({ token: z.string(), user: accountSchema }) },
       },
     },
-    (request) => signInWithCode(context, request.body, request.ip),
+    (request) =>
+      signInWithCode(context, { ...request.body, appVersion: appVersionOf(request) }, request.ip),
   );
 
   api.post(

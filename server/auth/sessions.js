@@ -12,8 +12,8 @@ export const newToken = () => randomBytes(32).toString('base64url');
 /** @param {string} token */
 export const hashToken = (token) => hash('sha256', token, 'base64url');
 
-/** @type {(transaction: Transaction, userId: string, deviceName?: string | null) => Promise<string>} */
-export async function startSession({ db, now }, userId, deviceName) {
+/** @type {(transaction: Transaction, userId: string, deviceName?: string | null, appVersion?: string) => Promise<string>} */
+export async function startSession({ db, now }, userId, deviceName, appVersion) {
   const token = newToken();
   await db
     .insertInto('sessions')
@@ -22,6 +22,7 @@ export async function startSession({ db, now }, userId, deviceName) {
       userId,
       tokenHash: hashToken(token),
       deviceName: deviceName || null,
+      appVersion: appVersion ?? null,
       ended: 0,
       createdAt: now,
       lastSeenAt: now,

@@ -64,10 +64,10 @@ export async function prepareCodeMail(context, { email, language, handIn }, clie
 
 /**
  * @param {Context} context
- * @param {{ email: string, code: string, deviceName?: string | null }} input
+ * @param {{ email: string, code: string, deviceName?: string | null, appVersion?: string }} input
  * @param {string} client
  */
-export async function signInWithCode(context, { email, code, deviceName }, client) {
+export async function signInWithCode(context, { email, code, deviceName, appVersion }, client) {
   const outcome = await transact(context, async (transaction) => {
     const failures = { failuresFromClient: client, failuresForAddress: email };
     await checkAllowances(transaction, failures);
@@ -81,7 +81,7 @@ export async function signInWithCode(context, { email, code, deviceName }, clien
     for (const councilId of user.councilIds) {
       await audit({ ...transaction, actor: { id: userId, councilId } }, 'auth.signed_in');
     }
-    return { token: await startSession(transaction, userId, deviceName), user };
+    return { token: await startSession(transaction, userId, deviceName, appVersion), user };
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

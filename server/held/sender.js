@@ -1,7 +1,7 @@
 /** @import { FastifyRequest } from 'fastify' */
 /** @import { Context } from '../context.js' */
 /** @import { HandIn } from './hand-ins.js' */
-import { identify, memberOf } from '../auth/identify.js';
+import { appVersionOf, identify, memberOf } from '../auth/identify.js';
 import { Refusal } from '../http/refusal.js';
 import { findHandIns } from './hand-ins.js';
 
@@ -17,7 +17,7 @@ import { findHandIns } from './hand-ins.js';
 export async function identifySender(context, request, token) {
   const named = request.headers['x-council-id'];
   try {
-    request.signIn = await identify(context, token);
+    request.signIn = await identify(context, token, appVersionOf(request));
     const { id, councilId } = memberOf(request.signIn, named);
     request.sender = { id, councilId, handIns: [] };
   } catch (error) {

@@ -1,6 +1,7 @@
-import { acknowledged, idParams, pageOf } from '../../domain/fields.js';
-import { deviceSchema } from '../../domain/accounts/privacy-schemas.js';
+import { acknowledged, idParams, pageOf, pageQuery } from '../../domain/fields.js';
+import { councilDeviceSchema, deviceSchema } from '../../domain/accounts/privacy-schemas.js';
 import { toIso } from '../../domain/time.js';
+import { listDevices } from '../admin/read-devices.js';
 import { audit } from '../audit/record.js';
 import { SESSION_IDLE_LIMIT } from '../auth/sessions.js';
 import { found } from '../http/refusal.js';
@@ -36,6 +37,19 @@ export function deviceRoutes(api, context) {
       }));
       return { items, next: null };
     },
+  );
+
+  api.get(
+    '/devices',
+    {
+      config: { flags: ['admin.users'] },
+      schema: {
+        summary: "Where the council's people are signed in, with each app's version",
+        querystring: pageQuery,
+        response: { 200: pageOf(councilDeviceSchema) },
+      },
+    },
+    ({ actor, query }) => listDevices(context, actor.councilId, query),
   );
 
   api.delete(

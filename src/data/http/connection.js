@@ -1,5 +1,6 @@
 /** @import { Credentials } from './http.js' */
 import { randomUUID } from 'expo-crypto';
+import { APP_VERSION, noteNeededVersion } from './app-version';
 import { createHttp } from './http.js';
 import { reportReachable } from './reachability';
 import { serverUrl } from './server-address';
@@ -15,10 +16,12 @@ export function connect(credentials = {}, { onAnswer, onFailure } = {}) {
   return createHttp({
     baseUrl: serverUrl('/api'),
     credentials,
+    appVersion: APP_VERSION,
     now: () => Date.now(),
     newKey: randomUUID,
     onAnswer(headers, sentAt) {
       reportReachable(true);
+      noteNeededVersion(headers['x-app-update']);
       onAnswer?.(headers, sentAt);
     },
     onFailure(failure, request) {

@@ -56,17 +56,19 @@ function failureOf({ status, data, headers }) {
  * @param {object} options
  * @param {string} options.baseUrl
  * @param {Credentials} options.credentials
+ * @param {string} [options.appVersion]
  * @param {() => number} options.now
  * @param {() => string} options.newKey
  * @param {(headers: AxiosResponse['headers'], sentAt: number) => void} [options.onAnswer] any answer of our server
  * @param {(failure: ApiFailure, request: Request) => void} [options.onFailure]
  * @param {AxiosAdapter} [options.adapter] the transport, when it is not the platform's own
  */
-export function createHttp({ baseUrl, credentials, now, newKey, onAnswer, onFailure, adapter }) {
+export function createHttp(options) {
+  const { baseUrl, credentials, appVersion, now, newKey, onAnswer, onFailure, adapter } = options;
   const client = axios.create({
     baseURL: baseUrl,
     adapter: adapter ?? untilStalled,
-    headers: { Prefer: LATEST_EVENTS_ONLY },
+    headers: { Prefer: LATEST_EVENTS_ONLY, 'X-App-Version': appVersion },
     allowAbsoluteUrls: false,
     proxy: false,
     validateStatus: null,

@@ -7,14 +7,14 @@ import { retrying } from '../http/retrying.js';
 import { saveLanguage } from '../session/session';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
-const PERMISSION = ['push-permission'];
+export const permissionKey = ['push-permission'];
 const ASKED_ROW = 'push-asked';
 
 /** Read again whenever the app comes to the front, since it can be changed in the settings. */
 export function usePushPermission() {
   const queryClient = useQueryClient();
   const { data } = useQuery({
-    queryKey: PERMISSION,
+    queryKey: permissionKey,
     queryFn: async () => ({
       permission: await pushPermission(),
       wasAsked: (await AsyncStorage.getItem(ASKED_ROW)) !== null,
@@ -24,7 +24,7 @@ export function usePushPermission() {
 
   async function ask() {
     const permission = await askPushPermission();
-    queryClient.setQueryData(PERMISSION, { permission, wasAsked: true });
+    queryClient.setQueryData(permissionKey, { permission, wasAsked: true });
     await AsyncStorage.setItem(ASKED_ROW, 'yes');
   }
 

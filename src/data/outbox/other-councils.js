@@ -39,7 +39,7 @@ export async function sendForOtherCouncils({ device, token, user, open, report }
   }
   tell();
   const outcomes = await Promise.allSettled(
-    others.map(({ work }) => work.sendFieldWork().then(() => work.sendPhotos())),
+    others.map(({ work }) => work.sendFieldWork().finally(() => work.sendPhotos())),
   );
   tell();
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;

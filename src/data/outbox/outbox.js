@@ -106,6 +106,8 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     store,
     entries,
     readings,
+    /** The entries that the app itself has failed on in this round of sending. */
+    passedOver: /** @type {Map<string, Entry>} */ (new Map()),
     /** The file that is being sent, and how much of it has gone. */
     upload: createStore(() => ({ key: '', progress: 0 })),
 

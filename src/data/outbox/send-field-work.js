@@ -4,11 +4,11 @@
 /** @import { Outbox } from './outbox.js' */
 /** @import { FieldWorkEntry } from './outbox-entry.js' */
 /** @import { OfflineCopy } from '../offline-copy/copy.js' */
-import { reportAs } from '../../device/report-error.js';
-import { isRefusal } from '../http/failure.js';
+import { reportAs, reportError } from '../../device/report-error.js';
+import { ApiFailure, isRefusal } from '../http/failure.js';
 import { fetchDetail } from '../offline-copy/fetch-copy.js';
 import { deliver } from './deliver.js';
-import { isWaitingFieldWork } from './outbox-entry.js';
+import { nextFieldWork } from './next-entry.js';
 
 /** @typedef {{outbox: Outbox, http: Http, device: Device, tasks: OfflineCopy<TaskDetail>, isOpen: () => boolean}} Parts */
 
@@ -24,7 +24,9 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
     if (!isOpen()) return;
     const task = entry.kind === 'status' ? answer : answer?.task;
     // The cache learns of the change before the outbox forgets it, so the screen never steps back.
-    if (task !== undefined) await tasks.put(id, task?.events ? task : null);
+    if (task !== undefined) {
+      await tasks.put(id, task?.events ? task : null).catch(reportAs('outbox.copyTask'));
+    }
     await outbox.markSent(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;
@@ -34,14 +36,25 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
 }
 
 /**
- * Sends waiting field work one at a time, oldest first. A refusal is noted and the queue goes on. Any
- * other failure stops it and is thrown; the entry then goes again, unchanged, under the same key.
+ * Sends waiting field work one at a time, oldest first. A refusal is noted and the queue goes on. A
+ * fault of the app's own is thrown only at the end, and any other failure at once. The entry then
+ * goes again, unchanged, under the same key.
  * @param {Parts} parts
  */
 export async function sendFieldWork(parts) {
+  const { outbox } = parts;
+  /** @type {unknown[]} */
+  const faults = [];
+  outbox.passedOver.clear();
   while (parts.isOpen()) {
-    const entry = parts.outbox.entries().find(isWaitingFieldWork);
-    if (!entry) return;
-    await send(parts, entry);
+    const entry = nextFieldWork(outbox);
+    if (!entry) break;
+    await send(parts, entry).catch((error) => {
+      if (error instanceof ApiFailure) throw error;
+      reportError('outbox.entry', error);
+      outbox.passedOver.set(entry.key, entry);
+      faults.push(error);
+    });
   }
+  if (faults.length > 0) throw faults[0];
 }

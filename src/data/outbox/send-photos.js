@@ -7,7 +7,8 @@ import { can } from '../../../domain/permissions.js';
 import { ApiFailure, isRefusal } from '../http/failure.js';
 import { deliver } from './deliver.js';
 import { kindOf } from './kinds.js';
-import { isHeld, isWaitingFile, isWaitingFieldWork } from './outbox-entry.js';
+import { isHeldUp, nextFieldWork } from './next-entry.js';
+import { isHeld, isWaitingFile } from './outbox-entry.js';
 
 /**
  * @typedef {object} Parts
@@ -61,9 +62,10 @@ export async function sendPhotos(parts) {
   /** @type {unknown[]} */
   const failures = [];
   for (const entry of waiting()) {
-    if (!parts.isOpen() || parts.outbox.entries().some(isWaitingFieldWork)) break;
+    if (!parts.isOpen() || nextFieldWork(parts.outbox)) break;
     const isRemoved = !waiting().some(({ key }) => key === entry.key);
-    if (!isRemoved) await send(parts, entry).catch((failure) => failures.push(failure));
+    if (isRemoved || isHeldUp(parts.outbox, entry)) continue;
+    await send(parts, entry).catch((failure) => failures.push(failure));
   }
   if (failures.length > 0) throw failures[0];
 }

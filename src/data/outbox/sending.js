@@ -1,78 +1,25 @@
 /** @import { Workspace } from '../session/workspace' */
-import uniq from 'lodash/uniq.js';
-import { isRefusal } from '../http/failure.js';
+import { reportAs } from '../../device/report-error.js';
 import { retrying } from '../http/retrying.js';
-import { attachmentsKey } from '../queries/attachments';
-import { device } from '../session/this-device';
-import { kindOf, requestOf } from './kinds.js';
-import { sendForOtherCouncils } from './other-councils.js';
+import { nextFieldWork } from './next-entry.js';
 import { isWaiting } from './outbox-entry.js';
+import { senderOf } from './sender';
 
 /**
- * The queries that the server's answers have outdated. A topic heads its queries' keys.
- * @param {Parameters<typeof kindOf>[0][]} answered
- */
-const outdatedBy = (answered) =>
-  uniq(answered.flatMap((entry) => kindOf(entry).refreshes)).map((topic) => [topic]);
-
-/** @param {Workspace} workspace */
-async function sendReadings(workspace) {
-  const { outbox, http } = workspace;
-  await workspace.loaded.catch(workspace.load);
-  const readings = outbox.readings.getState();
-  if (readings.length === 0) return;
-  for (const reading of readings) {
-    await http(requestOf(reading)).catch((error) => {
-      if (!isRefusal(error)) throw error;
-    });
-  }
-  // The list is fetched before they are forgotten, so that nothing shows as unread again.
-  await workspace.invalidate(outdatedBy(readings));
-  await outbox.removeReadings(readings);
-}
-
-/**
- * Files go in a lane of their own, so that no upload ever holds up other work.
+ * Sends whenever there is something new, and after a failure tries again.
  * @param {Workspace} workspace
  */
 export function startSending(workspace) {
   const { outbox, store } = workspace;
-  const waiting = () => outbox.entries().filter(isWaiting);
-  let busyLanes = 0;
+  const sender = senderOf(workspace);
 
-  /** @param {() => Promise<void>} send */
-  const lane = (send) =>
-    retrying(async () => {
-      await workspace.loaded.catch(workspace.load);
-      const before = waiting();
-      if (before.length === 0) return;
-      store.setState({ isSending: ++busyLanes > 0 });
-      try {
-        await send();
-      } finally {
-        store.setState({ isSending: --busyLanes > 0 });
-        const left = new Set(waiting().map(({ key }) => key));
-        workspace.invalidate(outdatedBy(before.filter(({ key }) => !left.has(key))));
-      }
-    });
-
-  const photos = lane(() => workspace.sendPhotos(() => workspace.invalidate([attachmentsKey])));
-  const fieldWork = lane(async () => {
-    await workspace.sendFieldWork();
-    photos.run();
-  });
-  const readings = retrying(() => sendReadings(workspace));
-  const upkeep = retrying(async () => {
-    await workspace.loaded.catch(workspace.load);
-    await outbox.tidy();
-    await sendForOtherCouncils({
-      device,
-      token: workspace.credentials.token,
-      user: store.getState().user,
-      open: workspace,
-      report: (elsewhere) => store.setState({ elsewhere }),
-    });
-  });
+  const photos = retrying(sender.photos, reportAs('outbox.photos'));
+  const fieldWork = retrying(
+    () => sender.fieldWork().finally(() => void (nextFieldWork(outbox) ?? photos.run())),
+    reportAs('outbox.fieldWork'),
+  );
+  const readings = retrying(sender.readings, reportAs('outbox.readings'));
+  const upkeep = retrying(sender.otherCouncils, reportAs('outbox.otherCouncils'));
 
   const stopWatchingEntries = outbox.store.subscribe(({ entries }, before) => {
     const known = new Set(before.entries.filter(isWaiting).map(({ key }) => key));

@@ -28,6 +28,8 @@ export function useSyncStatus() {
   };
 }
 
+export const useLastFailure = () => useStore(useWorkspace().store, (state) => state.lastFailure);
+
 /** Tries at once instead of waiting for the next retry. */
 export function useSendNow() {
   const { store } = useWorkspace();

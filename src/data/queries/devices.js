@@ -1,7 +1,9 @@
-/** @import { Device } from '../../../domain/accounts/privacy-schemas.js' */
+/** @import { CouncilDevice, Device } from '../../../domain/accounts/privacy-schemas.js' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
 import { auditKey } from './audit';
+import { usersKey } from './people';
+import { usePagedQuery } from './queries';
 import { useWrite } from './write';
 
 export const devicesKey = ['devices'];
@@ -14,6 +16,10 @@ export function useDevices() {
     staleTime: 0,
   });
 }
+
+/** @type {() => ReturnType<typeof usePagedQuery<CouncilDevice>>} */
+export const useCouncilDevices = () =>
+  usePagedQuery({ queryKey: [...usersKey, 'devices'], path: '/devices' });
 
 /** @param {string} id */
 export function useSignOutDevice(id) {

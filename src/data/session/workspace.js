@@ -2,7 +2,8 @@
 /** @import { Account, Membership } from '../../../domain/accounts/account-schemas.js' */
 /** @import { Elsewhere } from '../outbox/other-councils.js' */
 /** @import { Opening } from './create-session.js' */
-/** @import { ApiFailure } from '../http/failure' */
+/** @import { ApiFailure, FailureKind } from '../http/failure' */
+/** @import { Http } from '../http/http.js' */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -60,6 +61,8 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     /** Counts the times that the person asked to send at once. */
     sendRequests: 0,
     isSending: false,
+    /** Why the last try at sending failed: a `fault` is the app's own. */
+    lastFailure: /** @type {{code: FailureKind | 'fault', at: string} | null} */ (null),
     elsewhere: /** @type {Elsewhere} */ ([]),
   }));
   const markOutdated = () => store.setState(({ outdated }) => ({ outdated: outdated + 1 }));
@@ -99,9 +102,17 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     if (!rightsHaveChanged && work.isOpen()) onDenied(failure);
   }
 
+  const closing = new AbortController();
+  /**
+   * Sending ends with the workspace, even in mid-call, so that the next one never sends beside it.
+   * @type {(client: Http) => Http}
+   */
+  const untilClosed = (client) => (request) =>
+    client({ ...request, signal: request.signal ?? closing.signal });
+
   const work = createOfflineWork({
     device,
-    http,
+    http: untilClosed(http),
     clock,
     owner,
     author: () => store.getState().author,
@@ -141,6 +152,8 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
 
   return {
     ...work,
+    http,
+    untilClosed,
     id: randomUUID(),
     loaded: work.load(),
     documents: createKeptDocuments({
@@ -178,6 +191,7 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     },
 
     async close() {
+      closing.abort();
       await work.close();
       await queryClient.cancelQueries();
     },

@@ -109,6 +109,7 @@ export const OFFICE_CALLS = {
     { needs: administers, build: page },
     { needs: administers, build: () => ({ query: { q: 'marker', status: 'active' } }) },
   ],
+  'GET /devices': { needs: managesUsers },
   'GET /users/:id': { needs: managesUsers, build: ({ user }) => ({ params: { id: user.id } }) },
   'POST /users': {
     needs: managesUsers,
