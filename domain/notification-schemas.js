@@ -7,6 +7,7 @@ export const EVENT_TYPES = /** @type {const} */ ([
   'task_blocked',
   'note_added',
   'visit_recorded',
+  'payment_taken',
   'position_corrected',
   'location_lifted',
   'instructions_changed',

@@ -81,6 +81,8 @@ export const lineSchema = z.object({
   agent: person.nullable(),
   method: z.enum(PAYMENT_METHODS).nullable(),
   label: z.string().nullable(),
+  /** For a collection that was taken at the door. */
+  payment: z.object({ id: z.string(), receiptNumber: z.string() }).nullable(),
   reversesId: z.string().nullable(),
   reversedById: z.string().nullable(),
   reason: z.string().nullable(),

@@ -1,14 +1,30 @@
 import * as z from 'zod';
 import * as field from '../fields.js';
+import { visitPaymentSchema } from '../finance/payment-schemas.js';
 import { LIMITS } from '../limits.js';
 import { can } from '../permissions.js';
 import { checkInInput, noteInput, taskPatchInput, visitInput } from '../tasks/task-inputs.js';
 import { VISIT_OUTCOMES } from '../tasks/progress.js';
 import { TASK_STATUSES, TASK_TYPES } from '../tasks/task-schemas.js';
 
-const HELD_CAUSES = /** @type {const} */ (['task_unknown', 'author_unknown', 'author_left']);
+const HELD_CAUSES = /** @type {const} */ ([
+  'task_unknown',
+  'author_unknown',
+  'author_left',
+  'may_not_collect',
+  'case_archived',
+  'receipt_repeated',
+]);
 export const HELD_STATUSES = /** @type {const} */ (['held', 'filed', 'dismissed']);
-const HELD_KINDS = /** @type {const} */ (['status', 'note', 'check_in', 'visit', 'photo', 'draft']);
+const HELD_KINDS = /** @type {const} */ ([
+  'status',
+  'note',
+  'check_in',
+  'visit',
+  'photo',
+  'draft',
+  'payment',
+]);
 
 /**
  * Held records are other people's work, on any task.
@@ -33,6 +49,7 @@ const draftInput = noteInput.extend({
   recipientName: field.optionalText(LIMITS.name),
   recipientCapacity: field.optionalText(LIMITS.name),
   returnOn: field.date.nullish(),
+  amountTyped: field.optionalText(LIMITS.name).describe('No receipt was given, and none is booked'),
 });
 
 /** `body` is what the entry's own call takes. */
@@ -73,7 +90,9 @@ const heldEntrySchema = z.object({
   recipientCapacity: z.string().nullable(),
   /** A photo's name. Its bytes are at `/attachments/:id/file`. */
   name: z.string().nullable(),
-  /** A note, a recipient or a photo exists but is not for this reader. */
+  payment: visitPaymentSchema.nullable(),
+  amountTyped: z.string().nullable(),
+  /** A note, a recipient, a photo or an amount exists but is not for this reader. */
   restricted: z.boolean(),
 });
 

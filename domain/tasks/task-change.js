@@ -138,6 +138,7 @@ function factsOf(task, change, actor, { id, at }) {
         checkId: latestCheckId(task, actor.id, at),
         returnOn: change.returnOn ?? null,
         photosToCome: change.photoCount ?? 0,
+        ...(change.payment && { payment: change.payment }),
       };
       return { note: change.note || null, visit };
     }

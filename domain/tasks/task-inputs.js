@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { placeSchema } from '../cases/address-schemas.js';
 import * as field from '../fields.js';
+import { paymentInput } from '../finance/payment-schemas.js';
 import { LIMITS } from '../limits.js';
 import { sortOrder } from '../sorting.js';
 import { VISIT_OUTCOMES } from './progress.js';
@@ -127,6 +128,7 @@ export const visitInput = captured
       .optional()
       .describe('How many photos will follow'),
     returnOn: field.date.nullish().describe('The day to come back. The due time does not move.'),
+    payment: paymentInput.nullish().describe('It becomes one collection, or else a held record'),
   })
   .superRefine((visit, context) => {
     if (visit.outcome !== 'handed_to_other') return;

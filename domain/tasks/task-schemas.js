@@ -3,6 +3,7 @@ import { placeSchema } from '../cases/address-schemas.js';
 import { CASE_STATUSES } from '../cases/case-schemas.js';
 import { CHECK_FAILURES } from './check-in.js';
 import { person } from '../fields.js';
+import { visitPaymentSchema } from '../finance/payment-schemas.js';
 import { progressSchema, VISIT_OUTCOMES } from './progress.js';
 
 export const TASK_TYPES = /** @type {const} */ ([
@@ -58,6 +59,8 @@ const visitSchema = z.object({
   returnOn: z.string().nullable(),
   /** Taken at the visit, and not received yet. */
   photosToCome: z.number(),
+  /** For the visit's author, and for those who see finances. */
+  payment: visitPaymentSchema.optional(),
 });
 
 /** A check-in or a visit has the same id as its event. */

@@ -14,7 +14,7 @@ import { readCursor, toPage } from '../http/paging.js';
 /** @typedef {AuditFilter & { cursor?: string, limit: number }} Query */
 
 /** The target of these is a person. */
-const ABOUT_A_PERSON = /^(?:user\.|deletion\.|council\.(?:created|recovered))/;
+const ABOUT_A_PERSON = /^(?:user\.|deletion\.|finance\.handed_over|council\.(?:created|recovered))/;
 const ABOUT_MONEY = /^(?:finance\.|document\.(?:receipt|statement))/;
 
 /**

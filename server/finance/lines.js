@@ -12,6 +12,7 @@ import { lockCases } from '../cases/access.js';
 import { insertRows, newId } from '../db/rows.js';
 import { forbidden, refuse, refuseIf } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
+import { voidPayment } from '../payments/rows.js';
 import { recountBalances } from './balances.js';
 import { lockBooks } from './books.js';
 import { refreshOutstanding } from './outstanding.js';
@@ -144,6 +145,7 @@ export async function reverseLine(work, id, input) {
   if (date < line.date) {
     throw refuse('reversal_before_line', 'date', 'A reversal cannot be dated before its line.');
   }
+  await voidPayment(work, 'lineId', id);
   const { kind, agentId, method, creditorKey } = line;
   const entry = { kind, amount: -line.amount, date, agentId, method, creditorKey };
   return saveLines(work, books, [theCase], { ...entry, reversesId: id, reason: input.reason });

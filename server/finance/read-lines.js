@@ -24,7 +24,9 @@ const position = z.tuple([date, idField]);
 const selectLines = (db, actor) =>
   withAgent(visibleLines(db, actor))
     .leftJoin('finance_lines as reversal', 'reversal.reversesId', 'l.id')
+    .leftJoin('payments as p', 'p.lineId', 'l.id')
     .selectAll('l')
+    .select(['p.id as paymentId', 'p.receiptNumber'])
     .select(['c.reference as caseReference', 'reversal.id as reversedById']);
 
 /** @type {(row: InferResult<ReturnType<typeof selectLines>>[number], actor: Member) => FinanceLine} */
@@ -34,6 +36,10 @@ const presentLine = (row, actor) => ({
   agent: row.agentId ? { id: row.agentId, fullName: row.agentName } : null,
   label: canReadWorkOf(actor, row.createdBy) ? row.label : null,
   reason: canReadWorkOf(actor, row.createdBy) ? row.reason : null,
+  payment:
+    row.paymentId && row.receiptNumber
+      ? { id: row.paymentId, receiptNumber: row.receiptNumber }
+      : null,
   createdAt: toIso(row.createdAt),
 });
 

@@ -1,4 +1,5 @@
-/** @import { HeldOrigin } from '../../domain/held/held-schemas.js' */
+/** @import { PaymentInput } from '../../domain/finance/payment-schemas.js' */
+/** @import { HeldCause, HeldOrigin } from '../../domain/held/held-schemas.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 /** @import { Sender } from './sender.js' */
@@ -7,12 +8,14 @@ import { bit, insertRows, newId } from '../db/rows.js';
 import { Refusal } from '../http/refusal.js';
 import { audience, hint } from '../live/hints.js';
 import { notify } from '../notifications/notify.js';
+import { insertPayment } from '../payments/rows.js';
 import { withoutPosition } from './positions.js';
 
 /**
  * @typedef {Pick<Tables['held_entries'], 'kind' | 'at' | 'receivedAt'>
  *   & Partial<Pick<Tables['held_entries'], 'fileKey' | 'thumbnailKey'>>
- *   & { body: object, timeUnconfirmed: boolean }} Content
+ *   & { body: object & { payment?: PaymentInput | null }, timeUnconfirmed: boolean }} Content
+ * @typedef {Pick<Sender, 'id' | 'councilId'>} Author
  */
 
 /** @type {(transaction: Transaction, councilId: string) => void} */
@@ -56,9 +59,9 @@ async function earlierArrival(db, { id, councilId }, { key, taskId, formerId }) 
 
 /**
  * One person's entries for one task wait together, so that a manager files them in one go.
- * @type {(transaction: Transaction, sender: Sender, origin: HeldOrigin) => Promise<string>}
+ * @type {(transaction: Transaction, author: Author, cause: HeldCause, origin: HeldOrigin) => Promise<string>}
  */
-async function openRecord(transaction, { id: userId, councilId, handIns }, origin) {
+async function openRecord(transaction, { id: userId, councilId }, cause, origin) {
   const { db } = transaction;
   const open = await db
     .selectFrom('held_records')
@@ -71,13 +74,12 @@ async function openRecord(transaction, { id: userId, councilId, handIns }, origi
   if (open) return open.id;
 
   const id = newId();
-  const unknown = origin.formerId ? 'author_unknown' : 'task_unknown';
   await insertRows(db, 'held_records', [
     {
       id,
       councilId,
       userId,
-      cause: handIns.length > 0 ? 'author_left' : unknown,
+      cause,
       originId: origin.taskId,
       caseReference: origin.caseReference,
       taskType: origin.taskType,
@@ -96,6 +98,33 @@ async function openRecord(transaction, { id: userId, councilId, handIns }, origi
     managers: true,
   });
   return id;
+}
+
+/**
+ * The council is locked.
+ * @param {Transaction} transaction
+ * @param {Author} author
+ * @param {HeldCause} cause
+ * @param {HeldOrigin} origin
+ * @param {Content} content
+ */
+export async function addHeldEntry(transaction, author, cause, origin, content) {
+  const { councilId } = author;
+  const recordId = await openRecord(transaction, author, cause, origin);
+  const id = newId();
+  await insertRows(transaction.db, 'held_entries', [
+    {
+      ...content,
+      id,
+      councilId,
+      recordId,
+      key: origin.key,
+      body: JSON.stringify(content.body),
+      timeUnconfirmed: bit(content.timeUnconfirmed),
+    },
+  ]);
+  announceHeld(transaction, councilId);
+  return { id, recordId };
 }
 
 /**
@@ -123,23 +152,17 @@ export async function holdEntry(transaction, sender, origin, content) {
   // A deletion has just given the author another id here. The phone will try again.
   if (!author) throw new Refusal(503, 'unavailable');
 
-  const { key } = origin;
-  const recordId = await openRecord(transaction, sender, origin);
+  const { key, caseReference, formerId } = origin;
+  const unknown = formerId ? 'author_unknown' : 'task_unknown';
+  const cause = sender.handIns.length > 0 ? 'author_left' : unknown;
   const body = author.fullName === null ? withoutPosition(content) : content.body;
-  await insertRows(db, 'held_entries', [
-    {
-      ...content,
-      id: newId(),
-      councilId,
-      recordId,
-      key,
-      body: JSON.stringify(body),
-      timeUnconfirmed: bit(content.timeUnconfirmed),
-    },
-  ]);
+  const entry = await addHeldEntry(transaction, sender, cause, origin, { ...content, body });
+  if (content.body.payment) {
+    const taken = { councilId, agentId: userId, key, at: content.at, caseReference };
+    await insertPayment(transaction, content.body.payment, { ...taken, entryId: entry.id });
+  }
   await insertRows(db, 'receipts', [
-    { councilId, userId, key, fingerprint: '', recordId, refusal: 'held' },
+    { councilId, userId, key, fingerprint: '', recordId: entry.recordId, refusal: 'held' },
   ]);
-  announceHeld(transaction, councilId);
   return { held: true, isNew: true };
 }

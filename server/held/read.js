@@ -3,6 +3,7 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 import groupBy from 'lodash/groupBy.js';
 import { id as idField } from '../../domain/fields.js';
+import { canSeePayment } from '../../domain/finance/payment-rules.js';
 import { reviewsHeldRecords } from '../../domain/held/held-schemas.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
@@ -34,9 +35,12 @@ export const readHeldEntries = (db, recordIds) =>
     .orderBy('id')
     .execute();
 
-/** @type {(row: Tables['held_entries'], readable: boolean) => HeldRecord['entries'][number]} */
-function presentEntry({ id, kind, body, at, timeUnconfirmed }, readable) {
-  const { status, outcome, note, recipientName, recipientCapacity, name } = JSON.parse(body);
+/** @type {(row: Tables['held_entries'], actor: Member, authorId: string) => HeldRecord['entries'][number]} */
+function presentEntry({ id, kind, body, at, timeUnconfirmed }, actor, authorId) {
+  const { payment, amountTyped, ...content } = JSON.parse(body);
+  const { status, outcome, note, recipientName, recipientCapacity, name } = content;
+  const readable = canReadWorkOf(actor, authorId);
+  const seesMoney = canSeePayment(actor, authorId);
   const toOther = outcome === 'handed_to_other';
   return {
     id,
@@ -49,7 +53,12 @@ function presentEntry({ id, kind, body, at, timeUnconfirmed }, readable) {
     recipientName: (readable && toOther && recipientName) || null,
     recipientCapacity: (readable && toOther && recipientCapacity) || null,
     name: (readable && name) || null,
-    restricted: !readable && Boolean(note || toOther || name),
+    payment: (seesMoney && payment) || null,
+    amountTyped: (seesMoney && readable && amountTyped) || null,
+    restricted: Boolean(
+      (!readable && (note || toOther || name || amountTyped)) ||
+      (!seesMoney && (payment || amountTyped)),
+    ),
   };
 }
 
@@ -63,7 +72,7 @@ async function presentRecords(db, actor, rows) {
     user: { id: row.userId, fullName: row.fullName },
     taskId: row.taskId ?? row.knownTaskId,
     reason: canReadWorkOf(actor, row.settledBy) ? row.reason : null,
-    entries: entries[row.id].map((entry) => presentEntry(entry, canReadWorkOf(actor, row.userId))),
+    entries: entries[row.id].map((entry) => presentEntry(entry, actor, row.userId)),
   }));
 }
 

@@ -5,6 +5,7 @@
 /** @import { HeldRow } from './read.js' */
 import compact from 'lodash/compact.js';
 import partition from 'lodash/partition.js';
+import { keepsTheBooks } from '../../domain/finance/payment-rules.js';
 import { applyChange, makeEvent, returnDayOf } from '../../domain/tasks/task-change.js';
 import { visitInput } from '../../domain/tasks/task-inputs.js';
 import { lockCouncil } from '../admin/administer.js';
@@ -13,12 +14,17 @@ import { audit } from '../audit/record.js';
 import { insertRows, newId } from '../db/rows.js';
 import { conflict, found, refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
+import { voidPayment } from '../payments/rows.js';
+import { fileHeldPayment } from '../payments/take.js';
 import { holdTask } from '../tasks/lock.js';
 import { saveFieldEvent, saveReturnDay } from '../tasks/save-events.js';
 import { announceHeld } from './hold.js';
 import { readHeldEntries, selectHeldRecords } from './read.js';
 
 /** @typedef {Tables['held_entries']} Entry */
+
+/** @param {Entry} entry */
+const holdsPayment = ({ body }) => Boolean(JSON.parse(body).payment);
 
 /** @param {Work} work @param {string} id @param {number} entryCount */
 async function takeRecord(work, id, entryCount) {
@@ -28,6 +34,9 @@ async function takeRecord(work, id, entryCount) {
   const record = found(await query.executeTakeFirst());
   const entries = await readHeldEntries(db, [id]);
   if (record.status !== 'held' || entries.length !== entryCount) throw conflict();
+  if (entries.some(holdsPayment) && !keepsTheBooks(actor)) {
+    throw refuse('holds_a_payment', undefined, 'It needs finance.view and finance.edit.');
+  }
   announceHeld(work, actor.councilId);
   return { record, entries };
 }
@@ -45,7 +54,8 @@ function changeIn(draft) {
 
 /**
  * An entry as an event under its author's name. A status change is kept as not applied: the task
- * that it was meant for has been elsewhere since. A check-in without a position makes none.
+ * that it was meant for has been elsewhere since. A check-in without a position makes none,
+ * nor does a payment whose visit was kept.
  * @param {StoredTaskDetail} task @param {HeldRow} record @param {Entry} entry
  */
 function eventOf(task, { userId, fullName }, { kind, key, at, receivedAt, ...entry }) {
@@ -57,7 +67,7 @@ function eventOf(task, { userId, fullName }, { kind, key, at, receivedAt, ...ent
     const facts = { toStatus: body.status, note: body.note || null, refusal: 'held' };
     return makeEvent(task.id, author, stamp, { kind: 'not_applied', ...facts });
   }
-  if (kind === 'check_in' && body.lat === undefined) return null;
+  if (kind === 'payment' || (kind === 'check_in' && body.lat === undefined)) return null;
   const change = kind === 'draft' ? changeIn(body) : { ...body, kind };
   if (!change) return null;
   // The manager's filing stands in for the author's right to add to this task.
@@ -106,10 +116,12 @@ export async function fileRecord(work, id, { taskId, entryCount }) {
   const [photos, others] = partition(entries, { kind: 'photo' });
   for (const entry of others) {
     const event = eventOf(task, record, entry);
-    if (!event) continue;
-    await saveFieldEvent(work, task, event);
-    // A later visit looks for its check-in among the task's events.
-    task.events.push(event);
+    if (event) {
+      await saveFieldEvent(work, task, event);
+      // A later visit looks for its check-in among the task's events.
+      task.events.push(event);
+    }
+    if (holdsPayment(entry)) await fileHeldPayment(work, task, entry.id, event?.id);
   }
   await saveReturnDay(work, task, returnDayOf(task.events));
   for (const photo of photos) await filePhoto(work, task, record.userId, photo);
@@ -126,6 +138,7 @@ export async function dismissRecord(work, id, { reason, entryCount }) {
   const { record, entries } = await takeRecord(work, id, entryCount);
   for (const entry of entries) {
     if (entry.kind === 'photo') await releaseVisit(work, record.originId, entry);
+    if (holdsPayment(entry)) await voidPayment(work, 'entryId', entry.id);
   }
   const settled = work.db.updateTable('held_records').where('id', '=', id);
   await settled.set({ status: 'dismissed', reason, settledBy: work.actor.id }).execute();

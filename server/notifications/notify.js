@@ -17,6 +17,7 @@ import { enqueuePushes } from './push.js';
  * @property {string | null} assigneeId Holds the task, or did until this event.
  * @property {string | null} followerId Is told if they may see everyone's tasks.
  * @property {boolean} managers Those who assign tasks, and may see the record, are told too.
+ * @property {Flag} [holders] Those who have this flag are told in the managers' place.
  * @property {Thread} [thread] It takes the place of the task's earlier notice in this thread.
  * @property {string} [caseReferences] Names the tasks, when they leave the assignee's list.
  */
@@ -43,7 +44,8 @@ const REPLACE_IN_THREAD = sql.raw(`("targetId", "userId", thread) where thread i
 async function insertForConcerned(db, notice, { id, at, thread, groupId }) {
   const { councilId, eventType, targetType, targetIds, actorId, assigneeId } = notice;
   const seesAll = roleHas(targetType === 'case' ? 'case.view_all' : 'task.view_all');
-  const isManager = notice.managers ? roleHas('task.assign') : sql`false`;
+  const flag = notice.managers ? 'task.assign' : notice.holders;
+  const hasFlag = flag ? roleHas(flag) : sql`false`;
   /** @type {RawBuilder<{ userId: string }>} */
   const insert = sql`
     insert into notifications ("userId", "councilId", id, at, read, "eventType", detail,
@@ -54,7 +56,7 @@ async function insertForConcerned(db, notice, { id, at, thread, groupId }) {
     from memberships as m join roles as r on r.id = m."roleId"
     where m."councilId" = ${councilId} and m.active = 1 and m."userId" is distinct from ${actorId}
       and (m."userId" = ${assigneeId}
-        or ${seesAll} and (m."userId" = ${notice.followerId} or ${isManager}))
+        or ${seesAll} and (m."userId" = ${notice.followerId} or ${hasFlag}))
       and not exists (select 1 from notification_rules
         where "councilId" = ${councilId} and "eventType" = ${eventType} and enabled = 0)
     on conflict ${thread ? REPLACE_IN_THREAD : sql`do nothing`} returning "userId"`;

@@ -4,6 +4,8 @@
 /** @import { Db, Tables } from '../db/tables.js' */
 import { sql } from 'kysely';
 import groupBy from 'lodash/groupBy.js';
+import { toDecimal } from '../../domain/finance/money.js';
+import { canSeePayment } from '../../domain/finance/payment-rules.js';
 import { can, canReadWorkOf } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 
@@ -14,7 +16,9 @@ import { toIso } from '../../domain/time.js';
  * @typedef {Omit<Tables['task_events'], 'capturedAt'>
  *   & { fullName: string | null, assigneeName: string | null }
  *   & OrNull<Omit<Tables['location_checks'], keyof Tables['task_events'] | 'councilId'>>
- *   & OrNull<Omit<Tables['visits'], keyof Tables['task_events'] | 'councilId'>>} EventRow
+ *   & OrNull<Omit<Tables['visits'], keyof Tables['task_events'] | 'councilId'>>
+ *   & ({ paymentId: null } | { paymentId: string } & PaymentColumns)} EventRow
+ * @typedef {Pick<Tables['payments'], 'amount' | 'method' | 'receiptNumber' | 'status'>} PaymentColumns
  */
 
 /** @template Row @typedef {{ [Column in keyof Row]: Row[Column] | null }} OrNull */
@@ -25,14 +29,23 @@ const selectEvents = (councilId, taskIds) => sql`
     e.note, e.refusal, e."fromDueAt", e."toDueAt", e.at, e."receivedAt", e."timeUnconfirmed",
     u."fullName", m."fullName" as "assigneeName",
     l."addressId", l.lat, l.lon, l."accuracyM", l."distanceM", l.passed, l.failure, l."arrivedVoid",
-    v.outcome, v."recipientName", v."recipientCapacity", v."checkId", v."photosToCome", v."returnOn"
+    v.outcome, v."recipientName", v."recipientCapacity", v."checkId", v."photosToCome", v."returnOn",
+    p.id as "paymentId", p.amount, p.method, p."receiptNumber", p.status
   from task_events as e
   left join memberships as u on u."councilId" = ${councilId} and u."userId" = e."userId"
   left join memberships as m on m."councilId" = ${councilId} and m."userId" = e."assigneeId"
   left join location_checks as l on l.id = e.id
   left join visits as v on v.id = e.id
+  left join payments as p on p."visitId" = v.id
   where e."taskId" in (${sql.join(taskIds)})
   order by e."taskId", e.id`;
+
+/** @param {EventRow} row @param {Member} actor */
+function paymentOf(row, actor) {
+  if (row.paymentId === null || !canSeePayment(actor, row.userId)) return {};
+  const { paymentId: id, amount, method, receiptNumber, status } = row;
+  return { payment: { id, amount: toDecimal(amount), method, receiptNumber, status } };
+}
 
 /** @type {(row: EventRow, actor: Member, task: TaskPlace) => TaskEvent} */
 function presentEvent(row, actor, task) {
@@ -78,6 +91,7 @@ function presentEvent(row, actor, task) {
       checkId: row.checkId,
       returnOn: row.returnOn,
       photosToCome: row.photosToCome ?? 0,
+      ...paymentOf(row, actor),
     },
   };
 }

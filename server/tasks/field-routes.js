@@ -35,7 +35,8 @@ export function fieldRoutes(api, context) {
     const kept = await write(context, request, {
       async apply(work) {
         const answer = await appendFieldWork(work, taskId, change, clocks);
-        return { id: answer.event.id, answer };
+        // A payment changes the balance, so its task is read again.
+        return { id: answer.event.id, answer: answer.event.visit?.payment ? undefined : answer };
       },
       async answer(id) {
         const detail = found(await readTaskUnchecked(context.database.db, actor, taskId));

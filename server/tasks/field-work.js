@@ -13,11 +13,13 @@ import {
   managesTask,
 } from '../../domain/tasks/task-change.js';
 import { rankOf } from '../../domain/tasks/task-filter.js';
+import { lockCouncil } from '../admin/administer.js';
 import { formerPosition } from '../cases/addresses.js';
 import { markCaseStarted } from '../cases/history.js';
 import { newId } from '../db/rows.js';
 import { notFound, refuse } from '../http/refusal.js';
 import { findReceipt } from '../http/write.js';
+import { takePayment } from '../payments/take.js';
 import { nextVersion } from '../restore/epoch.js';
 import { holdTask } from './lock.js';
 import { saveFieldEvent, saveReturnDay } from './save-events.js';
@@ -63,6 +65,9 @@ async function openTask(work, id, clocks) {
  * @param {Clocks} clocks
  */
 export async function appendFieldWork(work, id, change, clocks) {
+  const payment = change.kind === 'visit' && change.payment;
+  // A payment may have to be held, and that lock comes before the case's.
+  if (payment) await lockCouncil(work, work.actor.councilId);
   const { task, stamp } = await openTask(work, id, clocks);
   // A caller that does not name the door it held is taken to have known the one of that time.
   const judged =
@@ -73,6 +78,7 @@ export async function appendFieldWork(work, id, change, clocks) {
   if ('refusal' in result) throw refuse(result.refusal);
   await saveFieldEvent(work, task, result.event, clocks.capturedAt);
   await saveReturnDay(work, task, result.task.returnOn);
+  if (payment) await takePayment(work, task, result.event, payment);
   return result;
 }
 

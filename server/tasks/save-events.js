@@ -47,7 +47,8 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
     ]);
   }
   if (event.visit) {
-    await insertRows(db, 'visits', [{ ...origin, ...event.visit, key: event.key }]);
+    const { payment: _takenApart, ...visit } = event.visit;
+    await insertRows(db, 'visits', [{ ...origin, ...visit, key: event.key }]);
     await countVisit(work, task, { ...origin, ...event.visit });
   }
 }

@@ -3,6 +3,7 @@
 import {
   mdiAlertOctagonOutline,
   mdiCalendarArrowRight,
+  mdiCashMultiple,
   mdiClipboardAccountOutline,
   mdiClipboardTextOutline,
   mdiClockAlertOutline,
@@ -33,6 +34,7 @@ const marks = {
   task_blocked: [mdiAlertOctagonOutline, 'warning'],
   note_added: [mdiNoteTextOutline, 'neutral'],
   visit_recorded: [mdiDoor, 'neutral'],
+  payment_taken: [mdiCashMultiple, 'success'],
   position_corrected: [mdiMapMarkerCheckOutline, 'info'],
   location_lifted: [mdiMapMarkerMinusOutline, 'info'],
   instructions_changed: [mdiClipboardTextOutline, 'info'],

@@ -15,6 +15,7 @@ export const en = {
   skipped: { one: '{{count}} row skipped', other: '{{count}} rows skipped' },
   through: 'Through {{day}}',
   cases: { one: '{{count}} case', other: '{{count}} cases' },
+  payments: { one: '{{count}} payment', other: '{{count}} payments' },
   rows: { one: '{{count}} row', other: '{{count}} rows' },
   topics: {
     sign_ins: 'Sign-ins',
@@ -73,6 +74,7 @@ export const en = {
       lines_added: 'Finance line added to several cases',
       books_closed: 'Books closed',
       books_reopened: 'Books reopened',
+      handed_over: 'Hand-over of money confirmed',
       line_reversed: 'Finance line reversed',
     },
   },
@@ -98,6 +100,7 @@ export const fr = {
   skipped: { one: '{{count}} ligne ignorée', other: '{{count}} lignes ignorées' },
   through: 'Jusqu’au {{day}}',
   cases: { one: '{{count}} dossier', other: '{{count}} dossiers' },
+  payments: { one: '{{count}} paiement', other: '{{count}} paiements' },
   rows: { one: '{{count}} ligne', other: '{{count}} lignes' },
   topics: {
     sign_ins: 'Connexions',
@@ -156,6 +159,7 @@ export const fr = {
       lines_added: 'Écriture ajoutée à plusieurs dossiers',
       books_closed: 'Comptes clôturés',
       books_reopened: 'Comptes rouverts',
+      handed_over: 'Remise de fonds confirmée',
       line_reversed: 'Écriture extournée',
     },
   },

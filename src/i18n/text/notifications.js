@@ -49,6 +49,7 @@ export const en = {
     plan_changed: { name: 'Due date moved, or task withdrawn', who: 'To the assignee' },
     check_in_failed: { name: 'Check-in failed', who: 'To all managers' },
     change_not_applied: { name: 'Change not applied', who: 'To all managers' },
+    payment_taken: { name: 'Payment taken at the door', who: 'To those who see finances' },
     record_held: { name: 'Field work to file', who: 'To all managers' },
     due_soon: { name: 'Due soon', who: 'To the assignee, 24 hours ahead' },
     overdue: { name: 'Overdue', who: 'To the assignee and all managers' },
@@ -124,6 +125,7 @@ export const fr = {
     },
     check_in_failed: { name: 'Pointage échoué', who: 'Aux responsables' },
     change_not_applied: { name: 'Modification non appliquée', who: 'Aux responsables' },
+    payment_taken: { name: 'Paiement encaissé sur place', who: 'À qui voit les finances' },
     record_held: { name: 'Travail de terrain à classer', who: 'Aux responsables' },
     due_soon: {
       name: 'Échéance proche',

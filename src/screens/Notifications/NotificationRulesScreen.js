@@ -11,7 +11,17 @@ import { useErrorText, useT } from '../../i18n/translate';
 
 /** @type {['work' | 'changes' | 'trouble' | 'deadlines', EventType[]][]} */
 const groups = [
-  ['work', ['case_created', 'task_assigned', 'status_changed', 'note_added', 'visit_recorded']],
+  [
+    'work',
+    [
+      'case_created',
+      'task_assigned',
+      'status_changed',
+      'note_added',
+      'visit_recorded',
+      'payment_taken',
+    ],
+  ],
   ['changes', ['plan_changed', 'position_corrected', 'location_lifted', 'instructions_changed']],
   ['trouble', ['task_blocked', 'check_in_failed', 'change_not_applied', 'record_held']],
   ['deadlines', ['due_soon', 'overdue']],

@@ -65,6 +65,7 @@ const ofCase = (side) => ({
   // It is also the balance of a case without finance lines.
   amountDue: allOf(seesEither(side), anyOf('finance.view', PARTIES)),
   lineAmount: allOf(seesCase(side), 'finance.view'),
+  amountPaid: allOf(seesCase(side), 'finance.view'),
   reversalReason: allOf(seesCase(side), 'finance.view', PARTIES),
 });
 
