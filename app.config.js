@@ -1,6 +1,6 @@
 // The phone builds. docs/phones.md explains each variable.
 import { existsSync } from 'node:fs';
-import { withGradleProperties } from 'expo/config-plugins.js';
+import { CodeGenerator, withAppDelegate, withGradleProperties } from 'expo/config-plugins.js';
 import manifest from './package.json' with { type: 'json' };
 
 const {
@@ -22,6 +22,9 @@ const PERMISSION_TEXTS = {
       'Your position is read once, when you check in, to confirm that you are at the address.',
     NSCameraUsageDescription: 'The camera takes the photos that you add to a case or a visit.',
     NSPhotoLibraryUsageDescription: 'The photos that you choose are added to a case or a visit.',
+    // App Store Connect refuses a binary without it, since expo-location links Core Motion.
+    NSMotionUsageDescription:
+      'The app never reads your motion. Its location library includes this feature, which is not used.',
   },
   fr: {
     NSLocationWhenInUseUsageDescription:
@@ -30,6 +33,8 @@ const PERMISSION_TEXTS = {
       'L’appareil photo prend les photos que vous ajoutez à un dossier ou à une visite.',
     NSPhotoLibraryUsageDescription:
       'Les photos que vous choisissez sont ajoutées à un dossier ou à une visite.',
+    NSMotionUsageDescription:
+      'L’application ne lit jamais vos mouvements. Sa bibliothèque de localisation inclut cette fonction, qui n’est pas utilisée.',
   },
 };
 
@@ -56,6 +61,26 @@ const withRoomForOfflineWork = (config) =>
     gradle.modResults = gradle.modResults.filter((line) => line.key !== key);
     gradle.modResults.push({ type: 'property', key, value: String(ANDROID_STORAGE_MB) });
     return gradle;
+  });
+
+const EXCLUDE_DOCUMENTS = `\
+    var documentsFolder = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var notBackedUp = URLResourceValues()
+    notBackedUp.isExcludedFromBackup = true
+    try? documentsFolder.setResourceValues(notBackedUp)`;
+
+/** iCloud would take the photos that the app keeps, and expo-file-system has no call to stop it. */
+const withoutICloudBackup = (config) =>
+  withAppDelegate(config, (delegate) => {
+    delegate.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'exclude-documents-from-backup',
+      src: delegate.modResults.contents,
+      newSrc: EXCLUDE_DOCUMENTS,
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions:/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegate;
   });
 
 export default {
@@ -105,6 +130,7 @@ export default {
   },
   plugins: [
     withRoomForOfflineWork,
+    withoutICloudBackup,
     // Firebase's packages are in every build, and need both.
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic', enableSceneSupport: true } }],
     [
@@ -113,7 +139,7 @@ export default {
         locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: PERMISSION_TEXTS.en.NSMotionUsageDescription,
       },
     ],
     [

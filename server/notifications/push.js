@@ -97,7 +97,11 @@ async function composePush(context, job) {
     // With the tag and the collapse id, a push replaces its own copy, or the door's earlier one.
     android: { priority: 'high', ttl: LIFETIME, notification: { channelId, tag } },
     apns: {
-      headers: { 'apns-collapse-id': tag },
+      headers: {
+        'apns-collapse-id': tag,
+        // Without it, Apple would deliver a push that is weeks old.
+        'apns-expiration': String(Math.floor((row.at + LIFETIME) / 1000)),
+      },
       payload: { aps: channelId === 'activity' ? { sound: 'default' } : {} },
     },
   };

@@ -9,7 +9,8 @@ const objectUrls = [];
  */
 export async function handOverDownload({ url, headers, name }) {
   const response = await fetch(url, { headers });
-  if (!response.ok) throw new Error(`The download was answered with ${response.status}.`);
+  const { ok, status } = response;
+  if (!ok) throw Object.assign(new Error(`The download was answered with ${status}.`), { status });
   const href = URL.createObjectURL(await response.blob());
   objectUrls.push(href);
   Object.assign(document.createElement('a'), { href, download: name }).click();

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { OPENED, safeFileName } from './downloads';
+import { OPENED } from './downloads';
+import { handOver, safeFileName } from './hand-over';
 
 // The cache folder is left out of the phone's backups, and gives way when the phone is full.
 const folder = () => new Directory(Paths.cache, 'kept-documents');
@@ -44,6 +44,6 @@ export async function removeKeptFile(key) {
 export async function handOverKeptFile(key, { name, mimeType }) {
   handedOver(key).create({ idempotent: true, intermediates: true });
   const copy = new File(handedOver(key), safeFileName(name));
-  if (!copy.exists) await new File(folder(), key).copy(copy);
-  await shareAsync(copy.uri, { mimeType, dialogTitle: name });
+  await new File(folder(), key).copy(copy, { overwrite: true });
+  await handOver(copy, { name, mimeType });
 }

@@ -1,5 +1,8 @@
+/** @import { Sampling } from './best-fix' */
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
+import { collectFixes } from './best-fix';
+import { reportAs, reportError } from './report-error.js';
 
 /**
  * @typedef {'location_denied' | 'location_blocked' | 'location_approximate' | 'location_off'
@@ -9,7 +12,8 @@ import { Linking } from 'react-native';
  */
 
 const FRESH_MS = 5_000;
-const PAUSE_MS = 1_000;
+// Left out, Android's distance is 25 m, and someone who stands still would get no second fix.
+const WATCH = { accuracy: Location.Accuracy.Highest, distanceInterval: 0 };
 
 /** @type {(() => unknown) | null} */
 export const openLocationSettings = () => Linking.openSettings();
@@ -18,55 +22,62 @@ export const openLocationSettings = () => Linking.openSettings();
 export const isLocationAllowed = () =>
   Location.getForegroundPermissionsAsync().then(
     ({ granted }) => granted,
-    () => false,
+    reportAs('location.permission', false),
   );
 
-const readPosition = () =>
-  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest });
-
 /**
- * A position that looks old is asked for again until its time moves on. Comparing it with the
- * phone's clock alone would shut out a phone whose clock is fast.
- * @param {AbortSignal} signal
- * @returns {Promise<Reading>}
+ * A position that looks old is passed over until the time moves on. Comparing it with the phone's
+ * clock alone would shut out a phone whose clock is fast.
+ * @param {(fix: DeviceFix) => void} onFix
+ * @returns {Location.LocationCallback}
  */
-async function readFreshFix(signal) {
+function whenFresh(onFix) {
   const askedAt = Date.now();
-  const first = await readPosition();
-  let latest = first;
-  while (first.timestamp < askedAt - FRESH_MS && latest.timestamp <= first.timestamp) {
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
-    if (signal.aborted) return { problem: 'location_timeout' };
-    latest = await readPosition();
-  }
-  const { latitude: lat, longitude: lon, accuracy } = latest.coords;
-  return { fix: { lat, lon, accuracyM: accuracy, mocked: latest.mocked === true } };
+  /** @type {number | undefined} */
+  let firstAt;
+  return ({ coords, timestamp, mocked = false }) => {
+    firstAt ??= timestamp;
+    if (timestamp < askedAt - FRESH_MS && timestamp <= firstAt) return;
+    onFix({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy, mocked });
+  };
+}
+
+/** @returns {Promise<LocationProblem>} */
+async function whyNoFix() {
+  const isOn = await Location.hasServicesEnabledAsync().catch(reportAs('location.services', true));
+  return isOn ? 'location_unavailable' : 'location_off';
+}
+
+/** @param {Sampling} sampling */
+async function sample({ timeoutMs, enoughM }) {
+  const fixes = collectFixes(enoughM);
+  const timer = setTimeout(() => fixes.end('location_timeout'), timeoutMs);
+  const fail = () => whyNoFix().then(fixes.end);
+  // Not awaited: on Android it waits for as long as the system's offer to turn location on is open.
+  const watching = Location.watchPositionAsync(WATCH, whenFresh(fixes.add), fail).catch((error) => {
+    reportError('location.watch', error);
+    fail();
+  });
+  const reading = await fixes.reading;
+  clearTimeout(timer);
+  watching.then((watch) => watch?.remove());
+  return reading;
 }
 
 /**
- * Asks for permission if need be, then for one fresh position.
- * @param {number} timeoutMs Counted from the permission. The system's own call can hang for ever.
+ * Asks for permission if need be, then for one fresh position. The time counts from the permission.
+ * @param {Sampling} sampling
  * @returns {Promise<Reading>}
  */
-export async function takeFix(timeoutMs) {
-  const waiting = new AbortController();
-  let timer;
-  try {
-    const { granted, ios, android } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return { problem: 'location_denied' };
-    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') {
-      return { problem: 'location_approximate' };
-    }
-    /** @type {Promise<Reading>} */
-    const timeout = new Promise((resolve) => {
-      timer = setTimeout(() => resolve({ problem: 'location_timeout' }), timeoutMs);
-    });
-    return await Promise.race([readFreshFix(waiting.signal), timeout]);
-  } catch {
-    const isOn = await Location.hasServicesEnabledAsync().catch(() => true);
-    return { problem: isOn ? 'location_unavailable' : 'location_off' };
-  } finally {
-    clearTimeout(timer);
-    waiting.abort();
+export async function takeFix(sampling) {
+  const permission = await Location.requestForegroundPermissionsAsync().catch(
+    reportAs('location.ask', null),
+  );
+  if (!permission) return { problem: await whyNoFix() };
+  const { granted, ios, android } = permission;
+  if (!granted) return { problem: 'location_denied' };
+  if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') {
+    return { problem: 'location_approximate' };
   }
+  return sample(sampling);
 }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 // Pickers leave their files in the cache folder, which the system empties at will.
+// app.config.js keeps this one out of the phone's backups.
 const folder = () => new Directory(Paths.document, 'unsent-photos');
 
 /** @param {string} id */
@@ -28,4 +29,10 @@ export async function photoFileUri(id) {
 export async function removePhotoFile(id) {
   const file = fileOf(id);
   if (file.exists) file.delete();
+}
+
+/** The ids of all the kept photos. */
+export async function listPhotoFiles() {
+  const files = folder().exists ? folder().list() : [];
+  return files.map(({ name }) => name.replace(/\.jpg$/, ''));
 }

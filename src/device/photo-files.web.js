@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 const photos = createStore('unsent-photos', 'photos');
 
@@ -29,3 +29,6 @@ export async function removePhotoFile(id) {
   URL.revokeObjectURL(objectUrls.get(id) ?? '');
   objectUrls.delete(id);
 }
+
+/** @returns {Promise<string[]>} */
+export const listPhotoFiles = () => keys(photos);

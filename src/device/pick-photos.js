@@ -2,6 +2,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { choosePictureFiles } from './pick-documents';
+import { reportError } from './report-error.js';
 import { toUprightJpeg } from './upright-jpeg';
 
 /** Enough to read a photographed page, and small enough to send from a stairwell. */
@@ -17,7 +18,8 @@ async function photosOf({ assets }) {
     const mimeType = 'image/jpeg';
     try {
       photos.push({ uri: await toUprightJpeg(uri, JPEG), name, mimeType });
-    } catch {
+    } catch (error) {
+      reportError('photo.redraw', error);
       photos.push({ uri, name: fileName || name, mimeType, isUnreadable: true });
     }
   }

@@ -3,6 +3,8 @@
 import { getApps } from '@react-native-firebase/app';
 import * as Firebase from '@react-native-firebase/messaging';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { reportAs } from './report-error.js';
 
 /** @typedef {'unavailable' | 'granted' | 'can_ask' | 'blocked'} PushPermission */
 
@@ -29,7 +31,7 @@ export async function askPushPermission() {
 
 /** @param {Record<'activity' | 'progress' | 'reminders', string>} names as Android's settings list them */
 export async function nameChannels({ activity, progress, reminders }) {
-  if (!messaging()) return;
+  if (Platform.OS !== 'android' || !messaging()) return;
   const { HIGH, LOW } = Notifications.AndroidImportance;
   await Notifications.setNotificationChannelAsync('activity', { name: activity, importance: HIGH });
   await Notifications.setNotificationChannelAsync('progress', { name: progress, importance: LOW });
@@ -69,7 +71,8 @@ function showInForeground({ notification, data = {} }) {
 }
 
 /**
- * Reports the data of each push that is tapped, including the one that started the app.
+ * Reports the data of each push that is tapped, including the one that started the app. One tap
+ * may be reported several times.
  * @param {(data: unknown) => void} listener
  * @returns {() => void} stops listening
  */
@@ -100,12 +103,14 @@ export function onPushTap(listener) {
     listener(response.notification.request.content.data);
   }
 
-  Firebase.getInitialNotification(service).then(onRemote, () => {});
+  Firebase.getInitialNotification(service).then(onRemote, reportAs('push.initial'));
   onLocal(Notifications.getLastNotificationResponse());
   const local = Notifications.addNotificationResponseReceivedListener(onLocal);
   const stops = [
     Firebase.onNotificationOpenedApp(service, onRemote),
-    Firebase.onMessage(service, showInForeground),
+    Firebase.onMessage(service, (message) =>
+      showInForeground(message).catch(reportAs('push.show')),
+    ),
     () => local.remove(),
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,45 +1,49 @@
+// A read that fails throws, and must not be taken for "nothing saved": it may well work later.
+// What can never be decrypted again, the library itself reads as null.
 /** @import { Leaver } from '../data/session/leavers.js' */
 import * as SecureStore from 'expo-secure-store';
+import { reportAs } from './report-error.js';
 
-const KEY = 'session-token';
+const KEY = 'sign-in';
+/** Release 1.1.0's, which a locked iPhone cannot read. Saving it again would not change that. */
+const OLDER_KEY = 'session-token';
 const ENDED_KEY = 'ended-tokens';
 const LEAVERS_KEY = 'leavers';
-const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+// Work is sent in the background, mostly while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-/** A token that the keystore can no longer decrypt counts as none. */
-export function readToken() {
-  return SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null);
+/** @param {string} key */
+const read = (key) => SecureStore.getItemAsync(key, OPTIONS);
+
+/** @type {(key: string, value: string | null) => Promise<void>} */
+const write = (key, value) =>
+  value ? SecureStore.setItemAsync(key, value, OPTIONS) : SecureStore.deleteItemAsync(key, OPTIONS);
+
+export async function readToken() {
+  // In this order, a read beside another that is moving the token still finds it.
+  const older = await read(OLDER_KEY);
+  const token = await read(KEY);
+  if (older) await saveToken(token ?? older).catch(reportAs('keychain.move'));
+  return token ?? older;
 }
 
-/** @param {string} token */
-export function saveToken(token) {
-  return SecureStore.setItemAsync(KEY, token, OPTIONS);
+/** @param {string | null} token */
+export async function saveToken(token) {
+  await write(KEY, token);
+  await write(OLDER_KEY, null);
 }
 
-export function eraseToken() {
-  return SecureStore.deleteItemAsync(KEY, OPTIONS);
-}
+export const eraseToken = () => saveToken(null);
 
 /** @returns {Promise<Leaver[]>} the sign-ins that can only hand in their work, and have yet to */
-export async function readLeavers() {
-  return JSON.parse(
-    (await SecureStore.getItemAsync(LEAVERS_KEY, OPTIONS).catch(() => null)) ?? '[]',
-  );
-}
+export const readLeavers = async () => JSON.parse((await read(LEAVERS_KEY)) ?? '[]');
 
 /** @param {Leaver[]} leavers */
-export function saveLeavers(leavers) {
-  if (leavers.length === 0) return SecureStore.deleteItemAsync(LEAVERS_KEY, OPTIONS);
-  return SecureStore.setItemAsync(LEAVERS_KEY, JSON.stringify(leavers), OPTIONS);
-}
+export const saveLeavers = (leavers) =>
+  write(LEAVERS_KEY, leavers.length > 0 ? JSON.stringify(leavers) : null);
 
 /** The tokens of sign-outs that the server has not heard of yet. */
-export async function readEndedTokens() {
-  return (await SecureStore.getItemAsync(ENDED_KEY, OPTIONS).catch(() => null))?.split(' ') ?? [];
-}
+export const readEndedTokens = async () => (await read(ENDED_KEY))?.split(' ') ?? [];
 
 /** @param {string[]} tokens */
-export function saveEndedTokens(tokens) {
-  if (tokens.length === 0) return SecureStore.deleteItemAsync(ENDED_KEY, OPTIONS);
-  return SecureStore.setItemAsync(ENDED_KEY, tokens.join(' '), OPTIONS);
-}
+export const saveEndedTokens = (tokens) => write(ENDED_KEY, tokens.join(' '));

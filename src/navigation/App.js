@@ -9,6 +9,7 @@ import { Loading } from '../components/layout/States';
 import { fontFiles } from '../components/theme/headingFont';
 import { darkTheme, lightTheme } from '../components/theme/theme';
 import { watchShelves } from '../data/documents/shelves';
+import { sweepOrphanPhotos } from '../data/outbox/orphan-photos';
 import { startEndingOnServer } from '../data/session/ended-sign-ins';
 import { restoreSession, startHandingIn, useSession } from '../data/session/session';
 import { WorkspaceProvider } from '../data/session/WorkspaceProvider';
@@ -32,6 +33,7 @@ function CurrentNavigator() {
   useEffect(() => startEndingOnServer(), []);
   useEffect(() => startHandingIn(), []);
   useEffect(watchShelves, []);
+  useEffect(() => void sweepOrphanPhotos(Date.now()).catch(reportAs('photos.sweep')), []);
 
   useEffect(() => {
     const steps = [restoreLanguage(), holdOpeningLink(), restoreSession()];

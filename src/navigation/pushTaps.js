@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { pushData } from '../../domain/notification-schemas.js';
 import { showMessage } from '../components/layout/messages';
+import { isFirstReport } from '../data/live/tapped-pushes';
 import { useCouncil } from '../data/session/actor';
 import { chooseCouncil, useSession } from '../data/session/session';
 import { onPushTap } from '../device/push';
@@ -19,9 +20,9 @@ function takeTap() {
 }
 
 /** @param {unknown} data */
-function holdTap(data) {
+async function holdTap(data) {
   const tap = pushData.safeParse(data).data;
-  if (tap) useHeld.setState({ tap });
+  if (tap && (await isFirstReport(tap))) useHeld.setState({ tap });
 }
 
 /** For the root of the app: hears taps whoever is signed in, and moves to their council. */

@@ -43,6 +43,15 @@ test('Acceptance check 12: an administrator assigns a task, and the assignee get
   );
 });
 
+test('a push that finds the phone off is dropped after a day, by Google and by Apple', async (t) => {
+  const { office, firebase } = await openPushingOffice(t);
+  await office.newTask();
+  const { android, apns } = await firebase.nextMessage();
+  const [{ at }] = (await office.as('agent').ok.get('/notifications')).items;
+  assert.equal(android.ttl, '86400s');
+  assert.equal(apns.headers['apns-expiration'], String(Math.floor((Date.parse(at) + DAY) / 1000)));
+});
+
 test('no push carries a party, an address, a note or a colleague’s name', async (t) => {
   const { office, firebase, register, wait } = await openPushingOffice(t);
   await register('manager', 'manager-phone');
@@ -67,6 +76,8 @@ test('no push carries a party, an address, a note or a colleague’s name', asyn
   const reason = 'The gate is elsewhere.';
   await manager.ok.post(`${path}/position`, { ...metresFromDoor(300), reason });
   await manager.ok.post(`${path}/lift-location`, { reason });
+  const dueAt = new Date(Date.parse(task.dueAt) + MINUTE).toISOString();
+  await manager.ok.post('/tasks/reschedule', { taskIds: [task.id], reason, dueAt });
   await manager.ok.patch(path, { instructions: 'Lefèvre opens the gate at six.' });
   await agent.patch(path, { version: 1, status: 'blocked', note: 'The gate again.' });
   await agent.ok.post('/hand-in/entries', {

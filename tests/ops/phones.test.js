@@ -73,6 +73,8 @@ test('the iOS app asks only for camera, photos and location in use, in both lang
   const reasons = [
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // Never asked for, but App Store Connect wants its text.
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ];
   // The development launcher's own entry is stripped when a release is compiled.
@@ -91,6 +93,16 @@ test('the iOS app asks only for camera, photos and location in use, in both lang
     /applinks:office.example/,
   );
   assert.match(await release('ios/Podfile.properties.json'), /"ios.useFrameworks": "dynamic"/);
+});
+
+test('the iOS app takes its kept files out of iCloud backups at each start', async () => {
+  const delegate = await release('ios/OfficeWorkflow/AppDelegate.swift');
+  const atLaunch = /didFinishLaunchingWithOptions launchOptions(.*?)return super/s.exec(
+    delegate,
+  )[1];
+  assert.match(atLaunch, /\.documentDirectory.*isExcludedFromBackup = true.*setResourceValues/s);
+  // AsyncStorage leaves its own folder out, unless this key says otherwise.
+  assert.doesNotMatch(await release('ios/OfficeWorkflow/Info.plist'), /AsyncStorageExclude/);
 });
 
 test("with Google's files, both projects start Firebase", async () => {

@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 import { addDays, dateAt } from '../../domain/time.js';
 import { metresFromDoor } from '../support/records.js';
 import {
@@ -14,6 +13,7 @@ import {
   type,
   waitFor,
 } from '../support/screens/app';
+import { gps } from '../support/screens/gps';
 import {
   onServer,
   openTask,
@@ -46,7 +46,7 @@ test('fifteen doors with no signal take four taps each, and the server holds eac
   const tasks = [];
   for (let door = 0; door < 15; door += 1) tasks.push(await taskAt(door * 300));
   await openOffline(tasks[0], tasks);
-  jest.clearAllMocks();
+  Object.assign(gps, { permissionRequests: 0, starts: 0 });
   const taps = jest.spyOn(fireEvent, 'press');
 
   const seen = new Set();
@@ -59,7 +59,7 @@ test('fifteen doors with no signal take four taps each, and the server holds eac
     await press(HERE);
     if (seen.size === 0) {
       await screen.findByText('Confirm that you are at the address');
-      expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+      expect(gps.permissionRequests).toBe(0);
       await press('Use my position');
     }
     await press('Handed to the person', 'radio');
@@ -102,12 +102,12 @@ test('with no signal, a task shows its instructions, phone, access, balance and 
 
 test('a task that asks for no check-in is started, and reads no position', async () => {
   const task = await openTask(await taskAt(0, { requiresLocation: false }));
-  jest.clearAllMocks();
+  Object.assign(gps, { permissionRequests: 0, starts: 0 });
   await press(HERE);
   await press('Handed to the person', 'radio');
   await press('Save and finish');
   await serverHas(task, { status: 'done' });
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(gps.permissionRequests).toBe(0);
 });
 
 test('a failed check-in shows its distance and what to do, and the visit is still recorded', async () => {
@@ -133,11 +133,11 @@ test('once permission is withdrawn, the explanation comes again and the task sta
   await screen.findByRole('radio', { name: 'Refused' });
 
   phone.locationPermission = 'denied';
-  jest.clearAllMocks();
+  Object.assign(gps, { permissionRequests: 0, starts: 0 });
   await restartApp({ path: `/tasks/${second.id}` });
   await press(HERE);
   await screen.findByText('Confirm that you are at the address');
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(gps.permissionRequests).toBe(0);
   await press('Use my position');
   await screen.findByRole('button', { name: 'Open settings' });
   expect(await kindsOn(second)).toEqual(['assigned']);
@@ -145,7 +145,7 @@ test('once permission is withdrawn, the explanation comes again and the task sta
   phone.locationPermission = 'granted';
   await restartApp({ path: `/tasks/${second.id}/check-in?arrives=true` });
   await screen.findByText('Confirm that you are at the address');
-  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+  expect(gps.starts).toBe(0);
 });
 
 test('one fix and one save serve the tasks that she ticks at a door, and no other', async () => {
@@ -154,7 +154,7 @@ test('one fix and one save serve the tasks that she ticks at a door, and no othe
   const [elsewhere, colleagues] = [await taskAt(300), await taskAt(0, { assignee: 'agent2' })];
   await openOffline(task, [ticked, unticked, unlocated, elsewhere]);
   standAt(20);
-  jest.clearAllMocks();
+  Object.assign(gps, { permissionRequests: 0, starts: 0 });
   await press(HERE);
   await press('Use my position');
   await press(new RegExp(ticked.caseReference), 'checkbox');
@@ -169,7 +169,7 @@ test('one fix and one save serve the tasks that she ticks at a door, and no othe
 
   await goOnline();
   for (const each of [task, ticked, unlocated]) await serverHas(each, { status: 'done' });
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+  expect(gps.starts).toBe(1);
   const [own, shared] = [
     await serverRecords(task, 'check_in'),
     await serverRecords(ticked, 'check_in'),

@@ -1,6 +1,5 @@
 import { fileOnPhone, files, photoOnPhone } from '../support/screens/files';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { shareAsync } from 'expo-sharing';
 import { keepPhoto } from '../../src/data/outbox/photos';
 import { currentWorkspace } from '../../src/data/session/session-store';
 import { prefixOf } from '../../src/data/storage';
@@ -14,6 +13,7 @@ import {
   screen,
   waitFor,
 } from '../support/screens/app';
+import { testOnAndroid } from '../support/screens/native-modules';
 
 const PDF = '%PDF-1.4\n%%EOF\n';
 const pdfOnPhone = (name, content = PDF) => fileOnPhone(name, content, 'application/pdf');
@@ -94,14 +94,14 @@ test('an empty or fake PDF is named before the case is saved, and the real one i
   expect(screen.getByText('page.pdf was left out')).toBeOnTheScreen();
 });
 
-test('a PDF opens in the share sheet, and no copy outlives the sign-in', async () => {
+test('a PDF opens in another app, and no copy outlives the sign-in', async () => {
   const record = await openCase();
   await add('PDF', pdfOnPhone('judgment.pdf'));
   await untilAttached(record, ['judgment.pdf']);
   await untilSent();
   await press('Open judgment.pdf');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  expect(String(files.disk.get(shareAsync.mock.lastCall[0]))).toBe(PDF);
+  await waitFor(() => expect(files.handedOver).toHaveLength(1));
+  expect(String(files.handedOver[0].bytes)).toBe(PDF);
 
   await signOut();
   expect([...files.disk.keys()]).toEqual([]);
@@ -114,16 +114,19 @@ test('a refused camera leads to the settings', async () => {
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
 
-test('a photo taken while the app was killed comes back to its own case, not another', async () => {
-  const record = await openCase();
-  const other = await office.newCase();
-  files.cameraHangs = true;
-  await press('Camera');
-  files.recovered = [photoOnPhone('door.png')];
+testOnAndroid(
+  'a photo taken while the app was killed comes back to its own case, not another',
+  async () => {
+    const record = await openCase();
+    const other = await office.newCase();
+    files.cameraHangs = true;
+    await press('Camera');
+    files.recovered = [photoOnPhone('door.png')];
 
-  await restartApp({ path: `/cases/${other.id}` });
-  await screen.findByText('No photos or documents yet.');
-  await restartApp({ path: `/cases/${record.id}` });
-  await untilAttached(record, ['door.jpg']);
-  expect(await attached(other)).toEqual([]);
-});
+    await restartApp({ path: `/cases/${other.id}` });
+    await screen.findByText('No photos or documents yet.');
+    await restartApp({ path: `/cases/${record.id}` });
+    await untilAttached(record, ['door.jpg']);
+    expect(await attached(other)).toEqual([]);
+  },
+);

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
-import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { DOOR, metresFromDoor } from '../support/records.js';
 import { office, phone, press, screen, type, waitFor } from '../support/screens/app';
+import { gps } from '../support/screens/gps';
 import {
   checkIn,
   onServer,
@@ -59,13 +59,13 @@ test.each([
   jest.clearAllMocks();
   await press('Check in');
   await screen.findByText('Confirm that you are at the address');
-  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(gps.permissionRequests).toBe(0);
 
   await press('Use my position');
   await screen.findByText(message);
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+  expect(gps.starts).toBe(0);
   expect(await onServer(task)).toMatchObject({ version: task.version, events: { length: 2 } });
 });
 
@@ -78,6 +78,7 @@ test('a position that never comes is given up after 20 seconds, and can be tried
   timers.mockRestore();
   await act(async () => giveUp());
   await screen.findByText(/^No position after 20 seconds/);
+  expect(Boolean(screen.queryByText(/Google Play services/))).toBe(Platform.OS === 'android');
 
   standAt(30);
   await press('Try again');
@@ -86,14 +87,46 @@ test('a position that never comes is given up after 20 seconds, and can be tried
 
 test('a position that the phone remembers from earlier is not used', async () => {
   await openTask(await locationTask());
-  const coords = { latitude: DOOR.lat, longitude: DOOR.lon, accuracy: 5 };
-  Location.getCurrentPositionAsync.mockResolvedValueOnce({
-    coords,
-    timestamp: Date.now() - 60_000,
-  });
-  standAt(900);
+  phone.position = { ...DOOR, accuracyM: 5, timestamp: Date.now() - 60_000 };
   await checkIn();
+  await waitFor(() => expect(gps.sent).toBe(1));
+  gps.improve({ ...metresFromDoor(900), accuracyM: 20 });
   await screen.findByText('900 m from the address · accurate to 20 m');
+});
+
+test('a cold GPS is given the time to improve on its first guess, and is then turned off', async () => {
+  const task = await openTask(await locationTask());
+  standAt(700, 1400);
+  await checkIn();
+  await waitFor(() => expect(gps.sent).toBe(1));
+  gps.improve({ ...metresFromDoor(200), accuracyM: 101 });
+  gps.improve({ ...metresFromDoor(5), accuracyM: -1 });
+  gps.improve({ ...metresFromDoor(40), accuracyM: 100 });
+  await screen.findByText('Checked in 40 m from the address');
+  expect((await serverRecords(task, 'check_in')).check).toMatchObject({ passed: true });
+  expect(gps.watches.size).toBe(0);
+});
+
+test('when no fix is good enough after 20 seconds, the best one is recorded', async () => {
+  await openTask(await locationTask());
+  standAt(700, 1400);
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  await checkIn();
+  const [giveUp] = timers.mock.calls.findLast(([, delay]) => delay === 20_000);
+  timers.mockRestore();
+  await waitFor(() => expect(gps.sent).toBe(1));
+  gps.improve({ ...metresFromDoor(60), accuracyM: 150 });
+  gps.improve({ ...metresFromDoor(300), accuracyM: 600 });
+  await act(async () => giveUp());
+  await screen.findByText('60 m from the address · accurate to 150 m');
+  expect(gps.watches.size).toBe(0);
+});
+
+test('with location turned off, the check-in says so', async () => {
+  await openTask(await locationTask());
+  phone.isLocationOn = false;
+  await checkIn();
+  await screen.findByText(/^Location is turned off on this device/);
 });
 
 test('an address without a position blocks the check-in', async () => {

@@ -1,7 +1,6 @@
 import { files, photoOnPhone } from '../support/screens/files';
 import { act } from '@testing-library/react-native';
 import axios from 'axios';
-import { shareAsync } from 'expo-sharing';
 import { createStore } from 'zustand/vanilla';
 import { PrivateImage } from '../../src/components/attachments/PrivateImage';
 import { startFetchingDocuments } from '../../src/data/documents/fetch-ahead';
@@ -54,9 +53,9 @@ test('the act is fetched ahead, and opens after a restart with no signal', async
   phone.goOffline();
   await restartApp({ path: `/tasks/${task.id}` });
   await press('Open Act.pdf, Ready');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const [uri] = shareAsync.mock.lastCall;
-  expect([uri.split('/').pop(), String(files.disk.get(uri))]).toEqual(['Act.pdf', ACT]);
+  await waitFor(() => expect(files.handedOver).toHaveLength(1));
+  const [{ name, bytes }] = files.handedOver;
+  expect([name, String(bytes)]).toEqual(['Act.pdf', ACT]);
 });
 
 test('a colleague’s photo of the door is there with no signal, as a small copy', async () => {
@@ -83,7 +82,7 @@ test('a colleague’s photo of the door is there with no signal, as a small copy
 test('the act goes, with the copy that she opened, when the task is given to a colleague', async () => {
   const { id, version } = await openWithActReady();
   await press('Open Act.pdf, Ready');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  await waitFor(() => expect(files.handedOver).toHaveLength(1));
   await office
     .as('manager')
     .ok.patch(`/tasks/${id}`, { version, assigneeId: office.as('agent2').id });

@@ -133,7 +133,7 @@ test('signing out counts the unsent work and keeps it, and clears everything els
   await screen.findByLabelText('Work e-mail');
   expect(await rowsOn('outbox/')).toHaveLength(1);
   expect([...(await rowsOn('cache/')), ...(await rowsOn('session'))]).toEqual([]);
-  expect(phone.keychain.has('session-token')).toBe(false);
+  expect(phone.keychain.has('sign-in')).toBe(false);
 });
 
 test('work recorded in one council is sent while the other is open', async () => {

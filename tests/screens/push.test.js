@@ -61,7 +61,7 @@ test('Acceptance check 12: an administrator assigns a task, and a tap on its pus
 test('a push that comes while the app is in front is shown, and opens its task', async () => {
   const { task, message } = await pushedTask();
   await renderApp('agent');
-  push.arriveInForeground(message);
+  await act(async () => push.arriveInForeground(message));
   expect(push.tray.map(({ content }) => content.title)).toEqual(['Task assigned to you']);
   await act(async () => push.tapShownByApp(push.tray[0]));
   await expectTaskDetail(task);
@@ -72,6 +72,20 @@ test('a tap starts a killed app at the task, in the task’s own council', async
   push.tapWhileKilled(message);
   await renderApp('both', { council: 'first' });
   await expectTaskDetail(task);
+});
+
+test('a tap that both libraries report opens its task once, and not again after a restart', async () => {
+  const { task, message } = await pushedTask();
+  push.tapWhileKilled(message);
+  await renderApp('agent');
+  await expectTaskDetail(task);
+  await press('Back');
+  await screen.findByRole('button', { name: 'Notifications' });
+
+  push.openFromRecents();
+  await restartApp();
+  await screen.findByRole('button', { name: 'Notifications' });
+  expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
 });
 
 test('a tap waits while its person signs in, and spares them the council picker', async () => {

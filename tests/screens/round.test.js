@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-import * as Location from 'expo-location';
 import { addDays, dateAt } from '../../domain/time.js';
 import { DOOR } from '../support/records.js';
 import {
@@ -15,6 +14,7 @@ import {
   waitFor,
   within,
 } from '../support/screens/app';
+import { gps } from '../support/screens/gps';
 
 const day = async (days) => addDays(dateAt(await office.clock.now(), 'Europe/Paris'), days);
 const address = (text, north, east) => ({
@@ -75,7 +75,7 @@ test('her round goes round the doors, and holds offline as they are done and aft
   Linking.openURL.mockResolvedValue(true);
   await press('Navigate');
   expect(decodeURIComponent(Linking.openURL.mock.lastCall[0])).toContain(`rue ${order[1]}`);
-  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+  expect(gps.starts).toBe(0);
   await press('Next door');
   await screen.findByTestId('task-status');
   expect(screen.getByText(`rue ${order[1]}`)).toBeOnTheScreen();

@@ -13,6 +13,7 @@ import {
   waitFor,
   within,
 } from '../support/screens/app';
+import { testOnAndroid } from '../support/screens/native-modules';
 import {
   onServer,
   openTask,
@@ -94,27 +95,30 @@ test('a visit with a photo, recorded offline, shows as not sent and then reaches
   expect((await onServer(task)).status).toBe('in_progress');
 });
 
-test('a half-written visit and its photo survive the app being killed behind the camera', async () => {
-  const task = await openTask(await startedTask());
-  await press('Record visit');
-  await press('Handed to someone else', 'radio');
-  await type('Name of the recipient', 'Paul Lefèvre');
-  await type('Capacity', 'Spouse');
-  files.cameraHangs = true;
-  await press('Camera');
-  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain('picker'));
+testOnAndroid(
+  'a half-written visit and its photo survive the app being killed behind the camera',
+  async () => {
+    const task = await openTask(await startedTask());
+    await press('Record visit');
+    await press('Handed to someone else', 'radio');
+    await type('Name of the recipient', 'Paul Lefèvre');
+    await type('Capacity', 'Spouse');
+    files.cameraHangs = true;
+    await press('Camera');
+    await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain('picker'));
 
-  files.recovered = [photoOnPhone('door.png')];
-  await restartApp({ path: `/tasks/${task.id}` });
-  await press('Continue it');
-  await screen.findByDisplayValue('Paul Lefèvre');
-  await screen.findByTestId('file-tile');
-  await press('Save and finish');
+    files.recovered = [photoOnPhone('door.png')];
+    await restartApp({ path: `/tasks/${task.id}` });
+    await press('Continue it');
+    await screen.findByDisplayValue('Paul Lefèvre');
+    await screen.findByTestId('file-tile');
+    await press('Save and finish');
 
-  const { visit } = await serverRecords(task, 'visit');
-  expect(visit).toMatchObject({ recipientName: 'Paul Lefèvre', recipientCapacity: 'Spouse' });
-  await photosReachServer(task, 1);
-});
+    const { visit } = await serverRecords(task, 'visit');
+    expect(visit).toMatchObject({ recipientName: 'Paul Lefèvre', recipientCapacity: 'Spouse' });
+    await photosReachServer(task, 1);
+  },
+);
 
 test('leaving keeps the draft, and discarding it asks first', async () => {
   await openTask(await startedTask());

@@ -29,9 +29,9 @@ export function clearOtherShelves(user) {
 
 /** For as long as the app is open, whoever is signed in. */
 export function watchShelves() {
-  return sessionStore.subscribe(({ status, user }, before) => {
+  return sessionStore.subscribe(({ status, user, endedBecause }, before) => {
     const hasChanged = status !== before.status || user !== before.user;
-    if (hasChanged && status !== 'loading')
+    if (hasChanged && status !== 'loading' && endedBecause !== 'unreadable')
       clearOtherShelves(user).catch(reportAs('documents.clear'));
   });
 }

@@ -43,7 +43,7 @@ import {
  * @property {'loading' | 'signedOut' | 'choosingCouncil' | 'signedIn'} status
  * @property {Account | null} user
  * @property {Membership | null} membership in the chosen council
- * @property {Ending} endedBecause
+ * @property {Ending | 'unreadable'} endedBecause
  * @property {HandIn | null} handIn of the work in a council that the person has left
  * @property {string | null} token
  * @property {Workspace | null} workspace
@@ -148,7 +148,7 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
       } finally {
         try {
           // Another browser tab may have signed someone else in since.
-          const stored = await readSession(device);
+          const stored = await readSession(device).catch(reportAs('session.read', null));
           if (!stored || stored.token === token) await eraseSession(device);
           await forgetIdleAuthors(device.storage, stored?.token === token ? '' : stored?.user.id);
         } finally {
@@ -220,7 +220,11 @@ export function createSession({ device, store, openWorkspace, onEnded, onHandInD
         const { workspace } = getState();
         setState(NO_SESSION);
         await workspace?.close();
-        const session = await readSession(device).catch(() => null);
+        const session = await readSession(device).catch(reportAs('session.read'));
+        // Nothing is erased: another try may succeed.
+        if (session === undefined) {
+          return setState({ status: 'signedOut', endedBecause: 'unreadable' });
+        }
         if (session) await enter(session);
         else {
           setState({ status: 'signedOut' });

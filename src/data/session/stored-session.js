@@ -1,17 +1,23 @@
 /** @import { Account } from '../../../domain/accounts/account-schemas.js' */
 /** @import { Device } from '../offline-work.js' */
 import isEqual from 'lodash/isEqual.js';
+import { reportAs } from '../../device/report-error.js';
 import { CACHE_AREA, prefixOf, readRow, removeRows, removeUnder, saveWork } from '../storage.js';
 
 export const SESSION_ROW = 'session';
+const UNKNOWN = Symbol('the keychain could not be read');
 
 /** @typedef {{token: string, user: Account, councilId: string | null}} StoredSession */
 
-/** @type {(device: Device) => Promise<StoredSession | null>} */
+/**
+ * Throws when the device cannot be read just now, which says nothing about what it holds.
+ * @type {(device: Device) => Promise<StoredSession | null>}
+ */
 export async function readSession({ storage, keychain }) {
-  const [token, row] = await Promise.all([keychain.readToken(), readRow(storage, SESSION_ROW)]);
+  const row = await readRow(storage, SESSION_ROW);
+  const token = row && (await keychain.readToken());
   // The iOS keychain outlives a reinstall, which the row does not: either without the other is void.
-  if (!token || !row) return null;
+  if (!token) return null;
   // Before 1.2 an account had no epoch. A restore since would have ended the sign-in.
   return { ...row, user: { epoch: 0, ...row.user }, token };
 }
@@ -31,9 +37,12 @@ async function dropOutdatedCaches({ storage }, before, now) {
 
 /** @type {(device: Device, session: StoredSession) => Promise<void>} */
 export async function writeSession(device, { token, user, councilId }) {
-  const stored = await readSession(device);
-  if (stored?.token === token) {
+  const stored = await readRow(device.storage, SESSION_ROW);
+  const storedToken = await device.keychain.readToken().catch(reportAs('keychain.read', UNKNOWN));
+  const goesOn = storedToken === token || storedToken === UNKNOWN;
+  if (goesOn && stored?.user.id === user.id) {
     await dropOutdatedCaches(device, stored.user, user);
+    if (storedToken === UNKNOWN) await device.keychain.saveToken(token);
   } else {
     await eraseSession(device);
     await device.keychain.saveToken(token);
@@ -46,8 +55,11 @@ export async function writeSession(device, { token, user, councilId }) {
  * @param {Device} device
  */
 export async function eraseTraces({ storage, keychain }) {
-  await keychain.eraseToken();
-  await removeUnder(storage, CACHE_AREA);
+  try {
+    await keychain.eraseToken();
+  } finally {
+    await removeUnder(storage, CACHE_AREA);
+  }
 }
 
 /**

@@ -32,6 +32,7 @@ export const en = {
     locatingHint: 'This can take up to 20 seconds.',
     back: 'Back to the task',
     openSettings: 'Open settings',
+    needsPlayServices: 'If none ever comes, check that this phone has Google Play services.',
     kept: 'This attempt is kept on the timeline.',
     advice: {
       too_far: 'If you are at the right door, ask a manager to correct the address’s position.',
@@ -143,6 +144,8 @@ export const fr = {
     locatingHint: 'Cela peut prendre jusqu’à 20 secondes.',
     back: 'Retour à la tâche',
     openSettings: 'Ouvrir les réglages',
+    needsPlayServices:
+      'Si aucune n’arrive jamais, vérifiez que ce téléphone dispose des services Google Play.',
     kept: 'Cette tentative reste dans l’historique.',
     advice: {
       too_far:

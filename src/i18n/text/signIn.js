@@ -17,6 +17,8 @@ export const en = {
   ended: {
     expired: 'Your sign-in has ended. Sign in again.',
     disabled: 'Access disabled.',
+    unreadable:
+      'This device could not read your sign-in just now. Nothing has been erased. Try again, or sign in.',
     forbidden: 'Your access has changed. Sign in again.',
   },
   councils: {
@@ -54,6 +56,8 @@ export const fr = {
   ended: {
     expired: 'Votre session a pris fin. Reconnectez-vous.',
     disabled: 'Accès désactivé.',
+    unreadable:
+      'Cet appareil n’a pas pu lire votre session. Rien n’a été effacé. Réessayez, ou reconnectez-vous.',
     forbidden: 'Vos droits ont changé. Reconnectez-vous.',
   },
   councils: {

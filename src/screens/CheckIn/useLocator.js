@@ -1,10 +1,12 @@
 /** @import { LocationProblem as Problem } from '../../device/location' */
 import { useState } from 'react';
+import { Platform } from 'react-native';
+import { MAX_ACCURACY_M } from '../../../domain/tasks/check-in.js';
 import { Callout } from '../../components/layout/Callout';
 import { openLocationSettings, takeFix } from '../../device/location';
 import { useErrorText, useT } from '../../i18n/translate';
 
-const FIX_TIMEOUT_MS = 20_000;
+const SAMPLING = { timeoutMs: 20_000, enoughM: MAX_ACCURACY_M };
 
 /** @type {Problem[]} */
 const MENDED_IN_SETTINGS = ['location_denied', 'location_approximate'];
@@ -17,7 +19,7 @@ export function useLocator() {
   async function locate() {
     setProblem(null);
     setLocating(true);
-    const reading = await takeFix(FIX_TIMEOUT_MS);
+    const reading = await takeFix(SAMPLING);
     setLocating(false);
     if ('fix' in reading) return reading.fix;
     setProblem(reading.problem);
@@ -34,9 +36,11 @@ export function LocationProblem({ problem }) {
   if (!problem) return null;
   const onPress = MENDED_IN_SETTINGS.includes(problem) && openLocationSettings;
   const action = onPress ? { label: t('tasks.checkIn.openSettings'), onPress } : undefined;
+  // Without them the library reports no error, and no position ever comes.
+  const mayLackServices = Platform.OS === 'android' && problem === 'location_timeout';
   return (
     <Callout tone="warning" action={action}>
-      {errorText(problem)}
+      {errorText(problem) + (mayLackServices ? ` ${t('tasks.checkIn.needsPlayServices')}` : '')}
     </Callout>
   );
 }

@@ -4,16 +4,17 @@ import { useForm } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { signInRequest } from '../../../domain/accounts/account-schemas.js';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/Callout';
 import { showRefusal } from '../../components/form/showRefusal';
 import { TextField } from '../../components/form/TextField';
 import { LanguageSwitch } from '../../components/controls/LanguageSwitch';
 import { Muted } from '../../components/text/Muted';
 import { isFailure } from '../../data/http/failure.js';
-import { requestCode, useSession } from '../../data/session/session';
+import { requestCode } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { HandInNotice } from '../Held/HandInNotice';
+import { EndedNotice } from './EndedNotice';
 import { LeftWorkNotice } from './LeftWorkNotice';
 import { SignInPage } from './SignInPage';
 
@@ -21,7 +22,6 @@ import { SignInPage } from './SignInPage';
 export function EmailStep({ email, onContinue }) {
   const t = useT();
   const language = useLanguage();
-  const { endedBecause } = useSession();
   const form = useForm({ resolver: zodResolver(signInRequest), defaultValues: { email } });
   const { errors, isSubmitting, isSubmitted } = form.formState;
   const [shutOut, setShutOut] = useState('');
@@ -52,9 +52,7 @@ export function EmailStep({ email, onContinue }) {
         </>
       }
     >
-      {endedBecause && !isSubmitted && (
-        <Callout tone="warning">{t(`signIn.ended.${endedBecause}`)}</Callout>
-      )}
+      {!isSubmitted && <EndedNotice />}
       <HandInNotice />
       <TextField
         control={form.control}

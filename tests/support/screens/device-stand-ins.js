@@ -1,8 +1,12 @@
-// What only a phone can do. A test file that needs more gives its own `jest.mock` for that module.
+// What only a phone can do. Each stand-in behaves as its library's source does.
 import 'react-native-gesture-handler/jestSetup';
 import { NativeModules } from 'react-native';
 import { WebSocket } from 'ws';
+import './files';
+import './gps';
+import './keychain';
 import { phone as mockPhone } from './phone';
+import './push-stand-ins';
 
 globalThis.WebSocket = WebSocket;
 
@@ -33,12 +37,6 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
-jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockPhone.keychain.get(key) ?? null,
-  setItemAsync: async (key, value) => void mockPhone.keychain.set(key, value),
-  deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
-}));
-
 // iOS presents one modal at a time, and a logged error fails the test.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useLayoutEffect } = require('react');
@@ -54,37 +52,3 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 
 NativeModules.RNCNetInfo.getCurrentState = async () => mockPhone.network();
-
-jest.mock('expo-location', () => {
-  async function permission() {
-    const granted = mockPhone.locationPermission !== 'denied';
-    const exact = mockPhone.locationPermission === 'granted';
-    return {
-      status: granted ? 'granted' : 'denied',
-      granted,
-      canAskAgain: granted,
-      ios: { accuracy: exact ? 'full' : 'reduced' },
-      android: { accuracy: exact ? 'fine' : 'coarse' },
-    };
-  }
-  async function position() {
-    if (!mockPhone.position) return new Promise(() => {});
-    const { lat, lon, accuracyM = 10, mocked = false } = mockPhone.position;
-    const coords = { latitude: lat, longitude: lon, accuracy: accuracyM };
-    return { coords, mocked, timestamp: Date.now() };
-  }
-  return {
-    ...jest.requireActual('expo-location'),
-    getForegroundPermissionsAsync: jest.fn(permission),
-    requestForegroundPermissionsAsync: jest.fn(permission),
-    hasServicesEnabledAsync: jest.fn(async () => true),
-    getCurrentPositionAsync: jest.fn(position),
-  };
-});
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-
-// A build without Google's files, in which push is off.
-jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
-jest.mock('@react-native-firebase/messaging', () => ({}));
-jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));

@@ -1,24 +1,15 @@
-// The phone's files, pickers and camera. Import this before './app'.
+// The phone's files, its pickers and camera, and the apps that it hands files to.
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+import { disk, space } from './file-system';
+import { nativeError, standInFor } from './native-modules';
 
-const mockFiles = {
-  /** Bytes by address. */
-  disk: new Map(),
-  /** What the next picker or camera gives; nothing means that it is cancelled. */
-  next: [],
-  /** What the camera took while Android had killed the app. */
-  recovered: [],
-  isFull: false,
-  cameraAllowed: true,
-  /** The camera never comes back, as when the app is killed behind it. */
-  cameraHangs: false,
-};
-export { mockFiles as files };
+export const files = Object.assign(space, { disk });
 
 /** Puts a file on the phone, as a picker's asset. */
 export function fileOnPhone(name, content, mimeType) {
   const uri = `file:///cache/DocumentPicker/${randomUUID()}`;
-  mockFiles.disk.set(uri, Buffer.from(content));
+  disk.set(uri, Buffer.from(content));
   return { uri, name, fileName: name, mimeType, size: content.length };
 }
 
@@ -34,89 +25,76 @@ export const photoOnPhone = (name) =>
   );
 
 beforeEach(() => {
-  mockFiles.disk.clear();
-  mockFiles.isFull = false;
-  Object.assign(mockFiles, { next: [], recovered: [], cameraAllowed: true, cameraHangs: false });
+  Object.assign(files, {
+    /** What the next picker or camera gives; nothing means that it is cancelled. */
+    next: [],
+    /** What the camera took while Android had killed the app. */
+    recovered: [],
+    isFull: false,
+    cameraAllowed: true,
+    /** The camera never comes back, as when the app is killed behind it. */
+    cameraHangs: false,
+    hasPdfViewer: true,
+    /** `{to: 'share sheet' | 'viewer', name, mimeType, bytes}` for each file given to another app. */
+    handedOver: [],
+  });
 });
 
-function mockPick(from = 'next') {
-  const assets = mockFiles[from].splice(0);
+function pick(from = 'next') {
+  const assets = files[from].splice(0);
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => mockPick() }));
+standInFor('ExpoDocumentPicker', { getDocumentAsync: async () => pick() });
 
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: mockFiles.cameraAllowed }),
-  launchCameraAsync: async () => (mockFiles.cameraHangs ? new Promise(() => {}) : mockPick()),
-  launchImageLibraryAsync: async () => mockPick(),
-  getPendingResultAsync: async () => mockPick('recovered'),
-  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
-}));
+standInFor('ExponentImagePicker', {
+  requestCameraPermissionsAsync: async () => ({ granted: files.cameraAllowed }),
+  launchCameraAsync: async () => (files.cameraHangs ? new Promise(() => {}) : pick()),
+  launchImageLibraryAsync: async () => pick(),
+  ...(Platform.OS === 'android' && {
+    getPendingResultAsync: async () => (files.recovered.length > 0 ? pick('recovered') : null),
+  }),
+});
 
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
-  ImageManipulator: {
-    manipulate: (uri) => ({
-      release() {},
-      renderAsync: async () => ({
-        width: 1,
-        height: 1,
-        release() {},
-        saveAsync: async () => ({ uri }),
-      }),
-    }),
-  },
-}));
-
-jest.mock('expo-file-system', () => {
-  const { disk } = mockFiles;
-  class Entry {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    get held() {
-      return [...disk.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
-    }
-    get exists() {
-      return this.held.length > 0;
-    }
-    get name() {
-      return this.uri.split('/').pop();
-    }
-    create() {}
-    list() {
-      return this.held.map((uri) => new Entry(uri));
-    }
-    write(bytes) {
-      if (mockFiles.isFull) throw new Error('No space left on device');
-      disk.set(this.uri, Buffer.from(bytes));
-    }
-    rename(name) {
-      disk.set(this.uri.replace(/[^/]+$/, name), disk.get(this.uri));
-      disk.delete(this.uri);
-    }
-    async text() {
-      return disk.get(this.uri).toString();
-    }
-    delete() {
-      this.held.forEach((uri) => disk.delete(uri));
-    }
-    async arrayBuffer() {
-      return Uint8Array.from(disk.get(this.uri)).buffer;
-    }
-    async copy(target) {
-      disk.set(target.uri, disk.get(this.uri));
-    }
-    static async downloadFileAsync(url, target, { headers }) {
-      const options = { headers, proxy: false, responseType: 'arraybuffer' };
-      disk.set(target.uri, (await require('axios').get(url, options)).data);
-      return target;
-    }
+/** It cannot draw, so the copy that it saves has the bytes of the original. */
+async function render(source) {
+  if (!disk.has(source)) throw nativeError('ERR_IMAGE_LOADING_FAILED', 'Could not load the image');
+  async function saveAsync() {
+    const uri = `file:///cache/ImageManipulator/${randomUUID()}.jpg`;
+    disk.set(uri, disk.get(source));
+    return { uri };
   }
-  return {
-    File: Entry,
-    Directory: Entry,
-    Paths: { cache: 'file:///cache', document: 'file:///documents' },
-  };
+  return { width: 1, height: 1, release() {}, saveAsync };
+}
+
+standInFor('ExpoImageManipulator', {
+  manipulate: (uri) => ({ release() {}, renderAsync: () => render(uri) }),
+});
+
+function handOver(to, uri, mimeType) {
+  if (!disk.has(uri)) throw nativeError('ERR_FILE_PERMISSION', 'The file cannot be read');
+  const name = decodeURIComponent(uri.split('/').pop());
+  files.handedOver.push({ to, name, mimeType, bytes: disk.get(uri) });
+}
+
+standInFor('ExpoSharing', {
+  shareAsync: async (uri, { mimeType }) => handOver('share sheet', uri, mimeType),
+});
+
+jest.mock('expo-sharing', () => {
+  const sharing = jest.requireActual('expo-sharing');
+  return { ...sharing, shareAsync: jest.fn(sharing.shareAsync) };
+});
+
+const GRANT_READ = 1;
+
+standInFor('ExpoIntentLauncher', {
+  async startActivity(action, { data, type, flags }) {
+    const isTaken = action === 'android.intent.action.VIEW' && type === 'application/pdf';
+    if (!isTaken || !files.hasPdfViewer) throw nativeError('ERR_UNEXPECTED', 'No Activity found');
+    // Another app can read only a content address, and only with leave.
+    const uri = flags & GRANT_READ && data.match(/^content:\/\/[^/]+(.*)/)?.[1];
+    handOver('viewer', `file://${uri}`, type);
+    return { resultCode: 0 };
+  },
 });

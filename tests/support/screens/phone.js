@@ -79,6 +79,9 @@ export const phone = {
       isDead: false,
       language: 'en',
       keychain: new Map(),
+      keychainFails: false,
+      isLocked: false,
+      isLocationOn: true,
       /** `{lat, lon, accuracyM, mocked}`; while it is null, no fix ever comes. */
       position: null,
       /** What the person answers when asked: 'granted', 'approximate' or 'denied'. */

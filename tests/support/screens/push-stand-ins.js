@@ -1,6 +1,12 @@
-// A phone built with Google's files. Import this before the app, in place of the default stand-ins.
+// Notifications and Firebase. Firebase's JavaScript is replaced too, after its native sources.
+import { Platform } from 'react-native';
+import { standInFor } from './native-modules';
+
+const isAndroid = Platform.OS === 'android';
+let lastResponse = null;
+
 const mockPush = {
-  listeners: { message: new Set(), opened: new Set(), token: new Set(), response: new Set() },
+  listeners: { message: new Set(), opened: new Set(), token: new Set() },
   listen(name, listener) {
     mockPush.listeners[name].add(listener);
     return () => mockPush.listeners[name].delete(listener);
@@ -10,31 +16,68 @@ const mockPush = {
 
 /** What the phone's library makes of a message that Firebase was given. */
 const asReceived = ({ notification, data, android }) => ({
-  messageId: data.notificationId,
+  messageId: `message-${data.notificationId}`,
   notification: { ...notification, android: android?.notification },
   data,
 });
 
+function tellExpo(request) {
+  lastResponse = { notification: { request } };
+  emitter.emit('onDidReceiveNotificationResponse', lastResponse);
+}
+
+/** Expo hears of a tap on Firebase's message too: by Android's intent, or iOS's delegate. */
+function tellExpoOfPush(message) {
+  const { messageId, data } = asReceived(message);
+  tellExpo({ identifier: messageId, content: { data }, trigger: { type: 'push' } });
+}
+
+function resetTo(hasFirebase) {
+  lastResponse = null;
+  Object.assign(mockPush, {
+    hasFirebase,
+    token: 'phone-token',
+    permission: { granted: true, canAskAgain: true },
+    /** What the person answers when the system asks. */
+    answer: { granted: true, canAskAgain: true },
+    /** The app's own notifications: those shown, and those that wait for their time. */
+    tray: [],
+    scheduled: [],
+    channels: {},
+    launchedBy: null,
+    intent: null,
+  });
+}
+
 export const push = Object.assign(mockPush, {
-  reset: () =>
-    Object.assign(mockPush, {
-      token: 'phone-token',
-      permission: { granted: true, canAskAgain: true },
-      /** What the person answers when the system asks. */
-      answer: { granted: true, canAskAgain: true },
-      tray: [],
-      launchedBy: null,
-    }),
+  /** Makes this a phone whose app was built with Google's files. */
+  reset: () => resetTo(true),
   arriveInForeground: (message) => mockPush.emit('message', asReceived(message)),
-  tapShownByApp: (request) => mockPush.emit('response', { notification: { request } }),
-  tapInBackground: (message) => mockPush.emit('opened', asReceived(message)),
-  tapWhileKilled: (message) => void (mockPush.launchedBy = asReceived(message)),
+  tapShownByApp: tellExpo,
+  tapInBackground(message) {
+    mockPush.emit('opened', asReceived(message));
+    tellExpoOfPush(message);
+  },
+  tapWhileKilled(message) {
+    Object.assign(mockPush, { launchedBy: asReceived(message), intent: message });
+    tellExpoOfPush(message);
+  },
+  /** Android starts a killed app from its list of recent ones with the intent that first began it. */
+  openFromRecents: () => isAndroid && mockPush.intent && push.tapWhileKilled(mockPush.intent),
 });
 
-jest.mock('@react-native-firebase/app', () => ({ getApps: () => [{}] }));
+resetTo(false);
+beforeEach(() => resetTo(false));
+
+jest.mock('@react-native-firebase/app', () => ({
+  getApps: () => (mockPush.hasFirebase ? [{}] : []),
+}));
 
 jest.mock('@react-native-firebase/messaging', () => ({
-  getMessaging: () => ({}),
+  getMessaging() {
+    if (!mockPush.hasFirebase) throw new Error("No Firebase App '[DEFAULT]' has been created");
+    return {};
+  },
   setBackgroundMessageHandler() {},
   getToken: async () => mockPush.token,
   deleteToken: async () => void (mockPush.token = null),
@@ -48,17 +91,38 @@ jest.mock('@react-native-firebase/messaging', () => ({
   },
 }));
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { LOW: 4, HIGH: 6 },
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => mockPush.permission,
-  requestPermissionsAsync: async () => (mockPush.permission = mockPush.answer),
-  scheduleNotificationAsync: async (request) => mockPush.tray.push(request),
-  dismissAllNotificationsAsync: async () => void (mockPush.tray = []),
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse() {},
-  addNotificationResponseReceivedListener: (listener) => ({
-    remove: mockPush.listen('response', listener),
-  }),
-}));
+const without = (requests, identifier) => requests.filter((each) => each.identifier !== identifier);
+
+const emitter = standInFor('ExpoNotificationsEmitter', {
+  getLastNotificationResponse: () => lastResponse,
+  clearLastNotificationResponse: () => void (lastResponse = null),
+});
+
+standInFor('ExpoNotificationPermissionsModule', {
+  getPermissionsAsync: async () => push.permission,
+  requestPermissionsAsync: async () => (push.permission = push.answer),
+});
+
+standInFor('ExpoNotificationScheduler', {
+  async scheduleNotificationAsync(identifier, content, trigger) {
+    const list = !trigger || trigger.type === 'channel' ? 'tray' : 'scheduled';
+    push[list] = [...without(push[list], identifier), { identifier, content, trigger }];
+    return identifier;
+  },
+  getAllScheduledNotificationsAsync: async () => push.scheduled,
+  cancelScheduledNotificationAsync: async (id) =>
+    void (push.scheduled = without(push.scheduled, id)),
+  cancelAllScheduledNotificationsAsync: async () => void (push.scheduled = []),
+});
+
+standInFor('ExpoNotificationPresenter', {
+  dismissNotificationAsync: async (id) => void (push.tray = without(push.tray, id)),
+  dismissAllNotificationsAsync: async () => void (push.tray = []),
+});
+
+standInFor('ExpoNotificationChannelManager', {
+  setNotificationChannelAsync: async (id, channel) => (push.channels[id] = channel),
+});
+
+standInFor('NotificationsServerRegistrationModule', { getRegistrationInfoAsync: async () => null });
+standInFor('ExpoNotificationChannelGroupManager', {});
