@@ -30,6 +30,7 @@ const layers = {
 const zones = Object.entries(layers).map(([target, { may, instead }]) => ({
   target,
   from: Object.keys(layers).filter((layer) => layer !== target && !may.includes(layer)),
+  except: ['./report-error.js'],
   message: instead,
 }));
 

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
-// Android starts this file without any screen to hand over a push.
+import './src/data/error-log';
+// Android starts this file without any screen, to hand over a push or to send waiting work.
 import './src/device/push';
 import { App } from './src/navigation/App';
 

@@ -2,6 +2,7 @@
 /** @import { Tone } from './theme/theme' */
 import {
   mdiAlertOctagonOutline,
+  mdiBellOutline,
   mdiCalendarArrowRight,
   mdiCashMultiple,
   mdiClipboardAccountOutline,
@@ -57,7 +58,7 @@ export function NotificationSummary({ notification }) {
   const format = useFormat();
   const { colors, tones } = useAppTheme();
   // A newer server may know events that this app does not.
-  const [icon, usualTone] = marks[eventType] ?? marks.status_changed;
+  const [icon, usualTone] = marks[eventType] ?? [mdiBellOutline, 'neutral'];
   const tone = TROUBLE.includes(eventType) && !needsAction ? 'neutral' : usualTone;
   return (
     <View style={styles.row}>

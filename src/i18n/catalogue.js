@@ -16,6 +16,7 @@ import * as lists from './text/lists';
 import * as notifications from './text/notifications';
 import * as offline from './text/offline';
 import * as permissions from './text/permissions';
+import * as phones from './text/phones';
 import * as profile from './text/profile';
 import * as round from './text/round';
 import * as signIn from './text/signIn';
@@ -43,6 +44,7 @@ const features = {
   permissions,
   audit,
   profile,
+  phones,
 };
 
 /**

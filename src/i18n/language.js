@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
+import { reportAs } from '../device/report-error.js';
 
 const LANGUAGE_ROW = 'language';
 const UNSAVED_ROW = 'language-unsaved';
@@ -21,6 +22,7 @@ const useLanguageStore = create(() => ({
 }));
 
 export const useLanguage = () => useLanguageStore().language;
+export const currentLanguage = () => useLanguageStore.getState().language;
 
 /** @param {Language} language @param {boolean} isUnsaved */
 async function keep(language, isUnsaved) {
@@ -29,7 +31,7 @@ async function keep(language, isUnsaved) {
     [LANGUAGE_ROW, language],
     [UNSAVED_ROW, String(isUnsaved)],
     // With a full disk, the language still holds until the app closes.
-  ]).catch(() => {});
+  ]).catch(reportAs('language.keep'));
 }
 
 /** @param {Language} language */
@@ -38,7 +40,7 @@ export const setLanguage = (language) => keep(language, false);
 /** @param {Language} language The person's own choice, which their account has yet to learn. */
 export const chooseLanguage = (language) => keep(language, true);
 
-export const forgetChoice = () => setLanguage(useLanguageStore.getState().language);
+export const forgetChoice = () => setLanguage(currentLanguage());
 
 export function unsavedChoice() {
   const { language, isUnsaved } = useLanguageStore.getState();

@@ -1,6 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { SyncStrip } from '../components/layout/SyncStrip';
+import { UpdateStrip } from '../components/layout/UpdateStrip';
+import { useNeededVersion } from '../data/http/app-version';
 import { useSyncStatus } from '../data/outbox/sync-status';
 import { useDraftCount } from '../data/queries/unfinished-work';
 
@@ -40,15 +42,19 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const { name } = useRoute();
   const status = useSyncStatus();
+  const neededVersion = useNeededVersion();
   const drafts = useDraftCount().data;
   const lingers = useLingers(status.waiting > 0);
   return (
-    <SyncStrip
-      {...status}
-      drafts={SHOW_DRAFTS.includes(name) ? drafts : 0}
-      showsCopy={WORK_OFFLINE.includes(name)}
-      waiting={lingers || !status.online ? status.waiting : 0}
-      onPress={name === 'Unsent' ? undefined : () => navigation.navigate('Unsent')}
-    />
+    <>
+      {neededVersion && <UpdateStrip version={neededVersion} />}
+      <SyncStrip
+        {...status}
+        drafts={SHOW_DRAFTS.includes(name) ? drafts : 0}
+        showsCopy={WORK_OFFLINE.includes(name)}
+        waiting={lingers || !status.online ? status.waiting : 0}
+        onPress={name === 'Unsent' ? undefined : () => navigation.navigate('Unsent')}
+      />
+    </>
   );
 }

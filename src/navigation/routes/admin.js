@@ -7,6 +7,7 @@ import { CouncilSettingsScreen } from '../../screens/Admin/CouncilSettingsScreen
 import { DeactivateUserScreen } from '../../screens/Admin/DeactivateUserScreen';
 import { DeletionRequestScreen } from '../../screens/Admin/DeletionRequestScreen';
 import { DeletionRequestsScreen } from '../../screens/Admin/DeletionRequestsScreen';
+import { DevicesScreen } from '../../screens/Admin/DevicesScreen';
 import { EditRoleScreen, NewRoleScreen } from '../../screens/Admin/RoleForm';
 import { RolesScreen } from '../../screens/Admin/RolesScreen';
 import { EditUserScreen, NewUserScreen } from '../../screens/Admin/UserForm';
@@ -35,6 +36,7 @@ export const adminRoutes = [
       path: 'admin/users/:id/deactivate',
       screen: () => DeactivateUserScreen,
     },
+    { name: 'Devices', path: 'admin/devices', screen: () => DevicesScreen },
     { name: 'DeletionRequests', path: 'admin/deletions', screen: () => DeletionRequestsScreen },
     { name: 'DeletionRequest', path: 'admin/deletions/:id', screen: () => DeletionRequestScreen },
   ]),

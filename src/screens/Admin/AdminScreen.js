@@ -2,6 +2,7 @@ import {
   mdiAccountGroupOutline,
   mdiAccountRemoveOutline,
   mdiBellCogOutline,
+  mdiCellphoneLink,
   mdiHistory,
   mdiKeyOutline,
   mdiOfficeBuildingOutline,
@@ -46,6 +47,14 @@ export function AdminScreen() {
       <Section title={t('admin.people')}>
         {managesUsers && <Row icon={mdiAccountGroupOutline} {...link('Users', 'users')} />}
         {managesRoles && <Row icon={mdiKeyOutline} {...link('Roles', 'roles')} />}
+        {managesUsers && (
+          <Row
+            icon={mdiCellphoneLink}
+            title={t('phones.devices.title')}
+            description={t('phones.devices.summary')}
+            onPress={() => navigation.navigate('Devices')}
+          />
+        )}
         {managesUsers && (
           <Row icon={mdiAccountRemoveOutline} {...link('DeletionRequests', 'deletions')}>
             {waiting > 0 && waitingChip}

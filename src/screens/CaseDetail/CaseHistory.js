@@ -14,7 +14,9 @@ const SHOWN_AT_FIRST = 5;
 /** @param {CaseHistoryEntry} entry */
 function happening({ kind, fromStatus, toStatus }) {
   if (kind === 'created') return 'created';
-  if (!fromStatus || !toStatus) return 'edited';
+  if (kind === 'edited') return 'edited';
+  // A newer server may record what this app has no words for.
+  if (kind !== 'status' || !fromStatus || !toStatus) return null;
   if (toStatus === 'closed' || toStatus === 'archived') return toStatus;
   return isCaseActive(fromStatus) ? 'started' : 'reopened';
 }
@@ -26,6 +28,12 @@ export function CaseHistory({ history }) {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? history : history.slice(0, SHOWN_AT_FIRST);
   const seeAll = { label: t('common.seeAll'), onPress: () => setShowsAll(true) };
+
+  /** @param {CaseHistoryEntry} entry */
+  function titleOf(entry) {
+    const what = happening(entry);
+    return t(what ? `cases.history.${what}` : 'phones.unknownEntry');
+  }
 
   /** @param {FieldChange} change */
   function describe({ field, from, to, restricted }) {
@@ -41,7 +49,7 @@ export function CaseHistory({ history }) {
     <Section title={t('cases.history.title')} action={shown.length < history.length && seeAll}>
       {shown.map((entry) => (
         <Row key={entry.id}>
-          <Text variant="titleSmall">{t(`cases.history.${happening(entry)}`)}</Text>
+          <Text variant="titleSmall">{titleOf(entry)}</Text>
           <Muted variant="bodySmall">
             {`${format.person(entry.user)} · ${format.dateTime(entry.at)}`}
           </Muted>

@@ -9,6 +9,7 @@ import { PersonHeading } from '../../components/people/PersonHeading';
 import { DetailRow, Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
+import { APP_VERSION } from '../../data/http/app-version';
 import { useMembership } from '../../data/session/actor';
 import { deletionRequestsKey } from '../../data/queries/deletion-requests';
 import { devicesKey } from '../../data/queries/devices';
@@ -18,6 +19,7 @@ import { countUnsentWork, saveLanguage, signOut, useSession } from '../../data/s
 import { reportError } from '../../device/report-error.js';
 import { useT } from '../../i18n/translate';
 import { Devices } from './Devices';
+import { ErrorLog } from './ErrorLog';
 import { PersonalData } from './PersonalData';
 
 const NOTHING_LEFT = { changes: 0, drafts: 0 };
@@ -98,6 +100,8 @@ export function ProfileScreen() {
             {council.supportContact}
           </DetailRow>
         )}
+        <DetailRow label={t('phones.version')}>{APP_VERSION}</DetailRow>
+        <ErrorLog />
       </Section>
       <Devices />
       <PersonalData />

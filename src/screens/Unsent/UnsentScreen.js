@@ -22,6 +22,7 @@ import { useT } from '../../i18n/translate';
 import { DraftRow } from './DraftRow';
 import { EntrySummary } from './EntrySummary';
 import { HeldEntries } from './HeldEntries';
+import { LastFailure } from './LastFailure';
 import { OtherCouncils } from './OtherCouncils';
 import { RefusedEntry } from './RefusedEntry';
 
@@ -66,6 +67,7 @@ export function UnsentScreen() {
           body={t('offline.allSentHint')}
         />
       )}
+      {total.waiting > 0 && <LastFailure />}
       {refused.length > 0 && (
         <Section title={t('offline.notApplied')}>
           {refused.map((entry) => (
