@@ -14,15 +14,15 @@ import { Muted } from './text/Muted';
 
 /**
  * The chips that stand beside a task's status.
- * @param {{ task: Task & { unsent?: unknown } }} props
+ * @param {{ task: Task & { unsent?: unknown }, butOverdue?: boolean }} props
  */
-export function TaskMarks({ task }) {
+export function TaskMarks({ task, butOverdue }) {
   const t = useT();
   const now = useNow();
   const stranded = !isFinished(task.status) && !isCaseActive(task.caseStatus);
   return (
     <>
-      {isOverdue(task, now) && (
+      {!butOverdue && isOverdue(task, now) && (
         <StatusChip tone="danger" icon={mdiClockAlertOutline} label={t('common.overdue')} />
       )}
       {stranded && <StatusChip tone="neutral" label={t('common.caseClosed')} />}
@@ -55,7 +55,7 @@ export function TaskSummary({ task, showAssignee }) {
       </View>
       {task.debtorName ? <Text variant="bodyMedium">{task.debtorName}</Text> : null}
       <Muted>{task.address.text}</Muted>
-      {progress && <Text variant="labelLarge">{progress}</Text>}
+      {progress && <Text variant="bodyMedium">{progress}</Text>}
       {waiting !== '' && (
         <Text
           variant="bodyMedium"

@@ -1,11 +1,12 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
+import { mdiCloudUploadOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Restricted } from '../text/Restricted';
-import { CaseStatusChip } from '../text/StatusChip';
+import { CaseStatusChip, StatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
 import { Muted } from '../text/Muted';
 import { AddressChip } from './AddressChip';
@@ -19,7 +20,7 @@ export const leftToPay = ({ balance, amountDue }) => balance ?? amountDue;
 
 /**
  * What a row says about a case.
- * @param {{ theCase: Case }} props
+ * @param {{ theCase: Case & { unsent?: boolean } }} props
  */
 export function CaseSummary({ theCase }) {
   const t = useT();
@@ -46,7 +47,10 @@ export function CaseSummary({ theCase }) {
       </View>
       <Muted>{theCase.address.text}</Muted>
       {hasAddressToVerify(theCase) && <AddressChip address={theCase.address} />}
-      {progress && <Text variant="labelLarge">{progress}</Text>}
+      {progress && <Text variant="bodyMedium">{progress}</Text>}
+      {theCase.unsent && (
+        <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
+      )}
     </>
   );
 }

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   text: {
     flexShrink: 1,
     fontSize: 13,
-    lineHeight: 17,
+    lineHeight: 16,
     fontVariant: ['tabular-nums'],
     // An Arabic name would otherwise stand at the other end of its column.
     textAlign: 'left',

@@ -12,7 +12,7 @@ import { useT } from '../../i18n/translate';
 import { EndlessList } from '../lists/EndlessList';
 import { radius, space, useAppTheme } from '../theme/theme';
 import { ROW_HEIGHT, useColumns } from './columns';
-import { showsCutText } from './pointer';
+import { showsTooltips } from '../keyboard/pointer';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
 import { TickCell } from './TickCell';
@@ -57,7 +57,7 @@ export function Table({ list, onOpen, empty, selection, sorting, onSort, ...tabl
   const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
   const { items } = list;
-  const columns = useColumns(table.columns, sorting.sort);
+  const columns = useColumns(table.columns, items);
   const { ticked, ...ticks } = useTicks(items, selection);
   const [openedId, setOpenedId] = useState('');
   const [buttons] = useState(() => /** @type {Map<string, View>} */ (new Map()));
@@ -82,7 +82,7 @@ export function Table({ list, onOpen, empty, selection, sorting, onSort, ...tabl
   const hasAll = tickedHere > 0 && tickedHere === items.length;
   const sheet = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <View style={[styles.sheet, sheet]} {...showsCutText}>
+    <View style={[styles.sheet, sheet]} {...showsTooltips}>
       <EndlessList
         role="table"
         aria-label={table.label}
@@ -92,6 +92,7 @@ export function Table({ list, onOpen, empty, selection, sorting, onSort, ...tabl
         screenful={Math.max(7, Math.ceil((height - ABOVE_THE_ROWS) / ROW_HEIGHT))}
         empty={empty}
         Frame={WholeRow}
+        onEndReachedThreshold={1}
         stickyHeaderIndices={[0]}
         ListHeaderComponent={
           <TableHead columns={columns} sorting={sorting} onSort={onSort}>

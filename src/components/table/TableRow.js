@@ -43,8 +43,10 @@ function PlainRow({ item, index, columns, nameOf, checked, wasOpened, buttons, .
   /** @param {PressableStateCallbackType & { hovered?: boolean }} state */
   function look({ pressed, hovered }) {
     const atRest = pressed || hovered ? colors.background : colors.surface;
-    const backgroundColor = checked ? colors.secondaryContainer : atRest;
-    return [styles.row, { backgroundColor, borderColor: colors.outlineVariant }];
+    const themed = checked
+      ? { backgroundColor: colors.secondaryContainer, borderColor: colors.surface }
+      : { backgroundColor: atRest, borderColor: colors.outlineVariant };
+    return [styles.row, themed, columns.some(({ under }) => under) && styles.twoLines];
   }
 
   const inBrowser = {
@@ -57,6 +59,23 @@ function PlainRow({ item, index, columns, nameOf, checked, wasOpened, buttons, .
       row.onStep(item, step, event.shiftKey);
     },
   };
+
+  /** @param {PlacedColumn<Item>} column */
+  function contentOf({ cell, under }) {
+    const [own, tucked] = [cell(item, words), under?.(item, words, true)];
+    return (
+      <>
+        {typeof own === 'string' ? <CellText>{own}</CellText> : own}
+        {typeof tucked === 'string' ? (
+          <CellText small tone="muted">
+            {tucked}
+          </CellText>
+        ) : (
+          tucked
+        )}
+      </>
+    );
+  }
 
   const [first, ...others] = columns;
   return (
@@ -87,17 +106,14 @@ function PlainRow({ item, index, columns, nameOf, checked, wasOpened, buttons, .
           onPress={pressing('name')}
           style={styles.name}
         >
-          {first.cell(item, words)}
+          {contentOf(first)}
         </Pressable>
       </View>
-      {others.map(({ title, cell, style }) => {
-        const content = cell(item, words);
-        return (
-          <View key={title} role="cell" style={style}>
-            {typeof content === 'string' ? <CellText>{content}</CellText> : content}
-          </View>
-        );
-      })}
+      {others.map((column) => (
+        <View key={column.title} role="cell" style={column.style}>
+          {contentOf(column)}
+        </View>
+      ))}
     </Pressable>
   );
 }
@@ -114,6 +130,7 @@ const styles = StyleSheet.create({
     // A click with Shift would select the text in between.
     userSelect: 'none',
   },
+  twoLines: { minHeight: Math.max(ROW_HEIGHT, 44) },
   mark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3 },
   name: {
     flexGrow: 1,

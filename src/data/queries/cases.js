@@ -1,11 +1,15 @@
 /** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
 /** @import { Case, CaseEdits, CaseFilter, CasePatch } from '../../../domain/cases/case-schemas.js' */
+/** @import { UnsentVisit } from '../outbox/case-view.js' */
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { useCallback, useMemo } from 'react';
 import { caseMatcher, compareCasesBy } from '../../../domain/cases/case-filter.js';
 import { fold } from '../../../domain/text.js';
 import { useCouncil } from '../session/actor';
+import { useWorkspace } from '../session/WorkspaceProvider';
+import { useStoreInBackground } from '../background-store';
+import { unsentVisits, withUnsentVisits } from '../outbox/case-view.js';
 import { api } from '../http/api';
 import { financeKey } from './finance';
 import { useStoredQuery } from './queries';
@@ -20,17 +24,33 @@ import { useWrite } from './write';
 
 export const casesKey = ['cases'];
 
+/** The visits that wait on this device. Other changes to the outbox leave the list the same object. */
+export function useUnsentVisits() {
+  const { entries } = useStoreInBackground(useWorkspace().outbox.store);
+  const asText = JSON.stringify(unsentVisits(entries));
+  return useMemo(() => /** @type {UnsentVisit[]} */ (JSON.parse(asText)), [asText]);
+}
+
 /** @param {CaseFilter} filter Keep it stable between renders. */
 export function useCases(filter) {
   const { timeZone } = useCouncil();
+  const visits = useUnsentVisits();
   const select = useCallback(
     /** @param {CaseDetail[]} cached */
-    (cached) => cached.filter(caseMatcher(filter, timeZone)).sort(compareCasesBy(filter)),
-    [filter, timeZone],
+    (cached) =>
+      cached
+        .map((theCase) => withUnsentVisits(theCase, visits))
+        .filter(caseMatcher(filter, timeZone))
+        .sort(compareCasesBy(filter)),
+    [filter, timeZone, visits],
   );
-  /** @type {Omit<ReturnType<typeof useCopiedList>, 'items'> & { items: Case[] }} */
   const list = useCopiedList('cases', { params: filter, select });
-  return list;
+  /** @type {(Case & { unsent?: boolean })[]} */
+  const items = useMemo(
+    () => (list.fromCache ? list.items : list.items.map((it) => withUnsentVisits(it, visits))),
+    [list.fromCache, list.items, visits],
+  );
+  return { ...list, items };
 }
 
 /** @type {typeof useCopiedDetail<CaseDetail & { shortened?: boolean }>} */

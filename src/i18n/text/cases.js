@@ -24,7 +24,7 @@ export const en = {
   tasks: 'Tasks',
   newTask: 'New task',
   noTask: 'No task yet.',
-  noTaskYours: 'You have no task on this case.',
+  tasksOfOthers: 'Only colleagues have tasks on this case.',
   shortened: 'This device keeps only part of this case. The rest loads with a connection.',
   filter: { status: 'Status', addressToVerify: 'Address to verify', withoutTask: 'No task yet' },
   bulk: {
@@ -148,7 +148,7 @@ export const fr = {
   tasks: 'Tâches',
   newTask: 'Nouvelle tâche',
   noTask: 'Aucune tâche pour l’instant.',
-  noTaskYours: 'Vous n’avez aucune tâche sur ce dossier.',
+  tasksOfOthers: 'Seuls des collègues ont des tâches sur ce dossier.',
   shortened: 'Cet appareil ne garde qu’une partie du dossier. Le reste demande une connexion.',
   filter: { status: 'Statut', addressToVerify: 'Adresse à vérifier', withoutTask: 'Sans tâche' },
   bulk: {

@@ -25,6 +25,7 @@ import { useLineEntry } from '../Finance/useLineEntry';
 import { CaseFacts } from './CaseFacts';
 import { CaseHistory } from './CaseHistory';
 import { CaseTasks } from './CaseTasks';
+import { SameAddress } from './SameAddress';
 import { StatusDialog } from './StatusDialog';
 
 const refresh = () => invalidate([casesKey, attachmentsKey, financeKey]);
@@ -101,6 +102,9 @@ export function CaseDetailScreen({ route: { params } }) {
               <CaseFacts theCase={theCase} canEdit={canEdit} />
               {showsMoneyFirst && finance}
               <CaseTasks theCase={theCase} />
+              <AfterFirstPaint>
+                <SameAddress theCase={theCase} />
+              </AfterFirstPaint>
             </View>
             <View style={column}>
               <AfterFirstPaint>

@@ -5,12 +5,15 @@ import { Text } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
 import { Callout } from '../../components/layout/Callout';
 import { AddressChip } from '../../components/cases/AddressChip';
+import { progressText } from '../../components/cases/progress';
 import { Restricted } from '../../components/text/Restricted';
 import { DetailRow, Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { CaseStatusChip } from '../../components/text/StatusChip';
 import { limitedGrowth } from '../../components/theme/theme';
 import { Muted } from '../../components/text/Muted';
+import { withUnsentVisits } from '../../data/outbox/case-view.js';
+import { useUnsentVisits } from '../../data/queries/cases';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { optionalFacts } from './OptionalFacts';
@@ -21,6 +24,7 @@ export function CaseFacts({ theCase, canEdit }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { id, address, amountDue, balance, debtorName } = theCase;
+  const { progress } = withUnsentVisits(theCase, useUnsentVisits());
   const verify = {
     label: t('cases.address.verify'),
     onPress: () => navigation.navigate('CaseForm', { id, at: 'address' }),
@@ -47,6 +51,9 @@ export function CaseFacts({ theCase, canEdit }) {
             </Text>
           )}
         </Row>
+        <DetailRow label={t('lists.progress')}>
+          {progressText(progress, { t, format }) ?? t('lists.outcomeFilter.none')}
+        </DetailRow>
         <DetailRow label={t('cases.field.address')}>
           <Text variant="bodyLarge" selectable>
             {address.text}

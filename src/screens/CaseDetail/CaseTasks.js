@@ -13,18 +13,19 @@ import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
 
 /** @param {{ theCase: CaseDetail }} props */
-export function CaseTasks({ theCase: { tasks, hasHiddenTasks, latestVisits = [] } }) {
+export function CaseTasks({ theCase: { tasks, hasHiddenTasks, latestVisits = [], shortened } }) {
   const t = useT();
   const navigation = useNavigation();
-  const seesAll = useCan('task.view_all');
   const isManager = useCan('task.assign');
   const withLocalChanges = useLocalChanges();
 
+  // A case that this device knows only from its row in a list may well have tasks.
+  if (shortened && tasks.length === 0 && !hasHiddenTasks) return null;
   return (
     <>
       <Section title={t('cases.tasks')}>
         {tasks.length === 0 && (
-          <Row description={t(seesAll ? 'cases.noTask' : 'cases.noTaskYours')} />
+          <Row description={t(hasHiddenTasks ? 'cases.tasksOfOthers' : 'cases.noTask')} />
         )}
         {tasks.map(({ visits, ...task }) => (
           <View key={task.id}>

@@ -16,8 +16,9 @@ import { Section } from '../../components/layout/Section';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { AddressField } from './AddressField';
-import { CourtField } from './CourtField';
+import { CourtField, CreditorField } from './OfferingFields';
 
+const NAME_INPUT = /** @type {const} */ ({ autoCapitalize: 'words', autoCorrect: false });
 const PHONE_INPUT = /** @type {const} */ ({ inputMode: 'tel', autoComplete: 'off' });
 
 /**
@@ -48,7 +49,8 @@ export function CaseFields({ caseForm, theCase, opensAtAddress, onAddressLayout 
       return <TextField key={name} {...field} hint={t(`cases.hint.${name}`)} {...input} />;
     }
     if (name === 'amountDue') return <AmountField {...field} />;
-    return <TextField {...field} autoCapitalize="words" autoCorrect={false} />;
+    if (name === 'creditorName') return <CreditorField form={form} {...NAME_INPUT} />;
+    return <TextField {...field} {...NAME_INPUT} />;
   }
 
   return (

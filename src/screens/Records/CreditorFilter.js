@@ -1,5 +1,5 @@
 /** @import { CaseFilter } from '../../../domain/cases/case-schemas.js' */
-import { mdiChevronDown } from '@mdi/js';
+import { mdiChevronDown, mdiFilterVariant } from '@mdi/js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
@@ -8,7 +8,7 @@ import { Row } from '../../components/layout/Row';
 import { Loading } from '../../components/layout/States';
 import { FilterChip, RemovableChip } from '../../components/lists/Filters';
 import { SearchBox } from '../../components/lists/SearchBox';
-import { hasMouse } from '../../components/table/pointer';
+import { hasMouse } from '../../components/keyboard/pointer';
 import { useCreditors } from '../../data/queries/creditors';
 import { useT } from '../../i18n/translate';
 
@@ -49,7 +49,8 @@ function CreditorDialog({ onChoose, onDismiss }) {
             <Row title={creditor} trailing={null} onPress={choosing({ creditor })} />
           </View>
           <ActionButton
-            label={t('lists.outcomeFilter.unserved')}
+            label={t('lists.unservedOnly')}
+            icon={mdiFilterVariant}
             accessibilityLabel={t('lists.unservedOf', { name: creditor })}
             style={styles.shortCut}
             onPress={choosing({ creditor, lastOutcome: 'unserved' })}

@@ -1,23 +1,45 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
 /** @import { Column } from '../../components/table/columns' */
+import { mdiMapMarkerAlertOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
-import { AddressChip } from '../../components/cases/AddressChip';
 import { leftToPay } from '../../components/cases/CaseSummary';
 import { attemptsText, lastVisitText } from '../../components/cases/progress';
 import { CellText } from '../../components/table/CellText';
 import { Restricted } from '../../components/text/Restricted';
 import { CaseStatusChip } from '../../components/text/StatusChip';
-import { space } from '../../components/theme/theme';
+import { space, useAppTheme } from '../../components/theme/theme';
+import { useT } from '../../i18n/translate';
 
 /** @param {Case} theCase */
 export const nameOfCase = ({ reference }) => reference;
 
-/** @type {Column<Case>[]} */
+/** @param {{ theCase: Case, small?: boolean }} props */
+function Address({ theCase, small }) {
+  const t = useT();
+  const { tones } = useAppTheme();
+  const toVerify = hasAddressToVerify(theCase);
+  return (
+    <View style={styles.address}>
+      {toVerify && (
+        <View role="img" aria-label={t('cases.address.unverified')}>
+          <Icon source={mdiMapMarkerAlertOutline} size={15} color={tones.warning.text} />
+        </View>
+      )}
+      <CellText small={small} tone={toVerify ? 'warning' : 'muted'}>
+        {theCase.address.text}
+      </CellText>
+    </View>
+  );
+}
+
+/** @type {Column<Case & { unsent?: boolean }>[]} */
 export const caseColumns = [
   {
     title: 'lists.reference',
-    width: 124,
+    width: 108,
+    fits: nameOfCase,
     sorting: { sort: 'reference', order: 'asc' },
     cell: ({ reference }) => <CellText strong>{reference}</CellText>,
   },
@@ -28,27 +50,19 @@ export const caseColumns = [
     cell: ({ debtorName }) => debtorName ?? <Restricted small />,
   },
   {
+    title: 'tasks.address',
+    width: 160,
+    grow: 5,
+    from: 1240,
+    tucks: true,
+    cell: (theCase, _, small) => <Address theCase={theCase} small={small} />,
+  },
+  {
     title: 'tasks.creditor',
     width: 120,
     grow: 2,
-    from: 1000,
+    from: 1060,
     cell: ({ creditorName }) => creditorName ?? <Restricted small />,
-  },
-  {
-    title: 'tasks.address',
-    width: 170,
-    grow: 6,
-    from: 1200,
-    cell: (theCase) => (
-      <View style={styles.address}>
-        <CellText tone="muted">{theCase.address.text}</CellText>
-        {hasAddressToVerify(theCase) && (
-          <View>
-            <AddressChip address={theCase.address} />
-          </View>
-        )}
-      </View>
-    ),
   },
   { title: 'cases.field.court', width: 130, grow: 2, from: 1700, cell: ({ court }) => court },
   {
@@ -58,25 +72,37 @@ export const caseColumns = [
   },
   {
     title: 'lists.progress',
-    width: 170,
+    width: 190,
     grow: 3,
-    cell: ({ progress }, words) => attemptsText(progress, words),
+    cell({ progress, unsent }, words) {
+      const attempts = attemptsText(progress, words);
+      if (!attempts || !unsent) return attempts;
+      return (
+        <>
+          <CellText small>{attempts}</CellText>
+          <CellText small tone="warning">
+            {words.t('common.notSent')}
+          </CellText>
+        </>
+      );
+    },
   },
   {
     title: 'lists.lastVisit',
-    width: 104,
+    width: 108,
     sorting: { sort: 'lastVisit', order: 'desc' },
     cell: ({ progress }, words) => lastVisitText(progress, words),
   },
   {
     title: 'lists.opened',
-    width: 104,
+    width: 100,
     sorting: { sort: 'opened', order: 'desc' },
     cell: ({ createdAt }, { format }) => format.shortDate(createdAt),
   },
   {
     title: 'door.leftToPay',
     width: 108,
+    from: 940,
     isFigure: true,
     cell(theCase, { format }) {
       const amount = leftToPay(theCase);
@@ -86,5 +112,5 @@ export const caseColumns = [
 ];
 
 const styles = StyleSheet.create({
-  address: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  address: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

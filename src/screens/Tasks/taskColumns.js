@@ -2,26 +2,52 @@
 /** @import { ListedTask } from '../../data/queries/tasks' */
 /** @import { Translate } from '../../i18n/translate' */
 import { StyleSheet, View } from 'react-native';
+import { isOverdue } from '../../../domain/tasks/task-filter.js';
 import { attemptsText, lastVisitText, waitingText } from '../../components/cases/progress';
 import { CellText } from '../../components/table/CellText';
 import { TaskMarks } from '../../components/TaskSummary';
 import { Restricted } from '../../components/text/Restricted';
 import { TaskStatusChip } from '../../components/text/StatusChip';
 import { space } from '../../components/theme/theme';
+import { useNow } from '../../i18n/clock';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
 
 /** @type {(task: ListedTask, t: Translate) => string} */
 export const nameOfTask = (task, t) =>
   `${t(`common.taskType.${task.type}`)} · ${task.caseReference}`;
 
+/** @param {{ task: ListedTask }} props */
+function Due({ task }) {
+  const t = useT();
+  const due = useFormat().due(task.dueAt);
+  if (!isOverdue(task, useNow())) return <CellText>{due}</CellText>;
+  return (
+    <>
+      <CellText small>{due}</CellText>
+      <CellText small strong tone="danger">
+        {t('common.overdue')}
+      </CellText>
+    </>
+  );
+}
+
 /** @type {Column<ListedTask>[]} */
 const office = [
   {
     title: 'lists.reference',
-    width: 124,
+    width: 108,
+    fits: (task) => task.caseReference,
     sorting: { sort: 'reference', order: 'asc' },
     cell: (task) => <CellText strong>{task.caseReference}</CellText>,
   },
-  { title: 'tasks.type', width: 92, cell: (task, { t }) => t(`common.taskType.${task.type}`) },
+  {
+    title: 'tasks.type',
+    width: 100,
+    from: 1240,
+    tucks: true,
+    cell: (task, { t }) => t(`common.taskType.${task.type}`),
+  },
   {
     title: 'tasks.debtor',
     width: 120,
@@ -32,34 +58,41 @@ const office = [
     title: 'tasks.address',
     width: 140,
     grow: 4,
-    from: 1200,
-    cell: (task) => <CellText tone="muted">{task.address.text}</CellText>,
+    from: 1240,
+    tucks: true,
+    cell: (task, _, small) => (
+      <CellText small={small} tone="muted">
+        {task.address.text}
+      </CellText>
+    ),
+  },
+  {
+    title: 'tasks.due',
+    width: 132,
+    sorting: { sort: 'due', order: 'asc' },
+    cell: (task) => <Due task={task} />,
+  },
+  {
+    title: 'tasks.status',
+    width: 112,
+    cell: (task) => (
+      <View style={styles.chips}>
+        <TaskStatusChip status={task.status} />
+        <TaskMarks task={task} butOverdue />
+      </View>
+    ),
   },
   {
     title: 'tasks.assignee',
     width: 108,
     grow: 1,
+    from: 1060,
+    tucks: true,
     cell: (task, { format }) => format.person(task.assignee),
   },
   {
-    title: 'tasks.due',
-    width: 128,
-    sorting: { sort: 'due', order: 'asc' },
-    cell: (task, { format }) => format.due(task.dueAt),
-  },
-  {
-    title: 'tasks.status',
-    width: 188,
-    cell: (task) => (
-      <View style={styles.chips}>
-        <TaskStatusChip status={task.status} />
-        <TaskMarks task={task} />
-      </View>
-    ),
-  },
-  {
     title: 'lists.progress',
-    width: 170,
+    width: 190,
     grow: 3,
     cell(task, words) {
       const [attempts, waiting] = [attemptsText(task.progress, words), waitingText(task, words)];
@@ -78,7 +111,7 @@ const office = [
   },
   {
     title: 'lists.lastVisit',
-    width: 104,
+    width: 108,
     sorting: { sort: 'lastVisit', order: 'desc' },
     cell: (task, words) => lastVisitText(task.progress, words),
   },
