@@ -65,6 +65,7 @@ const environment = z.object({
       `give this server's release, ${manifest.version}, or an earlier one`,
     )
     .default(OLDEST_APP),
+  PRIVACY_POLICY_URL: url(/^https$/, 'https://www.office.example/privacy').optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'give silent, error, warn or info')
     .default('info'),
@@ -110,6 +111,7 @@ export function readSettings(variables) {
     geocoderUrl: env.GEOCODER_URL.replace(/\/$/, ''),
     firebaseCredentials: env.FIREBASE_CREDENTIALS,
     minAppVersion: env.MIN_APP_VERSION,
+    privacyPolicyUrl: env.PRIVACY_POLICY_URL ?? null,
     logLevel: env.LOG_LEVEL,
     webRoot: fileURLToPath(new URL('../dist/web', import.meta.url)),
   };

@@ -81,3 +81,8 @@ export const colleagueSchema = z.object({
 /** @typedef {z.infer<typeof membershipSchema>} Membership */
 /** @typedef {z.infer<typeof accountSchema>} Account */
 /** @typedef {z.infer<typeof colleagueSchema>} Colleague */
+
+/** What the server tells before sign-in. */
+export const aboutSchema = z.object({ privacyPolicyUrl: z.string().nullable() });
+
+/** @typedef {z.infer<typeof aboutSchema>} About */

@@ -26,6 +26,7 @@ test('every wrong setting is named at once, and no password is repeated', async 
     MAIL_FROM: 'The office',
     S3_ENDPOINT: '127.0.0.1',
     GEOCODER_URL: 'nowhere',
+    PRIVACY_POLICY_URL: 'javascript:alert(1)',
     LOG_LEVEL: 'loud',
   };
   const patterns = Object.keys(wrong).map((name) => new RegExp(`^  ${name}: give`, 'm'));

@@ -8,6 +8,7 @@ export const en = {
   supportNote:
     'For help, contact your organization’s administrator or the official support channels.',
   yourData: 'Your data',
+  policy: { title: 'Privacy policy', readAt: 'The browser did not open. Read it at {{url}}' },
   privacyNote: 'Your position is read only when you check in, and is never used for advertising.',
   unsent: {
     drafts: { one: '{{count}} draft is not finished', other: '{{count}} drafts are not finished' },
@@ -62,6 +63,10 @@ export const fr = {
   supportNote:
     'Pour toute aide, contactez l’administration de votre organisation ou l’assistance officielle.',
   yourData: 'Vos données',
+  policy: {
+    title: 'Politique de confidentialité',
+    readAt: 'Le navigateur ne s’est pas ouvert. Lisez-la sur {{url}}',
+  },
   privacyNote: 'Votre position n’est lue que lors d’un pointage, et ne sert jamais à la publicité.',
   unsent: {
     drafts: { one: '{{count}} brouillon inachevé', other: '{{count}} brouillons inachevés' },

@@ -1,4 +1,4 @@
-import { mdiAccountRemoveOutline } from '@mdi/js';
+import { mdiAccountRemoveOutline, mdiShieldAccountOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { DeletionStatusChip } from '../../components/people/DeletionEffects';
 import { Muted } from '../../components/text/Muted';
@@ -7,15 +7,20 @@ import { Section } from '../../components/layout/Section';
 import { useOwnDeletionRequest } from '../../data/queries/deletion-requests';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { usePrivacyPolicy } from './usePrivacyPolicy';
 
 export function PersonalData() {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
   const request = useOwnDeletionRequest().data;
+  const policy = usePrivacyPolicy();
   return (
     <Section title={t('profile.yourData')}>
       <Row description={t('profile.privacyNote')} />
+      {policy && (
+        <Row icon={mdiShieldAccountOutline} title={policy.label} onPress={policy.onPress} />
+      )}
       {request && (
         <Row
           title={t('admin.deletions.one')}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { mdiOpenInNew } from '@mdi/js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
@@ -14,6 +15,7 @@ import { requestCode } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
 import { HandInNotice } from '../Held/HandInNotice';
+import { usePrivacyPolicy } from '../Profile/usePrivacyPolicy';
 import { EndedNotice } from './EndedNotice';
 import { LeftWorkNotice } from './LeftWorkNotice';
 import { SignInPage } from './SignInPage';
@@ -22,6 +24,7 @@ import { SignInPage } from './SignInPage';
 export function EmailStep({ email, onContinue }) {
   const t = useT();
   const language = useLanguage();
+  const policy = usePrivacyPolicy();
   const form = useForm({ resolver: zodResolver(signInRequest), defaultValues: { email } });
   const { errors, isSubmitting, isSubmitted } = form.formState;
   const [shutOut, setShutOut] = useState('');
@@ -49,6 +52,7 @@ export function EmailStep({ email, onContinue }) {
           />
           <LanguageSwitch />
           <Muted style={styles.help}>{t('signIn.noSignUp')}</Muted>
+          {policy && <ActionButton icon={mdiOpenInNew} {...policy} />}
         </>
       }
     >

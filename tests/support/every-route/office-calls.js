@@ -55,6 +55,7 @@ const userChange = (body, allows) => ({
 });
 
 export const OFFICE_CALLS = {
+  'GET /about': { access: 'public' },
   'GET /health': { access: 'public' },
   'GET /openapi.json': { access: 'public' },
   'GET /receipts': { build: () => ({ query: { key: crypto.randomUUID() } }) },
