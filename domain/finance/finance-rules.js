@@ -1,8 +1,9 @@
 /** @import { CaseStatus } from '../cases/case-schemas.js' */
-/** @import { LineKind } from './finance-schemas.js' */
+/** @import { LineKind, Totals } from './finance-schemas.js' */
 /** @import { Period } from './periods.js' */
 import { isCaseActive } from '../cases/case-rules.js';
 import { LINE_KINDS } from './finance-schemas.js';
+import { toDecimal } from './money.js';
 
 /** The total that each kind of line adds to. */
 export const TOTAL_OF_KIND = /** @type {const} */ ({
@@ -18,6 +19,16 @@ export const MEASURES = /** @type {const} */ (['billed', 'collected', 'costs']);
 
 /** @param {Measure} measure */
 export const kindOf = (measure) => LINE_KINDS.find((kind) => TOTAL_OF_KIND[kind] === measure);
+
+/** @type {(whole: Totals, parts: Totals[]) => Totals} */
+export function remainderOf(whole, parts) {
+  /** @param {string} decimal A sum, which can pass what `toCents` holds. */
+  const cents = (decimal) => BigInt(decimal.replace('.', ''));
+  /** @param {Measure} measure */
+  const rest = (measure) =>
+    toDecimal(parts.reduce((left, part) => left - cents(part[measure]), cents(whole[measure])));
+  return { billed: rest('billed'), costs: rest('costs'), collected: rest('collected') };
+}
 
 /**
  * What a line adds to the debt on its case.

@@ -20,6 +20,7 @@ import { tasksRoutes } from './routes/tasks';
  * @property {() => ComponentType<any>} screen A function, so that its modules run only when it
  *   first opens. Each screen types its own `route.params`.
  * @property {Flag[]} [needs] Any one of these flags opens it.
+ * @property {Flag[]} [needsAll] It takes every one of these.
  * @property {{ label: TextKey, icon: string, activeIcon: string }} [tab]
  * @property {Record<string, (text: string) => unknown>} [parse] For parameters that are not text.
  * @property {Record<string, () => string>} [stringify] For those that do not belong in an address.
@@ -43,8 +44,10 @@ const allRoutes = [
  * @param {readonly Flag[]} permissions
  */
 export function routesFor(permissions) {
+  /** @param {Flag} flag */
+  const holds = (flag) => can({ permissions }, flag);
   const reached = allRoutes.filter(
-    ({ needs }) => !needs || needs.some((flag) => can({ permissions }, flag)),
+    ({ needs, needsAll = [] }) => (!needs || needs.some(holds)) && needsAll.every(holds),
   );
   return {
     tabs: reached.flatMap(({ tab, ...route }) => (tab ? [{ ...route, tab }] : [])),

@@ -6,17 +6,26 @@ import { useCan } from '../data/session/actor';
 import { useT } from '../i18n/translate';
 
 /**
+ * Whether there is anything that this person can do to several rows.
+ * @param {'tasks' | 'cases'} scope
+ */
+export function useCanSelect(scope) {
+  const addsFees = useCan('finance.edit') && scope === 'cases';
+  return useCan('task.assign') || addsFees;
+}
+
+/**
  * Select and Export, in the masthead of Tasks and Records.
  * @param {{ scope: 'tasks' | 'cases', filter?: ListFilter, onSelect: () => void }} props
  */
 export function ListTools({ scope, filter, onSelect }) {
   const t = useT();
   const navigation = useNavigation();
-  const canAssign = useCan('task.assign');
+  const canSelect = useCanSelect(scope);
   const canExport = useCan('data.export');
   return (
     <>
-      {canAssign && (
+      {canSelect && (
         <IconAction
           icon={mdiCheckboxMultipleMarkedOutline}
           label={t(scope === 'tasks' ? 'tasks.selectTasks' : 'common.select')}

@@ -20,7 +20,7 @@ const AMOUNTS_SHARE = 0.6;
 /**
  * A chart's figures. On a phone each name stands above its amounts, so nothing scrolls sideways.
  * Amounts too long for their columns go one to a line, each beside its own heading.
- * @param {{ rows: TableRow[], sum: Totals }} props
+ * @param {{ rows: TableRow[], sum?: Totals }} props
  */
 export function TotalsTable({ rows, sum }) {
   const t = useT();
@@ -29,7 +29,7 @@ export function TotalsTable({ rows, sum }) {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(screen.width - 2 * space.lg);
   /** @type {TableRow[]} */
-  const allRows = [...rows, { key: 'sum', name: t('finance.total'), totals: sum }];
+  const allRows = sum ? [...rows, { key: 'sum', name: t('finance.total'), totals: sum }] : rows;
   const longest = Math.max(
     ...allRows.flatMap(({ totals }) => MEASURES.map((it) => format.amount(totals[it]).length)),
   );

@@ -1,4 +1,6 @@
 /** @import { BulkLineInput, CaseBalance, ClosedBooks, FinanceLine, FinanceReport, LineFilter, LineInput, ReopeningInput, ReversalInput } from '../../../domain/finance/finance-schemas.js' */
+/** @import { CreditorsQuery, CreditorTotals } from '../../../domain/finance/creditor-schemas.js' */
+/** @import { Page } from './queries' */
 /** @import { Period } from '../../../domain/finance/periods.js' */
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../http/api';
@@ -35,17 +37,27 @@ export const useFinanceReport = ({ from, to }) => useFigures('/finance', { from,
 /** @type {(caseId: string) => ReturnType<typeof useFigures<CaseBalance>>} */
 export const useCaseBalance = (caseId) => useFigures(`/cases/${caseId}/balance`);
 
-/** @param {LineFilter & { limit?: number }} filter */
-export function useFinanceLines(filter) {
+/**
+ * The same for a paged list.
+ * @template {{ id: string }} Item
+ * @param {'lines' | 'creditors'} name
+ * @param {Record<string, unknown>} params
+ */
+function usePagedFigures(name, params) {
   const online = useOnline();
-  /** @type {ReturnType<typeof usePagedQuery<FinanceLine>>} */
-  const lines = usePagedQuery({
-    queryKey: [...financeKey, 'lines'],
-    path: '/finance/lines',
-    params: filter,
-  });
-  return online ? lines : { ...lines, items: [], error: offline };
+  /** @type {ReturnType<typeof usePagedQuery<Item>>} */
+  const list = usePagedQuery({ queryKey: [...financeKey, name], path: `/finance/${name}`, params });
+  return online ? list : { ...list, items: [], error: offline };
 }
+
+/** @type {(filter: LineFilter & { limit?: number }) => ReturnType<typeof usePagedFigures<FinanceLine>>} */
+export const useFinanceLines = (filter) => usePagedFigures('lines', filter);
+
+/** @type {(filter: Period & Partial<CreditorsQuery>) => ReturnType<typeof usePagedFigures<CreditorTotals>>} */
+export const useCreditors = (filter) => usePagedFigures('creditors', filter);
+
+/** @type {(filter: Period & Partial<CreditorsQuery>) => ReturnType<typeof useFigures<Page<CreditorTotals>>>} */
+export const useTopCreditors = (filter) => useFigures('/finance/creditors', filter);
 
 export function useAddLine() {
   return useWrite(

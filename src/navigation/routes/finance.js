@@ -1,6 +1,8 @@
 /** @import { AppRoute } from '../routeTable' */
 import { mdiChartBox, mdiChartBoxOutline } from '@mdi/js';
 import { ExportScreen } from '../../screens/Export/ExportScreen';
+import { CreditorScreen } from '../../screens/Finance/CreditorScreen';
+import { CreditorsScreen } from '../../screens/Finance/CreditorsScreen';
 import { FinanceLinesScreen } from '../../screens/Finance/FinanceLinesScreen';
 import { FinanceScreen } from '../../screens/Finance/FinanceScreen';
 
@@ -18,6 +20,20 @@ export const financeRoutes = [
     path: 'finance/lines',
     screen: () => FinanceLinesScreen,
     needs: ['finance.view'],
+  },
+  {
+    name: 'Creditors',
+    path: 'finance/creditors',
+    screen: () => CreditorsScreen,
+    needsAll: ['finance.view', 'case.view_parties'],
+  },
+  {
+    name: 'Creditor',
+    path: 'finance/creditor',
+    screen: () => CreditorScreen,
+    needsAll: ['finance.view', 'case.view_parties'],
+    // A party's name has no place in a browser's history.
+    stringify: { creditor: () => 'undefined' },
   },
   {
     name: 'Export',

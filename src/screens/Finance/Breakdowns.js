@@ -10,18 +10,21 @@ import { Segments } from '../../components/controls/Segments';
 import { EmptyState } from '../../components/layout/States';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
+import { useCan } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Breakdown } from './Breakdown';
+import { TopCreditors } from './TopCreditors';
 
 /**
- * One total at a time, by month and by agent.
+ * One total at a time, by month and by agent, then all three by creditor.
  * @param {{ report: FinanceReport }} props
  */
 export function Breakdowns({ report }) {
   const t = useT();
   const format = useFormat();
   const isWide = useIsWide();
+  const seesParties = useCan('case.view_parties');
   const [chosen, setChosen] = useState(/** @type {Measure | null} */ (null));
   const measure = chosen ?? MEASURES.find((name) => Number(report[name]) !== 0) ?? 'billed';
   const { from, to } = report;
@@ -64,6 +67,7 @@ export function Breakdowns({ report }) {
       </View>
       <Breakdown by="month" groups={months} {...shared} />
       <Breakdown by="agent" groups={agents} {...shared} />
+      {seesParties && <TopCreditors report={report} />}
     </View>
   );
 }

@@ -1,7 +1,9 @@
 /** @import { FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 /** @import { Action } from '../../components/controls/ActionButton' */
+import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { useCase } from '../../data/queries/cases';
 import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { CaseLedger } from './CaseLedger';
@@ -13,6 +15,8 @@ import { CaseLedger } from './CaseLedger';
 export function CaseFinance({ caseId, action, onReverse }) {
   const t = useT();
   const canView = useCan('finance.view');
+  const navigation = useNavigation();
+  const creditor = useCase(caseId).data?.creditorName;
   if (!canView && !onReverse) return null;
   return (
     <Section title={t('finance.title')} action={action}>
@@ -20,6 +24,12 @@ export function CaseFinance({ caseId, action, onReverse }) {
         <CaseLedger caseId={caseId} onReverse={onReverse} />
       ) : (
         <Row description={t('finance.line.entryOnly')} />
+      )}
+      {canView && creditor && (
+        <Row
+          title={t('finance.creditors.account')}
+          onPress={() => navigation.navigate('Creditor', { creditor })}
+        />
       )}
     </Section>
   );

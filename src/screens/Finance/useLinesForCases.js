@@ -1,8 +1,10 @@
 import { mdiCashPlus } from '@mdi/js';
 import { useState } from 'react';
+import { LIMITS } from '../../../domain/limits.js';
+import { showMessage } from '../../components/layout/messages';
 import { useOnline } from '../../data/http/reachability';
 import { useCan } from '../../data/session/actor';
-import { useT } from '../../i18n/translate';
+import { useErrorText, useT } from '../../i18n/translate';
 import { SelectionLineDialog } from './SelectionLineDialog';
 
 /**
@@ -13,6 +15,7 @@ import { SelectionLineDialog } from './SelectionLineDialog';
  */
 export function useLinesForCases(selectedIds, onDone) {
   const t = useT();
+  const errorText = useErrorText();
   const online = useOnline();
   const [caseIds, setCaseIds] = useState(/** @type {string[] | null} */ (null));
   return {
@@ -20,7 +23,10 @@ export function useLinesForCases(selectedIds, onDone) {
       label: t('finance.selection.add'),
       icon: mdiCashPlus,
       disabled: !online || selectedIds.length === 0,
-      onPress: () => setCaseIds(selectedIds),
+      onPress: () =>
+        selectedIds.length > LIMITS.bulk
+          ? showMessage(errorText(`too_many:${LIMITS.bulk}`))
+          : setCaseIds(selectedIds),
     },
     dialog: caseIds && (
       <SelectionLineDialog caseIds={caseIds} onDone={onDone} onDismiss={() => setCaseIds(null)} />

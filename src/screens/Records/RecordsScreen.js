@@ -13,7 +13,7 @@ import { useCases } from '../../data/queries/cases';
 import { useGeocoder } from '../../data/queries/geocoder';
 import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
-import { ListTools } from '../ListTools';
+import { ListTools, useCanSelect } from '../ListTools';
 import { useListCount } from '../useListCount';
 import { useListFilter } from '../useListFilter';
 import { useSearchLabel } from '../useSearchLabel';
@@ -29,7 +29,7 @@ export function RecordsScreen() {
   const searchLabel = useSearchLabel();
   const online = useOnline();
   const canCreate = useCan('case.create');
-  const canAssign = useCan('task.assign');
+  const canSelect = useCanSelect('cases');
   const { filter, ...view } = useListFilter(caseFilter, NEWEST_FIRST);
   const list = useCases(view.query);
   const count = useListCount('cases', list);
@@ -96,7 +96,7 @@ export function RecordsScreen() {
         renderItem={(theCase) => <CaseSummary theCase={theCase} />}
         onOpen={({ id }) => navigation.navigate('CaseDetail', { id })}
         empty={view.isNarrowed ? noMatch : noCases}
-        selection={canAssign && selection}
+        selection={canSelect && selection}
         rowTestID="case-row"
       />
       {dialogs}

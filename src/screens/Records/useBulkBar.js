@@ -2,10 +2,12 @@
 /** @import { Action } from '../../components/controls/ActionButton' */
 /** @import { Selection } from '../../components/lists/useSelection' */
 import { useNavigation } from '@react-navigation/native';
-import { isCaseActive } from '../../../domain/cases/case-rules.js';
+import { archivedRefusal, isCaseActive } from '../../../domain/cases/case-rules.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { showMessage } from '../../components/layout/messages';
+import { useCan } from '../../data/session/actor';
 import { useErrorText, useT } from '../../i18n/translate';
+import { useLinesForCases } from '../Finance/useLinesForCases';
 import { useSelectionBar } from '../useSelectionBar';
 
 /**
@@ -17,11 +19,15 @@ export function useBulkBar(selection, { filter, hasMore }) {
   const t = useT();
   const errorText = useErrorText();
   const navigation = useNavigation();
+  const canAssign = useCan('task.assign');
+  const fees = useLinesForCases(selection.ids, selection.stop);
   const shared = useSelectionBar(selection, {
     path: '/cases',
     filter,
     hasMore,
-    qualifies: (/** @type {Case} */ { status }) => isCaseActive(status),
+    // A closed case takes no task, but still takes a fee.
+    qualifies: (/** @type {Case} */ { status }) =>
+      canAssign ? isCaseActive(status) : !archivedRefusal(status),
   });
   const count = selection.ids.length;
 
@@ -32,12 +38,14 @@ export function useBulkBar(selection, { filter, hasMore }) {
   }
 
   /** @type {(Action | false)[]} */
-  const moreActions = [];
+  const moreActions = [canAssign && fees.action];
 
   const bar = {
     ...shared,
-    mainAction: { label: t('cases.bulk.createTasks'), disabled: count === 0, onPress: createTasks },
+    mainAction: canAssign
+      ? { label: t('cases.bulk.createTasks'), disabled: count === 0, onPress: createTasks }
+      : fees.action,
     moreActions,
   };
-  return { bar, dialogs: null };
+  return { bar, dialogs: fees.dialog };
 }

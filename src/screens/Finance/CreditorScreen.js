@@ -1,0 +1,81 @@
+/** @import { Period } from '../../../domain/finance/periods.js' */
+import { mdiChartBoxOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { MEASURES } from '../../../domain/finance/finance-rules.js';
+import { Figures } from '../../components/finance/Figures';
+import { LineSummary } from '../../components/finance/LineSummary';
+import { PeriodField } from '../../components/finance/PeriodField';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { PagedList } from '../../components/lists/PagedList';
+import { limitedGrowth, space } from '../../components/theme/theme';
+import { useFinanceLines, useTopCreditors } from '../../data/queries/finance';
+import { useT } from '../../i18n/translate';
+import { CreditorsScreen } from './CreditorsScreen';
+import { useExportAction } from './useExportAction';
+import { usePeriod } from './usePeriod';
+
+/** @param {{ creditor: string, params: Partial<Period> }} props */
+function CreditorAccount({ creditor, params }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const { period, setPeriod } = usePeriod(params);
+  const lines = useFinanceLines({ creditor, ...period });
+  const totals = useTopCreditors({ creditor, ...period });
+  const exporting = useExportAction({ scope: 'finance', list: { creditor }, ...period });
+  const figures = MEASURES.map((measure) => ({
+    label: t(`finance.${measure}`),
+    amount: totals.data?.items[0]?.[measure] ?? '0.00',
+  }));
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('finance.creditors.account')}
+      onRefresh={() => Promise.all([lines.refetch(), totals.refetch()])}
+      secondaryAction={exporting}
+    >
+      <PagedList
+        list={lines}
+        header={
+          <View style={styles.header}>
+            <Text variant="headlineSmall" role="heading" aria-level={2} {...limitedGrowth}>
+              {creditor}
+            </Text>
+            <PeriodField value={period} onChange={setPeriod} />
+            {totals.data && (
+              <Section>
+                <Figures perLine={3} figures={figures} />
+              </Section>
+            )}
+          </View>
+        }
+        renderItem={(line) => <LineSummary line={line} showCase />}
+        onOpen={(line) => navigation.navigate('CaseDetail', { id: line.caseId })}
+        empty={{
+          icon: mdiChartBoxOutline,
+          title: t('finance.empty.title'),
+          body: t('finance.empty.body'),
+        }}
+        rowTestID="finance-line"
+      />
+    </Screen>
+  );
+}
+
+/**
+ * One creditor's totals and lines. Its name stays out of the address, so a reload shows the list.
+ * @param {{ route: { params?: Partial<Period> & { creditor?: string } } }} props
+ */
+export function CreditorScreen({ route }) {
+  const { creditor, ...params } = route.params ?? {};
+  return creditor ? (
+    <CreditorAccount creditor={creditor} params={params} />
+  ) : (
+    <CreditorsScreen route={route} />
+  );
+}
+
+const styles = StyleSheet.create({ header: { margin: space.lg, gap: space.md } });
