@@ -1,4 +1,4 @@
-/** @import { CsvDialect, ExportFormat, ExportScope } from './export-schemas.js' */
+/** @import { CsvDialect, ExportFormat, ExportScope, SheetScope } from './export-schemas.js' */
 /** @import { Language } from '../fields.js' */
 /** @import { Actor, Flag } from '../permissions.js' */
 import { PDF } from '../cases/attachment-schemas.js';
@@ -7,12 +7,23 @@ import { can } from '../permissions.js';
 
 /**
  * Everyone may read some cases and tasks; an export holds just those.
- * @type {(actor: Pick<Actor, 'permissions'>, scope: ExportScope) => boolean}
+ * @type {Record<SheetScope, Flag[]>}
  */
+const NEEDED_FLAGS = {
+  finance: ['data.export', 'finance.view'],
+  creditors: ['data.export', 'finance.view', 'case.view_parties'],
+  cases: ['data.export'],
+  tasks: ['data.export'],
+};
+
+/** @type {(actor: Pick<Actor, 'permissions'>, scope: ExportScope) => boolean} */
 export const canExport = (actor, scope) =>
   scope === 'reports'
     ? canHaveDocuments(actor)
-    : can(actor, 'data.export') && (scope !== 'finance' || can(actor, 'finance.view'));
+    : NEEDED_FLAGS[scope].every((flag) => can(actor, flag));
+
+/** @param {ExportScope | undefined} scope */
+export const isOfMoney = (scope) => scope === 'finance' || scope === 'creditors';
 
 /**
  * The flags that decide which rows and columns a file holds.
@@ -20,6 +31,7 @@ export const canExport = (actor, scope) =>
  */
 export const SHAPING_FLAGS = {
   finance: ['case.view_all', 'case.view_parties'],
+  creditors: ['case.view_all'],
   cases: ['case.view_all', 'case.view_parties', 'finance.view'],
   tasks: ['task.view_all', 'case.view_parties', 'finance.view'],
   reports: ['task.view_all', 'case.view_all'],

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { caseFilter } from '../cases/case-schemas.js';
-import { date, language, oneOf } from '../fields.js';
+import { date, language, name, oneOf } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { periodInput } from '../finance/periods.js';
 import { taskFilter } from '../tasks/task-inputs.js';
 
-export const EXPORT_SCOPES = /** @type {const} */ (['finance', 'cases', 'tasks']);
+export const EXPORT_SCOPES = /** @type {const} */ (['finance', 'creditors', 'cases', 'tasks']);
 export const EXPORT_FORMATS = /** @type {const} */ (['csv', 'xlsx']);
 /** A file of visit reports is asked for apart, and is then an export like the others. */
 export const JOB_SCOPES = /** @type {const} */ ([...EXPORT_SCOPES, 'reports']);
@@ -14,11 +14,17 @@ export const CSV_DIALECTS = /** @type {const} */ (['comma', 'semicolon']);
 
 export const exportPeriod = periodInput(LIMITS.exportDays);
 
+export const linesFilter = z.strictObject({ creditor: name });
+
 /**
  * A criterion that was passed over would put more in the file than was asked for.
  * @type {Partial<Record<ExportScope, z.ZodType>>}
  */
-const LIST_FILTERS = { cases: caseFilter.strict(), tasks: taskFilter.strict() };
+const LIST_FILTERS = {
+  finance: linesFilter,
+  cases: caseFilter.strict(),
+  tasks: taskFilter.strict(),
+};
 const noFilter = z.never('filter_not_taken');
 
 // The first five keep their order of 1.1.0: a receipt's fingerprint depends on it.
@@ -33,7 +39,9 @@ export const exportInput = z
     filter: z
       .record(z.string(), z.unknown())
       .optional()
-      .describe('The query of `GET /cases` or `GET /tasks`. With it, the period may be left out'),
+      .describe(
+        'The query of `GET /cases` or `GET /tasks`, with which the period may be left out. For `finance`, `{creditor}`',
+      ),
   })
   .superRefine(({ from, to, scope, filter }, context) => {
     /** @type {(schema: z.ZodType, value: unknown, place: string[]) => void} */
@@ -42,7 +50,7 @@ export const exportInput = z
         context.addIssue({ code: 'custom', path: [...place, ...path], message });
       });
     if (filter) check(LIST_FILTERS[scope] ?? noFilter, filter, ['filter']);
-    if (!filter || from || to) check(exportPeriod, { from, to }, []);
+    if (!filter || scope === 'finance' || from || to) check(exportPeriod, { from, to }, []);
   });
 
 /**

@@ -5,6 +5,7 @@ import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import * as z from 'zod';
 import { AUDIT_ACTIONS } from '../../domain/accounts/audit-schemas.js';
+import { isOfMoney } from '../../domain/exports/export-rules.js';
 import { id as idField } from '../../domain/fields.js';
 import { can, canReadWorkOf } from '../../domain/permissions.js';
 import { endOfDay, startOfDay, toIso } from '../../domain/time.js';
@@ -58,7 +59,7 @@ async function readReferences(db, rows) {
  */
 function particulars(row, actor, references) {
   const { reference = references.get(caseIdOf(row) ?? ''), ...details } = JSON.parse(row.details);
-  const aboutMoney = ABOUT_MONEY.test(row.action) || details.scope === 'finance';
+  const aboutMoney = ABOUT_MONEY.test(row.action) || isOfMoney(details.scope);
   const hidesMoney = aboutMoney && !can(actor, 'finance.view');
   const seesAll = can(actor, row.action.startsWith('task.') ? 'task.view_all' : 'case.view_all');
   const seesRecord = seesAll || row.userId === actor.id;

@@ -12,12 +12,14 @@ import { can } from '../../domain/permissions.js';
 const NAMES = {
   en: {
     finance: ['finance', 'finance-my-cases'],
+    creditors: ['creditors', 'creditors-my-cases'],
     cases: ['cases', 'my-cases'],
     tasks: ['tasks', 'my-tasks'],
     reports: ['visit-reports', 'visit-reports'],
   },
   fr: {
     finance: ['finances', 'finances-mes-dossiers'],
+    creditors: ['creanciers', 'creanciers-mes-dossiers'],
     cases: ['dossiers', 'mes-dossiers'],
     tasks: ['taches', 'mes-taches'],
     reports: ['rapports-de-visite', 'rapports-de-visite'],

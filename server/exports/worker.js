@@ -24,6 +24,7 @@ const sheetFrom = (load) => async (/** @type {Database} */ source) =>
 
 const SHEETS = {
   finance: sheetFrom(() => import('./sheets/finance.js')),
+  creditors: sheetFrom(() => import('./sheets/creditors.js')),
   cases: sheetFrom(() => import('./sheets/cases.js')),
   tasks: sheetFrom(() => import('./sheets/tasks.js')),
 };

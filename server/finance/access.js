@@ -1,5 +1,9 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
+import { sql } from 'kysely';
+import { isRestrictedField } from '../../domain/cases/case-fields.js';
+import { creditorKey } from '../../domain/cases/case-rules.js';
 import { visibleCases } from '../cases/access.js';
 
 /**
@@ -19,3 +23,12 @@ export const withAgent = (lines) =>
       join.onRef('m.councilId', '=', 'l.councilId').onRef('m.userId', '=', 'l.agentId'),
     )
     .select('m.fullName as agentName');
+
+/**
+ * A line (`l`) is this creditor's. None is, for someone who may not learn their names.
+ * @type {(actor: Member, creditor: string) => RawBuilder<boolean>}
+ */
+export const isOfCreditor = (actor, creditor) =>
+  isRestrictedField(actor, 'creditorName')
+    ? sql.lit(false)
+    : sql`l."creditorKey" = ${creditorKey(creditor)}`;

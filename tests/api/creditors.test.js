@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { assertRefused } from '../support/client.js';
-import { lineBody, statementFor } from '../support/finance.js';
+import { exportedFile, lineBody, readCsv, statementFor } from '../support/finance.js';
 import { openOffice } from '../support/office.js';
 
 let office, accountant;
@@ -122,4 +122,35 @@ test('a statement shows each file as it stood at the end of the period', async (
   );
   await assert.rejects(statement(creditorName, APRIL, { maxFiles: 1 }), { code: 'too_many' });
   await assert.rejects(statement('Personne', APRIL), { status: 404 });
+});
+
+test('the files of creditors and of one creditor’s lines say what the screens say, closed days included', async () => {
+  const passed = await billedCase('=Ancien Exemple', '10');
+  await billedCase('Régie Exemple', '30');
+  await add(passed, { kind: 'collection', amount: '4', method: 'cheque', label: 'De Zoé Témoin' });
+  office.clock.set('2027-04-05T10:00:00Z');
+  await accountant.ok.post('/finance/close', { through: MARCH.to });
+  await edit(passed, { creditorName: 'Régie Exemple' });
+  const rowsOf = async (body, by = accountant) =>
+    readCsv(await exportedFile(office, by, { ...MARCH, language: 'en', ...body }));
+
+  assert.deepEqual(await rowsOf({ scope: 'creditors' }), [
+    { Creditor: 'Régie Exemple', Billed: '30.00', Costs: '0.00', Collected: '0.00' },
+    { Creditor: "'=Ancien Exemple", Billed: '10.00', Costs: '0.00', Collected: '4.00' },
+  ]);
+  const ofOne = { scope: 'finance', filter: { creditor: 'exemple =ancien' } };
+  assert.deepEqual(
+    (await rowsOf(ofOne)).map((row) => [row.Creditor, row.Amount, row.Method, row.Label]),
+    [
+      ["'=Ancien Exemple", '10.00', '', ''],
+      ["'=Ancien Exemple", '4.00', 'Cheque', 'De Zoé Témoin'],
+    ],
+  );
+  assertRefused(await accountant.post('/exports', ofOne), 422, 'required');
+
+  await office.addPerson('bookkeeper', ['finance.view', 'case.view_all', 'data.export']);
+  const bookkeeper = office.as('bookkeeper');
+  assert.deepEqual(await rowsOf(ofOne, bookkeeper), []);
+  const { Method, Label } = (await rowsOf({ scope: 'finance' }, bookkeeper)).at(-1);
+  assert.deepEqual([Method, Label], ['Cheque', '']);
 });

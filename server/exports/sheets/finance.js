@@ -1,9 +1,11 @@
 /** @import { LineKind } from '../../../domain/finance/finance-schemas.js' */
 /** @import { Database } from '../../db/dialect.js' */
 /** @import { Order, Sheet } from '../sheet.js' */
+import { linesFilter } from '../../../domain/exports/export-schemas.js';
 import { toDecimal } from '../../../domain/finance/money.js';
 import { can, canReadWorkOf } from '../../../domain/permissions.js';
-import { visibleLines, withAgent } from '../../finance/access.js';
+import { isOfCreditor, visibleLines, withAgent } from '../../finance/access.js';
+import { creditorNameOfLine } from '../../finance/attribution.js';
 import { countRows, PAGE_ROWS } from '../sheet.js';
 import { columnsOfCase } from './case-columns.js';
 import { WORDS } from './words.js';
@@ -13,9 +15,11 @@ const amountIf = (kind) => (/** @type {{ kind: LineKind, amount: number }} */ li
   line.kind === kind ? toDecimal(line.amount) : null;
 
 /** @param {Database} database @param {Order} order */
-export function openSheet({ db }, { actor, from, to, language }) {
+export function openSheet({ db }, { actor, from, to, language, filter }) {
   const words = WORDS[language];
-  const lines = visibleLines(db, actor).where('l.date', '<=', to);
+  const upToEnd = visibleLines(db, actor).where('l.date', '<=', to);
+  const creditor = filter && linesFilter.parse(JSON.parse(filter)).creditor;
+  const lines = creditor ? upToEnd.where(isOfCreditor(actor, creditor)) : upToEnd;
   // For someone who sees every case, counting the lines needs no join.
   const councilLines = db
     .selectFrom('finance_lines')
@@ -24,7 +28,8 @@ export function openSheet({ db }, { actor, from, to, language }) {
     .where('date', '<=', to);
   const rows = withAgent(lines)
     .select(['l.id', 'l.date', 'l.kind', 'l.amount', 'l.agentId', 'l.reversesId', 'l.reason'])
-    .select(['l.createdBy', 'c.reference', 'c.creditorName', 'c.debtorName'])
+    .select(['l.method', 'l.label', 'l.createdBy', 'c.reference', 'c.debtorName'])
+    .select(creditorNameOfLine.as('creditorName'))
     .orderBy('l.date')
     .orderBy('l.id')
     .limit(PAGE_ROWS);
@@ -32,7 +37,7 @@ export function openSheet({ db }, { actor, from, to, language }) {
   /** @type {Sheet<import('kysely').InferResult<typeof rows>[number]>} */
   const sheet = {
     count: () =>
-      can(actor, 'case.view_all')
+      can(actor, 'case.view_all') && !creditor
         ? countRows(councilLines)
         : countRows(lines.where('l.date', '>=', from)),
     async *pages() {
@@ -57,6 +62,8 @@ export function openSheet({ db }, { actor, from, to, language }) {
       [words.reason, (line) => (canReadWorkOf(actor, line.createdBy) ? line.reason : null)],
       [words.id, (line) => line.id],
       [words.reverses, (line) => line.reversesId],
+      [words.method, (line) => line.method && words.methods[line.method]],
+      [words.label, (line) => (canReadWorkOf(actor, line.createdBy) ? line.label : null)],
     ],
   };
   return sheet;

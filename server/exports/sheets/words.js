@@ -1,3 +1,4 @@
+import { METHOD_LABELS } from '../../../domain/finance/method-labels.js';
 import { TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
 
 const en = {
@@ -20,6 +21,9 @@ const en = {
   collected: 'Collected',
   reverses: 'Reverses',
   reason: 'Reason',
+  method: 'Method',
+  label: 'Label',
+  methods: METHOD_LABELS.en,
   attempts: 'Attempts',
   lastOutcome: 'Last outcome',
   lastVisit: 'Last visit',
@@ -66,6 +70,9 @@ const fr = {
   collected: 'Encaissé',
   reverses: 'Extourne de',
   reason: 'Motif',
+  method: 'Mode de paiement',
+  label: 'Libellé',
+  methods: METHOD_LABELS.fr,
   attempts: 'Passages',
   lastOutcome: 'Dernier résultat',
   lastVisit: 'Dernière visite',

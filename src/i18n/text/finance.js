@@ -1,3 +1,5 @@
+import { METHOD_LABELS } from '../../../domain/finance/method-labels.js';
+
 export const en = {
   title: 'Finance',
   billed: 'Billed',
@@ -35,11 +37,13 @@ export const en = {
   kind: { fee: 'Fee', cost: 'Cost', collection: 'Collection' },
   shortKind: { fee: 'Fee', cost: 'Cost', collection: 'Collection' },
   reversalOf: { fee: 'Fee reversal', cost: 'Cost reversal', collection: 'Collection reversal' },
-  method: { cash: 'Cash', cheque: 'Cheque', card: 'Card', transfer: 'Transfer' },
+  method: METHOD_LABELS.en,
   creditors: {
     all: 'All creditors',
+    others: 'Other creditors',
+    more: 'Show more creditors',
     search: 'Search creditors',
-    account: 'The creditor’s account',
+    account: 'Creditor’s account',
     noMatch: 'No creditor of that name has a line in this period.',
   },
   selection: {
@@ -99,12 +103,20 @@ export const en = {
     submit: 'Reverse',
     done: 'The line is reversed.',
   },
-  scope: { finance: 'Finance', cases: 'Cases', tasks: 'Tasks', reports: 'Visit reports' },
+  scope: {
+    finance: 'Finance',
+    creditors: 'Creditors',
+    cases: 'Cases',
+    tasks: 'Tasks',
+    reports: 'Visit reports',
+  },
   export: {
     title: 'Export',
     content: 'Content',
+    linesOf: 'The lines of one creditor',
     holds: {
       finance: 'The fees, costs, collections and reversals dated in this period.',
+      creditors: 'What was billed, spent and collected for each creditor in this period.',
       cases: 'The cases opened in this period.',
       tasks: 'The tasks due in this period.',
     },
@@ -113,6 +125,8 @@ export const en = {
     ownOnlyBecause: {
       finance:
         'It holds only the lines of the cases that you created or have a task on: your role does not see the others.',
+      creditors:
+        'It counts only the cases that you created or have a task on: your role does not see the others.',
       cases:
         'It holds only the cases that you created or have a task on: your role does not see the others.',
       tasks: 'It holds only the tasks assigned to you: your role does not see other people’s.',
@@ -120,7 +134,12 @@ export const en = {
     withoutParties: 'Party names are left out: your role does not see them.',
     withoutAmounts: 'So are the amounts due.',
     wholeOffice: 'Whole office',
-    ownOnly: { finance: 'Your cases only', cases: 'Your cases only', tasks: 'Your tasks only' },
+    ownOnly: {
+      finance: 'Your cases only',
+      creditors: 'Your cases only',
+      cases: 'Your cases only',
+      tasks: 'Your tasks only',
+    },
     format: 'Format',
     xlsx: 'Excel workbook',
     xlsxMeans: 'XLSX. Dates and amounts are typed, and 0012 stays 0012',
@@ -212,9 +231,11 @@ export const fr = {
     cost: 'Extourne de frais',
     collection: 'Extourne d’encaissement',
   },
-  method: { cash: 'Espèces', cheque: 'Chèque', card: 'Carte', transfer: 'Virement' },
+  method: METHOD_LABELS.fr,
   creditors: {
     all: 'Tous les créanciers',
+    others: 'Autres créanciers',
+    more: 'Voir plus de créanciers',
     search: 'Rechercher un créancier',
     account: 'Compte du créancier',
     noMatch: 'Aucun créancier de ce nom n’a d’écriture sur cette période.',
@@ -276,12 +297,20 @@ export const fr = {
     submit: 'Extourner',
     done: 'L’écriture est extournée.',
   },
-  scope: { finance: 'Finances', cases: 'Dossiers', tasks: 'Tâches', reports: 'Rapports de visite' },
+  scope: {
+    finance: 'Finances',
+    creditors: 'Créanciers',
+    cases: 'Dossiers',
+    tasks: 'Tâches',
+    reports: 'Rapports de visite',
+  },
   export: {
     title: 'Exporter',
     content: 'Contenu',
+    linesOf: 'Les écritures d’un créancier',
     holds: {
       finance: 'Les honoraires, frais, encaissements et extournes datés de cette période.',
+      creditors: 'Le facturé, les frais et l’encaissé de chaque créancier sur cette période.',
       cases: 'Les dossiers ouverts pendant cette période.',
       tasks: 'Les tâches dont l’échéance tombe dans cette période.',
     },
@@ -290,6 +319,8 @@ export const fr = {
     ownOnlyBecause: {
       finance:
         'Il ne contient que les écritures des dossiers que vous avez créés ou sur lesquels vous avez une tâche : votre rôle ne voit pas les autres.',
+      creditors:
+        'Il ne compte que les dossiers que vous avez créés ou sur lesquels vous avez une tâche : votre rôle ne voit pas les autres.',
       cases:
         'Il ne contient que les dossiers que vous avez créés ou sur lesquels vous avez une tâche : votre rôle ne voit pas les autres.',
       tasks:
@@ -300,6 +331,7 @@ export const fr = {
     wholeOffice: 'Toute l’étude',
     ownOnly: {
       finance: 'Vos dossiers seulement',
+      creditors: 'Vos dossiers seulement',
       cases: 'Vos dossiers seulement',
       tasks: 'Vos tâches seulement',
     },

@@ -1,5 +1,5 @@
 /** @import { SheetScope } from '../../../domain/exports/export-schemas.js' */
-import { exportsOwnOnly } from '../../../domain/exports/export-rules.js';
+import { exportsOwnOnly, isOfMoney } from '../../../domain/exports/export-rules.js';
 import { can, canSeeAmountDue } from '../../../domain/permissions.js';
 import { Callout } from '../../components/layout/Callout';
 import { Muted } from '../../components/text/Muted';
@@ -16,7 +16,7 @@ export function ExportCoverage({ scope, ofList }) {
   const limits = [
     !ofList && exportsOwnOnly(actor, scope) && t(`finance.export.ownOnlyBecause.${scope}`),
     !can(actor, 'case.view_parties') && t('finance.export.withoutParties'),
-    scope !== 'finance' && !canSeeAmountDue(actor) && t('finance.export.withoutAmounts'),
+    !isOfMoney(scope) && !canSeeAmountDue(actor) && t('finance.export.withoutAmounts'),
   ].filter(Boolean);
   if (limits.length === 0) return ofList ? null : <Muted>{t('finance.export.coversAll')}</Muted>;
   return (

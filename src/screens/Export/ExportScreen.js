@@ -9,10 +9,13 @@ import {
   EXPORT_FORMATS,
   EXPORT_SCOPES,
   exportPeriod,
+  linesFilter,
 } from '../../../domain/exports/export-schemas.js';
 import { PeriodField } from '../../components/finance/PeriodField';
 import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { DetailRow } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
 import { useActor } from '../../data/session/actor';
 import { useDownloadExport, useExports, useRequestExport } from '../../data/queries/exports';
 import { isRefusal } from '../../data/http/failure';
@@ -44,6 +47,7 @@ export function ExportScreen({ route: { params } }) {
   const scope = scopes.find((it) => it === params?.scope) ?? scopes[0];
   const list = typeof params?.list === 'object' &&
     (scope === 'cases' || scope === 'tasks') && { scope, filter: params.list };
+  const ofCreditor = scope === 'finance' && linesFilter.safeParse(params?.list).data;
   const [isCut, setIsCut] = useState(false);
   const { period } = usePeriod(params);
   const hasPeriod = !list || isCut;
@@ -66,7 +70,14 @@ export function ExportScreen({ route: { params } }) {
   function start() {
     download.reset();
     request.mutate(
-      { scope, ...list, ...(hasPeriod && period), ...kind, language },
+      {
+        scope,
+        filter: ofCreditor || undefined,
+        ...list,
+        ...(hasPeriod && period),
+        ...kind,
+        language,
+      },
       { onError: (error) => isRefusal(error) && error.code === 'list_too_long' && setIsCut(true) },
     );
   }
@@ -91,9 +102,13 @@ export function ExportScreen({ route: { params } }) {
       }}
     >
       {params?.list === 'lost' && <Callout tone="warning">{t('finance.export.list.lost')}</Callout>}
-      {list ? (
-        <ExportedList {...list} isCut={isCut} onCut={setIsCut} />
-      ) : (
+      {list && <ExportedList {...list} isCut={isCut} onCut={setIsCut} />}
+      {ofCreditor && (
+        <Section>
+          <DetailRow label={t('finance.export.linesOf')}>{ofCreditor.creditor}</DetailRow>
+        </Section>
+      )}
+      {!list && !ofCreditor && (
         <ScopeChoice scopes={scopes} value={scope} onChange={(it) => choose({ scope: it })} />
       )}
       {hasPeriod && (
@@ -104,7 +119,7 @@ export function ExportScreen({ route: { params } }) {
           hint={t(`finance.export.holds.${scope}`)}
         />
       )}
-      <ExportCoverage scope={scope} ofList={Boolean(list)} />
+      <ExportCoverage scope={scope} ofList={Boolean(list || ofCreditor)} />
       <FormatChoice value={kind} onChange={choose} />
       <RecentExports jobs={exports.data ?? []} onDownload={handOver} />
     </Screen>

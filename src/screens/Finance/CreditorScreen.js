@@ -13,6 +13,7 @@ import { PagedList } from '../../components/lists/PagedList';
 import { limitedGrowth, space } from '../../components/theme/theme';
 import { useFinanceLines, useTopCreditors } from '../../data/queries/finance';
 import { useT } from '../../i18n/translate';
+import { useStatementAction } from '../documents/documentActions';
 import { CreditorsScreen } from './CreditorsScreen';
 import { useExportAction } from './useExportAction';
 import { usePeriod } from './usePeriod';
@@ -25,6 +26,7 @@ function CreditorAccount({ creditor, params }) {
   const lines = useFinanceLines({ creditor, ...period });
   const totals = useTopCreditors({ creditor, ...period });
   const exporting = useExportAction({ scope: 'finance', list: { creditor }, ...period });
+  const statement = useStatementAction({ creditor, ...period });
   const figures = MEASURES.map((measure) => ({
     label: t(`finance.${measure}`),
     amount: totals.data?.items[0]?.[measure] ?? '0.00',
@@ -35,6 +37,7 @@ function CreditorAccount({ creditor, params }) {
       scroll={false}
       title={t('finance.creditors.account')}
       onRefresh={() => Promise.all([lines.refetch(), totals.refetch()])}
+      mainAction={statement}
       secondaryAction={exporting}
     >
       <PagedList

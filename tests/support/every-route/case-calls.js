@@ -137,7 +137,12 @@ export const CASE_CALLS = {
     ...['own', 'foreign'].map((side) => ({
       needs: readsMoney,
       build: (scene) => ({
-        query: { caseId: scene[side].record.id, agentId: scene.colleague.id, kind: 'fee' },
+        query: {
+          caseId: scene[side].record.id,
+          agentId: scene.colleague.id,
+          kind: 'fee',
+          creditor: scene.textsOf(side).creditor,
+        },
       }),
     })),
   ],
@@ -165,6 +170,7 @@ export const CASE_CALLS = {
       filter: { scope: 'office', q: foreign.record.debtorName },
     })),
     exportCall('finance', allOf(exportsData, readsMoney), ['case.view_all', PARTIES]),
+    exportCall('creditors', allOf(exportsData, readsMoney, PARTIES), ['case.view_all']),
   ],
   'GET /exports': { needs: exportsData },
   'GET /exports/:id': personal(exportsData, exportOf, ({ id }) => ({ params: { id } })),
