@@ -1,3 +1,4 @@
+import { METHOD_LABELS } from '../../domain/finance/method-labels.js';
 import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../domain/tasks/check-in.js';
 
 /** @typedef {(first: string) => string} Phrase */
@@ -59,7 +60,7 @@ const en = {
     title: 'Receipt',
     number: 'No.',
     method: 'Paid by',
-    methods: { cash: 'Cash', cheque: 'Cheque', card: 'Card', transfer: 'Transfer' },
+    methods: METHOD_LABELS.en,
     /** @type {(amount: string, reference: string, parties?: { debtor: string, creditor: string }) => string} */
     sentence: (amount, reference, parties) =>
       `The sum of ${amount} was received on file ${reference}` +
@@ -158,7 +159,7 @@ const fr = {
     title: 'Reçu',
     number: 'N°',
     method: 'Règlement',
-    methods: { cash: 'Espèces', cheque: 'Chèque', card: 'Carte', transfer: 'Virement' },
+    methods: METHOD_LABELS.fr,
     sentence: (amount, reference, parties) =>
       `La somme de ${amount} a été reçue au titre du dossier ${reference}` +
       (parties ? `, à valoir sur la dette de ${parties.debtor} envers ${parties.creditor}.` : '.'),

@@ -2,10 +2,7 @@
 /** @import { CaseBalance, FinanceLine, LineFilter } from '../../domain/finance/finance-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
-import { sql } from 'kysely';
 import * as z from 'zod';
-import { isRestrictedField } from '../../domain/cases/case-fields.js';
-import { creditorKey } from '../../domain/cases/case-rules.js';
 import { date, id as idField } from '../../domain/fields.js';
 import { effectOnBalance, owed, TOTAL_OF_KIND } from '../../domain/finance/finance-rules.js';
 import { NO_AGENT } from '../../domain/finance/finance-schemas.js';
@@ -15,7 +12,7 @@ import { dateAt, toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { found } from '../http/refusal.js';
-import { withAgent, visibleLines } from './access.js';
+import { isOfCreditor, visibleLines, withAgent } from './access.js';
 import { noTotals, presentTotals } from './totals.js';
 
 const position = z.tuple([date, idField]);
@@ -58,11 +55,7 @@ export async function listLines(db, actor, filter) {
   if (caseId) query = query.where('l.caseId', '=', caseId);
   if (agentId === NO_AGENT) query = query.where('l.agentId', 'is', null);
   else if (agentId) query = query.where('l.agentId', '=', agentId);
-  if (creditor) {
-    query = isRestrictedField(actor, 'creditorName')
-      ? query.where(sql.lit(false))
-      : query.where('l.creditorKey', '=', creditorKey(creditor));
-  }
+  if (creditor) query = query.where(isOfCreditor(actor, creditor));
   if (kind) query = query.where('l.kind', '=', kind);
   // With both ends of a period, SQLite picks the date index over the agent's, which is far slower.
   // For one agent or creditor, the start is therefore applied to the rows below.

@@ -66,6 +66,7 @@ const ofCase = (side) => ({
   amountDue: allOf(seesEither(side), anyOf('finance.view', PARTIES)),
   lineAmount: allOf(seesCase(side), 'finance.view'),
   amountPaid: allOf(seesCase(side), 'finance.view'),
+  lineLabel: allOf(seesCase(side), 'finance.view', PARTIES),
   reversalReason: allOf(seesCase(side), 'finance.view', PARTIES),
 });
 

@@ -130,7 +130,7 @@ export async function plantSide(makers, side) {
   const pdf = Buffer.concat([PDF_BYTES, Buffer.from(text.fileContent)]);
   const file = await post(`${path}/attachments`, fileForm(pdf, text.fileName));
   const line = lineBody(record, { amount: text.lineAmount, agentId: colleague.id });
-  await post('/finance/lines', line);
+  await post('/finance/lines', { ...line, label: text.lineLabel });
   const mistake = await post('/finance/lines', line);
   await post(`/finance/lines/${mistake.id}/reversal`, { reason: text.reversalReason });
 
