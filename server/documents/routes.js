@@ -5,15 +5,20 @@
 import { PDF } from '../../domain/cases/attachment-schemas.js';
 import {
   canHaveDocuments,
+  canHaveStatements,
+  DOCUMENT_LIMITS,
   documentFileName,
   documentQuery,
   reportsInput,
 } from '../../domain/documents/document-rules.js';
 import { exportSchema } from '../../domain/exports/export-schemas.js';
 import { idParams } from '../../domain/fields.js';
+import { statementQuery } from '../../domain/finance/creditor-schemas.js';
+import { can } from '../../domain/permissions.js';
 import { audit } from '../audit/record.js';
 import { transact } from '../db/transact.js';
 import { readExport } from '../exports/read.js';
+import { readStatement } from '../finance/statement.js';
 import { downloadHeaders } from '../http/download-headers.js';
 import { forbidden } from '../http/refusal.js';
 import { fileAnswer } from '../http/schemas.js';
@@ -24,6 +29,7 @@ import { print } from './press/press.js';
 import { readReported } from './read-reports.js';
 import { composeReports } from './report.js';
 import { requestReports } from './reports-job.js';
+import { composeStatement } from './statement.js';
 
 /** @type {import('../app.js').Routes} */
 export function documentRoutes(api, context) {
@@ -72,6 +78,32 @@ export function documentRoutes(api, context) {
       const [reference] = references;
       const name = documentFileName('report', paper.language, reference);
       return issue(reply, { order, name, entry: { targetId: params.id, details: { reference } } });
+    },
+  );
+
+  api.get(
+    '/finance/statement',
+    {
+      config: { flags: ['data.export'] },
+      schema: {
+        summary:
+          'A creditor’s statement, as PDF. It also needs `finance.view` and `case.view_parties`',
+        querystring: statementQuery.safeExtend(documentQuery.shape),
+        response,
+      },
+    },
+    async ({ actor, query }, reply) => {
+      if (!canHaveStatements(actor)) throw forbidden();
+      const maxFiles = DOCUMENT_LIMITS.statementFiles;
+      const statement = await readStatement(db, actor, query, { maxFiles });
+      const paper = await paperFor(actor, query);
+      const { creditorName, from, to, files } = statement;
+      return issue(reply, {
+        order: composeStatement(paper, statement, { ownOnly: !can(actor, 'case.view_all') }),
+        name: documentFileName('statement', paper.language, creditorName, from, to),
+        // A note is as restricted as the name that it holds.
+        entry: { details: { from, to, rows: files.length }, note: creditorName },
+      });
     },
   );
 

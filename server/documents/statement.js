@@ -17,9 +17,9 @@ const SUMMARY = /** @type {const} */ (['billed', 'costs', 'collected', 'leftToPa
 /** @type {(paper: Paper, file: Statement['files'][number]) => string[]} */
 function progressOf({ words: { statement: words }, format, language }, { active, progress }) {
   const { attempts, lastOutcome, lastVisitAt } = progress;
-  const outcome = lastOutcome ? OUTCOME_LABELS[language][lastOutcome] : words.noVisit;
+  if (!lastOutcome || !lastVisitAt) return [active ? words.noVisit : words.closed];
+  const outcome = OUTCOME_LABELS[language][lastOutcome];
   const state = active ? outcome : `${words.closed} · ${outcome}`;
-  if (!lastVisitAt) return [state];
   return [state, words.attempts(attempts, format.shortDate(format.dayOf(lastVisitAt)))];
 }
 

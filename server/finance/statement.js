@@ -148,8 +148,8 @@ export async function readStatement(
       for (const name of names) totals[name] += cents[name];
     }
     if (files.length > maxFiles) {
-      const message = `A statement holds at most ${maxFiles} files. Choose a shorter period.`;
-      throw refuse(`too_many:${maxFiles}`, undefined, message);
+      const message = `A statement holds at most ${maxFiles} files. Choose a shorter period, or export the cases.`;
+      throw refuse(`statement_too_long:${maxFiles}`, undefined, message);
     }
   }
   return { creditorName, from, to, closedThrough, files, totals: mapValues(totals, toDecimal) };

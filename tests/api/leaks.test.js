@@ -45,6 +45,7 @@ const neighbour = (person, flags) => ({
   expects(call, namesRecord) {
     if (call.access === 'link') return [404];
     if (!call.needs(flags)) return [403, 404];
+    if (call.byName) return [404];
     if (!namesRecord || call.inBothCouncils || call.madeUpIds) return [200];
     return call.method === 'GET' && !call.url.includes(':') ? [200, 422] : [404, 422];
   },

@@ -16,7 +16,7 @@ export const en = {
     too_many_visits: 'One file holds at most {{limit}} visits and check-ins. Choose fewer tasks.',
     too_many_photos_to_print: 'One file holds at most {{limit}} photos. Choose fewer tasks.',
     statement_too_long:
-      'A statement holds at most {{limit}} files. Export this client’s cases as a spreadsheet instead.',
+      'A statement holds at most {{limit}} files. Choose a shorter period, or export this client’s cases as a spreadsheet.',
     selection_grew: 'These tasks now hold more than one file can. Choose fewer.',
     documents_waiting: 'The server is making other documents. Try again in a few seconds.',
   },
@@ -46,7 +46,7 @@ export const fr = {
     too_many_photos_to_print:
       'Un fichier contient au plus {{limit}} photos. Choisissez moins de tâches.',
     statement_too_long:
-      'Un relevé contient au plus {{limit}} dossiers. Exportez plutôt les dossiers de ce client en tableur.',
+      'Un relevé contient au plus {{limit}} dossiers. Réduisez la période, ou exportez les dossiers de ce client en tableur.',
     selection_grew: 'Ces tâches dépassent désormais la taille d’un fichier. Choisissez-en moins.',
     documents_waiting: 'Le serveur prépare d’autres documents. Réessayez dans quelques secondes.',
   },

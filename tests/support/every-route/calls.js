@@ -8,6 +8,7 @@
 //   keepsRefusal        a status change by a present or former assignee: refused, it is still kept
 //   variesWith          for a slow call, the flags that shape its answer
 //   download            fetches the file that the call leads to
+//   byName              names its record by a name, which the other council does not have
 //   isDocument          answers with a PDF, whose text stands for the body
 import { BOOKS_CALLS } from './books-calls.js';
 import { CASE_CALLS } from './case-calls.js';

@@ -1,5 +1,6 @@
 import { readPdf } from '../pdf.js';
 import { allOf, seesCase, seesTask } from './markers.js';
+import { YEAR } from './scene.js';
 
 const hasDocuments = allOf('data.export', 'case.view_parties');
 
@@ -22,6 +23,16 @@ export const DOCUMENT_CALLS = {
     isDocument: true,
     build: (scene, side) => ({ params: { id: scene[side].task.id }, query: { language: 'en' } }),
   }),
+  'GET /finance/statement': ['own', 'foreign'].map((side) => ({
+    side,
+    isDocument: true,
+    byName: true,
+    needs: allOf(hasDocuments, 'finance.view'),
+    sees: seesCase(side),
+    build: (scene) => ({
+      query: { creditor: scene.textsOf(side).creditor, ...YEAR, language: 'en' },
+    }),
+  })),
   'POST /exports/reports': onEachTask({
     build: (scene, side) => ({ body: { taskIds: [scene[side].task.id], language: 'fr' } }),
     async download(office, client, { id }) {
