@@ -21,7 +21,7 @@ const MESSAGES = {
   country_invalid: 'Give a two-letter country code such as FR.',
   amount_invalid: 'Give an amount such as "1250.50".',
   amount_negative: 'An amount cannot be negative.',
-  amount_zero: 'A payment is more than zero.',
+  amount_zero: 'Enter an amount above zero.',
   amount_decimals: 'An amount has at most two decimals. Write thousands as 1250 or 1,250.00.',
   amount_too_large: 'An amount is at most 9999999999.99.',
   coordinates_required: 'A verified address needs both its latitude and its longitude.',

@@ -35,6 +35,7 @@ import { importRoutes } from './imports/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { offlineRoutes } from './offline/routes.js';
 import { overviewRoutes } from './overview/routes.js';
+import { paymentRoutes } from './payments/routes.js';
 import { fieldRoutes } from './tasks/field-routes.js';
 import { taskRoutes } from './tasks/routes.js';
 import { timelineRoutes } from './tasks/timeline-routes.js';
@@ -61,6 +62,7 @@ const FEATURES = [
   uploadRoutes,
   importRoutes,
   financeRoutes,
+  paymentRoutes,
   exportRoutes,
   documentRoutes,
   notificationRoutes,

@@ -11,7 +11,8 @@ import { parseRow, rowsUnder } from './storage.js';
  * @typedef {'note' | 'blocked' | 'cancelled'} NotePurpose
  * @typedef {Origin & { purpose: NotePurpose, text: string }} NoteDraft
  * @typedef {{ recipientName?: string, recipientCapacity?: string }} Recipient
- * @typedef {Recipient & { outcome?: VisitOutcome, returnOn?: string | null }} Meeting
+ * @typedef {Recipient & { outcome?: VisitOutcome, returnOn?: string | null,
+ *   tender?: { amount: string } | null }} Meeting
  * @typedef {Origin & { values: Meeting & { note?: string, photos: KeptPhoto[] } }} VisitDraft
  * @typedef {{ reference?: string, values?: { reference?: string } }} CaseDraft
  *

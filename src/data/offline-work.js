@@ -29,6 +29,7 @@ import { prefixOf } from './storage.js';
  * @property {() => number} now
  * @property {(milliseconds: number) => Promise<void>} pause
  * @property {() => string} newKey
+ * @property {<T>(work: () => Promise<T>) => Promise<T>} exclusively in turn with other tabs
  *
  * @typedef {object} Keychain
  * @property {() => Promise<string | null>} readToken

@@ -16,7 +16,7 @@ import { ApiFailure } from './http/failure.js';
 export const CACHE_AREA = 'cache/';
 
 /**
- * @param {'cache' | 'outbox' | 'sent' | 'draft'} area
+ * @param {'cache' | 'outbox' | 'sent' | 'draft' | 'series'} area
  * @param {Owner} owner
  */
 export function prefixOf(area, { userId, councilId }) {

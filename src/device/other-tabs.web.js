@@ -1,4 +1,11 @@
 /**
+ * Runs in one tab at a time. A page on plain http has no locks.
+ * @type {<T>(work: () => Promise<T>) => Promise<T>}
+ */
+export const exclusively = async (work) =>
+  navigator.locks ? navigator.locks.request('storage', work) : work();
+
+/**
  * @param {(key: string) => void} listener gets the storage key that another tab wrote or removed
  * @returns {() => void} stops listening
  */

@@ -15,6 +15,7 @@ import * as imports from './text/imports';
 import * as lists from './text/lists';
 import * as notifications from './text/notifications';
 import * as offline from './text/offline';
+import * as payments from './text/payments';
 import * as permissions from './text/permissions';
 import * as phones from './text/phones';
 import * as profile from './text/profile';
@@ -38,6 +39,7 @@ const features = {
   imports,
   cases,
   finance,
+  payments,
   notifications,
   admin,
   users,

@@ -9,6 +9,7 @@ import { homeRoutes } from './routes/home';
 import { importsRoutes } from './routes/imports';
 import { notificationsRoutes } from './routes/notifications';
 import { offlineRoutes } from './routes/offline';
+import { paymentsRoutes } from './routes/payments';
 import { profileRoutes } from './routes/profile';
 import { tasksRoutes } from './routes/tasks';
 
@@ -32,6 +33,7 @@ const allRoutes = [
   ...tasksRoutes,
   ...casesRoutes,
   ...financeRoutes,
+  ...paymentsRoutes,
   ...adminRoutes,
   ...importsRoutes,
   ...notificationsRoutes,

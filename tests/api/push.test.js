@@ -67,6 +67,7 @@ test('no push carries a party, an address, a note or a colleague’s name', asyn
     outcome: 'handed_to_other',
     recipientName: 'Paul Lefèvre',
     recipientCapacity: 'Son',
+    payment: { amount: '50.00', method: 'cash', receiptNumber: 'A-0001' },
   });
   await agent.ok.post('/location-checks', {
     taskId: task.id,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { pay } from '../support/payments.js';
 import { FLAGS } from '../../domain/permissions.js';
 import { assertAccessible, DESK, openApp, startOffice } from '../support/browser.js';
 
@@ -33,6 +34,7 @@ async function officeWithEverything() {
   const fee = { caseId, kind: 'fee', amount: '1234567.89', agentId: colleague };
   const date = task.updatedAt.slice(0, 10);
   await office.as('accountant').ok.post('/finance/lines', { ...fee, date });
+  const payment = await pay(office.as('agent2'), task, { amount: '9999999999.99' });
   const request = await office.as('agent2').ok.post('/deletion-requests', {});
 
   const ids = {
@@ -40,6 +42,8 @@ async function officeWithEverything() {
     cases: caseId,
     'case-form': caseId,
     users: colleague,
+    payments: payment.id,
+    cash: colleague,
     roles: roleId,
     deletions: request.id,
   };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Mutex } from 'async-mutex';
 import { AxiosError } from 'axios';
 import { createOfflineWork } from '../../src/data/offline-work.js';
 import { createHttp } from '../../src/data/http/http.js';
@@ -28,11 +29,13 @@ export const emptyPockets = () => ({ secrets: new Map(), files: new Map() });
 /** What the app's session and outbox take of a device. */
 export function deviceOf({ storage, now, adapter, url = '', pockets = emptyPockets(), ...rest }) {
   const { secrets, files } = pockets;
+  const lock = new Mutex();
   return {
     storage,
     now,
     pause: wait,
     newKey: randomUUID,
+    exclusively: (work) => lock.runExclusive(work),
     keychain: {
       readToken: async () => secrets.get('token') ?? null,
       saveToken: async (token) => void secrets.set('token', token),
@@ -100,7 +103,7 @@ export async function personIn(office, name) {
  * A phone whose app is open, with its offline copy fetched. Set `hasSignal`, `clockError` (ms), or
  * `intercept(request, pass)` to stand between it and the server.
  */
-export async function phoneOf(office, name, { storage = memoryStorage() } = {}) {
+export async function phoneOf(office, name, { storage = memoryStorage(), ...parts } = {}) {
   const pockets = emptyPockets();
   const phone = {
     storage,
@@ -110,6 +113,7 @@ export async function phoneOf(office, name, { storage = memoryStorage() } = {}) 
     intercept: (_request, pass) => pass(),
   };
   const options = {
+    ...parts,
     storage,
     pockets,
     pause: async () => {},

@@ -1,4 +1,5 @@
 /** @import { ZodType } from 'zod' */
+/** @import { PaymentInput } from '../../../domain/finance/payment-schemas.js' */
 /** @import { Topic } from '../../../domain/live-protocol.js' */
 /** @import { Flag } from '../../../domain/permissions.js' */
 /** @import { TaskStatus, VisitOutcome } from '../../../domain/tasks/task-schemas.js' */
@@ -15,6 +16,7 @@ import {
  * @typedef {object} Summary What Unsent work shows of an entry, under `offline.kind.KIND`.
  * @property {TaskStatus} [status]
  * @property {VisitOutcome} [outcome]
+ * @property {PaymentInput | null} [payment]
  * @property {(string | false | null | undefined)[]} [typed] the person's own words, line by line
  */
 
@@ -56,8 +58,9 @@ const KINDS = {
     schema: visitInput,
     request: ({ task, body }) => ({ method: 'post', url: `/tasks/${task.id}/visits`, data: body }),
     refreshes: ['tasks', 'cases'],
-    summary: ({ body: { outcome, recipientName, recipientCapacity, note } }) => ({
+    summary: ({ body: { outcome, recipientName, recipientCapacity, note, payment } }) => ({
       outcome,
+      payment,
       typed: [outcome === 'handed_to_other' && `${recipientName}, ${recipientCapacity}`, note],
     }),
   },

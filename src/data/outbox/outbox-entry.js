@@ -1,3 +1,4 @@
+/** @import { PaymentInput } from '../../../domain/finance/payment-schemas.js' */
 /** @import { Fix } from '../../../domain/tasks/check-in.js' */
 /** @import { VisitInput } from '../../../domain/tasks/task-inputs.js' */
 /** @import { TaskStatus, TaskType } from '../../../domain/tasks/task-schemas.js' */
@@ -25,7 +26,8 @@ export const FORMAT = 2;
  *
  * @typedef {object} Envelope
  * @property {string} key the Idempotency-Key
- * @property {{id: string, caseReference: string, type: TaskType}} task enough to name it without the cache
+ * @property {{id: string, caseReference: string, type: TaskType, caseId?: string}} task enough to name
+ *   it without the cache
  *
  * @typedef {{kind: 'case_file', key: string, task?: undefined, photo: KeptPhoto,
  *   body: Captured & {caseId: string, reference?: string}}} CaseFile
@@ -34,6 +36,7 @@ export const FORMAT = 2;
  * @typedef {NewEntry & Marks} Entry
  * @typedef {Extract<Entry, {kind: 'photo'}>} PhotoEntry
  * @typedef {Extract<Entry, {kind: 'case_file'}>} CaseFileEntry
+ * @typedef {Extract<Entry, {kind: 'visit'}> & {body: {payment: PaymentInput}}} PaymentEntry
  * @typedef {PhotoEntry | CaseFileEntry} FileEntry
  * @typedef {Exclude<Entry, FileEntry>} FieldWorkEntry
  */
@@ -91,6 +94,12 @@ export const isWaitingFieldWork = (entry) => isWaiting(entry) && !('photo' in en
  * @returns {entry is FileEntry}
  */
 export const isWaitingFile = (entry) => isWaiting(entry) && 'photo' in entry;
+
+/**
+ * @param {Entry} entry
+ * @returns {entry is PaymentEntry}
+ */
+export const hasPayment = (entry) => entry.kind === 'visit' && Boolean(entry.body.payment);
 
 /**
  * The server keeps held work, and a refused status change as "not applied". All other work in the

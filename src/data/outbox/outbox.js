@@ -1,6 +1,6 @@
 /** @import { Refusal } from '../http/failure.js' */
 /** @import { Device } from '../offline-work.js' */
-/** @import { Entry, NewEntry, PhotoEntry, Reading } from './outbox-entry.js' */
+/** @import { Entry, NewEntry, PaymentEntry, PhotoEntry, Reading } from './outbox-entry.js' */
 /** @import { Owner } from '../storage.js' */
 import { Mutex } from 'async-mutex';
 import differenceBy from 'lodash/differenceBy.js';
@@ -10,7 +10,8 @@ import { createStore } from 'zustand/vanilla';
 import { reportAs, reportError } from '../../device/report-error.js';
 import { prefixOf, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
 import { moveOlderUploads } from './older-uploads.js';
-import { FORMAT, inOrder, isOnlyHere, readEntry, readReading } from './outbox-entry.js';
+import { FORMAT, hasPayment, inOrder, isOnlyHere, readEntry, readReading } from './outbox-entry.js';
+import { openReceiptBook } from './receipt-book.js';
 import { dropSent, hasExpired } from './sent-work.js';
 
 /** @typedef {ReturnType<typeof createOutbox>} Outbox */
@@ -30,6 +31,8 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
   const sentPrefix = prefixOf('sent', owner);
   const store = createStore(() => ({ entries: /** @type {Entry[]} */ ([]) }));
   const readings = createStore(() => /** @type {Reading[]} */ ([]));
+  const sentPayments = createStore(() => /** @type {PaymentEntry[]} */ ([]));
+  const receiptBook = openReceiptBook(device, owner);
   const mutex = new Mutex();
   const entries = () => store.getState().entries;
   let lastPosition = 0;
@@ -63,6 +66,10 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
 
   /** @param {Entry} entry */
   async function retire(entry) {
+    if (hasPayment(entry)) {
+      await receiptBook.note(entry);
+      if (entry.sent) sentPayments.setState((sent) => [...sent, entry], true);
+    }
     const isKept = entry.sent && (await tryToWrite(storage, rowsOf(sentPrefix, [entry])));
     await remove(entry.key);
     if (!isKept && 'photo' in entry) await photos.remove(entry.photo.id);
@@ -95,6 +102,31 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     return again;
   }
 
+  /** @param {NewEntry[]} newEntries */
+  async function save(newEntries) {
+    /** @type {Entry[]} */
+    const added = newEntries.map((entry) => ({
+      ...entry,
+      format: FORMAT,
+      position: ++lastPosition,
+    }));
+    try {
+      // Work that exists nowhere else comes before work that the server has.
+      await write(added).catch(async (error) => {
+        reportError('outbox.add', error);
+        await dropSent(device, sentPrefix, (entry) => !isFromLostEpoch(entry)).catch(
+          reportAs('outbox.makeRoom'),
+        );
+        await write(added);
+      });
+    } catch (failure) {
+      const halfWritten = added.map(({ key }) => prefix + key);
+      await removeRows(storage, halfWritten).catch(reportAs('outbox.undoWrite'));
+      throw failure;
+    }
+    store.setState({ entries: [...entries(), ...added] });
+  }
+
   const tidy = () =>
     dropSent(device, sentPrefix, (entry) => {
       const hasLostNames = Boolean(entry.sent?.seesParties) && !seesParties();
@@ -106,6 +138,8 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     store,
     entries,
     readings,
+    /** The last days' payments that have left, so that their receipts stay readable offline. */
+    sentPayments,
     /** The entries that the app itself has failed on in this round of sending. */
     passedOver: /** @type {Map<string, Entry>} */ (new Map()),
     /** The file that is being sent, and how much of it has gone. */
@@ -123,6 +157,7 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
         lastPosition = all.reduce((last, { position }) => Math.max(last, position), lastPosition);
         const again = await sendAgain(all.filter(isFromLostEpoch));
         store.setState({ entries: uniqBy([...again, ...listed], 'key').sort(inOrder) });
+        sentPayments.setState(differenceBy(sent, entries(), 'key').filter(hasPayment), true);
         const rows = await rowsUnder(storage, prefix);
         readings.setState(
           rows.flatMap(([, text]) => readReading(text) ?? []),
@@ -155,30 +190,17 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
      * Saves all of the entries or none.
      * @param {NewEntry[]} newEntries
      */
-    add: (newEntries) =>
-      mutex.runExclusive(async () => {
-        /** @type {Entry[]} */
-        const added = newEntries.map((entry) => ({
-          ...entry,
-          format: FORMAT,
-          position: ++lastPosition,
-        }));
-        try {
-          // Work that exists nowhere else comes before work that the server has.
-          await write(added).catch(async (error) => {
-            reportError('outbox.add', error);
-            await dropSent(device, sentPrefix, (entry) => !isFromLostEpoch(entry)).catch(
-              reportAs('outbox.makeRoom'),
-            );
-            await write(added);
-          });
-        } catch (failure) {
-          const halfWritten = added.map(({ key }) => prefix + key);
-          await removeRows(storage, halfWritten).catch(reportAs('outbox.undoWrite'));
-          throw failure;
-        }
-        store.setState({ entries: [...entries(), ...added] });
-      }),
+    add: (newEntries) => mutex.runExclusive(() => save(newEntries)),
+
+    /**
+     * The same, for entries of which one holds a payment.
+     * @param {(receiptNumber: string) => NewEntry[]} entriesFor
+     * @returns {Promise<string>} the receipt's number
+     */
+    addWithReceipt: (entriesFor) =>
+      mutex.runExclusive(() =>
+        receiptBook.withNextNumber((number) => save(entriesFor(number)).then(() => number)),
+      ),
 
     /** @param {Entry} entry */
     markSent: (entry) => mutex.runExclusive(() => retire(stamped(entry))),

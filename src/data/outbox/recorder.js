@@ -1,3 +1,4 @@
+/** @import { Tender } from '../../../domain/finance/payment-schemas.js' */
 /** @import { Fix } from '../../../domain/tasks/check-in.js' */
 /** @import { Author } from '../../../domain/tasks/task-change.js' */
 /** @import { VisitInput } from '../../../domain/tasks/task-inputs.js' */
@@ -29,9 +30,9 @@ const refusalOf = (problem, field) => new ApiFailure('refused', { ...readProblem
  */
 export function createRecorder({ outbox, clock, author, newKey }) {
   /** @param {TaskView} task */
-  const envelope = ({ id, caseReference, type }) => ({
+  const envelope = ({ id, caseId, caseReference, type }) => ({
     key: newKey(),
-    task: { id, caseReference, type },
+    task: { id, caseId, caseReference, type },
   });
 
   /**
@@ -128,15 +129,19 @@ export function createRecorder({ outbox, clock, author, newKey }) {
      * @param {object} input
      * @param {TaskView} input.task
      * @param {VisitInput} input.visit
+     * @param {Tender | null} [input.tender] what the debtor pays
      * @param {KeptPhoto[]} [input.photos]
      * @param {TaskStatus | null} [input.nextStatus]
      * @param {string | null} [input.statusNote] the reason for "blocked"; the visit's note by default
      * @param {TaskView[]} [input.others] tasks at the same door, which get the visit without its photos
+     *   or its payment
+     * @returns the visit's key and, for a payment, its receipt's number
      */
-    async recordVisit({ task, visit, photos = [], nextStatus, statusNote, others = [] }) {
+    async recordVisit({ task, visit, tender, photos = [], nextStatus, statusNote, others = [] }) {
       const captured = clock.capture();
       const body = { ...visit, photoCount: photos.length, ...captured };
-      const record = checked(task, { ...envelope(task), kind: 'visit', body });
+      const record = envelope(task);
+      checked(task, { ...record, kind: 'visit', body });
       const reason = statusNote ?? (nextStatus === 'blocked' ? visit.note : null);
       /** @type {NewEntry[]} */
       const photoEntries = photos.map((photo) => ({
@@ -148,7 +153,16 @@ export function createRecorder({ outbox, clock, author, newKey }) {
       const status = nextStatus ? [statusEntry(task, nextStatus, reason)] : [];
       const call = { atDoor: [task, ...others], body, nextStatus, reason };
       const alongside = others.flatMap((other) => sameCallEntries(other, call));
-      await outbox.add([record, ...status, ...alongside, ...photoEntries]);
+      const rest = [...status, ...alongside, ...photoEntries];
+      if (!tender) {
+        await outbox.add([{ ...record, kind: 'visit', body }, ...rest]);
+        return { key: record.key, receiptNumber: null };
+      }
+      const receiptNumber = await outbox.addWithReceipt((receiptNumber) => {
+        const paid = { ...body, payment: { ...tender, receiptNumber } };
+        return [checked(task, { ...record, kind: 'visit', body: paid }), ...rest];
+      });
+      return { key: record.key, receiptNumber };
     },
   };
 }

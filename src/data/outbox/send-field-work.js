@@ -4,13 +4,27 @@
 /** @import { Outbox } from './outbox.js' */
 /** @import { FieldWorkEntry } from './outbox-entry.js' */
 /** @import { OfflineCopy } from '../offline-copy/copy.js' */
+import omit from 'lodash/omit.js';
 import { reportAs, reportError } from '../../device/report-error.js';
 import { ApiFailure, isRefusal } from '../http/failure.js';
 import { fetchDetail } from '../offline-copy/fetch-copy.js';
 import { deliver } from './deliver.js';
 import { nextFieldWork } from './next-entry.js';
+import { hasPayment } from './outbox-entry.js';
 
 /** @typedef {{outbox: Outbox, http: Http, device: Device, tasks: OfflineCopy<TaskDetail>, isOpen: () => boolean}} Parts */
+
+/**
+ * A payment lowers what is left to pay on every task of its case, and the signal may go before the
+ * next refresh. Without their digests, that refresh fetches them whole.
+ * @type {(tasks: Parts['tasks'], paid: TaskDetail) => Promise<void>}
+ */
+async function shareBalance(tasks, { caseId, balance }) {
+  for (const other of tasks.items().values()) {
+    if (other.caseId !== caseId || other.balance === balance) continue;
+    await tasks.put(other.id, { ...omit(other, 'digest'), balance });
+  }
+}
 
 /**
  * @param {Parts} parts
@@ -27,6 +41,8 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
     if (task !== undefined) {
       await tasks.put(id, task?.events ? task : null).catch(reportAs('outbox.copyTask'));
     }
+    if (task && hasPayment(entry))
+      await shareBalance(tasks, task).catch(reportAs('outbox.copyTask'));
     await outbox.markSent(entry);
   } catch (error) {
     if (!isRefusal(error)) throw error;

@@ -1,8 +1,9 @@
 /** @import { Author, Change } from '../../../domain/tasks/task-change.js' */
 /** @import { TaskDetail, TaskEvent } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Entry, NewEntry, FieldWorkEntry } from './outbox-entry.js' */
+import { leftAfter } from '../../../domain/finance/payment-rules.js';
 import { applyChange, makeEvent } from '../../../domain/tasks/task-change.js';
-import { isWaitingFieldWork, recordedAt } from './outbox-entry.js';
+import { hasPayment, isWaiting, isWaitingFieldWork, recordedAt } from './outbox-entry.js';
 
 /**
  * A task as its screen shows it.
@@ -75,6 +76,21 @@ function withEntry(task, entry, author) {
 }
 
 /**
+ * Takes her unsent payments on the case off what is left to pay, whichever task they went with.
+ * @type {(task: TaskDetail, entries: Entry[]) => TaskDetail}
+ */
+function withPayments(task, entries) {
+  const unsent = entries
+    .filter(hasPayment)
+    .filter((entry) => isWaiting(entry) && entry.task.caseId === task.caseId)
+    .filter((entry) => !task.events.some(({ key }) => key === entry.key))
+    .map(({ body }) => body.payment);
+  return task.balance && unsent.length > 0
+    ? { ...task, balance: leftAfter(task.balance, unsent) }
+    : task;
+}
+
+/**
  * The task with this person's waiting changes applied and marked.
  * @param {TaskDetail} task
  * @param {Entry[]} entries
@@ -83,8 +99,9 @@ function withEntry(task, entry, author) {
  */
 export function viewOf(task, entries, author) {
   const waiting = entries.filter(isWaitingFieldWork).filter((entry) => entry.task.id === task.id);
-  if (waiting.length === 0) return task;
+  const paid = withPayments(task, entries);
+  if (waiting.length === 0) return paid;
   /** @type {TaskView} */
-  const marked = { ...task, unsent: true };
+  const marked = { ...paid, unsent: true };
   return waiting.reduce((view, entry) => withEntry(view, entry, author), marked);
 }

@@ -20,15 +20,15 @@ const offline = new ApiFailure('offline');
  * @param {string} path
  * @param {Record<string, unknown>} [params]
  */
-function useFigures(path, params) {
+export function useFigures(path, params) {
   const online = useOnline();
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isFetching } = useQuery({
     queryKey: [...financeKey, path, params],
     /** @returns {Promise<Data>} */
     queryFn: ({ signal }) => api.get(path, { params, signal }),
   });
   const failure = online ? error : offline;
-  return { data: failure ? undefined : data, error: failure, refetch };
+  return { data: failure ? undefined : data, error: failure, refetch, isFetching };
 }
 
 /** @type {(period: Period) => ReturnType<typeof useFigures<FinanceReport>>} */

@@ -83,6 +83,7 @@ export function useStoredQuery({ queryKey, path, params = {}, enabled = true }) 
  * @template T
  * @typedef {object} PagingOptions
  * @property {boolean} [persist] keeps the first page for reading offline
+ * @property {boolean} [fetches] false shows what is kept, and asks for nothing
  * @property {QueryMeta} [meta]
  * @property {(answer: Promise<Page<T>>) => Promise<void>} [onRequest] its failure is ignored
  */
@@ -109,7 +110,7 @@ export function usePagedQuery(source) {
     meta,
     initialPageParam: /** @type {string | null} */ (null),
     getNextPageParam: (page) => page.next,
-    enabled,
+    enabled: enabled && source.fetches !== false,
   });
 
   const pages = query.data?.pages;

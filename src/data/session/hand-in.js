@@ -56,6 +56,7 @@ async function handInDraft(parts, draft) {
     ...(draft.kind === 'visit' && {
       outcome: draft.outcome,
       returnOn: (draft.outcome === 'nobody_there' && draft.returnOn) || undefined,
+      amountTyped: draft.tender?.amount.slice(0, LIMITS.name),
       recipientName: draft.recipientName?.slice(0, LIMITS.name),
       recipientCapacity: draft.recipientCapacity?.slice(0, LIMITS.name),
     }),

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { readBytes } from '../../device/local-file';
+import { exclusively } from '../../device/other-tabs';
 import { photoFileUri, removePhotoFile } from '../../device/photo-files';
 import * as keychain from '../../device/token-store';
 import { connect } from '../http/connection';
@@ -22,4 +23,5 @@ export const device = {
   now: () => Date.now(),
   pause: wait,
   newKey: randomUUID,
+  exclusively,
 };

@@ -205,6 +205,7 @@ export const fr = {
   errors: {
     unexpected: 'Une erreur est survenue. Réessayez.',
     invalid: 'Cette valeur n’est pas valide.',
+    amount_zero: 'Saisissez un montant supérieur à zéro.',
     offline: 'Connexion requise.',
     server: 'Le serveur a rencontré un problème. Réessayez dans un instant.',
     server_error: 'Le serveur a rencontré un problème. Réessayez dans un instant.',

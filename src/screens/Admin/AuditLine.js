@@ -37,6 +37,7 @@ function useParticulars({ user, subject, details }) {
     details.through && t('audit.through', { day: format.date(details.through) }),
     details.cases && t('audit.cases', { count: details.cases }),
     rows !== undefined && t('audit.rows', { count: rows }),
+    details.payments && t('audit.payments', { count: details.payments }),
     details.kind && t(`finance.kind.${details.kind}`),
     details.fields?.map((name) => t(`admin.council.${name}.label`)).join(', '),
     details.eventType && t(`notifications.events.${details.eventType}.name`),

@@ -13,6 +13,7 @@ import { space, touchTarget } from '../../components/theme/theme';
 import { useCaseBalance, useFinanceLines } from '../../data/queries/finance';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { ReceiptLink } from '../Payments/ReceiptLink';
 
 const PAGE = 10;
 
@@ -74,6 +75,7 @@ export function CaseLedger({ caseId, onReverse }) {
               {index > 0 && <Divider />}
               <Row testID="finance-line" trailing={reverseButton(line)}>
                 <LineSummary line={line} />
+                {line.payment && <ReceiptLink payment={line.payment} />}
               </Row>
             </Fragment>
           ))}

@@ -7,6 +7,7 @@ import { useIsWide } from '../../components/theme/useIsWide';
 import { useFinanceReport } from '../../data/queries/finance';
 import { useT } from '../../i18n/translate';
 import { Books } from './Books';
+import { CashWithAgents } from '../Payments/CashWithAgents';
 import { Breakdowns } from './Breakdowns';
 import { PeriodTotals } from './PeriodTotals';
 import { useExportAction } from './useExportAction';
@@ -29,6 +30,7 @@ export function FinanceScreen({ route }) {
         {(figures) => (
           <>
             <PeriodTotals report={figures} />
+            <CashWithAgents />
             <Breakdowns report={figures} />
           </>
         )}

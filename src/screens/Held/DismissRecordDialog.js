@@ -8,10 +8,11 @@ import { useT } from '../../i18n/translate';
 export function DismissRecordDialog({ record, onDismiss }) {
   const t = useT();
   const dismissal = useSettleHeld(record, 'dismiss');
+  const hasPayment = record.entries.some(({ payment }) => payment);
   return (
     <ReasonDialog
       title={t('held.dismissTitle')}
-      message={t('held.dismissHint')}
+      message={[t('held.dismissHint'), ...(hasPayment ? [t('held.voidsPayment')] : [])].join(' ')}
       submitLabel={t('held.dismiss')}
       destructive
       onSubmit={async (reason) => {

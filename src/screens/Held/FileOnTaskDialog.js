@@ -37,10 +37,11 @@ export function FileOnTaskDialog({ record, onDismiss }) {
   }
 
   if (chosen) {
+    const hasPayment = record.entries.some(({ payment }) => payment);
     return (
       <ConfirmDialog
         title={t('held.confirm', { task: nameOf(chosen) })}
-        message={t('held.confirmHint')}
+        message={[t('held.confirmHint'), ...(hasPayment ? [t('held.booksPayment')] : [])].join(' ')}
         confirmLabel={t('held.confirmLabel')}
         loading={filing.isPending}
         error={filing.error}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FileGrid } from '../../components/attachments/FileGrid';
 import { ActionButton } from '../../components/controls/ActionButton';
+import { PaymentLine } from '../../components/finance/PaymentSummary';
 import { DetailRow, Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { Muted } from '../../components/text/Muted';
@@ -21,7 +22,8 @@ function HeldEntry({ entry }) {
   const { kind, status, outcome, recipientName, recipientCapacity, note } = entry;
   const recipient = [recipientName, recipientCapacity].filter(Boolean).join(', ');
   const draftedOutcome = kind === 'draft' && outcome && t(`tasks.outcome.${outcome}`);
-  const typed = [draftedOutcome, recipient, note].filter(Boolean).join('\n');
+  const amountTyped = entry.amountTyped && t('payments.typed', { amount: entry.amountTyped });
+  const typed = [draftedOutcome, recipient, amountTyped, note].filter(Boolean).join('\n');
   const time = [
     format.dateTime(entry.at),
     entry.timeUnconfirmed && t('tasks.event.timeUnconfirmed'),
@@ -35,6 +37,7 @@ function HeldEntry({ entry }) {
         })}
       </Text>
       <Muted>{time.filter(Boolean).join(' · ')}</Muted>
+      {entry.payment && <PaymentLine payment={entry.payment} numbered />}
       {typed ? (
         <Text variant="bodyLarge" selectable>
           {typed}

@@ -10,7 +10,7 @@ import { DetailRow, Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { APP_VERSION } from '../../data/http/app-version';
-import { useMembership } from '../../data/session/actor';
+import { useCan, useMembership } from '../../data/session/actor';
 import { deletionRequestsKey } from '../../data/queries/deletion-requests';
 import { devicesKey } from '../../data/queries/devices';
 import { invalidate } from '../../data/queries/queries';
@@ -55,6 +55,7 @@ export function ProfileScreen() {
   const { user } = useSession();
   const membership = useMembership();
   const { council } = membership;
+  const collects = useCan('finance.collect');
   const draftCount = useDraftCount();
   const [left, setLeft] = useState(NOTHING_LEFT);
 
@@ -91,6 +92,9 @@ export function ProfileScreen() {
         <DetailRow label={t('admin.councilLabel')} trailing={switchCouncil}>
           {council.name}
         </DetailRow>
+        {collects && (
+          <Row title={t('payments.own.title')} onPress={() => navigation.navigate('OwnPayments')} />
+        )}
       </Section>
       <Language />
       <Section title={t('profile.help')}>

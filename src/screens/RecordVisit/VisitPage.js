@@ -1,11 +1,13 @@
+/** @import { Tender } from '../../../domain/finance/payment-schemas.js' */
 /** @import { TaskView } from '../../data/outbox/task-view.js' */
 /** @import { useStoredVisit } from './useVisitDraft' */
 import { mdiCheck } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import without from 'lodash/without.js';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { excessOver } from '../../../domain/finance/payment-rules.js';
 import { mayArrive, needsOwnVisit } from '../../../domain/tasks/arrival.js';
 import { positionOf } from '../../../domain/tasks/check-in.js';
 import { isOpen } from '../../../domain/tasks/task-filter.js';
@@ -35,6 +37,7 @@ import { CheckInNotice } from '../TaskDetail/TaskNotices';
 import { useBackToTask } from '../TaskDetail/useBackToTask';
 import { OtherTasks } from './OtherTasks';
 import { OutcomeFields } from './OutcomeFields';
+import { ExcessDialog, PaymentFields } from './PaymentFields';
 import { ReturnDay } from './ReturnDay';
 import { useVisitDraft } from './useVisitDraft';
 import { useVisitPhotos } from './useVisitPhotos';
@@ -56,11 +59,12 @@ function CheckInReminder({ task }) {
 /** @param {{ task: TaskView, isOutOfSight: boolean, stored: ReturnType<typeof useStoredVisit> }} props */
 export function VisitPage({ task, isOutOfSight, stored }) {
   const t = useT();
+  const navigation = useNavigation();
   const backToTask = useBackToTask(task.id);
   const actor = useActor();
   const now = useNow();
   const record = useRecordVisit();
-  const { form, saveNow, startOver } = useVisitDraft(stored, task);
+  const { form, saveNow, withholdPayment, startOver } = useVisitDraft(stored, task);
   const { tiles, picker } = useVisitPhotos(form, task.id, saveNow);
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
@@ -69,6 +73,7 @@ export function VisitPage({ task, isOutOfSight, stored }) {
   const offered = !isOutOfSight && mayArrive(task, actor) ? atDoor : [];
   const others = offered.filter(({ id }) => otherIds.includes(id));
   const [isDiscarding, setDiscarding] = useState(false);
+  const [excessive, setExcessive] = useState(/** @type {Tender | null} */ (null));
 
   const statuses = isOutOfSight ? [] : statusesAfterVisit(task, actor, now);
   const wanted = chosen ?? usualStatusAfter(task.status, outcome);
@@ -80,18 +85,27 @@ export function VisitPage({ task, isOutOfSight, stored }) {
 
   const untick = () => form.setValue('otherIds', without(otherIds, apart?.id ?? ''));
 
-  const save = form.handleSubmit(async ({ photos, next: _chosen, otherIds: _ticked, ...visit }) => {
-    try {
-      await record.mutateAsync({ task, visit, photos, nextStatus, others });
-    } catch (failure) {
-      const lacksNote = isFailure(failure, 'refused') && failure.code === 'note_required';
-      return showRefusal(form, lacksNote ? { message: failure.code, field: 'note' } : failure);
-    }
-    await stored.discard();
-    const count = others.length + 1;
-    showMessage(count > 1 ? t('door.savedSeveral', { count }) : t('tasks.visit.saved'));
-    backToTask();
-  });
+  /** @param {{ allowsExcess?: boolean }} [answers] */
+  const save = ({ allowsExcess } = {}) =>
+    form.handleSubmit(async (values) => {
+      const { photos, tender, next: _chosen, otherIds: _ticked, ...visit } = values;
+      if (tender && !allowsExcess && excessOver(tender.amount, task.balance))
+        return setExcessive(tender);
+      if (tender) await withholdPayment();
+      let saved;
+      try {
+        saved = await record.mutateAsync({ task, visit, tender, photos, nextStatus, others });
+      } catch (failure) {
+        if (tender) saveNow();
+        const lacksNote = isFailure(failure, 'refused') && failure.code === 'note_required';
+        return showRefusal(form, lacksNote ? { message: failure.code, field: 'note' } : failure);
+      }
+      await stored.discard();
+      if (tender) return navigation.dispatch(StackActions.replace('Receipt', { id: saved.key }));
+      const count = others.length + 1;
+      showMessage(count > 1 ? t('door.savedSeveral', { count }) : t('tasks.visit.saved'));
+      backToTask();
+    })();
 
   return (
     <Screen
@@ -103,7 +117,7 @@ export function VisitPage({ task, isOutOfSight, stored }) {
         loading: isSubmitting || record.isSuccess,
         // Photos that are still being copied would be left behind.
         disabled: picker.busy !== null || Boolean(apart),
-        onPress: save,
+        onPress: () => save(),
       }}
       footer={
         apart ? (
@@ -129,6 +143,7 @@ export function VisitPage({ task, isOutOfSight, stored }) {
       {offered.length > 0 && <OtherTasks form={form} task={task} offered={offered} />}
       <OutcomeFields form={form} />
       {outcome === 'nobody_there' && <ReturnDay form={form} tasks={[task, ...others]} />}
+      <PaymentFields form={form} task={task} hasOthers={others.length > 0} />
       {statuses.length > 0 && (
         <FieldFrame label={t('tasks.visit.next')}>
           <Segments
@@ -155,6 +170,17 @@ export function VisitPage({ task, isOutOfSight, stored }) {
           <AddFileButtons {...picker} />
         </View>
       </FieldFrame>
+      {excessive && (
+        <ExcessDialog
+          tender={excessive}
+          task={task}
+          onDismiss={() => setExcessive(null)}
+          onConfirm={() => {
+            setExcessive(null);
+            save({ allowsExcess: true });
+          }}
+        />
+      )}
       <DiscardDialog
         visible={isDiscarding}
         onKeep={() => setDiscarding(false)}

@@ -6,6 +6,7 @@ import isEqual from 'lodash/isEqual.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { tenderInput } from '../../../domain/finance/payment-schemas.js';
 import { visitInput } from '../../../domain/tasks/task-inputs.js';
 import { useDraft } from '../../data/drafts';
 import { discardPhoto } from '../../data/outbox/photos';
@@ -15,6 +16,8 @@ import { outlineOf } from '../../data/queries/unfinished-work';
 
 const visitForm = visitInput.safeExtend({
   photos: /** @type {z.ZodType<KeptPhoto[], KeptPhoto[]>} */ (z.custom()),
+  /** Null until she takes a payment. It gets its number when the visit is saved. */
+  tender: tenderInput.nullable(),
   /** The other tasks at the door that she has ticked. */
   otherIds: z.array(z.string()),
   /** Null until the person overrules the status that the outcome suggests. */
@@ -32,6 +35,7 @@ const BLANK = {
   next: null,
   returnOn: null,
   otherIds: [],
+  tender: null,
 };
 
 /**
@@ -76,6 +80,12 @@ export function useVisitDraft({ draft, save, discard }, task) {
   return {
     form,
     saveNow,
+    /**
+     * Called just before a payment is saved. If the app is killed before the draft is deleted, that
+     * draft must not offer to take the same money again.
+     */
+    withholdPayment: () =>
+      save({ values: { ...form.getValues(), tender: null }, task: outlineOf(task) }),
     /** Empties the form and deletes its photos. */
     async startOver() {
       const photos = form.getValues('photos');

@@ -13,6 +13,7 @@ import { useTimeline } from '../../data/queries/timeline';
 import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { VisitPhotos } from '../attachments/VisitPhotos';
+import { VisitPayment } from '../Payments/VisitPayment';
 import { useKeptTiles } from '../RecordVisit/useKeptTiles';
 
 /** @param {{ entries: PhotoEntry[] }} props */
@@ -50,6 +51,7 @@ export function Timeline({ task, waitingPhotos, action }) {
             >
               {event.visit && (
                 <>
+                  <VisitPayment event={event} />
                   <LinkedCheck event={events.find(({ id }) => id === event.visit?.checkId)} />
                   {!event.unsent && <VisitPhotos taskId={task.id} visitId={event.id} />}
                   <PhotosOnThisDevice

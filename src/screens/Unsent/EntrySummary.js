@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PDF } from '../../../domain/cases/attachment-schemas.js';
+import { PaymentLine } from '../../components/finance/PaymentSummary';
 import { Muted } from '../../components/text/Muted';
 import { radius, space } from '../../components/theme/theme';
 import { kindOf } from '../../data/outbox/kinds.js';
@@ -33,7 +34,7 @@ function Thumbnail({ photo }) {
 export function EntrySummary({ entry }) {
   const t = useT();
   const format = useFormat();
-  const { status, outcome, typed: lines = [] } = kindOf(entry).summary(entry);
+  const { status, outcome, payment, typed: lines = [] } = kindOf(entry).summary(entry);
   const typed = lines.filter(Boolean).join('\n');
   const subject = entry.task
     ? [t(`common.taskType.${entry.task.type}`), entry.task.caseReference]
@@ -48,6 +49,7 @@ export function EntrySummary({ entry }) {
         })}
       </Text>
       <Muted>{[...subject, format.due(recordedAt(entry))].filter(Boolean).join(' · ')}</Muted>
+      {payment && <PaymentLine payment={payment} numbered />}
       {typed ? (
         <Text variant="bodyLarge" selectable={Boolean(entry.refusal)}>
           {typed}

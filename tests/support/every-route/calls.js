@@ -16,6 +16,7 @@ import { DOCUMENT_CALLS } from './document-calls.js';
 import { HELD_CALLS } from './held-calls.js';
 import { always } from './markers.js';
 import { OFFICE_CALLS } from './office-calls.js';
+import { PAYMENT_CALLS } from './payment-calls.js';
 import { TASK_CALLS } from './task-calls.js';
 
 const BY_ROUTE = {
@@ -24,6 +25,7 @@ const BY_ROUTE = {
   ...BOOKS_CALLS,
   ...OFFICE_CALLS,
   ...HELD_CALLS,
+  ...PAYMENT_CALLS,
   ...DOCUMENT_CALLS,
 };
 
