@@ -4,6 +4,7 @@ import { offeredStatuses } from '../../domain/tasks/task-change.js';
 import { fetchDetail } from '../../src/data/offline-copy/fetch-copy.js';
 import { prefixOf } from '../../src/data/storage.js';
 import { picture } from '../support/uploads.js';
+import * as money from './money.js';
 import * as office from './office-actions.js';
 import { expectFailure } from './simulated-phone.js';
 import { changesTheTask, markOf } from './verdict.js';
@@ -84,7 +85,8 @@ const recordVisit = tap(({ task, made, note, random, app, world }) => {
     world.drafts.delete(draft);
   } else if (random.chance(0.3)) made.photos = [takePhoto(world, phone)];
   const visit = { outcome: 'nobody_there', note };
-  return app.record.recordVisit({ task, visit, photos: made.photos });
+  if (random.chance(0.6)) made.tender = money.tenderOf(made, random);
+  return app.record.recordVisit({ task, visit, tender: made.tender, photos: made.photos });
 });
 
 const checkIn = tap(({ task, made, random, app }) => {
@@ -128,7 +130,7 @@ function switchUser({ random, people, taps, tally }, phone) {
 const WEIGHTED_ACTIONS = [
   [60, changeStatus],
   [12, addNote],
-  [10, recordVisit],
+  [24, recordVisit],
   [10, checkIn],
   [2, leaveDraft],
   [20, reassign],
@@ -144,6 +146,9 @@ const WEIGHTED_ACTIONS = [
   [2, (world) => office.assignTask(world, world.random.pick(world.people))],
   [2, office.hire],
   [2, office.deactivate],
+  [6, money.confirmHandOver],
+  [2, money.reversePayment],
+  [3, money.changeRightToCollect],
   [2, office.backUp],
   [4, office.restore],
 ];

@@ -84,11 +84,13 @@ export async function deactivate(world, { app }) {
 export async function backUp(world) {
   await world.office.discardBackup(world.backup);
   world.backup = await world.office.backUp();
+  world.booksInBackup = structuredClone(world.books);
 }
 
 export async function restore(world) {
   const { office, phones, taps, tally, sabotage } = world;
   await office.restore(world.backup, sabotage.startEpoch);
+  world.books = structuredClone(world.booksInBackup);
   world.epoch = office.context.epoch;
   sabotage.afterRestore?.(office);
   tally.restores += 1;

@@ -51,6 +51,19 @@ const withoutField = (name) => (request) => {
 
 const holdingNothing = (request) => ({ ...request, url: request.url.replace('/hand-in/', '/no/') });
 
+function handingInNoMoney(request) {
+  if (request.url !== '/hand-in/entries') return request;
+  const { body, ...origin } = JSON.parse(request.data);
+  return { ...request, data: JSON.stringify({ ...origin, body: { ...body, payment: undefined } }) };
+}
+
+/** Notes the first receipt of a series, and no later one. */
+function stoppedCounter({ storage, ...device }) {
+  const multiSet = (rows) =>
+    storage.multiSet(rows.filter(([key]) => !key.startsWith('series/') || !storage.rows.has(key)));
+  return { ...device, storage: { ...storage, multiSet } };
+}
+
 const keepingSignIns = (db, epoch) => db.updateTable('installation').set({ epoch }).execute();
 
 export const SABOTAGE = {
@@ -64,5 +77,7 @@ export const SABOTAGE = {
   holding: () => ({ tamper: holdingNothing }),
   'former-ids': () => ({ wrapDevice: neverStoring('author/') }),
   'hand-ins': () => ({ wrapDevice: forgettingLeavers }),
+  counters: () => ({ wrapDevice: stoppedCounter }),
+  'held-payments': () => ({ tamper: handingInNoMoney }),
   doors: () => ({ tamper: withoutField('door') }),
 };

@@ -6,6 +6,7 @@ import { transact } from '../../server/db/transact.js';
 import { isWaiting, readEntry } from '../../src/data/outbox/outbox-entry.js';
 import { caseBody } from '../support/records.js';
 import { act } from './actions.js';
+import { judgeMoney } from './money.js';
 import { createNetwork } from './network.js';
 import { addNewcomer, ask, assignTask, call, idOf, NEWCOMER } from './office-actions.js';
 import { seededRandom } from './random.js';
@@ -37,10 +38,12 @@ async function beginDay(office, seed, tally, sabotage) {
     network: createNetwork({ app: office.app, random, tally, tamper }),
     emails: new Map(people.map(({ id, email }) => [id, email])),
     ...{ phones: [], taskIds: [], taps: [], faults: [], drafts: new Set() },
+    books: { handedOver: [], reversed: [] },
   };
   world.caseId = (await ask(world, 'manager', 'POST', '/cases', caseBody())).id;
   for (const person of people.slice(0, 2)) await assignTask(world, person);
   world.backup = await office.backUp();
+  world.booksInBackup = structuredClone(world.books);
 
   async function codeFor(person) {
     const id = await idOf(world, person);
@@ -132,6 +135,7 @@ export async function runSchedule(office, seed, tally, sabotage = {}) {
   tally.notApplied += stored.tasks.flatMap(({ events }) => events).filter((e) => e.refusal).length;
   tally.held += stored.held.length;
   await judgeCopy(world, random.pick(phones));
+  world.faults.push(...(await judgeMoney(world)));
   await office.discardBackup(world.backup);
   return [...world.faults, ...judgeTaps(world, stored), ...judgeDrafts(world, stored)];
 }

@@ -19,6 +19,9 @@ for (const [without, expected, sentence] of [
   ['holding', 'lost', 'without held records, it finds work that had no place lost'],
   ['former-ids', 'undrained', 'if phones forget whose work they hold, a newcomer’s is stranded'],
   ['hand-ins', 'kept', 'without hand-ins, it finds work left on a leaver’s phone'],
+  ['receipts', 'overbooked', 'without receipts, it finds a payment booked twice'],
+  ['counters', 'misnumbered', 'if phones forget their last receipt, it finds a number given twice'],
+  ['held-payments', 'unbooked', 'if held visits lose their payments, it finds money missing'],
   ['doors', 'misjudged', 'without the door that the phone held, it finds a check-in misjudged'],
 ]) {
   test(sentence, async () => {

@@ -5,6 +5,9 @@ const numberIn = (note) => Number(/^change (\d+)$/.exec(note ?? '')?.[1]) || und
 /** A tap's number, for an event that a tap made; otherwise the event's id. */
 export const markOf = (event) => event.check?.accuracyM ?? numberIn(event.note) ?? event.id;
 
+/** A phone stops keeping sent work at a chosen sign-out, and at a hand-in. */
+export const mayBeLost = (tap) => tap.isReleased && tap.predatesRestore;
+
 export const changesTheTask = (event) => event.kind === 'status' || event.kind === 'assigned';
 const isStale = (event) => ['conflict', 'earlier_change_refused'].includes(event.refusal);
 
@@ -43,12 +46,10 @@ function* faultsOf(tap, { tasks, held, photoNames }, world) {
   const found = [...events, ...held.filter(isOwn)];
   const copies = tap.photos.map(({ name }) => photoNames.filter((each) => each === name).length);
 
-  // A phone stops keeping sent work at a chosen sign-out, and at a hand-in.
-  const mayBeLost = tap.isReleased && tap.predatesRestore;
   for (const count of [found.length, ...copies]) {
     if (count > 1) yield 'doubled';
     // A tap that the app never confirmed, because it was killed first, may or may not arrive.
-    if (count === 0 && tap.isSaved && !mayBeLost) yield 'lost';
+    if (count === 0 && tap.isSaved && !mayBeLost(tap)) yield 'lost';
   }
   if (found.some(({ userId }) => world.emails.get(userId) !== tap.email)) yield 'miscredited';
   if (events.length > 0) yield* faultsOnTimeline(tap, task, events[0], world);
