@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { latitude, longitude, text } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { distanceM } from '../tasks/check-in.js';
 import { latinDigits } from '../text.js';
 
 const DEGREES = String.raw`([-+]?\d{1,3}[.,]\d+)°? ?`;
@@ -32,6 +33,12 @@ export function readCoordinates(pasted) {
 
 /** @param {Point} position */
 export const writeCoordinates = ({ lat, lon }) => `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
+
+/** A correction finds the right door. One that goes further than this is more likely a slip. */
+const FAR_M = 5000;
+
+/** @type {(from: Point, to: Point) => boolean} */
+export const isFarMove = (from, to) => distanceM(from, to) > FAR_M;
 
 export const coordinates = text(LIMITS.name).transform((pasted, context) => {
   const read = readCoordinates(pasted);

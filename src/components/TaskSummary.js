@@ -25,6 +25,7 @@ export function TaskMarks({ task, butOverdue }) {
       {!butOverdue && isOverdue(task, now) && (
         <StatusChip tone="danger" icon={mdiClockAlertOutline} label={t('common.overdue')} />
       )}
+      {task.withdrawn && <StatusChip tone="neutral" label={t('tasks.plan.withdrawn')} />}
       {stranded && <StatusChip tone="neutral" label={t('common.caseClosed')} />}
       {task.unsent ? (
         <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />

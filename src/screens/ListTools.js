@@ -16,7 +16,7 @@ export function useCanSelect(scope) {
 
 /**
  * Select and Export, in the masthead of Tasks and Records.
- * @param {{ scope: 'tasks' | 'cases', filter?: ListFilter, onSelect: () => void }} props
+ * @param {{ scope: 'tasks' | 'cases', filter: ListFilter, onSelect: () => void }} props
  */
 export function ListTools({ scope, filter, onSelect }) {
   const t = useT();

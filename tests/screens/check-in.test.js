@@ -178,6 +178,7 @@ describe('a manager’s remedies', () => {
     await screen.findByText('Check-in requirement lifted');
     await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
     await press('Done');
+    await press('Finish it');
     await serverHas(task, { status: 'done', requiresLocation: false });
   });
 

@@ -9,6 +9,9 @@ import { showRefusal } from '../form/showRefusal';
 import { SubmitOnEnter } from '../form/SubmitOnEnter';
 import { useLeaveGuard } from '../layout/useLeaveGuard';
 
+/** What `onSubmit` answers when it has a question to ask first. */
+export const STAYS_OPEN = Symbol('stays open');
+
 /**
  * A short form, open while it is mounted. It closes once `onSubmit` succeeds, shows the refusal if
  * that throws, and asks before typed text is thrown away.
@@ -33,8 +36,7 @@ export function FormDialog({ form, submitLabel, onSubmit, onDismiss, children, .
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      await onSubmit(values);
-      onDismiss();
+      if ((await onSubmit(values)) !== STAYS_OPEN) onDismiss();
     } catch (failure) {
       showRefusal(form, failure);
     }

@@ -3,6 +3,8 @@
 import {
   mdiAccountArrowRightOutline,
   mdiAlertCircleOutline,
+  mdiCalendarArrowRight,
+  mdiCancel,
   mdiCheck,
   mdiClipboardTextOutline,
   mdiClose,
@@ -14,6 +16,7 @@ import {
   mdiNoteTextOutline,
   mdiPause,
   mdiPlayOutline,
+  mdiUndo,
 } from '@mdi/js';
 import { useFormat } from '../../i18n/format';
 import { useErrorText, useT } from '../../i18n/translate';
@@ -45,7 +48,7 @@ const isPlain = (kind) => kind in PLAIN_ICONS;
  * @param {TaskEvent} event
  * @returns {Words}
  */
-export function useEventWords({ kind, toStatus, assignee, refusal, check, visit }) {
+export function useEventWords({ kind, toStatus, assignee, refusal, due, check, visit }) {
   const t = useT();
   const errorText = useErrorText();
   const format = useFormat();
@@ -74,6 +77,15 @@ export function useEventWords({ kind, toStatus, assignee, refusal, check, visit 
         visit.photosToCome > 0 && t('tasks.visit.photosToCome', { count: visit.photosToCome }),
       ],
     };
+  }
+  if (due) {
+    const title = t('tasks.plan.event.rescheduled');
+    const lines = [`${format.due(due.from)} → ${format.due(due.to)}`];
+    return { icon: mdiCalendarArrowRight, tone: 'neutral', title, lines };
+  }
+  if (kind === 'withdrawn' || kind === 'reinstated') {
+    const icon = kind === 'withdrawn' ? mdiCancel : mdiUndo;
+    return { icon, tone: 'neutral', title: t(`tasks.plan.event.${kind}`) };
   }
   if (isPlain(kind)) {
     return { icon: PLAIN_ICONS[kind], tone: 'neutral', title: t(`tasks.event.${kind}`) };

@@ -1,13 +1,15 @@
 /** @import { input as Input } from 'zod' */
+/** @import { PlanChange } from '../../../domain/tasks/plan.js' */
 /** @import * as inputs from '../../../domain/tasks/task-inputs.js' */
 /** @import { Task, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Options } from '../http/api' */
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api } from '../http/api';
 import { keepInCopy } from '../offline-copy/use-copy';
 import { casesKey } from './cases';
 import { tasksKey } from './tasks';
-import { fetchByIds } from './by-ids';
+import { fetchAbout, fetchByIds } from './by-ids';
 import { useWrite } from './write';
 
 // A manager's writes need a connection: they are decisions about the office as it stands now.
@@ -52,6 +54,33 @@ export function useCreateTasks() {
     (input, options) => api.post('/tasks/bulk', input, options),
     { invalidates },
   );
+}
+
+/** @param {PlanChange} change */
+export function useChangePlan(change) {
+  return useWrite(
+    /** @type {(input: { taskIds: string[], reason: string, dueAt?: string }, options: Options) => Promise<{ count: number }>} */
+    (input, options) => api.post(`/tasks/${change}`, input, options),
+    { invalidates, awaitsRefetch: true },
+  );
+}
+
+/**
+ * Tells whether one of these cases has an open task of a type, whoever holds it.
+ * @param {string[]} caseIds
+ * @returns {(task: Pick<Task, 'caseId' | 'type'>) => boolean}
+ */
+export function useHasOpenTask(caseIds) {
+  const { data } = useQuery({
+    queryKey: [...tasksKey, 'open-types', caseIds],
+    /** @returns {Promise<Pick<Task, 'caseId' | 'type'>[]>} */
+    queryFn: ({ signal }) => fetchAbout('/tasks/open-types', 'caseIds', caseIds, signal),
+    staleTime: 0,
+  });
+  return useMemo(() => {
+    const open = new Set(data?.map(({ caseId, type }) => caseId + type));
+    return ({ caseId, type }) => open.has(caseId + type);
+  }, [data]);
 }
 
 /** Reads ticked tasks again, also those that the list no longer shows. */

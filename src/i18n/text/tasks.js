@@ -1,9 +1,11 @@
 import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../../domain/tasks/check-in.js';
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
 import * as fieldWork from './fieldWork';
+import * as plan from './plan';
 
 export const en = {
   ...fieldWork.en,
+  plan: plan.en,
   title: 'Tasks',
   task: 'Task',
   whose: 'Whose tasks',
@@ -119,6 +121,7 @@ export const en = {
   },
   errors: {
     ...fieldWork.en.errors,
+    ...plan.en.errors,
     assignee_required: 'Choose who does the work.',
   },
 };
@@ -126,6 +129,7 @@ export const en = {
 /** @type {typeof en} */
 export const fr = {
   ...fieldWork.fr,
+  plan: plan.fr,
   title: 'Tâches',
   task: 'Tâche',
   whose: 'Tâches affichées',
@@ -244,6 +248,7 @@ export const fr = {
   },
   errors: {
     ...fieldWork.fr.errors,
+    ...plan.fr.errors,
     assignee_required: 'Choisissez qui s’en charge.',
   },
 };

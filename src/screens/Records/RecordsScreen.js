@@ -61,7 +61,7 @@ export function RecordsScreen() {
   const usualBar = {
     title: t('cases.title'),
     onRefresh: list.refetch,
-    actions: <ListTools scope="cases" onSelect={selection.start} />,
+    actions: <ListTools scope="cases" filter={filter} onSelect={selection.start} />,
     ...(canCreate && (filter.addressToVerify && list.items.length > 0 ? verifying : creating)),
   };
 

@@ -8,14 +8,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { distanceM, judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import {
   coordinates,
+  isFarMove,
   readCoordinates,
   writeCoordinates,
 } from '../../../domain/cases/coordinates.js';
 import { liftLocationInput } from '../../../domain/tasks/task-inputs.js';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { ClashCallout } from '../../components/form/ClashCallout';
+import { showRefusal } from '../../components/form/showRefusal';
 import { TextField } from '../../components/form/TextField';
-import { FormDialog } from '../../components/dialogs/FormDialog';
+import { FormDialog, STAYS_OPEN } from '../../components/dialogs/FormDialog';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
 import { Row } from '../../components/layout/Row';
@@ -25,7 +27,10 @@ import { useCorrectPosition } from '../../data/queries/task-management';
 import { useTask } from '../../data/queries/tasks';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { FarMoveDialog } from '../Plan/FarMoveDialog';
 import { useOpenMap } from './useOpenMap';
+
+/** @typedef {{ coordinates: Point, reason: string }} Correction */
 
 const SHOWN_CHECKS = 3;
 const positionForm = liftLocationInput.extend({ coordinates });
@@ -63,9 +68,11 @@ export function PositionDialog({ task, onDismiss }) {
   const { control } = form;
   const checks = usableChecks(task);
   const [seen, setSeen] = useState(task.address);
+  const [doubtful, setDoubtful] = useState(/** @type {Correction | null} */ (null));
   const address = useTask(task.id).data?.address ?? seen;
   const isClash = !isEqual(address, seen) && !correct.isPending && !correct.isSuccess;
   const from = positionOf(address);
+  const seenAt = positionOf(seen);
   const to = readCoordinates(useWatch({ control, name: 'coordinates' }));
 
   /** @param {Point} point */
@@ -80,18 +87,32 @@ export function PositionDialog({ task, onDismiss }) {
     form.clearErrors('root');
   }
 
-  /** @param {{ coordinates: Point, reason: string }} values */
+  /** @param {Correction} values */
   async function save({ coordinates: point, reason }) {
     await correct.mutateAsync({ id: task.id, ...point, reason, seen });
     showMessage(t('tasks.remedies.corrected'));
   }
+
+  /** @param {Correction} values */
+  function saveUnlessFar(values) {
+    if (!seenAt || !isFarMove(seenAt, values.coordinates)) return save(values);
+    setDoubtful(values);
+    return STAYS_OPEN;
+  }
+
+  /** @param {Correction} values */
+  const saveAnyway = (values) =>
+    save(values).then(onDismiss, (failure) => {
+      setDoubtful(null);
+      showRefusal(form, failure);
+    });
 
   return (
     <FormDialog
       form={form}
       title={t('tasks.remedies.correct')}
       submitLabel={t('common.save')}
-      onSubmit={save}
+      onSubmit={saveUnlessFar}
       onDismiss={onDismiss}
     >
       <Muted>{t('tasks.remedies.correctEffect')}</Muted>
@@ -135,6 +156,15 @@ export function PositionDialog({ task, onDismiss }) {
           theirs={from ? `${address.text} (${writeCoordinates(from)})` : address.text}
           keepMine={keepMine}
           takeTheirs={onDismiss}
+        />
+      )}
+      {doubtful && seenAt && (
+        <FarMoveDialog
+          from={seenAt}
+          to={doubtful.coordinates}
+          loading={correct.isPending}
+          onConfirm={() => saveAnyway(doubtful)}
+          onDismiss={() => setDoubtful(null)}
         />
       )}
     </FormDialog>

@@ -16,6 +16,7 @@ import { isFailure } from '../../data/http/failure';
 import { useTask } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { useReportAction } from '../documents/documentActions';
+import { WithdrawnNotice } from '../Plan/WithdrawnNotice';
 import { CaseDocuments } from './CaseDocuments';
 import { CaseVisits } from './CaseVisits';
 import { TaskFacts } from './TaskFacts';
@@ -93,6 +94,7 @@ export function TaskDetailScreen({ route }) {
           {(shown) => (
             <View style={[styles.stack, isWide && styles.columns]}>
               <View style={[styles.stack, isWide && styles.column]}>
+                <WithdrawnNotice task={shown} />
                 <CheckInNotice task={shown} />
                 <TaskFacts task={shown} onEditInstructions={editInstructions} />
                 <CaseDocuments task={shown} />

@@ -15,7 +15,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useState } from 'react';
-import { offeredStatuses, recordRefusal } from '../../../domain/tasks/task-change.js';
+import { isCancelledByWithdrawing } from '../../../domain/tasks/plan.js';
+import { managesTask, offeredStatuses, recordRefusal } from '../../../domain/tasks/task-change.js';
 import { awaitsCheckIn, stepsOf } from '../../../domain/tasks/task-steps.js';
 import { ErrorCallout } from '../../components/layout/Callout';
 import { isRefusal } from '../../data/http/failure';
@@ -23,6 +24,8 @@ import { useActor } from '../../data/session/actor';
 import { useChangeStatus } from '../../data/outbox/task-changes';
 import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
+import { OnBehalfDialog } from '../Plan/OnBehalfDialog';
+import { usePlanActions } from '../Plan/usePlanActions';
 import { ReassignConflict, ReassignDialog } from '../Tasks/ReassignDialog';
 import { InstructionsDialog } from './InstructionsDialog';
 import { NoteDialog } from './NoteDialog';
@@ -30,7 +33,7 @@ import { PositionDialog } from './PositionDialog';
 import { LiftDialog } from './Remedies';
 import { useDoorActions } from './useDoorActions';
 
-/** @typedef {{ step: NotePurpose | 'reassign' | 'correct' | 'lift' | 'instructions', task: TaskView, draftedAs?: NotePurpose }} Question */
+/** @typedef {{ step: NotePurpose | 'in_progress' | 'done' | 'reassign' | 'correct' | 'lift' | 'instructions', task: TaskView, draftedAs?: NotePurpose }} Question */
 
 /** @type {Record<Step, string>} */
 const ICONS = {
@@ -51,6 +54,9 @@ function QuestionDialog({ step, task, draftedAs, onDismiss, onConflict }) {
   switch (step) {
     case 'reassign':
       return <ReassignDialog tasks={[task]} onDismiss={onDismiss} onConflict={onConflict} />;
+    case 'in_progress':
+    case 'done':
+      return <OnBehalfDialog task={task} status={step} onDismiss={onDismiss} />;
     case 'correct':
       return <PositionDialog task={task} onDismiss={onDismiss} />;
     case 'lift':
@@ -75,6 +81,7 @@ export function useTaskActions(task) {
   const now = useNow();
   const changeStatus = useChangeStatus();
   const door = useDoorActions(task, changeStatus);
+  const plan = usePlanActions(task && managesTask(task, actor) ? [task] : []);
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
   const [hadConflict, setHadConflict] = useState(false);
 
@@ -84,7 +91,7 @@ export function useTaskActions(task) {
     setHadConflict(false);
     if (step === 'check_in') navigation.navigate('CheckIn', { id: seen.id });
     else if (step === 'visit') navigation.navigate('RecordVisit', { id: seen.id });
-    else if (step === 'in_progress' || step === 'done')
+    else if ((step === 'in_progress' || step === 'done') && seen.assigneeId === actor.id)
       changeStatus.mutate({ task: seen, status: step });
     else setQuestion({ step, task: seen });
   }
@@ -107,12 +114,14 @@ export function useTaskActions(task) {
       onPress: () => take(step, seen),
     }));
 
-  const dialog = question && (
+  const dialog = question ? (
     <QuestionDialog
       {...question}
       onDismiss={() => setQuestion(null)}
       onConflict={() => setHadConflict(true)}
     />
+  ) : (
+    plan.dialog
   );
   if (!task) return { next: [], others: [], take, continueNote, dialog };
 
@@ -120,7 +129,10 @@ export function useTaskActions(task) {
   // Done comes first after a handover. "I'm here" stands for the check-in and the visit.
   const [finish, rest] = partition(next, (step) => step === 'done' && step === next[0]);
   const [covered, left] = partition(rest, (step) => door.isArriving && AT_THE_DOOR.includes(step));
-  const ranked = [...actionsFor(finish, task), ...door.actions, ...actionsFor(left, task)];
+  const undo = plan.reinstate.disabled ? [] : [plan.reinstate];
+  // An unstarted task has its own Cancel, which also works offline.
+  const replan = [plan.reschedule, ...(isCancelledByWithdrawing(task) ? [] : [plan.withdraw])];
+  const ranked = [...undo, ...actionsFor(finish, task), ...door.actions, ...actionsFor(left, task)];
   const { error } = changeStatus;
   const needsCheckIn = awaitsCheckIn(task, actor, now);
   // The check-in may have been made or lifted since it was asked for.
@@ -128,7 +140,11 @@ export function useTaskActions(task) {
   const failure = error && !isSettled ? <ErrorCallout error={error} /> : null;
   return {
     next: ranked.slice(0, 2),
-    others: [...ranked.slice(2), ...actionsFor([...covered, ...others], task)],
+    others: [
+      ...ranked.slice(2),
+      ...actionsFor([...covered, ...others], task),
+      ...replan.filter(({ disabled }) => !disabled),
+    ],
     addNote: !recordRefusal(task, 'note', actor) && {
       label: t('tasks.detail.addNote'),
       icon: mdiPlus,

@@ -29,13 +29,14 @@ import { useCreateTasks } from '../../data/queries/task-management';
 import { useNow } from '../../i18n/clock';
 import { useT } from '../../i18n/translate';
 import { AddressWarnings, ChosenCases } from './ChosenCases';
+import { useDoubles } from './useDoubles';
 import { SharePreview } from './SharePreview';
 
 const USUAL_DAYS = 7;
-const assignmentForm = bulkTaskInput.omit({ caseIds: true });
+const assignmentForm = bulkTaskInput.omit({ caseIds: true, doubles: true });
 
 /** @param {{ cases: Case[], leftOut: number }} props */
-export function AssignmentForm({ cases, leftOut }) {
+export function AssignmentForm({ cases: chosen, leftOut }) {
   const t = useT();
   const navigation = useNavigation();
   const today = dateAt(useNow(), useCouncil().timeZone);
@@ -50,7 +51,7 @@ export function AssignmentForm({ cases, leftOut }) {
       dueAt: addDays(today, USUAL_DAYS),
       requiresLocation: false,
       instructions: '',
-      share: cases.some(({ address }) => positionOf(address)) ? 'district' : 'list',
+      share: chosen.some(({ address }) => positionOf(address)) ? 'district' : 'list',
     },
   });
   const { control } = form;
@@ -58,6 +59,7 @@ export function AssignmentForm({ cases, leftOut }) {
   const { field: assignees } = useController({ control, name: 'assigneeIds' });
   const { field: rule } = useController({ control, name: 'share' });
   const requiresLocation = useWatch({ control, name: 'requiresLocation' });
+  const { cases, doubles, warning } = useDoubles(chosen, useWatch({ control, name: 'type' }));
   const guard = useLeaveGuard(isDirty);
 
   // Someone who has left the list can no longer be unticked.
@@ -69,7 +71,7 @@ export function AssignmentForm({ cases, leftOut }) {
   });
 
   const count = cases.length;
-  const several = count > 1;
+  const several = chosen.length > 1;
   const caseIds = cases.map(({ id }) => id);
   const byDistrict = rule.value === 'district' && assignees.value.length > 1;
   const shares = useMemo(
@@ -90,8 +92,9 @@ export function AssignmentForm({ cases, leftOut }) {
   }
 
   const save = form.handleSubmit(async (values) => {
+    if (count === 0) return form.setError('root', { message: 'all_doubled' });
     try {
-      await create.mutateAsync({ ...values, caseIds });
+      await create.mutateAsync({ ...values, caseIds, doubles });
     } catch (failure) {
       return showRefusal(form, failure);
     }
@@ -106,15 +109,15 @@ export function AssignmentForm({ cases, leftOut }) {
   const error = lacksAssignee ? 'assignee_required' : (errors.assigneeIds ?? errors.root);
   return (
     <Screen
-      title={t('tasks.form.title', { count })}
+      title={t('tasks.form.title', { count: chosen.length })}
       mainAction={{
-        label: t('tasks.form.create', { count }),
+        label: t('tasks.form.create', { count: count || 1 }),
         loading: isSubmitting || create.isSuccess,
         onPress: save,
       }}
       footer={error && <ErrorCallout error={error} />}
     >
-      <ChosenCases cases={cases} />
+      <ChosenCases cases={chosen} />
       {leftOut > 0 && (
         <Callout tone="warning">{t('tasks.form.leftOut', { count: leftOut })}</Callout>
       )}
@@ -124,6 +127,7 @@ export function AssignmentForm({ cases, leftOut }) {
         label={t('tasks.type')}
         options={TASK_TYPES.map((value) => ({ value, label: t(`common.taskType.${value}`) }))}
       />
+      {!create.isSuccess && warning}
       <DateTimeField control={control} name="dueAt" label={t('tasks.due')} min={today} />
       <SwitchField
         control={control}
@@ -157,7 +161,7 @@ export function AssignmentForm({ cases, leftOut }) {
           </QueryState>
         </Section>
       </FieldFrame>
-      {assignees.value.length > 1 && (
+      {assignees.value.length > 1 && count > 0 && (
         <SharePreview
           rule={byDistrict ? 'district' : 'list'}
           onChange={rule.onChange}

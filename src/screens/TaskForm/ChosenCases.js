@@ -10,7 +10,7 @@ import { useT } from '../../i18n/translate';
 const NAMED = 3;
 
 /** @returns {(cases: Case[]) => string} */
-function useReferences() {
+export function useReferences() {
   const t = useT();
   return (cases) => {
     const references = cases

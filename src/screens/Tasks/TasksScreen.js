@@ -46,7 +46,7 @@ function TaskList({ scope }) {
 
   const usualBar = {
     title: t('tasks.title'),
-    actions: <ListTools scope="tasks" onSelect={selection.start} />,
+    actions: <ListTools scope="tasks" filter={filter} onSelect={selection.start} />,
     onRefresh: list.refetch,
   };
 

@@ -8,6 +8,7 @@ import { isOver } from '../../../domain/tasks/task-steps.js';
 import { Muted } from '../../components/text/Muted';
 import { useRereadTasks } from '../../data/queries/task-management';
 import { useT } from '../../i18n/translate';
+import { usePlanActions } from '../Plan/usePlanActions';
 import { useSelectionBar } from '../useSelectionBar';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
 
@@ -34,8 +35,13 @@ export function useTaskSelection(selection, { filter, items, hasMore }) {
   const movable = selected.filter((task) => !isOver(task));
   const leftOut = selected.length - movable.length;
 
+  const plan = usePlanActions(movable, selection.stop);
   /** @type {(Action | false)[]} */
-  const moreActions = [];
+  const moreActions = [
+    plan.reschedule,
+    { ...plan.withdraw, label: t('tasks.plan.withdraw.ofSelection') },
+    !plan.reinstate.disabled && plan.reinstate,
+  ];
 
   const bar = {
     ...shared,
@@ -57,6 +63,7 @@ export function useTaskSelection(selection, { filter, items, hasMore }) {
 
   const dialogs = (
     <>
+      {plan.dialog}
       {reassigning === 'open' && (
         <ReassignDialog
           tasks={movable}
