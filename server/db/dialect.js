@@ -1,5 +1,5 @@
 // What the rest of the server may know of its database. SQLite and PostgreSQL each fill it in.
-/** @import { RawBuilder, SelectQueryBuilder } from 'kysely' */
+/** @import { OperationNodeSource, RawBuilder, SelectQueryBuilder } from 'kysely' */
 /** @import { Channel, Listener } from './postgres-channel.js' */
 /** @import { Db, Tables } from './tables.js' */
 import { openPostgres } from './postgres.js';
@@ -15,6 +15,8 @@ import { openSqlite } from './sqlite.js';
  *   a copy, which may pause for minutes and which no caller waits on.
  * @property {<T>(read: (db: Db) => Promise<T>) => Promise<T>} atOneInstant Many reads that see
  *   the same data. For a database that was opened read-only, and that nothing else uses.
+ * @property {(trx: Db, writes: Write[]) => Promise<unknown>} writeTogether In one round trip, where
+ *   there is any. None may depend on another's rows.
  * @property {<Name extends keyof Tables>(table: Name, index: string) => RawBuilder<Tables[Name]>} throughIndex
  *   SQLite keeps no statistics here, and left to itself takes the narrowest index that fits.
  * @property {(trx: Db, name: string) => Promise<unknown>} lock Holds a name until the commit.
@@ -26,6 +28,8 @@ import { openSqlite } from './sqlite.js';
  * @property {() => Promise<unknown>} dropOldPages Empties SQLite's log, which holds deleted text.
  * @property {() => Promise<unknown>} close
  */
+
+/** @typedef {OperationNodeSource & { execute(): Promise<unknown> }} Write An insert or an update. */
 
 /** @type {(error: unknown) => string} */
 const codeOf = (error) => (error instanceof Error && 'code' in error ? String(error.code) : '');

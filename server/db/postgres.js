@@ -50,6 +50,10 @@ export function openPostgres(connectionString, forLongWork) {
         .finally(() => own.destroy());
     },
     atOneInstant: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
+    writeTogether(trx, writes) {
+      const named = writes.map((write, index) => sql`${sql.raw(`w${index}`)} as (${write})`);
+      return sql`with ${sql.join(named)} select`.execute(trx);
+    },
     throughIndex: (table) => sql`${sql.id(table)}`,
     lock: (trx, name) =>
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx),

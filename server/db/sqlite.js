@@ -57,6 +57,9 @@ export function openSqlite(file, readOnly) {
       await sql`begin deferred`.execute(db);
       return read(db).finally(() => sql`rollback`.execute(db));
     },
+    async writeTogether(_trx, writes) {
+      for (const write of writes) await write.execute();
+    },
     throughIndex: (table, index) =>
       sql`(select * from ${sql.id(table)} indexed by ${sql.id(index)})`,
     lock: async () => {},

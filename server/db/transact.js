@@ -1,4 +1,5 @@
 /** @import { Context } from '../context.js' */
+/** @import { Write } from './dialect.js' */
 /** @import { Db } from './tables.js' */
 import { isDeadlock } from './dialect.js';
 
@@ -7,6 +8,7 @@ import { isDeadlock } from './dialect.js';
  * @property {Context} context
  * @property {Db} db Use this handle for every query until the commit.
  * @property {number} now
+ * @property {(write: Write) => void} beforeCommit For a write that nothing in the transaction reads.
  * @property {(effect: () => void) => void} afterCommit
  */
 
@@ -24,9 +26,19 @@ export async function transact(context, work) {
     /** @type {(() => void)[]} */
     const effects = [];
     try {
-      const result = await context.database.transaction((db) =>
-        work({ context, db, now: context.now(), afterCommit: (effect) => effects.push(effect) }),
-      );
+      const result = await context.database.transaction(async (db) => {
+        /** @type {Write[]} */
+        const writes = [];
+        const outcome = await work({
+          context,
+          db,
+          now: context.now(),
+          beforeCommit: (write) => writes.push(write),
+          afterCommit: (effect) => effects.push(effect),
+        });
+        if (writes.length > 0) await context.database.writeTogether(db, writes);
+        return outcome;
+      });
       for (const effect of effects) effect();
       return result;
     } catch (error) {

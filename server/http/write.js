@@ -72,10 +72,8 @@ export async function write(context, request, { apply, answer, upload }) {
       if (key) {
         const { id: recordId, version = null, refusal = null } = outcome;
         const owner = { councilId: actor.councilId, userId: actor.id };
-        await transaction.db
-          .insertInto('receipts')
-          .values({ ...owner, key, fingerprint, recordId, version, refusal })
-          .execute();
+        const receipt = { ...owner, key, fingerprint, recordId, version, refusal };
+        transaction.beforeCommit(transaction.db.insertInto('receipts').values(receipt));
       }
       return outcome;
     });

@@ -12,7 +12,6 @@ import {
   makeEvent,
   managesTask,
 } from '../../domain/tasks/task-change.js';
-import { rankOf } from '../../domain/tasks/task-filter.js';
 import { lockCouncil } from '../admin/administer.js';
 import { formerPosition } from '../cases/addresses.js';
 import { markCaseStarted } from '../cases/history.js';
@@ -22,7 +21,7 @@ import { findReceipt } from '../http/write.js';
 import { takePayment } from '../payments/take.js';
 import { nextVersion } from '../restore/epoch.js';
 import { holdTask } from './lock.js';
-import { saveFieldEvent, saveReturnDay } from './save-events.js';
+import { saveFieldEvent, saveReturnDay, saveStatusChange } from './save-events.js';
 
 /** @typedef {ReturnType<typeof readClocks>} Clocks */
 
@@ -122,15 +121,7 @@ export async function changeStatus(work, id, change, clocks) {
   }
 
   const next = { ...task, ...result.task, version: nextVersion(work.context, task.version) };
-  const { status, version, blockedReason } = next;
-  const blocked = { blockedReason, blockedBy: blockedReason && work.actor.id };
-  const doneAt = status === 'done' ? stamp.at : null;
-  await work.db
-    .updateTable('tasks')
-    .set({ status, version, ...blocked, doneAt, rank: rankOf(next), updatedAt: clocks.receivedAt })
-    .where('id', '=', id)
-    .execute();
   if (next.caseStatus !== task.caseStatus) await markCaseStarted(work, task.caseId);
-  await saveFieldEvent(work, next, result.event, clocks.capturedAt);
+  await saveStatusChange(work, next, result.event, clocks.capturedAt);
   return { task: next };
 }

@@ -205,9 +205,7 @@ export async function listTasks({ database, now }, actor, filter) {
       const page = many
         ? await firstOfMany(db, read, part, many, limit)
         : read.selectAll('t').orderBy(orderOf(part)).limit(limit);
-      const rows = await selectTasks(db, actor.councilId, sql`${page}`)
-        .orderBy(orderOf(part))
-        .execute();
+      const rows = await selectTasks(db, page, sql`order by ${orderOf(part)}`);
       tasks.push(...rows.map((row) => presentTask(row, actor)));
     }
   }

@@ -1,4 +1,4 @@
-/** @import { InferResult, RawBuilder } from 'kysely' */
+/** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { Task, TaskDetail } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
@@ -17,50 +17,41 @@ import { progressOf } from './progress.js';
  * @typedef {StoredTask & TaskDetail} StoredTaskDetail
  */
 
-/** @type {RawBuilder<string | null>} */
-const CASE_ADDRESS = sql`case when c."addressId" <> t."addressId"
-  then (select nullif(text, a.text) from addresses where id = c."addressId") end`;
+/**
+ * @typedef {Omit<Tables['tasks'], 'councilId' | 'rank' | 'referenceOrder' | 'createdAt'>
+ *   & Pick<Tables['cases'], 'reference' | 'creditorName' | 'debtorName' | 'debtorPhone' | 'accessNotes' | 'amountDue' | 'linesTotal'>
+ *   & Pick<Tables['addresses'], 'text' | 'lat' | 'lon' | 'verified' | 'approximate'>
+ *   & Pick<Tables['memberships'], 'fullName'>
+ *   & { caseStatus: Task['caseStatus'], caseAddress: string | null }} TaskRow
+ */
 
 /**
- * A council's tasks (`t`) with their cases (`c`), whoever may see them.
+ * Tasks (`t`) with their cases, whoever may see them.
  * @param {Db} db
- * @param {string} councilId
- * @param {RawBuilder<Tables['tasks']>} [tasks]
+ * @param {Expression<unknown>} tasks The table, or a query of it.
+ * @param {Expression<unknown>} rest What follows the joins. One of the two keeps to a council.
+ * @returns {Promise<TaskRow[]>}
  */
-export const selectTasks = (db, councilId, tasks = sql`tasks`) =>
-  db
-    .selectFrom(tasks.as('t'))
-    .innerJoin('cases as c', 'c.id', 't.caseId')
-    .innerJoin('addresses as a', 'a.id', 't.addressId')
-    .innerJoin('memberships as m', (join) =>
-      join.onRef('m.councilId', '=', 't.councilId').onRef('m.userId', '=', 't.assigneeId'),
-    )
-    .select(['t.id', 't.caseId', 't.addressId', 't.assigneeId', 't.type', 't.dueAt', 't.status'])
-    .select(['t.requiresLocation', 't.version', 't.createdBy', 't.updatedAt', 'm.fullName'])
-    .select(['c.reference', 'c.status as caseStatus', 'c.creditorName', 'c.debtorName'])
-    .select([
-      't.instructions',
-      't.returnOn',
-      't.withdrawn',
-      't.doneAt',
-      't.blockedReason',
-      't.blockedBy',
-    ])
-    .select(['t.attempts', 't.lastOutcome', 't.lastVisitAt'])
-    .select(['c.debtorPhone', 'c.accessNotes', 'c.amountDue', 'c.linesTotal'])
-    .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate'])
-    .select(CASE_ADDRESS.as('caseAddress'))
-    .where('t.councilId', '=', councilId);
+export async function selectTasks(db, tasks, rest) {
+  /** @type {RawBuilder<TaskRow>} */
+  const query = sql`
+    select t.id, t."caseId", t."addressId", t."assigneeId", t.type, t."dueAt", t.status, t.version,
+      t."requiresLocation", t."createdBy", t."updatedAt", t.instructions, t."returnOn", t.withdrawn,
+      t."doneAt", t."blockedReason", t."blockedBy", t.attempts, t."lastOutcome", t."lastVisitAt",
+      c.reference, c.status as "caseStatus", c."creditorName", c."debtorName", c."debtorPhone",
+      c."accessNotes", c."amountDue", c."linesTotal",
+      a.text, a.lat, a.lon, a.verified, a.approximate, m."fullName",
+      case when c."addressId" <> t."addressId"
+        then (select nullif(text, a.text) from addresses where id = c."addressId") end as "caseAddress"
+    from ${tasks} as t
+    join cases as c on c.id = t."caseId"
+    join addresses as a on a.id = t."addressId"
+    join memberships as m on m."councilId" = t."councilId" and m."userId" = t."assigneeId"
+    ${rest}`;
+  return (await query.execute(db)).rows;
+}
 
-/**
- * The same, for a condition that names its rows by id.
- * @param {Db} db
- * @param {string} councilId
- */
-const selectTasksById = (db, councilId) =>
-  selectTasks(db, councilId).clearWhere().where(inCouncil('t.councilId', councilId));
-
-/** @type {(row: InferResult<ReturnType<typeof selectTasks>>[number], actor: Member) => StoredTask} */
+/** @type {(row: TaskRow, actor: Member) => StoredTask} */
 export function presentTask(row, actor) {
   return {
     id: row.id,
@@ -106,7 +97,8 @@ export function presentTask(row, actor) {
  * @type {(db: Db, actor: Member, id: string) => Promise<StoredTaskDetail | undefined>}
  */
 export async function readTaskUnchecked(db, actor, id) {
-  const row = await selectTasks(db, actor.councilId).where('t.id', '=', id).executeTakeFirst();
+  const wanted = sql`where t.id = ${id} and t."councilId" = ${actor.councilId}`;
+  const [row] = await selectTasks(db, sql`tasks`, wanted);
   if (!row) return undefined;
   return { ...presentTask(row, actor), events: await readEventsOfTask(db, actor, row) };
 }
@@ -120,10 +112,9 @@ export const ifVisible = (task, actor) => (task && canSeeTask(actor, task) ? tas
  */
 export async function readTasksUnchecked(db, actor, column, ids) {
   if (ids.length === 0) return [];
-  const rows = await selectTasksById(db, actor.councilId)
-    .where(column, 'in', ids)
-    .orderBy('t.id')
-    .execute();
+  const wanted = sql`where ${sql.ref(column)} in (${sql.join(ids)})
+    and ${inCouncil('t.councilId', actor.councilId)} order by t.id`;
+  const rows = await selectTasks(db, sql`tasks`, wanted);
   return rows.map((row) => presentTask(row, actor));
 }
 

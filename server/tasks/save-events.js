@@ -3,6 +3,7 @@
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTask } from './read.js' */
 import { makeEvent } from '../../domain/tasks/task-change.js';
+import { rankOf } from '../../domain/tasks/task-filter.js';
 import { bit, insertRows, newId } from '../db/rows.js';
 import { announceTaskEvents } from '../notifications/announce.js';
 import { countVisit } from './progress.js';
@@ -51,6 +52,27 @@ export async function saveFieldEvent(work, task, event, capturedAt) {
     await insertRows(db, 'visits', [{ ...origin, ...visit, key: event.key }]);
     await countVisit(work, task, { ...origin, ...event.visit });
   }
+}
+
+/**
+ * Takes the task as the event leaves it.
+ * @type {typeof saveFieldEvent}
+ */
+export async function saveStatusChange(work, task, event, capturedAt) {
+  const { status, version, blockedReason } = task;
+  const row = eventRow(event, capturedAt);
+  const columns = {
+    status,
+    version,
+    blockedReason,
+    blockedBy: blockedReason && event.userId,
+    doneAt: status === 'done' ? row.at : null,
+    rank: rankOf(task),
+    updatedAt: row.receivedAt,
+  };
+  work.beforeCommit(work.db.updateTable('tasks').set(columns).where('id', '=', task.id));
+  work.beforeCommit(work.db.insertInto('task_events').values(row));
+  await announceTaskEvents(work, [{ task, event }]);
 }
 
 /** @type {(work: Work, task: StoredTask, returnOn: string | null) => Promise<void>} */
