@@ -35,6 +35,9 @@ export const TROUBLE = [
 /** The unread count stops here, so that it stays quick after a long absence. */
 export const MAX_UNREAD_COUNT = 1000;
 
+/** A day's round: a notification about no more than this opens its records offline too. */
+export const MAX_NAMED_TARGETS = 60;
+
 const eventType = oneOf(EVENT_TYPES);
 const targetType = oneOf(['task', 'case', 'held_record']);
 
@@ -49,6 +52,7 @@ export const notificationSchema = z.object({
   /** How many things it is about. The target is the first of them. */
   count: z.number(),
   groupId: z.string().optional().describe('The filter of that name lists exactly these records'),
+  targetIds: z.array(z.string()).optional().describe(`Those records, up to ${MAX_NAMED_TARGETS}`),
   needsAction: z.boolean().describe('It tells of trouble that has not been settled'),
   /** False once the reader may no longer see the target. */
   visible: z.boolean(),

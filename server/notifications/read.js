@@ -1,10 +1,10 @@
 /** @import { InferResult, RawBuilder } from 'kysely' */
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { Notification, NotificationPage, NotificationQuery } from '../../domain/notification-schemas.js' */
-/** @import { TaskType } from '../../domain/tasks/task-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Target } from './wording.js' */
 import { sql } from 'kysely';
 import { id as idField } from '../../domain/fields.js';
 import { MAX_UNREAD_COUNT } from '../../domain/notification-schemas.js';
@@ -14,6 +14,7 @@ import { readHeldTargets } from '../held/read.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { languageOf } from '../people/active-member.js';
 import { readVisibleTasks } from '../tasks/read.js';
+import { readSmallGroups } from './groups.js';
 import { needsAction } from './needs-action.js';
 import { wordNotification } from './wording.js';
 
@@ -37,7 +38,7 @@ export const selectNotifications = ({ database, now }, reader) =>
 
 /**
  * The targets that this reader may see today, by id.
- * @type {(db: Db, reader: Member, rows: Row[]) => Promise<Map<string, { reference: string, type?: TaskType }>>}
+ * @type {(db: Db, reader: Member, rows: Row[]) => Promise<Map<string, Target>>}
  */
 export async function readTargets(db, reader, rows) {
   /** @param {Row['targetType']} type */
@@ -60,6 +61,7 @@ export async function presentNotifications(db, reader, rows, asked) {
   if (rows.length === 0) return [];
   const language = asked ?? (await languageOf(db, reader));
   const targets = await readTargets(db, reader, rows);
+  const recordsOf = await readSmallGroups(db, rows);
   return rows.map((row) => {
     const target = targets.get(row.targetId);
     const actor = row.actorId ? { fullName: row.fullName } : undefined;
@@ -67,6 +69,7 @@ export async function presentNotifications(db, reader, rows, asked) {
       ...row,
       ...wordNotification(row, target, language, actor),
       groupId: row.groupId ?? undefined,
+      targetIds: recordsOf(row.groupId),
       needsAction: Boolean(row.needsAction),
       // Of several records some may be left in sight, unless they were all taken away.
       visible: Boolean(target) || (row.count > 1 && row.detail !== 'taken'),

@@ -1,7 +1,9 @@
 // Notifications name a case by its reference alone: never a party, an address or a note.
 /** @import { Language } from '../../domain/fields.js' */
 /** @import { EventType, TargetType } from '../../domain/notification-schemas.js' */
-import { TASK_TYPE_LABELS } from '../../domain/tasks/task-labels.js';
+/** @import { Progress } from '../../domain/tasks/progress.js' */
+/** @import { Thread } from './concerns.js' */
+import { OUTCOME_LABELS, TASK_TYPE_LABELS } from '../../domain/tasks/task-labels.js';
 
 const en = {
   one: {
@@ -124,6 +126,8 @@ const fr = {
 
 const TAKES_WORK_AWAY = ['taken', 'case_closed', 'withdrawn'];
 
+/** @typedef {{ reference: string, type?: keyof typeof en.taskType, progress?: Progress }} Target */
+
 /** Keeps a push well within Firebase's 4 KB. */
 const MAX_REFERENCES = 20;
 
@@ -136,14 +140,13 @@ export function listReferences(references) {
 
 /**
  * @param {{ eventType: EventType, detail: Detail | null, targetType: TargetType, count: number,
- *   notes: number, caseReferences: string | null }} notification
- * @param {{ reference: string, type?: keyof typeof en.taskType } | undefined} target
- *   Missing when the reader may not see it.
+ *   thread: Thread | null, notes: number, caseReferences: string | null }} notification
+ * @param {Target | undefined} target Missing when the reader may not see it.
  * @param {Language} language
  * @param {{ fullName: string | null }} [actor] The colleague to name.
  */
 export function wordNotification(
-  { eventType, detail, targetType, count, notes, caseReferences },
+  { eventType, detail, targetType, count, thread, notes, caseReferences },
   target,
   language,
   actor,
@@ -167,6 +170,13 @@ export function wordNotification(
   const type = target?.type && text.taskType[target.type];
   const titleTellsAll = notes <= (eventType === 'note_added' ? 1 : 0);
   const noted = notes === 1 ? text.notes.one : text.notes.several.replace('#', String(notes));
-  const facts = [type, reference, titleTellsAll ? undefined : noted];
+  const isAfterVisit = thread === 'door' && (subject === 'visit_recorded' || subject === 'done');
+  const outcome = isAfterVisit ? target?.progress?.lastOutcome : undefined;
+  const facts = [
+    type,
+    reference,
+    outcome ? OUTCOME_LABELS[language][outcome] : undefined,
+    titleTellsAll ? undefined : noted,
+  ];
   return { title: text.one[subject], body: line([...facts, by, kept]) };
 }

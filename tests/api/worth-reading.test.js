@@ -42,7 +42,7 @@ test('a door makes one notification, which comes back unread at the head of the 
       ['Task started', other.id, true],
     ],
   );
-  assert.match(items[0].body, /^Service · D-1 · 1 note · Amina/);
+  assert.match(items[0].body, /^Service · D-1 · Nobody there · 1 note · Amina/);
   assert.equal(unread, 1);
 });
 
@@ -120,10 +120,10 @@ test('a notification about several tasks lists exactly those, for whoever may se
     type: 'service',
     dueAt: new Date(office.clock.now() + 3 * DAY).toISOString(),
   });
-  const [{ title, groupId }] = await inbox('agent');
+  const [{ title, groupId, targetIds }] = await inbox('agent');
   const path = `/tasks?scope=office&groupId=${groupId}`;
   const { items } = await agent.ok.get(path);
-  assert.equal(title, '3 tasks assigned to you');
+  assert.deepEqual([title, targetIds], ['3 tasks assigned to you', idsOf({ items })]);
   assert.deepEqual(items.map(({ caseId }) => caseId).sort(), idsOf({ items: cases }));
   assert.equal((await agent.ok.get(`${path}&q=${cases[0].reference}`)).items.length, 1);
   assert.equal((await agent.ok.get(`${path}&sort=reference&limit=1&total=true`)).total, 3);

@@ -8,6 +8,7 @@ import {
   press,
   renderApp,
   restartApp,
+  savedOnPhone,
   screen,
   waitFor,
   within,
@@ -73,6 +74,28 @@ test('the blocked task stands out from a morning’s doors, and the filter finds
   await expectRows(3);
   await press('Needs action', 'radio');
   await expectRows(1);
+});
+
+test('a notification about several tasks opens exactly those, with or without signal', async () => {
+  await assign(1);
+  const cases = [await office.newCase(), await office.newCase()];
+  await office.as('manager').ok.post('/tasks/bulk', {
+    caseIds: cases.map(({ id }) => id),
+    assigneeIds: [office.people.agent.id],
+    type: 'service',
+    dueAt: '2099-01-01',
+  });
+  await renderApp('agent');
+  await press(/2 tasks assigned to you/);
+  await expectRows(2);
+  await press('Remove the filter: From a notification');
+  await expectRows(3);
+
+  await savedOnPhone(cases[1].id);
+  phone.goOffline();
+  await restartApp();
+  await press(/2 tasks assigned to you/);
+  await expectRows(2);
 });
 
 test('the list loads its next page at the end', async () => {

@@ -10,6 +10,7 @@ import { keepSocketOpen } from './live-socket';
 import { isOnScreen } from './on-screen';
 import { createPace } from '../http/pace.js';
 import { onReachabilityChange } from '../http/reachability';
+import { dependsOn } from '../queries/outdated';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
 const SHORTEST_REST_MS = 1_000;
@@ -43,7 +44,7 @@ function refetchOnHints(workspace) {
    * @param {Topic} topic
    */
   const markStale = (topic) =>
-    queryClient.invalidateQueries({ queryKey: [topic], refetchType: 'none' });
+    queryClient.invalidateQueries({ predicate: dependsOn([[topic]]), refetchType: 'none' });
 
   /** @param {Query} query */
   function isDue(query) {
@@ -51,23 +52,28 @@ function refetchOnHints(workspace) {
     return isOnScreen(query) && !(isPaced && query.meta?.fillsPickers && isRecent);
   }
 
-  /** @param {Topic} topic */
-  function refetch(topic) {
-    // A query's first fetch cannot be restarted, and may have been answered before the change.
-    const firstFetches = queryClient.isFetching({
-      queryKey: [topic],
-      predicate: ({ state }) => state.data === undefined,
+  /** @param {Topic[]} topics */
+  function refetch(topics) {
+    for (const topic of topics) {
+      // A query's first fetch cannot be restarted, and may have been answered before the change.
+      const firstFetches = queryClient.isFetching({
+        predicate: (query) => query.state.data === undefined && dependsOn([[topic]])(query),
+      });
+      if (firstFetches > 0) waiting.add(topic);
+      markStale(topic);
+    }
+    const isConcerned = dependsOn(topics.map((topic) => [topic]));
+    return queryClient.refetchQueries({
+      type: 'active',
+      predicate: (query) => isConcerned(query) && isDue(query),
     });
-    if (firstFetches > 0) waiting.add(topic);
-    markStale(topic);
-    return queryClient.refetchQueries({ queryKey: [topic], type: 'active', predicate: isDue });
   }
 
   async function runRound() {
     const topics = [...waiting];
     waiting.clear();
     const began = Date.now();
-    await Promise.allSettled(topics.map(refetch));
+    await refetch(topics);
     const rest = Math.min(LONGEST_REST_MS, Math.max(SHORTEST_REST_MS, Date.now() - began));
     if (!isStopped) timer = setTimeout(planRound, rest);
   }

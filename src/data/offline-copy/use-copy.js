@@ -10,6 +10,7 @@ import { useStoreInBackground } from '../background-store';
 import { fetchDetail } from './fetch-copy.js';
 import { isFailure, isRefusal } from '../http/failure';
 import { useLiveWhileOnScreen } from '../live/on-screen';
+import { useRecordsOfGroup } from '../queries/notifications';
 import { usePagedQuery } from '../queries/queries';
 import { useOnline } from '../http/reachability';
 import { currentWorkspace } from '../session/session-store';
@@ -84,6 +85,11 @@ export function useCopiedDetail(resource, id = '') {
 }
 
 /**
+ * A route that answers with a list's first page and more, and the resources that the rest is about.
+ * @typedef {{ path: string, follows: unknown[] }} WiderAnswer
+ */
+
+/**
  * A list from the server. Until it answers, and whenever it cannot, `select` gives the same list
  * from the offline copy, which also takes in the rows that the server lists.
  * @template {{id: string}} T
@@ -91,17 +97,18 @@ export function useCopiedDetail(resource, id = '') {
  * @param {object} options
  * @param {Record<string, unknown>} options.params
  * @param {(cached: T[]) => T[]} options.select filters and sorts; keep it stable with useCallback
+ * @param {WiderAnswer} [options.from]
  */
-export function useCopiedList(resource, { params, select }) {
+export function useCopiedList(resource, { params, select, from }) {
   const workspace = useWorkspace();
   const online = useOnline();
   /** @type {ReturnType<typeof useOfflineCopy<T>>} */
   const { items: copied, isLoaded } = useOfflineCopy(resource);
-  const meta = useLiveWhileOnScreen(resource);
+  const meta = { ...useLiveWhileOnScreen(resource), follows: from?.follows };
   /** @type {ReturnType<typeof usePagedQuery<T>>} */
   const list = usePagedQuery({
-    queryKey: [resource, 'list'],
-    path: `/${resource}`,
+    queryKey: from ? [resource, 'list', from.path] : [resource, 'list'],
+    path: from?.path ?? `/${resource}`,
     params,
     meta,
     async onRequest(answer) {
@@ -113,14 +120,16 @@ export function useCopiedList(resource, { params, select }) {
   });
 
   const serverFailed = !online || list.error !== null;
-  const hasCopy = copied.size > 0 && !isRefusal(list.error);
+  const group = useRecordsOfGroup(params.groupId);
+  const hasCopy = copied.size > 0 && Boolean(group || !params.groupId) && !isRefusal(list.error);
   const fromCache = hasCopy && (serverFailed || list.isPending);
   // A full copy has no room for all that the server listed, and those rows must stay on screen too.
   const listed = copied.size >= LIMITS.copiedItems ? list.items : null;
-  const cachedItems = useMemo(
-    () => (fromCache ? select(unionBy([...copied.values()], listed, 'id')) : []),
-    [fromCache, select, copied, listed],
-  );
+  const cachedItems = useMemo(() => {
+    if (!fromCache) return [];
+    const known = unionBy([...copied.values()], listed, 'id');
+    return select(group ? known.filter(({ id }) => group.includes(id)) : known);
+  }, [fromCache, select, copied, listed, group]);
 
   function refetch() {
     workspace.markOutdated();
@@ -129,7 +138,14 @@ export function useCopiedList(resource, { params, select }) {
 
   if (!fromCache) {
     const isPending = list.isPending || (!isLoaded && list.error !== null);
-    return { ...list, refetch, fromCache, isPending, error: isPending ? null : list.error };
+    return {
+      ...list,
+      refetch,
+      fromCache,
+      serverFailed,
+      isPending,
+      error: isPending ? null : list.error,
+    };
   }
   // The server may still find what the offline copy lacks, so "nothing found" has to wait for it.
   const isPending = cachedItems.length === 0 && !serverFailed;
@@ -138,6 +154,7 @@ export function useCopiedList(resource, { params, select }) {
     asked: hashKey([resource, 'list', params]),
     refetch,
     fromCache,
+    serverFailed,
     isPending,
     error: null,
     items: cachedItems,

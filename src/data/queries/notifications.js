@@ -73,6 +73,19 @@ export function useNotificationsToActOn(language, enabled) {
   return { ...all, items: all.items.filter((item) => item.needsAction), hasMore: false };
 }
 
+/**
+ * The records of a notification about several, if this device has been told which they are.
+ * @param {unknown} groupId
+ */
+export function useRecordsOfGroup(groupId) {
+  const queryClient = useQueryClient();
+  if (!groupId) return undefined;
+  /** @type {[unknown, Pages][]} */
+  const lists = queryClient.getQueriesData(LIST);
+  const known = lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
+  return known.find((notification) => notification.groupId === groupId)?.targetIds;
+}
+
 /** Drops the later pages when a screen closes, or the bell would refetch them at every hint. */
 export function useForgetLaterPages() {
   const queryClient = useQueryClient();

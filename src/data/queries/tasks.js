@@ -1,11 +1,12 @@
 /** @import { QueryFilters } from '@tanstack/react-query' */
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
-/** @import { Task, TaskCounts, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
+/** @import { Task, TaskDetail } from '../../../domain/tasks/task-schemas.js' */
+/** @import { WiderAnswer } from '../offline-copy/use-copy' */
 /** @import { TaskView } from '../outbox/task-view.js' */
 import { hashKey } from '@tanstack/react-query';
 import pickBy from 'lodash/pickBy.js';
 import { useCallback, useEffect, useMemo } from 'react';
-import { countTasks, taskMatcher } from '../../../domain/tasks/task-filter.js';
+import { taskMatcher } from '../../../domain/tasks/task-filter.js';
 import { compareTasksBy } from '../../../domain/tasks/task-order.js';
 import { useActor, useCouncil } from '../session/actor';
 import { useStoreInBackground } from '../background-store';
@@ -20,7 +21,7 @@ export const tasksKey = ['tasks'];
 
 /** @typedef {Task & {unsent?: boolean}} ListedTask */
 
-function useViewpoint() {
+export function useViewpoint() {
   const { owner } = useWorkspace();
   const now = useServerTime();
   const zone = useCouncil().timeZone;
@@ -66,8 +67,11 @@ export function useLocalChanges() {
   }, [copied, entries, author]);
 }
 
-/** @param {Partial<TaskFilter> & {counts?: true}} filter empty values are ignored */
-export function useTasks(filter) {
+/**
+ * @param {Partial<TaskFilter> & {counts?: true}} filter empty values are ignored
+ * @param {WiderAnswer} [from]
+ */
+export function useTasks(filter, from) {
   const filterHash = hashKey([pickBy(filter)]);
   /** @type {Partial<TaskFilter>} */
   const params = useMemo(() => JSON.parse(filterHash)[0], [filterHash]);
@@ -83,29 +87,12 @@ export function useTasks(filter) {
         .sort(compareTasksBy(params)),
     [withLocalChanges, params, viewpoint],
   );
-  const list = useCopiedList('tasks', { params, select });
+  const list = useCopiedList('tasks', { params, select, from });
   const items = useMemo(
     () => (list.fromCache ? list.items : list.items.map(withLocalChanges)),
     [list.fromCache, list.items, withLocalChanges],
   );
   return { ...list, items };
-}
-
-/**
- * The open tasks and their counts, from one answer or else from the offline copy, so that the two
- * always agree.
- * @param {TaskFilter['scope']} scope
- */
-export function useOpenTasks(scope) {
-  const list = useTasks({ scope, due: 'open', counts: true });
-  const viewpoint = useViewpoint();
-  const { fromCache, items, isPending } = list;
-  const served = /** @type {{counts?: TaskCounts} | undefined} */ (list.firstPage)?.counts;
-  const counts = useMemo(
-    () => (fromCache && !isPending ? countTasks(items, scope, viewpoint()) : served),
-    [fromCache, isPending, items, scope, viewpoint, served],
-  );
-  return { ...list, counts };
 }
 
 /**

@@ -17,6 +17,7 @@ import { shelfOf } from '../documents/shelves';
 import { connect } from '../http/connection';
 import { authorOf, createOfflineWork } from '../offline-work.js';
 import { createServerClock } from '../http/server-clock.js';
+import { dependsOn } from '../queries/outdated';
 import { prefixOf, removeUnder } from '../storage.js';
 import { isFailure, isRefusal } from '../http/failure';
 import { device } from './this-device';
@@ -170,7 +171,7 @@ export function openWorkspace({ token, user, membership, onDenied, refreshUser }
     /** @param {QueryKey[]} queryKeys */
     async invalidate(queryKeys) {
       if (queryKeys.some(([resource]) => String(resource) in work.caches)) markOutdated();
-      await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+      await queryClient.invalidateQueries({ predicate: dependsOn(queryKeys) });
     },
 
     /**

@@ -12,7 +12,6 @@ export const en = {
     one: '1 held record waits to be filed.',
     other: '{{count}} held records wait to be filed.',
   },
-  waitingMore: 'More than {{count}} held records wait to be filed.',
   review: 'Review',
   cause: {
     task_unknown: 'The server has no such task for this person, as happens after a restore.',
@@ -78,7 +77,6 @@ export const fr = {
     one: '{{count}} élément en suspens attend d’être classé.',
     other: '{{count}} éléments en suspens attendent d’être classés.',
   },
-  waitingMore: 'Plus de {{count}} éléments en suspens attendent d’être classés.',
   review: 'Examiner',
   cause: {
     task_unknown:

@@ -16,7 +16,6 @@ export const en = {
   nothingToDoHint:
     'Blocked and overdue tasks, failed check-ins and changes that were not applied appear here until they are settled.',
   itsRecords: 'From a notification',
-  wholeList: 'Picking out these records needs a connection. This is the whole list.',
   outOfSight: 'You no longer have access to this record.',
   push: {
     why: 'Hear of new tasks and deadlines while the app is closed. Alerts never show a party’s name or an address.',
@@ -77,7 +76,6 @@ export const fr = {
   nothingToDoHint:
     'Les tâches bloquées ou en retard, les pointages échoués et les modifications non appliquées apparaissent ici jusqu’à leur règlement.',
   itsRecords: 'Depuis une notification',
-  wholeList: 'Il faut une connexion pour isoler ces éléments. Voici la liste entière.',
   outOfSight: 'Vous n’avez plus accès à cet élément.',
   push: {
     why: 'Recevez les nouvelles tâches et les échéances quand l’application est fermée. Les alertes ne montrent jamais le nom d’une partie ni une adresse.',

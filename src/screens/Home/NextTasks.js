@@ -1,4 +1,5 @@
 /** @import { Scope } from '../../components/lists/ScopeSwitch' */
+/** @import { useHome } from '../../data/queries/home' */
 import { mdiCheckAll } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { can } from '../../../domain/permissions.js';
@@ -7,7 +8,6 @@ import { Section } from '../../components/layout/Section';
 import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
 import { TaskSummary } from '../../components/TaskSummary';
 import { useActor } from '../../data/session/actor';
-import { useOpenTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 
 const shown = 3;
@@ -39,11 +39,11 @@ function NothingOpen() {
   );
 }
 
-/** @param {{ scope: Scope }} props */
-export function NextTasks({ scope }) {
+/** @param {{ scope: Scope, list: ReturnType<typeof useHome>['list'] }} props */
+export function NextTasks({ scope, list }) {
   const t = useT();
   const navigation = useNavigation();
-  const { items, isPending, error, refetch } = useOpenTasks(scope);
+  const { items, isPending, error, refetch } = list;
   const seeAll = () => navigation.navigate('Tasks', { due: 'open', scope });
 
   function nothingToShow() {

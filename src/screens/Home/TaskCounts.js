@@ -1,11 +1,11 @@
+/** @import { TaskCounts as Counts } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Scope } from '../../components/lists/ScopeSwitch' */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Muted } from '../../components/text/Muted';
 import { Section } from '../../components/layout/Section';
-import { space, useAppTheme } from '../../components/theme/theme';
-import { useOpenTasks } from '../../data/queries/tasks';
+import { space, touchTarget, useAppTheme } from '../../components/theme/theme';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
@@ -13,14 +13,13 @@ const filters = /** @type {const} */ (['open', 'overdue', 'today']);
 
 /**
  * Each count opens the list that it counts.
- * @param {{ scope: Scope }} props
+ * @param {{ scope: Scope, counts?: Counts, slim: boolean }} props `slim` leaves the page to other work
  */
-export function TaskCounts({ scope }) {
+export function TaskCounts({ scope, counts, slim }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
   const { colors } = useAppTheme();
-  const { counts } = useOpenTasks(scope);
   const rule = { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant };
 
   return (
@@ -36,17 +35,21 @@ export function TaskCounts({ scope }) {
               role="button"
               aria-label={`${figure} ${label}`}
               onPress={() => navigation.navigate('Tasks', { due, scope })}
-              style={[styles.count, index > 0 && rule]}
+              style={[styles.count, slim && styles.slim, index > 0 && rule]}
             >
-              <View>
-                <Text
-                  variant={figure.length > 4 ? 'titleLarge' : 'displaySmall'}
-                  style={[styles.figure, { color: alarming ? colors.error : colors.primary }]}
-                >
-                  {figure}
-                </Text>
-                <Muted>{label}</Muted>
-              </View>
+              {slim ? (
+                <Muted>{`${figure} ${label}`}</Muted>
+              ) : (
+                <View>
+                  <Text
+                    variant={figure.length > 4 ? 'titleLarge' : 'displaySmall'}
+                    style={[styles.figure, { color: alarming ? colors.error : colors.primary }]}
+                  >
+                    {figure}
+                  </Text>
+                  <Muted>{label}</Muted>
+                </View>
+              )}
             </TouchableRipple>
           );
         })}
@@ -64,5 +67,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
+  slim: { minHeight: touchTarget, justifyContent: 'center' },
   figure: { lineHeight: 40 },
 });

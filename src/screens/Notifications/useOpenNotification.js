@@ -10,7 +10,7 @@ import { useT } from '../../i18n/translate';
  * @typedef {Pick<Notification, 'targetType' | 'targetId' | 'count'> & Partial<Notification>} Opened
  */
 
-/** Marks a notification read and opens its task or case, or their list when there are several. */
+/** Marks a notification read and opens its task or case, or the list of exactly its records. */
 export function useOpenNotification() {
   const t = useT();
   const navigation = useNavigation();
@@ -18,12 +18,23 @@ export function useOpenNotification() {
   const seesOffice = useCan('task.view_all');
   const assigns = useCan('task.assign');
 
-  /** @param {Opened} opened */
-  function listOf({ targetType, eventType }) {
-    if (targetType === 'case') return { screen: 'Records', params: { withoutTask: true } };
+  /**
+   * For one that 1.1.0 stored without its records.
+   * @param {Opened} opened
+   */
+  function nearestFilter({ targetType, eventType }) {
+    if (targetType === 'case') return { withoutTask: true };
     const isOverdue = eventType === 'overdue';
     const scope = isOverdue && seesOffice && assigns ? 'office' : 'mine';
-    return { screen: 'Tasks', params: { due: isOverdue ? 'overdue' : 'open', scope } };
+    return { due: isOverdue ? 'overdue' : 'open', scope };
+  }
+
+  /** @param {Opened} opened */
+  function openList(opened) {
+    const { groupId, targetType } = opened;
+    const screen = targetType === 'case' ? 'Records' : 'Tasks';
+    const params = groupId ? { groupId } : nearestFilter(opened);
+    navigation.navigate('Tabs', { screen, params }, { pop: true });
   }
 
   /** @param {Opened} opened */
@@ -32,7 +43,7 @@ export function useOpenNotification() {
     if (id && !read) markRead.mutate({ id });
     if (visible === false) showMessage(t('notifications.outOfSight'));
     else if (targetType === 'held_record') navigation.navigate('HeldRecords');
-    else if (count > 1) navigation.navigate('Tabs', listOf(opened), { pop: true });
+    else if (count > 1) openList(opened);
     else navigation.navigate(targetType === 'task' ? 'TaskDetail' : 'CaseDetail', { id: targetId });
   };
 }

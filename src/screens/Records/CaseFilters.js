@@ -51,6 +51,12 @@ function Chips({ filter, onChange }) {
 
   return (
     <>
+      {filter.groupId && (
+        <RemovableChip
+          label={t('notifications.itsRecords')}
+          onRemove={() => onChange({ groupId: undefined })}
+        />
+      )}
       {(seesParties || Boolean(creditor)) && (
         <CreditorFilter creditor={creditor} onChange={onChange} />
       )}

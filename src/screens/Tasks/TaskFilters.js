@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { DUE_FILTERS } from '../../../domain/tasks/task-inputs.js';
 import { TASK_STATUSES, TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
 import { DateRangePicker } from '../../components/dialogs/DatePickers';
-import { FilterMenu } from '../../components/lists/Filters';
+import { FilterMenu, RemovableChip } from '../../components/lists/Filters';
 import { usePeople } from '../../data/queries/people';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
@@ -75,6 +75,18 @@ export function TaskFilters({ filter, onChange }) {
   const t = useT();
   return (
     <>
+      {filter.groupId && (
+        <RemovableChip
+          label={t('notifications.itsRecords')}
+          onRemove={() => onChange({ groupId: undefined })}
+        />
+      )}
+      {filter.done && (
+        <RemovableChip
+          label={t('home.doneThisWeek')}
+          onRemove={() => onChange({ done: undefined })}
+        />
+      )}
       <DueFilter filter={filter} onChange={onChange} />
       <FilterMenu
         label={t('tasks.status')}
