@@ -16,6 +16,7 @@ import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { HandInNotice } from '../Held/HandInNotice';
 import { HeldNotice } from '../Held/HeldNotice';
+import { CashInHand } from '../Payments/CashInHand';
 import { AgentTable } from './AgentTable';
 import { LatestVisits } from './LatestVisits';
 import { Letterhead } from './Letterhead';
@@ -61,6 +62,7 @@ export function HomeScreen() {
       </View>
       <HandInNotice action={{ label: t('offline.dismiss'), onPress: dismissHandIn }} />
       <HeldNotice count={overview.heldRecords} />
+      <CashInHand />
       <TaskCounts scope={scope} counts={counts} slim={!tasksLead} />
       {failed && countsCopy && <Muted variant="bodySmall">{t('home.ofCopy')}</Muted>}
       <View style={[styles.stack, isWide && styles.columns]}>
