@@ -14,9 +14,6 @@ const DUE_SOON = DAY;
 const LOOK_BACK = 30 * DAY;
 const BATCH = 1000;
 
-/** @param {string} councilId */
-const lockOf = (councilId) => `reminders ${councilId}`;
-
 /** @typedef {{ councilId: string, eventType: 'due_soon' | 'overdue', from: number, to: number }} DueRange */
 
 /**
@@ -45,13 +42,14 @@ const unannounced = (db, { councilId, eventType, from, to }) =>
     .orderBy('t.rank')
     .limit(BATCH);
 
-/** @type {(transaction: Transaction, dueRange: DueRange) => Promise<void>} */
+/** @type {(transaction: Transaction, dueRange: DueRange) => Promise<number>} How many tasks it announced. */
 async function remind(transaction, dueRange) {
   const { context, db } = transaction;
   const { councilId, eventType } = dueRange;
-  await context.database.lock(db, lockOf(councilId));
-  const tasks = await unannounced(db, dueRange).execute();
-  if (tasks.length === 0) return;
+  await context.database.lock(db, `reminders ${councilId}`);
+  // Held, so that a new date or assignee comes wholly before this reminder or after it.
+  const tasks = await context.database.forClaim(unannounced(db, dueRange)).execute();
+  if (tasks.length === 0) return 0;
   await db
     .insertInto('task_reminders')
     .values(tasks.map(({ id }) => ({ taskId: id, eventType })))
@@ -79,16 +77,15 @@ async function remind(transaction, dueRange) {
   for (const [assigneeId, own] of Object.entries(groupBy(tasks, 'assigneeId'))) {
     await tell(own, assigneeId);
   }
+  return tasks.length;
 }
 
 /**
- * Lets these tasks be announced again: their date or their assignee is new. The lock keeps a round
- * of reminders that read the old date from marking them as done afterwards.
+ * Lets these tasks be announced again, once their new date or assignee has been written.
  * @type {(work: Work, tasks: { id: string }[]) => Promise<void>}
  */
-export async function restartReminders({ context, db, actor }, tasks) {
+export async function restartReminders({ db }, tasks) {
   const ids = tasks.map(({ id }) => id);
-  await context.database.lock(db, lockOf(actor.councilId));
   await db.deleteFrom('task_reminders').where('taskId', 'in', ids).execute();
 }
 
@@ -109,7 +106,8 @@ export async function sendReminders(context) {
     for (const dueRange of dueRanges) {
       // Looking first keeps an idle server from writing.
       while (await unannounced(db, dueRange).executeTakeFirst()) {
-        await transact(context, (transaction) => remind(transaction, dueRange));
+        // Tasks that are being changed wait for the next round.
+        if (!(await transact(context, (transaction) => remind(transaction, dueRange)))) break;
         await setImmediate();
       }
     }
