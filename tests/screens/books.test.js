@@ -2,7 +2,17 @@ import { files } from '../support/screens/files';
 import { shareAsync } from 'expo-sharing';
 import { PERIOD_PRESETS } from '../../domain/finance/periods.js';
 import { dateAt } from '../../domain/time.js';
-import { office, press, renderApp, screen, tap, type, waitFor, within } from '../support/screens/app';
+import {
+  office,
+  openTab,
+  press,
+  renderApp,
+  screen,
+  tap,
+  type,
+  waitFor,
+  within,
+} from '../support/screens/app';
 
 // The charts library starts a half-second animation that it never cancels.
 afterAll(() => new Promise((resolve) => setTimeout(resolve, 700)));
@@ -15,7 +25,12 @@ const confirm = async (name) =>
 
 async function billedCase(creditorName, amount, reference) {
   const theCase = await office.newCase({ creditorName, ...(reference && { reference }) });
-  await accountant().post('/finance/lines', { caseId: theCase.id, kind: 'fee', amount, date: today() });
+  await accountant().post('/finance/lines', {
+    caseId: theCase.id,
+    kind: 'fee',
+    amount,
+    date: today(),
+  });
   return theCase;
 }
 
@@ -42,7 +57,9 @@ test('an accountant adds one fee to the cases that she selects, and is offered n
 
   await screen.findByText('€25.50 added to each of 2 cases.');
   for (const theCase of cases) {
-    expect(await linesOf(theCase)).toMatchObject([{ amount: '25.50', label: 'Service of the order' }]);
+    expect(await linesOf(theCase)).toMatchObject([
+      { amount: '25.50', label: 'Service of the order' },
+    ]);
   }
   expect(screen.queryByText('2 selected')).toBeNull();
 });
@@ -97,7 +114,7 @@ test('without party names there is no By creditor, even by link', async () => {
   await renderApp('auditor', { path: '/finance/creditors' });
   await screen.findByText('This page is not available');
   await press('Back');
-  await tap(await screen.findByTestId('tab-Finance'));
+  await openTab('Finance');
   await screen.findByText('By agent');
   await screen.findByText('No day is closed');
   expect(screen.queryByText('By creditor')).toBeNull();
