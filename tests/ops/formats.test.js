@@ -47,6 +47,11 @@ for (const [name, postgres] of Object.entries(servers)) {
           [billed, costs, collected, outstanding],
           ['85.00', '12.40', '500.00', '1147.90'],
         );
+        const creditors = await manager.ok.get('/finance/creditors?from=2027-03-01&to=2027-03-31');
+        assert.deepEqual(
+          creditors.items.map((row) => [row.creditorName, row.billed, row.costs, row.collected]),
+          [[served.creditorName, billed, costs, collected]],
+        );
         const { items: files } = await manager.ok.get(`/cases/${served.id}/attachments`);
         const deed = files.find((file) => file.name === 'deed.pdf');
         assert.deepEqual(await manager.ok.get(`/attachments/${deed.id}/file`), PDF_BYTES);

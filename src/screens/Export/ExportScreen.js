@@ -3,7 +3,11 @@
 import { mdiTrayArrowDown } from '@mdi/js';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { canExport, DIALECT_OF_LANGUAGE } from '../../../domain/exports/export-rules.js';
+import {
+  canExport,
+  DIALECT_OF_LANGUAGE,
+  exportsOwnOnly,
+} from '../../../domain/exports/export-rules.js';
 import {
   CSV_DIALECTS,
   EXPORT_FORMATS,
@@ -119,7 +123,9 @@ export function ExportScreen({ route: { params } }) {
           hint={t(`finance.export.holds.${scope}`)}
         />
       )}
-      <ExportCoverage scope={scope} ofList={Boolean(list || ofCreditor)} />
+      {(!ofCreditor || exportsOwnOnly(actor, scope)) && (
+        <ExportCoverage scope={scope} ofList={Boolean(list)} />
+      )}
       <FormatChoice value={kind} onChange={choose} />
       <RecentExports jobs={exports.data ?? []} onDownload={handOver} />
     </Screen>

@@ -2,7 +2,6 @@ import { mdiLockOpenVariantOutline, mdiLockOutline } from '@mdi/js';
 import { useState } from 'react';
 import { canCloseBooks, isClosed } from '../../../domain/finance/books.js';
 import { addDays } from '../../../domain/time.js';
-import { ActionButton } from '../../components/controls/ActionButton';
 import { useToday } from '../../components/finance/useToday';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
@@ -24,7 +23,6 @@ export function Books() {
   const [closing, setClosing] = useState(false);
   const [reopening, setReopening] = useState(/** @type {string | null} */ (null));
   const close = { label: t('finance.books.close'), onPress: () => setClosing(true) };
-  const reopen = { label: t('finance.books.reopen'), onPress: () => setReopening(closedThrough) };
 
   return (
     <>
@@ -38,13 +36,19 @@ export function Books() {
               icon={mdiLockOutline}
               title={t('finance.books.closed', { day: format.date(closedThrough) })}
               description={t('finance.books.closedMeans')}
-              trailing={mayClose && <ActionButton {...reopen} />}
             />
           ) : (
             <Row
               icon={mdiLockOpenVariantOutline}
               title={t('finance.books.open')}
               description={mayClose ? t('finance.books.openMeans') : null}
+            />
+          )}
+          {closedThrough && mayClose && (
+            <Row
+              icon={mdiLockOpenVariantOutline}
+              title={t('finance.books.reopen')}
+              onPress={() => setReopening(closedThrough)}
             />
           )}
         </Section>
