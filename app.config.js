@@ -156,6 +156,8 @@ export default {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: NAVY }],
     // No colour or default channel: Firebase's manifest declares both, and the merge would fail.
     ['expo-notifications', { icon: './assets/notification.png' }],
+    // iOS's `processing` mode. Prebuild adds `fetch` by itself, for expo-task-manager.
+    'expo-background-task',
     ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/messaging'] : []),
   ],
 };

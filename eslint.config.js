@@ -84,6 +84,26 @@ const missingOnHermes = Object.entries({
   message: `Hermes lacks it. ${instead}`,
 }));
 
+const untypedCast = {
+  selector: 'CallExpression[callee.name="Object"]',
+  message: 'Object(x) turns type checking off. Give the value a JSDoc type, or narrow it.',
+};
+
+const swallowedFailures = [
+  ...[
+    'CatchClause[param=null]',
+    'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+    'CallExpression[callee.property.name="then"] > :function:nth-child(2)[params.length=0]',
+  ].map((selector) => ({
+    selector,
+    message: 'This hides a failure. Look at the error, or use reportError or reportAs.',
+  })),
+  {
+    selector: 'CallExpression[callee.name=/^report(Error|As)$/][arguments.0.type!="Literal"]',
+    message: 'The log must hold no names: give the place as fixed text.',
+  },
+];
+
 const frozen = 'A released migration must always make the same thing: copy what it needs into it.';
 
 export default defineConfig([
@@ -102,13 +122,7 @@ export default defineConfig([
       'prefer-const': 'error',
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 300],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'CallExpression[callee.name="Object"]',
-          message: 'Object(x) turns type checking off. Give the value a JSDoc type, or narrow it.',
-        },
-      ],
+      'no-restricted-syntax': ['error', untypedCast],
     },
   },
   {
@@ -124,6 +138,11 @@ export default defineConfig([
       'no-restricted-globals': ['error', ...nodeGlobals, ...domGlobals],
       'no-restricted-properties': ['error', ...missingOnHermes],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/device/report-error.js'],
+    rules: { 'no-restricted-syntax': ['error', untypedCast, ...swallowedFailures] },
   },
   {
     files: ['server/db/migrations/**'],

@@ -16,7 +16,7 @@ const atStart = messaging();
 if (atStart) Firebase.setBackgroundMessageHandler(atStart, async () => {});
 
 /** @type {(answer: Notifications.NotificationPermissionsStatus) => PushPermission} */
-const permissionOf = ({ granted, canAskAgain }) =>
+export const permissionOf = ({ granted, canAskAgain }) =>
   granted ? 'granted' : canAskAgain ? 'can_ask' : 'blocked';
 
 /** @returns {Promise<PushPermission>} */

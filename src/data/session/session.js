@@ -44,7 +44,7 @@ const session = createSession({
 });
 
 export const { chooseCouncil, refreshUser, restore: restoreSession, signOut } = session;
-export const { requestCode, holdsWorkOf, eraseWorkOf } = session;
+export const { requestCode, holdsWorkOf, eraseWorkOf, handIn } = session;
 
 export function useSession() {
   return useStore(sessionStore);

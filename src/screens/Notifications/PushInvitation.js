@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { Callout } from '../../components/layout/Callout';
 import { usePushPermission } from '../../data/live/push';
 import { useT } from '../../i18n/translate';
+import { ReminderInvitation } from '../Unsent/ReminderInvitation';
 
 /**
  * Explains push before the system asks, since the system asks only once or twice.
@@ -11,6 +12,7 @@ import { useT } from '../../i18n/translate';
 export function PushInvitation({ untilAsked }) {
   const t = useT();
   const { permission, wasAsked, ask } = usePushPermission();
+  if (permission === 'unavailable') return <ReminderInvitation />;
   if (permission === 'can_ask' && !(untilAsked && wasAsked)) {
     const action = { label: t('notifications.push.turnOn'), onPress: ask };
     return (

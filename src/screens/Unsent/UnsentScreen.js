@@ -25,6 +25,7 @@ import { HeldEntries } from './HeldEntries';
 import { LastFailure } from './LastFailure';
 import { OtherCouncils } from './OtherCouncils';
 import { RefusedEntry } from './RefusedEntry';
+import { ReminderInvitation } from './ReminderInvitation';
 
 const ROWS_AT_A_TIME = 50;
 
@@ -68,6 +69,7 @@ export function UnsentScreen() {
         />
       )}
       {total.waiting > 0 && <LastFailure />}
+      <ReminderInvitation />
       {refused.length > 0 && (
         <Section title={t('offline.notApplied')}>
           {refused.map((entry) => (

@@ -1,0 +1,2 @@
+/** A browser shows no reminder. */
+export const reminderPermission = async () => 'unavailable';

@@ -1,0 +1,2 @@
+// A browser does nothing once its tab is closed.
+export {};
