@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import has from 'lodash/has.js';
 import { useCallback, useEffect, useState } from 'react';
-import { reportAs } from '../device/report-error.js';
+import { reportAs, reportError } from '../device/report-error.js';
 import { readDraftRows, toRow } from './draft-contents.js';
 import { prefixOf, readRow, removeRows, saveWork } from './storage.js';
 import { useWorkspace } from './session/WorkspaceProvider';
@@ -66,7 +66,10 @@ export function useDraft(name) {
       const stored = has(value, 'task') ? { ...value, captured: clock.capture() } : value;
       return writeDraft(queryClient, key, stored).then(
         () => setFailed(false),
-        () => setFailed(true),
+        (error) => {
+          reportError('drafts.write', error);
+          setFailed(true);
+        },
       );
     },
     [queryClient, key, clock],

@@ -15,6 +15,7 @@ import { useCouncil } from '../../data/session/actor';
 import { useSetLogo } from '../../data/queries/council';
 import { serverUrl } from '../../data/http/server-address';
 import { chooseLogo } from '../../device/pick-logo';
+import { reportError } from '../../device/report-error.js';
 import { useT } from '../../i18n/translate';
 
 /** A new logo is saved at once, apart from the form around it. */
@@ -48,7 +49,10 @@ export function LogoSetting() {
           loading={setLogo.isPending}
           onPress={() =>
             chooseLogo()
-              .then(save, () => setFailure('not_a_picture'))
+              .then(save, (error) => {
+                reportError('logo.pick', error);
+                setFailure('not_a_picture');
+              })
               .catch(setFailure)
           }
         />

@@ -3,6 +3,7 @@ import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Callout } from '../../components/layout/Callout';
 import { showMessage } from '../../components/layout/messages';
 import { eraseWorkOf, holdsWorkOf } from '../../data/session/session';
+import { reportAs } from '../../device/report-error.js';
 import { useT } from '../../i18n/translate';
 
 /**
@@ -15,7 +16,7 @@ export function LeftWorkNotice({ email }) {
   const [isHere, setHere] = useState(false);
   const [isConfirming, setConfirming] = useState(false);
   const [failure, setFailure] = useState(/** @type {unknown} */ (null));
-  useEffect(() => void holdsWorkOf(email).then(setHere, () => {}), [email]);
+  useEffect(() => void holdsWorkOf(email).then(setHere, reportAs('session.readAuthors')), [email]);
   if (!isHere) return null;
 
   async function erase() {
