@@ -94,10 +94,10 @@ const RULES = {
     email: administers,
     roleName: administers,
     rejectionReason: allOf('admin.users'),
+    deviceName: allOf('admin.users'),
     // These are a colleague's alone.
     previewName: never,
     previewFile: never,
-    deviceName: never,
   },
 };
 
