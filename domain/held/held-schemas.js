@@ -16,7 +16,7 @@ const HELD_CAUSES = /** @type {const} */ ([
   'receipt_repeated',
 ]);
 export const HELD_STATUSES = /** @type {const} */ (['held', 'filed', 'dismissed']);
-const HELD_KINDS = /** @type {const} */ ([
+export const HELD_KINDS = /** @type {const} */ ([
   'status',
   'note',
   'check_in',

@@ -10,6 +10,7 @@ import {
   mdiClose,
   mdiCrosshairsGps,
   mdiDoor,
+  mdiInformationOutline,
   mdiMapMarkerCheckOutline,
   mdiMapMarkerOffOutline,
   mdiMapMarkerRemoveOutline,
@@ -90,10 +91,14 @@ export function useEventWords({ kind, toStatus, assignee, refusal, due, check, v
   if (isPlain(kind)) {
     return { icon: PLAIN_ICONS[kind], tone: 'neutral', title: t(`tasks.event.${kind}`) };
   }
-  if (kind === 'assigned' || !toStatus) {
+  if (kind === 'assigned') {
     const name = format.person(assignee);
     const title = t(toStatus ? 'tasks.event.assigned' : 'tasks.event.reassigned', { name });
     return { icon: STATUS_ICONS.assigned, tone: 'neutral', title };
+  }
+  // A newer server may record what this app has no words for.
+  if (!toStatus || (kind !== 'status' && kind !== 'not_applied')) {
+    return { icon: mdiInformationOutline, tone: 'neutral', title: t('phones.unknownEntry') };
   }
   const status = t(`common.taskStatus.${toStatus}`);
   if (kind === 'not_applied') {

@@ -12,6 +12,7 @@ import { SearchBox } from '../../components/lists/SearchBox';
 import { Muted } from '../../components/text/Muted';
 import { useSettleHeld } from '../../data/queries/held-records';
 import { useTasks } from '../../data/queries/tasks';
+import { reportAs } from '../../device/report-error.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useSearchLabel } from '../useSearchLabel';
@@ -45,7 +46,9 @@ export function FileOnTaskDialog({ record, onDismiss }) {
         confirmLabel={t('held.confirmLabel')}
         loading={filing.isPending}
         error={filing.error}
-        onConfirm={() => filing.mutateAsync({ taskId: chosen.id }).then(onFiled, () => {})}
+        onConfirm={() =>
+          filing.mutateAsync({ taskId: chosen.id }).then(onFiled, reportAs('held.file'))
+        }
         onDismiss={() => setChosen(null)}
       />
     );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { HELD_KINDS } from '../../../domain/held/held-schemas.js';
 import { FileGrid } from '../../components/attachments/FileGrid';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { PaymentLine } from '../../components/finance/PaymentSummary';
@@ -31,7 +32,7 @@ function HeldEntry({ entry }) {
   return (
     <Row>
       <Text variant="titleSmall">
-        {t(`offline.kind.${kind}`, {
+        {t(HELD_KINDS.includes(kind) ? `offline.kind.${kind}` : 'phones.unknownEntry', {
           status: status && t(`common.taskStatus.${status}`),
           outcome: outcome && t(`tasks.outcome.${outcome}`),
         })}

@@ -43,6 +43,7 @@ export function useOpenNotification() {
     if (id && !read) markRead.mutate({ id });
     if (visible === false) showMessage(t('notifications.outOfSight'));
     else if (targetType === 'held_record') navigation.navigate('HeldRecords');
+    else if (!['task', 'case'].includes(targetType)) showMessage(t('phones.unknownTarget'));
     else if (count > 1) openList(opened);
     else navigation.navigate(targetType === 'task' ? 'TaskDetail' : 'CaseDetail', { id: targetId });
   };
