@@ -185,6 +185,20 @@ test('a leaver’s payment shows as cash with her at once, and is booked when he
   assert.equal(await cashWithHer(), '80.00');
 });
 
+test('an amount in a leaver’s draft is shown to the manager, and never booked', async () => {
+  const { agent, task } = await newAgent();
+  const { id: taskId, caseReference, type: taskType } = task;
+  const body = { ...paidVisit(), amountTyped: '40,5' };
+  const draft = { key: randomUUID(), taskId, caseReference, taskType, kind: 'draft', body };
+  await admin.ok.patch(`/users/${agent.id}`, { active: false });
+  await agent.ok.post('/hand-in/entries', draft);
+  const record = await heldOf(agent);
+  assert.equal(record.entries[0].amountTyped, '40,5');
+  assert.equal((await heldOf(agent, admin)).entries[0].amountTyped, null);
+  assert.equal((await file(record, task)).status, 200);
+  assert.deepEqual(await linesOf(task), []);
+});
+
 test('a hand-over takes exactly the payments that were counted, once, and needs someone else', async () => {
   const { agent, task } = await newAgent();
   const counted = [await pay(agent, task), await pay(agent, task, { method: 'cheque' })];

@@ -109,7 +109,7 @@ export function useOwnPayments({ onlyIfNeeded } = {}) {
  */
 export function useReceipt({ id, visitKey = id }) {
   const { items: tasks } = useStoreInBackground(useWorkspace().caches.tasks.store);
-  const list = useOwnPayments({ onlyIfNeeded: true });
+  const list = useOwnPayments();
   const own = list.items.find((receipt) => receipt.id === id || receipt.key === visitKey);
   const served = useQuery({
     queryKey: [...financeKey, 'payment', id],
