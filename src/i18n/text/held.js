@@ -17,6 +17,9 @@ export const en = {
     task_unknown: 'The server has no such task for this person, as happens after a restore.',
     author_unknown: 'Recorded under an account that a restore undid.',
     author_left: 'Handed in after this person’s access had ended.',
+    may_not_collect: 'A payment taken by someone whose role did not allow it when it arrived.',
+    case_archived: 'A payment on an archived case. Reopen the case, then file it.',
+    receipt_repeated: 'A payment whose receipt number was already used. It may be the same one.',
   },
   file: 'File on a task',
   noTask: 'No task matches',
@@ -24,6 +27,8 @@ export const en = {
   confirm: 'File on {{task}}?',
   confirmHint:
     'It joins the timeline under its author’s name, for good. The task’s status does not change.',
+  booksPayment: 'Its payment is booked on that task’s case.',
+  voidsPayment: 'Its payment will not be booked, and its receipt becomes void.',
   confirmLabel: 'File',
   filed: 'Filed on the task.',
   dismiss: 'Dismiss',
@@ -83,6 +88,10 @@ export const fr = {
       'Le serveur ne connaît pas cette tâche pour cette personne, par exemple après une restauration.',
     author_unknown: 'Saisi sous un compte qu’une restauration a effacé.',
     author_left: 'Remis après la fin de l’accès de cette personne.',
+    may_not_collect:
+      'Paiement encaissé par une personne dont le rôle ne le permettait pas à son arrivée.',
+    case_archived: 'Paiement sur un dossier archivé. Rouvrez le dossier, puis classez-le.',
+    receipt_repeated: 'Paiement dont le numéro de reçu a déjà servi. Il peut s’agir du même.',
   },
   file: 'Classer sur une tâche',
   noTask: 'Aucune tâche ne correspond',
@@ -90,6 +99,8 @@ export const fr = {
   confirm: 'Classer sur {{task}} ?',
   confirmHint:
     'Il rejoint définitivement l’historique, au nom de son auteur. Le statut de la tâche ne change pas.',
+  booksPayment: 'Son paiement est comptabilisé sur le dossier de cette tâche.',
+  voidsPayment: 'Son paiement ne sera pas comptabilisé, et son reçu sera annulé.',
   confirmLabel: 'Classer',
   filed: 'Classé sur la tâche.',
   dismiss: 'Écarter',
