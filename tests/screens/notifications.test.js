@@ -76,6 +76,15 @@ test('the blocked task stands out from a morning’s doors, and the filter finds
   await expectRows(1);
 });
 
+test('a manager who is not told that a task was resumed still sees its mark go', async () => {
+  const blocked = await office.advance(await office.newTask(), ['in_progress', 'blocked']);
+  await renderApp('admin');
+  await screen.findByText('Needs action');
+  await office.advance(blocked, ['in_progress']);
+  await waitFor(() => expect(screen.queryAllByText('Needs action').length).toBe(0));
+  expect(screen.getByText('Task blocked')).toBeOnTheScreen();
+});
+
 test('a notification about several tasks opens exactly those, with or without signal', async () => {
   await assign(1);
   const cases = [await office.newCase(), await office.newCase()];

@@ -86,7 +86,7 @@ export function useCopiedDetail(resource, id = '') {
 
 /**
  * A route that answers with a list's first page and more, and the resources that the rest is about.
- * @typedef {{ path: string, follows: unknown[] }} WiderAnswer
+ * @typedef {{ path: string, follows: () => unknown[] }} WiderAnswer
  */
 
 /**

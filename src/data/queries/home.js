@@ -12,7 +12,7 @@ import { financeKey } from './finance';
 import { heldKey } from './held-records';
 import { useLocalChanges, useTasks, useViewpoint } from './tasks';
 
-const HOME = { path: '/home', follows: [...casesKey, ...financeKey, ...heldKey] };
+const HOME = { path: '/home', follows: () => [...casesKey, ...financeKey, ...heldKey] };
 
 /** @param {boolean} enabled */
 function useOverviewOfCopy(enabled) {

@@ -19,6 +19,13 @@ const RULES = ['notification-rules'];
 const PAGE_SIZE = 30;
 
 /**
+ * Trouble can be settled without a word to its reader, so the list follows the work while it shows some.
+ * @param {Pages} list
+ */
+const follows = (list) =>
+  list?.pages.some(({ items }) => items.some((item) => item.needsAction)) ? ['tasks', 'held'] : [];
+
+/**
  * The server's list and count, with the marks that it has not had yet.
  * @type {(served: Notification[], unread: number, readings: Reading[]) => { items: Notification[], unread: number }}
  */
@@ -47,6 +54,7 @@ export function useNotifications(language) {
     path: '/notifications',
     params: { language, limit: PAGE_SIZE },
     persist: true,
+    meta: { follows },
   });
   /** @type {NotificationPage | undefined} */
   const firstPage = list.firstPage;
@@ -67,6 +75,7 @@ export function useNotificationsToActOn(language, enabled) {
     path: '/notifications',
     params: { language, limit: PAGE_SIZE, needsAction: true },
     enabled,
+    meta: { follows },
   });
   const readings = useStore(useWorkspace().outbox.readings);
   if (!list.error) return { ...list, items: withReadings(list.items, 0, readings).items };
