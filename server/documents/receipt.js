@@ -3,6 +3,7 @@
 /** @import { Paper } from './paper.js' */
 import upperFirst from 'lodash/upperFirst.js';
 import { canHaveReceipt } from '../../domain/documents/document-rules.js';
+import { METHOD_LABELS } from '../../domain/finance/method-labels.js';
 import { notFound } from '../http/refusal.js';
 import { readPayment } from '../payments/read.js';
 import { quote } from './formats.js';
@@ -59,7 +60,7 @@ export function composeReceipt(paper, receipt) {
     sentence: isVoid ? words.voidSentence(amount) : words.sentence(amount, reference, parties),
     facts: knownFacts([
       [paper.words.date, upperFirst(format.dateTime(receipt.at))],
-      [words.method, words.methods[method]],
+      [words.method, METHOD_LABELS[paper.language][method]],
       [paper.words.file, reference],
       [paper.words.debtor, parties?.debtor],
       [paper.words.creditor, parties?.creditor],

@@ -27,6 +27,7 @@ import { languageOf } from '../people/active-member.js';
 import { openPaper } from './paper.js';
 import { print } from './press/press.js';
 import { readReported } from './read-reports.js';
+import { composeReceipt, readReceipt } from './receipt.js';
 import { composeReports } from './report.js';
 import { requestReports } from './reports-job.js';
 import { composeStatement } from './statement.js';
@@ -78,6 +79,27 @@ export function documentRoutes(api, context) {
       const [reference] = references;
       const name = documentFileName('report', paper.language, reference);
       return issue(reply, { order, name, entry: { targetId: params.id, details: { reference } } });
+    },
+  );
+
+  api.get(
+    '/payments/:id/receipt',
+    {
+      schema: {
+        summary: 'A payment’s receipt, as PDF: yours, or any that you may read and export',
+        params: idParams,
+        querystring: documentQuery,
+        response,
+      },
+    },
+    async ({ actor, params, query }, reply) => {
+      const receipt = await readReceipt(db, actor, params.id);
+      const paper = await paperFor(actor, query);
+      return issue(reply, {
+        order: composeReceipt(paper, receipt),
+        name: documentFileName('receipt', paper.language, receipt.receiptNumber),
+        entry: { targetId: params.id, details: { reference: receipt.caseReference } },
+      });
     },
   );
 

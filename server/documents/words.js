@@ -60,7 +60,6 @@ const en = {
     title: 'Receipt',
     number: 'No.',
     method: 'Paid by',
-    methods: METHOD_LABELS.en,
     /** @type {(amount: string, reference: string, parties?: { debtor: string, creditor: string }) => string} */
     sentence: (amount, reference, parties) =>
       `The sum of ${amount} was received on file ${reference}` +
@@ -159,7 +158,6 @@ const fr = {
     title: 'Reçu',
     number: 'N°',
     method: 'Règlement',
-    methods: METHOD_LABELS.fr,
     sentence: (amount, reference, parties) =>
       `La somme de ${amount} a été reçue au titre du dossier ${reference}` +
       (parties ? `, à valoir sur la dette de ${parties.debtor} envers ${parties.creditor}.` : '.'),

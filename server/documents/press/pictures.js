@@ -1,15 +1,14 @@
 /** @import { FileStore } from '../../outside/file-store.js' */
 /** @import { Order } from './process.js' */
-import { buffer } from 'node:stream/consumers';
 import clamp from 'lodash/clamp.js';
 import sharp from 'sharp';
 
 /** @typedef {{ bytes: Buffer, width: number, height: number }} Picture */
 
-/** In pixels. At the size printed, the largest gives 580 dots an inch and the smallest 200. */
-const SIDE = { largest: 1280, smallest: 440 };
+/** In pixels. At the size printed, the largest gives 620 dots an inch and the smallest 195. */
+const SIDE = { largest: 1280, smallest: 400 };
 /** The squares of all photos' sides add up to this at most, which bounds the file and the memory. */
-const PIXELS_PER_DOCUMENT = 450 * 640 ** 2;
+const PIXELS_PER_DOCUMENT = 450 * 576 ** 2;
 const LOGO_SIDE = 256;
 const AT_ONCE = 3;
 
@@ -21,8 +20,10 @@ sharp.concurrency(1);
 async function shrink(files, key, side) {
   const stored = await files.read(key);
   if (!stored) return undefined;
-  const { data, info } = await sharp(await buffer(stored))
+  const { data, info } = await sharp(Buffer.concat(await stored.toArray()))
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    // A logo stays a PNG.
+    .jpeg({ quality: 72, force: false })
     .toBuffer({ resolveWithObject: true });
   return { bytes: data, width: info.width, height: info.height };
 }

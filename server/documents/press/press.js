@@ -19,7 +19,10 @@ let lastId = 0;
 
 function startPress() {
   const program = new URL('process.js', import.meta.url);
-  const child = fork(program, { serialization: 'advanced', execArgv: ['--max-semi-space-size=2'] });
+  // Without these, glibc keeps what the decoder has freed: 170 MB after 450 photos.
+  const env = { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
+  const execArgv = ['--max-semi-space-size=2'];
+  const child = fork(program, { serialization: 'advanced', execArgv, env });
   /** @type {Map<number, EventEmitter>} */
   const orders = new Map();
   const fail = () => {

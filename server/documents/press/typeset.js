@@ -30,6 +30,8 @@ export function typeset({ template, content, madeAt }, pictures) {
     const mainFilePath = path.join(TEMPLATES, `${template}.typ`);
     const compiled = compiler.compile({ mainFilePath, inputs });
     if (!compiled.result) throw new Error(compiled.takeError()?.shortDiagnostics[0]?.message);
+    // Writing the file can then use the memory that the layout took.
+    compiler.evictCache(0);
     const creationTimestamp = Math.floor(madeAt / 1000);
     const pdfTags = compiled.result.numOfPages <= MAX_TAGGED_PAGES;
     return compiler.pdf(compiled.result, { pdfStandard: 'a-2b', pdfTags, creationTimestamp });

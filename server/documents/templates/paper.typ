@@ -71,13 +71,16 @@
   text(size: 11.5pt, weight: 600, fill: navy, title),
 )
 
-// Pairs of a label and its value.
-#let facts(pairs, ruled: true, label-width: 34mm) = grid(
-  columns: (label-width, 1fr),
-  inset: (y: if ruled { 1.9mm } else { 1.2mm }),
-  stroke: if ruled { (y: hairline) },
-  ..pairs.map(((name, value)) => (muted(name), typed(value))).flatten(),
+// A label and its value. As a paragraph, it takes far less memory than as two cells of a grid.
+#let fact((name, value), label-width: 34mm) = par(
+  hanging-indent: label-width,
+  box(width: label-width, muted(name)) + typed(value),
 )
+
+#let facts(pairs) = {
+  let rule = block(spacing: 1.9mm, line(length: 100%, stroke: hairline))
+  rule + pairs.map(fact).join(rule) + rule
+}
 
 #let warning(body) = text(fill: amber, weight: 600, body)
 

@@ -20,12 +20,14 @@
     sticky: is-last or rows.len() > 0,
     breakable: false,
     stroke: (top: hairline),
-    inset: (top: 3mm),
-    grid(columns: (indent, 1fr), text(weight: 600, fill: navy, number), {
-      bold(item.when)
-      if item.doubt != none { linebreak(); warning(item.doubt) }
-      block(above: 2.2mm, facts(item.facts, ruled: false, label-width: 34mm - indent))
-    }),
+    inset: (top: 3mm, left: indent),
+    width: 100%,
+    {
+      set par(spacing: 2.4mm)
+      par(h(-indent) + box(width: indent, text(weight: 600, fill: navy, number)) + bold(item.when))
+      if item.doubt != none { par(warning(item.doubt)) }
+      for pair in item.facts { fact(pair, label-width: 34mm - indent) }
+    },
   )
   for (place, keys) in rows.enumerate(start: 1) {
     block(spacing: 2.5mm, inset: (left: indent), sticky: is-last and place == rows.len(), photos(keys))

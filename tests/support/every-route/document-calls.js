@@ -1,3 +1,4 @@
+import { pay } from '../payments.js';
 import { readPdf } from '../pdf.js';
 import { allOf, seesCase, seesTask } from './markers.js';
 import { YEAR } from './scene.js';
@@ -23,6 +24,17 @@ export const DOCUMENT_CALLS = {
     isDocument: true,
     build: (scene, side) => ({ params: { id: scene[side].task.id }, query: { language: 'en' } }),
   }),
+  // The colleague took these payments.
+  'GET /payments/:id/receipt': ['own', 'foreign'].map((side) => ({
+    side,
+    isDocument: true,
+    sees: allOf(hasDocuments, 'finance.view', seesCase(side)),
+    async build({ colleague, newCase, newTask, textsOf }) {
+      const task = await newTask(side, await newCase(side));
+      const { id } = await pay(colleague, task, { amount: textsOf(side).amountPaid });
+      return { params: { id }, query: { language: 'en' } };
+    },
+  })),
   'GET /finance/statement': ['own', 'foreign'].map((side) => ({
     side,
     isDocument: true,
