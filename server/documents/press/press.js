@@ -5,6 +5,7 @@
 /** @import { Answer, Order } from './process.js' */
 import { fork } from 'node:child_process';
 import { EventEmitter, on } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import { Refusal } from '../../http/refusal.js';
 
 /** Orders under way at once. One more is asked to come back. */
@@ -12,6 +13,8 @@ const MAX_ORDERS = 8;
 
 /** A process that keeps more than this ends with its last order. */
 const MAX_IDLE_BYTES = 190 * 2 ** 20;
+
+const STOPPED = 'The process that makes documents stopped.';
 
 /** @type {{ child: ChildProcess, orders: Map<number, EventEmitter> } | undefined} */
 let press;
@@ -23,6 +26,8 @@ function startPress() {
   const env = { ...process.env, MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
   const execArgv = ['--max-semi-space-size=2'];
   const child = fork(program, { serialization: 'advanced', execArgv, env });
+  // When cores are short, requests come first. Set from here, so that all its threads inherit it.
+  if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   /** @type {Map<number, EventEmitter>} */
   const orders = new Map();
   const fail = () => {
@@ -37,8 +42,6 @@ function startPress() {
   child.channel?.unref();
   return { child, orders };
 }
-
-const STOPPED = 'The process that makes documents stopped.';
 
 /**
  * Sets a document as PDF/A.

@@ -1,7 +1,6 @@
 // The process that press.js starts. It ends when the server lets go of it.
 /** @import { DocumentKind } from '../../../domain/documents/document-rules.js' */
 /** @import { Settings } from '../../settings.js' */
-import { constants, getPriority, setPriority } from 'node:os';
 import throttle from 'lodash/throttle.js';
 import { openFileStore } from '../../outside/files.js';
 import { readPictures } from './pictures.js';
@@ -21,9 +20,6 @@ import { typeset } from './typeset.js';
  */
 
 const PROGRESS_EVERY = 500;
-
-// When cores are short, requests come first. Typst's and sharp's threads start later, and inherit this.
-setPriority(Math.min(getPriority() + 15, constants.priority.PRIORITY_LOW));
 
 // A signal reaches the whole service, and the server finishes its requests before it stops.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

@@ -74,7 +74,7 @@
 // A label and its value. As a paragraph, it takes far less memory than as two cells of a grid.
 #let fact((name, value), label-width: 34mm) = par(
   hanging-indent: label-width,
-  box(width: label-width, muted(name)) + typed(value),
+  box(width: label-width, baseline: 0.05em, muted(name)) + typed(value),
 )
 
 #let facts(pairs) = {

@@ -24,7 +24,7 @@
     width: 100%,
     {
       set par(spacing: 2.4mm)
-      par(h(-indent) + box(width: indent, text(weight: 600, fill: navy, number)) + bold(item.when))
+      par(h(-indent) + box(width: indent, baseline: 0.05em, text(weight: 600, fill: navy, number)) + bold(item.when))
       if item.doubt != none { par(warning(item.doubt)) }
       for pair in item.facts { fact(pair, label-width: 34mm - indent) }
     },
