@@ -17,7 +17,10 @@ const rowOf = (page, task) => page.getByTestId('task-row').filter({ hasText: tas
 
 async function scrollTo(page, task) {
   await page.getByTestId('paged-list').filter({ visible: true }).hover();
-  for (let turn = 0; turn < 300 && (await rowOf(page, task).count()) === 0; turn += 1) {
+  // A row that is drawn far ahead may be dropped again.
+  const isReached = () =>
+    rowOf(page, task).evaluateAll(([row]) => row?.getBoundingClientRect().top < window.innerHeight);
+  for (let turn = 0; turn < 300 && !(await isReached()); turn += 1) {
     await page.mouse.wheel(0, 300);
     await page.waitForTimeout(50);
   }

@@ -48,6 +48,7 @@ test('Acceptance check 11: the second of two people to save is told, and the tas
   await press(agent, 'Mark as blocked');
   await agent.getByRole('textbox', { name: 'Note' }).fill('A dog in the yard.');
   await press(manager, 'Done');
+  await press(manager, 'Finish it');
   await status(manager, 'Done');
   await shown(manager, 'Not sent yet').first().waitFor({ state: 'hidden' });
 
@@ -95,7 +96,7 @@ test('filters stand in the address, and outlast a reload and a look at another t
   await press(page, 'Home', 'tab');
   await press(page, 'Tasks', 'tab');
   await page.waitForURL(/type=seizure/);
-  await see(page, `Seizure · ${seizure.caseReference}`);
+  await page.getByRole('button', { name: `Seizure · ${seizure.caseReference}` }).waitFor();
   assert.equal(await rows(page).count(), 1);
 });
 

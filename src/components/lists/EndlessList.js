@@ -1,7 +1,7 @@
 /** @import { ComponentType, ReactElement, ReactNode } from 'react' */
 /** @import { CellRendererProps, FlatListProps } from 'react-native' */
 /** @import { Empty } from '../layout/States' */
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, InteractionManager, Platform, View } from 'react-native';
 import { EmptyState, ErrorState, Loading } from '../layout/States';
 import { useRefresh } from './useRefresh';
@@ -62,6 +62,11 @@ export function EndlessList({ list, renderRow, screenful, empty, Frame, ...flatL
   const isNewList = useDeferredValue(list.asked) !== list.asked;
   const wantsMore = list.hasMore && !list.isLoadingMore && !error && !isNewList;
 
+  const scroller = useRef(/** @type {FlatList<Item> | null} */ (null));
+  useEffect(() => {
+    if (isNewList) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isNewList]);
+
   function insteadOfRows() {
     if (error) return <ErrorState error={error} onRetry={list.refetch} />;
     return list.isPending ? <Loading /> : <EmptyState {...empty} />;
@@ -78,6 +83,7 @@ export function EndlessList({ list, renderRow, screenful, empty, Frame, ...flatL
 
   return (
     <FlatList
+      ref={scroller}
       testID="paged-list"
       data={isNewList ? items.slice(0, screenful) : items}
       renderItem={({ item, index }) => renderRow(item, index)}

@@ -1,8 +1,10 @@
 /** @import { Stop } from '../../../domain/rounds/round.js' */
 import { mdiCheck, mdiClockOutline } from '@mdi/js';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isDone } from '../../../domain/rounds/round.js';
+import { progressText } from '../../components/cases/progress';
 import { TaskMarks } from '../../components/TaskSummary';
 import { Muted } from '../../components/text/Muted';
 import { StatusChip, TaskStatusChip } from '../../components/text/StatusChip';
@@ -32,10 +34,17 @@ export function DoorSummary({ stop, number, isNext, day }) {
         <Text variant="titleMedium" style={isDone(stop) && { color: colors.onSurfaceVariant }}>
           {tasks[0].address.text}
         </Text>
-        {tasks.map(({ id, type, caseReference, debtorName }) => (
-          <Muted key={id}>
-            {[t(`common.taskType.${type}`), caseReference, debtorName].filter(Boolean).join(' · ')}
-          </Muted>
+        {tasks.map(({ id, type, caseReference, debtorName, progress }) => (
+          <Fragment key={id}>
+            <Muted>
+              {[t(`common.taskType.${type}`), caseReference, debtorName]
+                .filter(Boolean)
+                .join(' · ')}
+            </Muted>
+            {progress.lastOutcome && (
+              <Text variant="bodyMedium">{progressText(progress, { t, format })}</Text>
+            )}
+          </Fragment>
         ))}
         <View style={styles.chips}>
           {isNext && <StatusChip tone="info" label={t('round.next')} />}
