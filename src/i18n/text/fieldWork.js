@@ -1,5 +1,6 @@
 // The part of the `tasks` text that is read at the door: check-ins, visits and a manager’s remedies.
 import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../../domain/tasks/check-in.js';
+import { OUTCOME_LABELS } from '../../../domain/tasks/task-labels.js';
 
 export const en = {
   check: {
@@ -41,14 +42,7 @@ export const en = {
       no_position: 'Ask a manager to set the address’s position.',
     },
   },
-  outcome: {
-    handed_to_person: 'Handed to the person',
-    handed_to_other: 'Handed to someone else',
-    nobody_there: 'Nobody there',
-    refused: 'Refused',
-    not_at_address: 'Not at this address',
-    other: 'Other',
-  },
+  outcome: OUTCOME_LABELS.en,
   visit: {
     outcome: 'Outcome',
     recipientName: 'Name of the recipient',
@@ -155,14 +149,7 @@ export const fr = {
       no_position: 'Demandez à un responsable de fixer la position de l’adresse.',
     },
   },
-  outcome: {
-    handed_to_person: 'Remis à personne',
-    handed_to_other: 'Remis à un tiers',
-    nobody_there: 'Personne sur place',
-    refused: 'Refus',
-    not_at_address: 'N’habite pas à cette adresse',
-    other: 'Autre',
-  },
+  outcome: OUTCOME_LABELS.fr,
   visit: {
     outcome: 'Résultat',
     recipientName: 'Nom du tiers',

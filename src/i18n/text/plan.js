@@ -23,7 +23,10 @@ export const en = {
       other:
         '{{count}} started tasks leave the open lists and keep their status. You can undo that.',
     },
-    told: 'The agents are told, and what they recorded is kept.',
+    told: {
+      one: 'The agent is told, and what was recorded is kept.',
+      other: 'The agents are told, and what they recorded is kept.',
+    },
     cancelSubmit: { one: 'Cancel task', other: 'Cancel tasks' },
     keep: { one: 'Keep the task', other: 'Keep the tasks' },
     cancelled: { one: 'Task cancelled.', other: '{{count}} tasks cancelled.' },
@@ -33,7 +36,7 @@ export const en = {
     action: 'Undo withdrawal',
     title: { one: 'Undo the withdrawal', other: 'Undo {{count}} withdrawals' },
     submit: 'Undo',
-    effect: 'The work returns to the open lists as it was, and the agents are told.',
+    effect: 'The work returns to the open lists as it was, and whoever holds it is told.',
     doubles: {
       one: '1 case has been given another open task of the same type.',
       other: '{{count}} cases have been given another open task of the same type.',
@@ -117,7 +120,10 @@ export const fr = {
       other:
         '{{count}} tâches commencées quittent les listes ouvertes et gardent leur statut. Vous pourrez les rétablir.',
     },
-    told: 'Les agents sont prévenus, et leurs saisies sont conservées.',
+    told: {
+      one: 'L’agent est prévenu, et ses saisies sont conservées.',
+      other: 'Les agents sont prévenus, et leurs saisies sont conservées.',
+    },
     cancelSubmit: { one: 'Annuler la tâche', other: 'Annuler les tâches' },
     keep: { one: 'Garder la tâche', other: 'Garder les tâches' },
     cancelled: { one: 'Tâche annulée.', other: '{{count}} tâches annulées.' },
@@ -127,7 +133,8 @@ export const fr = {
     action: 'Rétablir',
     title: { one: 'Rétablir la tâche', other: 'Rétablir {{count}} tâches' },
     submit: 'Rétablir',
-    effect: 'Le travail revient tel quel dans les listes ouvertes, et les agents sont prévenus.',
+    effect:
+      'Le travail revient tel quel dans les listes ouvertes, et qui en a la charge est prévenu.',
     doubles: {
       one: '1 dossier a reçu une autre tâche ouverte du même type.',
       other: '{{count}} dossiers ont reçu une autre tâche ouverte du même type.',

@@ -37,13 +37,13 @@ function useSubmit(change, { tasks, onDone }, wordDone) {
     const { count } = await write.mutateAsync({ taskIds: tasks.map(({ id }) => id), ...values });
     const rest =
       count < tasks.length ? t('tasks.plan.unchanged', { count: tasks.length - count }) : '';
-    showMessage(count === 0 ? t('tasks.plan.nothingChanged') : sentences(wordDone(count), rest));
+    showMessage(count === 0 ? t('tasks.plan.nothingChanged') : `${wordDone(count)} ${rest}`.trim());
     onDone?.();
   };
 }
 
 /** @param {(string | false)[]} parts */
-const sentences = (...parts) => parts.filter(Boolean).join(' ');
+const paragraphs = (...parts) => parts.filter(Boolean).join('\n\n');
 
 const rescheduleForm = rescheduleInput.omit({ taskIds: true });
 
@@ -102,10 +102,10 @@ export function WithdrawDialog(props) {
       title={t(onlyCancels ? 'tasks.plan.withdraw.cancelTitle' : 'tasks.plan.withdraw.title', {
         count,
       })}
-      message={sentences(
+      message={paragraphs(
         unstarted > 0 && t('tasks.plan.withdraw.cancels', { count: unstarted }),
         !onlyCancels && t('tasks.plan.withdraw.withdraws', { count: count - unstarted }),
-        t('tasks.plan.withdraw.told'),
+        t('tasks.plan.withdraw.told', { count }),
         leftOut,
       )}
       submitLabel={t(
@@ -131,7 +131,7 @@ export function ReinstateDialog(props) {
   return (
     <ReasonDialog
       title={t('tasks.plan.reinstate.title', { count: tasks.length })}
-      message={sentences(
+      message={paragraphs(
         doubles > 0 && t('tasks.plan.reinstate.doubles', { count: doubles }),
         t('tasks.plan.reinstate.effect'),
         leftOut,

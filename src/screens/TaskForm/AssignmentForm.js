@@ -109,7 +109,7 @@ export function AssignmentForm({ cases: chosen, leftOut }) {
   const error = lacksAssignee ? 'assignee_required' : (errors.assigneeIds ?? errors.root);
   return (
     <Screen
-      title={t('tasks.form.title', { count: chosen.length })}
+      title={t('tasks.form.title', { count: count || 1 })}
       mainAction={{
         label: t('tasks.form.create', { count: count || 1 }),
         loading: isSubmitting || create.isSuccess,
