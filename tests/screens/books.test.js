@@ -37,7 +37,7 @@ async function billedCase(creditorName, amount, reference) {
 async function exportedText() {
   shareAsync.mockClear();
   await press('Export');
-  await press(/^Comma|For Excel in English/, 'radio');
+  await press(/For Excel in English/, 'radio');
   await press('Export CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 30_000 });
   return Buffer.from(files.disk.get(shareAsync.mock.calls[0][0])).toString();
@@ -78,7 +78,7 @@ test('a collection shows its method and label, and a fee keeps no method that wa
     await press('Save');
     await screen.findByText(`${kind} of €40.00 added.`);
   }
-  await waitFor(() => expect(screen.getAllByTestId('finance-line')).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByTestId('finance-line').length).toBe(2));
   const [fee, collection] = screen.getAllByTestId('finance-line');
   expect(collection).toHaveTextContent(/Cheque.*No\. 1234/);
   expect(fee).not.toHaveTextContent(/Cheque/);
@@ -92,7 +92,7 @@ test('By creditor leads from the largest clients to any other, its lines and the
 
   await press('Other creditors, Billed €7.00, Collected €0.00, Costs €0.00');
   await type('Search creditors', 'regie');
-  await waitFor(() => expect(screen.queryByText('Client 60')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Client 60').length).toBe(0));
   await press(/^Régie Exemple, Billed €7\.00/);
   expect(await screen.findAllByTestId('finance-line')).toHaveLength(2);
 
