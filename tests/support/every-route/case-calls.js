@@ -137,14 +137,13 @@ export const CASE_CALLS = {
     ...['own', 'foreign'].map((side) => ({
       needs: readsMoney,
       build: (scene) => ({
-        query: {
-          caseId: scene[side].record.id,
-          agentId: scene.colleague.id,
-          kind: 'fee',
-          creditor: scene.textsOf(side).creditor,
-        },
+        query: { caseId: scene[side].record.id, agentId: scene.colleague.id, kind: 'fee' },
       }),
     })),
+    {
+      needs: readsMoney,
+      build: ({ textsOf }) => ({ query: { creditor: textsOf('foreign').creditor, limit: 20 } }),
+    },
   ],
   'GET /cases/:id/balance': onEachCase({ needs: readsMoney }, ofCase),
   'POST /finance/lines': onEachCase({ needs: allOf('finance.edit') }, (scene, side) => ({
