@@ -11,7 +11,7 @@ import { partsOfList } from '../../domain/tasks/task-order.js';
 import { dateAt } from '../../domain/time.js';
 import { filteredCases } from '../cases/list.js';
 import { refuse } from '../http/refusal.js';
-import { matchingTasks } from '../tasks/list.js';
+import { matchingTasks } from '../tasks/matching.js';
 
 const ENDS = /** @type {const} */ (['asc', 'desc']);
 

@@ -6,7 +6,8 @@
 import { caseFilter } from '../../domain/cases/case-schemas.js';
 import { taskFilter } from '../../domain/tasks/task-inputs.js';
 import { filteredCases, listCases } from '../cases/list.js';
-import { listTasks, matchingTasks } from '../tasks/list.js';
+import { listTasks } from '../tasks/list.js';
+import { matchingTasks } from '../tasks/matching.js';
 import { countRows, PAGE_ROWS } from './sheet.js';
 
 /**

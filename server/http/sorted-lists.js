@@ -25,6 +25,9 @@ export function inOrder(table, column, descending) {
 export const comesAfter = (table, column, descending, [key, lastId]) =>
   sql`${sql.raw(`(${table}."${column}", ${table}.id) ${descending ? '<' : '>'}`)} (${key}, ${lastId})`;
 
+/** @param {Paging} paging */
+export const wantsTotal = ({ total, cursor }) => total && !cursor;
+
 /**
  * A first page with its list's length, if that was asked for.
  * @template Item, Tables
@@ -35,8 +38,8 @@ export const comesAfter = (table, column, descending, [key, lastId]) =>
  * @param {() => SelectQueryBuilder<Tables, Table, {}>} wholeList
  * @returns {Promise<{ items: Item[], next: string | null, total?: number }>}
  */
-export async function withTotal(db, page, { total, cursor }, wholeList) {
-  if (!total || cursor) return page;
+export async function withTotal(db, page, paging, wholeList) {
+  if (!wantsTotal(paging)) return page;
   if (!page.next) return { ...page, total: page.items.length };
   const counted = wholeList().select(sql.lit(1).as('one')).limit(LIMITS.counted);
   /** @type {RawBuilder<{ count: number }>} */

@@ -3,7 +3,7 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */
 import { dueRanks } from '../../domain/tasks/task-filter.js';
-import { tasksInScope } from './list.js';
+import { tasksInScope } from './matching.js';
 
 /** @type {(context: Context, actor: Member, scope: TaskFilter['scope']) => Promise<TaskCounts>} */
 export async function countTasks(context, actor, scope) {

@@ -5,7 +5,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { LIMITS } from '../../domain/limits.js';
 import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { dateAt, endOfDay, startOfDay } from '../../domain/time.js';
-import { holderIn } from './list.js';
+import { holderIn } from './matching.js';
 
 /**
  * The tasks that a phone keeps, by priority: the person's own for today, their other open ones,

@@ -3,7 +3,7 @@
 /** @import { Context } from '../context.js' */
 import { dueRanks } from '../../domain/tasks/task-filter.js';
 import { toIso } from '../../domain/time.js';
-import { tasksInScope } from './list.js';
+import { tasksInScope } from './matching.js';
 
 /**
  * When time alone will next change a scope's counts or due filters: just after its next due time,

@@ -11,6 +11,8 @@ import { caseKeys } from './22-case-keys.js';
  * @property {Progress & { referenceOrder: string, blockedReason: string | null, blockedBy: string | null }} tasks
  *   `referenceOrder` is its case's.
  * @property {Progress & { served: 0 | 1, referenceOrder: string, creditorKey: string }} cases
+ * @property {{ id: string, councilId: string, searchAll: string, searchRestricted: string }} case_texts
+ *   A view, for reading the text of a whole council's cases from an index.
  */
 
 const BATCH = 1000;
@@ -45,6 +47,23 @@ const countVisits = (table, owner, more = '') => `update ${table}
     from visits as v join tasks as t on t.id = v."taskId") as latest
   where latest.place = 1 and latest.id = ${table}.id`;
 
+const TEXTS = 'select id, "councilId", "searchAll", "searchRestricted" from cases';
+const FITS = 'octet_length("searchAll") <= 1300';
+
+/**
+ * SQLite has the text in `cases_by_age`. On PostgreSQL trigrams are no help with two letters, and an
+ * index's entry holds 2,700 bytes, so the rare longer text is read from its row.
+ */
+const CASE_TEXTS = {
+  sqlite: [`create view case_texts as ${TEXTS}`],
+  postgres: [
+    `create index cases_short_texts on cases ("councilId")
+      include (id, "searchAll", "searchRestricted") where ${FITS}`,
+    `create index cases_long_texts on cases ("councilId") where not ${FITS}`,
+    `create view case_texts as ${TEXTS} where ${FITS} union all ${TEXTS} where not ${FITS}`,
+  ],
+};
+
 /** @type {import('../tables.js').Statements} */
 export const statements = (dialect) => {
   // Both databases and the offline copy must sort alike.
@@ -77,6 +96,7 @@ export const statements = (dialect) => {
     `create index cases_by_visit on cases ("councilId", "lastVisitAt", id)`,
     `create index cases_by_creditor on cases ("councilId", "creditorKey", "createdAt", id)`,
     `create index cases_by_outcome on cases ("councilId", "lastOutcome", "createdAt", id)`,
+    ...CASE_TEXTS[dialect.kind],
     ...(dialect.kind === 'postgres' ? ['analyze cases', 'analyze tasks'] : []),
   ];
 };
