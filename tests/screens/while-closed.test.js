@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import axios from 'axios';
 import { AppState } from 'react-native';
-import { HOUR } from '../../domain/time';
+import { HOUR, MINUTE } from '../../domain/time';
 import { NO_SESSION } from '../../src/data/session/create-session';
 import { chooseCouncil, signOut } from '../../src/data/session/session';
 import { currentWorkspace, sessionStore } from '../../src/data/session/session-store';
@@ -197,4 +197,20 @@ test('work left in her other council is sent too', async () => {
   phone.goOnline();
   await system.wake();
   expect([await notesOn(task), push.scheduled]).toEqual([[NOTE], []]);
+});
+
+test('a task whose call hangs ends itself, so that the system plans the next', async () => {
+  await noteOffline();
+  await killApp();
+  const calls = watchNotes();
+  phone.holdsBack = /notes/;
+  phone.goOnline();
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const woken = system.wake();
+  await waitFor(() => expect(calls.open).toBe(1));
+  const [timeIsUp] = timers.mock.calls.find(([, delay]) => delay === 3 * MINUTE);
+  timers.mockRestore();
+  timeIsUp();
+  await woken;
+  expect([calls.open, (await outboxRows()).length, system.tasks.size]).toEqual([1, 1, 1]);
 });
