@@ -1,8 +1,9 @@
 /** @import { ListFilter } from '../data/queries/exports' */
 import { mdiCheckboxMultipleMarkedOutline, mdiTrayArrowDown } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { canHaveDocuments } from '../../domain/documents/document-rules.js';
 import { IconAction } from '../components/controls/ActionButton';
-import { useCan } from '../data/session/actor';
+import { useActor, useCan } from '../data/session/actor';
 import { useT } from '../i18n/translate';
 
 /**
@@ -11,7 +12,8 @@ import { useT } from '../i18n/translate';
  */
 export function useCanSelect(scope) {
   const addsFees = useCan('finance.edit') && scope === 'cases';
-  return useCan('task.assign') || addsFees;
+  const reports = canHaveDocuments(useActor()) && scope === 'tasks';
+  return useCan('task.assign') || addsFees || reports;
 }
 
 /**

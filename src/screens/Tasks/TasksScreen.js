@@ -11,7 +11,7 @@ import { TaskSummary } from '../../components/TaskSummary';
 import { useTasks } from '../../data/queries/tasks';
 import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
-import { ListTools } from '../ListTools';
+import { ListTools, useCanSelect } from '../ListTools';
 import { RoundView } from '../Round/RoundView';
 import { useListCount } from '../useListCount';
 import { useListFilter } from '../useListFilter';
@@ -36,6 +36,7 @@ function TaskList({ scope }) {
   const navigation = useNavigation();
   const searchLabel = useSearchLabel();
   const assigns = useCan('task.assign');
+  const canSelect = useCanSelect('tasks');
   const { filter, ...view } = useListFilter(taskFilter, SOONEST_FIRST, { scope });
   const list = useTasks(view.query);
   const count = useListCount('tasks', list);
@@ -82,7 +83,7 @@ function TaskList({ scope }) {
         renderItem={(task) => <TaskSummary task={task} showAssignee={isOffice} />}
         onOpen={({ id }) => navigation.navigate('TaskDetail', { id })}
         empty={empty}
-        selection={assigns && selection}
+        selection={canSelect && selection}
         rowTestID="task-row"
       />
       {dialogs}

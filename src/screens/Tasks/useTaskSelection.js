@@ -7,7 +7,9 @@ import { useState } from 'react';
 import { isOver } from '../../../domain/tasks/task-steps.js';
 import { Muted } from '../../components/text/Muted';
 import { useRereadTasks } from '../../data/queries/task-management';
+import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
+import { useReportsAction } from '../documents/useReportsAction';
 import { usePlanActions } from '../Plan/usePlanActions';
 import { useSelectionBar } from '../useSelectionBar';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
@@ -22,12 +24,14 @@ export function useTaskSelection(selection, { filter, items, hasMore }) {
   const [reassigning, setReassigning] = useState(/** @type {'open' | 'conflict' | null} */ (null));
   // The table ends a selection when its last row is unticked.
   if (reassigning && !selection.active) setReassigning(null);
+  const assigns = useCan('task.assign');
+  const reports = useReportsAction(selection.ids);
   const reread = useRereadTasks();
   const shared = useSelectionBar(selection, {
     path: '/tasks',
     filter,
     hasMore,
-    qualifies: (/** @type {Task} */ task) => !isOver(task),
+    qualifies: (/** @type {Task} */ task) => Boolean(reports.action) || !isOver(task),
   });
 
   const listed = new Map(items.map((task) => [task.id, task]));
@@ -41,10 +45,10 @@ export function useTaskSelection(selection, { filter, items, hasMore }) {
     plan.reschedule,
     { ...plan.withdraw, label: t('tasks.plan.withdraw.ofSelection') },
     !plan.reinstate.disabled && plan.reinstate,
+    reports.action,
   ];
 
-  const bar = {
-    ...shared,
+  const managing = {
     mainAction: {
       label: t('tasks.step.reassign'),
       icon: mdiAccountArrowRightOutline,
@@ -60,10 +64,17 @@ export function useTaskSelection(selection, { filter, items, hasMore }) {
       </>
     ),
   };
+  // Of tasks that are all over, only their reports can be wanted.
+  const onlyReports = !assigns || (leftOut > 0 && movable.length === 0);
+  const bar = {
+    ...shared,
+    ...(onlyReports && reports.action ? { mainAction: reports.action } : managing),
+  };
 
   const dialogs = (
     <>
       {plan.dialog}
+      {reports.dialog}
       {reassigning === 'open' && (
         <ReassignDialog
           tasks={movable}
