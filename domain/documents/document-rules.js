@@ -8,12 +8,12 @@ export const DOCUMENTS = /** @type {const} */ (['report', 'receipt', 'statement'
 
 /** @typedef {(typeof DOCUMENTS)[number]} DocumentKind */
 
-/** What one file holds at most. Typst lays a whole document out in memory. */
+/** What one file holds at most. Typst lays a whole document out in memory, and must stay in 512 MB. */
 export const DOCUMENT_LIMITS = Object.freeze({
-  reports: 300,
-  /** Visits and check-ins together. */
-  entries: 2000,
-  photos: 1000,
+  reports: 200,
+  /** Visits, and the check-ins that belong to none. */
+  entries: 800,
+  photos: 800,
   statementFiles: 2000,
 });
 

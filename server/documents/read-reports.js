@@ -64,15 +64,18 @@ const photosOf = (db, tasks) =>
 /** @type {(db: Db, tasks: { id: string, caseId: string }[]) => Promise<void>} */
 export async function refuseIfTooMuch(db, tasks) {
   const count = db.fn.countAll().as('count');
+  const ids = tasks.map(({ id }) => id);
+  const linkedChecks = db
+    .selectFrom('visits')
+    .select('checkId')
+    .where('taskId', 'in', ids)
+    .where('checkId', 'is not', null);
   const entries = await db
     .selectFrom('task_events')
     .select(count)
-    .where(
-      'taskId',
-      'in',
-      tasks.map(({ id }) => id),
-    )
+    .where('taskId', 'in', ids)
     .where('kind', 'in', ['visit', 'check_in'])
+    .where('id', 'not in', linkedChecks)
     .executeTakeFirstOrThrow();
   if (Number(entries.count) > DOCUMENT_LIMITS.entries) {
     throw tooMany('too_many_visits', DOCUMENT_LIMITS.entries, 'visits and check-ins');

@@ -1,4 +1,3 @@
-import { METHOD_LABELS } from '../../domain/finance/method-labels.js';
 import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../domain/tasks/check-in.js';
 
 /** @typedef {(first: string) => string} Phrase */

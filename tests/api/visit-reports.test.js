@@ -174,6 +174,16 @@ test('no name stops a report from being made', async () => {
   assertReads((await reportOf(task)).text, '60. Saturday');
 });
 
+test('of many reports asked for at once, each caller gets her own or is asked to come back', async () => {
+  const tasks = await Promise.all(Array.from({ length: 12 }, () => taskOn()));
+  const answers = await Promise.all(tasks.map(({ id }) => manager.get(`/tasks/${id}/report`)));
+  assert.ok(answers.filter(({ status }) => status === 200).length >= 8);
+  for (const [index, answer] of answers.entries()) {
+    if (answer.status !== 200) assertRefused(answer, 429, 'documents_waiting');
+    else assertReads((await readPdf(answer.body)).text, `File ${tasks[index].caseReference}`);
+  }
+});
+
 const askFor = (tasks, by = manager) =>
   by.post('/exports/reports', { taskIds: tasks.map(({ id }) => id) });
 async function finished({ id }, by = manager) {

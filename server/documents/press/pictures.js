@@ -1,12 +1,11 @@
 /** @import { FileStore } from '../../outside/file-store.js' */
 /** @import { Order } from './process.js' */
-import clamp from 'lodash/clamp.js';
 import sharp from 'sharp';
 
 /** @typedef {{ bytes: Buffer, width: number, height: number }} Picture */
 
-/** In pixels. At the size printed, the largest gives 620 dots an inch and the smallest 195. */
-const SIDE = { largest: 1280, smallest: 400 };
+/** In pixels: 620 dots an inch as printed. The most photos that a file may hold still get 210. */
+const LARGEST_SIDE = 1280;
 /** The squares of all photos' sides add up to this at most, which bounds the file and the memory. */
 const PIXELS_PER_DOCUMENT = 450 * 576 ** 2;
 const LOGO_SIDE = 256;
@@ -34,7 +33,7 @@ async function shrink(files, key, side) {
  */
 export async function readPictures(files, { logoKey, photoKeys }, onProgress) {
   const fitting = Math.floor(Math.sqrt(PIXELS_PER_DOCUMENT / photoKeys.length));
-  const side = clamp(fitting, SIDE.smallest, SIDE.largest);
+  const side = Math.min(fitting, LARGEST_SIDE);
   const keys = logoKey ? [logoKey, ...photoKeys] : photoKeys;
   /** @type {Map<string, Picture>} */
   const pictures = new Map();
