@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, test } from 'node:test';
+import { stopsOf } from '../../domain/rounds/round.js';
 import { rankOf } from '../../domain/tasks/task-filter.js';
 import { DAY, HOUR } from '../../domain/time.js';
 import { sendReminders } from '../../server/notifications/reminders.js';
@@ -129,6 +130,26 @@ test('withdrawing cancels unstarted work, and takes started work off the open li
   assert.deepEqual(await agent.ok.get('/tasks/counts'), { open: 2, overdue: 1, today: 0 });
   assert.equal((await titlesOf(agent))[0], 'Your task is open again');
   await assertRanksFollow();
+});
+
+test('the day’s round drops a withdrawn task, and follows a new date', async () => {
+  const day = '2027-03-15';
+  const [withdrawn, postponed] = [
+    await startedTask({ dueAt: day }),
+    await startedTask({ dueAt: day }),
+  ];
+  const broughtForward = await office.newTask();
+  await change('withdraw', [withdrawn]);
+  await change('reschedule', [postponed], { dueAt: '2027-03-16' });
+  await change('reschedule', [broughtForward], { dueAt: day });
+
+  const tasks = await Promise.all([withdrawn, postponed, broughtForward].map(reread));
+  const plan = { order: [withdrawn.id, postponed.id], added: [] };
+  const stops = stopsOf(tasks, { day, zone: 'Europe/Paris', plan });
+  assert.deepEqual(
+    stops.flatMap((stop) => stop.tasks.map(({ id }) => id)),
+    [broughtForward.id],
+  );
 });
 
 test('what waited on the agent’s phone is kept after a withdrawal, and the managers are told', async () => {
