@@ -123,6 +123,7 @@ test('tasks created just before the app closed are not created again', async () 
   await restartApp();
   await screen.findByText(WENT_THROUGH);
   await fillForm();
+  await press('Create second tasks anyway', 'switch');
   await press('Create 2 tasks');
   await screen.findByText(NOT_SENT);
   expect((await office.as('manager').ok.get('/tasks?scope=office')).items).toHaveLength(2);
