@@ -40,6 +40,23 @@ for (const [name, postgres] of Object.entries(servers)) {
         const [served] = await search('lefevre');
         assert.deepEqual([served.reference, served.amountDue], ['2027/0001', '1250.50']);
 
+        const ofClient = new URLSearchParams({ creditor: served.creditorName, sort: 'lastVisit' });
+        assert.deepEqual(
+          (await manager.ok.get(`/cases?${ofClient}`)).items.map((it) => [
+            it.served,
+            it.progress.attempts,
+          ]),
+          [
+            [false, 0],
+            [true, 1],
+          ],
+        );
+        const byReference = await manager.ok.get('/cases?sort=reference&order=desc');
+        assert.deepEqual(
+          byReference.items.map((it) => it.reference),
+          ['2027/0002', '2027/0001'],
+        );
+
         const { billed, costs, collected, outstanding } = await manager.ok.get(
           '/finance?from=2027-03-01&to=2027-03-31',
         );
@@ -57,6 +74,8 @@ for (const [name, postgres] of Object.entries(servers)) {
         assert.deepEqual(await manager.ok.get(`/attachments/${deed.id}/file`), PDF_BYTES);
 
         const [blocked, done] = (await agent.ok.get('/tasks')).items;
+        assert.ok(blocked.blockedReason);
+        assert.equal(done.progress.lastOutcome, 'handed_to_person');
         const { events } = await agent.ok.get(`/tasks/${done.id}`);
         assert.deepEqual(
           events.map(({ kind }) => kind),
