@@ -19,7 +19,9 @@ async function scrollTo(page, task) {
   await page.getByTestId('paged-list').filter({ visible: true }).hover();
   // A row that is drawn far ahead may be dropped again.
   const isReached = () =>
-    rowOf(page, task).evaluateAll(([row]) => row?.getBoundingClientRect().top < window.innerHeight);
+    rowOf(page, task).evaluateAll(
+      ([row]) => row?.isConnected && row.getBoundingClientRect().top < window.innerHeight,
+    );
   for (let turn = 0; turn < 300 && !(await isReached()); turn += 1) {
     await page.mouse.wheel(0, 300);
     await page.waitForTimeout(50);
