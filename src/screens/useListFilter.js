@@ -2,11 +2,34 @@
 /** @import { Sorting } from '../components/table/columns' */
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useIsWide } from '../components/theme/useIsWide';
 
 /** These choose how a list is seen, and leave nothing out of it. */
 const VIEWING = ['scope', 'sort', 'order'];
+
+const AFTER_PAINT_MS = 100;
+
+/**
+ * The search reaches the list at once, and the route a moment later: a change of route redraws the
+ * navigators, which would hold the results up.
+ * @param {string | undefined} inRoute
+ * @param {(changes: { q?: string }) => void} change
+ */
+function useSearch(inRoute, change) {
+  const [q, setQ] = useState(inRoute);
+  const [taken, setTaken] = useState(inRoute);
+  if (taken !== inRoute) {
+    setTaken(inRoute);
+    setQ(inRoute);
+  }
+  useEffect(() => {
+    if (q === inRoute) return undefined;
+    const timer = setTimeout(() => change({ q }), AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [q, inRoute, change]);
+  return /** @type {const} */ ([q, setQ]);
+}
 
 /**
  * A list's search, filters and order. They live in the route, so that Back and a reload keep them,
@@ -26,8 +49,12 @@ export function useListFilter(schema, usualOrder, fixed) {
     /** @type {Record<string, z.ZodType>} */ (schema.shape),
     (field, name) => field.safeParse(params[name]).data,
   );
+  const change = useCallback(
+    (/** @type {object} */ changes) => navigation.dispatch(CommonActions.setParams(changes)),
+    [navigation],
+  );
   // The search box keeps a trailing space while the next word is being typed.
-  const q = words ? String(params.q) : undefined;
+  const [q, setQ] = useSearch(words ? String(params.q) : undefined, change);
   const narrowing = ['q', ...Object.keys(given).filter((name) => !VIEWING.includes(name))];
   const isNarrowed = Boolean(q) || narrowing.some((name) => given[name]);
 
@@ -38,10 +65,6 @@ export function useListFilter(schema, usualOrder, fixed) {
   const isCounted = isWide || isNarrowed;
   const query = useMemo(() => ({ ...filter, total: isCounted || undefined }), [filter, isCounted]);
 
-  const change = useCallback(
-    (/** @type {object} */ changes) => navigation.dispatch(CommonActions.setParams(changes)),
-    [navigation],
-  );
   const { sort, order = 'asc' } = criteria;
 
   return {
@@ -54,8 +77,11 @@ export function useListFilter(schema, usualOrder, fixed) {
     isNarrowed,
     sorting: sort ? { sort, order } : usualOrder,
     change,
-    search: (/** @type {string} */ typed) => change({ q: typed || undefined }),
+    search: (/** @type {string} */ typed) => setQ(typed.trim() ? typed : undefined),
     unsort: Boolean(sort) && (() => change({ sort: undefined, order: undefined })),
-    clear: () => change(Object.fromEntries(narrowing.map((name) => [name, undefined]))),
+    clear() {
+      setQ(undefined);
+      change(Object.fromEntries(narrowing.map((name) => [name, undefined])));
+    },
   };
 }
