@@ -1,6 +1,7 @@
 // The figures on Home. Each is named by the filter of the list that it counts and opens.
 /** @import { CaseDetail } from './cases/case-detail.js' */
 /** @import { Case, CaseFilter } from './cases/case-schemas.js' */
+/** @import { AgentFigures, Overview } from './overview-schemas.js' */
 /** @import { Actor, Flag } from './permissions.js' */
 /** @import { Viewpoint } from './tasks/task-filter.js' */
 /** @import { TaskFilter } from './tasks/task-inputs.js' */
@@ -8,11 +9,7 @@
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
-import * as z from 'zod';
 import { caseMatcher, compareCasesBy } from './cases/case-filter.js';
-import { caseSchema } from './cases/case-schemas.js';
-import { person } from './fields.js';
-import { reportSchema } from './finance/finance-schemas.js';
 import { reviewsHeldRecords } from './held/held-schemas.js';
 import { can } from './permissions.js';
 import { taskMatcher } from './tasks/task-filter.js';
@@ -35,27 +32,6 @@ export const CASE_FIGURES = {
 /** @type {CaseFilter} */
 export const BY_LATEST_VISIT = { sort: 'lastVisit', order: 'desc' };
 export const LATEST_VISITS = 5;
-
-const agentSchema = person.extend(mapValues(AGENT_FIGURES, () => z.number()));
-
-/** A part is absent for someone whose flags do not call for it. */
-export const overviewSchema = z
-  .object({
-    agents: z.array(agentSchema),
-    casesWithoutTask: z.number(),
-    addressesToVerify: z.number(),
-    heldRecords: z.number(),
-    latestVisits: z.array(
-      caseSchema.pick({ id: true, reference: true, debtorName: true, progress: true }),
-    ),
-    month: reportSchema.pick({ from: true, to: true, billed: true, costs: true, collected: true }),
-  })
-  .partial();
-
-/**
- * @typedef {z.infer<typeof overviewSchema>} Overview
- * @typedef {z.infer<typeof agentSchema>} AgentFigures
- */
 
 /** @type {(actor: Actor, scope: TaskFilter['scope']) => Record<keyof Overview, boolean>} */
 export const overviewParts = (actor, scope) => ({

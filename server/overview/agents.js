@@ -1,4 +1,4 @@
-/** @import { AgentFigures } from '../../domain/overview.js' */
+/** @import { AgentFigures } from '../../domain/overview-schemas.js' */
 /** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */

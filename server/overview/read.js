@@ -1,5 +1,5 @@
 /** @import { CaseFilter } from '../../domain/cases/case-schemas.js' */
-/** @import { Overview } from '../../domain/overview.js' */
+/** @import { Overview } from '../../domain/overview-schemas.js' */
 /** @import { TaskFilter } from '../../domain/tasks/task-inputs.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Context } from '../context.js' */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { pageOf, pageQuery } from '../../domain/fields.js';
-import { overviewSchema } from '../../domain/overview.js';
+import { overviewSchema } from '../../domain/overview-schemas.js';
 import { taskScope } from '../../domain/tasks/task-inputs.js';
 import { taskCountsSchema, taskSchema } from '../../domain/tasks/task-schemas.js';
 import { countTasks } from '../tasks/counts.js';

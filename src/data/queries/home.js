@@ -1,5 +1,5 @@
 /** @import { CaseDetail } from '../../../domain/cases/case-detail.js' */
-/** @import { Overview } from '../../../domain/overview.js' */
+/** @import { Overview } from '../../../domain/overview-schemas.js' */
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 /** @import { Task, TaskCounts } from '../../../domain/tasks/task-schemas.js' */
 import { useMemo } from 'react';

@@ -1,4 +1,4 @@
-/** @import { AgentFigures } from '../../../domain/overview.js' */
+/** @import { AgentFigures } from '../../../domain/overview-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,4 +1,4 @@
-/** @import { Overview } from '../../../domain/overview.js' */
+/** @import { Overview } from '../../../domain/overview-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 import { BY_LATEST_VISIT } from '../../../domain/overview.js';

@@ -1,4 +1,4 @@
-/** @import { Overview } from '../../../domain/overview.js' */
+/** @import { Overview } from '../../../domain/overview-schemas.js' */
 import { useNavigation } from '@react-navigation/native';
 import { MEASURES } from '../../../domain/finance/finance-rules.js';
 import { Figures } from '../../components/finance/Figures';

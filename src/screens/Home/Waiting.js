@@ -1,4 +1,4 @@
-/** @import { Overview } from '../../../domain/overview.js' */
+/** @import { Overview } from '../../../domain/overview-schemas.js' */
 import {
   mdiChevronRight,
   mdiFolderClockOutline,
