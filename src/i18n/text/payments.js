@@ -29,7 +29,7 @@ export const en = {
     share: 'Share',
     copied: 'Receipt copied. Paste it into a message.',
     shareFailed: 'The receipt could not be shared. Select its text and copy it.',
-    done: 'Done',
+    done: 'Close',
   },
   state: {
     held: 'Waits for a manager',
@@ -104,7 +104,7 @@ export const fr = {
     share: 'Partager',
     copied: 'Reçu copié. Collez-le dans un message.',
     shareFailed: 'Le reçu n’a pas pu être partagé. Sélectionnez son texte et copiez-le.',
-    done: 'Terminé',
+    done: 'Fermer',
   },
   state: {
     held: 'En attente d’un responsable',
