@@ -71,6 +71,18 @@ test('a route that says nothing of who may call it stops this test', () => {
   assert.throws(() => callsTo([{ method: 'GET', url: '/api/new' }]), /who may call GET \/new/);
 });
 
+test('the names in each document are legible to this test, and no note is among them', async () => {
+  await rounds.prepare(FLAGS);
+  const documents = rounds.calls.filter(({ isDocument, side }) => isDocument && side === 'own');
+  assert.equal(documents.length, 3);
+  for (const call of documents) {
+    const { body } = await send(office, call, rounds.requests.get(call), member(FLAGS));
+    const kinds = markersIn(body).map(({ kind }) => kind);
+    assert.ok(kinds.includes('debtor') && kinds.includes('creditor'), call.name);
+    assert.doesNotMatch(kinds.join(), /note|reason|instructions|phone|latitude/i, call.name);
+  }
+});
+
 test('nobody gets anything without signing in', () => assertNoFault(outsider(undefined, 401)));
 
 test('a deactivated person can hand in once and then gets nothing, whatever flags they held', async () => {
