@@ -1,6 +1,11 @@
 // The phone builds. docs/phones.md explains each variable.
 import { existsSync } from 'node:fs';
-import { CodeGenerator, withAppDelegate, withGradleProperties } from 'expo/config-plugins.js';
+import {
+  CodeGenerator,
+  withAppDelegate,
+  withGradleProperties,
+  withMainActivity,
+} from 'expo/config-plugins.js';
 import manifest from './package.json' with { type: 'json' };
 
 const {
@@ -83,6 +88,36 @@ const withoutICloudBackup = (config) =>
     return delegate;
   });
 
+const DROP_REPLAYED_LINK = `\
+    val fromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || fromRecents) intent.data = null`;
+
+const KEEP_NEW_LINK = `\
+  override fun onNewIntent(intent: android.content.Intent) {
+    setIntent(intent)
+    super.onNewIntent(intent)
+  }`;
+
+/**
+ * Android brings a killed app back with the link that first started it, and hands over a new link
+ * before React Native listens. Left alone, the app would follow the old link and miss the new one.
+ */
+const withOnlyNewLinks = (config) =>
+  withMainActivity(config, (activity) => {
+    for (const addition of [
+      { tag: 'drop-replayed-link', newSrc: DROP_REPLAYED_LINK, anchor: /fun onCreate\(/ },
+      { tag: 'keep-new-link', newSrc: KEEP_NEW_LINK, anchor: /^class MainActivity\b/ },
+    ]) {
+      activity.modResults.contents = CodeGenerator.mergeContents({
+        ...addition,
+        src: activity.modResults.contents,
+        offset: 1,
+        comment: '//',
+      }).contents;
+    }
+    return activity;
+  });
+
 export default {
   name: APP_NAME,
   slug: manifest.name,
@@ -131,6 +166,7 @@ export default {
   plugins: [
     withRoomForOfflineWork,
     withoutICloudBackup,
+    withOnlyNewLinks,
     // Firebase's packages are in every build, and need both.
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic', enableSceneSupport: true } }],
     [

@@ -67,6 +67,18 @@ test('the Android app has no background location, microphone, backup or plain ht
   assert.doesNotMatch(gradle, /google-services/);
 });
 
+test('an Android app that was killed follows the link just tapped, and not the one that first started it', async () => {
+  const activity = await release('android/app/src/main/java/example/office/app/MainActivity.kt');
+  assert.match(
+    activity,
+    /class MainActivity[^}]*fun onNewIntent\([^}]*setIntent\(intent\)\s+super/,
+  );
+  assert.match(
+    activity,
+    /fun onCreate\([^}]*FROM_HISTORY[^}]*intent\.data = null[^}]*super\.onCreate/,
+  );
+});
+
 test('the iOS app asks only for camera, photos and location in use, in both languages', async () => {
   const plist = await release('ios/OfficeWorkflow/Info.plist');
   const reasonsIn = (text) => text.match(/NS\w+UsageDescription/g).sort();
