@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { reportError } from './report-error.js';
 
 /** The system keeps this name across updates, and drops a task that the app no longer defines. */
@@ -36,6 +37,15 @@ export function defineBackgroundTask(job) {
       isRunning = false;
     }
   });
+}
+
+/**
+ * For a run that has nothing left to do, since Android may stop it here. Android would otherwise
+ * start the whole app every quarter of an hour, until she next opens it.
+ */
+export async function dropBackgroundTask() {
+  if (Platform.OS === 'android')
+    await turns.runExclusive(() => BackgroundTask.unregisterTaskAsync(NAME));
 }
 
 /** @param {boolean} isWanted */

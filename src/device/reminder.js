@@ -16,14 +16,14 @@ export const reminderPermission = async () =>
 export async function setReminder(at, { title, body, channel }) {
   if ((await reminderPermission()) !== 'granted') return;
   if (Platform.OS === 'android') {
-await Notifications.setNotificationChannelAsync(NAME, {
-    name: channel,
-    importance: Notifications.AndroidImportance.DEFAULT,
-    // It may fall due at night.
-    sound: null,
-    enableVibrate: false,
-  });
-}
+    await Notifications.setNotificationChannelAsync(NAME, {
+      name: channel,
+      importance: Notifications.AndroidImportance.DEFAULT,
+      // It may fall due at night.
+      sound: null,
+      enableVibrate: false,
+    });
+  }
   await Notifications.scheduleNotificationAsync({
     identifier: NAME,
     content: { title, body, sound: false },

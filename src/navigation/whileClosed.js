@@ -7,7 +7,11 @@ import { watchShelves } from '../data/documents/shelves';
 import { isWaiting } from '../data/outbox/outbox-entry.js';
 import { hasWaitingWork, reminderTime, sendWhileClosed } from '../data/outbox/while-closed';
 import { sessionStore } from '../data/session/session-store';
-import { defineBackgroundTask, wantBackgroundTask } from '../device/background-task';
+import {
+  defineBackgroundTask,
+  dropBackgroundTask,
+  wantBackgroundTask,
+} from '../device/background-task';
 import { clearReminder, setReminder } from '../device/reminder';
 import { reportAs } from '../device/report-error.js';
 import { currentLanguage, restoreLanguage } from '../i18n/language';
@@ -65,7 +69,7 @@ sessionStore.subscribe(({ status, workspace, endedBecause }, before) => {
 AppState.addEventListener('change', (state) => state === 'background' && followWaitingWork());
 
 defineBackgroundTask(async () => {
-  if (!(await hasWaitingWork())) return clearReminder();
+  if (!(await hasWaitingWork())) return clearReminder().then(dropBackgroundTask);
   const stopWatching = watchShelves();
   try {
     await restoreLanguage();

@@ -3,7 +3,7 @@ import '../../index';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import axios from 'axios';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { HOUR, MINUTE } from '../../domain/time';
 import { NO_SESSION } from '../../src/data/session/create-session';
 import { chooseCouncil, signOut } from '../../src/data/session/session';
@@ -26,7 +26,11 @@ const outboxRows = async () =>
 
 /** An agent who has lost her signal, and then written a note. */
 async function noteOffline(name = 'agent', options) {
-  const task = await office.advance(await office.newTask({ assignee: name }), ['in_progress'], name);
+  const task = await office.advance(
+    await office.newTask({ assignee: name }),
+    ['in_progress'],
+    name,
+  );
   await renderApp(name, options);
   await act(async () => phone.goOffline());
   await act(() => currentWorkspace().record.addNote({ task, note: NOTE }));
@@ -72,6 +76,15 @@ test('a note, a visit and its photo are sent from a locked phone with no screen,
   expect(await notesOn(task)).toEqual([NOTE]);
   expect((await onServer(task)).events.at(-1).visit).toMatchObject({ photosToCome: 0 });
   expect([await outboxRows(), push.scheduled, push.tray]).toEqual([[], [], []]);
+});
+
+test('once all is sent, Android stops starting the app; iOS must first hear of the end', async () => {
+  await noteOffline();
+  await killApp();
+  phone.goOnline();
+  await system.wake();
+  expect(await system.wake()).toEqual([SUCCESS]);
+  expect(system.tasks.size).toBe(Platform.OS === 'android' ? 0 : 1);
 });
 
 test('the reminder is set for four hours after the oldest work, in her language, and names nobody', async () => {
