@@ -9,21 +9,28 @@ export const OPENED = 'opened-documents';
 /** Where the pickers leave their copies of what was chosen. */
 const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 
-/** Only the library's message tells how the server answered. @param {Error} error */
-function throwWithStatus(error) {
-  const status = /response has status:? (\d+)/.exec(error.message)?.[1];
-  throw status ? Object.assign(error, { status: Number(status) }) : error;
+/** @param {string} name */
+function downloadNamed(name) {
+  const folder = new Directory(Paths.cache, DOWNLOADS);
+  folder.create({ idempotent: true });
+  return new File(folder, safeFileName(name));
 }
 
 /**
- * Fetches a file and hands it to another app. The server's refusal has its HTTP `status`.
+ * Fetches a file of any size and hands it to another app. On Android the library gives up after ten
+ * silent seconds, so it is not for a file that the server may be slow to make.
  * @param {Download} download
  */
 export async function handOverDownload({ url, headers, name, mimeType }) {
-  const folder = new Directory(Paths.cache, DOWNLOADS);
-  folder.create({ idempotent: true });
-  const target = new File(folder, safeFileName(name));
-  await File.downloadFileAsync(url, target, { headers, idempotent: true }).catch(throwWithStatus);
+  const target = downloadNamed(name);
+  await File.downloadFileAsync(url, target, { headers, idempotent: true });
+  await handOver(target, { name, mimeType });
+}
+
+/** @type {(bytes: Uint8Array<ArrayBuffer>, as: { name: string, mimeType: string }) => Promise<void>} */
+export async function handOverBytes(bytes, { name, mimeType }) {
+  const target = downloadNamed(name);
+  target.write(bytes);
   await handOver(target, { name, mimeType });
 }
 

@@ -26,8 +26,11 @@ export async function keepFile(key, bytes) {
   file.rename(key);
 }
 
-/** @param {string} key */
-export const readKeptText = (key) => new File(folder(), key).text();
+/** @type {(key: string) => Promise<string | null>} */
+export async function readKeptText(key) {
+  const file = new File(folder(), key);
+  return file.exists ? file.text() : null;
+}
 
 /** @param {string} key */
 export async function removeKeptFile(key) {

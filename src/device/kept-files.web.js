@@ -25,8 +25,8 @@ export async function listKeptFiles() {
 /** @type {(key: string, bytes: Uint8Array<ArrayBuffer>, mimeType: string) => Promise<void>} */
 export const keepFile = (key, bytes, type) => set(key, new Blob([bytes], { type }), files);
 
-/** @type {(key: string) => Promise<string>} */
-export const readKeptText = async (key) => (await get(key, files)).text();
+/** @type {(key: string) => Promise<string | null>} */
+export const readKeptText = async (key) => (await get(key, files))?.text() ?? null;
 
 /** @param {string} key */
 export async function removeKeptFile(key) {

@@ -1,3 +1,5 @@
+import axios from 'axios';
+import { MINUTE } from '../../domain/time';
 import {
   fireEvent,
   office,
@@ -11,6 +13,12 @@ import { files } from '../support/screens/files';
 import { openTask } from '../support/screens/tasks';
 
 const REPORT = 'Visit report (PDF)';
+const transport = axios.defaults.adapter;
+const { setTimeout: startTimer } = globalThis;
+afterEach(() => {
+  axios.defaults.adapter = transport;
+  globalThis.setTimeout = startTimer;
+});
 
 async function visitedTask(reference) {
   const task = await office.newTask({ caseId: (await office.newCase({ reference })).id });
@@ -35,6 +43,22 @@ test('a manager opens a task’s report with one tap, and is told when that need
   await press(REPORT);
   await screen.findByText('Connection needed.');
   expect(files.handedOver).toHaveLength(1);
+});
+
+test('a report is waited for while the server sets other documents first', async () => {
+  await openTask(await visitedTask('2027/0042'), 'manager');
+  // Testing Library would take a jest spy for fake timers.
+  let lastDelay;
+  globalThis.setTimeout = (work, delay, ...rest) => startTimer(work, (lastDelay = delay), ...rest);
+  const limits = [];
+  axios.defaults.adapter = (request) => {
+    // A call starts its stall timer just before it leaves.
+    if (request.url.includes('/report')) limits.push(lastDelay);
+    return axios.getAdapter(transport)(request);
+  };
+  await press(REPORT);
+  await expectHandedOver(/^visit-report/);
+  expect(limits).toEqual([2 * MINUTE]);
 });
 
 test('an agent, who may not export, is offered no report', async () => {

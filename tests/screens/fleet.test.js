@@ -52,6 +52,13 @@ test('Unsent work says why the last try failed, and no longer once the work has 
   expect(screen.queryByText(/^Last try: /)).toBeNull();
 });
 
+test('a day on which nothing fails leaves the log empty', async () => {
+  const task = await openTask(await startedTask());
+  await addNote('Third floor, left.');
+  await serverRecords(task, 'note');
+  expect(await readErrorLog()).toContain('No failures.');
+});
+
 test('a fault of the app’s is shown on Unsent work, and Profile shares a log of it that names nobody', async () => {
   const task = await openTask(await startedTask());
   intercept((request, pass) => {

@@ -1,5 +1,4 @@
 /** @import { Attachment } from '../../../domain/cases/attachment-schemas.js' */
-/** @import { Http } from '../http/http.js' */
 /** @import { OfflineWork } from '../offline-work.js' */
 import { createStore } from 'zustand/vanilla';
 import { filesToKeep, keptSizeOf } from '../../../domain/cases/attachment-rules.js';
@@ -7,6 +6,7 @@ import { isOpen } from '../../../domain/tasks/task-filter.js';
 import { keepFile, listKeptFiles, readKeptText, removeKeptFile } from '../../device/kept-files';
 import { reportAs, reportError } from '../../device/report-error.js';
 import { isOffline } from '../http/failure.js';
+import { getBytes } from '../http/get-bytes.js';
 import { parseRow } from '../storage.js';
 import { clearOtherShelves, fileTurns } from './shelves';
 
@@ -16,16 +16,6 @@ const LIST = 'list';
 /** @typedef {{ digest: string, items: Attachment[] }} List */
 /** @type {List} */
 const NO_LIST = { digest: '', items: [] };
-
-/** @type {(http: Http, file: Attachment, signal: AbortSignal) => Promise<ArrayBuffer>} */
-const download = (http, file, signal) =>
-  http({
-    url: `/attachments/${file.id}/${keptSizeOf(file)}`,
-    signal,
-    responseType: 'arraybuffer',
-    transformResponse: (data, _headers, status = 0) =>
-      status < 300 ? data : parseRow(new TextDecoder().decode(data)),
-  });
 
 /**
  * The files of the person's open tasks, kept on the device for as long as the offline copy says
@@ -141,7 +131,8 @@ export function createKeptDocuments({ work, shelf, budgetBytes }) {
         const { wanted, uris, isFull } = store.getState();
         if (isFull || !wanted.has(file.id) || uris.has(file.id)) continue;
         try {
-          const bytes = new Uint8Array(await download(work.http, file, signal));
+          const url = `/attachments/${file.id}/${keptSizeOf(file)}`;
+          const bytes = await getBytes(work.http, { url, signal });
           await inTurn(async () => {
             if (store.getState().wanted.has(file.id)) await write(file.id, bytes, file.mime);
             await takeStock();

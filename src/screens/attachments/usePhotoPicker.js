@@ -7,7 +7,7 @@ import { isFailure } from '../../data/http/failure';
 import { readBytes } from '../../device/local-file';
 import { choosePdfs } from '../../device/pick-documents';
 import { allowCamera, choosePhotos, recoverPhotos, takePhoto } from '../../device/pick-photos';
-import { reportAs } from '../../device/report-error.js';
+import { reportAs, reportError } from '../../device/report-error.js';
 
 const PICKERS = { camera: takePhoto, gallery: choosePhotos, pdf: choosePdfs };
 
@@ -69,7 +69,10 @@ export function usePhotoPicker({ owner, onPicked, beforeCamera, withPdf, ...limi
   const receive = (picking) =>
     picking
       .then(accept)
-      .catch((error) => setProblem(isFailure(error, 'storage_full') ? error.code : 'pick_failed'))
+      .catch((error) => {
+        reportError('photos.pick', error);
+        setProblem(isFailure(error, 'storage_full') ? error.code : 'pick_failed');
+      })
       .finally(opener.discard);
 
   const recover = useEffectEvent(() => receive(recoverPhotos()));
