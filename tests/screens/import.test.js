@@ -88,3 +88,14 @@ test('a sheet without court or creditor takes them once, and its spare column go
     accessNotes: 'Remarque: Chien',
   });
 });
+
+test('the creditor for every row is offered in the spelling that it already has', async () => {
+  await office.newCase({ creditorName: 'Énergie Démo' });
+  await renderApp('secretary', { path: '/import' });
+  await choose(['Réf;Nom;Adresse;Solde', 'A-001;Zoé Essai;8 rue Haute, Nancy;80']);
+  fireEvent.changeText(await screen.findByLabelText('Creditor'), 'energie');
+  await press('Énergie Démo');
+  await press('Tribunal judiciaire de Nancy');
+  await screen.findByText('1 case is ready to import');
+  expect(screen.getByLabelText('Creditor')).toHaveDisplayValue('Énergie Démo');
+});
