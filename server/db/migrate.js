@@ -28,7 +28,7 @@ import { statements as overview } from './migrations/23-overview.js';
 import { statements as plans } from './migrations/24-plans.js';
 import { statements as books } from './migrations/25-books.js';
 import { statements as payments } from './migrations/26-payments.js';
-import { statements as appVersions } from './migrations/28-app-versions.js';
+import { statements as appVersions } from './migrations/27-app-versions.js';
 import { upgradeSqlite } from './upgrade-sqlite.js';
 
 /** A released migration is never edited: add the next one. */
@@ -59,7 +59,7 @@ const MIGRATIONS = {
   '24-plans': plans,
   '25-books': books,
   '26-payments': payments,
-  '28-app-versions': appVersions,
+  '27-app-versions': appVersions,
 };
 
 /** A database's format is the name of the last migration that it has had. */

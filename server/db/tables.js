@@ -23,7 +23,7 @@
  *   & import('./migrations/24-plans.js').Tables
  *   & import('./migrations/25-books.js').Tables
  *   & import('./migrations/26-payments.js').Tables
- *   & import('./migrations/28-app-versions.js').Tables
+ *   & import('./migrations/27-app-versions.js').Tables
  * } Tables
  * @typedef {import('kysely').Kysely<Tables>} Db
  * @typedef {{ kind: 'sqlite' | 'postgres', uuid: string }} Dialect

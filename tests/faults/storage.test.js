@@ -133,6 +133,7 @@ for (let format = 1; format <= FORMAT; format += 1) {
     const { events } = await office.as('manager').ok.get(`/tasks/${id}`);
     const kinds = events.map(({ kind }) => kind);
     assert.deepEqual(kinds, ['assigned', 'status', 'check_in', 'note', 'visit', 'status']);
+    assert.equal(events[4].visit.payment?.amount, format === 1 ? undefined : '120.00');
     const left = phone.outbox.entries().map(({ kind, refusal }) => [kind, refusal?.code]);
     assert.deepEqual(left, [
       ['status', 'conflict'],

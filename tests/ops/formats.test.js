@@ -88,6 +88,14 @@ for (const [name, postgres] of Object.entries(servers)) {
       });
     }
 
+    test('an office saved by release 1.2.0 keeps its receipts and its closed books', async (t) => {
+      const signIn = await openStored(await restoreSample(await emptyPlace(postgres), '1.2.0'), t);
+      const { items, holding } = await (await signIn('agent')).ok.get('/payments');
+      assert.deepEqual([items[0].receiptNumber, holding.cash], ['SAMPLE-0001', '500.00']);
+      const books = await (await signIn('accountant')).ok.get('/finance/books');
+      assert.equal(books.closedThrough, '2027-02-28');
+    });
+
     test('a migration that fails changes nothing, not even the one before it', async (t) => {
       const { settings, database } = await olderDatabase(await emptyPlace(postgres), t);
       await database.transaction((db) => sql`create table installation (id text)`.execute(db));

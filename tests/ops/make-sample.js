@@ -6,6 +6,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { lineBody } from '../support/finance.js';
 import { openOffice } from '../support/office.js';
 import { owm, ROOT } from '../support/ops/program.js';
+import { paidVisit } from '../support/payments.js';
 import { metresFromDoor } from '../support/records.js';
 import { fileForm, PDF_BYTES, picture } from '../support/uploads.js';
 
@@ -29,7 +30,11 @@ const task = await office.newTask({ caseId: served.id, requiresLocation: true })
 const started = await office.advance(task, ['in_progress']);
 await agent.ok.post('/location-checks', { taskId: task.id, ...metresFromDoor(50), accuracyM: 20 });
 const key = randomUUID();
-await agent.ok.post(`/tasks/${task.id}/visits`, { outcome: 'handed_to_person' }, { key });
+await agent.ok.post(
+  `/tasks/${task.id}/visits`,
+  paidVisit({ amount: '500.00', receiptNumber: 'SAMPLE-0001' }),
+  { key },
+);
 await agent.ok.post(`/tasks/${task.id}/photos?visitKey=${key}`, fileForm(photo, 'door.jpg'));
 await office.advance(started, ['done']);
 await office.advance(await office.newTask({ caseId: served.id }), ['in_progress', 'blocked']);
@@ -37,10 +42,10 @@ await office.advance(await office.newTask({ caseId: served.id }), ['in_progress'
 for (const [kind, amount] of Object.entries({
   fee: '85.00',
   cost: '12.40',
-  collection: '500.00',
 })) {
   await accountant.ok.post('/finance/lines', lineBody(served, { kind, amount, agentId: agent.id }));
 }
+await accountant.ok.post('/finance/close', { through: '2027-02-28' });
 await office.as('agent2').ok.post('/deletion-requests', {});
 await office.context.jobs.catchUp();
 

@@ -7,7 +7,7 @@ import { apiClient } from '../client.js';
 import { inspect } from './installed-office.js';
 import { owm, ROOT } from './program.js';
 
-export const RELEASES = ['1.0.0', '1.1.0'];
+export const RELEASES = ['1.0.0', '1.1.0', '1.2.0'];
 
 /** A backup of a small made-up office, as a release wrote it. */
 export const sampleOf = (release) => `${ROOT}tests/ops/samples/release-${release}`;
