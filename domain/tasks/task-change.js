@@ -6,6 +6,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { archivedRefusal, caseRefusal } from '../cases/case-rules.js';
 import { holdsPass, judgeFix, PASS_LIFETIME } from './check-in.js';
+import { CLOCK_TOLERANCE } from './clock.js';
 import { isLongEnough } from '../limits.js';
 import { can, canSeeTask } from '../permissions.js';
 import { toIso } from '../time.js';
@@ -108,11 +109,15 @@ export const makeEvent = (taskId, author, stamp, facts) => ({
   ...facts,
 });
 
-/** @type {(task: TaskDetail, userId: string, time: number) => string | null} */
+/**
+ * A visit can arrive after a later check-in, which proves nothing about it.
+ * @type {(task: TaskDetail, userId: string, time: number) => string | null}
+ */
 const latestCheckId = (task, userId, time) =>
   task.events
     .filter((event) => event.check && event.userId === userId)
     .filter((event) => time - Date.parse(event.at) <= PASS_LIFETIME)
+    .filter((event) => Date.parse(event.at) - time <= CLOCK_TOLERANCE)
     .pop()?.id ?? null;
 
 /** @type {(task: TaskDetail, change: Change, actor: Actor, stamp: Stamp) => Partial<TaskEvent>} */

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR, toIso } from '../../domain/time.js';
 import { openOffice } from '../support/office.js';
+import { DOOR } from '../support/records.js';
 
 const office = await openOffice();
 after(office.close);
@@ -68,4 +69,14 @@ test("a client's unserved files are those where nothing was ever handed over", a
   assert.deepEqual(await withOutcome('nobody_there'), ['U-9', 'U-011']);
   assert.deepEqual(await withOutcome('none'), ['U-10']);
   assert.deepEqual(await references(admin, client), []);
+});
+
+test('a visit that arrives late is not linked to a check-in made hours after it', async () => {
+  const task = await office.newTask();
+  office.clock.advance(HOUR);
+  const capturedAt = toIso(office.clock.now());
+  office.clock.advance(3 * HOUR);
+  const check = await agent.ok.post('/location-checks', { taskId: task.id, ...DOOR, accuracyM: 9 });
+  assert.equal((await visit(task, 'nobody_there', { capturedAt })).visit.checkId, null);
+  assert.equal((await visit(task, 'refused')).visit.checkId, check.id);
 });
