@@ -11,6 +11,13 @@ export const CARRIED_METHODS = /** @type {const} */ (['cash', 'cheque']);
 export const isWithAgent = ({ method, handedOverAt, status }) =>
   CARRIED_METHODS.some((carried) => carried === method) && !handedOverAt && status !== 'void';
 
+/**
+ * A cheque can bounce and a transfer may never come, so their receipts make a reservation.
+ * @param {Pick<Payment, 'method'> & { status: string }} payment
+ */
+export const isSubjectToClearing = ({ method, status }) =>
+  (method === 'cheque' || method === 'transfer') && status !== 'void';
+
 /** @type {(actor: Actor, agentId: string) => boolean} */
 export const canSeePayment = (actor, agentId) => actor.id === agentId || can(actor, 'finance.view');
 

@@ -4,6 +4,7 @@
 import upperFirst from 'lodash/upperFirst.js';
 import { canHaveReceipt } from '../../domain/documents/document-rules.js';
 import { METHOD_LABELS } from '../../domain/finance/method-labels.js';
+import { isSubjectToClearing } from '../../domain/finance/payment-rules.js';
 import { notFound } from '../http/refusal.js';
 import { readPayment } from '../payments/read.js';
 import { quote } from './formats.js';
@@ -49,7 +50,7 @@ export function composeReceipt(paper, receipt) {
     receipt.timeUnconfirmed && receivedAt && paper.words.unconfirmed(format.dateTime(receivedAt)),
     status === 'held' && words.notBooked,
     bookedOn && bookedOn !== format.dayOf(receipt.at) && words.bookedOn(format.date(bookedOn)),
-    !isVoid && method !== 'cash' && words.subjectToClearing,
+    isSubjectToClearing(receipt) && words.subjectToClearing,
   ];
   return paper.order('receipt', {
     title: `${words.title} · ${subject}`,

@@ -1,6 +1,7 @@
 /** @import { Statement } from '../../domain/finance/creditor-schemas.js' */
 /** @import { Paper } from './paper.js' */
 import truncate from 'lodash/truncate.js';
+import { isClosed } from '../../domain/finance/books.js';
 import { OUTCOME_LABELS } from '../../domain/tasks/task-labels.js';
 import { quote } from './formats.js';
 
@@ -32,7 +33,6 @@ export function composeStatement(paper, statement, { ownOnly }) {
   const figures = (amounts) => AMOUNTS.map((name) => format.figure(amounts[name]));
   const creditor = quote(statement.creditorName);
   const period = words.period(format.date(from), format.date(to));
-  const isClosed = closedThrough !== null && closedThrough >= to;
   return paper.order('statement', {
     title: `${words.title} · ${creditor}`,
     words,
@@ -58,7 +58,9 @@ export function composeStatement(paper, statement, { ownOnly }) {
     totals: figures(totals),
     remarks: [
       ...words.reading(paper.currency, format.date(to)),
-      isClosed ? words.booksClosed(format.date(closedThrough)) : words.booksOpen,
+      closedThrough && isClosed(to, closedThrough)
+        ? words.booksClosed(format.date(closedThrough))
+        : words.booksOpen,
       ...(ownOnly ? [words.ownOnly] : []),
     ],
   });

@@ -121,7 +121,7 @@ export async function fileRecord(work, id, { taskId, entryCount }) {
       // A later visit looks for its check-in among the task's events.
       task.events.push(event);
     }
-    if (holdsPayment(entry)) await fileHeldPayment(work, task, entry.id, event?.id);
+    if (holdsPayment(entry)) await fileHeldPayment(work, task, entry, event?.id);
   }
   await saveReturnDay(work, task, returnDayOf(task.events));
   for (const photo of photos) await filePhoto(work, task, record.userId, photo);

@@ -10,6 +10,7 @@ import { gapsIn, receiptNumberOf } from '../../domain/finance/receipt-numbers.js
 import { can } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
 import { caseHolder, heldBy } from '../cases/access.js';
+import { creditorNameOfLine } from '../finance/attribution.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { found } from '../http/refusal.js';
 
@@ -43,11 +44,18 @@ export function visiblePayments(db, actor) {
   return all.where((eb) => eb('p.agentId', '=', actor.id).or('c.id', 'is not', null));
 }
 
+/**
+ * A receipt names the creditor whose statement has its money.
+ * @type {RawBuilder<string | null>}
+ */
+const creditorName = sql`coalesce(${creditorNameOfLine}, c."creditorName")`;
+
 /** @param {Db} db @param {Member} actor */
 const selectPayments = (db, actor) =>
   visiblePayments(db, actor)
+    .leftJoin('finance_lines as l', 'l.id', 'p.lineId')
     .selectAll('p')
-    .select(['m.fullName', 'c.reference', 'c.creditorName', 'c.debtorName']);
+    .select(['m.fullName', 'c.reference', 'c.debtorName', creditorName.as('creditorName')]);
 
 /** @type {(row: InferResult<ReturnType<typeof selectPayments>>[number], actor: Member) => Payment} */
 function presentPayment(row, actor) {

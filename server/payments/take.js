@@ -3,7 +3,7 @@
 /** @import { HeldCause } from '../../domain/held/held-schemas.js' */
 /** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
 /** @import { Work } from '../http/write.js' */
-/** @import { StoredTask } from '../tasks/read.js' */
+/** @import { StoredTask, StoredTaskDetail } from '../tasks/read.js' */
 /** @import { PaymentRow } from './rows.js' */
 import { archivedRefusal } from '../../domain/cases/case-rules.js';
 import { can } from '../../domain/permissions.js';
@@ -14,16 +14,26 @@ import { refuseIf } from '../http/refusal.js';
 import { notify } from '../notifications/notify.js';
 import { announcePayments, insertPayment, isNumberUsed } from './rows.js';
 
+/** @typedef {{ at: number, receivedAt: number, timeUnconfirmed: boolean | number }} Times */
+
+/**
+ * A phone's clock can jump back by years, which would put the money where nobody looks.
+ * @type {(task: StoredTaskDetail, times: Times) => number}
+ */
+const timeToBook = ({ events: [creation] }, { at, receivedAt, timeUnconfirmed }) =>
+  timeUnconfirmed && at < Date.parse(creation.at) ? receivedAt : at;
+
 /**
  * Makes a payment's one collection, and tells those who see finances. The task's case is locked.
- * @type {(work: Work, task: StoredTask, payment: PaymentRow) => Promise<void>}
+ * @type {(work: Work, task: StoredTaskDetail, payment: PaymentRow, times: Times) => Promise<void>}
  */
-async function bookPayment(work, { caseId, caseReference }, payment) {
+async function bookPayment(work, task, payment, times) {
   const { db, actor } = work;
-  const { id, councilId, agentId, amount, method, at, visitId } = payment;
+  const { caseId, caseReference } = task;
+  const { id, councilId, agentId, amount, method, visitId } = payment;
   const cases = db.selectFrom('cases').selectAll();
   const theCase = await cases.where('id', '=', caseId).executeTakeFirstOrThrow();
-  const date = dateAt(at, actor.timeZone);
+  const date = dateAt(timeToBook(task, times), actor.timeZone);
   const line = await bookOnOpenDay(work, theCase, {
     kind: 'collection',
     amount,
@@ -58,6 +68,13 @@ async function causeToHold({ db, actor }, task, { receiptNumber }) {
   return archivedRefusal(task.caseStatus) && 'case_archived';
 }
 
+/** @type {(visit: TaskEvent) => Times & { timeUnconfirmed: boolean }} */
+const timesOf = ({ at, receivedAt, timeUnconfirmed }) => ({
+  at: Date.parse(at),
+  receivedAt: Date.parse(receivedAt),
+  timeUnconfirmed,
+});
+
 /**
  * The visit stays on its task, and the payment alone waits for a manager.
  * @type {(work: Work, task: StoredTask, visit: TaskEvent, payment: PaymentInput, cause: HeldCause) => Promise<string>}
@@ -67,38 +84,36 @@ async function holdPayment(work, { id: taskId, caseReference, type }, visit, pay
   const entry = await addHeldEntry(work, work.actor, cause, origin, {
     kind: 'payment',
     body: { payment },
-    at: Date.parse(visit.at),
-    receivedAt: Date.parse(visit.receivedAt),
-    timeUnconfirmed: visit.timeUnconfirmed,
+    ...timesOf(visit),
   });
   return entry.id;
 }
 
 /**
  * Takes the payment of a visit that has just been saved. The council is locked, then the case.
- * @type {(work: Work, task: StoredTask, visit: TaskEvent, payment: PaymentInput) => Promise<void>}
+ * @type {(work: Work, task: StoredTaskDetail, visit: TaskEvent, payment: PaymentInput) => Promise<void>}
  */
 export async function takePayment(work, task, visit, payment) {
   const { id: agentId, councilId } = work.actor;
   const { caseId, caseReference } = task;
-  const at = Date.parse(visit.at);
+  const times = timesOf(visit);
   const cause = await causeToHold(work, task, payment);
   const entryId = cause && (await holdPayment(work, task, visit, payment, cause));
-  const origin = { councilId, agentId, key: visit.key, at, caseId, caseReference };
+  const origin = { councilId, agentId, key: visit.key, at: times.at, caseId, caseReference };
   const row = await insertPayment(work, payment, { ...origin, visitId: visit.id, entryId });
-  if (!cause) await bookPayment(work, task, row);
+  if (!cause) await bookPayment(work, task, row, times);
 }
 
 /**
  * Books the payment in a held entry, on the task that a manager has chosen.
  * @param {Work} work
- * @param {StoredTask} task
- * @param {string} entryId
+ * @param {StoredTaskDetail} task
+ * @param {Times & { id: string }} entry
  * @param {string} [visitId] When its visit was held with it, and has just been saved.
  */
-export async function fileHeldPayment(work, task, entryId, visitId) {
+export async function fileHeldPayment(work, task, entry, visitId) {
   refuseIf(archivedRefusal(task.caseStatus));
-  const held = work.db.selectFrom('payments').selectAll().where('entryId', '=', entryId);
+  const held = work.db.selectFrom('payments').selectAll().where('entryId', '=', entry.id);
   const payment = await held.executeTakeFirstOrThrow();
-  await bookPayment(work, task, { ...payment, visitId: visitId ?? payment.visitId });
+  await bookPayment(work, task, { ...payment, visitId: visitId ?? payment.visitId }, entry);
 }

@@ -274,3 +274,19 @@ test('a payment from a closed day is booked on the first open one, and its recei
   );
   assert.equal((await agent.ok.get(`/payments/${id}`)).at, capturedAt);
 });
+
+test('a payment from a phone whose clock had jumped back is booked on the day of its arrival, held or not', async () => {
+  office.clock.set('2027-03-20T09:00:00Z');
+  await accountant.ok.post('/finance/reopen', { reason: 'No closed day may stop the date.' });
+  const jumped = { capturedAt: '2001-01-01T00:05:00Z', clockOffsetMs: 0 };
+  const [booked, held] = [await newAgent(), await newAgent(['case.view_parties'])];
+  office.clock.set('2027-03-21T09:00:00Z');
+  for (const { agent, task } of [booked, held]) await pay(agent, task, {}, jumped);
+  office.clock.set('2027-03-22T09:00:00Z');
+  await file(await heldOf(held.agent), held.task);
+  const lines = [...(await linesOf(booked.task)), ...(await linesOf(held.task))];
+  assert.deepEqual(
+    lines.map(({ date }) => date),
+    ['2027-03-21', '2027-03-21'],
+  );
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
+import { PAYMENT_METHODS } from '../../domain/finance/finance-schemas.js';
 import { DAY } from '../../domain/time.js';
 import { assertRefused } from '../support/client.js';
 import { assertReads, auditedDocuments, documentAt } from '../support/documents.js';
@@ -78,4 +79,25 @@ test('a payment that is held for a manager says that it is not in the books', as
     .ok.patch(`/roles/${office.councils.first.roleIds.agent}`, { permissions });
   const { text } = await receiptOf(await pay(agent, task));
   assertReads(text, '€50.00 was received', 'has not yet entered this payment in the books');
+});
+
+test('only a cheque or a transfer is subject to clearing, as on the receipt shared at the door', async () => {
+  const reserved = [];
+  for (const method of PAYMENT_METHODS) {
+    const { text } = await receiptOf(await pay(agent, task, { method }));
+    if (text.includes('Subject to')) reserved.push(method);
+  }
+  assert.deepEqual(reserved, ['cheque', 'transfer']);
+});
+
+test('a receipt names the creditor whose statement has its money, after the case has passed to another', async () => {
+  const closed = await pay(agent, task);
+  office.clock.advance(DAY);
+  const open = await pay(agent, task);
+  await accountant.ok.post('/finance/close', { through: '2027-03-30' });
+  const manager = office.as('manager').ok;
+  const { version } = await manager.get(`/cases/${task.caseId}`);
+  await manager.patch(`/cases/${task.caseId}`, { version, creditorName: 'Rachat Fictif' });
+  assertReads((await receiptOf(closed)).text, 'to Banque Exemple.');
+  assertReads((await receiptOf(open)).text, 'to Rachat Fictif.');
 });

@@ -1,4 +1,5 @@
 /** @import { Receipt } from '../../data/queries/payments' */
+import { isSubjectToClearing } from '../../../domain/finance/payment-rules.js';
 import { useCouncil } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 import { isolate } from '../../i18n/isolate';
@@ -23,7 +24,7 @@ export function useReceiptWords(receipt) {
     [t('payments.receipt.creditor'), creditorName ? isolate(creditorName) : ''],
     [t('payments.receipt.agent'), format.person(receipt.agent)],
   ].filter(([, value]) => value);
-  const mustClear = method === 'cheque' || method === 'transfer';
+  const mustClear = isSubjectToClearing(receipt);
   const terms = [mustClear && t('payments.receipt.subjectToClearing'), t('payments.receipt.record')]
     .filter(Boolean)
     .join(' ');
