@@ -4,6 +4,7 @@
 /** @import { Db } from '../db/tables.js' */
 import isString from 'lodash/isString.js';
 import pickBy from 'lodash/pickBy.js';
+import { dateAt } from '../../domain/time.js';
 import { selectMembers } from '../people/members.js';
 import { documentFormats, quote } from './formats.js';
 import { WORDS } from './words.js';
@@ -43,6 +44,7 @@ export async function openPaper(db, actor, { language, now }) {
     words,
     format,
     currency: council.currency,
+    today: dateAt(now, council.timeZone),
     signer,
     /** @param {string} userId */
     nameAndTitle: (userId) => Object.values(signer(userId)).filter(Boolean).join(', '),

@@ -24,11 +24,18 @@ function progressOf({ words: { statement: words }, format, language }, { active,
   return [state, words.attempts(attempts, format.shortDate(format.dayOf(lastVisitAt)))];
 }
 
+/** @type {(paper: Paper, statement: Statement) => string} */
+function finalityOf({ words: { statement: words }, format, today }, { to, closedThrough }) {
+  if (to >= today) return words.notOver;
+  if (!closedThrough || !isClosed(to, closedThrough)) return words.booksOpen;
+  return words.booksClosed(format.date(closedThrough));
+}
+
 /** @param {Paper} paper @param {Statement} statement @param {{ ownOnly: boolean }} coverage */
 export function composeStatement(paper, statement, { ownOnly }) {
-  const { format } = paper;
+  const { format, today } = paper;
   const words = paper.words.statement;
-  const { files, totals, from, to, closedThrough } = statement;
+  const { files, totals, from, to } = statement;
   /** @param {Statement['totals']} amounts */
   const figures = (amounts) => AMOUNTS.map((name) => format.figure(amounts[name]));
   const creditor = quote(statement.creditorName);
@@ -57,10 +64,8 @@ export function composeStatement(paper, statement, { ownOnly }) {
     })),
     totals: figures(totals),
     remarks: [
-      ...words.reading(paper.currency, format.date(to)),
-      closedThrough && isClosed(to, closedThrough)
-        ? words.booksClosed(format.date(closedThrough))
-        : words.booksOpen,
+      ...words.reading(paper.currency, format.date(to > today ? today : to)),
+      finalityOf(paper, statement),
       ...(ownOnly ? [words.ownOnly] : []),
     ],
   });

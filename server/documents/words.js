@@ -101,6 +101,7 @@ const en = {
     /** @type {Phrase} */
     booksClosed: (date) => `The books are closed through ${date}.`,
     booksOpen: 'The books are still open for this period, so its figures may change.',
+    notOver: 'This period is not over, so its figures are those known today.',
     ownOnly: 'This statement holds only the files that its author may see.',
   },
 };
@@ -159,7 +160,7 @@ const fr = {
     method: 'Règlement',
     sentence: (amount, reference, parties) =>
       `La somme de ${amount} a été reçue au titre du dossier ${reference}` +
-      (parties ? `, à valoir sur la dette de ${parties.debtor} envers ${parties.creditor}.` : '.'),
+      (parties ? `, à valoir sur le montant dû par ${parties.debtor} à ${parties.creditor}.` : '.'),
     voidSentence: (amount) => `Il avait été délivré pour la somme de ${amount}.`,
     void: 'Annulé',
     isVoid: 'Ce reçu est annulé\u00a0: l’étude a annulé le paiement.',
@@ -192,6 +193,7 @@ const fr = {
     booksClosed: (date) => `Les comptes sont clôturés jusqu’au ${date}.`,
     booksOpen:
       'Les comptes de cette période ne sont pas clôturés\u00a0: ses chiffres peuvent changer.',
+    notOver: 'Cette période n’est pas terminée\u00a0: ses chiffres sont ceux connus à ce jour.',
     ownOnly: 'Ce relevé ne contient que les dossiers accessibles à son auteur.',
   },
 };

@@ -125,3 +125,10 @@ test('a long statement has every file, under headings on every page, and one pas
   await importCases(DOCUMENT_LIMITS.statementFiles - 200, 'MORE');
   assertRefused(await accountant.get(STATEMENT), 422, 'statement_too_long');
 });
+
+test('a statement for a period that is not over never claims to stand on a day to come', async () => {
+  await office.newCase();
+  await moveTo('2027-03-05T23:30:00Z');
+  const { text } = await documentAt(accountant, `${STATEMENT}&language=en`);
+  assertReads(text, 'stand as on 6 March 2027.', 'This period is not over');
+});

@@ -129,13 +129,15 @@ test('the accountant sees who holds what and which receipts are missing, and con
 
 test('a line opens its receipt, which says that it is void once the line is reversed', async () => {
   const task = await office.newTask();
-  await pay(office.as('agent'), task, { receiptNumber: 'K7M2QX-0001' });
+  await pay(office.as('agent'), task, { receiptNumber: 'K7M2QX-0001', method: 'cheque' });
   await renderApp('accountant', { path: `/cases/${task.caseId}` });
   await press('Receipt K7M2QX-0001');
   await screen.findByText('To hand over');
+  await screen.findByText(/^Subject to the payment clearing/);
   const [line] = await collections(task);
   await office.as('manager').ok.post(`/finance/lines/${line.id}/reversal`, { reason: 'A mistake' });
   await screen.findByText('VOID: this payment was cancelled.');
+  expect(screen.queryByText(/^Subject to the payment clearing/)).toBeNull();
 });
 
 test('a manager reads a held payment, and filing it books it', async () => {

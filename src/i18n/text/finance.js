@@ -258,7 +258,7 @@ export const fr = {
     closedMeans: 'Les chiffres ne bougent plus jusqu’à ce jour inclus.',
     close: 'Clôturer les comptes',
     closeExplained:
-      'Aucune écriture ne pourra plus être datée de ce jour ou d’avant. Un paiement envoyé en retard par un téléphone sera inscrit au premier jour ouvert.',
+      'Aucune écriture ne pourra plus être datée de ce jour ou d’avant. Un paiement envoyé en retard par un téléphone sera inscrit au premier jour non clôturé.',
     through: 'Dernier jour à clôturer',
     reopen: 'Rouvrir',
     reopenTitle: 'Rouvrir les comptes ?',

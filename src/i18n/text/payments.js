@@ -58,6 +58,7 @@ export const en = {
   },
   handOver: {
     title: 'Hand-over',
+    ticked: 'Total of the ticked payments',
     hint: 'Count what you are given, and untick what is not there.',
     confirm: 'Confirm {{amount}} received',
     confirmed: 'Hand-over of {{amount}} confirmed.',
@@ -123,7 +124,7 @@ export const fr = {
   },
   cash: 'Espèces',
   cheque: 'Chèques',
-  holding: 'Espèces {{cash}} · Chèques {{cheque}}',
+  holding: 'Espèces\u00a0{{cash}} · Chèques\u00a0{{cheque}}',
   withAgents: 'Espèces et chèques détenus par les agents',
   gaps: {
     title: 'Reçus manquants',
@@ -133,6 +134,7 @@ export const fr = {
   },
   handOver: {
     title: 'Remise de fonds',
+    ticked: 'Total des paiements cochés',
     hint: 'Comptez ce que l’on vous remet, et décochez ce qui manque.',
     confirm: 'Confirmer {{amount}} reçus',
     confirmed: 'Remise de {{amount}} confirmée.',

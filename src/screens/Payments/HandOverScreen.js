@@ -89,7 +89,7 @@ export function HandOverScreen({ route: { params } }) {
             />
           ) : (
             <>
-              <Section>
+              <Section title={mayConfirm ? t('payments.handOver.ticked') : undefined}>
                 <HoldingFigures holding={addToHolding(NO_HOLDING, ticked)} />
               </Section>
               {mayConfirm && <Muted>{t('payments.handOver.hint')}</Muted>}
