@@ -130,10 +130,12 @@ async function readGaps(db, councilId) {
     .selectFrom('payments')
     .where('councilId', '=', councilId)
     .where('counter', '>', 0);
-  const broken = await numbered
+  // With `count(distinct …)`, PostgreSQL would sort every payment.
+  const broken = await db
+    .selectFrom(numbered.select(['agentId', 'series', 'counter']).distinct().as('numbers'))
     .select(['agentId', 'series'])
     .groupBy(['agentId', 'series'])
-    .having(sql`count(distinct counter)`, '<', sql`max(counter)`)
+    .having(sql`count(*)`, '<', sql`max(counter)`)
     .execute();
   const gaps = [];
   for (const { agentId, series } of broken) {

@@ -59,6 +59,8 @@ test('the demo prints its address, accounts and codes, and its folder never beco
     code,
   });
   assert.ok((await apiClient(url, { token }).ok.get('/tasks')).items.length > 0);
+  const [payment] = (await apiClient(url, { token }).ok.get('/payments')).items;
+  assert.equal(payment.status, 'booked');
   await owmRefuses(['demo', '--reset'], env, /Another owm is running/);
   assert.equal(await demo.stop('SIGINT'), 0);
 
