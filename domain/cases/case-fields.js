@@ -2,7 +2,6 @@
 /** @import { Language } from '../fields.js' */
 /** @import { Actor } from '../permissions.js' */
 import mapValues from 'lodash/mapValues.js';
-import pickBy from 'lodash/pickBy.js';
 import * as field from '../fields.js';
 import { REFERENCE_LENGTH } from '../limits.js';
 import { can, canSeeAmountDue } from '../permissions.js';
@@ -132,7 +131,8 @@ export const isRestrictedField = (reader, name) => GUARDED[name]?.readBy?.(reade
  * @param {Values} values
  */
 export function restrict(reader, values) {
-  const hidden = pickBy(values, (_, name) => isRestrictedField(reader, name));
   /** @typedef {{ [K in keyof Values]: Values[K] | (K extends GuardedField ? null : never) }} Read */
-  return /** @type {Read} */ ({ ...values, ...mapValues(hidden, () => null) });
+  return /** @type {Read} */ (
+    mapValues(values, (value, name) => (isRestrictedField(reader, name) ? null : value))
+  );
 }

@@ -58,14 +58,6 @@ export function presentTask(row, actor) {
     caseId: row.caseId,
     caseReference: row.reference,
     caseStatus: row.caseStatus,
-    ...restrict(actor, {
-      creditorName: row.creditorName,
-      debtorName: row.debtorName,
-      debtorPhone: row.debtorPhone,
-      accessNotes: row.accessNotes,
-      balance: balanceOf(row),
-      instructions: row.instructions,
-    }),
     returnOn: row.returnOn,
     progress: progressOf(row),
     blockedReason: canReadWorkOf(actor, row.blockedBy) ? row.blockedReason : null,
@@ -89,6 +81,14 @@ export function presentTask(row, actor) {
     createdBy: row.createdBy,
     updatedAt: toIso(row.updatedAt),
     version: row.version,
+    ...restrict(actor, {
+      creditorName: row.creditorName,
+      debtorName: row.debtorName,
+      debtorPhone: row.debtorPhone,
+      accessNotes: row.accessNotes,
+      balance: balanceOf(row),
+      instructions: row.instructions,
+    }),
   };
 }
 

@@ -62,7 +62,7 @@ test('someone who may not see parties neither reads, finds, exports nor clears t
   assert.deepEqual(reaching(await manager.ok.get(path)), { ...GIVEN, accessNotes: 'Code 47A13' });
 });
 
-test('both are imported from their columns, and end the export', async () => {
+test("both are imported from their columns, and follow the export's older columns", async () => {
   const [first, second, third] = caseRows(3, 'TEL');
   const rows = [
     [...HEADINGS, 'Tél.', 'Accès'],
@@ -78,8 +78,8 @@ test('both are imported from their columns, and end the export', async () => {
   await manager.ok.post(`/imports/${preview.id}/commit`, {});
 
   const exported = readCsv(await exportOf(manager));
-  assert.deepEqual(Object.keys(exported[0]).slice(-3), ['Created', 'Phone', 'Access notes']);
+  assert.deepEqual(Object.keys(exported[0]).slice(-7, -4), ['Created', 'Phone', 'Access notes']);
   const endOf = ([reference]) =>
-    Object.values(exported.find((row) => row.Reference === reference)).slice(-2);
+    Object.values(exported.find((row) => row.Reference === reference)).slice(-6, -4);
   assert.deepEqual([endOf(first), endOf(second)], [Object.values(GIVEN), ['', '']]);
 });
