@@ -46,6 +46,7 @@ export const gender = oneOf(GENDERS);
 export const latitude = z.number(requiredOr()).min(-90).max(90);
 export const longitude = z.number(requiredOr()).min(-180).max(180);
 export const search = text(LIMITS.search, 0).optional();
+export const switchedOn = z.union([z.boolean(), z.stringbool()]).optional();
 
 export const email = text(254)
   .overwrite(asSeen)

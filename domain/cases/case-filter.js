@@ -1,4 +1,3 @@
-/** @import { CaseDetail } from './case-detail.js' */
 /** @import { Case, CaseFilter } from './case-schemas.js' */
 import { caseSearchText, creditorKey, isCaseActive, referenceOrder } from './case-rules.js';
 import { byKey } from '../sorting.js';
@@ -20,10 +19,6 @@ export const openingRange = ({ from, to }, zone) => [
 /** @param {Pick<Case, 'address' | 'status'>} theCase */
 export const hasAddressToVerify = ({ address, status }) =>
   !address.verified && isCaseActive(status);
-
-/** @param {CaseDetail} theCase */
-const awaitsTask = ({ status, tasks, hasHiddenTasks }) =>
-  status === 'open' && tasks.length === 0 && !hasHiddenTasks;
 
 /** @type {(theCase: Case, wanted: NonNullable<CaseFilter['lastOutcome']>) => boolean} */
 const hasOutcome = ({ served, progress }, wanted) =>
@@ -55,7 +50,7 @@ export const compareCases = compareCasesBy({});
 
 /**
  * The offline twin of the server's list query.
- * @type {(filter: CaseFilter, zone: string) => (theCase: CaseDetail) => boolean}
+ * @type {(filter: CaseFilter, zone: string) => (theCase: Case) => boolean}
  */
 export function caseMatcher(filter, zone) {
   const words = searchWords(filter.q);
@@ -68,7 +63,7 @@ export function caseMatcher(filter, zone) {
       (!!theCase.creditorName && creditorKey(theCase.creditorName) === creditor)) &&
     (!filter.lastOutcome || hasOutcome(theCase, filter.lastOutcome)) &&
     (!filter.addressToVerify || hasAddressToVerify(theCase)) &&
-    (!filter.withoutTask || awaitsTask(theCase)) &&
+    (!filter.withoutTask || theCase.awaitsTask) &&
     (!filter.from || Date.parse(theCase.createdAt) >= since) &&
     (!filter.to || Date.parse(theCase.createdAt) <= until) &&
     (words.length === 0 || matchesWords(caseSearchText(theCase), words));

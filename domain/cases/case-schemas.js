@@ -41,8 +41,6 @@ export const casePatch = caseEdits.extend({
 export const OUTCOME_FILTERS = /** @type {const} */ (['unserved', 'none', ...VISIT_OUTCOMES]);
 export const CASE_SORTS = /** @type {const} */ (['reference', 'opened', 'lastVisit']);
 
-const switchedOn = z.union([z.boolean(), z.stringbool()]).optional();
-
 /** `from` and `to` are days of opening, both included. The two switches keep to active cases. */
 export const caseFilter = z.object({
   q: field.search,
@@ -52,8 +50,8 @@ export const caseFilter = z.object({
   lastOutcome: field.oneOf(OUTCOME_FILTERS).optional(),
   from: field.date.optional(),
   to: field.date.optional(),
-  addressToVerify: switchedOn,
-  withoutTask: switchedOn,
+  addressToVerify: field.switchedOn,
+  withoutTask: field.switchedOn,
   groupId: field.id.optional().describe('The cases of a notification about several'),
   sort: field.oneOf(CASE_SORTS).optional(),
   order: sortOrder,
@@ -84,6 +82,8 @@ export const caseSchema = z.object({
   progress: progressSchema,
   /** Something was handed over, at any of its visits. */
   served: z.boolean(),
+  /** It is open and unserved, and has no task but cancelled ones: what `withoutTask` keeps. */
+  awaitsTask: z.boolean(),
   address: addressSchema,
   createdBy: z.string(),
   createdAt: z.string(),

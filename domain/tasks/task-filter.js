@@ -84,6 +84,7 @@ export function taskMatcher(filter, { userId, now, zone }) {
     (filter.scope === 'office' || task.assigneeId === userId) &&
     exact.every((key) => !filter[key] || filter[key] === task[key]) &&
     (!filter.done || Date.parse(task.doneAt ?? '') >= weekStart) &&
+    (!filter.withdrawn || task.withdrawn) &&
     ranges.some((range) => within(rankOf(task), range)) &&
     (words.length === 0 || matchesWords(textOfCase(task), words));
 }

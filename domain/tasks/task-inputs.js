@@ -24,6 +24,7 @@ export const taskFilter = taskScope.extend({
   dueFrom: field.date.optional(),
   dueTo: field.date.optional(),
   done: field.oneOf(['week']).optional().describe('Done since Monday'),
+  withdrawn: field.switchedOn,
   groupId: field.id.optional().describe('The tasks of a notification about several'),
   sort: field.oneOf(TASK_SORTS).optional(),
   order: sortOrder,

@@ -15,7 +15,7 @@ import { readCursor, toPage } from '../http/paging.js';
 import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
 import { inGroup } from '../notifications/groups.js';
 import { amongCasesOf, caseHolder } from './access.js';
-import { presentCase, withAddresses } from './read.js';
+import { AWAITS_TASK, presentCase, withAddresses } from './read.js';
 import { FEW_CASES, holdsWords } from './search.js';
 
 /**
@@ -23,9 +23,6 @@ import { FEW_CASES, holdsWords } from './search.js';
  * @type {RawBuilder<boolean>}
  */
 const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progress')`;
-
-/** @type {RawBuilder<boolean>} */
-const WITHOUT_TASK = sql`c.status = 'open' and not exists (select 1 from tasks where "caseId" = c.id)`;
 
 const SORTED_INDEXES = { referenceOrder: 'cases_by_reference', lastVisitAt: 'cases_by_visit' };
 
@@ -80,7 +77,7 @@ export function filteredCases(
   }
   if (filter.lastOutcome) query = query.where(hasOutcome(filter.lastOutcome));
   if (filter.addressToVerify) query = query.where(TO_VERIFY);
-  if (filter.withoutTask) query = query.where(WITHOUT_TASK);
+  if (filter.withoutTask) query = query.where(AWAITS_TASK);
   return query;
 }
 

@@ -1,7 +1,8 @@
-/** @import { InferResult, SelectQueryBuilder } from 'kysely' */
+/** @import { InferResult, RawBuilder, SelectQueryBuilder } from 'kysely' */
 /** @import { Case } from '../../domain/cases/case-schemas.js' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
+import { sql } from 'kysely';
 import pick from 'lodash/pick.js';
 import { restrict, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
 import { toDecimal } from '../../domain/finance/money.js';
@@ -9,6 +10,13 @@ import { toIso } from '../../domain/time.js';
 import { balanceOf } from '../finance/balances.js';
 import { progressOf } from '../tasks/progress.js';
 import { visibleCases } from './access.js';
+
+/**
+ * A cancelled task counts for nothing, unless the agent had served the case before she heard.
+ * @type {RawBuilder<boolean>}
+ */
+export const AWAITS_TASK = sql`(c.status = 'open' and c.served = 0
+  and not exists (select 1 from tasks where "caseId" = c.id and status <> 'cancelled'))`;
 
 /** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases */
 export const withAddresses = (cases) =>
@@ -18,7 +26,8 @@ export const withAddresses = (cases) =>
     .select(TEXT_FIELDS.map((name) => /** @type {const} */ (`c.${name}`)))
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
     .select(['a.verifyConfidence', 'a.unverifiedReason', 'c.linesTotal'])
-    .select(['c.attempts', 'c.lastOutcome', 'c.lastVisitAt', 'c.served']);
+    .select(['c.attempts', 'c.lastOutcome', 'c.lastVisitAt', 'c.served'])
+    .select(AWAITS_TASK.as('awaitsTask'));
 
 /** @param {Db} db @param {Member} actor @param {string[]} [ids] */
 export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids));
@@ -51,6 +60,7 @@ export function presentCase(row, actor) {
     ...restrict(actor, { ...textsOf(row), balance: balanceOf(row) }),
     progress: progressOf(row),
     served: Boolean(row.served),
+    awaitsTask: Boolean(row.awaitsTask),
     address: restrict(actor, addressOf(row)),
     createdBy: row.createdBy,
     createdAt: toIso(row.createdAt),

@@ -7,7 +7,7 @@
 import { sql } from 'kysely';
 import { NIL } from 'uuid';
 import { can } from '../../domain/permissions.js';
-import { isFinished, rankRanges } from '../../domain/tasks/task-filter.js';
+import { isFinished, LAST_OPEN_RANK, rankRanges } from '../../domain/tasks/task-filter.js';
 import { searchWords } from '../../domain/text.js';
 import { startOfWeek } from '../../domain/time.js';
 import { FEW_CASES, holdsWords } from '../cases/search.js';
@@ -60,6 +60,14 @@ const tasksOfCases = (caseIds, holderId) =>
     and ${holderId ? sql`"assigneeId" = ${holderId}` : sql`true`}`);
 
 /**
+ * The withdrawn tasks are among these, which `tasks_by_status` holds together.
+ * @param {string} councilId
+ */
+const startedButNotOpen = (councilId) =>
+  fewTasks(sql`"councilId" = ${councilId} and status in ('in_progress', 'blocked')
+    and rank > ${LAST_OPEN_RANK}`);
+
+/**
  * Most tasks are finished, so a type narrows the list more than such a status does.
  * @type {(filter: TaskFilter, holderId?: string) => string}
  */
@@ -83,6 +91,7 @@ export function filteredTasks({ database: { db, throughIndex }, now }, actor, fi
   function narrowest() {
     if (caseIds) return tasksOfCases(caseIds, holderId);
     if (filter.groupId) return fewTasks(inGroup('id', filter.groupId));
+    if (filter.withdrawn) return startedButNotOpen(actor.councilId);
     if (!doneSince) return throughIndex('tasks', indexFor(filter, holderId));
     return fewTasks(sql`"councilId" = ${actor.councilId} and "doneAt" >= ${doneSince}`);
   }
@@ -90,6 +99,7 @@ export function filteredTasks({ database: { db, throughIndex }, now }, actor, fi
   let query = db.selectFrom(narrowest().as('t')).where('t.councilId', '=', actor.councilId);
   if (filter.groupId) query = query.where(inGroup('t.id', filter.groupId));
   if (doneSince) query = query.where('t.doneAt', '>=', doneSince);
+  if (filter.withdrawn) query = query.where('t.withdrawn', '=', 1);
   if (holderId) query = query.where('t.assigneeId', '=', holderId);
   if (filter.assigneeId) query = query.where('t.assigneeId', '=', filter.assigneeId);
   if (filter.status) query = query.where('t.status', '=', filter.status);

@@ -59,7 +59,7 @@ test('a manager has a row for each agent, whoever is most late first, and one fo
       { id: people.both.id, open: 0, overdue: 0, blocked: 0, doneThisWeek: 0 },
     ],
   );
-  assert.deepEqual([casesWithoutTask, heldRecords], [2, 0]);
+  assert.deepEqual([casesWithoutTask, heldRecords], [3, 0]);
 });
 
 test('the week starts on the council’s Monday, and a task counts from the tap on Done', async () => {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, test } from 'node:test';
+import { caseMatcher } from '../../domain/cases/case-filter.js';
 import { stopsOf } from '../../domain/rounds/round.js';
-import { rankOf } from '../../domain/tasks/task-filter.js';
+import { rankOf, taskMatcher } from '../../domain/tasks/task-filter.js';
 import { DAY, HOUR } from '../../domain/time.js';
 import { sendReminders } from '../../server/notifications/reminders.js';
 import { assertRefused } from '../support/client.js';
@@ -22,7 +23,8 @@ const change = async (what, tasks, more) =>
   (await manager.ok.post(`/tasks/${what}`, bodyFor(tasks, more))).count;
 const startedTask = async (terms) => office.advance(await office.newTask(terms), ['in_progress']);
 const reread = (task) => agent.ok.get(`/tasks/${task.id}`);
-const idsAt = async (path) => (await agent.ok.get(path)).items.map(({ id }) => id);
+const idsOf = (records) => records.map(({ id }) => id);
+const idsAt = async (path, reader = agent) => idsOf((await reader.ok.get(path)).items);
 const titlesOf = async (person) =>
   (await person.ok.get('/notifications?language=en')).items.map(({ title }) => title);
 
@@ -130,6 +132,54 @@ test('withdrawing cancels unstarted work, and takes started work off the open li
   assert.deepEqual(await agent.ok.get('/tasks/counts'), { open: 2, overdue: 1, today: 0 });
   assert.equal((await titlesOf(agent))[0], 'Your task is open again');
   await assertRanksFollow();
+});
+
+test('a case whose tasks were all cancelled waits for one again, unless it was served meanwhile', async () => {
+  const [cancelled, doubled, served] = [
+    await office.newTask(),
+    await office.newTask(),
+    await office.newTask(),
+  ];
+  await office.newTask({ caseId: doubled.caseId, type: 'seizure' });
+  await change('withdraw', [cancelled, doubled, served]);
+  await agent.ok.post(`/tasks/${served.id}/visits`, { outcome: 'handed_to_person' });
+
+  // She cannot see the agent's tasks.
+  const planner = await office.addPerson('planner', ['case.view_all', 'task.assign']);
+  for (const reader of [manager, planner]) {
+    assert.deepEqual(await idsAt('/cases?withoutTask=true', reader), [cancelled.caseId]);
+    assert.equal((await reader.ok.get('/home')).overview.casesWithoutTask, 1);
+    // The offline copy knows some cases only from their rows in a list.
+    for (const path of ['/offline/cases', '/cases']) {
+      const copy = (await reader.ok.get(path)).items.map((it) => ({ tasks: [], ...it }));
+      const found = copy.filter(caseMatcher({ withoutTask: true }, 'Europe/Paris'));
+      assert.deepEqual(idsOf(found), [cancelled.caseId], path);
+    }
+  }
+  await office.newTask({ caseId: cancelled.caseId });
+  assert.deepEqual(await idsAt('/cases?withoutTask=true', manager), []);
+});
+
+test('a withdrawn batch is found again, online and offline', async () => {
+  const started = await startedTask({ dueAt: '2027-03-20' });
+  const blocked = await office.advance(await startedTask(), ['blocked']);
+  const colleagues = await office.newTask({ assignee: 'agent2', dueAt: '2027-03-17' });
+  await office.advance(colleagues, ['in_progress'], 'agent2');
+  await startedTask();
+  await change('withdraw', [started, blocked, colleagues, await office.newTask()]);
+
+  for (const [reader, more, expected] of [
+    [manager, {}, [started, blocked, colleagues]],
+    [manager, { caseId: started.caseId }, [started]],
+    [manager, { status: 'blocked' }, [blocked]],
+    [agent, {}, [started, blocked]],
+  ]) {
+    const filter = { scope: 'office', withdrawn: true, ...more };
+    const viewpoint = { userId: reader.id, now: office.clock.now(), zone: 'Europe/Paris' };
+    const { items } = await reader.ok.get('/tasks?scope=office');
+    assert.deepEqual(await idsAt(`/tasks?${new URLSearchParams(filter)}`, reader), idsOf(expected));
+    assert.deepEqual(idsOf(items.filter(taskMatcher(filter, viewpoint))), idsOf(expected));
+  }
 });
 
 test('the day’s round drops a withdrawn task, and follows a new date', async () => {

@@ -49,9 +49,26 @@ test('a selection is cancelled or withdrawn, and the dialog says which of the tw
   );
   await type('Reason', reason);
   await press('Withdraw');
-  await screen.findByText('2 tasks withdrawn.');
+  await screen.findByText('2 tasks cancelled or withdrawn.');
   await serverHas(unstarted, { status: 'cancelled' });
   await serverHas(started, { status: 'in_progress', withdrawn: true });
+});
+
+test('the withdrawn tasks are one choice of Status, in place of any other', async () => {
+  const [calledOff, kept] = [await startedTask(), await office.newTask()];
+  await withdraw(calledOff);
+  await renderApp('manager', { path: '/tasks?status=assigned' });
+  const listsOnly = async ({ caseReference }) => {
+    await screen.findByText(`Service · ${caseReference}`);
+    expect(screen.getAllByTestId('task-row')).toHaveLength(1);
+  };
+  await listsOnly(kept);
+  await press('Status, Assigned');
+  await press('Withdrawn', 'radio');
+  await listsOnly(calledOff);
+  await press('Status, Withdrawn');
+  await press('Assigned', 'radio');
+  await listsOnly(kept);
 });
 
 test('an agent’s withdrawn task leaves her counts and her open list, also without a connection', async () => {

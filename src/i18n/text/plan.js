@@ -12,8 +12,21 @@ export const en = {
   withdraw: {
     action: 'Withdraw',
     ofSelection: 'Cancel or withdraw',
-    cancelTitle: { one: 'Cancel the task', other: 'Cancel {{count}} tasks' },
-    title: { one: 'Withdraw the task', other: 'Withdraw {{count}} tasks' },
+    unstarted: {
+      title: { one: 'Cancel the task', other: 'Cancel {{count}} tasks' },
+      done: { one: 'Task cancelled.', other: '{{count}} tasks cancelled.' },
+    },
+    started: {
+      title: { one: 'Withdraw the task', other: 'Withdraw {{count}} tasks' },
+      done: { one: 'Task withdrawn.', other: '{{count}} tasks withdrawn.' },
+    },
+    mixed: {
+      title: { one: 'Cancel or withdraw the task', other: 'Cancel or withdraw {{count}} tasks' },
+      done: {
+        one: '1 task cancelled or withdrawn.',
+        other: '{{count}} tasks cancelled or withdrawn.',
+      },
+    },
     cancels: {
       one: '1 task has not been started: it is cancelled, and cannot be reopened.',
       other: '{{count}} tasks have not been started: they are cancelled, and cannot be reopened.',
@@ -29,8 +42,6 @@ export const en = {
     },
     cancelSubmit: { one: 'Cancel task', other: 'Cancel tasks' },
     keep: { one: 'Keep the task', other: 'Keep the tasks' },
-    cancelled: { one: 'Task cancelled.', other: '{{count}} tasks cancelled.' },
-    done: { one: 'Task withdrawn.', other: '{{count}} tasks withdrawn.' },
   },
   reinstate: {
     action: 'Undo withdrawal',
@@ -108,8 +119,18 @@ export const fr = {
   withdraw: {
     action: 'Retirer',
     ofSelection: 'Annuler ou retirer',
-    cancelTitle: { one: 'Annuler la tâche', other: 'Annuler {{count}} tâches' },
-    title: { one: 'Retirer la tâche', other: 'Retirer {{count}} tâches' },
+    unstarted: {
+      title: { one: 'Annuler la tâche', other: 'Annuler {{count}} tâches' },
+      done: { one: 'Tâche annulée.', other: '{{count}} tâches annulées.' },
+    },
+    started: {
+      title: { one: 'Retirer la tâche', other: 'Retirer {{count}} tâches' },
+      done: { one: 'Tâche retirée.', other: '{{count}} tâches retirées.' },
+    },
+    mixed: {
+      title: { one: 'Annuler ou retirer la tâche', other: 'Annuler ou retirer {{count}} tâches' },
+      done: { one: '1 tâche annulée ou retirée.', other: '{{count}} tâches annulées ou retirées.' },
+    },
     cancels: {
       one: '1 tâche n’est pas commencée : elle est annulée, et ne pourra pas être rouverte.',
       other:
@@ -126,8 +147,6 @@ export const fr = {
     },
     cancelSubmit: { one: 'Annuler la tâche', other: 'Annuler les tâches' },
     keep: { one: 'Garder la tâche', other: 'Garder les tâches' },
-    cancelled: { one: 'Tâche annulée.', other: '{{count}} tâches annulées.' },
-    done: { one: 'Tâche retirée.', other: '{{count}} tâches retirées.' },
   },
   reinstate: {
     action: 'Rétablir',
@@ -169,14 +188,14 @@ export const fr = {
     },
   },
   onBehalf: {
-    in_progress: 'Commencer la tâche de {{name}} ?',
+    in_progress: 'Commencer la tâche attribuée à {{name}} ?',
     in_progressConfirm: 'La commencer',
     resumeConfirm: 'La reprendre',
     doneConfirm: 'La terminer',
-    resume: 'Reprendre la tâche de {{name}} ?',
+    resume: 'Reprendre la tâche attribuée à {{name}} ?',
     resumeMeans:
       'Elle reste attribuée à {{name}}, et l’historique indique que vous l’avez reprise.',
-    done: 'Terminer la tâche de {{name}} ?',
+    done: 'Terminer la tâche attribuée à {{name}} ?',
     in_progressMeans:
       'Elle reste attribuée à {{name}}, et l’historique indique que vous l’avez commencée. Elle pourra être retirée, mais plus annulée.',
     doneMeans:

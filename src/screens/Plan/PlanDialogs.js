@@ -93,15 +93,14 @@ export function WithdrawDialog(props) {
   const count = tasks.length;
   const unstarted = tasks.filter(isCancelledByWithdrawing).length;
   const onlyCancels = unstarted === count;
+  const kind = onlyCancels ? 'unstarted' : unstarted > 0 ? 'mixed' : 'started';
   const submit = useSubmit('withdraw', props, (done) =>
-    t(onlyCancels ? 'tasks.plan.withdraw.cancelled' : 'tasks.plan.withdraw.done', { count: done }),
+    t(`tasks.plan.withdraw.${kind}.done`, { count: done }),
   );
   return (
     <ReasonDialog
       destructive
-      title={t(onlyCancels ? 'tasks.plan.withdraw.cancelTitle' : 'tasks.plan.withdraw.title', {
-        count,
-      })}
+      title={t(`tasks.plan.withdraw.${kind}.title`, { count })}
       message={paragraphs(
         unstarted > 0 && t('tasks.plan.withdraw.cancels', { count: unstarted }),
         !onlyCancels && t('tasks.plan.withdraw.withdraws', { count: count - unstarted }),

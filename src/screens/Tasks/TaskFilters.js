@@ -44,6 +44,31 @@ function DueFilter({ filter: { due, dueFrom, dueTo }, onChange }) {
   );
 }
 
+/**
+ * A withdrawn task keeps its status, but this is where people look for it.
+ * @param {Props} props
+ */
+function StatusFilter({ filter, onChange }) {
+  const t = useT();
+  return (
+    <FilterMenu
+      label={t('tasks.status')}
+      options={[
+        ...TASK_STATUSES.map((value) => ({ value, label: t(`common.taskStatus.${value}`) })),
+        { value: 'withdrawn', label: t('tasks.plan.withdrawn') },
+      ]}
+      value={filter.withdrawn ? 'withdrawn' : filter.status}
+      onChange={(value) =>
+        onChange(
+          value === 'withdrawn'
+            ? { status: undefined, withdrawn: true }
+            : { status: value, withdrawn: undefined },
+        )
+      }
+    />
+  );
+}
+
 /** @param {Props} props */
 function AssigneeFilter({ filter: { assigneeId }, onChange }) {
   const t = useT();
@@ -88,12 +113,7 @@ export function TaskFilters({ filter, onChange }) {
         />
       )}
       <DueFilter filter={filter} onChange={onChange} />
-      <FilterMenu
-        label={t('tasks.status')}
-        options={TASK_STATUSES.map((value) => ({ value, label: t(`common.taskStatus.${value}`) }))}
-        value={filter.status}
-        onChange={(status) => onChange({ status })}
-      />
+      <StatusFilter filter={filter} onChange={onChange} />
       <FilterMenu
         label={t('tasks.type')}
         options={TASK_TYPES.map((value) => ({ value, label: t(`common.taskType.${value}`) }))}
