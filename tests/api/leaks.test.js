@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { callsTo } from '../support/every-route/calls.js';
-import { FLAG_SETS, FLAGS, MARKERS, markersIn, markersOf } from '../support/every-route/markers.js';
+import {
+  FLAG_SETS,
+  FLAGS,
+  MARKERS,
+  markersIn,
+  markersOf,
+  seesCase,
+} from '../support/every-route/markers.js';
 import { openRounds } from '../support/every-route/rounds.js';
 import { openStage, plantScene, plantSide, sceneMakers } from '../support/every-route/scene.js';
 import { send } from '../support/every-route/send.js';
@@ -65,10 +72,32 @@ async function assertSearchesFindOnly(caller) {
     const isFound = cases.items.length + tasks.items.length > 0;
     assert.equal(isFound, caller.maySee(marker), `a search for the ${marker.name}`);
   }
+  for (const marker of MARKERS.filter(({ kind }) => kind === 'creditor')) {
+    const client = office.as(caller.person, caller.council);
+    const { total } = await client.ok.get(`/cases?creditor=${marker.text}&limit=1&total=true`);
+    const mayFind = caller.maySee(marker) && seesCase(marker.side)(caller.flags);
+    assert.equal(total > 0, mayFind, `a filter by the ${marker.name}`);
+  }
 }
 
 test('a route that says nothing of who may call it stops this test', () => {
   assert.throws(() => callsTo([{ method: 'GET', url: '/api/new' }]), /who may call GET \/new/);
+});
+
+test('every filter and sort of the two lists is tried', async () => {
+  await rounds.prepare(FLAGS);
+  for (const url of ['/api/cases', '/api/tasks']) {
+    const isList = (route) => route.method === 'GET' && route.url === url;
+    const queries = rounds.calls.filter(isList).map((call) => rounds.requests.get(call).query);
+    const { cursor: _cursor, ...fields } = office.routes.find(isList).schema.querystring.shape;
+    const tried = (name) => queries.map((query) => query[name]).filter(Boolean);
+    assert.deepEqual(
+      Object.keys(fields).filter((name) => tried(name).length === 0),
+      [],
+      url,
+    );
+    assert.deepEqual(tried('sort'), fields.sort.unwrap().options);
+  }
 });
 
 test('the names in each document are legible to this test, and no note is among them', async () => {

@@ -28,6 +28,13 @@ const personal = (needs, make, build) => [
 
 const previewOf = (scene, person) => person.ok.post('/imports', fileForm(newSheet()));
 
+/** The group of the notification that the reader got about the colleague's import. */
+async function importedGroup(scene) {
+  const { id } = await previewOf(scene, scene.colleague);
+  await scene.colleague.ok.post(`/imports/${id}/commit`);
+  return (await scene.reader().ok.get('/notifications?limit=1')).items[0].groupId;
+}
+
 function exportOf(scene, person) {
   scene.exports ??= {};
   scene.exports[person.id] ??= builtExport(scene.office, person, { scope: 'finance', ...YEAR });
@@ -53,6 +60,15 @@ export const CASE_CALLS = {
         query: { q: foreign.record.reference, court: foreign.record.court },
       }),
     },
+    ...['reference', 'opened', 'lastVisit'].map((sort) => ({
+      build: () => ({ query: { sort, order: 'desc', total: true, limit: 2 } }),
+    })),
+    {
+      build: ({ textsOf }) => ({
+        query: { creditor: textsOf('foreign').creditor, lastOutcome: 'unserved', total: true },
+      }),
+    },
+    { build: async (scene) => ({ query: { groupId: await importedGroup(scene), total: true } }) },
     { build: ({ own, foreign }) => ({ query: { ids: `${own.record.id},${foreign.record.id}` } }) },
   ],
   'GET /cases/courts': {},

@@ -90,7 +90,9 @@ export const OFFICE_CALLS = {
       body: { token: reader().token, councilId: reader().councilId, fetchedMsAgo: 0 },
     }),
   },
-  'GET /notifications': { build: () => ({ query: { limit: 100, language: 'en' } }) },
+  'GET /notifications': [false, true].map((needsAction) => ({
+    build: () => ({ query: { limit: 100, language: 'en', needsAction } }),
+  })),
   'PATCH /notifications/:id': [
     { build: (scene) => notificationOf(scene.reader(), scene.colleague, scene) },
     {

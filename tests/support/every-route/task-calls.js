@@ -82,7 +82,12 @@ export const TASK_CALLS = {
   'GET /people': { needs: picksPeople },
   'GET /tasks': [
     { build: () => ({ query: { scope: 'mine', due: 'open', limit: 20 } }) },
-    { build: () => ({ query: { scope: 'office', done: 'week' } }) },
+    { build: () => ({ query: { scope: 'office', done: 'week', counts: true } }) },
+    { build: (scene) => ({ query: { ids: SIDES.map((side) => scene[side].task.id).join() } }) },
+    { build: () => ({ query: { scope: 'office', withdrawn: true, total: true } }) },
+    ...['reference', 'due', 'lastVisit'].map((sort) => ({
+      build: () => ({ query: { scope: 'office', sort, order: 'desc', total: true, limit: 2 } }),
+    })),
     { build: async (scene) => ({ query: { scope: 'office', groupId: await groupOf(scene) } }) },
     { build: () => ({ query: { scope: 'office', dueFrom: YEAR.from, dueTo: YEAR.to } }) },
     {
