@@ -33,7 +33,14 @@ export const caseDetailSchema = caseSchema.extend({
   hasHiddenTasks: z.literal(true).optional(),
   /** The latest visits on any of its tasks, those of others included. Left out if there is none. */
   latestVisits: z
-    .array(z.object({ id: z.string(), at: z.string(), outcome: z.enum(VISIT_OUTCOMES) }))
+    .array(
+      z.object({
+        id: z.string(),
+        at: z.string(),
+        outcome: z.enum(VISIT_OUTCOMES),
+        returnOn: z.string().optional(),
+      }),
+    )
     .optional(),
   history: z.array(caseEventSchema),
   /** In the offline copy, some of its visits, history or tasks were left out. */

@@ -16,14 +16,14 @@ import { readVisibleCases } from './read.js';
 const LATEST_VISITS = 20;
 
 /**
- * The day and outcome of every visit on these cases, latest first.
+ * The time, outcome and day of return of every visit on these cases, latest first.
  * @param {Db} db @param {string[]} caseIds
  */
 const readOutcomes = (db, caseIds) =>
   db
     .selectFrom('tasks as t')
     .innerJoin('visits as v', 'v.taskId', 't.id')
-    .select(['t.caseId', 'v.taskId', 'v.id', 'v.at', 'v.outcome'])
+    .select(['t.caseId', 'v.taskId', 'v.id', 'v.at', 'v.outcome', 'v.returnOn'])
     .where('t.caseId', 'in', caseIds)
     .orderBy('v.at', 'desc')
     .orderBy('v.id', 'desc')
@@ -62,7 +62,12 @@ export async function readCaseDetails(db, actor, ids) {
     hasHiddenTasks: withHidden.has(theCase.id) || undefined,
     latestVisits: outcomesByCase[theCase.id]
       ?.slice(0, LATEST_VISITS)
-      .map(({ id, at, outcome }) => ({ id, at: toIso(at), outcome })),
+      .map(({ id, at, outcome, returnOn }) => ({
+        id,
+        at: toIso(at),
+        outcome,
+        returnOn: returnOn ?? undefined,
+      })),
     history: histories[theCase.id] ?? [],
   }));
 }

@@ -41,11 +41,12 @@ test('a task’s row gives its attempts, its day of return and why it is blocked
 
 test('the secretary reads where a case stands, though none of its tasks is hers', async () => {
   const task = await startedTask();
-  await visit(task, 'not_at_address');
+  await visit(task, 'not_at_address', { returnOn: '2099-03-12' });
   await renderApp('secretary', { path: '/records' });
   await press(/1 attempt · Not at this address/);
   await screen.findByText('Only colleagues have tasks on this case.');
   expect(screen.getByText(stands('1 attempt · Not at this address'))).toBeOnTheScreen();
+  expect(screen.getByText(/^Return on .*12 Mar/)).toBeOnTheScreen();
 });
 
 test('a visit that is not sent yet counts at once in both lists, and only once after it is', async () => {

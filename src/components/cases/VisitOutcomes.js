@@ -10,7 +10,7 @@ const SHOWN_AT_FIRST = 3;
 
 /**
  * A case's visits by time and outcome, latest first. Shows nothing if there is none.
- * @param {{ visits: { id: string, at: string, outcome: VisitOutcome }[] }} props
+ * @param {{ visits: { id: string, at: string, outcome: VisitOutcome, returnOn?: string }[] }} props
  */
 export function VisitOutcomes({ visits }) {
   const t = useT();
@@ -21,11 +21,12 @@ export function VisitOutcomes({ visits }) {
   const count = visits.length - shown.length;
   return (
     <Section title={t('door.visits')}>
-      {shown.map(({ id, at, outcome }) => (
+      {shown.map(({ id, at, outcome, returnOn }) => (
         <Row
           key={id}
           testID="case-visit"
           title={`${format.day(at)}, ${format.time(at)} · ${t(`tasks.outcome.${outcome}`)}`}
+          description={returnOn && t('door.returnOn', { day: format.shortDate(returnOn) })}
         />
       ))}
       {count > 0 && (
