@@ -116,5 +116,5 @@ export function DateTimeField({ control, name, label, hint, ...button }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, flexBasis: 140 },
+  half: { flexGrow: 1, flexBasis: 164 },
 });

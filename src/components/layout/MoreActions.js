@@ -31,7 +31,13 @@ export function MoreActions({ actions, style }) {
         loading={actions.some(({ loading }) => loading)}
         onPress={() => setOpen(true)}
       />
-      <AppDialog rows visible={open} title={t('lists.more')} onDismiss={() => setOpen(false)}>
+      <AppDialog
+        rows
+        visible={open}
+        title={t('lists.more')}
+        dismissLabel={t('lists.closeMore')}
+        onDismiss={() => setOpen(false)}
+      >
         {actions.map(({ label, icon, disabled, onPress }) => (
           <Row
             key={label}

@@ -8,6 +8,7 @@ import { PagedList } from '../../components/lists/PagedList';
 import { Muted } from '../../components/text/Muted';
 import { StatusChip } from '../../components/text/StatusChip';
 import { space } from '../../components/theme/theme';
+import { useIsWide } from '../../components/theme/useIsWide';
 import { useCouncilDevices } from '../../data/queries/devices';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
@@ -36,11 +37,13 @@ function DeviceLine({ device: { fullName, name, appVersion, needsUpdate, lastSee
 export function DevicesScreen() {
   const t = useT();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const list = useCouncilDevices();
   return (
     <Screen title={t('phones.devices.title')} scroll={false} onRefresh={list.refetch}>
       <PagedList
         list={list}
+        header={isWide ? <View style={styles.gap} /> : undefined}
         renderItem={(device) => <DeviceLine device={device} />}
         onOpen={({ userId }) => navigation.navigate('User', { id: userId })}
         rowTestID="device-row"
@@ -59,4 +62,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   name: { flexShrink: 1 },
+  gap: { height: space.lg },
 });
