@@ -80,7 +80,7 @@ test('sixty cases are shared out after a reload, and every one of their tasks is
   await page.getByRole('checkbox', { name: /Amina Démo/ }).click();
   await press(page, 'Create 60 tasks');
 
-  await press(page, 'Select tasks to reassign');
+  await press(page, 'Select tasks');
   await press(page, 'Select every match');
   await see(page, '60 selected');
   await press(page, 'Reassign');

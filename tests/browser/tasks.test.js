@@ -68,7 +68,7 @@ test('a reassignment that meets a conflict reloads the list by itself', async ()
   await page.routeWebSocket('**/api/live', () => {});
   await page.route('**/api/offline/**', (route) => route.fulfill({ status: 500 }));
   await Promise.all([page.waitForResponse(/\/api\/tasks\?/), page.reload()]);
-  await press(page, 'Select tasks to reassign');
+  await press(page, 'Select tasks');
   await press(page, /^Service · /, 'checkbox');
   await press(page, 'Reassign');
   await press(page, /Bruno Fictif/, 'radio');

@@ -29,7 +29,7 @@ async function taskOn(debtorName, assignee) {
 }
 
 async function tickUnderEachSearch(names) {
-  await press('Select tasks to reassign');
+  await press('Select tasks');
   for (const name of names) {
     await searchFor(name);
     await press('Select the one shown', 'checkbox');

@@ -30,7 +30,7 @@ export const en = {
   noMatch: 'No task matches',
   noMatchHint: 'Try other words, or fewer filters.',
   noCase: 'No case with tasks matches.',
-  selectTasks: 'Select tasks to reassign',
+  selectTasks: 'Select tasks',
   finishedLeftOut: {
     one: '{{count}} selected task is over and stays as it is.',
     other: '{{count}} selected tasks are over and stay as they are.',
@@ -154,7 +154,7 @@ export const fr = {
   noMatch: 'Aucune tâche ne correspond',
   noMatchHint: 'Essayez d’autres mots, ou moins de filtres.',
   noCase: 'Aucun dossier avec des tâches ne correspond.',
-  selectTasks: 'Sélectionner des tâches à réattribuer',
+  selectTasks: 'Sélectionner des tâches',
   finishedLeftOut: {
     one: '{{count}} tâche sélectionnée est achevée et reste telle quelle.',
     other: '{{count}} tâches sélectionnées sont achevées et restent telles quelles.',
