@@ -84,6 +84,10 @@ export const caseSchema = z.object({
   served: z.boolean(),
   /** It is open and unserved, and has no task but cancelled ones: what `withoutTask` keeps. */
   awaitsTask: z.boolean(),
+  /** The first day of return among its open tasks. Left out if there is none. */
+  returnOn: z.string().optional(),
+  /** Why one of them is blocked, if the reader may see that task and the parties. */
+  blockedReason: z.string().optional(),
   address: addressSchema,
   createdBy: z.string(),
   createdAt: z.string(),

@@ -107,6 +107,7 @@ export async function listCases(database, actor, filter) {
   const cases = await casesToSort(database, actor, filter);
   const rows = await withAddresses(
     after ? cases.where(comesAfter('c', column, descending, after)) : cases,
+    actor,
   )
     .orderBy(inOrder('c', column, descending))
     .limit(filter.limit + 1)

@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 import pick from 'lodash/pick.js';
 import { restrict, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
 import { toDecimal } from '../../domain/finance/money.js';
+import { can } from '../../domain/permissions.js';
+import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { toIso } from '../../domain/time.js';
 import { balanceOf } from '../finance/balances.js';
 import { progressOf } from '../tasks/progress.js';
@@ -18,8 +20,28 @@ import { visibleCases } from './access.js';
 export const AWAITS_TASK = sql`(c.status = 'open' and c.served = 0
   and not exists (select 1 from tasks where "caseId" = c.id and status <> 'cancelled'))`;
 
-/** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases */
-export const withAddresses = (cases) =>
+/**
+ * The least value of a column among the case's open tasks.
+ * @type {(column: 'returnOn' | 'blockedReason', visible: RawBuilder<unknown>) => RawBuilder<string | null>}
+ */
+const ofOpenTasks = (column, visible) => sql`case when c.status in ('open', 'in_progress') then (
+  select min(${sql.ref(column)}) from tasks
+  where "caseId" = c.id and rank <= ${sql.lit(LAST_OPEN_RANK)} and ${visible}) end`;
+
+/**
+ * A day of return is part of a visit, and so for whoever sees the case. An obstacle is a task's note.
+ * @type {(actor: Member) => RawBuilder<string | null>}
+ */
+function obstacleFor(actor) {
+  if (!can(actor, 'case.view_parties')) return sql`null`;
+  return ofOpenTasks(
+    'blockedReason',
+    can(actor, 'task.view_all') ? sql`true` : sql`"assigneeId" = ${actor.id}`,
+  );
+}
+
+/** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases @param {Member} actor */
+export const withAddresses = (cases, actor) =>
   cases
     .innerJoin('addresses as a', 'a.id', 'c.addressId')
     .select(['c.id', 'c.status', 'c.createdBy', 'c.createdAt', 'c.updatedAt', 'c.version'])
@@ -27,10 +49,12 @@ export const withAddresses = (cases) =>
     .select(['a.text', 'a.lat', 'a.lon', 'a.verified', 'a.approximate', 'a.layer'])
     .select(['a.verifyConfidence', 'a.unverifiedReason', 'c.linesTotal'])
     .select(['c.attempts', 'c.lastOutcome', 'c.lastVisitAt', 'c.served'])
-    .select(AWAITS_TASK.as('awaitsTask'));
+    .select(AWAITS_TASK.as('awaitsTask'))
+    .select(ofOpenTasks('returnOn', sql`true`).as('returnOn'))
+    .select(obstacleFor(actor).as('blockedReason'));
 
 /** @param {Db} db @param {Member} actor @param {string[]} [ids] */
-export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids));
+export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids), actor);
 
 /** @typedef {InferResult<ReturnType<typeof selectCases>>[number]} CaseRow */
 
@@ -61,6 +85,8 @@ export function presentCase(row, actor) {
     progress: progressOf(row),
     served: Boolean(row.served),
     awaitsTask: Boolean(row.awaitsTask),
+    returnOn: row.returnOn ?? undefined,
+    blockedReason: row.blockedReason ?? undefined,
     address: restrict(actor, addressOf(row)),
     createdBy: row.createdBy,
     createdAt: toIso(row.createdAt),

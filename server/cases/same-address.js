@@ -24,7 +24,7 @@ export async function listAtSameAddress({ db, throughIndex }, actor, id) {
 
   /** @type {RawBuilder<Tables['cases']>} */
   const withText = throughIndex('cases', 'cases_by_age');
-  let candidates = withAddresses(db.selectFrom(withText.as('c')))
+  let candidates = withAddresses(db.selectFrom(withText.as('c')), actor)
     .where('c.councilId', '=', actor.councilId)
     .where('c.id', '<>', id)
     .where(holdsWords(actor, words));

@@ -7,9 +7,10 @@ import { isFinished, isOverdue } from '../../domain/tasks/task-filter.js';
 import { useNow } from '../i18n/clock';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
-import { progressText, waitingText } from './cases/progress';
+import { progressText } from './cases/progress';
+import { WaitingLine } from './cases/WaitingLine';
 import { StatusChip, TaskStatusChip } from './text/StatusChip';
-import { space, useAppTheme } from './theme/theme';
+import { space } from './theme/theme';
 import { Muted } from './text/Muted';
 
 /**
@@ -43,9 +44,7 @@ export function TaskMarks({ task, butOverdue }) {
 export function TaskSummary({ task, showAssignee }) {
   const t = useT();
   const format = useFormat();
-  const { tones } = useAppTheme();
   const progress = progressText(task.progress, { t, format });
-  const waiting = waitingText(task, { t, format });
   return (
     <>
       <View style={styles.top}>
@@ -57,15 +56,7 @@ export function TaskSummary({ task, showAssignee }) {
       {task.debtorName ? <Text variant="bodyMedium">{task.debtorName}</Text> : null}
       <Muted>{task.address.text}</Muted>
       {progress && <Text variant="bodyMedium">{progress}</Text>}
-      {waiting !== '' && (
-        <Text
-          variant="bodyMedium"
-          numberOfLines={3}
-          style={{ color: tones[task.blockedReason ? 'warning' : 'info'].text }}
-        >
-          {waiting}
-        </Text>
-      )}
+      <WaitingLine record={task} />
       <View style={styles.bottom}>
         <Text variant="bodyMedium">{format.due(task.dueAt)}</Text>
         <TaskMarks task={task} />

@@ -38,7 +38,7 @@ test("one call at a door, saved on two of a case's tasks, is one attempt for the
 });
 
 test('a blocked task says why, to those who may read the note, until it goes on', async () => {
-  const { id } = await office.newTask();
+  const { id, caseId } = await office.newTask();
   const path = `/tasks/${id}`;
   const move = async (body) =>
     agent.ok.patch(path, { version: (await agent.ok.get(path)).version, ...body });
@@ -46,8 +46,25 @@ test('a blocked task says why, to those who may read the note, until it goes on'
   await move({ status: 'blocked', note: 'Mrs Témoin has a dog.' });
   assert.equal((await manager.ok.get(path)).blockedReason, 'Mrs Témoin has a dog.');
   assert.equal((await admin.ok.get(path)).blockedReason, null);
+  const onCase = (who) => who.ok.get(`/cases/${caseId}`).then((it) => it.blockedReason);
+  assert.deepEqual(await Promise.all([manager, agent, secretary, admin].map(onCase)), [
+    'Mrs Témoin has a dog.',
+    'Mrs Témoin has a dog.',
+    undefined,
+    undefined,
+  ]);
   await move({ status: 'in_progress' });
+  assert.equal(await onCase(manager), undefined);
   assert.equal((await manager.ok.get(path)).blockedReason, null);
+});
+
+test('a case shows its day of return to the secretary while the task is open', async () => {
+  const task = await office.advance(await office.newTask(), ['in_progress']);
+  const returnOn = async () => (await secretary.ok.get(`/cases/${task.caseId}`)).returnOn;
+  await visit(task, 'nobody_there', { returnOn: '2099-03-12' });
+  assert.equal(await returnOn(), '2099-03-12');
+  await office.advance(task, ['done']);
+  assert.equal(await returnOn(), undefined);
 });
 
 test("a client's unserved files are those where nothing was ever handed over", async () => {

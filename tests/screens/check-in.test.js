@@ -69,13 +69,22 @@ test.each([
   expect(await onServer(task)).toMatchObject({ version: task.version, events: { length: 2 } });
 });
 
+/** Starts a check-in, and answers what ends its 20 seconds. A request's timer can be as long. */
+async function checkInUntilTimeout() {
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const ofFix = ([callback, delay]) =>
+    delay === 20_000 && `${callback}`.includes('location_timeout');
+  await checkIn();
+  await waitFor(() => expect(timers.mock.calls.some(ofFix)).toBe(true));
+  const [giveUp] = timers.mock.calls.findLast(ofFix);
+  timers.mockRestore();
+  return giveUp;
+}
+
 test('a position that never comes is given up after 20 seconds, and can be tried again', async () => {
   await openTask(await locationTask());
-  const timers = jest.spyOn(globalThis, 'setTimeout');
-  await checkIn();
+  const giveUp = await checkInUntilTimeout();
   await screen.findByText('Finding your position…');
-  const [giveUp] = timers.mock.calls.findLast(([, delay]) => delay === 20_000);
-  timers.mockRestore();
   await act(async () => giveUp());
   await screen.findByText(/^No position after 20 seconds/);
   expect(Boolean(screen.queryByText(/Google Play services/))).toBe(Platform.OS === 'android');
@@ -110,10 +119,7 @@ test('a cold GPS is given the time to improve on its first guess, and is then tu
 test('when no fix is good enough after 20 seconds, the best one is recorded', async () => {
   await openTask(await locationTask());
   standAt(700, 1400);
-  const timers = jest.spyOn(globalThis, 'setTimeout');
-  await checkIn();
-  const [giveUp] = timers.mock.calls.findLast(([, delay]) => delay === 20_000);
-  timers.mockRestore();
+  const giveUp = await checkInUntilTimeout();
   await waitFor(() => expect(gps.sent).toBe(1));
   gps.improve({ ...metresFromDoor(60), accuracyM: 150 });
   gps.improve({ ...metresFromDoor(300), accuracyM: 600 });

@@ -43,6 +43,7 @@ test('the secretary reads where a case stands, though none of its tasks is hers'
   const task = await startedTask();
   await visit(task, 'not_at_address', { returnOn: '2099-03-12' });
   await renderApp('secretary', { path: '/records' });
+  await within(await screen.findByTestId('case-row')).findByText(/^Return on .*12 Mar/);
   await press(/1 attempt · Not at this address/);
   await screen.findByText('Only colleagues have tasks on this case.');
   expect(screen.getByText(stands('1 attempt · Not at this address'))).toBeOnTheScreen();

@@ -11,6 +11,7 @@ import { space } from '../theme/theme';
 import { Muted } from '../text/Muted';
 import { AddressChip } from './AddressChip';
 import { progressText } from './progress';
+import { WaitingLine } from './WaitingLine';
 
 /**
  * A copy that 1.1.0 stored has no balance until it is fetched again.
@@ -48,6 +49,7 @@ export function CaseSummary({ theCase }) {
       <Muted>{theCase.address.text}</Muted>
       {hasAddressToVerify(theCase) && <AddressChip address={theCase.address} />}
       {progress && <Text variant="bodyMedium">{progress}</Text>}
+      <WaitingLine record={theCase} />
       {theCase.unsent && (
         <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
       )}

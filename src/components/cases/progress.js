@@ -1,3 +1,4 @@
+/** @import { Case } from '../../../domain/cases/case-schemas.js' */
 /** @import { Progress } from '../../../domain/tasks/progress.js' */
 /** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Words } from '../table/columns' */
@@ -23,12 +24,12 @@ export const progressText = (progress, words) =>
   progress.lastOutcome && `${attemptsText(progress, words)} · ${lastVisitText(progress, words)}`;
 
 /**
- * What an open task waits for: its obstacle, and its day of return.
- * @type {(task: Task, words: Words) => string}
+ * What a case or an open task waits for: its day of return, and its obstacle.
+ * @type {(record: Case | Task, words: Words) => string}
  */
-export function waitingText(task, { t, format }) {
-  if (!isOpen(task)) return '';
-  const { blockedReason, returnOn } = task;
+export function waitingText(record, { t, format }) {
+  if ('caseId' in record && !isOpen(record)) return '';
+  const { blockedReason, returnOn } = record;
   return [
     returnOn && t('door.returnOn', { day: format.shortDate(returnOn) }),
     blockedReason && t('lists.blocked', { reason: blockedReason }),

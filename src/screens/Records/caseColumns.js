@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
 import { leftToPay } from '../../components/cases/CaseSummary';
-import { attemptsText, lastVisitText } from '../../components/cases/progress';
+import { lastVisitText } from '../../components/cases/progress';
+import { progressCell } from '../../components/cases/progressCell';
 import { CellText } from '../../components/table/CellText';
 import { Restricted } from '../../components/text/Restricted';
 import { CaseStatusChip } from '../../components/text/StatusChip';
@@ -74,18 +75,8 @@ export const caseColumns = [
     title: 'lists.progress',
     width: 190,
     grow: 3,
-    cell({ progress, unsent }, words) {
-      const attempts = attemptsText(progress, words);
-      if (!attempts || !unsent) return attempts;
-      return (
-        <>
-          <CellText small>{attempts}</CellText>
-          <CellText small tone="warning">
-            {words.t('common.notSent')}
-          </CellText>
-        </>
-      );
-    },
+    cell: (theCase, words) =>
+      progressCell(theCase, words, theCase.unsent ? words.t('common.notSent') : undefined),
   },
   {
     title: 'lists.lastVisit',

@@ -3,7 +3,8 @@
 /** @import { Translate } from '../../i18n/translate' */
 import { StyleSheet, View } from 'react-native';
 import { isOverdue } from '../../../domain/tasks/task-filter.js';
-import { attemptsText, lastVisitText, waitingText } from '../../components/cases/progress';
+import { lastVisitText } from '../../components/cases/progress';
+import { progressCell } from '../../components/cases/progressCell';
 import { CellText } from '../../components/table/CellText';
 import { TaskMarks } from '../../components/TaskSummary';
 import { Restricted } from '../../components/text/Restricted';
@@ -94,20 +95,7 @@ const office = [
     title: 'lists.progress',
     width: 190,
     grow: 3,
-    cell(task, words) {
-      const [attempts, waiting] = [attemptsText(task.progress, words), waitingText(task, words)];
-      const small = Boolean(attempts && waiting);
-      return (
-        <>
-          {attempts && <CellText small={small}>{attempts}</CellText>}
-          {waiting !== '' && (
-            <CellText small={small} tone={task.blockedReason ? 'warning' : 'info'}>
-              {waiting}
-            </CellText>
-          )}
-        </>
-      );
-    },
+    cell: (task, words) => progressCell(task, words),
   },
   {
     title: 'lists.lastVisit',
