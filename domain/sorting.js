@@ -9,7 +9,9 @@ export const sortOrder = oneOf(['asc', 'desc'])
 export const totalQuery = z
   .stringbool()
   .optional()
-  .describe(`Adds \`total\` to the first page. It counts up to ${LIMITS.counted}`);
+  .describe(
+    `Adds \`total\` to the first page. It counts up to ${LIMITS.counted}, and a very broad search of tasks has none`,
+  );
 
 /**
  * The order of the server's indexes: by a key, and then by id in the same direction.

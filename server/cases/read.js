@@ -14,11 +14,12 @@ import { progressOf } from '../tasks/progress.js';
 import { visibleCases } from './access.js';
 
 /**
- * A cancelled task counts for nothing, unless the agent had served the case before she heard.
+ * A cancelled task counts for nothing, unless the agent had served the case before she heard. The
+ * offset is there for the same reason as in `heldBy`.
  * @type {RawBuilder<boolean>}
  */
 export const AWAITS_TASK = sql`(c.status = 'open' and c.served = 0
-  and not exists (select 1 from tasks where "caseId" = c.id and status <> 'cancelled'))`;
+  and not exists (select 1 from tasks where "caseId" = c.id and status <> 'cancelled' limit 1 offset 0))`;
 
 /**
  * The least value of a column among the case's open tasks.

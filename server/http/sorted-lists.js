@@ -25,9 +25,6 @@ export function inOrder(table, column, descending) {
 export const comesAfter = (table, column, descending, [key, lastId]) =>
   sql`${sql.raw(`(${table}."${column}", ${table}.id) ${descending ? '<' : '>'}`)} (${key}, ${lastId})`;
 
-/** @param {Paging} paging */
-export const wantsTotal = ({ total, cursor }) => total && !cursor;
-
 /**
  * A first page with its list's length, if that was asked for.
  * @template Item, Tables
@@ -38,8 +35,8 @@ export const wantsTotal = ({ total, cursor }) => total && !cursor;
  * @param {() => SelectQueryBuilder<Tables, Table, {}>} wholeList
  * @returns {Promise<{ items: Item[], next: string | null, total?: number }>}
  */
-export async function withTotal(db, page, paging, wholeList) {
-  if (!wantsTotal(paging)) return page;
+export async function withTotal(db, page, { total, cursor }, wholeList) {
+  if (!total || cursor) return page;
   if (!page.next) return { ...page, total: page.items.length };
   const counted = wholeList().select(sql.lit(1).as('one')).limit(LIMITS.counted);
   /** @type {RawBuilder<{ count: number }>} */

@@ -8,11 +8,10 @@
 import { sql } from 'kysely';
 import { MAX, NIL } from 'uuid';
 import * as z from 'zod';
-import { LIMITS } from '../../domain/limits.js';
 import { rankRanges } from '../../domain/tasks/task-filter.js';
 import { partOf, partsOfList, TASK_KEYS } from '../../domain/tasks/task-order.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { comesAfter, inOrder, positionBy, wantsTotal, withTotal } from '../http/sorted-lists.js';
+import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
 import {
   amongMany,
   fewTasks,
@@ -38,7 +37,6 @@ export const FIRST_TASKS = 2000;
 async function firstOfMany(db, tasks, part, cases, limit) {
   const ordered = tasks.orderBy(orderOf(part));
   const inWholeList = amongMany(ordered, cases).select('t.id').limit(limit);
-  if (limit > FIRST_TASKS) return inWholeList.execute();
   const head = ordered.select(['t.id', `t.${part.key}`, 't.caseId']).limit(FIRST_TASKS);
   const inHead = await db
     .selectFrom(head.as('t'))
@@ -49,7 +47,8 @@ async function firstOfMany(db, tasks, part, cases, limit) {
     .execute();
   const pastHead = ordered.select('t.id').limit(1).offset(FIRST_TASKS);
   const mayHaveMore = inHead.length < limit && (await pastHead.executeTakeFirst());
-  return mayHaveMore ? inWholeList.execute() : inHead;
+  const found = mayHaveMore ? await inWholeList.execute() : inHead;
+  return fewTasks(sql`id in (${sql.join([NIL, ...found.map(({ id }) => id)])})`);
 }
 
 /** @param {Part} part */
@@ -91,20 +90,14 @@ export async function listTasks({ database, now }, actor, filter) {
           tasks,
         })),
   );
-  // Gathering many cases is slow, so one pass serves both the page and the total.
-  const isCounting = found.many && wantsTotal(filter);
-  let total = 0;
 
   /** @type {StoredTask[]} */
   const items = [];
   for (const { part, tasks } of reads) {
     const room = filter.limit + 1 - items.length;
-    if (room === 0 && !isCounting) break;
-    const most = isCounting ? LIMITS.counted - total : room;
-    const ids = found.many && (await firstOfMany(db, tasks, part, found.many, most));
-    total += ids?.length ?? 0;
-    const page = ids
-      ? fewTasks(sql`id in (${sql.join([NIL, ...ids.slice(0, room).map(({ id }) => id)])})`)
+    if (room === 0) break;
+    const page = found.many
+      ? await firstOfMany(db, tasks, part, found.many, room)
       : tasks.selectAll('t').orderBy(orderOf(part)).limit(room);
     const rows = await selectTasks(db, page, sql`order by ${orderOf(part)}`);
     items.push(...rows.map((row) => presentTask(row, actor)));
@@ -114,6 +107,7 @@ export async function listTasks({ database, now }, actor, filter) {
     const index = partOf(parts, task);
     return [index, [TASK_KEYS[parts[index].key](task), task.id]];
   });
-  if (isCounting) return { ...page, total };
+  // Counting would gather the many cases again and then read the whole list.
+  if (found.many && page.next) return page;
   return withTotal(db, page, filter, () => wholeList({ database, now }, actor, filter, found));
 }

@@ -40,9 +40,9 @@ export function useListLength(scope, filter) {
   const params = { ...filter, limit: 1, total: true };
   return useQuery({
     queryKey: [...(scope === 'cases' ? casesKey : tasksKey), 'length', filter],
-    /** @returns {Promise<number>} */
-    queryFn: async ({ signal }) => (await api.get(`/${scope}`, { params, signal })).total,
-  }).data;
+    /** @returns {Promise<{ total?: number }>} */
+    queryFn: ({ signal }) => api.get(`/${scope}`, { params, signal }),
+  }).data?.total;
 }
 
 export function useRequestExport() {
