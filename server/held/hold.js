@@ -23,6 +23,22 @@ export const announceHeld = (transaction, councilId) =>
   hint(transaction, [audience.holders(councilId, 'task.assign')], ['held']);
 
 /**
+ * No work on a task can be older than the task or, if the server has lost it, than the council.
+ * @type {(db: Db, councilId: string, taskId: string) => Promise<number>}
+ */
+export async function earliestWorkOn(db, councilId, taskId) {
+  const { ofTask, ofCouncil } = await db
+    .selectFrom('councils as c')
+    .leftJoin('tasks as t', (join) =>
+      join.on('t.id', '=', taskId).onRef('t.councilId', '=', 'c.id'),
+    )
+    .select(['t.createdAt as ofTask', 'c.createdAt as ofCouncil'])
+    .where('c.id', '=', councilId)
+    .executeTakeFirstOrThrow();
+  return ofTask ?? ofCouncil;
+}
+
+/**
  * Where an entry went when it came before, if it did. A deletion takes its author's receipts, so
  * the timeline and the held entries are asked too.
  * @type {(db: Db, sender: Sender, origin: HeldOrigin) => Promise<{ held: boolean } | undefined>}

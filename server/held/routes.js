@@ -24,7 +24,7 @@ import { write } from '../http/write.js';
 import { withStoredFiles } from '../jobs/stored-files.js';
 import { readClocks } from '../tasks/field-work.js';
 import { forgetExpiredHandIns, spendHandIns } from './hand-ins.js';
-import { holdEntry } from './hold.js';
+import { earliestWorkOn, holdEntry } from './hold.js';
 import { listHeldRecords, readHeldRecord } from './read.js';
 import { dismissRecord, fileRecord } from './settle.js';
 
@@ -42,10 +42,11 @@ export function heldRoutes(api, context) {
 
   context.jobs.every(HOUR, () => transact(context, forgetExpiredHandIns));
 
-  /** @param {FastifyRequest} request @param {Captured} captured */
-  function timesOf(request, captured) {
+  /** @param {FastifyRequest} request @param {string} taskId @param {Captured} captured */
+  async function timesOf(request, taskId, captured) {
     const clocks = readClocks(request, captured, context.now());
-    return { receivedAt: clocks.receivedAt, ...correctTime({ ...clocks, assignedAt: 0 }) };
+    const assignedAt = await earliestWorkOn(db, request.sender.councilId, taskId);
+    return { receivedAt: clocks.receivedAt, ...correctTime({ ...clocks, assignedAt }) };
   }
 
   api.post(
@@ -59,9 +60,9 @@ export function heldRoutes(api, context) {
         response: { 200: heldAnswer },
       },
     },
-    (request) => {
+    async (request) => {
       const { kind, body, ...origin } = request.body;
-      const content = { kind, body, ...timesOf(request, body) };
+      const content = { kind, body, ...(await timesOf(request, origin.taskId, body)) };
       // A draft bears the time of its last edit, which may not be the visit's.
       content.timeUnconfirmed ||= kind === 'draft';
       return transact(context, (work) => holdEntry(work, request.sender, origin, content));
@@ -85,7 +86,8 @@ export function heldRoutes(api, context) {
         const { stored, contents } = assignKeys(await prepareFile(upload, { allowPdf: false }));
         const { name, mime, size, fileKey, thumbnailKey } = stored;
         const body = { visitKey, name, mime, size };
-        const content = { body, fileKey, thumbnailKey, ...timesOf(request, {}) };
+        const times = await timesOf(request, origin.taskId, {});
+        const content = { body, fileKey, thumbnailKey, ...times };
         return withStoredFiles(context, contents, (keep) =>
           transact(context, async (work) => {
             const answer = await holdEntry(work, request.sender, origin, {
