@@ -4,6 +4,7 @@ import { canHandOver } from '../../domain/accounts/admin-rules.js';
 import { LIMITS } from '../../domain/limits.js';
 import { FINISHED_STATUSES } from '../../domain/tasks/task-filter.js';
 import { isOver } from '../../domain/tasks/task-steps.js';
+import { lockCasesAmong } from '../cases/access.js';
 import { refuse } from '../http/refusal.js';
 import { reassignTasks } from '../tasks/assign.js';
 import { readUsers } from './read-users.js';
@@ -15,7 +16,7 @@ import { refuseChange } from './refuse.js';
  * @type {(work: Work, fromId: string, toId: string | undefined) => Promise<number>}
  */
 export async function handOverTasks(work, fromId, toId) {
-  const { context, db, actor } = work;
+  const { db, actor } = work;
   if (!toId) return 0;
   if (!canHandOver(actor)) throw refuse('not_allowed', 'handOverTo');
   const [successor] = await readUsers(db, actor.councilId, toId);
@@ -27,11 +28,7 @@ export async function handOverTasks(work, fromId, toId) {
     .where('t.councilId', '=', actor.councilId)
     .where('t.status', 'not in', FINISHED_STATUSES);
   // All the cases at once, in order, and only then the versions: the person may still be at work.
-  const cases = db
-    .selectFrom('cases')
-    .select('id')
-    .where('id', 'in', unfinished.select('t.caseId'));
-  await context.database.forUpdate(cases.orderBy('id')).execute();
+  await lockCasesAmong(work, actor.councilId, unfinished.select('t.caseId'));
   const rows = await unfinished
     .innerJoin('cases as c', 'c.id', 't.caseId')
     .select(['t.id', 't.version', 't.status', 'c.status as caseStatus'])

@@ -1,6 +1,7 @@
-/** @import { RawBuilder } from 'kysely' */
+/** @import { RawBuilder, SelectQueryBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
+/** @import { Transaction } from '../db/transact.js' */
 /** @import { Work } from '../http/write.js' */
 import { sql } from 'kysely';
 import { can } from '../../domain/permissions.js';
@@ -62,4 +63,19 @@ export async function lockCases({ context, db, actor }, ids) {
   const rows = await context.database.forUpdate(query).execute();
   if (rows.length < new Set(ids).size) throw notFound();
   return rows;
+}
+
+/**
+ * Holds a council's cases among those that a query names, whoever may see them. Every writer takes
+ * them in the order of their ids, so that two cannot wait for each other.
+ * @type {(transaction: Transaction, councilId: string, caseIds: SelectQueryBuilder<{}, never, { caseId: string }>) => Promise<unknown>}
+ */
+export function lockCasesAmong({ context, db }, councilId, caseIds) {
+  const cases = db
+    .selectFrom('cases')
+    .select('id')
+    .where(inCouncil('councilId', councilId))
+    .where('id', 'in', caseIds)
+    .orderBy('id');
+  return context.database.forUpdate(cases).execute();
 }

@@ -9,6 +9,7 @@ import { endSignInsOnLeaving, lockOtherMemberships } from '../admin/accounts.js'
 import { lockCouncil } from '../admin/administer.js';
 import { readCouncil } from '../admin/council.js';
 import { readUser, readUsers } from '../admin/read-users.js';
+import { lockCasesAmong } from '../cases/access.js';
 import { insertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { removeExportsOf } from '../exports/remove.js';
@@ -88,7 +89,7 @@ async function detachAccount({ db, now }, councilId, userId) {
  * @type {(transaction: Transaction, councilId: string, userId: string) => Promise<void>}
  */
 export async function lockCasesOf(transaction, councilId, userId) {
-  const { context, db } = transaction;
+  const { db } = transaction;
   const withTheirTasks = db
     .selectFrom('tasks')
     .select('caseId')
@@ -99,11 +100,7 @@ export async function lockCasesOf(transaction, councilId, userId) {
     .select('id as caseId')
     .where('councilId', '=', councilId)
     .where('createdBy', '=', userId);
-  const cases = db
-    .selectFrom('cases')
-    .select('id')
-    .where('id', 'in', withTheirTasks.union(theirOwn));
-  await context.database.forUpdate(cases.orderBy('id')).execute();
+  await lockCasesAmong(transaction, councilId, withTheirTasks.union(theirOwn));
   await lockFinance(transaction, councilId);
 }
 

@@ -1,6 +1,6 @@
 /** @import { Work } from '../http/write.js' */
 /** @import { StoredTaskDetail } from './read.js' */
-import { inCouncil } from '../db/in-council.js';
+import { lockCasesAmong } from '../cases/access.js';
 import { found } from '../http/refusal.js';
 import { readTaskUnchecked } from './read.js';
 
@@ -8,14 +8,9 @@ import { readTaskUnchecked } from './read.js';
  * Holds the tasks' cases until the commit. Read the tasks afterwards, in a statement of their own.
  * @type {(work: Work, ids: string[]) => Promise<unknown>}
  */
-export function lockTasks({ context, db, actor }, ids) {
-  const cases = db
-    .selectFrom('cases')
-    .select('id')
-    .where(inCouncil('councilId', actor.councilId))
-    .where('id', 'in', db.selectFrom('tasks').select('caseId').where('id', 'in', ids))
-    .orderBy('id');
-  return context.database.forUpdate(cases).execute();
+export function lockTasks(work, ids) {
+  const caseIds = work.db.selectFrom('tasks').select('caseId').where('id', 'in', ids);
+  return lockCasesAmong(work, work.actor.councilId, caseIds);
 }
 
 /**
