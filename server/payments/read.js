@@ -3,6 +3,7 @@
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
+import { restrict } from '../../domain/cases/case-fields.js';
 import { id as idField } from '../../domain/fields.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { NO_HOLDING } from '../../domain/finance/payment-rules.js';
@@ -27,7 +28,7 @@ const WITH_AGENT = sql`p."handedOverAt" is null and p.status <> 'void'
  * @param {Db} db
  * @param {Pick<Member, 'id' | 'councilId' | 'permissions'>} actor
  */
-export function visiblePayments(db, actor) {
+function visiblePayments(db, actor) {
   const isKeptToOwnCases = Boolean(caseHolder(actor));
   const all = db
     .selectFrom('payments as p')
@@ -59,7 +60,6 @@ const selectPayments = (db, actor) =>
 
 /** @type {(row: InferResult<ReturnType<typeof selectPayments>>[number], actor: Member) => Payment} */
 function presentPayment(row, actor) {
-  const seesParties = can(actor, 'case.view_parties');
   return {
     ...row,
     key: row.agentId === actor.id ? row.key : null,
@@ -68,8 +68,7 @@ function presentPayment(row, actor) {
     agent: { id: row.agentId, fullName: row.fullName },
     caseId: row.reference === null ? null : row.caseId,
     caseReference: row.reference ?? row.caseReference,
-    creditorName: seesParties ? row.creditorName : null,
-    debtorName: seesParties ? row.debtorName : null,
+    ...restrict(actor, { creditorName: row.creditorName, debtorName: row.debtorName }),
     handedOverAt: row.handedOverAt === null ? null : toIso(row.handedOverAt),
   };
 }

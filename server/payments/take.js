@@ -65,7 +65,7 @@ async function bookPayment(work, task, payment, times) {
 async function causeToHold({ db, actor }, task, { receiptNumber }) {
   if (!can(actor, 'finance.collect')) return 'may_not_collect';
   if (await isNumberUsed(db, actor, receiptNumber)) return 'receipt_repeated';
-  return archivedRefusal(task.caseStatus) && 'case_archived';
+  return archivedRefusal(task.caseStatus);
 }
 
 /** @type {(visit: TaskEvent) => Times & { timeUnconfirmed: boolean }} */
