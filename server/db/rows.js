@@ -1,4 +1,4 @@
-/** @import { InsertObject } from 'kysely' */
+/** @import { InsertObject, SelectQueryBuilder } from 'kysely' */
 /** @import { Db, Tables } from './tables.js' */
 import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
@@ -9,6 +9,17 @@ export const newId = () => v7();
 
 /** @type {(value: unknown) => 0 | 1} */
 export const bit = (value) => (value ? 1 : 0);
+
+/**
+ * @template Schema
+ * @template {keyof Schema} Name
+ * @param {SelectQueryBuilder<Schema, Name, {}>} rows
+ */
+export async function countRows(rows) {
+  const counting = rows.select((eb) => eb.fn.countAll().as('count'));
+  const [count] = Object.values(await counting.executeTakeFirstOrThrow());
+  return Number(count);
+}
 
 const ROWS_PER_INSERT = 200;
 

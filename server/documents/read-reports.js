@@ -7,6 +7,7 @@ import { DOCUMENT_LIMITS } from '../../domain/documents/document-rules.js';
 import { canSeeTask } from '../../domain/permissions.js';
 import { visibleCases } from '../cases/access.js';
 import { readHistories } from '../cases/history.js';
+import { countRows } from '../db/rows.js';
 import { notFound, refuse } from '../http/refusal.js';
 import { readTasksUnchecked, withEvents } from '../tasks/read.js';
 
@@ -63,25 +64,21 @@ const photosOf = (db, tasks) =>
 
 /** @type {(db: Db, tasks: { id: string, caseId: string }[]) => Promise<void>} */
 export async function refuseIfTooMuch(db, tasks) {
-  const count = db.fn.countAll().as('count');
   const ids = tasks.map(({ id }) => id);
   const linkedChecks = db
     .selectFrom('visits')
     .select('checkId')
     .where('taskId', 'in', ids)
     .where('checkId', 'is not', null);
-  const entries = await db
+  const entries = db
     .selectFrom('task_events')
-    .select(count)
     .where('taskId', 'in', ids)
     .where('kind', 'in', ['visit', 'check_in'])
-    .where('id', 'not in', linkedChecks)
-    .executeTakeFirstOrThrow();
-  if (Number(entries.count) > DOCUMENT_LIMITS.entries) {
+    .where('id', 'not in', linkedChecks);
+  if ((await countRows(entries)) > DOCUMENT_LIMITS.entries) {
     throw tooMany('too_many_visits', DOCUMENT_LIMITS.entries, 'visits and check-ins');
   }
-  const photos = await photosOf(db, tasks).select(count).executeTakeFirstOrThrow();
-  if (Number(photos.count) > DOCUMENT_LIMITS.photos) {
+  if ((await countRows(photosOf(db, tasks))) > DOCUMENT_LIMITS.photos) {
     throw tooMany('too_many_photos_to_print', DOCUMENT_LIMITS.photos, 'photos');
   }
 }

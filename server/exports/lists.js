@@ -6,9 +6,10 @@
 import { caseFilter } from '../../domain/cases/case-schemas.js';
 import { taskFilter } from '../../domain/tasks/task-inputs.js';
 import { filteredCases, listCases } from '../cases/list.js';
+import { countRows } from '../db/rows.js';
 import { listTasks } from '../tasks/list.js';
 import { matchingTasks } from '../tasks/matching.js';
-import { countRows, PAGE_ROWS } from './sheet.js';
+import { PAGE_ROWS } from './sheet.js';
 
 /**
  * The days that lie both in an export's period and in its list's own.

@@ -1,5 +1,4 @@
 /** @import { SheetFormat, SheetScope } from '../../domain/exports/export-schemas.js' */
-/** @import { SelectQueryBuilder } from 'kysely' */
 /** @import { Member } from '../auth/identify.js' */
 /** @import { Tables } from '../db/tables.js' */
 
@@ -29,17 +28,6 @@
  */
 
 export const PAGE_ROWS = 500;
-
-/**
- * @template Schema
- * @template {keyof Schema} Name
- * @param {SelectQueryBuilder<Schema, Name, {}>} rows
- */
-export async function countRows(rows) {
-  const counting = rows.select((eb) => eb.fn.countAll().as('count'));
-  const [count] = Object.values(await counting.executeTakeFirstOrThrow());
-  return Number(count);
-}
 
 /**
  * A sheet's headings, and its cells a page at a time.

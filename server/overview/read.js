@@ -14,18 +14,14 @@ import {
 } from '../../domain/overview.js';
 import { dateAt } from '../../domain/time.js';
 import { listCases } from '../cases/list.js';
+import { countRows } from '../db/rows.js';
 import { readReport } from '../finance/report.js';
 import { countByAgent } from './agents.js';
 
 /** @type {(db: Db, actor: Member) => Promise<number>} */
-async function countHeldRecords(db, actor) {
-  const { count } = await db
-    .selectFrom('held_records')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where('councilId', '=', actor.councilId)
-    .where('status', '=', 'held')
-    .executeTakeFirstOrThrow();
-  return Number(count);
+function countHeldRecords(db, actor) {
+  const records = db.selectFrom('held_records').where('councilId', '=', actor.councilId);
+  return countRows(records.where('status', '=', 'held'));
 }
 
 /** @type {(context: Context, actor: Member, scope: TaskFilter['scope']) => Promise<Overview>} */

@@ -4,9 +4,10 @@
 import { linesFilter } from '../../../domain/exports/export-schemas.js';
 import { toDecimal } from '../../../domain/finance/money.js';
 import { can, canReadWorkOf } from '../../../domain/permissions.js';
+import { countRows } from '../../db/rows.js';
 import { isOfCreditor, visibleLines, withAgent } from '../../finance/access.js';
 import { creditorNameOfLine } from '../../finance/attribution.js';
-import { countRows, PAGE_ROWS } from '../sheet.js';
+import { PAGE_ROWS } from '../sheet.js';
 import { columnsOfCase } from './case-columns.js';
 import { WORDS } from './words.js';
 
