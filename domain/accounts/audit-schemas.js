@@ -49,7 +49,6 @@ export const AUDIT_ACTIONS = /** @type {const} */ ({
 });
 
 /** @typedef {keyof typeof AUDIT_ACTIONS} AuditTopic */
-/** @typedef {(typeof AUDIT_ACTIONS)[AuditTopic][number]} AuditAction */
 
 export const AUDIT_TOPICS = /** @type {[AuditTopic, ...AuditTopic[]]} */ (
   Object.keys(AUDIT_ACTIONS)

@@ -4,9 +4,7 @@ import * as z from 'zod';
 import { id, language } from '../fields.js';
 import { can } from '../permissions.js';
 
-export const DOCUMENTS = /** @type {const} */ (['report', 'receipt', 'statement']);
-
-/** @typedef {(typeof DOCUMENTS)[number]} DocumentKind */
+/** @typedef {'report' | 'receipt' | 'statement'} DocumentKind */
 
 /** What one file holds at most. Typst lays a whole document out in memory, and must stay in 512 MB. */
 export const DOCUMENT_LIMITS = Object.freeze({

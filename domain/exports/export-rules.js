@@ -3,6 +3,7 @@
 /** @import { Actor, Flag } from '../permissions.js' */
 import { PDF } from '../cases/attachment-schemas.js';
 import { canHaveDocuments } from '../documents/document-rules.js';
+import { XLSX_TYPE } from '../imports/import-schemas.js';
 import { can } from '../permissions.js';
 
 /**
@@ -53,6 +54,6 @@ export const DIALECT_OF_LANGUAGE = { en: 'comma', fr: 'semicolon' };
 /** @type {Record<ExportFormat, string>} */
 export const EXPORT_MEDIA_TYPES = {
   csv: 'text/csv',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  xlsx: XLSX_TYPE,
   pdf: PDF,
 };

@@ -7,9 +7,7 @@ import { caseRefusal } from '../cases/case-rules.js';
 import * as field from '../fields.js';
 import { isFinished } from './task-filter.js';
 
-export const PLAN_CHANGES = /** @type {const} */ (['reschedule', 'withdraw', 'reinstate']);
-
-/** @typedef {(typeof PLAN_CHANGES)[number]} PlanChange */
+/** @typedef {'reschedule' | 'withdraw' | 'reinstate'} PlanChange */
 
 export const planInput = z.object({ taskIds: field.ids, reason: field.reason });
 export const rescheduleInput = planInput.extend({ dueAt: field.dateOrTime });

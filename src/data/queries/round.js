@@ -25,7 +25,7 @@ import { useActor, useCouncil } from '../session/actor';
 import { useWorkspace } from '../session/WorkspaceProvider';
 import { prefixOf, readRow, tryToWrite } from '../storage.js';
 
-export const roundsKey = ['rounds'];
+const roundsKey = ['rounds'];
 
 /** @type {TaskDetail[]} */
 const NOT_LOADED = [];
