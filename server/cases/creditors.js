@@ -12,7 +12,7 @@ import { columnHolds } from './search.js';
  * from one creditor to the next in the index, since grouping would read every case.
  * @type {(db: Db, actor: Member, q: string | undefined) => Promise<string[]>}
  */
-export async function listCreditors(db, actor, q) {
+export async function listCreditorNames(db, actor, q) {
   const words = searchWords(q);
   const matches = words.length > 0 ? columnHolds('c.creditorKey', words) : sql`true`;
   // Inside `coalesce`, both databases gather her cases once, and not again at each hop.

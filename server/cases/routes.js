@@ -8,7 +8,7 @@ import { geocoderSchema } from '../../domain/cases/geocoder.js';
 import { write } from '../http/write.js';
 import { listCourts } from './courts.js';
 import { insertCases } from './create.js';
-import { listCreditors } from './creditors.js';
+import { listCreditorNames } from './creditors.js';
 import { readCase } from './detail.js';
 import { listCases } from './list.js';
 import { readVisibleCases } from './read.js';
@@ -59,7 +59,7 @@ export function caseRoutes(api, context) {
         response: { 200: z.object({ items: z.array(z.string()) }) },
       },
     },
-    async ({ actor, query }) => ({ items: await listCreditors(db, actor, query.q) }),
+    async ({ actor, query }) => ({ items: await listCreditorNames(db, actor, query.q) }),
   );
 
   api.get(

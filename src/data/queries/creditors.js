@@ -29,7 +29,7 @@ function useServedCreditors(q, enabled) {
  * one types only where there are more than it sends at once.
  * @param {string} typed
  */
-export function useCreditors(typed) {
+export function useCreditorNames(typed) {
   const seesParties = useCan('case.view_parties');
   const online = useOnline();
   const q = searchWords(typed).join(' ');

@@ -6,7 +6,7 @@ import { Offers } from '../../components/form/Offers';
 import { TextField } from '../../components/form/TextField';
 import { hasMouse } from '../../components/keyboard/pointer';
 import { useCourts } from '../../data/queries/cases';
-import { useCreditors } from '../../data/queries/creditors';
+import { useCreditorNames } from '../../data/queries/creditors';
 import { useT } from '../../i18n/translate';
 
 /** @typedef {{ form: CaseForm['form'] }} Props */
@@ -36,6 +36,8 @@ export const CourtField = ({ form }) => (
 
 /** @param {Props & InputProps} props */
 export function CreditorField({ form, ...input }) {
-  const { names } = useCreditors(useWatch({ control: form.control, name: 'creditorName' }) ?? '');
+  const { names } = useCreditorNames(
+    useWatch({ control: form.control, name: 'creditorName' }) ?? '',
+  );
   return <OfferingField form={form} name="creditorName" names={names} {...input} />;
 }

@@ -11,7 +11,7 @@ import { hasMouse } from '../../components/keyboard/pointer';
 import { Section } from '../../components/layout/Section';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useCourts } from '../../data/queries/cases';
-import { useCreditors } from '../../data/queries/creditors';
+import { useCreditorNames } from '../../data/queries/creditors';
 import { useT } from '../../i18n/translate';
 
 const PAUSE_MS = 300;
@@ -79,7 +79,10 @@ export function ForEveryRow({ defaults: { fields, typed, setTyped, areAllThatIsM
   const t = useT();
   // On a phone the keyboard would cover the summary.
   const takesFocus = useIsWide() && areAllThatIsMissing;
-  const inUse = { court: useCourts(), creditorName: useCreditors(typed.creditorName ?? '').names };
+  const inUse = {
+    court: useCourts(),
+    creditorName: useCreditorNames(typed.creditorName ?? '').names,
+  };
   if (fields.length === 0) return null;
   return (
     <Section padded title={t('imports.everyRow')}>

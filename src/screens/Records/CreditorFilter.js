@@ -9,7 +9,7 @@ import { Loading } from '../../components/layout/States';
 import { FilterChip, RemovableChip } from '../../components/lists/Filters';
 import { SearchBox } from '../../components/lists/SearchBox';
 import { hasMouse } from '../../components/keyboard/pointer';
-import { useCreditors } from '../../data/queries/creditors';
+import { useCreditorNames } from '../../data/queries/creditors';
 import { useT } from '../../i18n/translate';
 
 const SHOWN = 30;
@@ -23,7 +23,7 @@ const SHOWN = 30;
 function CreditorDialog({ onChoose, onDismiss }) {
   const t = useT();
   const [typed, setTyped] = useState('');
-  const { names, isPending } = useCreditors(typed);
+  const { names, isPending } = useCreditorNames(typed);
   /** @param {Partial<CaseFilter>} changes */
   const choosing = (changes) => () => {
     onDismiss();
