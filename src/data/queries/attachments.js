@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 import { keptSizeOf } from '../../../domain/cases/attachment-rules.js';
 import { handOverDownload } from '../../device/downloads';
 import { handOverKeptFile } from '../../device/kept-files';
-import { reportError } from '../../device/report-error.js';
 import { api, authHeaders } from '../http/api';
-import { ApiFailure, isFailure } from '../http/failure';
+import { isFailure } from '../http/failure';
 import { serverUrl } from '../http/server-address';
 import { useWorkspace } from '../session/WorkspaceProvider';
 import { casesKey } from './cases';
+import { failDownload } from './download-failure';
 import { useWrite } from './write';
 
 export const attachmentsKey = ['attachments'];
@@ -64,10 +64,7 @@ export function useDownloadAttachment() {
         kept && keptSizeOf(kept) === 'file'
           ? handOverKeptFile(documents.keyOf(kept.id), { name, mimeType: mime }).catch(download)
           : download();
-      await handing.catch((error) => {
-        reportError('download', error);
-        throw new ApiFailure('offline', { code: 'download_failed' });
-      });
+      await handing.catch(failDownload);
     },
   });
 }

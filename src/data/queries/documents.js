@@ -3,10 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { PDF } from '../../../domain/cases/attachment-schemas.js';
 import { MINUTE } from '../../../domain/time.js';
 import { handOverBytes } from '../../device/downloads';
-import { reportError } from '../../device/report-error.js';
-import { ApiFailure } from '../http/failure';
 import { getBytes } from '../http/get-bytes.js';
 import { useWorkspace } from '../session/WorkspaceProvider';
+import { failDownload } from './download-failure';
 
 /** The server says nothing while it sets a document, and may have others to set first. */
 const TIMEOUT_MS = 2 * MINUTE;
@@ -20,10 +19,7 @@ export function useOpenDocument() {
     /** @param {PaperRequest} document */
     async mutationFn({ path, query, name }) {
       const bytes = await getBytes(http, { url: path, params: query, timeout: TIMEOUT_MS });
-      await handOverBytes(bytes, { name, mimeType: PDF }).catch((error) => {
-        reportError('download', error);
-        throw new ApiFailure('offline', { code: 'download_failed' });
-      });
+      await handOverBytes(bytes, { name, mimeType: PDF }).catch(failDownload);
     },
   });
 }

@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { XLSX_TYPE } from '../../../domain/imports/import-schemas.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { handOverDownload } from '../../device/downloads';
-import { reportError } from '../../device/report-error.js';
 import { api, authHeaders } from '../http/api';
 import { ApiFailure } from '../http/failure';
 import { serverUrl } from '../http/server-address';
 import { casesKey } from './cases';
+import { failDownload } from './download-failure';
 import { useWrite } from './write';
 
 /** Of each kind of row. The counts cover the whole file. */
@@ -44,10 +44,7 @@ export function useImport() {
     async mutationFn({ name, language }) {
       const url = serverUrl(`/api${path}/left-out?language=${language}`);
       await handOverDownload({ url, headers: authHeaders(), name, mimeType: XLSX_TYPE }).catch(
-        (error) => {
-          reportError('download', error);
-          throw new ApiFailure('offline', { code: 'download_failed' });
-        },
+        failDownload,
       );
     },
   });
