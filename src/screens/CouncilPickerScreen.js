@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import { ErrorCallout } from '../components/layout/Callout';
+import { ErrorCallout } from '../components/layout/ErrorCallout';
 import { CouncilLogo } from '../components/CouncilLogo';
 import { Muted } from '../components/text/Muted';
 import { Row } from '../components/layout/Row';

@@ -2,7 +2,7 @@ import { useContext, useState } from 'react';
 import { useT } from '../../i18n/translate';
 import { AppDialog } from './AppDialog';
 import { SaveState } from '../form/SaveState';
-import { ErrorCallout } from '../layout/Callout';
+import { ErrorCallout } from '../layout/ErrorCallout';
 import { Muted } from '../text/Muted';
 
 /**

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { AppDialog } from './AppDialog';
-import { ErrorCallout } from '../layout/Callout';
+import { ErrorCallout } from '../layout/ErrorCallout';
 import { DiscardDialog } from './ConfirmDialog';
 import { showRefusal } from '../form/showRefusal';
 import { SubmitOnEnter } from '../form/SubmitOnEnter';

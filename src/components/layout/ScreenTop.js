@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useT } from '../../i18n/translate';
 import { IconAction } from '../controls/ActionButton';
 import { HardwareBack } from './HardwareBack';
-import { LostSaveBanner } from './Callout';
+import { LostSaveBanner } from './LostSave';
 import { Masthead } from './Masthead';
 import { ScreenChrome } from './ScreenChrome';
 import { useIsZoomed } from '../theme/useIsZoomed';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
 import { PersonHeading } from '../../components/people/PersonHeading';

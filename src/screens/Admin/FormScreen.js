@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useFormState } from 'react-hook-form';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { ClashCallout } from '../../components/form/ClashCallout';
 import { showRefusal } from '../../components/form/showRefusal';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';

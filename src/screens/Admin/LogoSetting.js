@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LOGO_MEGABYTES } from '../../../domain/accounts/admin-schemas.js';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { CouncilLogo } from '../../components/CouncilLogo';
 import { showMessage } from '../../components/layout/messages';

@@ -5,7 +5,7 @@ import { canChangeEmail, canGiveRole } from '../../../domain/accounts/admin-rule
 import { userInput } from '../../../domain/accounts/admin-schemas.js';
 import { GENDERS } from '../../../domain/fields.js';
 import { can } from '../../../domain/permissions.js';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';

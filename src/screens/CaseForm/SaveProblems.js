@@ -2,7 +2,8 @@
 /** @import { CaseForm } from './useCaseForm' */
 import { useFormState } from 'react-hook-form';
 import { ClashCallout } from '../../components/form/ClashCallout';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Muted } from '../../components/text/Muted';
 import { useErrorText, useT } from '../../i18n/translate';
 

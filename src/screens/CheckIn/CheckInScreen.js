@@ -2,7 +2,7 @@ import { mdiCrosshairsGps, mdiMapMarkerOffOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
 import { positionOf } from '../../../domain/tasks/check-in.js';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, QueryState } from '../../components/layout/States';
 import { useCheckIn } from '../../data/outbox/task-changes';

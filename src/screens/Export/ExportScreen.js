@@ -16,7 +16,8 @@ import {
   linesFilter,
 } from '../../../domain/exports/export-schemas.js';
 import { PeriodField } from '../../components/finance/PeriodField';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { DetailRow } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';

@@ -1,6 +1,7 @@
 /** @import { ImportPreview } from '../../../domain/imports/import-schemas.js' */
 /** @import { useImport } from '../../data/queries/imports' */
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Screen } from '../../components/layout/Screen';
 import { useT } from '../../i18n/translate';
 import { ColumnMatching } from './ColumnMatching';

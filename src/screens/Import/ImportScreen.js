@@ -1,6 +1,6 @@
 import { mdiFileTableOutline } from '@mdi/js';
 import { useState } from 'react';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Screen } from '../../components/layout/Screen';
 import { useImport } from '../../data/queries/imports';
 import { chooseSpreadsheet } from '../../device/pick-documents';

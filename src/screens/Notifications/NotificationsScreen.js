@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_UNREAD_COUNT } from '../../../domain/notification-schemas.js';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { Segments } from '../../components/controls/Segments';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Muted } from '../../components/text/Muted';
 import { NotificationSummary } from '../../components/NotificationSummary';
 import { PagedList } from '../../components/lists/PagedList';

@@ -11,7 +11,8 @@ import {
   totalCents,
 } from '../../../domain/finance/payment-rules.js';
 import { PaymentSummary } from '../../components/finance/PaymentSummary';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { showMessage } from '../../components/layout/messages';
 import { CheckboxRow, Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { DeletionEffects } from '../../components/people/DeletionEffects';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';

@@ -18,7 +18,8 @@ import {
 } from '../../../domain/tasks/task-steps.js';
 import { AddFileButtons } from '../../components/attachments/AddFileButtons';
 import { FileGrid } from '../../components/attachments/FileGrid';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { DiscardDialog } from '../../components/dialogs/ConfirmDialog';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { showRefusal } from '../../components/form/showRefusal';

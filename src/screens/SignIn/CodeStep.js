@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { CODE_LENGTH, signInAnswer } from '../../../domain/accounts/account-schemas.js';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { clearMessage, showMessage } from '../../components/layout/messages';
 import { requestCode, verifyCode } from '../../data/session/session';
 import { useLanguage } from '../../i18n/language';

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { signInRequest } from '../../../domain/accounts/account-schemas.js';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { showRefusal } from '../../components/form/showRefusal';
 import { TextField } from '../../components/form/TextField';
 import { LanguageSwitch } from '../../components/controls/LanguageSwitch';

@@ -18,7 +18,7 @@ import { useState } from 'react';
 import { isCancelledByWithdrawing } from '../../../domain/tasks/plan.js';
 import { managesTask, offeredStatuses, recordRefusal } from '../../../domain/tasks/task-change.js';
 import { awaitsCheckIn, stepsOf } from '../../../domain/tasks/task-steps.js';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { isRefusal } from '../../data/http/failure';
 import { useActor } from '../../data/session/actor';
 import { useChangeStatus } from '../../data/outbox/task-changes';

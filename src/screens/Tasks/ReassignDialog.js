@@ -1,7 +1,8 @@
 /** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 import { useState } from 'react';
 import { AppDialog } from '../../components/dialogs/AppDialog';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { showMessage } from '../../components/layout/messages';
 import { PersonChoices } from '../../components/people/PersonChoices';
 import { QueryState } from '../../components/layout/States';

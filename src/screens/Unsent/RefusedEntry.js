@@ -2,7 +2,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { Callout, ErrorCallout } from '../../components/layout/Callout';
+import { Callout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { Row } from '../../components/layout/Row';
 import { space } from '../../components/theme/theme';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { ActionButton } from '../../components/controls/ActionButton';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Muted } from '../../components/text/Muted';
 import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';

@@ -3,7 +3,7 @@ import { mdiFileDocumentMultipleOutline } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { canHaveDocuments } from '../../../domain/documents/document-rules.js';
 import { AppDialog } from '../../components/dialogs/AppDialog';
-import { ErrorCallout } from '../../components/layout/Callout';
+import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Muted } from '../../components/text/Muted';
 import { useDownloadExport, useExports, useRequestReports } from '../../data/queries/exports';
 import { useActor } from '../../data/session/actor';
