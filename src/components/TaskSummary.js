@@ -1,5 +1,6 @@
 /** @import { Task } from '../../domain/tasks/task-schemas.js' */
-import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
+/** @import { Translate } from '../i18n/translate' */
+import { mdiClockAlertOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isCaseActive } from '../../domain/cases/case-rules.js';
@@ -9,9 +10,13 @@ import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
 import { progressText } from './cases/progress';
 import { WaitingLine } from './cases/WaitingLine';
-import { StatusChip, TaskStatusChip } from './text/StatusChip';
+import { NotSentChip, StatusChip, TaskStatusChip } from './text/StatusChip';
 import { space } from './theme/theme';
 import { Muted } from './text/Muted';
+
+/** @type {(task: Pick<Task, 'type' | 'caseReference'>, t: Translate) => string} */
+export const nameOfTask = (task, t) =>
+  `${t(`common.taskType.${task.type}`)} · ${task.caseReference}`;
 
 /**
  * The chips that stand beside a task's status.
@@ -28,9 +33,7 @@ export function TaskMarks({ task, butOverdue }) {
       )}
       {task.withdrawn && <StatusChip tone="neutral" label={t('tasks.plan.withdrawn')} />}
       {stranded && <StatusChip tone="neutral" label={t('common.caseClosed')} />}
-      {task.unsent ? (
-        <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
-      ) : null}
+      {task.unsent ? <NotSentChip /> : null}
     </>
   );
 }
@@ -49,7 +52,7 @@ export function TaskSummary({ task, showAssignee }) {
     <>
       <View style={styles.top}>
         <Text variant="titleMedium" style={styles.fill}>
-          {`${t(`common.taskType.${task.type}`)} · ${task.caseReference}`}
+          {nameOfTask(task, t)}
         </Text>
         <TaskStatusChip status={task.status} />
       </View>

@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize.js';
 import moment from 'moment-timezone';
 import 'moment/locale/fr';
 import { createContext, useContext } from 'react';
+import { LIMITS } from '../../domain/limits.js';
 import { addDays, dateAt } from '../../domain/time.js';
 import { useNow } from './clock';
 import { isolate } from './isolate';
@@ -103,6 +104,8 @@ export function formatsFor(language, { timeZone, currency }, now = Date.now()) {
     amount: (decimal) => money.format(Number(decimal)),
     /** @param {number} value */
     number: (value) => plain.format(value),
+    /** @param {number} count A list's length, which the server counts only up to a limit. */
+    total: (count) => `${plain.format(count)}${count >= LIMITS.counted ? '+' : ''}`,
     /** @param {{ fullName: string | null } | null | undefined} person */
     person: (person) => isolate(person?.fullName ?? t('common.formerMember')),
   };

@@ -1,4 +1,3 @@
-import { LIMITS } from '../../domain/limits.js';
 import { useOnline } from '../data/http/reachability';
 import { useFormat } from '../i18n/format';
 import { useT } from '../i18n/translate';
@@ -13,11 +12,7 @@ export function useListCount(kind, { items, firstPage, fromCache }) {
   const format = useFormat();
   const online = useOnline();
   /** @param {number} count */
-  const counted = (count) =>
-    t(`lists.${kind}`, {
-      count,
-      shown: `${format.number(count)}${count >= LIMITS.counted ? '+' : ''}`,
-    });
+  const counted = (count) => t(`lists.${kind}`, { count, shown: format.total(count) });
   if (fromCache)
     return online ? undefined : t('lists.onDevice', { counted: counted(items.length) });
   return firstPage?.total === undefined ? undefined : counted(firstPage.total);

@@ -1,12 +1,11 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
-import { mdiCloudUploadOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { hasAddressToVerify } from '../../../domain/cases/case-filter.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Restricted } from '../text/Restricted';
-import { CaseStatusChip, StatusChip } from '../text/StatusChip';
+import { CaseStatusChip, NotSentChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
 import { Muted } from '../text/Muted';
 import { AddressChip } from './AddressChip';
@@ -50,9 +49,7 @@ export function CaseSummary({ theCase }) {
       {hasAddressToVerify(theCase) && <AddressChip address={theCase.address} />}
       {progress && <Text variant="bodyMedium">{progress}</Text>}
       <WaitingLine record={theCase} />
-      {theCase.unsent && (
-        <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
-      )}
+      {theCase.unsent && <NotSentChip />}
     </>
   );
 }

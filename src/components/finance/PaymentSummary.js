@@ -1,12 +1,11 @@
 /** @import { Payment, VisitPayment } from '../../../domain/finance/payment-schemas.js' */
-import { mdiCloudUploadOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isWithAgent } from '../../../domain/finance/payment-rules.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Muted } from '../text/Muted';
-import { StatusChip } from '../text/StatusChip';
+import { NotSentChip, StatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
 
 /** @typedef {Omit<Payment, 'status'> & { status: string }} Shown */
@@ -20,9 +19,7 @@ export function PaymentMarks({ payment, showsCustody = true }) {
   const t = useT();
   const { status, handedOverAt } = payment;
   const marks = [
-    status === 'unsent' && (
-      <StatusChip key="u" tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
-    ),
+    status === 'unsent' && <NotSentChip key="u" />,
     status === 'held' && <StatusChip key="h" tone="warning" label={t('payments.state.held')} />,
     status === 'void' && <StatusChip key="v" tone="danger" label={t('payments.state.void')} />,
     showsCustody && isWithAgent(payment) && (

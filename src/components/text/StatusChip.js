@@ -1,4 +1,5 @@
 /** @import { Tone } from '../theme/theme' */
+import { mdiCloudUploadOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
@@ -42,6 +43,11 @@ export function TaskStatusChip({ status }) {
 export function CaseStatusChip({ status }) {
   const t = useT();
   return <StatusChip tone={caseTones[status]} label={t(`common.caseStatus.${status}`)} />;
+}
+
+export function NotSentChip() {
+  const t = useT();
+  return <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,12 @@
 /** @import { ReactNode } from 'react' */
 /** @import { TaskEvent } from '../../../domain/tasks/task-schemas.js' */
-import { mdiClockAlertOutline, mdiCloudUploadOutline } from '@mdi/js';
+import { mdiClockAlertOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Restricted } from '../text/Restricted';
-import { StatusChip } from '../text/StatusChip';
+import { NotSentChip, StatusChip } from '../text/StatusChip';
 import { space, useAppTheme } from '../theme/theme';
 import { Muted } from '../text/Muted';
 import { useEventWords } from './useEventWords';
@@ -49,9 +49,7 @@ export function TaskEventView({ event, showsClockMark, continues, children }) {
         ) : null}
         {event.restricted && <Restricted />}
         {children}
-        {event.unsent && (
-          <StatusChip tone="warning" icon={mdiCloudUploadOutline} label={t('common.notSent')} />
-        )}
+        {event.unsent && <NotSentChip />}
         {showsClockMark && event.timeUnconfirmed && (
           <>
             <StatusChip

@@ -4,9 +4,7 @@ import { CaseDetailScreen } from '../../screens/CaseDetail/CaseDetailScreen';
 import { CaseFormScreen } from '../../screens/CaseForm/CaseFormScreen';
 import { VerifyAddressesScreen } from '../../screens/VerifyAddresses/VerifyAddressesScreen';
 import { RecordsScreen } from '../../screens/Records/RecordsScreen';
-
-/** React Navigation leaves out a parameter that reads "undefined". */
-const leftOut = () => 'undefined';
+import { leftOut } from './leftOut';
 
 /** @type {AppRoute[]} */
 export const casesRoutes = [

@@ -5,6 +5,7 @@ import { CreditorScreen } from '../../screens/Finance/CreditorScreen';
 import { CreditorsScreen } from '../../screens/Finance/CreditorsScreen';
 import { FinanceLinesScreen } from '../../screens/Finance/FinanceLinesScreen';
 import { FinanceScreen } from '../../screens/Finance/FinanceScreen';
+import { leftOut } from './leftOut';
 
 /** @type {AppRoute[]} */
 export const financeRoutes = [
@@ -33,7 +34,7 @@ export const financeRoutes = [
     screen: () => CreditorScreen,
     needsAll: ['finance.view', 'case.view_parties'],
     // A party's name has no place in a browser's history.
-    stringify: { creditor: () => 'undefined' },
+    stringify: { creditor: leftOut },
   },
   {
     name: 'Export',

@@ -5,6 +5,7 @@ import { RecordVisitScreen } from '../../screens/RecordVisit/RecordVisitScreen';
 import { TaskDetailScreen } from '../../screens/TaskDetail/TaskDetailScreen';
 import { TaskFormScreen } from '../../screens/TaskForm/TaskFormScreen';
 import { TasksScreen } from '../../screens/Tasks/TasksScreen';
+import { leftOut } from './leftOut';
 
 /** @type {AppRoute[]} */
 export const tasksRoutes = [
@@ -12,9 +13,8 @@ export const tasksRoutes = [
     name: 'Tasks',
     path: 'tasks',
     screen: () => TasksScreen,
-    // The search may be a party's name, which has no place in a browser's history. React Navigation
-    // leaves out a parameter that reads "undefined".
-    stringify: { q: () => 'undefined' },
+    // The search may be a party's name, which has no place in a browser's history.
+    stringify: { q: leftOut },
     tab: { label: 'tasks.title', icon: mdiClipboardCheckOutline, activeIcon: mdiClipboardCheck },
   },
   {
@@ -32,7 +32,7 @@ export const tasksRoutes = [
     path: 'tasks/:id/check-in',
     screen: () => CheckInScreen,
     // Only a tap may read the position, never a link or a reload.
-    stringify: { arrives: () => 'undefined' },
+    stringify: { arrives: leftOut },
     parse: { arrives: () => false },
   },
   { name: 'RecordVisit', path: 'tasks/:id/visit', screen: () => RecordVisitScreen },

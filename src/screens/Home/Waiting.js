@@ -7,7 +7,6 @@ import {
 } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { Icon, Text } from 'react-native-paper';
-import { LIMITS } from '../../../domain/limits.js';
 import { CASE_FIGURES } from '../../../domain/overview.js';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
@@ -39,14 +38,11 @@ export function Waiting({ overview, has }) {
     onPress: () => navigation.navigate('CaseForm'),
   };
 
-  /** @param {number} count */
-  const written = (count) => `${format.number(count)}${count === LIMITS.counted ? '+' : ''}`;
-
   return (
     <Section title={t('home.waiting.title')} action={opensCases && newCase}>
       {queues.map(([name, icon, screen, filter]) => {
         const count = overview[name];
-        const figure = count === undefined ? '–' : written(count);
+        const figure = count === undefined ? '–' : format.total(count);
         const title = t(`home.waiting.${name}`);
         const color = count ? colors.primary : colors.onSurfaceVariant;
         return (

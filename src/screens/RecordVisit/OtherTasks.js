@@ -9,6 +9,7 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { Callout } from '../../components/layout/Callout';
 import { CheckboxRow } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
+import { nameOfTask } from '../../components/TaskSummary';
 import { StatusChip } from '../../components/text/StatusChip';
 import { useActor } from '../../data/session/actor';
 import { useNow } from '../../i18n/clock';
@@ -36,7 +37,7 @@ export function OtherTasks({ form: { control }, task, offered }) {
         {offered.map((other) => (
           <CheckboxRow
             key={other.id}
-            title={`${t(`common.taskType.${other.type}`)} · ${other.caseReference}`}
+            title={nameOfTask(other, t)}
             description={[other.debtorName, other.instructions].filter(Boolean).join('\n')}
             checked={ticked.includes(other)}
             onChange={() => field.onChange(xor(field.value, [other.id]))}

@@ -1,6 +1,5 @@
 /** @import { Column } from '../../components/table/columns' */
 /** @import { ListedTask } from '../../data/queries/tasks' */
-/** @import { Translate } from '../../i18n/translate' */
 import { StyleSheet, View } from 'react-native';
 import { isOverdue } from '../../../domain/tasks/task-filter.js';
 import { lastVisitText } from '../../components/cases/progress';
@@ -13,10 +12,6 @@ import { space } from '../../components/theme/theme';
 import { useNow } from '../../i18n/clock';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-
-/** @type {(task: ListedTask, t: Translate) => string} */
-export const nameOfTask = (task, t) =>
-  `${t(`common.taskType.${task.type}`)} · ${task.caseReference}`;
 
 /** @param {{ task: ListedTask }} props */
 function Due({ task }) {
