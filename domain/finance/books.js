@@ -11,6 +11,13 @@ export const firstOpenDayFrom = (day, closedThrough) =>
   closedThrough !== null && day <= closedThrough ? addDays(closedThrough, 1) : day;
 
 /**
+ * The earliest day that a line or a closing may have, if there is such a limit.
+ * @param {string | null | undefined} closedThrough
+ */
+export const firstOpenDay = (closedThrough) =>
+  closedThrough ? addDays(closedThrough, 1) : undefined;
+
+/**
  * A closing binds every case of the council.
  * @param {Pick<Actor, 'permissions'>} actor
  */

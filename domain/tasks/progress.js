@@ -26,6 +26,9 @@ export const NOT_VISITED = { attempts: 0, lastOutcome: null, lastVisitAt: null }
 export const isHandedOver = (outcome) =>
   outcome === 'handed_to_person' || outcome === 'handed_to_other';
 
+/** @param {VisitOutcome | undefined} outcome */
+export const metNobody = (outcome) => outcome === 'nobody_there' || outcome === 'not_at_address';
+
 /**
  * Zero without a visit, so that those sort before the oldest.
  * @param {Progress} progress

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { isClosed } from '../../../domain/finance/books.js';
+import { firstOpenDay, isClosed } from '../../../domain/finance/books.js';
 import { closingInput } from '../../../domain/finance/finance-schemas.js';
 import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { addDays } from '../../../domain/time.js';
@@ -40,7 +40,7 @@ export function ClosingDialog({ closedThrough, onDismiss }) {
         control={form.control}
         name="through"
         label={t('finance.books.through')}
-        min={closedThrough ? addDays(closedThrough, 1) : undefined}
+        min={firstOpenDay(closedThrough)}
         max={yesterday}
       />
       <Muted>{t('finance.books.closeExplained')}</Muted>

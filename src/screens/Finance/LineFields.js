@@ -1,8 +1,8 @@
 /** @import { UseFormReturn } from 'react-hook-form' */
 /** @import { LineInput, LineKind } from '../../../domain/finance/finance-schemas.js' */
 import { Controller, useFormContext, useWatch } from 'react-hook-form';
+import { firstOpenDay } from '../../../domain/finance/books.js';
 import { PAYMENT_METHODS } from '../../../domain/finance/finance-schemas.js';
-import { addDays } from '../../../domain/time.js';
 import { Segments } from '../../components/controls/Segments';
 import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
@@ -59,7 +59,7 @@ export function LineFields({ kinds, amountLabel, amountHint }) {
         control={control}
         name="date"
         label={t('finance.line.date')}
-        min={closedThrough ? addDays(closedThrough, 1) : undefined}
+        min={firstOpenDay(closedThrough)}
         max={today}
       />
       <Controller

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PAYMENT_METHODS } from '../../../domain/finance/finance-schemas.js';
 import { excessOver } from '../../../domain/finance/payment-rules.js';
+import { metNobody } from '../../../domain/tasks/progress.js';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { Segments } from '../../components/controls/Segments';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
@@ -40,7 +41,7 @@ export function PaymentFields({ form: { control, setValue, clearErrors }, task, 
   }
 
   if (!tender) {
-    if (!mayCollect || outcome === 'nobody_there' || outcome === 'not_at_address') return null;
+    if (!mayCollect || metNobody(outcome)) return null;
     return (
       <ActionButton mode="outlined" icon={mdiCashPlus} label={t('payments.take')} onPress={open} />
     );
