@@ -51,7 +51,7 @@ const BUDGET_BYTES = { tasks: 1_800_000, cases: 1_200_000 };
 const activeFirst = (a, b) => Number(isCaseActive(b.status)) - Number(isCaseActive(a.status));
 
 /**
- * What 1.1.0 kept has none, and must still open without a network.
+ * A task or case that 1.1.0 kept has no progress, and must still open without a network.
  * @type {<T extends object>(item: T) => T}
  */
 const withProgress = (item) => ({ progress: NOT_VISITED, ...item });

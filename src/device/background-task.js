@@ -40,8 +40,8 @@ export function defineBackgroundTask(job) {
 }
 
 /**
- * For a run that has nothing left to do, since Android may stop it here. Android would otherwise
- * start the whole app every quarter of an hour, until she next opens it.
+ * Ends the task from inside a run, or Android would start the whole app every quarter of an hour
+ * until she next opens it. Call it last: Android may stop the run at once.
  */
 export async function dropBackgroundTask() {
   if (Platform.OS === 'android')

@@ -65,7 +65,7 @@ sessionStore.subscribe(({ status, workspace, endedBecause }, before) => {
     .catch(reportAs('background.stop'));
 });
 
-// By then the language or the permission may have changed, or part of the work gone.
+// The reminder is set again on leaving: the language, the permission or the work may have changed.
 AppState.addEventListener('change', (state) => state === 'background' && followWaitingWork());
 
 defineBackgroundTask(async () => {

@@ -17,7 +17,8 @@ function useServedCreditors(q, enabled) {
     queryKey: [...casesKey, 'creditors', q],
     /** @returns {Promise<{ items: string[] }>} */
     queryFn: ({ signal }) => http({ url: '/cases/creditors', params: { q }, signal }),
-    // Only an answer for other words: after a change of rights, the names must go.
+    // The last names show while other words are looked up. The same words are asked for afresh only
+    // after a change of rights, when those names must go.
     placeholderData: (last, asked) => (asked?.queryKey.at(-1) === q ? undefined : last),
     enabled,
     meta: { fillsPickers: true },

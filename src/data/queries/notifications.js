@@ -1,3 +1,4 @@
+/** @import { Topic } from '../../../domain/live-protocol.js' */
 /** @import { InfiniteData } from '@tanstack/react-query' */
 /** @import { Language } from '../../../domain/fields.js' */
 /** @import { Notification, NotificationPage, NotificationRule } from '../../../domain/notification-schemas.js' */
@@ -20,7 +21,7 @@ const PAGE_SIZE = 30;
 
 /**
  * Trouble can be settled without a word to its reader, so the list follows the work while it shows some.
- * @param {Pages} list
+ * @type {(list: Pages) => Topic[]}
  */
 const follows = (list) =>
   list?.pages.some(({ items }) => items.some((item) => item.needsAction)) ? ['tasks', 'held'] : [];

@@ -36,7 +36,7 @@ export function LocationProblem({ problem }) {
   if (!problem) return null;
   const onPress = MENDED_IN_SETTINGS.includes(problem) && openLocationSettings;
   const action = onPress ? { label: t('tasks.checkIn.openSettings'), onPress } : undefined;
-  // Without them the library reports no error, and no position ever comes.
+  // Without Google Play services the library reports no error, and no position ever comes.
   const mayLackServices = Platform.OS === 'android' && problem === 'location_timeout';
   return (
     <Callout tone="warning" action={action}>

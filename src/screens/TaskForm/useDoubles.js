@@ -1,5 +1,6 @@
 /** @import { Case } from '../../../domain/cases/case-schemas.js' */
 /** @import { TaskType } from '../../../domain/tasks/task-schemas.js' */
+import partition from 'lodash/partition.js';
 import { useMemo, useState } from 'react';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Callout } from '../../components/layout/Callout';
@@ -20,12 +21,12 @@ export function useDoubles(chosen, type) {
   const hasOpen = useHasOpenTask(chosen.map(({ id }) => id));
   const [acceptedType, setAcceptedType] = useState(/** @type {TaskType | null} */ (null));
   const isAccepted = acceptedType === type;
-  const busy = chosen.filter(({ id }) => hasOpen({ caseId: id, type }));
-  // Sharing out by district is slow enough to be kept from one keystroke to the next.
-  const cases = useMemo(
-    () => (isAccepted ? chosen : chosen.filter(({ id }) => !hasOpen({ caseId: id, type }))),
-    [chosen, hasOpen, isAccepted, type],
+  // Sharing out by district is slow, and is done again whenever `cases` is another list.
+  const [busy, free] = useMemo(
+    () => partition(chosen, ({ id }) => hasOpen({ caseId: id, type })),
+    [chosen, hasOpen, type],
   );
+  const cases = isAccepted ? chosen : free;
 
   const count = busy.length;
   const ofType = { count, type: t(`common.taskType.${type}`) };
