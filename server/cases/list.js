@@ -36,9 +36,10 @@ function hasOutcome(outcome) {
  * On SQLite `cases_by_age` holds the text and the author, so it passes over a case without reading it.
  * @param {Member} actor @param {CaseFilter} filter
  */
-function narrowestIndex(actor, { creditor, groupId, q }) {
+function narrowestIndex(actor, { addressToVerify, creditor, groupId, q }) {
   if (groupId) return undefined;
   if (creditor) return 'cases_by_creditor';
+  if (addressToVerify) return 'cases_to_verify';
   return searchWords(q).length > 0 || caseHolder(actor) ? 'cases_by_age' : undefined;
 }
 

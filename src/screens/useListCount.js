@@ -6,8 +6,9 @@ import { useT } from '../i18n/translate';
  * "150 cases", once that is known. Without a connection it counts the offline copy, and says so.
  * @param {'cases' | 'tasks'} kind
  * @param {{ items: unknown[], firstPage?: { items: unknown[], total?: number }, fromCache: boolean }} list
+ * @param {boolean} [isSearch] The server does not count a very broad one.
  */
-export function useListCount(kind, { items, firstPage, fromCache }) {
+export function useListCount(kind, { items, firstPage, fromCache }, isSearch) {
   const t = useT();
   const format = useFormat();
   const online = useOnline();
@@ -15,5 +16,8 @@ export function useListCount(kind, { items, firstPage, fromCache }) {
   const counted = (count) => t(`lists.${kind}`, { count, shown: format.total(count) });
   if (fromCache)
     return online ? undefined : t('lists.onDevice', { counted: counted(items.length) });
-  return firstPage?.total === undefined ? undefined : counted(firstPage.total);
+  if (firstPage?.total !== undefined) return counted(firstPage.total);
+  if (!isSearch || !firstPage) return undefined;
+  const count = firstPage.items.length;
+  return t(`lists.${kind}`, { count, shown: `${format.number(count)}+` });
 }

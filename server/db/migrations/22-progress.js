@@ -87,13 +87,15 @@ export const statements = (dialect) => {
         select note, "userId" from task_events
         where "taskId" = tasks.id and kind = 'status' order by id desc limit 1)
       where status = 'blocked'`,
-    // The last columns let a filtered list pass over the other tasks without reading them.
+    // The last columns let a filtered list pass over the other rows without reading them.
     `create index tasks_by_reference on tasks
       ("councilId", "referenceOrder", id, rank, status, type, "caseId")`,
     `create index tasks_by_visit on tasks
       ("councilId", "lastVisitAt", id, rank, status, type, "caseId")`,
-    `create index cases_by_reference on cases ("councilId", "referenceOrder", id)`,
-    `create index cases_by_visit on cases ("councilId", "lastVisitAt", id)`,
+    `create index cases_by_reference on cases
+      ("councilId", "referenceOrder", id, status, "lastOutcome", served)`,
+    `create index cases_by_visit on cases
+      ("councilId", "lastVisitAt", id, status, "lastOutcome", served)`,
     `create index cases_by_creditor on cases ("councilId", "creditorKey", "createdAt", id)`,
     `create index cases_by_outcome on cases ("councilId", "lastOutcome", "createdAt", id)`,
     ...CASE_TEXTS[dialect.kind],
