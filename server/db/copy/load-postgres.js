@@ -24,6 +24,8 @@ async function moveToSchema(db, schema) {
   const contents = sql`
     select format('table %I', tablename) as name from pg_tables where schemaname = current_schema
     union all
+    select format('view %I', viewname) from pg_views where schemaname = current_schema
+    union all
     select format('function %s', oid::regprocedure) from pg_proc
     where pronamespace = to_regnamespace(quote_ident(current_schema))
       and oid not in (select objid from pg_depend where deptype = 'e')`;
