@@ -15,6 +15,8 @@ import { openSqlite } from './sqlite.js';
  *   a copy, which may pause for minutes and which no caller waits on.
  * @property {<T>(read: (db: Db) => Promise<T>) => Promise<T>} atOneInstant Many reads that see
  *   the same data. For a database that was opened read-only, and that nothing else uses.
+ * @property {<Row>(db: Db, query: RawBuilder<Row>) => Promise<Row[]>} readPage For many rows of many
+ *   columns, which PostgreSQL sends as one JSON value: that is parsed sooner.
  * @property {(trx: Db, writes: Write[]) => Promise<unknown>} writeTogether In one round trip, where
  *   there is any. None may depend on another's rows.
  * @property {<Name extends keyof Tables>(table: Name, index: string) => RawBuilder<Tables[Name]>} throughIndex

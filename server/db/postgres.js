@@ -1,3 +1,4 @@
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
 /** @import { Patience } from './postgres-client.js' */
@@ -50,6 +51,12 @@ export function openPostgres(connectionString, forLongWork) {
         .finally(() => own.destroy());
     },
     atOneInstant: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
+    /** @template Row @param {Db} from @param {RawBuilder<Row>} query */
+    async readPage(from, query) {
+      /** @type {RawBuilder<{ page: Row[] | null }>} */
+      const asJson = sql`select json_agg(found) as page from (${query}) as found`;
+      return (await asJson.execute(from)).rows[0].page ?? [];
+    },
     writeTogether(trx, writes) {
       const named = writes.map((write, index) => sql`${sql.raw(`w${index}`)} as (${write})`);
       return sql`with ${sql.join(named)} select`.execute(trx);

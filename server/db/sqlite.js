@@ -57,6 +57,7 @@ export function openSqlite(file, readOnly) {
       await sql`begin deferred`.execute(db);
       return read(db).finally(() => sql`rollback`.execute(db));
     },
+    readPage: async (from, query) => (await query.execute(from)).rows,
     async writeTogether(_trx, writes) {
       for (const write of writes) await write.execute();
     },

@@ -99,7 +99,7 @@ export async function listTasks({ database, now }, actor, filter) {
     const page = found.many
       ? await firstOfMany(db, tasks, part, found.many, room)
       : tasks.selectAll('t').orderBy(orderOf(part)).limit(room);
-    const rows = await selectTasks(db, page, sql`order by ${orderOf(part)}`);
+    const rows = await database.readPage(db, selectTasks(page, sql`order by ${orderOf(part)}`));
     items.push(...rows.map((row) => presentTask(row, actor)));
   }
 

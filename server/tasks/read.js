@@ -27,14 +27,11 @@ import { progressOf } from './progress.js';
 
 /**
  * Tasks (`t`) with their cases, whoever may see them.
- * @param {Db} db
  * @param {Expression<unknown>} tasks The table, or a query of it.
  * @param {Expression<unknown>} rest What follows the joins. One of the two keeps to a council.
- * @returns {Promise<TaskRow[]>}
+ * @returns {RawBuilder<TaskRow>}
  */
-export async function selectTasks(db, tasks, rest) {
-  /** @type {RawBuilder<TaskRow>} */
-  const query = sql`
+export const selectTasks = (tasks, rest) => sql`
     select t.id, t."caseId", t."addressId", t."assigneeId", t.type, t."dueAt", t.status, t.version,
       t."requiresLocation", t."createdBy", t."updatedAt", t.instructions, t."returnOn", t.withdrawn,
       t."doneAt", t."blockedReason", t."blockedBy", t.attempts, t."lastOutcome", t."lastVisitAt",
@@ -48,8 +45,6 @@ export async function selectTasks(db, tasks, rest) {
     join addresses as a on a.id = t."addressId"
     join memberships as m on m."councilId" = t."councilId" and m."userId" = t."assigneeId"
     ${rest}`;
-  return (await query.execute(db)).rows;
-}
 
 /** @type {(row: TaskRow, actor: Member) => StoredTask} */
 export function presentTask(row, actor) {
@@ -98,7 +93,7 @@ export function presentTask(row, actor) {
  */
 export async function readTaskUnchecked(db, actor, id) {
   const wanted = sql`where t.id = ${id} and t."councilId" = ${actor.councilId}`;
-  const [row] = await selectTasks(db, sql`tasks`, wanted);
+  const [row] = (await selectTasks(sql`tasks`, wanted).execute(db)).rows;
   if (!row) return undefined;
   return { ...presentTask(row, actor), events: await readEventsOfTask(db, actor, row) };
 }
@@ -114,7 +109,7 @@ export async function readTasksUnchecked(db, actor, column, ids) {
   if (ids.length === 0) return [];
   const wanted = sql`where ${sql.ref(column)} in (${sql.join(ids)})
     and ${inCouncil('t.councilId', actor.councilId)} order by t.id`;
-  const rows = await selectTasks(db, sql`tasks`, wanted);
+  const { rows } = await selectTasks(sql`tasks`, wanted).execute(db);
   return rows.map((row) => presentTask(row, actor));
 }
 
