@@ -24,10 +24,9 @@ function connect(connectionString, patience) {
     maxLifetimeSeconds: 3600,
     // @ts-expect-error Its `query` has only the one form that Kysely calls.
     Client: watchedClients(connectionString, patience),
-    // Large tables tempt PostgreSQL to spend 100 ms compiling a query that runs in one. With the
-    // usual 4 MB, the ids of the cases that a search finds would not fit in a hash table.
+    // With the usual 4 MB, the ids of the cases that a search finds would not fit in a hash table.
     onConnect: async (client) =>
-      void (await client.query(`set jit = off; set work_mem = '32MB';
+      void (await client.query(`set work_mem = '32MB';
         set idle_in_transaction_session_timeout = ${patience.pauseInTransactionMs}`)),
   });
   // A lost connection fails its own query, and the pool replaces it.

@@ -38,7 +38,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   return (
     <EndlessList
       list={list}
-      screenful={7}
+      screenful={6}
       empty={empty}
       renderRow={(item, index) => (
         <ListRow
