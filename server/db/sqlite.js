@@ -1,3 +1,4 @@
+/** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
 import Sqlite from 'better-sqlite3';
@@ -57,7 +58,12 @@ export function openSqlite(file, readOnly) {
       await sql`begin deferred`.execute(db);
       return read(db).finally(() => sql`rollback`.execute(db));
     },
-    readPage: async (from, query) => (await query.execute(from)).rows,
+    /** @template Row @param {Db} from @param {Expression<Row>} query */
+    async readPage(from, query) {
+      /** @type {RawBuilder<Row>} */
+      const rows = sql`select * from (${query})`;
+      return (await rows.execute(from)).rows;
+    },
     async writeTogether(_trx, writes) {
       for (const write of writes) await write.execute();
     },
