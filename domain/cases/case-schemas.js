@@ -86,7 +86,7 @@ export const caseSchema = z.object({
   awaitsTask: z.boolean(),
   /** The first day of return among its open tasks. Left out if there is none. */
   returnOn: z.string().optional(),
-  /** Why one of them is blocked, if the reader may see that task and the parties. */
+  /** Why one of them is blocked, for those who see all tasks and the parties. */
   blockedReason: z.string().optional(),
   address: addressSchema,
   createdBy: z.string(),

@@ -106,13 +106,13 @@ export async function listCases(database, actor, filter) {
   const { column, keyOf, descending } = caseOrder(filter);
   const after = readCursor(filter.cursor, positionBy(column));
   const cases = await casesToSort(database, actor, filter);
-  const first = withAddresses(
+  const rows = await withAddresses(
     after ? cases.where(comesAfter('c', column, descending, after)) : cases,
     actor,
   )
     .orderBy(inOrder('c', column, descending))
-    .limit(filter.limit + 1);
-  const rows = await database.readPage(database.db, first);
+    .limit(filter.limit + 1)
+    .execute();
   const items = rows.map((row) => presentCase(row, actor));
   const page = toPage(items, filter.limit, (theCase) => [keyOf(theCase), theCase.id]);
   return withTotal(database.db, page, filter, () => filteredCases(database, actor, filter));

@@ -22,24 +22,27 @@ export const AWAITS_TASK = sql`(c.status = 'open' and c.served = 0
   and not exists (select 1 from tasks where "caseId" = c.id and status <> 'cancelled' limit 1 offset 0))`;
 
 /**
- * The least value of a column among the case's open tasks.
- * @type {(column: 'returnOn' | 'blockedReason', visible: RawBuilder<unknown>) => RawBuilder<string | null>}
+ * The least value of a column among the case's open tasks. `min` would take longer to plan.
+ * @type {(column: 'returnOn' | 'blockedReason', mayHaveOne: RawBuilder<unknown>) => RawBuilder<string | null>}
  */
-const ofOpenTasks = (column, visible) => sql`case when c.status in ('open', 'in_progress') then (
-  select min(${sql.ref(column)}) from tasks
-  where "caseId" = c.id and rank <= ${sql.lit(LAST_OPEN_RANK)} and ${visible}) end`;
+const ofOpenTasks = (column, mayHaveOne) => sql`case when ${mayHaveOne} then (
+  select ${sql.ref(column)} from tasks where "caseId" = c.id and ${sql.ref(column)} is not null
+    and rank <= ${sql.lit(LAST_OPEN_RANK)} order by 1 limit 1) end`;
+
+/** It is part of a visit, and so for whoever sees the case. */
+const RETURN_ON = ofOpenTasks(
+  'returnOn',
+  sql`c.attempts > 0 and c.status in ('open', 'in_progress')`,
+);
 
 /**
- * A day of return is part of a visit, and so for whoever sees the case. An obstacle is a task's note.
+ * It is a note on a task, which may be anyone's.
  * @type {(actor: Member) => RawBuilder<string | null>}
  */
-function obstacleFor(actor) {
-  if (!can(actor, 'case.view_parties')) return sql`null`;
-  return ofOpenTasks(
-    'blockedReason',
-    can(actor, 'task.view_all') ? sql`true` : sql`"assigneeId" = ${actor.id}`,
-  );
-}
+const obstacleFor = (actor) =>
+  can(actor, 'case.view_parties') && can(actor, 'task.view_all')
+    ? ofOpenTasks('blockedReason', sql`c.status in ('open', 'in_progress')`)
+    : sql`null`;
 
 /** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases @param {Member} actor */
 export const withAddresses = (cases, actor) =>
@@ -51,7 +54,7 @@ export const withAddresses = (cases, actor) =>
     .select(['a.verifyConfidence', 'a.unverifiedReason', 'c.linesTotal'])
     .select(['c.attempts', 'c.lastOutcome', 'c.lastVisitAt', 'c.served'])
     .select(AWAITS_TASK.as('awaitsTask'))
-    .select(ofOpenTasks('returnOn', sql`true`).as('returnOn'))
+    .select(RETURN_ON.as('returnOn'))
     .select(obstacleFor(actor).as('blockedReason'));
 
 /** @param {Db} db @param {Member} actor @param {string[]} [ids] */

@@ -1,5 +1,5 @@
 // What the rest of the server may know of its database. SQLite and PostgreSQL each fill it in.
-/** @import { Expression, OperationNodeSource, RawBuilder, SelectQueryBuilder } from 'kysely' */
+/** @import { OperationNodeSource, RawBuilder, SelectQueryBuilder } from 'kysely' */
 /** @import { Channel, Listener } from './postgres-channel.js' */
 /** @import { Db, Tables } from './tables.js' */
 import { openPostgres } from './postgres.js';
@@ -15,7 +15,7 @@ import { openSqlite } from './sqlite.js';
  *   a copy, which may pause for minutes and which no caller waits on.
  * @property {<T>(read: (db: Db) => Promise<T>) => Promise<T>} atOneInstant Many reads that see
  *   the same data. For a database that was opened read-only, and that nothing else uses.
- * @property {<Row>(db: Db, query: Expression<Row>) => Promise<Row[]>} readPage For many rows of many
+ * @property {<Row>(db: Db, query: RawBuilder<Row>) => Promise<Row[]>} readPage For many rows of many
  *   columns, which PostgreSQL sends as one JSON value: that is parsed sooner.
  * @property {(trx: Db, writes: Write[]) => Promise<unknown>} writeTogether In one round trip, where
  *   there is any. None may depend on another's rows.

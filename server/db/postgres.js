@@ -1,4 +1,4 @@
-/** @import { Expression, RawBuilder } from 'kysely' */
+/** @import { RawBuilder } from 'kysely' */
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
 /** @import { Patience } from './postgres-client.js' */
@@ -50,7 +50,7 @@ export function openPostgres(connectionString, forLongWork) {
         .finally(() => own.destroy());
     },
     atOneInstant: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
-    /** @template Row @param {Db} from @param {Expression<Row>} query */
+    /** @template Row @param {Db} from @param {RawBuilder<Row>} query */
     async readPage(from, query) {
       /** @type {RawBuilder<{ page: Row[] | null }>} */
       const asJson = sql`select json_agg(found) as page from (${query}) as found`;

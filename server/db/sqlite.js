@@ -1,4 +1,3 @@
-/** @import { Expression, RawBuilder } from 'kysely' */
 /** @import { Database } from './dialect.js' */
 /** @import { Db } from './tables.js' */
 import Sqlite from 'better-sqlite3';
@@ -58,12 +57,7 @@ export function openSqlite(file, readOnly) {
       await sql`begin deferred`.execute(db);
       return read(db).finally(() => sql`rollback`.execute(db));
     },
-    /** @template Row @param {Db} from @param {Expression<Row>} query */
-    async readPage(from, query) {
-      /** @type {RawBuilder<Row>} */
-      const rows = sql`select * from (${query})`;
-      return (await rows.execute(from)).rows;
-    },
+    readPage: async (from, query) => (await query.execute(from)).rows,
     async writeTogether(_trx, writes) {
       for (const write of writes) await write.execute();
     },
