@@ -38,7 +38,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   return (
     <EndlessList
       list={list}
-      screenful={6}
+      screenful={7}
       empty={empty}
       renderRow={(item, index) => (
         <ListRow
