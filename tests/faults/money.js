@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { ask } from './office-actions.js';
+import { ask, assignTask } from './office-actions.js';
 import { mayBeLost } from './verdict.js';
 
 const METHODS = ['cash', 'cash', 'cheque', 'card', 'transfer'];
@@ -49,11 +49,14 @@ export async function changeRightToCollect(world) {
   await ask(world, 'admin', 'PATCH', `/roles/${agent}`, { permissions });
 }
 
+/** The manager goes by the reference that the record shows, since a restore may have undone its task. */
 async function fileHeldPayments(world) {
   const { items } = await ask(world, 'manager', 'GET', '/held-records?limit=200');
-  for (const { id, entries } of items) {
+  for (const { id, caseReference, entries } of items) {
     if (!entries.some(({ payment }) => payment)) continue;
-    const filing = { taskId: world.taskIds[0], entryCount: entries.length };
+    const theCase = world.cases.find(({ reference }) => reference === caseReference);
+    const task = await assignTask(world, world.office.people.manager, theCase.id);
+    const filing = { taskId: task.id, entryCount: entries.length };
     await ask(world, 'manager', 'POST', `/held-records/${id}/file`, filing);
     world.tally.paymentsFiled += 1;
   }
@@ -66,6 +69,7 @@ function* faultsOfPayment(tap, { lines, receipts }, world) {
   if (own.length === 0 && tap.isSaved && !mayBeLost(tap)) yield 'unbooked';
   const isTrue = (line) => world.emails.get(line.agentId) === tap.email && line.method === method;
   if (!own.every(isTrue)) yield 'miscredited';
+  if (own.some(({ caseId }) => caseId !== world.caseOfTask.get(tap.taskId))) yield 'misfiled';
 
   const receipt = receipts.find((each) => each.amount === cents(amount));
   if (!receipt) return;
@@ -80,7 +84,7 @@ function* faultsOfPayment(tap, { lines, receipts }, world) {
 
 /** What the accountant reads must be the sum of what was paid at the doors. */
 async function* faultsOfTotals(paid, lines, world) {
-  const { books, emails, caseId } = world;
+  const { books, emails, cases, caseOfTask } = world;
   const read = (url) => ask(world, 'accountant', 'GET', url);
   const isBooked = ({ tender }) => lines.some(({ amount }) => amount === tender.amount);
   const standing = paid.filter(
@@ -88,8 +92,12 @@ async function* faultsOfTotals(paid, lines, world) {
   );
   const sum = (taps) => sumBy(taps, ({ tender }) => cents(tender.amount));
 
-  for (const url of [`/finance?${PERIOD}`, `/cases/${caseId}/balance`]) {
-    if (cents((await read(url)).collected) !== sum(standing)) yield `miscounted: ${url}`;
+  const collectedAt = async (url) => cents((await read(url)).collected);
+  if ((await collectedAt(`/finance?${PERIOD}`)) !== sum(standing)) yield 'miscounted: Finance';
+  for (const { id, reference } of cases) {
+    const onCase = standing.filter(({ taskId }) => caseOfTask.get(taskId) === id);
+    const collected = await collectedAt(`/cases/${id}/balance`);
+    if (collected !== sum(onCase)) yield `miscounted: the balance of ${reference}`;
   }
 
   const { byAgent, gaps } = await read('/finance/cash');

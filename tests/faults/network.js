@@ -1,6 +1,8 @@
 import { deliver, networkError } from '../support/phone.js';
 
-export const FAULTS = { requestLost: 0.1, replyLost: 0.15, duplicated: 0.05 };
+export const FAULTS = { requestLost: 0.1, replyLost: 0.15, duplicated: 0.05, serverErrors: 0.03 };
+
+const serverError = () => ({ status: 500, headers: {}, data: '{"code":"server_error"}' });
 
 /**
  * A network on which nothing moves until the schedule says so. A request's way out and its way back
@@ -17,6 +19,7 @@ export function createNetwork({ app, random, tally, tamper }) {
       const fail = () => reject(networkError());
       tally.requests += 1;
       if (strikes('requestLost')) return void steps.push(fail);
+      if (strikes('serverErrors')) return void steps.push(() => resolve(serverError()));
       if (strikes('duplicated')) steps.push(() => deliver(app, request));
       steps.push(async () => {
         const reply = await deliver(app, request);

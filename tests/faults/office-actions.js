@@ -25,8 +25,8 @@ export async function idOf({ office }, { email }) {
   return (await user.executeTakeFirst())?.id;
 }
 
-export async function assignTask(world, person) {
-  const { office, random, caseId } = world;
+export async function assignTask(world, person, caseId = world.random.pick(world.cases).id) {
+  const { office, random } = world;
   const task = await ask(world, 'manager', 'POST', '/tasks', {
     caseId,
     assigneeId: await idOf(world, person),
@@ -34,7 +34,10 @@ export async function assignTask(world, person) {
     dueAt: toIso(office.clock.now() + DAY),
     requiresLocation: random.chance(0.3),
   });
-  if (task) world.taskIds.push(task.id);
+  if (!task) return;
+  world.taskIds.push(task.id);
+  world.caseOfTask.set(task.id, caseId);
+  return task;
 }
 
 /** After a restore that undid it, the same person is added again, under a new id. */

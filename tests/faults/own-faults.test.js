@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { DEFAULT_ROLES } from '../../domain/accounts/default-roles.js';
 import { describeError, onErrorReported } from '../../src/device/report-error.js';
 import { ApiFailure } from '../../src/data/http/failure.js';
 import { retrying } from '../../src/data/http/retrying.js';
@@ -76,6 +78,62 @@ test('the photo of a visit that the app fails on waits for it, and another visit
   assert.deepEqual(waitingOn(phone), []);
   for (const { id } of tasks)
     assert.equal((await onServer(id)).events.at(-1).visit.photosToCome, 0);
+});
+
+const failing = (status, code) => ({ status, headers: {}, data: JSON.stringify({ code }) });
+
+/** On each of two tasks: a visit with a payment and a photo, then a note. */
+async function paidAtTwoDoors() {
+  const name = `agent-${randomUUID().slice(0, 8)}`;
+  const agent = await office.addPerson(name, DEFAULT_ROLES.agent.permissions);
+  const tasks = [];
+  while (tasks.length < 2) {
+    tasks.push(
+      await office.advance(await office.newTask({ assignee: name }), ['in_progress'], name),
+    );
+  }
+  const phone = await phoneOf(office, name);
+  async function pay({ id }, photos) {
+    const [visit, tender] = [{ outcome: 'refused' }, { amount: '10.00', method: 'cash' }];
+    const paid = await phone.record.recordVisit({ task: phone.view(id), visit, tender, photos });
+    return paid.receiptNumber;
+  }
+  for (const task of tasks) {
+    phone.files.set(task.id, await picture().jpeg().toBuffer());
+    await pay(task, [{ id: task.id, name: 'door.jpg', mimeType: 'image/jpeg' }]);
+    await phone.record.addNote({ task: phone.view(task.id), note: 'Third floor, left.' });
+  }
+  return { agent, phone, tasks, pay };
+}
+
+test('a 500 for one entry holds up its own task, in order, while other work and payments go', async () => {
+  const { agent, phone, tasks, pay } = await paidAtTwoDoors();
+  const [stuck, other] = tasks;
+  phone.intercept = async ({ url }, pass) =>
+    url === `/tasks/${stuck.id}/visits` ? failing(500, 'server_error') : pass();
+  await assert.rejects(phone.sendFieldWork(), { code: 'server_error' });
+  await phone.sendPhotos();
+  assert.deepEqual(waitingOn(phone), ['visit', 'photo', 'note']);
+  assert.deepEqual(await kindsOn(stuck.id), ['status']);
+  assert.deepEqual(await kindsOn(other.id), ['status', 'visit', 'note']);
+
+  phone.intercept = (_request, pass) => pass();
+  await phone.sendFieldWork();
+  await phone.sendPhotos();
+  assert.deepEqual(waitingOn(phone), []);
+  assert.deepEqual(await kindsOn(stuck.id), ['status', 'visit', 'note']);
+  const { items } = await agent.ok.get('/payments');
+  const counters = items.map(({ receiptNumber }) => receiptNumber.slice(-4));
+  assert.deepEqual(counters, ['0001', '0002'], 'the first receipt arrived last');
+  assert.match(await pay(other), /-0003$/);
+});
+
+test('a server without its database is asked once in a round, not once for each task', async () => {
+  const { phone } = await paidAtTwoDoors();
+  let calls = 0;
+  phone.intercept = async () => ((calls += 1), failing(503, 'unavailable'));
+  await assert.rejects(phone.sendFieldWork(), { code: 'unavailable' });
+  assert.equal(calls, 1);
 });
 
 test('a job that is retried reports its failure, unless the server is merely out of reach', async (t) => {

@@ -57,6 +57,12 @@ function handingInNoMoney(request) {
   return { ...request, data: JSON.stringify({ ...origin, body: { ...body, payment: undefined } }) };
 }
 
+function handingInUnderOneCase(request) {
+  if (request.url !== '/hand-in/entries') return request;
+  const data = JSON.stringify({ ...JSON.parse(request.data), caseReference: 'R-001' });
+  return { ...request, data };
+}
+
 /** Notes the first receipt of a series, and no later one. */
 function stoppedCounter({ storage, ...device }) {
   const multiSet = (rows) =>
@@ -79,5 +85,6 @@ export const SABOTAGE = {
   'hand-ins': () => ({ wrapDevice: forgettingLeavers }),
   counters: () => ({ wrapDevice: stoppedCounter }),
   'held-payments': () => ({ tamper: handingInNoMoney }),
+  references: () => ({ tamper: handingInUnderOneCase }),
   doors: () => ({ tamper: withoutField('door') }),
 };

@@ -14,6 +14,7 @@ import { simulatedPhone } from './simulated-phone.js';
 import { judgeDrafts, judgeTaps } from './verdict.js';
 
 const ACTIONS = 40;
+const REFERENCES = ['R-001', 'R-002', 'R-003'];
 
 async function runNetworkDry({ network }) {
   for (await settle(); network.isBusy(); await settle()) await network.step();
@@ -38,10 +39,13 @@ async function beginDay(office, seed, tally, sabotage) {
     network: createNetwork({ app: office.app, random, tally, tamper }),
     emails: new Map(people.map(({ id, email }) => [id, email])),
     ...{ phones: [], taskIds: [], taps: [], faults: [], drafts: new Set() },
+    ...{ cases: [], caseOfTask: new Map() },
     books: { handedOver: [], reversed: [] },
   };
-  world.caseId = (await ask(world, 'manager', 'POST', '/cases', caseBody())).id;
-  for (const person of people.slice(0, 2)) await assignTask(world, person);
+  for (const reference of REFERENCES) {
+    world.cases.push(await ask(world, 'manager', 'POST', '/cases', caseBody({ reference })));
+  }
+  for (const index of [0, 1]) await assignTask(world, people[index], world.cases[index].id);
   world.backup = await office.backUp();
   world.booksInBackup = structuredClone(world.books);
 

@@ -20,6 +20,7 @@ const COUNTED = [
   'requestLost',
   'replyLost',
   'duplicated',
+  'serverErrors',
   'restarts',
   'expiries',
   'userSwitches',

@@ -22,6 +22,7 @@ for (const [without, expected, sentence] of [
   ['receipts', 'overbooked', 'without receipts, it finds a payment booked twice'],
   ['counters', 'misnumbered', 'if phones forget their last receipt, it finds a number given twice'],
   ['held-payments', 'unbooked', 'if held visits lose their payments, it finds money missing'],
+  ['references', 'misfiled', 'if held work names another case, it finds money on the wrong one'],
   ['doors', 'misjudged', 'without the door that the phone held, it finds a check-in misjudged'],
 ]) {
   test(sentence, async () => {

@@ -1,5 +1,6 @@
 /** @import { Refusal } from '../http/failure.js' */
 /** @import { Device } from '../offline-work.js' */
+/** @import { PassedOver } from './next-entry.js' */
 /** @import { Entry, NewEntry, PaymentEntry, PhotoEntry, Reading } from './outbox-entry.js' */
 /** @import { Owner } from '../storage.js' */
 import { Mutex } from 'async-mutex';
@@ -140,8 +141,8 @@ export function createOutbox({ device, owner, epoch, seesParties }) {
     readings,
     /** The last days' payments that have left, so that their receipts stay readable offline. */
     sentPayments,
-    /** The entries that the app itself has failed on in this round of sending. */
-    passedOver: /** @type {Map<string, Entry>} */ (new Map()),
+    /** The entries that the app or the server has failed on in this round of sending. */
+    passedOver: /** @type {Map<string, PassedOver>} */ (new Map()),
     /** The file that is being sent, and how much of it has gone. */
     upload: createStore(() => ({ key: '', progress: 0 })),
 

@@ -53,8 +53,8 @@ async function send({ outbox, http, device, tasks, isOpen }, entry) {
 
 /**
  * Sends waiting field work one at a time, oldest first. A refusal is noted and the queue goes on. A
- * fault of the app's own is thrown only at the end, and any other failure at once. The entry then
- * goes again, unchanged, under the same key.
+ * fault in the app's or the server's code may be this entry's alone, and is thrown only at the end;
+ * any other failure at once. The entry then goes again, unchanged, under the same key.
  * @param {Parts} parts
  */
 export async function sendFieldWork(parts) {
@@ -66,9 +66,10 @@ export async function sendFieldWork(parts) {
     const entry = nextFieldWork(outbox);
     if (!entry) break;
     await send(parts, entry).catch((error) => {
-      if (error instanceof ApiFailure) throw error;
+      const isAnswer = error instanceof ApiFailure;
+      if (isAnswer && error.code !== 'server_error') throw error;
       reportError('outbox.entry', error);
-      outbox.passedOver.set(entry.key, entry);
+      outbox.passedOver.set(entry.key, { entry, failedIn: isAnswer ? 'server' : 'app' });
       faults.push(error);
     });
   }
