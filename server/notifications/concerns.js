@@ -4,6 +4,7 @@
 /** @import { Notice } from './notify.js' */
 import { isCaseActive } from '../../domain/cases/case-rules.js';
 import { can } from '../../domain/permissions.js';
+import { isOpen } from '../../domain/tasks/task-filter.js';
 
 /**
  * @typedef {{ task: StoredTask, event: TaskEvent, previousAssigneeId?: string }} Happening
@@ -34,12 +35,15 @@ export function concernsOf({ task, event, previousAssigneeId }, actor) {
   const thread = task.assigneeId === actor.id ? 'door' : undefined;
 
   switch (event.kind) {
-    case 'assigned':
-      if (!previousAssigneeId) return [{ ...assignee, eventType: 'task_assigned' }];
-      return [
-        { ...assignee, eventType: 'task_assigned' },
-        { ...NOBODY, assigneeId: previousAssigneeId, eventType: 'task_assigned', detail: 'taken' },
-      ];
+    case 'assigned': {
+      /** @type {Concern} */
+      const given = { ...assignee, eventType: 'task_assigned' };
+      if (!previousAssigneeId) return [given];
+      /** @type {Concern} */
+      const taken = { ...given, assigneeId: previousAssigneeId, detail: 'taken' };
+      // A task that is withdrawn, or on a closed case, gives her no work. She is told if it comes back.
+      return isOpen(task) ? [given, taken] : [taken];
+    }
     case 'status':
       return event.toStatus === 'blocked'
         ? [{ ...assigneeAndAuthor, thread, managers: true, eventType: 'task_blocked' }]

@@ -134,6 +134,24 @@ test('withdrawing cancels unstarted work, and takes started work off the open li
   await assertRanksFollow();
 });
 
+test('the new agent of a withdrawn task, or of one on a closed case, hears of it only when it comes back', async () => {
+  const successor = office.as('agent2');
+  const [withdrawn, closed, open] = [await startedTask(), await startedTask(), await startedTask()];
+  await change('withdraw', [withdrawn]);
+  const { version } = await manager.ok.get(`/cases/${closed.caseId}`);
+  await manager.ok.patch(`/cases/${closed.caseId}`, { version, status: 'closed', reason });
+  const tasks = [withdrawn, closed, open].map(({ id, version }) => ({ id, version }));
+  await manager.ok.post('/tasks/reassign', { tasks, assigneeId: successor.id });
+
+  assert.deepEqual(await titlesOf(successor), ['Task assigned to you']);
+  assert.deepEqual(await idsAt('/tasks?due=open', successor), [open.id]);
+  assert.equal((await titlesOf(agent))[0], '3 of your tasks were reassigned');
+
+  await change('reinstate', [withdrawn]);
+  const [news] = (await successor.ok.get('/notifications')).items;
+  assert.deepEqual([news.eventType, news.targetId], ['plan_changed', withdrawn.id]);
+});
+
 test('a case whose tasks were all cancelled waits for one again, unless it was served meanwhile', async () => {
   const [cancelled, doubled, served] = [
     await office.newTask(),

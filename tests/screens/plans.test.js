@@ -9,7 +9,13 @@ import {
   type,
   waitFor,
 } from '../support/screens/app';
-import { onServer, openTask, serverHas, startedTask } from '../support/screens/tasks';
+import {
+  confirmReassignment,
+  onServer,
+  openTask,
+  serverHas,
+  startedTask,
+} from '../support/screens/tasks';
 
 const reason = 'The client asked for it.';
 const withdraw = (task) =>
@@ -33,6 +39,18 @@ test('a manager withdraws started work with a reason, and undoes that', async ()
   await press('Undo');
   await screen.findByText('Withdrawal undone');
   await serverHas(task, { status: 'in_progress', withdrawn: false });
+});
+
+test('a manager who reassigns a withdrawn task is told first that it stays withdrawn', async () => {
+  const task = await startedTask();
+  await withdraw(task);
+  await openTask(task, 'manager');
+  await press('Reassign');
+  await screen.findByText(/^1 task is withdrawn or on a closed case, and stays so/);
+  await press(/Bruno Fictif/, 'radio');
+  await confirmReassignment();
+  await screen.findByText('Reassigned to Bruno Fictif.');
+  await screen.findByText('This task has been withdrawn');
 });
 
 test('a selection is cancelled or withdrawn, and the dialog says which of the two', async () => {

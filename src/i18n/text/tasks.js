@@ -56,6 +56,11 @@ export const en = {
     title: { one: 'Reassign the task', other: 'Reassign {{count}} tasks' },
     done: { one: 'Reassigned to {{name}}.', other: '{{count}} tasks reassigned to {{name}}.' },
     kept: { one: '1 other was already theirs.', other: '{{count}} others were already theirs.' },
+    notOpen: {
+      one: '1 task is withdrawn or on a closed case, and stays so: it gives its new agent no work.',
+      other:
+        '{{count}} tasks are withdrawn or on a closed case, and stay so: they give their new agent no work.',
+    },
     reloaded: 'Nothing was reassigned. What you see is up to date: check it, then try again.',
   },
   detail: {
@@ -182,6 +187,11 @@ export const fr = {
     kept: {
       one: '1 autre lui était déjà attribuée.',
       other: '{{count}} autres lui étaient déjà attribuées.',
+    },
+    notOpen: {
+      one: '1 tâche est retirée ou sur un dossier clos, et le reste : son nouvel agent n’aura rien à y faire.',
+      other:
+        '{{count}} tâches sont retirées ou sur un dossier clos, et le restent : leur nouvel agent n’aura rien à y faire.',
     },
     reloaded: 'Rien n’a été réattribué. L’affichage est à jour : vérifiez-le, puis réessayez.',
   },

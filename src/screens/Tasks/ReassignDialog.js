@@ -1,5 +1,6 @@
 /** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 import { useState } from 'react';
+import { isOpen } from '../../../domain/tasks/task-filter.js';
 import { AppDialog } from '../../components/dialogs/AppDialog';
 import { Callout } from '../../components/layout/Callout';
 import { ErrorCallout } from '../../components/layout/ErrorCallout';
@@ -15,7 +16,7 @@ import { useErrorText, useT } from '../../i18n/translate';
  * Hands tasks to a colleague, all or none. Open while it is mounted. It sends the versions that
  * were on screen when it opened, and closes on a conflict so that the manager sees what changed.
  * @param {object} props
- * @param {Pick<Task, 'id' | 'version' | 'assigneeId'>[]} props.tasks
+ * @param {Task[]} props.tasks
  * @param {() => void} props.onDismiss
  * @param {() => void} [props.onReassigned]
  * @param {() => void} props.onConflict
@@ -27,6 +28,10 @@ export function ReassignDialog({ tasks, onDismiss, onReassigned, onConflict }) {
   const [seen] = useState(tasks);
   const [chosenId, setChosenId] = useState('');
   const count = seen.length;
+  const notOpen = seen.filter((task) => !isOpen(task)).length;
+  const warning = notOpen > 0 && (
+    <Callout tone="warning">{t('tasks.reassign.notOpen', { count: notOpen })}</Callout>
+  );
   const chosen = people.data?.find(({ id }) => id === chosenId);
 
   function submit() {
@@ -55,7 +60,7 @@ export function ReassignDialog({ tasks, onDismiss, onReassigned, onConflict }) {
     <AppDialog
       rows
       title={t('tasks.reassign.title', { count })}
-      header={reassign.error && <ErrorCallout error={reassign.error} />}
+      header={reassign.error ? <ErrorCallout error={reassign.error} /> : warning}
       action={{
         label: t('tasks.step.reassign'),
         onPress: submit,
