@@ -64,7 +64,7 @@ export function SignedInNavigator() {
                 guardTaps({
                   state,
                   children: (
-                    <BesideRail routes={routes.tabs} state={state}>
+                    <BesideRail routes={routes} state={state}>
                       {children}
                     </BesideRail>
                   ),

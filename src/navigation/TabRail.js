@@ -70,15 +70,27 @@ function TabRail({ routes, current }) {
 }
 
 /**
+ * The tab that the open pages were reached from. Home leads everywhere, and lies under whatever a
+ * link or a reload opens, so a page over it marks its own tab.
+ * @type {(routes: Routes, state: NavigationState) => string}
+ */
+function currentTab({ tabs, stack }, { routes: [tabsRoute, firstPage] }) {
+  const [home] = tabs;
+  const beneath = getFocusedRouteNameFromRoute(tabsRoute) ?? home.name;
+  if (beneath !== home.name) return beneath;
+  const section = stack.find(({ name }) => name === firstPage?.name)?.section;
+  return (tabs.find(({ name }) => name === section) ?? home).name;
+}
+
+/**
  * On a wide screen, where width is plentiful and height is not, the tabs stand beside every page.
- * @param {{ routes: Routes['tabs'], state: NavigationState, children: ReactNode }} props
+ * @param {{ routes: Routes, state: NavigationState, children: ReactNode }} props
  */
 export function BesideRail({ routes, state, children }) {
   const isWide = useIsWide();
-  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? routes[0].name;
   return (
     <View style={styles.row}>
-      {isWide && <TabRail routes={routes} current={current} />}
+      {isWide && <TabRail routes={routes.tabs} current={currentTab(routes, state)} />}
       <View style={styles.pages}>{children}</View>
     </View>
   );

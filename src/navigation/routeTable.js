@@ -23,19 +23,21 @@ import { tasksRoutes } from './routes/tasks';
  * @property {Flag[]} [needs] Any one of these flags opens it.
  * @property {Flag[]} [needsAll] It takes every one of these.
  * @property {{ label: TextKey, icon: string, activeIcon: string }} [tab]
+ * @property {string} [section] The name of the tab that it belongs to.
  * @property {Record<string, (text: string) => unknown>} [parse] For parameters that are not text.
  * @property {Record<string, () => string>} [stringify] For those that do not belong in an address.
  */
 
+/** @type {(section: string, routes: AppRoute[]) => AppRoute[]} */
+const under = (section, routes) => routes.map((route) => ({ ...route, section }));
+
 /** Tabs stand in this order. */
 const allRoutes = [
   ...homeRoutes,
-  ...tasksRoutes,
-  ...casesRoutes,
-  ...financeRoutes,
-  ...paymentsRoutes,
-  ...adminRoutes,
-  ...importsRoutes,
+  ...under('Tasks', tasksRoutes),
+  ...under('Records', [...casesRoutes, ...importsRoutes]),
+  ...under('Finance', [...financeRoutes, ...paymentsRoutes]),
+  ...under('Admin', adminRoutes),
   ...notificationsRoutes,
   ...offlineRoutes,
   ...profileRoutes,

@@ -52,6 +52,24 @@ test('at a desk the tabs keep their filters, work by keyboard, and leave a searc
   await see(page, 'No task matches');
 });
 
+test('at a desk a page opened by a link marks its own tab, and one opened from a list marks that list', async () => {
+  const office = await startOffice();
+  const task = await office.newTask();
+  const path = `/finance/cash/${task.assigneeId}`;
+  const page = await openApp(office, 'manager', { path, viewport: DESK });
+  const marks = (name) => page.getByRole('tab', { name, selected: true }).waitFor();
+  await marks('Finance');
+  await page.goto(`/cases/${task.caseId}`);
+  await marks('Records');
+  await page.goto('/profile');
+  await marks('Home');
+
+  await press(page, 'Records', 'tab');
+  await press(page, 'Export');
+  await page.waitForURL(/\/export/);
+  await marks('Records');
+});
+
 test('a link opened before sign-in is still followed after a reload', async () => {
   const office = await startOffice();
   const task = await office.newTask();
