@@ -34,7 +34,7 @@ export const OUTCOME_LABELS = {
     other: 'Other',
   },
   fr: {
-    handed_to_person: 'Remis à personne',
+    handed_to_person: 'Remis en main propre',
     handed_to_other: 'Remis à un tiers',
     nobody_there: 'Personne sur place',
     refused: 'Refus',

@@ -27,7 +27,7 @@ test('a report and a receipt are each one tap away, in the reader’s language',
   const task = await office.newTask();
   const { id } = await pay(office.as('agent'), task);
   const manager = await openApp(office, 'manager', { path: `/tasks/${task.id}`, language: 'fr' });
-  assertReads(await savedBy(manager, 'Rapport de visite (PDF)'), 'Remis à personne');
+  assertReads(await savedBy(manager, 'Rapport de visite (PDF)'), 'Remis en main propre');
   await screenshot(manager, 'task-with-report');
   const agent = await openApp(office, 'agent', { path: `/payments/${id}` });
   assertReads(await savedBy(agent, 'Receipt (PDF)'), 'The sum of €50.00 was received');

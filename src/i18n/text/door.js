@@ -57,7 +57,7 @@ export const fr = {
     'Chaque tâche cochée reçoit le même résultat, la même note et le même statut. Les photos restent sur celle-ci.',
   otherDebtor: 'Autre débiteur',
   ownVisit:
-    'Une remise à personne vaut pour un seul débiteur. {{reference}} demande sa propre visite.',
+    'Une remise en main propre vaut pour un seul débiteur. {{reference}} demande sa propre visite.',
   untick: 'Décocher',
   checkInFor: 'Pointez pour pouvoir terminer {{reference}}.',
   savedSeveral: 'Visite enregistrée sur {{count}} tâches.',
