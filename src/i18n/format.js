@@ -116,3 +116,6 @@ export function useFormat() {
   const region = useContext(RegionContext);
   return formatsFor(language, region, useNow());
 }
+
+/** Today's date in the council's zone. */
+export const useToday = () => dateAt(useNow(), useContext(RegionContext).timeZone);

@@ -1,13 +1,12 @@
 /** @import { FinanceLine } from '../../../domain/finance/finance-schemas.js' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { Muted } from '../text/Muted';
 import { Restricted } from '../text/Restricted';
 import { StatusChip } from '../text/StatusChip';
 import { space } from '../theme/theme';
-import { useToday } from './useToday';
 
 /**
  * What a row says of one finance line.

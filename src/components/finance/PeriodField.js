@@ -2,13 +2,12 @@
 import { mdiCalendarBlankOutline } from '@mdi/js';
 import { useState } from 'react';
 import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { ChoiceDialog } from '../dialogs/ChoiceDialog';
 import { DateRangePicker } from '../dialogs/DatePickers';
 import { FieldFrame } from '../form/FieldFrame';
 import { PickerButton } from '../form/PickerButton';
-import { useToday } from './useToday';
 
 const presets = /** @type {PeriodPreset[]} */ (Object.keys(PERIOD_PRESETS));
 

@@ -75,6 +75,18 @@ export function QueryState({ query, children }) {
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />;
 }
 
+/**
+ * For a list that is drawn in place: its loading, error or empty state, for as long as it has no row.
+ * @param {object} props
+ * @param {{ items: unknown[], isPending: boolean, error: unknown, refetch: () => unknown }} props.list
+ * @param {ReactNode} props.children The empty state.
+ */
+export function WithoutRows({ list: { items, isPending, error, refetch }, children }) {
+  if (items.length > 0) return null;
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  return isPending ? <Loading /> : children;
+}
+
 const styles = StyleSheet.create({
   centre: {
     flexGrow: 1,

@@ -45,3 +45,12 @@ export function isOffline(error) {
 export function isRefusal(error) {
   return isFailure(error, 'not_found', 'conflict', 'refused');
 }
+
+/**
+ * Nothing tells whether the server did what was asked.
+ * @param {unknown} error
+ * @returns {error is ApiFailure}
+ */
+export function isUnanswered(error) {
+  return isFailure(error, 'offline', 'server');
+}

@@ -6,14 +6,12 @@ import { createStore } from 'zustand/vanilla';
 import { reportAs } from '../../device/report-error.js';
 import { parseRow, removeRows, rowsUnder, saveWork } from '../storage.js';
 import { ApiFailure, isFailure } from './failure';
+import { isUnanswered } from './failure.js';
 
 /**
  * A save that the server may or may not have. It holds nothing of what was typed.
  * @typedef {{ call: string, key: string, at: number }} LostAnswer `call` is such as 'post /cases'.
  */
-
-/** @type {(error: unknown) => error is ApiFailure} */
-const isUnanswered = (error) => isFailure(error, 'offline', 'server');
 
 /**
  * Every save is noted on disk before it leaves, until its answer comes. Another save to the same

@@ -3,6 +3,7 @@
 /** @import { ExportInput, ExportJob } from '../../../domain/exports/export-schemas.js' */
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { EXPORT_MEDIA_TYPES } from '../../../domain/exports/export-rules.js';
 import { handOverDownload } from '../../device/downloads';
 import { reportError } from '../../device/report-error.js';
@@ -20,7 +21,7 @@ const exportsKey = ['exports'];
 const PROGRESS_POLL = 700;
 
 /** The person's exports of the past hour, followed closely while one is being built. */
-export function useExports() {
+function useExports() {
   const now = useServerTime();
   return useQuery({
     queryKey: exportsKey,
@@ -62,7 +63,7 @@ export function useRequestReports() {
 }
 
 /** Hands a ready file to the share sheet, or to the browser's downloads. */
-export function useDownloadExport() {
+function useDownloadExport() {
   return useMutation({
     /** @param {string} id */
     async mutationFn(id) {
@@ -79,4 +80,20 @@ export function useDownloadExport() {
     },
     onError: () => invalidate([exportsKey]),
   });
+}
+
+/**
+ * Follows the export that was just asked for, and hands its file over once it is ready.
+ * @param {string | undefined} id
+ */
+export function useAskedExport(id) {
+  const exports = useExports();
+  const download = useDownloadExport();
+  const job = exports.data?.find((candidate) => candidate.id === id);
+  const readyId = job?.status === 'ready' ? job.id : undefined;
+  const { mutate: handOver } = download;
+  useEffect(() => {
+    if (readyId) handOver(readyId);
+  }, [readyId, handOver]);
+  return { exports, download, job, readyId };
 }

@@ -1,6 +1,5 @@
 /** @import { ReactNode } from 'react' */
-import { Screen } from '../../components/layout/Screen';
-import { QueryState } from '../../components/layout/States';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { useKeptData } from '../../data/queries/kept-data';
 
 /**
@@ -14,11 +13,5 @@ import { useKeptData } from '../../data/queries/kept-data';
 export function WhenLoaded({ title, query, children }) {
   const data = useKeptData(query);
   if (data !== undefined) return children(data);
-  return (
-    <Screen title={title}>
-      <QueryState query={{ data: undefined, error: query.error, refetch: query.refetch }}>
-        {() => null}
-      </QueryState>
-    </Screen>
-  );
+  return <LoadingScreen title={title} error={query.error} onRetry={query.refetch} />;
 }

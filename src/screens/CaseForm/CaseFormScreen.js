@@ -8,9 +8,10 @@ import { archivedRefusal } from '../../../domain/cases/case-rules.js';
 import { Callout } from '../../components/layout/Callout';
 import { DiscardDialog } from '../../components/dialogs/ConfirmDialog';
 import { SubmitOnEnter } from '../../components/form/SubmitOnEnter';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { showMessage } from '../../components/layout/messages';
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState } from '../../components/layout/States';
 import { useLeaveGuard } from '../../components/layout/useLeaveGuard';
 import { useCaseDraft } from '../../data/case-drafts';
 import { useCase } from '../../data/queries/cases';
@@ -42,11 +43,7 @@ export function CaseFormScreen({ route }) {
     );
   }
   if (id && !theCase) {
-    return (
-      <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-      </Screen>
-    );
+    return <LoadingScreen title={title} error={error} onRetry={refetch} />;
   }
   return (
     <WithDraft title={title} theCase={theCase} opensAtAddress={route.params?.at === 'address'} />
@@ -59,11 +56,7 @@ export function CaseFormScreen({ route }) {
 function WithDraft(props) {
   const drafts = useCaseDraft(props.theCase?.id);
   if (drafts.ready) return <Editor {...props} drafts={drafts} />;
-  return (
-    <Screen title={props.title}>
-      <Loading />
-    </Screen>
-  );
+  return <LoadingScreen title={props.title} />;
 }
 
 /** @param {EditorProps & { drafts: DraftStore }} props */

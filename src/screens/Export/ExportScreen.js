@@ -2,7 +2,7 @@
 /** @import { ListFilter } from '../../data/queries/exports' */
 import { mdiTrayArrowDown } from '@mdi/js';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
   canExport,
   DIALECT_OF_LANGUAGE,
@@ -22,7 +22,7 @@ import { DetailRow } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { useActor } from '../../data/session/actor';
-import { useDownloadExport, useExports, useRequestExport } from '../../data/queries/exports';
+import { useAskedExport, useRequestExport } from '../../data/queries/exports';
 import { isRefusal } from '../../data/http/failure';
 import { useOnline } from '../../data/http/reachability';
 import { useLanguage } from '../../i18n/language';
@@ -62,15 +62,8 @@ export function ExportScreen({ route: { params } }) {
     dialect: CSV_DIALECTS.find((it) => it === params?.dialect) ?? DIALECT_OF_LANGUAGE[language],
   };
 
-  const exports = useExports();
   const request = useRequestExport();
-  const download = useDownloadExport();
-  const asked = exports.data?.find(({ id }) => id === request.data?.id);
-  const readyId = asked?.status === 'ready' ? asked.id : undefined;
-  const { mutate: handOver } = download;
-  useEffect(() => {
-    if (readyId) handOver(readyId);
-  }, [readyId, handOver]);
+  const { exports, download, job: asked } = useAskedExport(request.data?.id);
 
   function start() {
     download.reset();
@@ -128,7 +121,7 @@ export function ExportScreen({ route: { params } }) {
         <ExportCoverage scope={scope} ofList={Boolean(list)} />
       )}
       <FormatChoice value={kind} onChange={choose} />
-      <RecentExports jobs={exports.data ?? []} onDownload={handOver} />
+      <RecentExports jobs={exports.data ?? []} onDownload={download.mutate} />
     </Screen>
   );
 }

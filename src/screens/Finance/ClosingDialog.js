@@ -5,12 +5,11 @@ import { closingInput } from '../../../domain/finance/finance-schemas.js';
 import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { addDays } from '../../../domain/time.js';
 import { FormDialog } from '../../components/dialogs/FormDialog';
-import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
 import { useCloseBooks } from '../../data/queries/finance';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ closedThrough: string | null, onDismiss: () => void }} props */

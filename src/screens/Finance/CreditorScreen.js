@@ -1,27 +1,23 @@
 /** @import { Period } from '../../../domain/finance/periods.js' */
-import { mdiChartBoxOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MEASURES } from '../../../domain/finance/finance-rules.js';
 import { Figures } from '../../components/finance/Figures';
-import { LineSummary } from '../../components/finance/LineSummary';
 import { PeriodField } from '../../components/finance/PeriodField';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { PagedList } from '../../components/lists/PagedList';
 import { limitedGrowth, space } from '../../components/theme/theme';
 import { useFinanceLines, useTopCreditors } from '../../data/queries/finance';
 import { useT } from '../../i18n/translate';
 import { useStatementAction } from '../documents/documentActions';
 import { CreditorsScreen } from './CreditorsScreen';
+import { LineList } from './LineList';
 import { useExportAction } from './useExportAction';
 import { usePeriod } from './usePeriod';
 
 /** @param {{ creditor: string, params: Partial<Period> }} props */
 function CreditorAccount({ creditor, params }) {
   const t = useT();
-  const navigation = useNavigation();
   const { period, setPeriod } = usePeriod(params);
   const lines = useFinanceLines({ creditor, ...period });
   const totals = useTopCreditors({ creditor, ...period });
@@ -40,8 +36,8 @@ function CreditorAccount({ creditor, params }) {
       mainAction={statement}
       secondaryAction={exporting}
     >
-      <PagedList
-        list={lines}
+      <LineList
+        lines={lines}
         header={
           <View style={styles.header}>
             <Text variant="headlineSmall" role="heading" aria-level={2} {...limitedGrowth}>
@@ -55,14 +51,6 @@ function CreditorAccount({ creditor, params }) {
             )}
           </View>
         }
-        renderItem={(line) => <LineSummary line={line} showCase />}
-        onOpen={(line) => navigation.navigate('CaseDetail', { id: line.caseId })}
-        empty={{
-          icon: mdiChartBoxOutline,
-          title: t('finance.empty.title'),
-          body: t('finance.empty.body'),
-        }}
-        rowTestID="finance-line"
       />
     </Screen>
   );

@@ -1,21 +1,17 @@
 /** @import { Measure } from '../../../domain/finance/finance-rules.js' */
 /** @import { Period } from '../../../domain/finance/periods.js' */
-import { mdiChartBoxOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { kindOf, MEASURES } from '../../../domain/finance/finance-rules.js';
 import { NO_AGENT } from '../../../domain/finance/finance-schemas.js';
 import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
 import { Figures } from '../../components/finance/Figures';
-import { LineSummary } from '../../components/finance/LineSummary';
-import { useToday } from '../../components/finance/useToday';
-import { PagedList } from '../../components/lists/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { space } from '../../components/theme/theme';
 import { useFinanceLines, useFinanceReport } from '../../data/queries/finance';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { LineList } from './LineList';
 
 /** @typedef {Period & { agentId?: string, measure?: Measure }} LinesParams */
 
@@ -26,7 +22,6 @@ import { useT } from '../../i18n/translate';
 export function FinanceLinesScreen({ route }) {
   const t = useT();
   const format = useFormat();
-  const navigation = useNavigation();
   const thisMonth = PERIOD_PRESETS.thisMonth(useToday());
   const { from, to, agentId, measure } = { ...thisMonth, ...route.params };
   const lines = useFinanceLines({ from, to, agentId, kind: measure && kindOf(measure) });
@@ -55,18 +50,7 @@ export function FinanceLinesScreen({ route }) {
       subtitle={format.range({ from, to })}
       onRefresh={() => Promise.all([lines.refetch(), report.refetch()])}
     >
-      <PagedList
-        list={lines}
-        header={header}
-        renderItem={(line) => <LineSummary line={line} showCase />}
-        onOpen={(line) => navigation.navigate('CaseDetail', { id: line.caseId })}
-        empty={{
-          icon: mdiChartBoxOutline,
-          title: t('finance.empty.title'),
-          body: t('finance.empty.body'),
-        }}
-        rowTestID="finance-line"
-      />
+      <LineList lines={lines} header={header} />
     </Screen>
   );
 }

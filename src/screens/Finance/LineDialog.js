@@ -2,11 +2,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { LINE_KINDS, lineInput } from '../../../domain/finance/finance-schemas.js';
-import { useToday } from '../../components/finance/useToday';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { showMessage } from '../../components/layout/messages';
 import { useAddLine } from '../../data/queries/finance';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { LineFields } from './LineFields';
 

@@ -4,11 +4,11 @@ import { Controller, useFormContext, useWatch } from 'react-hook-form';
 import { firstOpenDay } from '../../../domain/finance/books.js';
 import { PAYMENT_METHODS } from '../../../domain/finance/finance-schemas.js';
 import { Segments } from '../../components/controls/Segments';
-import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
 import { SelectField } from '../../components/form/SelectField';
 import { AmountField, TextField } from '../../components/form/TextField';
 import { useBooks } from '../../data/queries/finance';
+import { useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { AgentField } from './AgentField';
 

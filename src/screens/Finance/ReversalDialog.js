@@ -6,13 +6,13 @@ import { firstOpenDayFrom } from '../../../domain/finance/books.js';
 import { defaultReversalDate } from '../../../domain/finance/finance-rules.js';
 import { reversalInput } from '../../../domain/finance/finance-schemas.js';
 import { LineSummary } from '../../components/finance/LineSummary';
-import { useToday } from '../../components/finance/useToday';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
 import { useBooks, useReverseLine } from '../../data/queries/finance';
+import { useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ line: FinanceLine, onDismiss: () => void }} props */

@@ -4,10 +4,9 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { bulkLineInput, CHARGE_KINDS } from '../../../domain/finance/finance-schemas.js';
 import { parseAmount, toDecimal } from '../../../domain/finance/money.js';
 import { FormDialog } from '../../components/dialogs/FormDialog';
-import { useToday } from '../../components/finance/useToday';
 import { showMessage } from '../../components/layout/messages';
 import { useAddLineToEach } from '../../data/queries/finance';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { LineFields } from './LineFields';
 

@@ -2,7 +2,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { date } from '../../../domain/fields.js';
 import { PERIOD_PRESETS } from '../../../domain/finance/periods.js';
-import { useToday } from '../../components/finance/useToday';
+import { useToday } from '../../i18n/format';
 
 /**
  * The period lives in the address, so that a reload, a link and Back all keep it.

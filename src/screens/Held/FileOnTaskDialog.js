@@ -7,7 +7,7 @@ import { AppDialog } from '../../components/dialogs/AppDialog';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { showMessage } from '../../components/layout/messages';
 import { Row } from '../../components/layout/Row';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState, WithoutRows } from '../../components/layout/States';
 import { SearchBox } from '../../components/lists/SearchBox';
 import { Muted } from '../../components/text/Muted';
 import { useSettleHeld } from '../../data/queries/held-records';
@@ -28,7 +28,7 @@ export function FileOnTaskDialog({ record, onDismiss }) {
   const filing = useSettleHeld(record, 'file');
   const [q, setQ] = useState(record.caseReference);
   const [chosen, setChosen] = useState(/** @type {Task | null} */ (null));
-  const { items, isPending, error, refetch } = useTasks({ scope: 'office', q });
+  const list = useTasks({ scope: 'office', q });
   /** @param {Task} task */
   const nameOf = (task) => `${task.caseReference} · ${t(`common.taskType.${task.type}`)}`;
 
@@ -54,12 +54,6 @@ export function FileOnTaskDialog({ record, onDismiss }) {
     );
   }
 
-  function nothingToShow() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (isPending) return <Loading />;
-    return <EmptyState icon={mdiMagnify} title={t('held.noTask')} body={t('held.noTaskHint')} />;
-  }
-
   return (
     <AppDialog
       rows
@@ -67,8 +61,10 @@ export function FileOnTaskDialog({ record, onDismiss }) {
       header={<SearchBox label={searchLabel} value={q} onChange={setQ} />}
       onDismiss={onDismiss}
     >
-      {items.length === 0 && nothingToShow()}
-      {sortBy(items, ({ id }) => id !== record.taskId).map((task) => (
+      <WithoutRows list={list}>
+        <EmptyState icon={mdiMagnify} title={t('held.noTask')} body={t('held.noTaskHint')} />
+      </WithoutRows>
+      {sortBy(list.items, ({ id }) => id !== record.taskId).map((task) => (
         <Row
           key={task.id}
           title={nameOf(task)}

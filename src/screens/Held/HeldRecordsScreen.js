@@ -5,7 +5,7 @@ import { HELD_STATUSES, reviewsHeldRecords } from '../../../domain/held/held-sch
 import { ActionButton } from '../../components/controls/ActionButton';
 import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState, WithoutRows } from '../../components/layout/States';
 import { useHeldRecords } from '../../data/queries/held-records';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
@@ -24,14 +24,6 @@ export function HeldRecordsScreen() {
   const [dismissing, setDismissing] = useState(/** @type {HeldRecord | null} */ (null));
   if (!reviewsHeldRecords(actor)) return <NotFoundScreen />;
 
-  function nothingToShow() {
-    if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
-    if (list.isPending) return <Loading />;
-    return (
-      <EmptyState icon={mdiInboxOutline} title={t(`held.none.${status}`)} body={t('held.hint')} />
-    );
-  }
-
   return (
     <Screen title={t('held.title')} onRefresh={list.refetch}>
       <Segments
@@ -40,7 +32,9 @@ export function HeldRecordsScreen() {
         value={status}
         onChange={setStatus}
       />
-      {list.items.length === 0 && nothingToShow()}
+      <WithoutRows list={list}>
+        <EmptyState icon={mdiInboxOutline} title={t(`held.none.${status}`)} body={t('held.hint')} />
+      </WithoutRows>
       {list.items.map((record) => (
         <HeldRecordCard
           key={record.id}

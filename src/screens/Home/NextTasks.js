@@ -5,12 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import { can } from '../../../domain/permissions.js';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState, WithoutRows } from '../../components/layout/States';
 import { TaskSummary } from '../../components/TaskSummary';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 
-const shown = 3;
+const SHOWN = 3;
 
 /** Shortcuts for someone with no tasks. The first one that their flags allow is shown. */
 const OTHER_WORK = /** @type {const} */ ([
@@ -43,18 +43,14 @@ function NothingOpen() {
 export function NextTasks({ scope, list }) {
   const t = useT();
   const navigation = useNavigation();
-  const { items, isPending, error, refetch } = list;
   const seeAll = () => navigation.navigate('Tasks', { due: 'open', scope });
-
-  function nothingToShow() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return isPending ? <Loading /> : <NothingOpen />;
-  }
 
   return (
     <Section title={t('home.next')} action={{ label: t('home.seeAllTasks'), onPress: seeAll }}>
-      {items.length === 0 && nothingToShow()}
-      {items.slice(0, shown).map((task) => (
+      <WithoutRows list={list}>
+        <NothingOpen />
+      </WithoutRows>
+      {list.items.slice(0, SHOWN).map((task) => (
         <Row
           key={task.id}
           onPress={() => navigation.navigate('TaskDetail', { id: task.id })}

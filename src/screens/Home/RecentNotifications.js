@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { NotificationSummary } from '../../components/NotificationSummary';
 import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState, WithoutRows } from '../../components/layout/States';
 import { space } from '../../components/theme/theme';
 import { useNotifications } from '../../data/queries/notifications';
 import { useLanguage } from '../../i18n/language';
@@ -12,12 +12,12 @@ import { useT } from '../../i18n/translate';
 import { PushInvitation } from '../Notifications/PushInvitation';
 import { useOpenNotification } from '../Notifications/useOpenNotification';
 
-const shown = 5;
+const SHOWN = 5;
 
 export function RecentNotifications() {
   const t = useT();
   const navigation = useNavigation();
-  const { items, isPending, error, refetch } = useNotifications(useLanguage());
+  const list = useNotifications(useLanguage());
   const open = useOpenNotification();
   const seeAll = {
     label: t('common.seeAll'),
@@ -27,7 +27,7 @@ export function RecentNotifications() {
   return (
     <View style={styles.stack}>
       <Section title={t('notifications.recent')} action={seeAll}>
-        {items.slice(0, shown).map((notification) => (
+        {list.items.slice(0, SHOWN).map((notification) => (
           <Row
             key={notification.id}
             onPress={() => open(notification)}
@@ -37,15 +37,13 @@ export function RecentNotifications() {
             <NotificationSummary notification={notification} />
           </Row>
         ))}
-        {items.length === 0 && error && <ErrorState error={error} onRetry={refetch} />}
-        {isPending && <Loading />}
-        {items.length === 0 && !error && !isPending && (
+        <WithoutRows list={list}>
           <EmptyState
             icon={mdiBellOutline}
             title={t('notifications.empty')}
             body={t('notifications.emptyHint')}
           />
-        )}
+        </WithoutRows>
       </Section>
       <PushInvitation untilAsked />
     </View>

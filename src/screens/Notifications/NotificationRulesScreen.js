@@ -5,7 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { QueryState } from '../../components/layout/States';
 import { SwitchRow } from '../../components/controls/SwitchRow';
-import { isFailure } from '../../data/http/failure';
+import { isUnanswered } from '../../data/http/failure';
 import { useNotificationRules, useSetNotificationRule } from '../../data/queries/notifications';
 import { useErrorText, useT } from '../../i18n/translate';
 
@@ -34,7 +34,7 @@ function RuleSwitch({ rule: { eventType, enabled } }) {
   const errorText = useErrorText();
   /** @param {Error} error After a lost answer, the banner says what became of the save. */
   const onError = (error) =>
-    isFailure(error, 'offline', 'server') ||
+    isUnanswered(error) ||
     showMessage(t('notifications.rules.notSaved', { reason: errorText(error) }));
   return (
     <SwitchRow

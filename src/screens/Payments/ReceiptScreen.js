@@ -6,11 +6,11 @@ import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { PaymentMarks } from '../../components/finance/PaymentSummary';
 import { Callout } from '../../components/layout/Callout';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { showMessage } from '../../components/layout/messages';
 import { DetailRow, Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
-import { ErrorState, Loading } from '../../components/layout/States';
 import { Muted } from '../../components/text/Muted';
 import { limitedGrowth, useAppTheme } from '../../components/theme/theme';
 import { useReceipt } from '../../data/queries/payments';
@@ -85,9 +85,5 @@ export function ReceiptScreen({ route }) {
   const t = useT();
   const { data, error, refetch } = useReceipt(route.params);
   if (data) return <ReceiptPage receipt={data} />;
-  return (
-    <Screen title={t('payments.receipt.title')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-    </Screen>
-  );
+  return <LoadingScreen title={t('payments.receipt.title')} error={error} onRetry={refetch} />;
 }

@@ -6,13 +6,12 @@ import { useForm } from 'react-hook-form';
 import { isCancelledByWithdrawing, rescheduleInput } from '../../../domain/tasks/plan.js';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { ReasonDialog } from '../../components/dialogs/ReasonDialog';
-import { useToday } from '../../components/finance/useToday';
 import { DateTimeField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
 import { useChangePlan, useHasOpenTask } from '../../data/queries/task-management';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
 /**

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Screen } from '../../components/layout/Screen';
-import { ErrorState, Loading } from '../../components/layout/States';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { useT } from '../../i18n/translate';
 import { useTaskInHand } from '../TaskDetail/useTaskInHand';
 import { useStoredVisit } from './useVisitDraft';
@@ -21,9 +20,5 @@ export function RecordVisitScreen({ route }) {
   const task = data ?? (isOutOfSight ? drafted : undefined);
   if (task && stored.ready)
     return <VisitPage task={task} isOutOfSight={isOutOfSight} stored={stored} />;
-  return (
-    <Screen title={t('tasks.step.visit')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-    </Screen>
-  );
+  return <LoadingScreen title={t('tasks.step.visit')} error={error} onRetry={refetch} />;
 }

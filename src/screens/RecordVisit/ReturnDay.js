@@ -8,8 +8,7 @@ import { Segments } from '../../components/controls/Segments';
 import { DatePicker } from '../../components/dialogs/DatePickers';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Callout } from '../../components/layout/Callout';
-import { useNow } from '../../i18n/clock';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ form: VisitForm, tasks: TaskView[] }} props `tasks` are those that get the visit. */
@@ -18,7 +17,7 @@ export function ReturnDay({ form: { control }, tasks }) {
   const format = useFormat();
   const { field } = useController({ control, name: 'returnOn' });
   const [isPicking, setPicking] = useState(false);
-  const tomorrow = addDays(dateAt(useNow(), format.timeZone), 1);
+  const tomorrow = addDays(useToday(), 1);
   const day = field.value ?? undefined;
   const picked = day && day !== tomorrow ? format.day(day) : null;
   const dueAt = minBy(tasks, 'dueAt')?.dueAt;

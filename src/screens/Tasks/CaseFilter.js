@@ -7,7 +7,7 @@ import { AppDialog } from '../../components/dialogs/AppDialog';
 import { FilterChip, RemovableChip } from '../../components/lists/Filters';
 import { Row } from '../../components/layout/Row';
 import { SearchBox } from '../../components/lists/SearchBox';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState, WithoutRows } from '../../components/layout/States';
 import { useCopiedDetail } from '../../data/offline-copy/use-copy';
 import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
@@ -21,12 +21,7 @@ function CaseDialog({ scope, onChoose, onDismiss }) {
   const t = useT();
   const searchLabel = useSearchLabel();
   const [q, setQ] = useState('');
-  const { items, isPending, error, refetch } = useTasks({ scope, q });
-
-  function nothingToShow() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return isPending ? <Loading /> : <EmptyState icon={mdiMagnify} title={t('tasks.noCase')} />;
-  }
+  const list = useTasks({ scope, q });
 
   return (
     <AppDialog
@@ -35,8 +30,10 @@ function CaseDialog({ scope, onChoose, onDismiss }) {
       header={<SearchBox label={searchLabel} value={q} onChange={setQ} />}
       onDismiss={onDismiss}
     >
-      {items.length === 0 && nothingToShow()}
-      {uniqBy(items, 'caseId').map(({ caseId, caseReference, debtorName, address }) => (
+      <WithoutRows list={list}>
+        <EmptyState icon={mdiMagnify} title={t('tasks.noCase')} />
+      </WithoutRows>
+      {uniqBy(list.items, 'caseId').map(({ caseId, caseReference, debtorName, address }) => (
         <Row
           key={caseId}
           title={caseReference}

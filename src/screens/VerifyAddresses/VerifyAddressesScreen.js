@@ -4,8 +4,9 @@ import { mdiCheck } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { caseFilter } from '../../../domain/cases/case-schemas.js';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState, ErrorState, Loading } from '../../components/layout/States';
+import { EmptyState } from '../../components/layout/States';
 import { useCasesToVerify } from '../../data/queries/verify-addresses';
 import { useT } from '../../i18n/translate';
 import { useHandOut } from '../Import/useHandOut';
@@ -27,11 +28,7 @@ export function VerifyAddressesScreen({ route }) {
   const filter = caseFilter.safeParse(route.params).data ?? {};
   const { data, error, refetch } = useCasesToVerify(kept && { caseIds, filter });
   if (data) return <Stages cases={data} caseIds={caseIds} all={all} />;
-  return (
-    <Screen title={t('cases.verify.title')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-    </Screen>
-  );
+  return <LoadingScreen title={t('cases.verify.title')} error={error} onRetry={refetch} />;
 }
 
 /** @typedef {Map<string, 'verified' | 'doubtful' | 'skipped'>} Outcomes */

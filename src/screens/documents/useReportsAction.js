@@ -1,11 +1,11 @@
 /** @import { Action } from '../../components/controls/ActionButton' */
 import { mdiFileDocumentMultipleOutline } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { canHaveDocuments } from '../../../domain/documents/document-rules.js';
 import { AppDialog } from '../../components/dialogs/AppDialog';
 import { ErrorCallout } from '../../components/layout/ErrorCallout';
 import { Muted } from '../../components/text/Muted';
-import { useDownloadExport, useExports, useRequestReports } from '../../data/queries/exports';
+import { useAskedExport, useRequestReports } from '../../data/queries/exports';
 import { useActor } from '../../data/session/actor';
 import { useLanguage } from '../../i18n/language';
 import { useT } from '../../i18n/translate';
@@ -19,14 +19,7 @@ const NOT_BEGUN = /** @type {const} */ ({ scope: 'reports', rowsWritten: 0, rowC
  */
 function ReportsDialog({ id, refusal, onDismiss }) {
   const t = useT();
-  const exports = useExports();
-  const download = useDownloadExport();
-  const job = exports.data?.find((candidate) => candidate.id === id);
-  const readyId = job?.status === 'ready' ? job.id : undefined;
-  const { mutate: handOver } = download;
-  useEffect(() => {
-    if (readyId) handOver(readyId);
-  }, [readyId, handOver]);
+  const { exports, download, job, readyId } = useAskedExport(id);
 
   const failure = refusal ?? job?.failure ?? download.error ?? exports.error;
   return (
@@ -38,7 +31,7 @@ function ReportsDialog({ id, refusal, onDismiss }) {
         readyId !== undefined && {
           label: t('documents.download'),
           loading: download.isPending,
-          onPress: () => handOver(readyId),
+          onPress: () => download.mutate(readyId),
         }
       }
     >
