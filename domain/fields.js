@@ -87,5 +87,3 @@ export const pageOf = (item) => z.object({ items: z.array(item), next: z.string(
 /** `fullName` is null once the person's data has been deleted. */
 export const person = z.object({ id: z.string(), fullName: z.string().nullable() });
 export const acknowledged = z.object({ ok: z.literal(true) });
-
-/** @typedef {z.infer<typeof person>} Person */

@@ -20,7 +20,7 @@ import { documentRoutes } from './documents/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { financeRoutes } from './finance/routes.js';
 import { compressAnswers } from './http/compression.js';
-import { leaveOutHeldRows } from './http/digests.js';
+import { leaveOutKnownRows } from './http/digests.js';
 import { heldRoutes } from './held/routes.js';
 import { endConnections } from './http/end-connections.js';
 import { sendError } from './http/errors.js';
@@ -120,7 +120,7 @@ export async function buildApp(context, { logStream, rateLimits } = {}) {
   await app.register(
     async (api) => {
       await compressAnswers(api);
-      leaveOutHeldRows(api);
+      leaveOutKnownRows(api);
       enforceSchemas(api, routes);
       guardRoutes(api, context);
       logRequests(api);

@@ -7,7 +7,8 @@ export const OLDEST_APP = '1.1.0';
 export const LAST_SILENT_APP = '1.1.0';
 
 /** @param {string} version */
-const rank = (version) => version.split('.').reduce((sum, part) => sum * 10_000 + Number(part), 0);
+const asNumber = (version) =>
+  version.split('.').reduce((sum, part) => sum * 10_000 + Number(part), 0);
 
 /** @type {(version: string, than: string) => boolean} */
-export const isOlder = (version, than) => rank(version) < rank(than);
+export const isOlder = (version, than) => asNumber(version) < asNumber(than);

@@ -2,8 +2,11 @@
 import { isLongEnough } from '../limits.js';
 import { asSeen, nameKey, searchText } from '../text.js';
 
+/** @type {readonly CaseStatus[]} */
+export const ACTIVE_STATUSES = ['open', 'in_progress'];
+
 /** @param {CaseStatus} status */
-export const isCaseActive = (status) => status === 'open' || status === 'in_progress';
+export const isCaseActive = (status) => ACTIVE_STATUSES.includes(status);
 
 /**
  * Why a case takes no new task and no change to its tasks, if so.

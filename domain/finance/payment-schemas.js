@@ -66,7 +66,7 @@ export const cashReportSchema = z.object({
   gaps: z.array(z.object({ agent: field.person, first: z.string(), last: z.string() })),
 });
 
-/** @typedef {(typeof PAYMENT_METHODS)[number]} PaymentMethod */
+/** @typedef {import('./finance-schemas.js').PaymentMethod} PaymentMethod */
 /** @typedef {(typeof PAYMENT_STATUSES)[number]} PaymentStatus */
 /** @typedef {z.output<typeof tenderInput>} Tender */
 /** @typedef {z.output<typeof paymentInput>} PaymentInput */

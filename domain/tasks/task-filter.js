@@ -6,6 +6,7 @@ import { addDays, dateAt, endOfDay, startOfDay, startOfWeek } from '../time.js';
 
 /** Ranks up to this one belong to open tasks. It lies beyond any due time. */
 export const LAST_OPEN_RANK = 1e14;
+export const LAST_RANK = 2 * LAST_OPEN_RANK;
 
 /** @type {readonly TaskStatus[]} */
 export const FINISHED_STATUSES = ['done', 'cancelled'];
@@ -26,7 +27,7 @@ export const isOverdue = (task, now) => isOpen(task) && Date.parse(task.dueAt) <
  * @param {Pick<Task, 'status' | 'caseStatus' | 'withdrawn' | 'dueAt'>} task
  */
 export const rankOf = (task) =>
-  isOpen(task) ? Date.parse(task.dueAt) : 2 * LAST_OPEN_RANK - Date.parse(task.dueAt);
+  isOpen(task) ? Date.parse(task.dueAt) : LAST_RANK - Date.parse(task.dueAt);
 
 /** @type {(a: Task, b: Task) => number} */
 export const compareTasks = (a, b) => rankOf(a) - rankOf(b) || (a.id < b.id ? -1 : 1);
@@ -53,9 +54,9 @@ export function rankRanges({ due, dueFrom, dueTo, status }, now, zone) {
     return [[Math.max(first, from), Math.min(last, to)]];
   }
   /** @type {[number, number]} */
-  const noLongerOpen = [2 * LAST_OPEN_RANK - to, 2 * LAST_OPEN_RANK - from];
+  const noLongerOpen = [LAST_RANK - to, LAST_RANK - from];
   if (status && isFinished(status)) return [noLongerOpen];
-  return dueFrom || dueTo ? [[from, to], noLongerOpen] : [[0, 2 * LAST_OPEN_RANK]];
+  return dueFrom || dueTo ? [[from, to], noLongerOpen] : [[0, LAST_RANK]];
 }
 
 /** @type {(value: number, range: [number, number]) => boolean} */

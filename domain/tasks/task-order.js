@@ -3,7 +3,7 @@
 import { referenceOrder } from '../cases/case-rules.js';
 import { byKey } from '../sorting.js';
 import { lastVisitTime } from './progress.js';
-import { LAST_OPEN_RANK, rankOf } from './task-filter.js';
+import { LAST_OPEN_RANK, LAST_RANK, rankOf } from './task-filter.js';
 
 /** Each is stored in the column of its name. */
 export const TASK_KEYS = {
@@ -23,13 +23,12 @@ export const TASK_KEYS = {
  */
 export function partsOfList({ sort, order }) {
   const descending = order === 'desc';
-  const last = 2 * LAST_OPEN_RANK;
-  if (!sort) return [{ ranks: [0, last], key: 'rank', descending: false }];
-  if (sort === 'reference') return [{ ranks: [0, last], key: 'referenceOrder', descending }];
-  if (sort === 'lastVisit') return [{ ranks: [0, last], key: 'lastVisitAt', descending }];
+  if (!sort) return [{ ranks: [0, LAST_RANK], key: 'rank', descending: false }];
+  if (sort === 'reference') return [{ ranks: [0, LAST_RANK], key: 'referenceOrder', descending }];
+  if (sort === 'lastVisit') return [{ ranks: [0, LAST_RANK], key: 'lastVisitAt', descending }];
   return [
     { ranks: [0, LAST_OPEN_RANK], key: 'rank', descending },
-    { ranks: [LAST_OPEN_RANK + 1, last], key: 'rank', descending: !descending },
+    { ranks: [LAST_OPEN_RANK + 1, LAST_RANK], key: 'rank', descending: !descending },
   ];
 }
 

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import * as z from 'zod';
 import { isOlder, LAST_SILENT_APP } from '../../domain/accounts/app-versions.js';
 import { toIso } from '../../domain/time.js';
-import { SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+import { liveSessions } from '../auth/sessions.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { sortedName } from './read-users.js';
 
@@ -20,15 +20,12 @@ const positionOf = ({ needsUpdate, fullName, userId, id }) =>
  */
 export async function listDevices({ database, settings, now }, councilId, { cursor, limit }) {
   const after = readCursor(cursor, z.string()) ?? '';
-  const sessions = await database.db
-    .selectFrom('memberships as m')
-    .innerJoin('sessions as s', 's.userId', 'm.userId')
+  const sessions = await liveSessions(database.db, now())
+    .innerJoin('memberships as m', 'm.userId', 's.userId')
     .select(['s.id', 's.deviceName as name', 's.appVersion', 's.lastSeenAt', 's.userId'])
     .select((eb) => eb.ref('m.fullName').$notNull().as('fullName'))
     .where('m.councilId', '=', councilId)
     .where('m.active', '=', 1)
-    .where('s.ended', '=', 0)
-    .where('s.lastSeenAt', '>=', now() - SESSION_IDLE_LIMIT)
     .execute();
   const devices = sessions
     .map((session) => ({

@@ -12,6 +12,16 @@ export const newToken = () => randomBytes(32).toString('base64url');
 /** @param {string} token */
 export const hashToken = (token) => hash('sha256', token, 'base64url');
 
+/**
+ * The sign-ins (`s`) that have neither been ended nor lain idle too long.
+ * @param {Db} db @param {number} now
+ */
+export const liveSessions = (db, now) =>
+  db
+    .selectFrom('sessions as s')
+    .where('s.ended', '=', 0)
+    .where('s.lastSeenAt', '>=', now - SESSION_IDLE_LIMIT);
+
 /** @type {(transaction: Transaction, userId: string, deviceName?: string | null, appVersion?: string) => Promise<string>} */
 export async function startSession({ db, now }, userId, deviceName, appVersion) {
   const token = newToken();

@@ -19,7 +19,7 @@ export const caseHolder = (actor) => (can(actor, 'case.view_all') ? undefined : 
  * case's tasks, where it would otherwise read every task that the person ever had.
  * @type {(userId: string) => RawBuilder<boolean>}
  */
-export const heldBy = (userId) => sql`(c."createdBy" = ${userId} or exists (
+export const isCaseOf = (userId) => sql`(c."createdBy" = ${userId} or exists (
   select 1 from tasks where "caseId" = c.id and "assigneeId" = ${userId} limit 1 offset 0))`;
 
 /** @type {(userId: string, councilId: string) => RawBuilder<unknown>} */
@@ -51,7 +51,7 @@ export function visibleCases(db, actor, ids) {
   const query = ids
     ? cases.where('c.id', 'in', ids).where(inCouncil('c.councilId', actor.councilId))
     : cases.where('c.councilId', '=', actor.councilId);
-  return caseHolder(actor) ? query.where(heldBy(actor.id)) : query;
+  return caseHolder(actor) ? query.where(isCaseOf(actor.id)) : query;
 }
 
 /**

@@ -1,9 +1,18 @@
-/** @import { AddressInput } from '../../domain/cases/address-schemas.js' */
+/** @import { AddressInput, Place } from '../../domain/cases/address-schemas.js' */
 /** @import { Point } from '../../domain/tasks/check-in.js' */
 /** @import { Tables } from '../db/tables.js' */
 /** @import { Work } from '../http/write.js' */
 import { FINISHED_STATUSES } from '../../domain/tasks/task-filter.js';
 import { bit, insertRows, newId } from '../db/rows.js';
+
+/** @type {(row: Pick<Tables['addresses'], keyof Place>) => Place} */
+export const placeOf = ({ text, lat, lon, verified, approximate }) => ({
+  text,
+  lat,
+  lon,
+  verified: Boolean(verified),
+  approximate: Boolean(approximate),
+});
 
 /** @type {(councilId: string, address: AddressInput) => Tables['addresses']} */
 export const addressRow = (councilId, address) => ({

@@ -3,7 +3,7 @@
 /** @import { Db } from '../db/tables.js' */
 import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
-import { caseHolder, heldBy } from './access.js';
+import { caseHolder, isCaseOf } from './access.js';
 
 /**
  * The courts of the cases that this person may see. It hops from one court to the next in the
@@ -11,7 +11,7 @@ import { caseHolder, heldBy } from './access.js';
  * @type {(db: Db, actor: Member) => Promise<string[]>}
  */
 export async function listCourts(db, actor) {
-  const visible = caseHolder(actor) ? heldBy(actor.id) : sql`true`;
+  const visible = caseHolder(actor) ? isCaseOf(actor.id) : sql`true`;
   /** @type {RawBuilder<{ name: string }>} */
   const query = sql`
     with recursive courts (name) as (

@@ -15,14 +15,14 @@ import { readCursor, toPage } from '../http/paging.js';
 import { comesAfter, inOrder, positionBy, withTotal } from '../http/sorted-lists.js';
 import { inGroup } from '../notifications/groups.js';
 import { amongCasesOf, caseHolder } from './access.js';
-import { AWAITS_TASK, presentCase, withAddresses } from './read.js';
+import { AWAITS_TASK, IS_ACTIVE, presentCase, withAddresses } from './read.js';
 import { FEW_CASES, holdsWords } from './search.js';
 
 /**
  * Word for word the condition of the index `cases_to_verify`, which is not used otherwise.
  * @type {RawBuilder<boolean>}
  */
-const TO_VERIFY = sql`c."addressVerified" = 0 and c.status in ('open', 'in_progress')`;
+const TO_VERIFY = sql`c."addressVerified" = 0 and ${IS_ACTIVE}`;
 
 const SORTED_INDEXES = { referenceOrder: 'cases_by_reference', lastVisitAt: 'cases_by_visit' };
 

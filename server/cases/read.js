@@ -5,6 +5,7 @@
 import { sql } from 'kysely';
 import pick from 'lodash/pick.js';
 import { restrict, TEXT_FIELDS } from '../../domain/cases/case-fields.js';
+import { ACTIVE_STATUSES } from '../../domain/cases/case-rules.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { can } from '../../domain/permissions.js';
 import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
@@ -12,10 +13,14 @@ import { toIso } from '../../domain/time.js';
 import { balanceOf } from '../finance/balances.js';
 import { progressOf } from '../tasks/progress.js';
 import { visibleCases } from './access.js';
+import { placeOf } from './addresses.js';
+
+/** The case (`c`) is active. The statuses are written out, or no partial index could match. */
+export const IS_ACTIVE = sql`c.status in (${sql.join(ACTIVE_STATUSES.map((status) => sql.lit(status)))})`;
 
 /**
  * A cancelled task counts for nothing, unless the agent had served the case before she heard. The
- * offset is there for the same reason as in `heldBy`.
+ * offset is there for the same reason as in `isCaseOf`.
  * @type {RawBuilder<boolean>}
  */
 export const AWAITS_TASK = sql`(c.status = 'open' and c.served = 0
@@ -29,19 +34,16 @@ const ofOpenTasks = (column, mayHaveOne) => sql`case when ${mayHaveOne} then (
   select ${sql.ref(column)} from tasks where "caseId" = c.id and ${sql.ref(column)} is not null
     and rank <= ${sql.lit(LAST_OPEN_RANK)} order by 1 limit 1) end`;
 
-/** It is part of a visit, and so for whoever sees the case. */
-const RETURN_ON = ofOpenTasks(
-  'returnOn',
-  sql`c.attempts > 0 and c.status in ('open', 'in_progress')`,
-);
+/** A day of return is part of a visit, so whoever sees the case may read it. */
+const RETURN_ON = ofOpenTasks('returnOn', sql`c.attempts > 0 and ${IS_ACTIVE}`);
 
 /**
- * It is a note on a task, which may be anyone's.
+ * The reason is a note on a task that may be anyone's, so it takes both flags.
  * @type {(actor: Member) => RawBuilder<string | null>}
  */
-const obstacleFor = (actor) =>
+const blockedReasonFor = (actor) =>
   can(actor, 'case.view_parties') && can(actor, 'task.view_all')
-    ? ofOpenTasks('blockedReason', sql`c.status in ('open', 'in_progress')`)
+    ? ofOpenTasks('blockedReason', IS_ACTIVE)
     : sql`null`;
 
 /** @param {SelectQueryBuilder<Tables & { c: Tables['cases'] }, 'c', {}>} cases @param {Member} actor */
@@ -55,7 +57,7 @@ export const withAddresses = (cases, actor) =>
     .select(['c.attempts', 'c.lastOutcome', 'c.lastVisitAt', 'c.served'])
     .select(AWAITS_TASK.as('awaitsTask'))
     .select(RETURN_ON.as('returnOn'))
-    .select(obstacleFor(actor).as('blockedReason'));
+    .select(blockedReasonFor(actor).as('blockedReason'));
 
 /** @param {Db} db @param {Member} actor @param {string[]} [ids] */
 export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, actor, ids), actor);
@@ -64,11 +66,7 @@ export const selectCases = (db, actor, ids) => withAddresses(visibleCases(db, ac
 
 /** @param {CaseRow} row */
 export const addressOf = (row) => ({
-  text: row.text,
-  lat: row.lat,
-  lon: row.lon,
-  verified: Boolean(row.verified),
-  approximate: Boolean(row.approximate),
+  ...placeOf(row),
   layer: row.layer,
   verifyConfidence: row.verifyConfidence,
   unverifiedReason: row.unverifiedReason,

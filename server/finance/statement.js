@@ -7,13 +7,13 @@ import { setImmediate } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
-import { creditorKey } from '../../domain/cases/case-rules.js';
+import { ACTIVE_STATUSES, creditorKey } from '../../domain/cases/case-rules.js';
 import { standingOn, TOTAL_OF_KIND, wasActiveDuring } from '../../domain/finance/finance-rules.js';
 import { toDecimal } from '../../domain/finance/money.js';
 import { can } from '../../domain/permissions.js';
 import { NOT_VISITED, withVisit } from '../../domain/tasks/progress.js';
 import { addDays, endOfDay, startOfDay, toIso } from '../../domain/time.js';
-import { heldBy } from '../cases/access.js';
+import { isCaseOf } from '../cases/access.js';
 import { found, refuse } from '../http/refusal.js';
 import { creditorOn } from './attribution.js';
 import { readBooks } from './books.js';
@@ -55,7 +55,7 @@ function findCandidates(db, actor, { key, from, to, timeZone }) {
     .where('creditorKey', '=', key)
     .where('createdAt', '<=', endOfDay(addDays(to, MARGIN_DAYS), timeZone))
     .where((eb) =>
-      eb('status', 'in', ['open', 'in_progress']).or(
+      eb('status', 'in', ACTIVE_STATUSES).or(
         'updatedAt',
         '>=',
         startOfDay(addDays(from, -MARGIN_DAYS), timeZone),
@@ -64,7 +64,7 @@ function findCandidates(db, actor, { key, from, to, timeZone }) {
   return db
     .selectFrom(current.union(withLines).union(formerly).as('candidates'))
     .innerJoin('cases as c', 'c.id', 'candidates.caseId')
-    .$if(!can(actor, 'case.view_all'), (query) => query.where(heldBy(actor.id)))
+    .$if(!can(actor, 'case.view_all'), (query) => query.where(isCaseOf(actor.id)))
     .select(['c.id', 'c.reference', 'c.debtorName', creditorOn(to).as('creditorAtEnd')])
     .orderBy('c.referenceOrder')
     .orderBy('c.id')

@@ -4,7 +4,7 @@
 /** @import { Db } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
 import { DAY } from '../../domain/time.js';
-import { hashToken, newToken, SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+import { hashToken, liveSessions, newToken } from '../auth/sessions.js';
 import { insertRows } from '../db/rows.js';
 
 const HAND_IN_PERIOD = 30 * DAY;
@@ -28,12 +28,9 @@ export async function grantHandIns({ db, now }, userId, councilId) {
     .where('councilId', '=', councilId)
     .executeTakeFirst();
   if (!membership?.active) return;
-  const sessions = await db
-    .selectFrom('sessions')
+  const sessions = await liveSessions(db, now)
     .select('tokenHash')
     .where('userId', '=', userId)
-    .where('ended', '=', 0)
-    .where('lastSeenAt', '>=', now - SESSION_IDLE_LIMIT)
     .execute();
   const holders = [laterSignInOf(userId), ...sessions.map(({ tokenHash }) => tokenHash)];
   const grant = /** @type {const} */ ({ userId, until: now + HAND_IN_PERIOD, spent: 0 });

@@ -16,7 +16,7 @@ import { conflict, found, refuse } from '../http/refusal.js';
 import { announceCases } from '../notifications/announce.js';
 import { voidPayment } from '../payments/rows.js';
 import { fileHeldPayment } from '../payments/take.js';
-import { holdTask } from '../tasks/lock.js';
+import { lockTaskUnchecked } from '../tasks/lock.js';
 import { saveFieldEvent, saveReturnDay } from '../tasks/save-events.js';
 import { announceHeld } from './hold.js';
 import { readHeldEntries, selectHeldRecords } from './read.js';
@@ -27,7 +27,7 @@ import { readHeldEntries, selectHeldRecords } from './read.js';
 const holdsPayment = ({ body }) => Boolean(JSON.parse(body).payment);
 
 /** @param {Work} work @param {string} id @param {number} entryCount */
-async function takeRecord(work, id, entryCount) {
+async function lockRecord(work, id, entryCount) {
   const { db, actor } = work;
   await lockCouncil(work, actor.councilId);
   const query = selectHeldRecords(db, actor.councilId).where('r.id', '=', id);
@@ -111,8 +111,8 @@ async function filePhoto(work, task, userId, photo) {
 
 /** @type {(work: Work, id: string, input: { taskId: string, entryCount: number }) => Promise<{ id: string }>} */
 export async function fileRecord(work, id, { taskId, entryCount }) {
-  const { record, entries } = await takeRecord(work, id, entryCount);
-  const task = await holdTask(work, taskId);
+  const { record, entries } = await lockRecord(work, id, entryCount);
+  const task = await lockTaskUnchecked(work, taskId);
   const [photos, others] = partition(entries, { kind: 'photo' });
   for (const entry of others) {
     const event = eventOf(task, record, entry);
@@ -135,7 +135,7 @@ export async function fileRecord(work, id, { taskId, entryCount }) {
 
 /** @type {(work: Work, id: string, input: { reason: string, entryCount: number }) => Promise<{ id: string }>} */
 export async function dismissRecord(work, id, { reason, entryCount }) {
-  const { record, entries } = await takeRecord(work, id, entryCount);
+  const { record, entries } = await lockRecord(work, id, entryCount);
   for (const entry of entries) {
     if (entry.kind === 'photo') await releaseVisit(work, record.originId, entry);
     if (holdsPayment(entry)) await voidPayment(work, 'entryId', entry.id);

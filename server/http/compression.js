@@ -2,7 +2,7 @@ import { constants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 
 /** A route's `compress`, for large answers that are seldom asked for and wait on a slow link. */
-export const TIGHTER = {
+export const TIGHT_COMPRESSION = {
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } },
   zlibOptions: { level: 6 },
 };

@@ -14,11 +14,11 @@ export const readDigests = (joined = '') => new Set(joined.match(EACH_DIGEST));
 /**
  * @template T
  * @param {T[]} items As their response schema lets them out.
- * @param {Set<string>} held
+ * @param {Set<string>} known
  */
-export function withoutHeld(items, held) {
+export function withoutKnown(items, known) {
   const digests = items.map((item) => digestOf(JSON.stringify(item)));
-  return { items: items.filter((_, index) => !held.has(digests[index])), digests };
+  return { items: items.filter((_, index) => !known.has(digests[index])), digests };
 }
 
 /**
@@ -26,13 +26,14 @@ export function withoutHeld(items, held) {
  * and in `items` only the rows that the caller lacks.
  * @param {FastifyInstance} api
  */
-export function leaveOutHeldRows(api) {
+export function leaveOutKnownRows(api) {
   api.addHook('onSend', async ({ method, headers }, reply, payload) => {
-    const held = headers['x-held'];
-    if (method !== 'GET' || typeof held !== 'string' || typeof payload !== 'string') return payload;
+    const known = headers['x-held'];
+    if (method !== 'GET' || typeof known !== 'string' || typeof payload !== 'string')
+      return payload;
     if (!String(reply.getHeader('content-type')).includes('json')) return payload;
     const page = JSON.parse(payload);
     if (!Array.isArray(page?.items) || page.digests) return payload;
-    return JSON.stringify({ ...page, ...withoutHeld(page.items, readDigests(held)) });
+    return JSON.stringify({ ...page, ...withoutKnown(page.items, readDigests(known)) });
   });
 }

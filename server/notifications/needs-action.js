@@ -7,7 +7,7 @@ import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
 import { DAY } from '../../domain/time.js';
 
 /** Older trouble is found in the lists. The limit keeps the filter quick after years of work. */
-const CALLS_FOR = 30 * DAY;
+const NEEDS_ACTION_FOR = 30 * DAY;
 
 const NO_REMEDY_SINCE = sql`not exists (
   select 1 from task_events as e left join location_checks as l on l.id = e.id
@@ -30,7 +30,7 @@ export function needsAction(reader, now) {
       and (select ${isOverdue} and ${inSight} from tasks as t where t.id = g."recordId"))`;
   const isHeld = sql`(select status from held_records where id = n."targetId") = 'held'`;
 
-  return sql`(n.trouble = 1 and n.at > ${now - CALLS_FOR} and case n."eventType"
+  return sql`(n.trouble = 1 and n.at > ${now - NEEDS_ACTION_FOR} and case n."eventType"
     when 'task_blocked' then ${itsOpenTask(sql`t.status = 'blocked'`)}
     when 'check_in_failed' then ${itsOpenTask(NO_REMEDY_SINCE)}
     when 'overdue' then ${itsOpenTask(isOverdue)} or ${anyOverdueInGroup}

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import { id as idField } from '../../domain/fields.js';
-import { digestOf, readDigests, withoutHeld } from '../http/digests.js';
+import { digestOf, readDigests, withoutKnown } from '../http/digests.js';
 import { readCursor, toPage } from '../http/paging.js';
 
 /** Some 20 kB once compressed: a few seconds on the slowest mobile network. */
@@ -52,7 +52,7 @@ async function pageOfMissing({ ids, read }, { have, limit }) {
 async function pageOfAll({ ids, read }, { have, cursor, limit }) {
   const after = readCursor(cursor, idField) ?? '';
   const page = toPage(ids.filter((id) => id > after).sort(), limit, (id) => id);
-  return { ...withoutHeld(await read(page.items), readDigests(have)), next: page.next };
+  return { ...withoutKnown(await read(page.items), readDigests(have)), next: page.next };
 }
 
 /**

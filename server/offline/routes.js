@@ -7,7 +7,7 @@ import { withLatestEvents } from '../../domain/tasks/timeline.js';
 import { attachmentsToKeep } from '../attachments/offline.js';
 import { readCaseDetails } from '../cases/detail.js';
 import { casesToCache } from '../cases/offline.js';
-import { TIGHTER } from '../http/compression.js';
+import { TIGHT_COMPRESSION } from '../http/compression.js';
 import { digestOf } from '../http/digests.js';
 import { tasksToCache } from '../tasks/offline.js';
 import { readVisibleTasks, withEvents } from '../tasks/read.js';
@@ -28,7 +28,7 @@ export function offlineRoutes(api, context) {
   api.get(
     '/offline/tasks',
     {
-      compress: TIGHTER,
+      compress: TIGHT_COMPRESSION,
       schema: {
         summary: 'The tasks that a phone keeps, with their events',
         querystring: copyQuery,
@@ -51,7 +51,7 @@ export function offlineRoutes(api, context) {
   api.get(
     '/offline/cases',
     {
-      compress: TIGHTER,
+      compress: TIGHT_COMPRESSION,
       schema: {
         summary: 'The cases that a phone keeps, with their tasks and history',
         querystring: copyQuery,
@@ -74,7 +74,7 @@ export function offlineRoutes(api, context) {
   api.get(
     '/offline/attachments',
     {
-      compress: TIGHTER,
+      compress: TIGHT_COMPRESSION,
       schema: {
         summary: 'The files on the cases of your open tasks, the most urgent first',
         querystring: keptListQuery,

@@ -10,7 +10,7 @@ import { NO_HOLDING } from '../../domain/finance/payment-rules.js';
 import { gapsIn, receiptNumberOf } from '../../domain/finance/receipt-numbers.js';
 import { can } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
-import { caseHolder, heldBy } from '../cases/access.js';
+import { caseHolder, isCaseOf } from '../cases/access.js';
 import { creditorNameOfLine } from '../finance/attribution.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { found } from '../http/refusal.js';
@@ -34,7 +34,7 @@ function visiblePayments(db, actor) {
     .selectFrom('payments as p')
     .leftJoin('cases as c', (join) => {
       const ofPayment = join.onRef('c.id', '=', 'p.caseId');
-      return isKeptToOwnCases ? ofPayment.on(heldBy(actor.id)) : ofPayment;
+      return isKeptToOwnCases ? ofPayment.on(isCaseOf(actor.id)) : ofPayment;
     })
     .leftJoin('memberships as m', (join) =>
       join.onRef('m.councilId', '=', 'p.councilId').onRef('m.userId', '=', 'p.agentId'),

@@ -22,8 +22,8 @@ export const selectMembers = (db) =>
     ]);
 
 /**
- * Holds memberships until the commit. Call it once, before any case is held: see "Locks" in
- * docs/architecture.md.
+ * Holds memberships until the commit. Call it once, before any case is held: docs/architecture.md
+ * gives the order of the locks.
  * @param {Transaction & { actor: { councilId: string } }} work
  * @param {string[]} userIds
  */

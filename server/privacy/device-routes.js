@@ -3,7 +3,7 @@ import { councilDeviceSchema, deviceSchema } from '../../domain/accounts/privacy
 import { toIso } from '../../domain/time.js';
 import { listDevices } from '../admin/read-devices.js';
 import { audit } from '../audit/record.js';
-import { SESSION_IDLE_LIMIT } from '../auth/sessions.js';
+import { liveSessions } from '../auth/sessions.js';
 import { found } from '../http/refusal.js';
 import { OK } from '../http/schemas.js';
 import { write } from '../http/write.js';
@@ -21,12 +21,9 @@ export function deviceRoutes(api, context) {
       },
     },
     async ({ signIn }) => {
-      const sessions = await context.database.db
-        .selectFrom('sessions')
+      const sessions = await liveSessions(context.database.db, context.now())
         .select(['id', 'deviceName as name', 'createdAt', 'lastSeenAt'])
         .where('userId', '=', signIn.userId)
-        .where('ended', '=', 0)
-        .where('lastSeenAt', '>=', context.now() - SESSION_IDLE_LIMIT)
         .orderBy('lastSeenAt', 'desc')
         .execute();
       const items = sessions.map((session) => ({

@@ -9,15 +9,16 @@ import { rankOf } from '../../domain/tasks/task-filter.js';
 import { overRefusal } from '../../domain/tasks/task-steps.js';
 import { dueTime, toIso } from '../../domain/time.js';
 import { lockCases } from '../cases/access.js';
+import { placeOf } from '../cases/addresses.js';
 import { bit, insertRows, newId } from '../db/rows.js';
-import { conflict, notFound, refuse, refuseIf } from '../http/refusal.js';
+import { conflict, refuse, refuseIf } from '../http/refusal.js';
 import { restartReminders } from '../notifications/reminders.js';
 import { nextVersion, raisedVersion } from '../restore/epoch.js';
 import { lockMembers } from '../people/members.js';
 import { refuseDoubles } from './doubles.js';
-import { lockTasks } from './lock.js';
+import { lockVisibleTasks } from './lock.js';
 import { NO_VISITS } from './progress.js';
-import { readTasksUnchecked, readVisibleTasks } from './read.js';
+import { readTasksUnchecked } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /**
@@ -29,19 +30,8 @@ const lockAssignees = async (work, ids) =>
     .filter(({ active }) => active)
     .map(({ id, fullName }) => ({ id, fullName }));
 
-/**
- * Locks and reads tasks that a manager is about to change, all or none.
- * @type {(work: Work, ids: string[]) => Promise<StoredTask[]>}
- */
-export async function takeTasks(work, ids) {
-  await lockTasks(work, ids);
-  const tasks = await readVisibleTasks(work.db, work.actor, 't.id', ids);
-  if (tasks.length < new Set(ids).size) throw notFound();
-  return tasks;
-}
-
 /** @param {Db} db @param {{ id: string }[]} cases */
-async function withAddresses(db, cases) {
+async function readPlaces(db, cases) {
   const rows = await db
     .selectFrom('cases as c')
     .innerJoin('addresses as a', 'a.id', 'c.addressId')
@@ -52,10 +42,7 @@ async function withAddresses(db, cases) {
       cases.map(({ id }) => id),
     )
     .execute();
-  return rows.map(({ id, verified, approximate, ...place }) => ({
-    id,
-    address: { ...place, verified: Boolean(verified), approximate: Boolean(approximate) },
-  }));
+  return rows.map((row) => ({ id: row.id, address: placeOf(row) }));
 }
 
 /** @type {(work: Work, input: BulkTaskInput) => Promise<StoredTask[]>} */
@@ -69,7 +56,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
   if (input.doubles) await refuseDoubles(work, caseIds, input.type, input.doubles);
   const shares =
     input.share === 'district'
-      ? shareByDistrict(await withAddresses(db, cases), assigneeIds)
+      ? shareByDistrict(await readPlaces(db, cases), assigneeIds)
       : shareOut(caseIds, assigneeIds);
   const assigneeOf = Object.fromEntries(
     shares.flatMap((share) => share.caseIds.map((id) => [id, share.assigneeId])),
@@ -119,7 +106,7 @@ export async function createTasks(work, { caseIds, assigneeIds, ...input }) {
 export async function reassignTasks(work, seen, assigneeId, note) {
   const versions = new Map(seen.map(({ id, version }) => [id, version]));
   const [assignee] = await lockAssignees(work, [assigneeId]);
-  const tasks = await takeTasks(work, [...versions.keys()]);
+  const tasks = await lockVisibleTasks(work, [...versions.keys()]);
   if (tasks.some((task) => task.version !== versions.get(task.id))) throw conflict();
   for (const task of tasks) refuseIf(overRefusal(task));
   if (!assignee) throw refuse('assignee_unknown', 'assigneeId');

@@ -20,7 +20,7 @@ import { notFound, refuse } from '../http/refusal.js';
 import { findReceipt } from '../http/write.js';
 import { takePayment } from '../payments/take.js';
 import { nextVersion } from '../restore/epoch.js';
-import { holdTask } from './lock.js';
+import { lockTaskUnchecked } from './lock.js';
 import { saveFieldEvent, saveReturnDay, saveStatusChange } from './save-events.js';
 
 /** @typedef {ReturnType<typeof readClocks>} Clocks */
@@ -44,14 +44,14 @@ export function readClocks({ headers }, { capturedAt, clockOffsetMs }, receivedA
 
 /** @param {Work} work @param {string} id @param {Clocks} clocks */
 async function openTask(work, id, clocks) {
-  const task = await holdTask(work, id);
-  const held = firstAssignment(task, work.actor.id);
-  if (!held && !canSeeTask(work.actor, task)) throw notFound();
-  const assignedAt = Date.parse((held ?? task.events[0]).at);
+  const task = await lockTaskUnchecked(work, id);
+  const assignment = firstAssignment(task, work.actor.id);
+  if (!assignment && !canSeeTask(work.actor, task)) throw notFound();
+  const assignedAt = Date.parse((assignment ?? task.events[0]).at);
   const time = correctTime({ ...clocks, assignedAt });
   return {
     task,
-    held,
+    assignment,
     stamp: { id: newId(), key: work.key, receivedAt: clocks.receivedAt, ...time },
   };
 }
@@ -104,8 +104,8 @@ async function staleness({ db, actor }, task, { version, after, follows }) {
  * @returns {Promise<{ refusal: string } | { task: StoredTaskDetail }>}
  */
 export async function changeStatus(work, id, change, clocks) {
-  const { task, held, stamp } = await openTask(work, id, clocks);
-  if (!held && !managesTask(task, work.actor)) throw refuse('not_allowed');
+  const { task, assignment, stamp } = await openTask(work, id, clocks);
+  if (!assignment && !managesTask(task, work.actor)) throw refuse('not_allowed');
 
   const stale = await staleness(work, task, change);
   const result = stale ? { refusal: stale } : applyChange(task, change, work.actor, stamp);

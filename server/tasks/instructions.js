@@ -3,7 +3,7 @@ import { isRestrictedField } from '../../domain/cases/case-fields.js';
 import { overRefusal } from '../../domain/tasks/task-steps.js';
 import { conflict, refuse, refuseIf } from '../http/refusal.js';
 import { refuseIfChanged } from '../http/seen.js';
-import { takeTasks } from './assign.js';
+import { lockVisibleTasks } from './lock.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /**
@@ -13,7 +13,7 @@ import { saveOfficeEvents } from './save-events.js';
  * @param {{ instructions?: string | null, version?: number, seen?: object }} change
  */
 export async function changeInstructions(work, id, { version, seen, ...change }) {
-  const [task] = await takeTasks(work, [id]);
+  const [task] = await lockVisibleTasks(work, [id]);
   if (isRestrictedField(work.actor, 'instructions')) throw refuse('not_allowed');
   refuseIf(overRefusal(task));
   if (version && version !== task.version) throw conflict();

@@ -1,8 +1,8 @@
 /** @import { Work } from '../http/write.js' */
-/** @import { StoredTaskDetail } from './read.js' */
+/** @import { StoredTask, StoredTaskDetail } from './read.js' */
 import { lockCasesAmong } from '../cases/access.js';
-import { found } from '../http/refusal.js';
-import { readTaskUnchecked } from './read.js';
+import { found, notFound } from '../http/refusal.js';
+import { readTaskUnchecked, readVisibleTasks } from './read.js';
 
 /**
  * Holds the tasks' cases until the commit. Read the tasks afterwards, in a statement of their own.
@@ -17,7 +17,18 @@ export function lockTasks(work, ids) {
  * Locks and reads any task of the council: the caller decides what this person may do with it.
  * @type {(work: Work, id: string) => Promise<StoredTaskDetail>}
  */
-export async function holdTask(work, id) {
+export async function lockTaskUnchecked(work, id) {
   await lockTasks(work, [id]);
   return found(await readTaskUnchecked(work.db, work.actor, id));
+}
+
+/**
+ * Locks and reads tasks that a manager is about to change, all or none.
+ * @type {(work: Work, ids: string[]) => Promise<StoredTask[]>}
+ */
+export async function lockVisibleTasks(work, ids) {
+  await lockTasks(work, ids);
+  const tasks = await readVisibleTasks(work.db, work.actor, 't.id', ids);
+  if (tasks.length < new Set(ids).size) throw notFound();
+  return tasks;
 }

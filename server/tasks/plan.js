@@ -1,4 +1,4 @@
-/** @import { RawBuilder, UpdateObject } from 'kysely' */
+/** @import { UpdateObject } from 'kysely' */
 /** @import { PlanChange } from '../../domain/tasks/plan.js' */
 /** @import { TaskEvent } from '../../domain/tasks/task-schemas.js' */
 /** @import { Tables } from '../db/tables.js' */
@@ -7,48 +7,44 @@
 import { sql } from 'kysely';
 import partition from 'lodash/partition.js';
 import { isCancelledByWithdrawing, planRefusal } from '../../domain/tasks/plan.js';
-import { LAST_OPEN_RANK } from '../../domain/tasks/task-filter.js';
+import { rankOf } from '../../domain/tasks/task-filter.js';
 import { dueTime, toIso } from '../../domain/time.js';
 import { refuse, refuseIf } from '../http/refusal.js';
 import { restartReminders } from '../notifications/reminders.js';
 import { raisedVersion } from '../restore/epoch.js';
-import { takeTasks } from './assign.js';
+import { lockVisibleTasks } from './lock.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /** @typedef {{ taskIds: string[], reason: string }} Decision */
-
-/**
- * `rankOf` a task that is open, and of one that is not, for many rows at once.
- * @type {Record<'open' | 'notOpen', RawBuilder<number>>}
- */
-const RANK = {
-  open: sql`"dueAt"`,
-  notOpen: sql`${sql.lit(2 * LAST_OPEN_RANK)} - "dueAt"`,
-};
 
 /**
  * The tasks that the change applies to. One that an agent has just finished does not hold up the
  * rest of a batch; the call is refused only if none is left.
  * @type {(work: Work, ids: string[], change: PlanChange) => Promise<StoredTask[]>}
  */
-async function takeThoseFor(work, ids, change) {
-  const tasks = await takeTasks(work, ids);
+async function lockThoseFor(work, ids, change) {
+  const tasks = await lockVisibleTasks(work, ids);
   const concerned = tasks.filter((task) => !planRefusal(task, change));
   if (concerned.length === 0) refuseIf(planRefusal(tasks[0], change));
   return concerned;
 }
 
 /**
+ * Makes one change to these tasks, and gives each the rank that follows from it.
  * @param {Work} work
  * @param {StoredTask[]} tasks
- * @param {UpdateObject<Tables, 'tasks'>} values
+ * @param {Partial<StoredTask>} change
+ * @param {UpdateObject<Tables, 'tasks'>} columns The same change, as it is stored.
  */
-async function updateTasks({ db, now }, tasks, values) {
+async function updateTasks({ db, now }, tasks, change, columns) {
   if (tasks.length === 0) return;
   const ids = tasks.map(({ id }) => id);
+  const ranks = tasks.map(
+    (task) => sql`when ${task.id} then cast(${rankOf({ ...task, ...change })} as bigint)`,
+  );
   await db
     .updateTable('tasks')
-    .set({ ...values, updatedAt: now })
+    .set({ ...columns, rank: sql`case id ${sql.join(ranks, sql` `)} end`, updatedAt: now })
     .where('id', 'in', ids)
     .execute();
 }
@@ -69,11 +65,11 @@ export async function rescheduleTasks(work, { taskIds, reason: note, ...input })
   const dueAt = dueTime(input.dueAt, work.actor.timeZone);
   if (dueAt < work.now) throw refuse('due_in_past', 'dueAt');
   const to = toIso(dueAt);
-  const open = await takeThoseFor(work, taskIds, 'reschedule');
+  const open = await lockThoseFor(work, taskIds, 'reschedule');
   const moving = open.filter((task) => task.dueAt !== to);
   if (moving.length === 0) return 0;
 
-  await updateTasks(work, moving, { dueAt, rank: dueAt });
+  await updateTasks(work, moving, { dueAt: to }, { dueAt });
   await restartReminders(work, moving);
   await saveOfficeEvents(
     work,
@@ -88,12 +84,12 @@ export async function rescheduleTasks(work, { taskIds, reason: note, ...input })
 
 /** @type {(work: Work, decision: Decision) => Promise<number>} */
 export async function withdrawTasks(work, { taskIds, reason: note }) {
-  const tasks = await takeThoseFor(work, taskIds, 'withdraw');
+  const tasks = await lockThoseFor(work, taskIds, 'withdraw');
   const [unstarted, started] = partition(tasks, isCancelledByWithdrawing);
   const status = 'cancelled';
   const version = raisedVersion(work.context);
-  await updateTasks(work, unstarted, { status, version, rank: RANK.notOpen });
-  await updateTasks(work, started, { withdrawn: 1, rank: RANK.notOpen });
+  await updateTasks(work, unstarted, { status }, { status, version });
+  await updateTasks(work, started, { withdrawn: true }, { withdrawn: 1 });
   await saveOfficeEvents(work, [
     ...eventsFor(unstarted, { status }, (task) => ({
       kind: 'status',
@@ -108,8 +104,8 @@ export async function withdrawTasks(work, { taskIds, reason: note }) {
 
 /** @type {(work: Work, decision: Decision) => Promise<number>} */
 export async function reinstateTasks(work, { taskIds, reason: note }) {
-  const tasks = await takeThoseFor(work, taskIds, 'reinstate');
-  await updateTasks(work, tasks, { withdrawn: 0, rank: RANK.open });
+  const tasks = await lockThoseFor(work, taskIds, 'reinstate');
+  await updateTasks(work, tasks, { withdrawn: false }, { withdrawn: 0 });
   await saveOfficeEvents(
     work,
     eventsFor(tasks, { withdrawn: false }, () => ({ kind: 'reinstated', note })),

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { restrict } from '../../domain/cases/case-fields.js';
 import { canReadWorkOf, canSeeTask } from '../../domain/permissions.js';
 import { toIso } from '../../domain/time.js';
+import { placeOf } from '../cases/addresses.js';
 import { inCouncil } from '../db/in-council.js';
 import { balanceOf } from '../finance/balances.js';
 import { readEventsOfTask, readEventsOfTasks } from './events.js';
@@ -57,13 +58,7 @@ export function presentTask(row, actor) {
     progress: progressOf(row),
     blockedReason: canReadWorkOf(actor, row.blockedBy) ? row.blockedReason : null,
     addressId: row.addressId,
-    address: {
-      text: row.text,
-      lat: row.lat,
-      lon: row.lon,
-      verified: Boolean(row.verified),
-      approximate: Boolean(row.approximate),
-    },
+    address: placeOf(row),
     caseAddress: row.caseAddress ?? undefined,
     assigneeId: row.assigneeId,
     assignee: { id: row.assigneeId, fullName: row.fullName },

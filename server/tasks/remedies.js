@@ -10,14 +10,14 @@ import { markPositionCorrected } from '../cases/history.js';
 import { refuseIf } from '../http/refusal.js';
 import { refuseIfChanged } from '../http/seen.js';
 import { announceCases } from '../notifications/announce.js';
-import { takeTasks } from './assign.js';
+import { lockVisibleTasks } from './lock.js';
 import { readTasksUnchecked } from './read.js';
 import { saveOfficeEvents } from './save-events.js';
 
 /** @type {(work: Work, id: string, correction: Point & { reason: string, seen?: object }) => Promise<void>} */
 export async function correctPosition(work, id, { reason, seen, ...point }) {
   const { db, actor } = work;
-  const [task] = await takeTasks(work, [id]);
+  const [task] = await lockVisibleTasks(work, [id]);
   refuseIf(overRefusal(task));
   refuseIfChanged(task.address, seen);
   const { caseId, caseReference: reference } = task;
@@ -49,7 +49,7 @@ export async function correctPosition(work, id, { reason, seen, ...point }) {
 
 /** @type {(work: Work, id: string, input: { reason: string }) => Promise<void>} */
 export async function liftLocation(work, id, { reason }) {
-  const [task] = await takeTasks(work, [id]);
+  const [task] = await lockVisibleTasks(work, [id]);
   refuseIf(overRefusal(task));
   if (!task.requiresLocation) return;
   await work.db

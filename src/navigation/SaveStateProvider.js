@@ -1,7 +1,7 @@
 /** @import { ReactNode } from 'react' */
 import { SaveState } from '../components/form/SaveState';
 import { OPENING_A_CASE } from '../data/queries/cases';
-import { useLostAnswers } from '../data/queries/receipts';
+import { useLostAnswers } from '../data/queries/lost-answers';
 import { useIsSaving } from '../data/queries/write';
 import { useCan } from '../data/session/actor';
 import { navigationRef } from './navigationRef';

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { toIso } from '../../../domain/time.js';
+import { MINUTE, toIso } from '../../../domain/time.js';
 
 /**
  * Writes instants as the council's clock read them, in a form that spreadsheets take for a time.
@@ -10,7 +10,7 @@ export function localTimeIn(timeZone) {
   // Far quicker than making a moment for every cell.
   return (/** @type {string} */ instant) => {
     const time = Date.parse(instant);
-    return toIso(time - (zone?.utcOffset(time) ?? 0) * 60_000)
+    return toIso(time - (zone?.utcOffset(time) ?? 0) * MINUTE)
       .slice(0, 16)
       .replace('T', ' ');
   };

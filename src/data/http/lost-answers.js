@@ -5,8 +5,7 @@ import omit from 'lodash/omit.js';
 import { createStore } from 'zustand/vanilla';
 import { reportAs } from '../../device/report-error.js';
 import { parseRow, removeRows, rowsUnder, saveWork } from '../storage.js';
-import { ApiFailure, isFailure } from './failure';
-import { isUnanswered } from './failure.js';
+import { ApiFailure, isFailure, isUnanswered } from './failure';
 
 /**
  * A save that the server may or may not have. It holds nothing of what was typed.

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY } from '../../../domain/time.js';
 import { listPhotoFiles, removePhotoFile } from '../../device/photo-files';
 import { CACHE_AREA, readRow, removeRows, tryToWrite } from '../storage.js';
 
 /** When each photo was first found to be nobody's. */
 const ROW = 'orphan-photos';
-const GRACE_MS = 24 * 60 * 60 * 1000;
+const GRACE_MS = DAY;
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** Rows are searched as text, so that one in a format that this version cannot read counts too. */

@@ -1,19 +1,24 @@
+/** @import { Topic } from '../../../domain/live-protocol.js' */
 /** @import { Workspace } from '../session/workspace' */
 import { Mutex } from 'async-mutex';
 import uniq from 'lodash/uniq.js';
 import { ApiFailure, isRefusal } from '../http/failure.js';
-import { attachmentsKey } from '../queries/attachments';
 import { device } from '../session/this-device';
 import { kindOf, requestOf } from './kinds.js';
 import { sendForOtherCouncils } from './other-councils.js';
 import { isWaiting } from './outbox-entry.js';
 
 /**
- * The queries that the server's answers have outdated. A topic heads its queries' keys.
+ * A topic heads the keys of its queries.
+ * @param {Topic[]} topics
+ */
+const keysOf = (topics) => uniq(topics).map((topic) => [topic]);
+
+/**
+ * The queries that the server's answers have outdated.
  * @param {Parameters<typeof kindOf>[0][]} answered
  */
-const outdatedBy = (answered) =>
-  uniq(answered.flatMap((entry) => kindOf(entry).refreshes)).map((topic) => [topic]);
+const outdatedBy = (answered) => keysOf(answered.flatMap((entry) => kindOf(entry).refreshes));
 
 /** @param {Workspace} workspace */
 function createSender(workspace) {
@@ -61,7 +66,7 @@ function createSender(workspace) {
   return {
     fieldWork: lane(() => sendOwn(workspace.sendFieldWork)),
     photos: lane(() =>
-      sendOwn(() => workspace.sendPhotos(() => workspace.invalidate([attachmentsKey]))),
+      sendOwn(() => workspace.sendPhotos(() => workspace.invalidate(keysOf(['attachments'])))),
     ),
 
     readings: lane(async () => {

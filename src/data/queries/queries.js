@@ -4,7 +4,7 @@ import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy.js';
 import { useEffect, useMemo, useState } from 'react';
 import { reportAs } from '../../device/report-error.js';
-import { fetchChangedRows } from './held-rows';
+import { fetchChangedRows } from './changed-rows';
 import { MAX_ROW_BYTES } from '../offline-copy/fit-rows.js';
 import { prefixOf, readRow, tryToWrite } from '../storage.js';
 import { sessionStore } from '../session/session-store';

@@ -1,5 +1,4 @@
 /** @import { Unfinished } from '../draft-contents.js' */
-/** @import { Request } from '../http/http.js' */
 /** @import { Device } from '../offline-work.js' */
 /** @import { KeptPhoto } from '../outbox/outbox-entry.js' */
 /** @import { Owner } from '../storage.js' */

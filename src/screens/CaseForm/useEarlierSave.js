@@ -6,7 +6,7 @@ import { fieldsTypedSince } from '../../../domain/cases/case-form.js';
 import { showMessage } from '../../components/layout/messages';
 import { useCaseDraft } from '../../data/case-drafts';
 import { OPENING_A_CASE, useCase } from '../../data/queries/cases';
-import { useLostAnswers } from '../../data/queries/receipts';
+import { useLostAnswers } from '../../data/queries/lost-answers';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { useShownValues } from './useCaseForm';

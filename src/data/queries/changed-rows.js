@@ -13,15 +13,15 @@ const rowsByList = new WeakMap();
  * @param {object} list its rows are remembered for as long as it lives
  */
 export async function fetchChangedRows(http, request, list) {
-  const held = rowsByList.get(list) ?? new Map();
+  const known = rowsByList.get(list) ?? new Map();
   // A proxy may drop an empty header.
-  const headers = { 'X-Held': [...held.keys()].join('') || 'none' };
+  const headers = { 'X-Held': [...known.keys()].join('') || 'none' };
   const { digests, ...page } = await http({ ...request, headers });
   const sent = page.items.values();
   /** @type {[string, unknown][]} */
   const rows = digests.map((/** @type {string} */ digest) => [
     digest,
-    held.get(digest) ?? sent.next().value,
+    known.get(digest) ?? sent.next().value,
   ]);
   rowsByList.set(list, new Map(rows));
   return { ...page, items: rows.map(([, row]) => row) };
