@@ -12,6 +12,7 @@ import {
   startedTask,
   statusShown,
 } from '../support/screens/tasks';
+import { watchTimers } from '../support/screens/timers';
 
 const locationTask = (changes) => startedTask({ requiresLocation: true, ...changes });
 const standAt = (metres, accuracyM = 20) => {
@@ -71,13 +72,13 @@ test.each([
 
 /** Starts a check-in, and answers what ends its 20 seconds. A request's timer can be as long. */
 async function checkInUntilTimeout() {
-  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const timers = watchTimers();
   const ofFix = ([callback, delay]) =>
     delay === 20_000 && `${callback}`.includes('location_timeout');
   await checkIn();
-  await waitFor(() => expect(timers.mock.calls.some(ofFix)).toBe(true));
-  const [giveUp] = timers.mock.calls.findLast(ofFix);
-  timers.mockRestore();
+  await waitFor(() => expect(timers.set.some(ofFix)).toBe(true));
+  const [giveUp] = timers.set.findLast(ofFix);
+  timers.stop();
   return giveUp;
 }
 

@@ -14,6 +14,7 @@ import { office, openLink, phone, press, renderApp, screen, waitFor } from '../s
 import { photoOnPhone } from '../support/screens/files';
 import { push } from '../support/screens/push-stand-ins';
 import { onServer, serverRecords } from '../support/screens/tasks';
+import { watchTimers } from '../support/screens/timers';
 
 const [SUCCESS, NOTE] = [1, 'Madame Témoin was out.'];
 const [[, onAppState]] = AppState.addEventListener.mock.calls.slice(-1);
@@ -218,11 +219,11 @@ test('a task whose call hangs ends itself, so that the system plans the next', a
   const calls = watchNotes();
   phone.holdsBack = /notes/;
   phone.goOnline();
-  const timers = jest.spyOn(globalThis, 'setTimeout');
+  const timers = watchTimers();
   const woken = system.wake();
   await waitFor(() => expect(calls.open).toBe(1));
-  const [timeIsUp] = timers.mock.calls.find(([, delay]) => delay === 3 * MINUTE);
-  timers.mockRestore();
+  const [timeIsUp] = timers.set.find(([, delay]) => delay === 3 * MINUTE);
+  timers.stop();
   timeIsUp();
   await woken;
   expect([calls.open, (await outboxRows()).length, system.tasks.size]).toEqual([1, 1, 1]);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, StyleSheet } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, Modal, StyleSheet } from 'react-native';
 import { endDismissal } from '../../../src/components/dialogs/Overlay';
 import { resumeTaps } from '../../../src/components/layout/TapGuard';
 import { writeSession } from '../../../src/data/session/stored-session';
@@ -60,22 +60,40 @@ function isGuarded(element) {
   return StyleSheet.flatten(element.props.style).pointerEvents === 'none';
 }
 
-/** A deliberate tap: the moment for which a new screen ignores taps has passed. */
-export async function tap(control) {
+const isMounted = (element) =>
+  element === screen.UNSAFE_root || (element.parent !== null && isMounted(element.parent));
+
+/**
+ * A deliberate tap: the moment for which a new screen ignores taps has passed.
+ * Answers false if the control went away first.
+ */
+async function tryToTap(control) {
   act(endDismissal);
   act(resumeTaps);
   // A screen that is still being drawn may not have heard, or may have started another pause.
-  while (isGuarded(control)) {
+  while (isMounted(control) && isGuarded(control)) {
     await new Promise((resolve) => setTimeout(resolve));
     act(resumeTaps);
   }
+  if (!isMounted(control)) return false;
   await act(async () => void fireEvent.press(control));
+  return true;
 }
 
-/** Waits for the control with this name, then presses it. A dialog's control comes first. */
+export async function tap(control) {
+  if (!(await tryToTap(control))) throw new Error('The control went away before the tap.');
+}
+
+/** A dialog covers the screen, whose controls a finger reaches only once it has closed. */
+function uncovered() {
+  const modal = screen.UNSAFE_queryByType(Modal);
+  return modal ? within(modal) : screen;
+}
+
+/** Waits until a control with this name is within reach, then presses it. */
 export async function press(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await tap(controls.at(-1));
+  const controls = await waitFor(() => uncovered().getAllByRole(role, { name, disabled: false }));
+  if (!(await tryToTap(controls.at(-1)))) await press(name, role);
 }
 
 export async function type(label, text) {
