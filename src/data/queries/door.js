@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { isSameDoor } from '../../../domain/rounds/doors.js';
 import { nextStop } from '../../../domain/rounds/round.js';
-import { isOpen } from '../../../domain/tasks/task-filter.js';
+import { compareTasks, isOpen } from '../../../domain/tasks/task-filter.js';
 import { useOwnTasks, useRound } from './round';
 
 /**
@@ -14,9 +14,9 @@ export function useTasksAtDoor({ id, address }) {
   const { tasks } = useOwnTasks();
   return useMemo(
     () =>
-      tasks.filter(
-        (other) => other.id !== id && isOpen(other) && isSameDoor(address, other.address),
-      ),
+      tasks
+        .filter((other) => other.id !== id && isOpen(other) && isSameDoor(address, other.address))
+        .sort(compareTasks),
     [tasks, id, address],
   );
 }

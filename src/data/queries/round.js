@@ -60,8 +60,7 @@ export function useOwnTasks() {
     const touched = new Set(entries.map(({ task }) => task?.id));
     return [...items.values()]
       .filter(({ assigneeId }) => assigneeId === author.id)
-      .map((task) => (touched.has(task.id) ? viewOf(task, entries, author) : task))
-      .sort(compareTasks);
+      .map((task) => (touched.has(task.id) ? viewOf(task, entries, author) : task));
   }, [items, entries, author]);
   return { tasks, isLoaded };
 }
@@ -100,12 +99,13 @@ export function useRound(chosenDay) {
   const day = chosenDay && chosenDay > today ? chosenDay : today;
   const own = useOwnTasks();
   // A moment late, so that hundreds of doors slow neither a tap nor the opening of a task.
-  const tasks = useDeferredValue(own.isLoaded ? own.tasks : NOT_LOADED, NOT_LOADED);
+  const late = useDeferredValue(own.isLoaded ? own.tasks : NOT_LOADED, NOT_LOADED);
+  const tasks = useMemo(() => [...late].sort(compareTasks), [late]);
   const [stored, save] = usePlan(day, today);
   const plan = stored ?? NO_PLAN;
   const stops = useMemo(() => stopsOf(tasks, { day, zone, plan }), [tasks, day, zone, plan]);
 
-  const isReady = tasks !== NOT_LOADED && stored !== undefined;
+  const isReady = late !== NOT_LOADED && stored !== undefined;
   const ids = taskIdsAt(stops);
   const unplanned = isReady ? difference(ids, plan.order).join() : '';
   const keep = useLatestCallback(save);
