@@ -3,6 +3,7 @@
 /** @import { TableLayout } from '../table/Table' */
 /** @import { Pages } from './EndlessList' */
 /** @import { Selection } from './useSelection' */
+import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useT } from '../../i18n/translate';
 import { Table } from '../table/Table';
@@ -35,6 +36,10 @@ export function FilteredList({ views, search, chips, count, note, table, ...prop
   const { onUnsort, renderItem, ...rows } = props;
   const t = useT();
   const isWide = useIsWide();
+  // A table takes long to draw, so the screen around it answers the click first.
+  const isDue = useDeferredValue(true, !isWide);
+  if (!isDue) return null;
+
   const { sort, order } = table.sorting;
   const column = table.columns.find(({ sorting }) => sorting?.sort === sort);
   const sorted = t(`lists.sorted.${order}`, { name: column && t(column.title) });

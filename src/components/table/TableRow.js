@@ -1,6 +1,7 @@
+/** @import { ReactNode } from 'react' */
 /** @import { GestureResponderEvent, PressableStateCallbackType } from 'react-native' */
 /** @import { Translate } from '../../i18n/translate' */
-/** @import { PlacedColumn } from './columns' */
+/** @import { PlacedColumn, Words } from './columns' */
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
@@ -27,6 +28,39 @@ const STEPS = { ArrowUp: -1, ArrowDown: 1 };
  * @property {(item: Item, step: number, withShift: boolean) => void} onStep
  * @property {string} [testID]
  */
+
+/** @type {<Item>(column: PlacedColumn<Item>, item: Item, words: Words) => ReactNode} */
+function contentOf({ cell, under }, item, words) {
+  const [own, tucked] = [cell(item, words), under?.(item, words, true)];
+  return (
+    <>
+      {typeof own === 'string' ? <CellText>{own}</CellText> : own}
+      {typeof tucked === 'string' ? (
+        <CellText small tone="muted">
+          {tucked}
+        </CellText>
+      ) : (
+        tucked
+      )}
+    </>
+  );
+}
+
+/**
+ * @template Item
+ * @param {Pick<RowProps<Item>, 'item' | 'columns'>} props
+ */
+function PlainCells({ item, columns }) {
+  const words = { t: useT(), format: useFormat() };
+  return columns.slice(1).map((column) => (
+    <View key={column.title} role="cell" style={column.style}>
+      {contentOf(column, item, words)}
+    </View>
+  ));
+}
+
+/** Those after the first, which a tick leaves as they are. */
+const OtherCells = /** @type {typeof PlainCells} */ (memo(PlainCells));
 
 /**
  * @template {{ id: string }} Item
@@ -60,24 +94,7 @@ function PlainRow({ item, index, columns, nameOf, checked, wasOpened, buttons, .
     },
   };
 
-  /** @param {PlacedColumn<Item>} column */
-  function contentOf({ cell, under }) {
-    const [own, tucked] = [cell(item, words), under?.(item, words, true)];
-    return (
-      <>
-        {typeof own === 'string' ? <CellText>{own}</CellText> : own}
-        {typeof tucked === 'string' ? (
-          <CellText small tone="muted">
-            {tucked}
-          </CellText>
-        ) : (
-          tucked
-        )}
-      </>
-    );
-  }
-
-  const [first, ...others] = columns;
+  const [first] = columns;
   return (
     // The whole row takes a click. Keys and screen readers use the controls inside it.
     <Pressable
@@ -106,14 +123,10 @@ function PlainRow({ item, index, columns, nameOf, checked, wasOpened, buttons, .
           onPress={pressing('name')}
           style={styles.name}
         >
-          {contentOf(first)}
+          {contentOf(first, item, words)}
         </Pressable>
       </View>
-      {others.map((column) => (
-        <View key={column.title} role="cell" style={column.style}>
-          {contentOf(column)}
-        </View>
-      ))}
+      <OtherCells item={item} columns={columns} />
     </Pressable>
   );
 }
