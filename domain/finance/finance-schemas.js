@@ -83,6 +83,8 @@ export const lineSchema = z.object({
   label: z.string().nullable(),
   /** For a collection that was taken at the door. */
   payment: z.object({ id: z.string(), receiptNumber: z.string() }).nullable(),
+  /** Its cash or cheque has yet to be handed over. */
+  withAgent: z.boolean(),
   reversesId: z.string().nullable(),
   reversedById: z.string().nullable(),
   reason: z.string().nullable(),

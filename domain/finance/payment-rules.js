@@ -7,7 +7,7 @@ import { toCents, toDecimal } from './money.js';
 /** A card payment or a transfer never passes through the agent's hands. */
 export const CARRIED_METHODS = /** @type {const} */ (['cash', 'cheque']);
 
-/** @param {Pick<Payment, 'method' | 'handedOverAt'> & { status: string }} payment */
+/** @param {{ method: string | null, status?: string | null, handedOverAt?: unknown }} payment */
 export const isWithAgent = ({ method, handedOverAt, status }) =>
   CARRIED_METHODS.some((carried) => carried === method) && !handedOverAt && status !== 'void';
 
@@ -29,6 +29,12 @@ export const keepsTheBooks = (actor) => can(actor, 'finance.view') && can(actor,
 
 /** @type {(actor: Actor, agentId: string) => boolean} */
 export const mayConfirmHandOver = (actor, agentId) => keepsTheBooks(actor) && actor.id !== agentId;
+
+/**
+ * A void payment leaves what its agent holds, so that takes a second person, as a hand-over does.
+ * @type {(actor: Actor, payment: { agentId: string | null, withAgent: boolean }) => boolean}
+ */
+export const mayVoidPayment = (actor, { agentId, withAgent }) => !withAgent || actor.id !== agentId;
 
 /** @param {{ amount: string }[]} payments */
 export const totalCents = (payments) => sumBy(payments, ({ amount }) => toCents(amount));

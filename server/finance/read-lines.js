@@ -7,6 +7,7 @@ import { date, id as idField } from '../../domain/fields.js';
 import { effectOnBalance, owed, TOTAL_OF_KIND } from '../../domain/finance/finance-rules.js';
 import { NO_AGENT } from '../../domain/finance/finance-schemas.js';
 import { toDecimal } from '../../domain/finance/money.js';
+import { isWithAgent } from '../../domain/finance/payment-rules.js';
 import { canReadWorkOf } from '../../domain/permissions.js';
 import { dateAt, toIso } from '../../domain/time.js';
 import { visibleCases } from '../cases/access.js';
@@ -23,7 +24,7 @@ const selectLines = (db, actor) =>
     .leftJoin('finance_lines as reversal', 'reversal.reversesId', 'l.id')
     .leftJoin('payments as p', 'p.lineId', 'l.id')
     .selectAll('l')
-    .select(['p.id as paymentId', 'p.receiptNumber'])
+    .select(['p.id as paymentId', 'p.receiptNumber', 'p.status', 'p.handedOverAt'])
     .select(['c.reference as caseReference', 'reversal.id as reversedById']);
 
 /** @type {(row: InferResult<ReturnType<typeof selectLines>>[number], actor: Member) => FinanceLine} */
@@ -37,6 +38,7 @@ const presentLine = (row, actor) => ({
     row.paymentId && row.receiptNumber
       ? { id: row.paymentId, receiptNumber: row.receiptNumber }
       : null,
+  withAgent: row.paymentId !== null && isWithAgent(row),
   createdAt: toIso(row.createdAt),
 });
 

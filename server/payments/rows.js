@@ -1,9 +1,12 @@
 /** @import { PaymentInput } from '../../domain/finance/payment-schemas.js' */
 /** @import { Db, Tables } from '../db/tables.js' */
 /** @import { Transaction } from '../db/transact.js' */
+/** @import { Work } from '../http/write.js' */
 import { toCents } from '../../domain/finance/money.js';
+import { isWithAgent, mayVoidPayment } from '../../domain/finance/payment-rules.js';
 import { readReceiptNumber } from '../../domain/finance/receipt-numbers.js';
 import { newId } from '../db/rows.js';
+import { refuse } from '../http/refusal.js';
 import { audience, hint } from '../live/hints.js';
 
 /** @typedef {Tables['payments']} PaymentRow */
@@ -54,14 +57,23 @@ export async function isNumberUsed(db, { id, councilId }, receiptNumber) {
 
 /**
  * Voids the receipt, if there is one, of a reversed line or a dismissed held entry.
- * @type {(transaction: Transaction, column: 'lineId' | 'entryId', id: string) => Promise<void>}
+ * @type {(work: Work, column: 'lineId' | 'entryId', id: string) => Promise<void>}
  */
-export async function voidPayment(transaction, column, id) {
-  const voided = await transaction.db
-    .updateTable('payments')
-    .set({ status: 'void' })
+export async function voidPayment(work, column, id) {
+  const { db, actor } = work;
+  const payment = await db
+    .selectFrom('payments')
+    .selectAll()
     .where(column, '=', id)
-    .returning(['councilId', 'agentId'])
-    .execute();
-  if (voided.length > 0) announcePayments(transaction, voided);
+    .executeTakeFirst();
+  if (!payment) return;
+  if (!mayVoidPayment(actor, { ...payment, withAgent: isWithAgent(payment) })) {
+    throw refuse(
+      'own_payment',
+      undefined,
+      'Someone else must cancel a payment that you still hold.',
+    );
+  }
+  await db.updateTable('payments').set({ status: 'void' }).where('id', '=', payment.id).execute();
+  announcePayments(work, [payment]);
 }

@@ -152,3 +152,23 @@ test('a manager reads a held payment, and filing it books it', async () => {
   await press('File');
   await waitFor(async () => expect(await collections(task)).toHaveLength(1));
 });
+
+test('a manager is not offered to reverse the cash that she holds, and is warned of an agent’s', async () => {
+  const task = await office.newTask();
+  await pay(office.as('manager'), task, { amount: '70' });
+  await pay(office.as('agent'), task, { amount: '500' });
+  await renderApp('manager', { path: `/cases/${task.caseId}` });
+  await screen.findByRole('button', { name: 'Reverse: Collection, €500.00' });
+  expect(screen.getAllByTestId('finance-line')).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: 'Reverse: Collection, €70.00' })).toBeNull();
+  await press('Reverse: Collection, €500.00');
+  await screen.findByText(/has not handed this payment over, and will no longer be asked for it/);
+});
+
+test('a manager may file her own held cash, but not dismiss it', async () => {
+  const rights = ['task.assign', 'task.view_all', 'finance.view', 'finance.edit'];
+  await pay(await office.addPerson('keeper', rights), await office.newTask({ assignee: 'keeper' }));
+  await renderApp('keeper', { path: '/held-records' });
+  await screen.findByRole('button', { name: 'File on a task' });
+  expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+});

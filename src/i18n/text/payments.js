@@ -49,6 +49,8 @@ export const en = {
   cash: 'Cash',
   cheque: 'Cheques',
   holding: 'Cash {{cash}} · Cheques {{cheque}}',
+  leavesHolding:
+    '{{agent}} has not handed this payment over, and will no longer be asked for it. Take in any money that was really paid, then add it as a collection.',
   withAgents: 'Cash and cheques with agents',
   gaps: {
     title: 'Missing receipts',
@@ -69,6 +71,7 @@ export const en = {
   },
   errors: {
     own_hand_over: 'Someone else must confirm what you hand over.',
+    own_payment: 'Someone else must cancel a payment that you still hold.',
     holds_a_payment: 'It holds a payment, so it needs someone who may see and enter money.',
   },
 };
@@ -125,6 +128,8 @@ export const fr = {
   cash: 'Espèces',
   cheque: 'Chèques',
   holding: 'Espèces\u00a0{{cash}} · Chèques\u00a0{{cheque}}',
+  leavesHolding:
+    '{{agent}} n’a pas remis ce paiement, qui ne lui sera plus demandé. Récupérez la somme réellement versée, puis saisissez-la comme encaissement.',
   withAgents: 'Espèces et chèques détenus par les agents',
   gaps: {
     title: 'Reçus manquants',
@@ -145,6 +150,7 @@ export const fr = {
   },
   errors: {
     own_hand_over: 'Une autre personne doit confirmer ce que vous remettez.',
+    own_payment: 'Une autre personne doit annuler un paiement que vous détenez encore.',
     holds_a_payment:
       'Il contient un paiement : il faut quelqu’un qui peut voir et saisir des écritures.',
   },

@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { reversalRefusal } from '../../../domain/finance/finance-rules.js';
+import { mayVoidPayment } from '../../../domain/finance/payment-rules.js';
 import { ActionButton, IconAction } from '../../components/controls/ActionButton';
 import { Figures } from '../../components/finance/Figures';
 import { LineSummary } from '../../components/finance/LineSummary';
@@ -11,6 +12,7 @@ import { Row } from '../../components/layout/Row';
 import { ErrorState, QueryState } from '../../components/layout/States';
 import { space, touchTarget } from '../../components/theme/theme';
 import { useCaseBalance, useFinanceLines } from '../../data/queries/finance';
+import { useActor } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { ReceiptLink } from '../Payments/ReceiptLink';
@@ -43,6 +45,7 @@ function Balance({ balance }) {
 export function CaseLedger({ caseId, onReverse }) {
   const t = useT();
   const format = useFormat();
+  const actor = useActor();
   const balance = useCaseBalance(caseId);
   const lines = useFinanceLines({ caseId, limit: PAGE });
   const isEmpty = !lines.isPending && !lines.error && lines.items.length === 0;
@@ -56,7 +59,7 @@ export function CaseLedger({ caseId, onReverse }) {
     });
     return (
       <View style={styles.reverse}>
-        {!reversalRefusal(line) && (
+        {!reversalRefusal(line) && mayVoidPayment(actor, line) && (
           <IconAction icon={mdiUndoVariant} label={label} onPress={() => onReverse(line)} />
         )}
       </View>

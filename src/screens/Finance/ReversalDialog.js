@@ -9,15 +9,17 @@ import { LineSummary } from '../../components/finance/LineSummary';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/TextField';
 import { FormDialog } from '../../components/dialogs/FormDialog';
+import { Callout } from '../../components/layout/Callout';
 import { showMessage } from '../../components/layout/messages';
 import { Muted } from '../../components/text/Muted';
 import { useBooks, useReverseLine } from '../../data/queries/finance';
-import { useToday } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ line: FinanceLine, onDismiss: () => void }} props */
 export function ReversalDialog({ line, onDismiss }) {
   const t = useT();
+  const format = useFormat();
   const reverse = useReverseLine(line.id);
   const latest = defaultReversalDate(line, useToday());
   const closedThrough = useBooks().data?.closedThrough ?? null;
@@ -41,6 +43,11 @@ export function ReversalDialog({ line, onDismiss }) {
         <LineSummary line={line} />
       </View>
       <Muted>{t('finance.reversal.explained')}</Muted>
+      {line.withAgent && line.agent && (
+        <Callout tone="warning">
+          {t('payments.leavesHolding', { agent: format.person(line.agent) })}
+        </Callout>
+      )}
       <TextField control={control} name="reason" label={t('common.reason')} multiline autoFocus />
       <DateField
         control={control}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { isWithAgent, mayVoidPayment } from '../../../domain/finance/payment-rules.js';
 import { HELD_KINDS } from '../../../domain/held/held-schemas.js';
 import { FileGrid } from '../../components/attachments/FileGrid';
 import { ActionButton } from '../../components/controls/ActionButton';
@@ -12,6 +13,7 @@ import { Section } from '../../components/layout/Section';
 import { Muted } from '../../components/text/Muted';
 import { Restricted } from '../../components/text/Restricted';
 import { space } from '../../components/theme/theme';
+import { useActor } from '../../data/session/actor';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 import { useAttachmentTile } from '../attachments/useAttachmentTile';
@@ -55,7 +57,9 @@ export function HeldRecordCard({ record, onFile, onDismiss }) {
   const format = useFormat();
   const navigation = useNavigation();
   const tileOf = useAttachmentTile();
+  const actor = useActor();
   const { status, taskId, user } = record;
+  const withAgent = record.entries.some(({ payment }) => payment && isWithAgent(payment));
   const [photos, others] = partition(record.entries, ({ name }) => name !== null);
   const tiles = photos.map(({ id, name, at }) =>
     tileOf({ id, name: name ?? '', mime: 'image/jpeg', uploadedBy: user, createdAt: at }),
@@ -83,7 +87,9 @@ export function HeldRecordCard({ record, onFile, onDismiss }) {
       )}
       {status === 'held' && (
         <View style={styles.actions}>
-          <ActionButton label={t('held.dismiss')} onPress={onDismiss} />
+          {mayVoidPayment(actor, { agentId: user.id, withAgent }) && (
+            <ActionButton label={t('held.dismiss')} onPress={onDismiss} />
+          )}
           <ActionButton mode="contained" label={t('held.file')} onPress={onFile} />
         </View>
       )}
