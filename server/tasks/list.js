@@ -108,6 +108,7 @@ export async function listTasks({ database, now }, actor, filter) {
     return [index, [TASK_KEYS[parts[index].key](task), task.id]];
   });
   // Counting would gather the many cases again and then read the whole list.
-  if (found.many && page.next) return page;
+  if (found.many && page.next && filter.total && !filter.cursor)
+    return { ...page, uncounted: true };
   return withTotal(db, page, filter, () => wholeList({ database, now }, actor, filter, found));
 }

@@ -55,6 +55,10 @@ export function taskRoutes(api, context) {
         response: {
           200: pageOf(taskSchema).extend({
             total: z.number().optional(),
+            uncounted: z
+              .boolean()
+              .optional()
+              .describe('In place of `total`, for a very broad search'),
             counts: taskCountsSchema.optional(),
             staleAt: z
               .string()

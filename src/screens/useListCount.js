@@ -5,10 +5,9 @@ import { useT } from '../i18n/translate';
 /**
  * "150 cases", once that is known. Without a connection it counts the offline copy, and says so.
  * @param {'cases' | 'tasks'} kind
- * @param {{ items: unknown[], firstPage?: { items: unknown[], total?: number }, fromCache: boolean }} list
- * @param {boolean} [isSearch] The server does not count a very broad one.
+ * @param {{ items: unknown[], firstPage?: { items: unknown[], total?: number, uncounted?: boolean }, fromCache: boolean }} list
  */
-export function useListCount(kind, { items, firstPage, fromCache }, isSearch) {
+export function useListCount(kind, { items, firstPage, fromCache }) {
   const t = useT();
   const format = useFormat();
   const online = useOnline();
@@ -17,7 +16,7 @@ export function useListCount(kind, { items, firstPage, fromCache }, isSearch) {
   if (fromCache)
     return online ? undefined : t('lists.onDevice', { counted: counted(items.length) });
   if (firstPage?.total !== undefined) return counted(firstPage.total);
-  if (!isSearch || !firstPage) return undefined;
+  if (!firstPage?.uncounted) return undefined;
   const count = firstPage.items.length;
   return t(`lists.${kind}`, { count, shown: `${format.number(count)}+` });
 }

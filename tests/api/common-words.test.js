@@ -1,27 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import chunk from 'lodash/chunk.js';
-import times from 'lodash/times.js';
 import { LIMITS } from '../../domain/limits.js';
 import { DAY, toIso } from '../../domain/time.js';
-import { insertCases } from '../../server/cases/create.js';
 import { FEW_CASES } from '../../server/cases/search.js';
-import { transact } from '../../server/db/transact.js';
 import { FIRST_TASKS } from '../../server/tasks/list.js';
 import { openOffice } from '../support/office.js';
-import { caseBody } from '../support/records.js';
 
 const office = await openOffice();
 after(office.close);
 
 // Too many are named Martin for a search of tasks to start from their cases.
-const actor = { id: office.people.secretary.id, councilId: office.councils.first.id };
-const martins = await transact(office.context, (work) =>
-  insertCases(
-    { ...work, actor },
-    times(FEW_CASES + 2, (n) => caseBody({ reference: `M-${n}`, debtorName: 'Jean Martin' })),
-  ),
-);
+const martins = await office.newCases(FEW_CASES + 2, 'M', { debtorName: 'Jean Martin' });
 const petit = await office.newCase({ debtorName: 'Nora Petit' });
 const tasks = [];
 for (const caseId of [martins.at(-1), petit.id, martins[0], martins[7]]) {
@@ -43,6 +33,7 @@ test('a very common name finds all its tasks and no others, page by page', async
 test('it is sorted like any other list, and its tasks are counted if they fit a page', async () => {
   const sorted = await search('manager', 'q=martin&sort=reference&order=desc&limit=2&total=true');
   assert.deepEqual([idsOf(sorted), sorted.total], [[tasks[0], tasks[3]], undefined]);
+  assert.equal(sorted.uncounted, true);
   assert.equal((await search('manager', 'q=martin&total=true')).total, 3);
   const path = '/cases?q=martin&sort=reference&limit=10&total=true';
   const first = await office.as('manager').ok.get(path);
@@ -64,12 +55,7 @@ test("a search within one case's tasks still needs its words", async () => {
 
 test('it also finds the tasks that come after thousands of others', async () => {
   const { id: assigneeId } = office.people.agent2;
-  const others = await transact(office.context, (work) =>
-    insertCases(
-      { ...work, actor },
-      times(FIRST_TASKS, (n) => caseBody({ reference: `O-${n}` })),
-    ),
-  );
+  const others = await office.newCases(FIRST_TASKS, 'O');
   const dueIn = (days) => toIso(office.clock.now() + days * DAY);
   for (const caseIds of chunk(others, LIMITS.bulk)) {
     const body = { caseIds, assigneeIds: [assigneeId], type: 'service', dueAt: dueIn(10) };

@@ -133,3 +133,18 @@ test('the task form shares cases out, and warns of addresses where a check-in ma
   expect(made.every(({ requiresLocation }) => requiresLocation)).toBe(true);
   await listBecomes(made);
 });
+
+test('a search that is too broad to be counted says that there are more than it shows', async () => {
+  const cases = await office.call('newCases', 2001, 'M', { debtorName: 'Jean Martin' });
+  await office.as('manager').ok.post('/tasks/bulk', {
+    caseIds: cases.slice(0, 51),
+    assigneeIds: [office.people.agent.id],
+    type: 'service',
+    dueAt: '2099-01-01',
+  });
+  await renderApp('agent', { path: '/tasks' });
+  await type('Reference, name or address', 'martin');
+  await screen.findByText('50+ tasks');
+  await type('Reference, name or address', 'martin M-50');
+  await screen.findByText('1 task');
+});

@@ -1,6 +1,8 @@
 import { Writable } from 'node:stream';
+import times from 'lodash/times.js';
 import { startServer } from '../../server/app.js';
 import { startSession } from '../../server/auth/sessions.js';
+import { insertCases } from '../../server/cases/create.js';
 import { openContext } from '../../server/context.js';
 import { newId } from '../../server/db/rows.js';
 import { transact } from '../../server/db/transact.js';
@@ -8,7 +10,7 @@ import { createDemoPeople } from '../../server/demo/people.js';
 import { addMember } from '../../server/people/members.js';
 import { readSettings } from '../../server/settings.js';
 import { apiClient } from './client.js';
-import { recordMakers } from './records.js';
+import { caseBody, recordMakers } from './records.js';
 import { backups } from './restore.js';
 import { makeScratch } from './scratch.js';
 
@@ -89,6 +91,13 @@ export async function openOffice({ env = {}, outside = {}, startAt, rateLimits }
     return as(name);
   }
 
+  /** Opens many cases at once, with the references `M-0`, `M-1`… for the prefix `M`. Answers their ids. */
+  function newCases(count, prefix, changes) {
+    const actor = { id: people.secretary.id, councilId: councils.first.id };
+    const bodies = times(count, (n) => caseBody({ reference: `${prefix}-${n}`, ...changes }));
+    return transact(context, (work) => insertCases({ ...work, actor }, bodies));
+  }
+
   return {
     url,
     app,
@@ -105,6 +114,7 @@ export async function openOffice({ env = {}, outside = {}, startAt, rateLimits }
     as,
     signIn,
     addPerson,
+    newCases,
     ...backups(context),
     ...recordMakers(as, clock.now),
     async close() {

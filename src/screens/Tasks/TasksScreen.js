@@ -39,7 +39,7 @@ function TaskList({ scope }) {
   const canSelect = useCanSelect('tasks');
   const { filter, ...view } = useListFilter(taskFilter, SOONEST_FIRST, { scope });
   const list = useTasks(view.query);
-  const count = useListCount('tasks', list, Boolean(filter.q));
+  const count = useListCount('tasks', list);
   /** @type {Selection<Task>} */
   const selection = useSelection();
   const { bar, dialogs } = useTaskSelection(selection, { ...list, filter });
