@@ -2,7 +2,7 @@
 /** @import { ImportColumns, ImportDefaults, ImportField, ImportRow, ImportRowError } from '../../domain/imports/import-schemas.js' */
 /** @import { Piece } from './join-cells.js' */
 /** @import { Row, Sheet } from './sheet.js' */
-import { isOptional, REQUIRED_FIELDS } from '../../domain/cases/case-fields.js';
+import { isOptional, OPTIONAL_FIELDS, REQUIRED_FIELDS } from '../../domain/cases/case-fields.js';
 import { referenceKey } from '../../domain/cases/case-rules.js';
 import { caseInput } from '../../domain/cases/case-schemas.js';
 import { readPhone } from '../../domain/cases/phone.js';
@@ -57,11 +57,16 @@ function amountOf([first]) {
  * @type {(piecesOf: PiecesOf, country: string) => Partial<Record<OptionalField, string>>}
  */
 function readOptional(piecesOf, country) {
+  const given = OPTIONAL_FIELDS.filter((field) => piecesOf(field).length > 0);
+  const texts = Object.fromEntries(
+    given.map((field) => [field, joinTexts(piecesOf(field)).slice(0, LIMITS.note)]),
+  );
   const phones = piecesOf('debtorPhone');
-  const typed = joinTexts(phones);
+  const typed = texts.debtorPhone;
   const phone = typed && readPhone(typed.slice(0, LIMITS.name), country);
   const notes = [...piecesOf('accessNotes'), ...(phone === null ? phones : [])];
   return {
+    ...texts,
     ...(phones.length > 0 && { debtorPhone: phone ?? '' }),
     ...(notes.length > 0 && { accessNotes: joinNotes(notes).slice(0, LIMITS.note) }),
   };
