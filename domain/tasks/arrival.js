@@ -47,7 +47,7 @@ export const checksInOnArrival = (task, actor, time) =>
   lacksPassSince(task, actor, time - SAME_CALL, time);
 
 /** @param {TaskEvent} event */
-function fixOf({ check, at }) {
+export function fixOf({ check, at }) {
   const point = check && positionOf(check);
   if (!point) return null;
   const mocked = check.failure === 'mocked';

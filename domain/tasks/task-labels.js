@@ -23,6 +23,24 @@ export const TASK_TYPE_LABELS = {
   },
 };
 
+/** @type {Record<Language, Record<Task['status'], string>>} */
+export const TASK_STATUS_LABELS = {
+  en: {
+    assigned: 'Assigned',
+    in_progress: 'In progress',
+    blocked: 'Blocked',
+    done: 'Done',
+    cancelled: 'Cancelled',
+  },
+  fr: {
+    assigned: 'Attribuée',
+    in_progress: 'En cours',
+    blocked: 'Bloquée',
+    done: 'Terminée',
+    cancelled: 'Annulée',
+  },
+};
+
 /** @type {Record<Language, Record<VisitOutcome, string>>} */
 export const OUTCOME_LABELS = {
   en: {

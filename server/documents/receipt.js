@@ -3,7 +3,7 @@
 /** @import { Paper } from './paper.js' */
 import upperFirst from 'lodash/upperFirst.js';
 import { canHaveReceipt } from '../../domain/documents/document-rules.js';
-import { METHOD_LABELS } from '../../domain/finance/method-labels.js';
+import { METHOD_LABELS } from '../../domain/finance/finance-labels.js';
 import { isSubjectToClearing } from '../../domain/finance/payment-rules.js';
 import { notFound } from '../http/refusal.js';
 import { readPayment } from '../payments/read.js';

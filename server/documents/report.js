@@ -4,8 +4,11 @@
 import findLast from 'lodash/findLast.js';
 import sortBy from 'lodash/sortBy.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { OUTCOME_LABELS, TASK_TYPE_LABELS } from '../../domain/tasks/task-labels.js';
-import { WORDS as SHEET_WORDS } from '../exports/sheets/words.js';
+import {
+  OUTCOME_LABELS,
+  TASK_STATUS_LABELS,
+  TASK_TYPE_LABELS,
+} from '../../domain/tasks/task-labels.js';
 import { quote } from './formats.js';
 import { knownFacts } from './paper.js';
 
@@ -84,9 +87,7 @@ function reportOf(paper, task) {
   const visits = events.filter(({ visit }) => visit);
   const linked = new Set(visits.map(({ visit }) => visit?.checkId));
   const checkIns = events.filter(({ id, check }) => check && !linked.has(id));
-  const state = task.withdrawn
-    ? words.report.withdrawn
-    : SHEET_WORDS[language].taskStatuses[task.status];
+  const state = task.withdrawn ? words.report.withdrawn : TASK_STATUS_LABELS[language][task.status];
   return {
     subject: `${words.file} ${quote(task.caseReference)}`,
     facts: knownFacts([

@@ -1,3 +1,4 @@
+import { FORMER_MEMBER, PRIVATE_PRODUCT_NOTICE } from '../../domain/labels.js';
 import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../domain/tasks/check-in.js';
 
 /** @typedef {(first: string) => string} Phrase */
@@ -5,7 +6,7 @@ import { MAX_ACCURACY_M, MAX_DISTANCE_M } from '../../domain/tasks/check-in.js';
 const en = {
   everyPage: {
     record: 'This document is a record, not a legal act.',
-    notice: 'Private product. Not a government service.',
+    notice: PRIVATE_PRODUCT_NOTICE.en,
     page: 'Page',
     signature: 'Signature',
   },
@@ -13,7 +14,7 @@ const en = {
   made: (when, timeZone) => `Made on ${when}. Times are those of ${timeZone}.`,
   /** @type {Phrase} */
   unconfirmed: (received) => `Time unconfirmed. The server received this on ${received}.`,
-  formerMember: 'Former member',
+  formerMember: FORMER_MEMBER.en,
   file: 'File',
   court: 'Court',
   creditor: 'Creditor',
@@ -110,13 +111,13 @@ const en = {
 const fr = {
   everyPage: {
     record: 'Ce document est une pièce de suivi, et non un acte juridique.',
-    notice: 'Produit privé. Ce n’est pas un service de l’État.',
+    notice: PRIVATE_PRODUCT_NOTICE.fr,
     page: 'Page',
     signature: 'Signature',
   },
   made: (when, timeZone) => `Établi le ${when}. Les heures sont celles du fuseau ${timeZone}.`,
   unconfirmed: (received) => `Heure non confirmée. Reçu par le serveur le ${received}.`,
-  formerMember: 'Ancien membre',
+  formerMember: FORMER_MEMBER.fr,
   file: 'Dossier',
   court: 'Juridiction',
   creditor: 'Créancier',

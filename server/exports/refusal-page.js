@@ -1,4 +1,5 @@
 /** @import { FastifyError, FastifyReply, FastifyRequest } from 'fastify' */
+import { PRIVATE_PRODUCT_NOTICE } from '../../domain/labels.js';
 import { sendError } from '../http/errors.js';
 import { Refusal } from '../http/refusal.js';
 
@@ -7,13 +8,13 @@ const WORDS = {
     title: 'This link no longer works',
     body: 'An export’s link lasts one hour, and only while its owner may read the file. Export it again in the app.',
     link: 'Open Export',
-    notice: 'Private product. Not a government service.',
+    notice: PRIVATE_PRODUCT_NOTICE.en,
   },
   fr: {
     title: 'Ce lien ne fonctionne plus',
     body: 'Le lien d’un export dure une heure, et seulement tant que son auteur peut lire le fichier. Refaites l’export dans l’application.',
     link: 'Ouvrir Exporter',
-    notice: 'Produit privé. Ce n’est pas un service de l’État.',
+    notice: PRIVATE_PRODUCT_NOTICE.fr,
   },
 };
 

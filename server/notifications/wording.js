@@ -3,6 +3,7 @@
 /** @import { EventType, TargetType } from '../../domain/notification-schemas.js' */
 /** @import { Progress } from '../../domain/tasks/progress.js' */
 /** @import { Thread } from './concerns.js' */
+import { FORMER_MEMBER } from '../../domain/labels.js';
 import { OUTCOME_LABELS, TASK_TYPE_LABELS } from '../../domain/tasks/task-labels.js';
 
 const en = {
@@ -58,7 +59,7 @@ const en = {
     case: 'You no longer have access to this case.',
     held_record: 'You no longer have access to held records.',
   },
-  formerMember: 'Former member',
+  formerMember: FORMER_MEMBER.en,
   workKept: 'What you recorded is kept.',
   notes: { one: '1 note', several: '# notes' },
 };
@@ -117,7 +118,7 @@ const fr = {
     case: 'Vous n’avez plus accès à ce dossier.',
     held_record: 'Vous n’avez plus accès aux éléments en suspens.',
   },
-  formerMember: 'Ancien membre',
+  formerMember: FORMER_MEMBER.fr,
   workKept: 'Ce que vous avez saisi est conservé.',
   notes: { one: '1 note', several: '# notes' },
 };

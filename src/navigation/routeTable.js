@@ -1,4 +1,4 @@
-/** @import { ComponentType } from 'react' */
+/** @import { ReactNode } from 'react' */
 /** @import { Flag } from '../../domain/permissions.js' */
 /** @import { TextKey } from '../i18n/catalogue' */
 import { can } from '../../domain/permissions.js';
@@ -18,7 +18,7 @@ import { tasksRoutes } from './routes/tasks';
  * @typedef {object} AppRoute
  * @property {string} name
  * @property {string} path Such as `tasks/:id`. Other parameters travel in the query string.
- * @property {() => ComponentType<any>} screen A function, so that its modules run only when it
+ * @property {() => (props: never) => ReactNode} screen A function, so that its modules run only when it
  *   first opens. Each screen types its own `route.params`.
  * @property {Flag[]} [needs] Any one of these flags opens it.
  * @property {Flag[]} [needsAll] It takes every one of these.
@@ -50,9 +50,13 @@ const allRoutes = [
 export function routesFor(permissions) {
   /** @param {Flag} flag */
   const holds = (flag) => can({ permissions }, flag);
-  const reached = allRoutes.filter(
-    ({ needs, needsAll = [] }) => (!needs || needs.some(holds)) && needsAll.every(holds),
-  );
+  const reached = allRoutes
+    .filter(({ needs, needsAll = [] }) => (!needs || needs.some(holds)) && needsAll.every(holds))
+    // The navigator hands each screen the parameters that it was opened with.
+    .map((route) => ({
+      ...route,
+      screen: /** @type {() => (props: object) => ReactNode} */ (route.screen),
+    }));
   return {
     tabs: reached.flatMap(({ tab, ...route }) => (tab ? [{ ...route, tab }] : [])),
     stack: reached.filter(({ tab }) => !tab),

@@ -1,13 +1,13 @@
 import { mdiFileSearchOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../components/layout/Screen';
 import { EmptyState } from '../components/layout/States';
 import { useT } from '../i18n/translate';
+import { useOpenTab } from './useOpenTab';
 
 export function NotFoundScreen() {
   const t = useT();
-  const navigation = useNavigation();
-  const goHome = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  const openTab = useOpenTab();
+  const goHome = () => openTab('Home');
   return (
     <Screen
       title={t('common.notFound')}

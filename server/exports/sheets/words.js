@@ -1,5 +1,7 @@
-import { METHOD_LABELS } from '../../../domain/finance/method-labels.js';
-import { TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
+import { CASE_STATUS_LABELS } from '../../../domain/cases/case-labels.js';
+import { LINE_KIND_LABELS, METHOD_LABELS } from '../../../domain/finance/finance-labels.js';
+import { FORMER_MEMBER } from '../../../domain/labels.js';
+import { TASK_STATUS_LABELS, TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
 
 const en = {
   id: 'Id',
@@ -31,21 +33,10 @@ const en = {
   withdrawn: 'Withdrawn',
   yes: 'Yes',
   no: 'No',
-  formerMember: 'Former member',
-  kinds: { fee: 'Fee', cost: 'Cost', collection: 'Collection' },
-  caseStatuses: {
-    open: 'Open',
-    in_progress: 'In progress',
-    closed: 'Closed',
-    archived: 'Archived',
-  },
-  taskStatuses: {
-    assigned: 'Assigned',
-    in_progress: 'In progress',
-    blocked: 'Blocked',
-    done: 'Done',
-    cancelled: 'Cancelled',
-  },
+  formerMember: FORMER_MEMBER.en,
+  kinds: LINE_KIND_LABELS.en,
+  caseStatuses: CASE_STATUS_LABELS.en,
+  taskStatuses: TASK_STATUS_LABELS.en,
   taskTypes: TASK_TYPE_LABELS.en,
 };
 
@@ -80,16 +71,10 @@ const fr = {
   withdrawn: 'Retirée',
   yes: 'Oui',
   no: 'Non',
-  formerMember: 'Ancien membre',
-  kinds: { fee: 'Honoraires', cost: 'Frais', collection: 'Encaissement' },
-  caseStatuses: { open: 'Ouvert', in_progress: 'En cours', closed: 'Clos', archived: 'Archivé' },
-  taskStatuses: {
-    assigned: 'Attribuée',
-    in_progress: 'En cours',
-    blocked: 'Bloquée',
-    done: 'Terminée',
-    cancelled: 'Annulée',
-  },
+  formerMember: FORMER_MEMBER.fr,
+  kinds: LINE_KIND_LABELS.fr,
+  caseStatuses: CASE_STATUS_LABELS.fr,
+  taskStatuses: TASK_STATUS_LABELS.fr,
   taskTypes: TASK_TYPE_LABELS.fr,
 };
 

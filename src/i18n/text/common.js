@@ -1,13 +1,15 @@
 /** @import { RefusalCode } from '../../../domain/refusals.js' */
 /** @import { en as finance } from './finance' */
 /** @import { en as signIn } from './signIn' */
+import { CASE_STATUS_LABELS } from '../../../domain/cases/case-labels.js';
 import { FRENCH_FIELD_PROBLEMS } from '../../../domain/cases/field-problems.js';
+import { FORMER_MEMBER, PRIVATE_PRODUCT_NOTICE } from '../../../domain/labels.js';
 import { MIN_NOTE_LENGTH } from '../../../domain/limits.js';
-import { TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
+import { TASK_STATUS_LABELS, TASK_TYPE_LABELS } from '../../../domain/tasks/task-labels.js';
 
 export const en = {
   productName: 'Organization Workflow Management',
-  notice: 'Private product. Not a government service.',
+  notice: PRIVATE_PRODUCT_NOTICE.en,
   all: 'All',
   apply: 'Apply',
   back: 'Back',
@@ -46,7 +48,7 @@ export const en = {
   notSent: 'Not sent yet',
   caseClosed: 'Case closed',
   restricted: 'Restricted',
-  formerMember: 'Former member',
+  formerMember: FORMER_MEMBER.en,
   logoOf: 'Logo of {{name}}',
   connectionNeeded: 'Connection needed.',
   offlineHint: 'This will load as soon as the server can be reached.',
@@ -79,15 +81,9 @@ export const en = {
     notSaved: 'Your save ({{time}}) has not gone through. You can try again.',
     acknowledge: 'Understood',
   },
-  taskStatus: {
-    assigned: 'Assigned',
-    in_progress: 'In progress',
-    blocked: 'Blocked',
-    done: 'Done',
-    cancelled: 'Cancelled',
-  },
+  taskStatus: TASK_STATUS_LABELS.en,
   taskType: TASK_TYPE_LABELS.en,
-  caseStatus: { open: 'Open', in_progress: 'In progress', closed: 'Closed', archived: 'Archived' },
+  caseStatus: CASE_STATUS_LABELS.en,
   // The codes in domain/refusals.js keep their English from there, unless they are reworded here.
   errors: {
     unexpected: 'Something went wrong. Try again.',
@@ -116,7 +112,7 @@ export const en = {
 /** @type {typeof en & { errors: Record<Exclude<RefusalCode, WordedElsewhere>, string> }} */
 export const fr = {
   productName: en.productName,
-  notice: 'Produit privé. Ce n’est pas un service de l’État.',
+  notice: PRIVATE_PRODUCT_NOTICE.fr,
   all: 'Tout',
   apply: 'Valider',
   back: 'Retour',
@@ -158,7 +154,7 @@ export const fr = {
   notSent: 'Pas encore envoyé',
   caseClosed: 'Dossier clos',
   restricted: 'Accès restreint',
-  formerMember: 'Ancien membre',
+  formerMember: FORMER_MEMBER.fr,
   logoOf: 'Logo de {{name}}',
   connectionNeeded: 'Connexion requise.',
   offlineHint: 'Le chargement reprendra dès que le serveur sera joignable.',
@@ -193,15 +189,9 @@ export const fr = {
     confirm: 'Abandonner',
     keep: 'Continuer la saisie',
   },
-  taskStatus: {
-    assigned: 'Attribuée',
-    in_progress: 'En cours',
-    blocked: 'Bloquée',
-    done: 'Terminée',
-    cancelled: 'Annulée',
-  },
+  taskStatus: TASK_STATUS_LABELS.fr,
   taskType: TASK_TYPE_LABELS.fr,
-  caseStatus: { open: 'Ouvert', in_progress: 'En cours', closed: 'Clos', archived: 'Archivé' },
+  caseStatus: CASE_STATUS_LABELS.fr,
   errors: {
     unexpected: 'Une erreur est survenue. Réessayez.',
     invalid: 'Cette valeur n’est pas valide.',

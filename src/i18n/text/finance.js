@@ -1,4 +1,4 @@
-import { METHOD_LABELS } from '../../../domain/finance/method-labels.js';
+import { LINE_KIND_LABELS, METHOD_LABELS } from '../../../domain/finance/finance-labels.js';
 import * as exporting from './exporting.js';
 
 export const en = {
@@ -35,7 +35,7 @@ export const en = {
     lastYear: 'Last year',
     custom: 'Other dates…',
   },
-  kind: { fee: 'Fee', cost: 'Cost', collection: 'Collection' },
+  kind: LINE_KIND_LABELS.en,
   shortKind: { fee: 'Fee', cost: 'Cost', collection: 'Collection' },
   reversalOf: { fee: 'Fee reversal', cost: 'Cost reversal', collection: 'Collection reversal' },
   method: METHOD_LABELS.en,
@@ -170,7 +170,7 @@ export const fr = {
     lastYear: 'L’année dernière',
     custom: 'Autres dates…',
   },
-  kind: { fee: 'Honoraires', cost: 'Frais', collection: 'Encaissement' },
+  kind: LINE_KIND_LABELS.fr,
   shortKind: { fee: 'Honoraires', cost: 'Frais', collection: 'Encaissé' },
   reversalOf: {
     fee: 'Extourne d’honoraires',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { canHandOver } from '../../../domain/accounts/admin-rules.js';
 import { Callout } from '../../components/layout/Callout';
 import { Row } from '../../components/layout/Row';
@@ -10,6 +9,7 @@ import { usePeople } from '../../data/queries/people';
 import { useTasksToHandOver } from '../../data/queries/users';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
+import { useOpenTab } from '../useOpenTab';
 
 const TASKS_SHOWN = 3;
 
@@ -47,11 +47,10 @@ export function SuccessorField({ leftovers: { userId, count }, value, onChange }
 /** @param {{ leftovers: Leftovers }} props */
 export function LeftoverTasks({ leftovers: { userId, allowed, query, count } }) {
   const t = useT();
-  const navigation = useNavigation();
-  const theirTasks = { screen: 'Tasks', params: { scope: 'office', assigneeId: userId } };
+  const openTab = useOpenTab();
   const seeAll = {
     label: t('common.seeAll'),
-    onPress: () => navigation.navigate('Tabs', theirTasks, { pop: true }),
+    onPress: () => openTab('Tasks', { scope: 'office', assigneeId: userId }),
   };
   if (!allowed) return <Callout>{t('users.handOver.askManager')}</Callout>;
   return (

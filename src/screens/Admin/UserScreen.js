@@ -24,6 +24,7 @@ import { useRequestDeletion } from '../../data/queries/deletion-requests';
 import { useChangeUser, useInviteAgain, useUser } from '../../data/queries/users';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { useOpenTab } from '../useOpenTab';
 import { usePowersOver } from './usePowersOver';
 import { WhenLoaded } from './WhenLoaded';
 
@@ -83,11 +84,12 @@ function UserPage({ user, onRefresh }) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const actor = useActor();
   const [question, setQuestion] = useState(/** @type {Question | null} */ (null));
   const { id, active, email, invitation } = user;
   const { mayUnseat, mayReactivate } = usePowersOver(user.roleId);
-  const openTasks = { screen: 'Tasks', params: { scope: 'office', due: 'open', assigneeId: id } };
+  const openTasks = { scope: 'office', due: 'open', assigneeId: id };
   const changeable = canChangeMember(actor, id);
   /** @param {Question} asked */
   const ask = (asked) => ({
@@ -129,7 +131,7 @@ function UserPage({ user, onRefresh }) {
             <Row
               icon={mdiClipboardTextOutline}
               title={t('users.handOver.openTasks')}
-              onPress={() => navigation.navigate('Tabs', openTasks, { pop: true })}
+              onPress={() => openTab('Tasks', openTasks)}
             />
           )}
           {can(actor, 'admin.roles') && (

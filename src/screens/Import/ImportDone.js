@@ -7,12 +7,14 @@ import { Section } from '../../components/layout/Section';
 import { EmptyState } from '../../components/layout/States';
 import { useGeocoder } from '../../data/queries/geocoder';
 import { useT } from '../../i18n/translate';
+import { useOpenTab } from '../useOpenTab';
 import { useHandOut } from './useHandOut';
 
 /** @param {{ result: ImportResult, onChoose: () => unknown }} props */
 export function ImportDone({ result: { created, skipped, caseIds }, onChoose }) {
   const t = useT();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const handOut = useHandOut(caseIds);
   const all = Boolean(useGeocoder().apiKey);
   const verify = created > 0 && {
@@ -20,8 +22,7 @@ export function ImportDone({ result: { created, skipped, caseIds }, onChoose }) 
     onPress: () => navigation.navigate('VerifyAddresses', { caseIds, all }),
   };
   const [mainAction, secondaryAction] = all || !handOut ? [verify, handOut] : [handOut, verify];
-  const openRecords = () =>
-    navigation.navigate('Tabs', { screen: 'Records', params: {} }, { pop: true });
+  const openRecords = () => openTab('Records', {});
 
   return (
     <Screen title={t('imports.title')} mainAction={mainAction} secondaryAction={secondaryAction}>

@@ -4,6 +4,7 @@ import { showMessage } from '../../components/layout/messages';
 import { useCan } from '../../data/session/actor';
 import { useMarkRead } from '../../data/queries/notifications';
 import { useT } from '../../i18n/translate';
+import { useOpenTab } from '../useOpenTab';
 
 /**
  * A notification from the list, or the part of one that a push carries.
@@ -14,6 +15,7 @@ import { useT } from '../../i18n/translate';
 export function useOpenNotification() {
   const t = useT();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const markRead = useMarkRead();
   const seesOffice = useCan('task.view_all');
   const assigns = useCan('task.assign');
@@ -34,7 +36,7 @@ export function useOpenNotification() {
     const { groupId, targetType } = opened;
     const screen = targetType === 'case' ? 'Records' : 'Tasks';
     const params = groupId ? { groupId } : nearestFilter(opened);
-    navigation.navigate('Tabs', { screen, params }, { pop: true });
+    openTab(screen, params);
   }
 
   /** @param {Opened} opened */

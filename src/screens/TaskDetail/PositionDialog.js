@@ -5,6 +5,7 @@ import { mdiMapMarkerRemoveOutline, mdiMapOutline } from '@mdi/js';
 import isEqual from 'lodash/isEqual.js';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { fixOf } from '../../../domain/tasks/arrival.js';
 import { distanceM, judgeFix, positionOf } from '../../../domain/tasks/check-in.js';
 import {
   coordinates,
@@ -44,11 +45,10 @@ const isReliable = (fix) => judgeFix(fix, fix).passed;
 /** @param {TaskView} task */
 const usableChecks = (task) =>
   task.events
-    .flatMap(({ check, ...event }) => {
-      const point = check && !check.passed && !check.voided && positionOf(check);
-      if (!point) return [];
-      const fix = { ...point, accuracyM: check.accuracyM, mocked: check.failure === 'mocked' };
-      return isReliable(fix) ? [{ ...event, check, point }] : [];
+    .flatMap((event) => {
+      const { check } = event;
+      const fix = check && !check.passed && !check.voided && fixOf(event);
+      return fix && isReliable(fix) ? [{ ...event, check, point: fix }] : [];
     })
     .slice(-SHOWN_CHECKS)
     .reverse();

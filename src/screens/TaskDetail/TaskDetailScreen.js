@@ -1,6 +1,5 @@
 /** @import { Entry } from '../../data/outbox/outbox-entry.js' */
 import { mdiEyeOffOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +16,7 @@ import { useTask } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
 import { useReportAction } from '../documents/documentActions';
 import { WithdrawnNotice } from '../Plan/WithdrawnNotice';
+import { useOpenTab } from '../useOpenTab';
 import { CaseDocuments } from './CaseDocuments';
 import { CaseVisits } from './CaseVisits';
 import { TaskFacts } from './TaskFacts';
@@ -28,7 +28,7 @@ import { Remedies } from './Remedies';
 /** @param {{ route: { params: { id: string } } }} props */
 export function TaskDetailScreen({ route }) {
   const t = useT();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const actor = useActor();
   const isWide = useIsWide();
   const query = useTask(route.params.id);
@@ -69,7 +69,7 @@ export function TaskDetailScreen({ route }) {
       body={t('tasks.detail.goneHint')}
       action={{
         label: t('tasks.detail.backToTasks'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Tasks' }, { pop: true }),
+        onPress: () => openTab('Tasks'),
       }}
     />
   );

@@ -1,5 +1,4 @@
 import { mdiFolderSearchOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { restrict } from '../../../domain/cases/case-fields.js';
 import { isCaseActive } from '../../../domain/cases/case-rules.js';
 import { Screen } from '../../components/layout/Screen';
@@ -8,13 +7,14 @@ import { useChosenCases } from '../../data/queries/chosen-cases';
 import { useKeptData } from '../../data/queries/kept-data';
 import { useActor } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
+import { useOpenTab } from '../useOpenTab';
 import { AssignmentForm } from './AssignmentForm';
 import { useKeptCaseIds } from './useKeptCaseIds';
 
 /** @param {{ route: { params?: { caseId?: string, caseIds?: string[] } } }} props */
 export function TaskFormScreen({ route }) {
   const t = useT();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { caseId, caseIds } = route.params ?? {};
   const actor = useActor();
   const kept = useKeptCaseIds('chosen-cases', caseIds);
@@ -25,7 +25,7 @@ export function TaskFormScreen({ route }) {
     .map((theCase) => restrict(actor, theCase));
   if (cases.length > 0) return <AssignmentForm cases={cases} leftOut={ids.length - cases.length} />;
 
-  const openRecords = () => navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
+  const openRecords = () => openTab('Records');
   return (
     <Screen title={t('tasks.form.title', { count: ids.length || 1 })}>
       <QueryState query={{ ...query, data: kept ? query.data : undefined }}>

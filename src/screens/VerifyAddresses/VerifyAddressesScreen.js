@@ -11,6 +11,7 @@ import { useCasesToVerify } from '../../data/queries/verify-addresses';
 import { useT } from '../../i18n/translate';
 import { useHandOut } from '../Import/useHandOut';
 import { useKeptCaseIds } from '../TaskForm/useKeptCaseIds';
+import { useOpenTab } from '../useOpenTab';
 import { JustSaved } from './JustSaved';
 import { OneAddress } from './OneAddress';
 import { VerifyAll } from './VerifyAll';
@@ -37,6 +38,7 @@ export function VerifyAddressesScreen({ route }) {
 function Stages({ cases, caseIds, all }) {
   const t = useT();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const handOut = useHandOut(caseIds);
   const [isSearching, setSearching] = useState(all);
   const [outcomes, setOutcomes] = useState(/** @type {Outcomes} */ (new Map()));
@@ -78,11 +80,10 @@ function Stages({ cases, caseIds, all }) {
   }
 
   const skipped = cases.length - verified;
-  const records = { screen: 'Records', params: skipped > 0 ? { addressToVerify: true } : {} };
+  const toVerify = skipped > 0 ? { addressToVerify: true } : {};
   const back = {
     label: t('cases.verify.back'),
-    onPress: () =>
-      caseIds ? navigation.navigate('Tabs', records, { pop: true }) : navigation.goBack(),
+    onPress: () => (caseIds ? openTab('Records', toVerify) : navigation.goBack()),
   };
   return (
     <Screen
