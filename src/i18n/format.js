@@ -14,7 +14,8 @@ import { wording } from './translate';
 // Loading a locale also makes it the default, which the rules in domain must not inherit.
 moment.locale('en');
 
-const DATE = 'D MMM YYYY';
+/** French writes the first of a month "1er", and the other days as plain numbers. */
+const DAY_NUMBER = { en: 'D', fr: 'Do' };
 const TIME = 'HH:mm';
 
 /** @typedef {{ timeZone: string, currency: string }} Region */
@@ -49,7 +50,9 @@ export function formatsFor(language, { timeZone, currency }, now = Date.now()) {
   const local = (when) => moment.tz(when, timeZone).locale(language);
   /** @param {string} pattern */
   const as = (pattern) => (/** @type {When} */ when) => local(when).format(pattern);
-  const date = as(DATE);
+  const day = DAY_NUMBER[language];
+  const withYear = `${day} MMM YYYY`;
+  const date = as(withYear);
   const time = as(TIME);
 
   /** @param {Moment} then */
@@ -59,7 +62,7 @@ export function formatsFor(language, { timeZone, currency }, now = Date.now()) {
     if (thatDay === today) return t('common.today');
     if (thatDay === addDays(today, 1)) return t('common.tomorrow');
     if (thatDay === addDays(today, -1)) return t('common.yesterday');
-    return then.format(today.startsWith(String(then.year())) ? 'ddd D MMM' : DATE);
+    return then.format(today.startsWith(String(then.year())) ? `ddd ${day} MMM` : withYear);
   }
 
   /**
@@ -85,9 +88,9 @@ export function formatsFor(language, { timeZone, currency }, now = Date.now()) {
      */
     shortDate(when) {
       const then = local(when);
-      return then.format(then.year() === local(now).year() ? 'D MMM' : DATE);
+      return then.format(then.year() === local(now).year() ? `${day} MMM` : withYear);
     },
-    longDate: as('dddd D MMMM'),
+    longDate: as(`dddd ${day} MMMM`),
     month: as('MMMM YYYY'),
     shortMonth: as('MMM'),
     /** @param {{ from: When, to: When }} range */

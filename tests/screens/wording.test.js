@@ -58,6 +58,18 @@ test("times are shown on the council's clock, Casablanca's included", () => {
   expect(inZone('en', 'America/Martinique').date('2027-01-05')).toBe('5 Jan 2027');
 });
 
+test('French writes the first of a month "1er", as its documents do', () => {
+  const region = { timeZone: 'Europe/Paris', currency: 'EUR' };
+  const [en, fr] = ['en', 'fr'].map((it) => formatsFor(it, region, Date.parse('2027-03-15')));
+  expect([fr.longDate, fr.day, fr.shortDate, en.date].map((write) => write('2027-04-01'))).toEqual([
+    'jeudi 1er avril',
+    'jeu. 1er avr.',
+    '1er avr.',
+    '1 Apr 2027',
+  ]);
+  expect(fr.range({ from: '2027-03-01', to: '2027-03-31' })).toBe('1er mars 2027 – 31 mars 2027');
+});
+
 test('amounts keep their cents, even in a currency that has none', () => {
   const amount = (language, currency) =>
     formatsFor(language, { timeZone: 'UTC', currency }).amount('9999999999.99').replace(/\s/g, ' ');
