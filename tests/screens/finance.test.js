@@ -44,6 +44,14 @@ test('Acceptance check 7: without data.export, Finance shows the totals and no E
   expect(screen.queryByRole('button', { name: /Export/ })).toBeNull();
 });
 
+test('Outstanding names its day only once the period is over', async () => {
+  await renderApp('accountant', { path: '/finance?from=2020-03-01&to=2020-03-31' });
+  await screen.findByText(/^Outstanding is what was still owed on 31 Mar 2020,/);
+  await press(/^Period,/);
+  await press(/This year/, 'radio');
+  await screen.findByText(/^Outstanding is what is still owed,/);
+});
+
 test('Acceptance check 8: an accountant exports a month, and the file has the same totals', async () => {
   await caseWithLines();
   await renderApp('accountant', { path: '/finance' });

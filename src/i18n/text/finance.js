@@ -7,8 +7,10 @@ export const en = {
   collected: 'Collected',
   costs: 'Costs',
   outstanding: 'Outstanding',
-  outstandingMeans:
-    'Outstanding is what was still owed on {{day}}, on cases neither closed nor archived. One debtor’s overpayment never reduces another’s debt.',
+  outstandingThen:
+    'Outstanding is what was still owed on {{day}}, on cases neither closed nor archived.',
+  outstandingNow: 'Outstanding is what is still owed, on cases neither closed nor archived.',
+  overpaymentApart: 'One debtor’s overpayment never reduces another’s debt.',
   ownCasesOnly: 'These figures cover only the cases that you can see.',
   amountDue: 'Amount due',
   balance: 'Balance',
@@ -142,8 +144,10 @@ export const fr = {
   collected: 'Encaissé',
   costs: 'Frais',
   outstanding: 'Restant dû',
-  outstandingMeans:
-    'Le restant dû est ce qui restait à payer au {{day}} sur les dossiers ni clos ni archivés. Le trop-perçu d’un débiteur ne réduit jamais la dette d’un autre.',
+  outstandingThen:
+    'Le restant dû est ce qui restait à payer au {{day}} sur les dossiers ni clos ni archivés.',
+  outstandingNow: 'Le restant dû est ce qui reste à payer sur les dossiers ni clos ni archivés.',
+  overpaymentApart: 'Le trop-perçu d’un débiteur ne réduit jamais la dette d’un autre.',
   ownCasesOnly: 'Ces chiffres ne portent que sur les dossiers auxquels vous avez accès.',
   amountDue: 'Montant dû',
   balance: 'Solde',

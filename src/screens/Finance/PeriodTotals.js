@@ -8,7 +8,7 @@ import { Section } from '../../components/layout/Section';
 import { space } from '../../components/theme/theme';
 import { useIsWide } from '../../components/theme/useIsWide';
 import { useCan } from '../../data/session/actor';
-import { useFormat } from '../../i18n/format';
+import { useFormat, useToday } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
 
 /** @param {{ report: FinanceReport }} props */
@@ -19,6 +19,7 @@ export function PeriodTotals({ report }) {
   const isWide = useIsWide();
   const seesEveryCase = useCan('case.view_all');
   const { from, to } = report;
+  const isOver = to < useToday();
 
   /** @param {Measure} measure */
   const figure = (measure) => ({
@@ -37,7 +38,12 @@ export function PeriodTotals({ report }) {
           figures={[figure('billed'), figure('collected'), figure('costs'), outstanding]}
         />
       </Section>
-      <Muted variant="bodySmall">{t('finance.outstandingMeans', { day: format.date(to) })}</Muted>
+      <Muted variant="bodySmall">
+        {isOver
+          ? t('finance.outstandingThen', { day: format.date(to) })
+          : t('finance.outstandingNow')}{' '}
+        {t('finance.overpaymentApart')}
+      </Muted>
       {!seesEveryCase && <Muted variant="bodySmall">{t('finance.ownCasesOnly')}</Muted>}
     </View>
   );
