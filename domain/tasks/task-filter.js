@@ -29,9 +29,6 @@ export const isOverdue = (task, now) => isOpen(task) && Date.parse(task.dueAt) <
 export const rankOf = (task) =>
   isOpen(task) ? Date.parse(task.dueAt) : LAST_RANK - Date.parse(task.dueAt);
 
-/** @type {(a: Task, b: Task) => number} */
-export const compareTasks = (a, b) => rankOf(a) - rankOf(b) || (a.id < b.id ? -1 : 1);
-
 /**
  * The ranks that a due filter keeps, both ends included.
  * @type {(due: NonNullable<TaskFilter['due']>, now: number, zone: string) => [number, number]}

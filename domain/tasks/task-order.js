@@ -42,3 +42,5 @@ export function compareTasksBy(filter) {
   if (parts.length === 1) return within[0];
   return (a, b) => partOf(parts, a) - partOf(parts, b) || within[partOf(parts, a)](a, b);
 }
+
+export const compareTasks = compareTasksBy({});

@@ -5,7 +5,7 @@
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import { canSeeTask } from '../../domain/permissions.js';
-import { compareTasks } from '../../domain/tasks/task-filter.js';
+import { compareTasks } from '../../domain/tasks/task-order.js';
 import { toIso } from '../../domain/time.js';
 import { found } from '../http/refusal.js';
 import { readEventsOfTasks } from '../tasks/events.js';

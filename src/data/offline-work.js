@@ -10,7 +10,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { shortenCase, shortenTask } from '../../domain/offline-copy.js';
 import { can } from '../../domain/permissions.js';
 import { NOT_VISITED } from '../../domain/tasks/progress.js';
-import { compareTasks } from '../../domain/tasks/task-filter.js';
+import { compareTasks } from '../../domain/tasks/task-order.js';
 import { fetchAhead } from './offline-copy/fetch-copy.js';
 import { createOutbox } from './outbox/outbox.js';
 import { createOfflineCopy } from './offline-copy/copy.js';

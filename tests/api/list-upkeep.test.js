@@ -5,9 +5,9 @@ import fc from 'fast-check';
 import { caseMatcher, compareCases, compareCasesBy } from '../../domain/cases/case-filter.js';
 import { CASE_SORTS, OUTCOME_FILTERS } from '../../domain/cases/case-schemas.js';
 import { LIMITS } from '../../domain/limits.js';
-import { compareTasks, countTasks, isOpen, taskMatcher } from '../../domain/tasks/task-filter.js';
+import { countTasks, isOpen, taskMatcher } from '../../domain/tasks/task-filter.js';
 import { TASK_SORTS } from '../../domain/tasks/task-inputs.js';
-import { compareTasksBy } from '../../domain/tasks/task-order.js';
+import { compareTasks, compareTasksBy } from '../../domain/tasks/task-order.js';
 import { HOUR, toIso } from '../../domain/time.js';
 import { openOffice } from '../support/office.js';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { compareTasks, countTasks, taskMatcher } from '../../domain/tasks/task-filter.js';
+import { countTasks, taskMatcher } from '../../domain/tasks/task-filter.js';
+import { compareTasks } from '../../domain/tasks/task-order.js';
 import { DAY } from '../../domain/time.js';
 import { assertRefused } from '../support/client.js';
 import { openOffice } from '../support/office.js';

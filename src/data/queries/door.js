@@ -2,7 +2,8 @@
 import { useMemo } from 'react';
 import { isSameDoor } from '../../../domain/rounds/doors.js';
 import { nextStop } from '../../../domain/rounds/round.js';
-import { compareTasks, isOpen } from '../../../domain/tasks/task-filter.js';
+import { isOpen } from '../../../domain/tasks/task-filter.js';
+import { compareTasks } from '../../../domain/tasks/task-order.js';
 import { useOwnTasks, useRound } from './round';
 
 /**

@@ -14,7 +14,8 @@ import {
   stopsOf,
   taskIdsAt,
 } from '../../../domain/rounds/round.js';
-import { compareTasks, isOpen } from '../../../domain/tasks/task-filter.js';
+import { isOpen } from '../../../domain/tasks/task-filter.js';
+import { compareTasks } from '../../../domain/tasks/task-order.js';
 import { dateAt } from '../../../domain/time.js';
 import { reportAs } from '../../device/report-error.js';
 import { useServerTime } from '../http/server-time';

@@ -3,7 +3,8 @@
 /** @import { Page } from './queries' */
 import { useQuery } from '@tanstack/react-query';
 import { LIMITS } from '../../../domain/limits.js';
-import { compareTasks, isFinished } from '../../../domain/tasks/task-filter.js';
+import { isFinished } from '../../../domain/tasks/task-filter.js';
+import { compareTasks } from '../../../domain/tasks/task-order.js';
 import { TASK_STATUSES } from '../../../domain/tasks/task-schemas.js';
 import { isOver } from '../../../domain/tasks/task-steps.js';
 import { fetchAllPages } from './all-pages';
