@@ -15,7 +15,7 @@ import { useTasks } from '../../data/queries/tasks';
 import { reportAs } from '../../device/report-error.js';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
-import { useSearchLabel } from '../useSearchLabel';
+import { useSearchLabel } from '../lists/useSearchLabel';
 
 /**
  * Starts from the reference that the phone knew, and asks before filing, which is final.

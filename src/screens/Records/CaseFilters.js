@@ -12,6 +12,7 @@ import {
 import { useCan } from '../../data/session/actor';
 import { useCourts } from '../../data/queries/cases';
 import { useT } from '../../i18n/translate';
+import { GroupChip } from '../lists/GroupChip';
 import { CreditorFilter } from './CreditorFilter';
 
 /** @typedef {{ filter: CaseFilter, onChange: ChangeFilter }} Props */
@@ -51,12 +52,7 @@ function Chips({ filter, onChange }) {
 
   return (
     <>
-      {filter.groupId && (
-        <RemovableChip
-          label={t('notifications.itsRecords')}
-          onRemove={() => onChange({ groupId: undefined })}
-        />
-      )}
+      {filter.groupId && <GroupChip onChange={onChange} />}
       {(seesParties || Boolean(creditor)) && (
         <CreditorFilter creditor={creditor} onChange={onChange} />
       )}

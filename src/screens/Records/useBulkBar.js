@@ -8,7 +8,7 @@ import { showMessage } from '../../components/layout/messages';
 import { useCan } from '../../data/session/actor';
 import { useErrorText, useT } from '../../i18n/translate';
 import { useLinesForCases } from '../Finance/useLinesForCases';
-import { useSelectionBar } from '../useSelectionBar';
+import { useSelectionBar } from '../lists/useSelectionBar';
 
 /**
  * The title and buttons of Records while cases are being selected, and the dialogs that they open.

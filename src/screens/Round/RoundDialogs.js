@@ -9,7 +9,7 @@ import { CheckboxRow, Row } from '../../components/layout/Row';
 import { SearchBox } from '../../components/lists/SearchBox';
 import { TaskSummary } from '../../components/TaskSummary';
 import { useT } from '../../i18n/translate';
-import { useSearchLabel } from '../useSearchLabel';
+import { useSearchLabel } from '../lists/useSearchLabel';
 
 /** A dialog draws all its rows at once. The others are reached by searching. */
 const MOST_ROWS = 30;

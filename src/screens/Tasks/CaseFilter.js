@@ -11,7 +11,7 @@ import { EmptyState, WithoutRows } from '../../components/layout/States';
 import { useCopiedDetail } from '../../data/offline-copy/use-copy';
 import { useTasks } from '../../data/queries/tasks';
 import { useT } from '../../i18n/translate';
-import { useSearchLabel } from '../useSearchLabel';
+import { useSearchLabel } from '../lists/useSearchLabel';
 
 /**
  * Offers the cases that have tasks in this scope, so that no choice leads to an empty list.

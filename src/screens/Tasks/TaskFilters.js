@@ -7,6 +7,7 @@ import { FilterMenu, RemovableChip } from '../../components/lists/Filters';
 import { usePeople } from '../../data/queries/people';
 import { useFormat } from '../../i18n/format';
 import { useT } from '../../i18n/translate';
+import { GroupChip } from '../lists/GroupChip';
 import { CaseFilter } from './CaseFilter';
 
 /** @typedef {{ filter: TaskFilter, onChange: (changes: Partial<TaskFilter>) => void }} Props */
@@ -100,12 +101,7 @@ export function TaskFilters({ filter, onChange }) {
   const t = useT();
   return (
     <>
-      {filter.groupId && (
-        <RemovableChip
-          label={t('notifications.itsRecords')}
-          onRemove={() => onChange({ groupId: undefined })}
-        />
-      )}
+      {filter.groupId && <GroupChip onChange={onChange} />}
       {filter.done && (
         <RemovableChip
           label={t('home.doneThisWeek')}

@@ -11,7 +11,7 @@ import { useCan } from '../../data/session/actor';
 import { useT } from '../../i18n/translate';
 import { useReportsAction } from '../documents/useReportsAction';
 import { usePlanActions } from '../Plan/usePlanActions';
-import { useSelectionBar } from '../useSelectionBar';
+import { useSelectionBar } from '../lists/useSelectionBar';
 import { ReassignConflict, ReassignDialog } from './ReassignDialog';
 
 /**

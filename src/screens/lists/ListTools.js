@@ -1,10 +1,10 @@
-/** @import { ListFilter } from '../data/queries/exports' */
+/** @import { ListFilter } from '../../data/queries/exports' */
 import { mdiCheckboxMultipleMarkedOutline, mdiTrayArrowDown } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { canHaveDocuments } from '../../domain/documents/document-rules.js';
-import { IconAction } from '../components/controls/ActionButton';
-import { useActor, useCan } from '../data/session/actor';
-import { useT } from '../i18n/translate';
+import { canHaveDocuments } from '../../../domain/documents/document-rules.js';
+import { IconAction } from '../../components/controls/ActionButton';
+import { useActor, useCan } from '../../data/session/actor';
+import { useT } from '../../i18n/translate';
 
 /**
  * Whether there is anything that this person can do to several rows.

@@ -1,8 +1,8 @@
-/** @import { Selection } from '../components/lists/useSelection' */
-import { LIMITS } from '../../domain/limits.js';
-import { showMessage } from '../components/layout/messages';
-import { useAllMatches } from '../data/queries/all-matches';
-import { useErrorText, useT } from '../i18n/translate';
+/** @import { Selection } from '../../components/lists/useSelection' */
+import { LIMITS } from '../../../domain/limits.js';
+import { showMessage } from '../../components/layout/messages';
+import { useAllMatches } from '../../data/queries/all-matches';
+import { useErrorText, useT } from '../../i18n/translate';
 
 /**
  * What Tasks and Records show while rows are being ticked: the count, the way out, and a button

@@ -1,6 +1,6 @@
-import { useOnline } from '../data/http/reachability';
-import { useFormat } from '../i18n/format';
-import { useT } from '../i18n/translate';
+import { useOnline } from '../../data/http/reachability';
+import { useFormat } from '../../i18n/format';
+import { useT } from '../../i18n/translate';
 
 /**
  * "150 cases", once that is known. Without a connection it counts the offline copy, and says so.
