@@ -5,7 +5,7 @@ import { caseMatcher, compareCases } from '../../domain/cases/case-filter.js';
 import { DAY } from '../../domain/time.js';
 import { insertCases } from '../../server/cases/create.js';
 import { transact } from '../../server/db/transact.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, readEveryPage } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 import { caseBody } from '../support/records.js';
 
@@ -14,20 +14,8 @@ const UNVERIFIED = { text: '9 impasse du Puits', verified: false, unverifiedReas
 let office;
 const cases = {};
 
-async function everyPage(client, path, params = {}) {
-  const items = [];
-  let cursor;
-  do {
-    const query = new URLSearchParams({ ...params, ...(cursor && { cursor }) });
-    const page = await client.ok.get(`${path}?${query}`);
-    items.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return items;
-}
-
 const found = async (name, filter) =>
-  (await everyPage(office.as(name), '/cases', filter)).map(({ reference }) => reference);
+  (await readEveryPage(office.as(name), '/cases', filter)).map(({ reference }) => reference);
 
 before(async () => {
   office = await openOffice({ startAt: '2027-03-01T22:30:00Z' });
@@ -71,7 +59,7 @@ test('Percent signs, underscores and backslashes are plain characters', async ()
 test("A party's name gives no hit, and no name, to someone who may not see parties", async () => {
   for (const q of ['lefevre', 'martin', 'fictif', 'a-001 helene'])
     assert.deepEqual(await found('admin', { q }), [], q);
-  const [record] = await everyPage(office.as('admin'), '/cases', { q: 'puits' });
+  const [record] = await readEveryPage(office.as('admin'), '/cases', { q: 'puits' });
   assert.deepEqual(
     [record.creditorName, record.debtorName, record.amountDue, record.address.unverifiedReason],
     [null, null, null, null],
@@ -130,7 +118,7 @@ test('Tasks are found by their case, in the order of the task list', async () =>
     made.unshift(await office.newTask({ caseId: id, dueAt, assignee: 'agent2' }));
   }
   const tasksFound = async (name, q) =>
-    (await everyPage(office.as(name), '/tasks', { q, scope: 'office', limit: 2 })).map(
+    (await readEveryPage(office.as(name), '/tasks', { q, scope: 'office', limit: 2 })).map(
       ({ caseReference }) => caseReference,
     );
   const references = made.map(({ caseReference }) => caseReference);
@@ -143,7 +131,7 @@ test('Tasks are found by their case, in the order of the task list', async () =>
 });
 
 test("A phone's 500 cases start with those of open tasks, however old", async () => {
-  const copy = await everyPage(office.as('manager'), '/offline/cases', { limit: 200 });
+  const copy = await readEveryPage(office.as('manager'), '/offline/cases', { limit: 200 });
   const references = copy.map(({ reference }) => reference);
   assert.equal(new Set(references).size, 500);
   assert.deepEqual([references.includes('A-001'), references.includes('A-002')], [true, false]);
@@ -166,8 +154,8 @@ test('The offline copy answers every search and filter as the server does', asyn
   );
   for (const name of ['manager', 'admin', 'agent']) {
     // Every case, as if the phone had room for them all.
-    const tasks = await everyPage(office.as(name), '/tasks', { scope: 'office' });
-    const copy = (await everyPage(office.as(name), '/cases', { limit: 200 })).map((record) => ({
+    const tasks = await readEveryPage(office.as(name), '/tasks', { scope: 'office' });
+    const copy = (await readEveryPage(office.as(name), '/cases', { limit: 200 })).map((record) => ({
       ...record,
       tasks: tasks.filter(({ caseId }) => caseId === record.id),
     }));

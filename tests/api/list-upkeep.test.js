@@ -9,6 +9,7 @@ import { countTasks, isOpen, taskMatcher } from '../../domain/tasks/task-filter.
 import { TASK_SORTS } from '../../domain/tasks/task-inputs.js';
 import { compareTasks, compareTasksBy } from '../../domain/tasks/task-order.js';
 import { HOUR, toIso } from '../../domain/time.js';
+import { readEveryPage } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 
 const office = await openOffice({ startAt: '2027-03-01T09:00:00Z' });
@@ -38,18 +39,7 @@ for (let index = 0; index < 11; index += 1) {
   );
 }
 
-async function readAll(who, path, filter, limit = PAGE) {
-  const items = [];
-  let cursor;
-  do {
-    const query = new URLSearchParams({ ...filter, limit, ...(cursor && { cursor }) });
-    const page = await who.ok.get(`${path}?${query}`);
-    items.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return items;
-}
-
+const readAll = (who, path, filter, limit = PAGE) => readEveryPage(who, path, { ...filter, limit });
 const everyTask = (who) => readAll(who, '/tasks', { scope: 'office' }, 200);
 const idsOf = (records) => records.map(({ id }) => id);
 const nth = (items, number) => items[number % items.length];

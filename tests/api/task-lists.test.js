@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { countTasks, taskMatcher } from '../../domain/tasks/task-filter.js';
 import { compareTasks } from '../../domain/tasks/task-order.js';
 import { DAY } from '../../domain/time.js';
-import { assertRefused } from '../support/client.js';
+import { assertRefused, readEveryPage } from '../support/client.js';
 import { openOffice } from '../support/office.js';
 
 const office = await openOffice({ startAt: '2027-03-20T09:00:00Z' });
@@ -32,17 +32,7 @@ for (let index = 0; index < 30; index += 1) {
 // The day on which Paris moves to summer time has 23 hours.
 office.clock.set('2027-03-28T00:30:00Z');
 
-async function readAll(who, filter, limit) {
-  const tasks = [];
-  let cursor;
-  do {
-    const query = new URLSearchParams({ ...filter, limit, ...(cursor && { cursor }) });
-    const page = await who.ok.get(`/tasks?${query}`);
-    tasks.push(...page.items);
-    cursor = page.next;
-  } while (cursor);
-  return tasks;
-}
+const readAll = (who, filter, limit) => readEveryPage(who, '/tasks', { ...filter, limit });
 const everything = await readAll(manager, { scope: 'office' }, 200);
 const viewpoint = (who) => ({ userId: who.id, now: office.clock.now(), zone: 'Europe/Paris' });
 

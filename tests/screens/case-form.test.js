@@ -1,4 +1,5 @@
 import { startGeocoder } from '../support/geocoder';
+import { typeCaseFields } from '../support/screens/cases';
 import { files, photoOnPhone } from '../support/screens/files';
 import {
   office,
@@ -22,11 +23,7 @@ async function fillNewCase(env = geocoder.env) {
   await office.open({ env });
   await renderApp('secretary', { path: '/records' });
   await press('New case');
-  await type('Reference', '2027/0042');
-  await type('Court', 'Tribunal de Val-Exemple');
-  await type('Creditor', 'Banque Exemple');
-  await type('Debtor', 'Nora Petit');
-  await type('Amount due', '1 250,5');
+  await typeCaseFields();
 }
 
 const savedCase = async () => (await office.as('secretary').ok.get('/cases')).items[0];

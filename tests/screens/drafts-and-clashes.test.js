@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { startGeocoder } from '../support/geocoder';
+import { typeCaseFields } from '../support/screens/cases';
+import { textOnDisk } from '../support/screens/disk';
 import { files, photoOnPhone } from '../support/screens/files';
 import {
   office,
@@ -23,18 +24,11 @@ let geocoder;
 beforeEach(async () => (geocoder = await startGeocoder()));
 afterEach(() => geocoder.close());
 
-async function storedDrafts() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft/'));
-  return JSON.stringify(await AsyncStorage.multiGet(keys));
-}
+const storedDrafts = () => textOnDisk('draft/');
 
 async function typeNewCase() {
   await renderApp('secretary', { path: '/case-form' });
-  await type('Reference', '2027/0042');
-  await type('Court', 'Tribunal de Val-Exemple');
-  await type('Creditor', 'Banque Exemple');
-  await type('Debtor', 'Nora Petit');
-  await type('Amount due', '1 250,5');
+  await typeCaseFields();
   await type('Address', '12 rue des Lilas');
   await type('Why it is not verified', 'No map service');
   files.next = [photoOnPhone('order.png')];

@@ -1,3 +1,4 @@
+import { rowsOn } from '../support/screens/disk';
 import { files, photoOnPhone } from '../support/screens/files';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
@@ -14,8 +15,7 @@ import {
 } from '../support/screens/app';
 import { openTask, serverHas, serverRecords, startedTask } from '../support/screens/tasks';
 
-const draftRows = async () =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft/'));
+const draftRows = () => rowsOn('draft/');
 const draftsKept = (count) => waitFor(async () => expect(await draftRows()).toHaveLength(count));
 
 const reassign = ({ id, version }) =>

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
@@ -15,11 +14,9 @@ import {
   screen,
   waitFor,
 } from '../support/screens/app';
+import { rowsOn } from '../support/screens/disk';
 
-const copyRows = async (name) =>
-  (await AsyncStorage.getAllKeys()).filter((row) =>
-    row.startsWith(`cache/${office.people[name].id}/`),
-  );
+const copyRows = (name) => rowsOn(`cache/${office.people[name].id}/`);
 
 async function agentWithCopy() {
   const task = await office.newTask();

@@ -14,10 +14,8 @@ import {
   type,
   waitFor,
 } from '../support/screens/app';
+import { rowsOn, textOnDisk } from '../support/screens/disk';
 import { onServer, serverHas, startedTask } from '../support/screens/tasks';
-
-const rowsOn = async (area) =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(area));
 
 /** Opens the task only once the signal is gone, so that it can only come from the offline copy. */
 async function openOffline(task, name = 'agent', options = {}) {
@@ -157,8 +155,7 @@ test('when a role loses the right to see parties, their names leave the screen a
   await press('Start');
   await screen.findAllByText('Restricted');
   await waitFor(async () => {
-    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(stored)).not.toContain(task.debtorName);
+    expect(await textOnDisk()).not.toContain(task.debtorName);
   });
 });
 

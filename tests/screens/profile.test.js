@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   office,
   openLink,
@@ -10,9 +9,7 @@ import {
   screen,
   waitFor,
 } from '../support/screens/app';
-
-const everythingStored = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+import { textOnDisk } from '../support/screens/disk';
 
 test('the profile shows the role, the council and whom to ask, and changes language', async () => {
   await renderApp('agent', { path: '/profile' });
@@ -66,16 +63,16 @@ test('signing out warns of unsent work, and keeps it', async () => {
   await screen.findByText('1 change is not sent yet');
   await press('Sign out anyway');
   await screen.findByText('Send me a code');
-  expect(await everythingStored()).toContain('outbox/');
-  expect(await everythingStored()).not.toContain(task.debtorName);
+  expect(await textOnDisk()).toContain('outbox/');
+  expect(await textOnDisk()).not.toContain(task.debtorName);
 });
 
 test('deactivation returns the app to sign-in, with its cache cleared', async () => {
   const task = await office.newTask();
   await renderApp('agent');
-  await waitFor(async () => expect(await everythingStored()).toContain(task.debtorName));
+  await waitFor(async () => expect(await textOnDisk()).toContain(task.debtorName));
   await office.as('admin').ok.patch(`/users/${office.people.agent.id}`, { active: false });
   await screen.findByText(/Access disabled\./);
-  expect(await everythingStored()).not.toContain(task.debtorName);
+  expect(await textOnDisk()).not.toContain(task.debtorName);
   await waitFor(() => expect(phone.keychain.size).toBe(0));
 });

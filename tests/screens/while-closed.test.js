@@ -11,6 +11,7 @@ import { currentWorkspace, sessionStore } from '../../src/data/session/session-s
 import { keepPhoto } from '../../src/data/outbox/photos';
 import { setLanguage } from '../../src/i18n/language';
 import { office, openLink, phone, press, renderApp, screen, waitFor } from '../support/screens/app';
+import { rowsOn } from '../support/screens/disk';
 import { photoOnPhone } from '../support/screens/files';
 import { push } from '../support/screens/push-stand-ins';
 import { onServer, serverRecords } from '../support/screens/tasks';
@@ -22,8 +23,7 @@ const transport = axios.defaults.adapter;
 afterEach(() => void (axios.defaults.adapter = transport));
 
 const notesOn = async (task) => (await onServer(task)).events.flatMap(({ note }) => note ?? []);
-const outboxRows = async () =>
-  (await AsyncStorage.getAllKeys()).filter((row) => row.startsWith('outbox/'));
+const outboxRows = () => rowsOn('outbox/');
 
 /** An agent who has lost her signal, and then written a note. */
 async function noteOffline(name = 'agent', options) {

@@ -47,3 +47,16 @@ export function apiClient(url, { token, councilId } = {}) {
 export function assertRefused(answer, status, code) {
   assert.deepEqual([answer.status, answer.body.code], [status, code], answer.body.message);
 }
+
+/** All the items of a list, read page by page. */
+export async function readEveryPage(client, path, params = {}) {
+  const items = [];
+  let cursor;
+  do {
+    const query = new URLSearchParams({ ...params, ...(cursor && { cursor }) });
+    const page = await client.ok.get(`${path}?${query}`);
+    items.push(...page.items);
+    cursor = page.next;
+  } while (cursor);
+  return items;
+}

@@ -16,7 +16,7 @@ async function councilsById(office) {
   );
 }
 
-export const setReaderFlags = ({ context, people }, flags) =>
+const setReaderFlags = ({ context, people }, flags) =>
   context.database.writer
     .updateTable('roles')
     .set({ permissions: JSON.stringify([...flags].sort()) })

@@ -12,7 +12,7 @@ export function multipart(file, disposition = 'name="file"; filename="upload"') 
 }
 
 /** What goes on the wire. A request's own `search`, `payload` and `headers` win over the rest. */
-export function encode({ method, url }, request, { token, councilId }) {
+function encode({ method, url }, request, { token, councilId }) {
   const { params, query, body, file } = request;
   const path = url.replace(/:(\w+)/g, (_, name) => params[name]);
   const headers = {
