@@ -18,8 +18,8 @@ import { tasksRoutes } from './routes/tasks';
  * @typedef {object} AppRoute
  * @property {string} name
  * @property {string} path Such as `tasks/:id`. Other parameters travel in the query string.
- * @property {() => (props: never) => ReactNode} screen A function, so that its modules run only when it
- *   first opens. Each screen types its own `route.params`.
+ * @property {() => (props: never) => ReactNode} screen A function, so that its modules run only
+ *   when it first opens. Each screen types its own `route.params`.
  * @property {Flag[]} [needs] Any one of these flags opens it.
  * @property {Flag[]} [needsAll] It takes every one of these.
  * @property {{ label: TextKey, icon: string, activeIcon: string }} [tab]
