@@ -3,7 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import has from 'lodash/has.js';
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { reportAs, reportError } from '../device/report-error.js';
 import { readDraftRows, toRow } from './draft-contents.js';
 import { prefixOf, readRow, removeRows, saveWork } from './storage.js';
@@ -53,7 +53,8 @@ export function useDraft(name) {
     inOrder
       .runExclusive(() => readRow(AsyncStorage, key))
       .catch(reportAs('drafts.read', null))
-      .then((draft) => isCurrent && setLoaded({ key, draft }));
+      // A form takes long to draw, and the screen that waits for it answers the tap first.
+      .then((draft) => isCurrent && startTransition(() => setLoaded({ key, draft })));
     return () => {
       isCurrent = false;
     };

@@ -1,6 +1,6 @@
+/** @import { ReactElement } from 'react' */
 /** @import { Routes } from './routeTable' */
 import { createMaterialBottomTabNavigator } from '@react-navigation/material-bottom-tabs';
-import { createElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { ScreenChrome } from '../components/layout/ScreenChrome';
@@ -27,6 +27,9 @@ const besideRail = {
 
 const aboveBar = { ...besideRail, aboveTabs: true };
 
+/** @param {{ children: ReactElement }} props */
+const withBoundary = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
+
 /** @param {{ routes: Routes['tabs'] }} props */
 export function Tabs({ routes }) {
   const t = useT();
@@ -49,6 +52,8 @@ export function Tabs({ routes }) {
           <Tab.Screen
             key={name}
             name={name}
+            getComponent={screen}
+            layout={withBoundary}
             options={{
               title: labels[name],
               tabBarAccessibilityLabel: labels[name],
@@ -57,11 +62,7 @@ export function Tabs({ routes }) {
                 /** @type {{ focused: boolean, color: string }} */ { focused, color },
               ) => <Icon source={focused ? tab.activeIcon : tab.icon} size={24} color={color} />,
             }}
-          >
-            {(/** @type {object} */ props) => (
-              <CrashBoundary>{createElement(screen(), props)}</CrashBoundary>
-            )}
-          </Tab.Screen>
+          />
         ))}
       </Tab.Navigator>
     </ScreenChrome>

@@ -2,7 +2,7 @@
 /** @import { Sorting } from '../components/table/columns' */
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
-import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useIsWide } from '../components/theme/useIsWide';
 
 /** These choose how a list is seen, and leave nothing out of it. */
@@ -64,8 +64,6 @@ export function useListFilter(schema, usualOrder, fixed) {
   const filter = useMemo(() => ({ ...criteria, q }), [criteria, q]);
   const isCounted = isWide || isNarrowed;
   const query = useMemo(() => ({ ...filter, total: isCounted || undefined }), [filter, isCounted]);
-  // A table takes long to draw, so its heading or filter answers the click first.
-  const laterQuery = useDeferredValue(query);
 
   const { sort, order = 'asc' } = criteria;
 
@@ -74,7 +72,7 @@ export function useListFilter(schema, usualOrder, fixed) {
     criteria,
     filter,
     /** The filter, which also asks for a count where one is shown. */
-    query: isWide ? laterQuery : query,
+    query,
     isCounted,
     isNarrowed,
     sorting: sort ? { sort, order } : usualOrder,

@@ -2,7 +2,8 @@
 /** @import { Empty } from '../layout/States' */
 /** @import { Pages } from './EndlessList' */
 /** @import { Selection } from './useSelection' */
-import { Platform, StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp.js';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useT } from '../../i18n/translate';
 import { EndlessList } from './EndlessList';
@@ -10,6 +11,10 @@ import { ListRow } from './ListRow';
 import { CheckboxRow } from '../layout/Row';
 import { space } from '../theme/theme';
 import { useIsWide } from '../theme/useIsWide';
+
+/** The masthead, the search, the filters and the tabs. */
+const AROUND_THE_ROWS = 370;
+const USUAL_ROW = 96;
 
 /**
  * An endless list with pull to refresh and its loading, empty, error and offline states.
@@ -26,6 +31,8 @@ import { useIsWide } from '../theme/useIsWide';
 export function PagedList({ list, renderItem, onOpen, empty, header, selection, rowTestID }) {
   const t = useT();
   const isWide = useIsWide();
+  const { height } = useWindowDimensions();
+  const screenful = clamp(Math.ceil((height - AROUND_THE_ROWS) / USUAL_ROW), 4, 7);
   const { items } = list;
   const selecting = selection && selection.active;
   const ticked = new Set(selecting ? selection.ids : []);
@@ -38,7 +45,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   return (
     <EndlessList
       list={list}
-      screenful={7}
+      screenful={screenful}
       empty={empty}
       renderRow={(item, index) => (
         <ListRow

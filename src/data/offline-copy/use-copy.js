@@ -122,9 +122,12 @@ export function useCopiedList(resource, { params, select, from }) {
   const serverFailed = !online || list.error !== null;
   const group = useRecordsOfGroup(params.groupId);
   const hasCopy = copied.size > 0 && Boolean(group || !params.groupId) && !isRefusal(list.error);
-  const fromCache = hasCopy && (serverFailed || list.isPending);
+  const isFull = copied.size >= LIMITS.copiedItems;
+  // A full copy holds the most needed rows, which are not the first in any other order.
+  const previews = list.isPending && !(isFull && params.sort);
+  const fromCache = hasCopy && (serverFailed || previews);
   // A full copy has no room for all that the server listed, and those rows must stay on screen too.
-  const listed = copied.size >= LIMITS.copiedItems ? list.items : null;
+  const listed = isFull ? list.items : null;
   const cachedItems = useMemo(() => {
     if (!fromCache) return [];
     const known = unionBy([...copied.values()], listed, 'id');
