@@ -49,6 +49,7 @@ function contentOf({ cell, under }, item, words) {
 /**
  * @template Item
  * @param {Pick<RowProps<Item>, 'item' | 'columns'>} props
+ * @returns {ReactNode}
  */
 function PlainCells({ item, columns }) {
   const words = { t: useT(), format: useFormat() };

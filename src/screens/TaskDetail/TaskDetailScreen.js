@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRestrictedField } from '../../../domain/cases/case-fields.js';
 import { isStuckAtCheckIn, mayDirect } from '../../../domain/tasks/task-steps.js';
 import { ActionButton } from '../../components/controls/ActionButton';
+import { AfterFirstPaint } from '../../components/layout/AfterFirstPaint';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, QueryState } from '../../components/layout/States';
 import { space } from '../../components/theme/theme';
@@ -115,7 +116,9 @@ export function TaskDetailScreen({ route }) {
                 {remediesFirst && remedyList}
               </View>
               <View style={isWide && styles.column}>
-                <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
+                <AfterFirstPaint>
+                  <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
+                </AfterFirstPaint>
               </View>
               {!remediesFirst && remedyList}
             </View>

@@ -20,7 +20,8 @@ export const serverRecords = (task, kind) =>
 
 export async function openTask(task, name = 'agent') {
   await renderApp(name, { path: `/tasks/${task.id}` });
-  await screen.findByTestId('task-status');
+  // The timeline is drawn last.
+  await screen.findAllByTestId('task-event');
   return task;
 }
 
