@@ -125,3 +125,13 @@ test('a notification about an import opens its cases, whatever was searched for 
   assert.equal(await page.getByTestId('case-row').count(), 3);
   assert.equal(await page.getByRole('searchbox').inputValue(), '');
 });
+
+test('Home’s lists have no rule above their first row or below their last', async () => {
+  const office = await startOffice();
+  await office.newTask();
+  const page = await openApp(office, 'agent');
+  for (const name of [/^Service · /, /^Task assigned to you/]) {
+    const row = page.getByRole('button', { name });
+    assert.equal(await row.evaluate(({ parentElement }) => parentElement.childElementCount), 1);
+  }
+});

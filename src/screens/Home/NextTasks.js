@@ -47,9 +47,11 @@ export function NextTasks({ scope, list }) {
 
   return (
     <Section title={t('home.next')} action={{ label: t('home.seeAllTasks'), onPress: seeAll }}>
-      <WithoutRows list={list}>
-        <NothingOpen />
-      </WithoutRows>
+      {list.items.length === 0 && (
+        <WithoutRows list={list}>
+          <NothingOpen />
+        </WithoutRows>
+      )}
       {list.items.slice(0, SHOWN).map((task) => (
         <Row
           key={task.id}

@@ -37,13 +37,15 @@ export function RecentNotifications() {
             <NotificationSummary notification={notification} />
           </Row>
         ))}
-        <WithoutRows list={list}>
-          <EmptyState
-            icon={mdiBellOutline}
-            title={t('notifications.empty')}
-            body={t('notifications.emptyHint')}
-          />
-        </WithoutRows>
+        {list.items.length === 0 && (
+          <WithoutRows list={list}>
+            <EmptyState
+              icon={mdiBellOutline}
+              title={t('notifications.empty')}
+              body={t('notifications.emptyHint')}
+            />
+          </WithoutRows>
+        )}
       </Section>
       <PushInvitation untilAsked />
     </View>
