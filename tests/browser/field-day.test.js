@@ -113,6 +113,7 @@ test('a manager assigns a task; the agent signs in, checks in, records the visit
 
   await agent.reload();
   await see(agent, 'Restored from your draft.');
+  await see(agent, 'The visit takes the date and time at which you save it.');
   await see(agent, 'door.jpg');
   await press(agent, 'Save and finish');
   await see(agent, 'Status: Done');

@@ -132,8 +132,11 @@ export function VisitPage({ task, isOutOfSight, stored }) {
     >
       {stored.failed && <Callout tone="danger">{t('tasks.visit.draftNotKept')}</Callout>}
       {stored.draft && (
-        <Callout action={{ label: t('tasks.visit.discard'), onPress: () => setDiscarding(true) }}>
-          {t('tasks.visit.restored')}
+        <Callout
+          title={t('tasks.visit.restored')}
+          action={{ label: t('tasks.visit.discard'), onPress: () => setDiscarding(true) }}
+        >
+          {t('tasks.visit.datedWhenSaved')}
         </Callout>
       )}
       {isOutOfSight ? (
