@@ -25,7 +25,7 @@ import { fileAnswer } from '../http/schemas.js';
 import { write } from '../http/write.js';
 import { languageOf } from '../people/active-member.js';
 import { openPaper } from './paper.js';
-import { print } from './press/press.js';
+import { openPress, print } from './press/press.js';
 import { readReported } from './read-reports.js';
 import { composeReceipt, readReceipt } from './receipt.js';
 import { composeReports } from './report.js';
@@ -38,11 +38,13 @@ export function documentRoutes(api, context) {
   const response = { 200: fileAnswer };
 
   /** @param {Member} actor @param {{ language?: Language }} query */
-  const paperFor = async (actor, { language }) =>
-    openPaper(db, actor, {
+  async function paperFor(actor, { language }) {
+    openPress();
+    return openPaper(db, actor, {
       language: language ?? (await languageOf(db, actor)),
       now: context.now(),
     });
+  }
 
   /**
    * No document leaves without its entry in the audit log.

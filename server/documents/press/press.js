@@ -43,6 +43,12 @@ function startPress() {
   return { child, orders };
 }
 
+/** Starts the process unless it runs. Called ahead, it gets ready while the records are read. */
+export function openPress() {
+  if (!press?.child.connected) press = startPress();
+  return press;
+}
+
 /**
  * Sets a document as PDF/A.
  * @param {Settings} settings
@@ -51,8 +57,7 @@ function startPress() {
  * @returns {Promise<Buffer>} Empty where the order has a `fileKey`.
  */
 export async function print(settings, order, onProgress) {
-  if (!press?.child.connected) press = startPress();
-  const { child, orders } = press;
+  const { child, orders } = openPress();
   if (orders.size >= MAX_ORDERS && !order.fileKey) {
     const message = 'The server is making other documents. Try again in a few seconds.';
     throw new Refusal(429, 'documents_waiting', { message, retryAfterSeconds: 5 });

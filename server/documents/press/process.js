@@ -4,7 +4,6 @@
 import throttle from 'lodash/throttle.js';
 import { openFileStore } from '../../outside/files.js';
 import { readPictures } from './pictures.js';
-import { typeset } from './typeset.js';
 
 /**
  * @typedef {object} Order
@@ -28,7 +27,12 @@ process.on('disconnect', () => process.exit());
 /** @type {(settings: Settings, order: Order, onProgress: (share: number) => void) => Promise<Buffer>} */
 async function fulfil(settings, order, onProgress) {
   const files = await openFileStore(settings);
-  const pdf = typeset(order, await readPictures(files, order, onProgress));
+  // A new process loads Typst and its fonts while other threads shrink the first pictures.
+  const [pictures, { typeset }] = await Promise.all([
+    readPictures(files, order, onProgress),
+    import('./typeset.js'),
+  ]);
+  const pdf = typeset(order, pictures);
   if (!order.fileKey) return pdf;
   await files.put(order.fileKey, pdf);
   return Buffer.alloc(0);

@@ -101,14 +101,14 @@
   let number = context [#words.page #counter(page).get().first() / #counter(page).at(end).first()]
   set page(footer: {
     set text(size: 7.5pt, fill: grey)
-    block(width: 100%, stroke: (top: hairline), inset: (top: 2mm), grid(
+    block(width: 100%, stroke: (top: hairline), inset: (top: 2mm), below: 1.6mm, grid(
       columns: (1fr, auto),
       column-gutter: 6mm,
-      row-gutter: 1.6mm,
       align: (left, right),
       words.record, subject,
-      words.notice, number,
     ))
+    // Typst lays out twice whatever holds the number. In the grid, that is 30 MB for 150 reports.
+    words.notice + h(1fr) + number
   })
   counter(page).update(1)
   body
