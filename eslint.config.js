@@ -130,6 +130,10 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  {
+    files: ['domain/**', 'server/**', 'src/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   { files: ['tests/screens/**', 'tests/support/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['src/**', 'domain/**'],

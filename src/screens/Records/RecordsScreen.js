@@ -15,7 +15,7 @@ import { useOnline } from '../../data/http/reachability';
 import { useT } from '../../i18n/translate';
 import { ListTools, useCanSelect } from '../lists/ListTools';
 import { useListCount } from '../lists/useListCount';
-import { useListFilter } from '../useListFilter';
+import { useListFilter } from '../lists/useListFilter';
 import { useSearchLabel } from '../lists/useSearchLabel';
 import { caseColumns, nameOfCase } from './caseColumns';
 import { CaseFilters } from './CaseFilters';

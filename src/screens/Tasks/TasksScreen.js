@@ -14,7 +14,7 @@ import { useT } from '../../i18n/translate';
 import { ListTools, useCanSelect } from '../lists/ListTools';
 import { RoundView } from '../Round/RoundView';
 import { useListCount } from '../lists/useListCount';
-import { useListFilter } from '../useListFilter';
+import { useListFilter } from '../lists/useListFilter';
 import { useSearchLabel } from '../lists/useSearchLabel';
 import { taskColumns } from './taskColumns';
 import { TaskFilters } from './TaskFilters';

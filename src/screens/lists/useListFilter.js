@@ -1,9 +1,9 @@
 /** @import * as z from 'zod' */
-/** @import { Sorting } from '../components/table/columns' */
+/** @import { Sorting } from '../../components/table/columns' */
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues.js';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useIsWide } from '../components/theme/useIsWide';
+import { useIsWide } from '../../components/theme/useIsWide';
 
 /** These choose how a list is seen, and leave nothing out of it. */
 const VIEWING = ['scope', 'sort', 'order'];
