@@ -12,7 +12,7 @@
   stroke: (bottom: rule),
   inset: (y: 1.6mm),
   grid(
-    columns: (26mm, 1fr, 54mm) + (22mm,) * 6,
+    columns: (26mm, 1fr, 54mm) + (22mm,) * 5 + (24mm,),
     column-gutter: (2mm, 2mm, 0mm),
     align: (left,) * 3 + (right,) * 6,
     ..cells,
