@@ -28,11 +28,11 @@ async function scatteredCases(office, count) {
   return cases;
 }
 
-const addressesIn = (page) =>
-  page
-    .getByTestId('round-door')
-    .getByText(/rue des Essais/)
-    .allTextContents();
+async function addressesIn(page, count) {
+  const doors = page.getByTestId('round-door');
+  await doors.nth(count - 1).waitFor();
+  return doors.getByText(/rue des Essais/).allTextContents();
+}
 
 const keptKeys = (page) =>
   page.evaluate(
@@ -57,8 +57,7 @@ test('the round and its act are there after a reload with no signal, and gone af
   const page = await openApp(office, 'agent', { path: '/tasks' });
   await press(page, 'Round', 'radio');
   await see(page, 'Documents ready: 1 of 1');
-  await page.getByTestId('round-door').nth(5).waitFor();
-  const order = await addressesIn(page);
+  const order = await addressesIn(page, 6);
   await assertAccessible(page);
   await screenshot(page, 'round');
 
@@ -67,7 +66,7 @@ test('the round and its act are there after a reload with no signal, and gone af
   await page.context().setOffline(true);
   await page.reload();
   await see(page, 'Documents ready: 1 of 1');
-  assert.deepEqual(await addressesIn(page), order);
+  assert.deepEqual(await addressesIn(page, 6), order);
   await press(page, 'Next door');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
