@@ -34,7 +34,8 @@ async function shrink(files, key, side) {
 export async function readPictures(files, { logoKey, photoKeys }, onProgress) {
   const fitting = Math.floor(Math.sqrt(PIXELS_PER_DOCUMENT / photoKeys.length));
   const side = Math.min(fitting, LARGEST_SIDE);
-  const keys = logoKey ? [logoKey, ...photoKeys] : photoKeys;
+  // The logo is quick, so no photo waits behind it.
+  const keys = logoKey ? [...photoKeys, logoKey] : photoKeys;
   /** @type {Map<string, Picture>} */
   const pictures = new Map();
   const waiting = keys.values();
