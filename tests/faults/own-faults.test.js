@@ -128,6 +128,18 @@ test('a 500 for one entry holds up its own task, in order, while other work and 
   assert.match(await pay(other), /-0003$/);
 });
 
+test('a receipt that passed a stuck one on a full device does not have its number given again', async () => {
+  const { phone, tasks, pay } = await paidAtTwoDoors();
+  const [stuck, other] = tasks;
+  phone.intercept = async ({ url }, pass) =>
+    url === `/tasks/${stuck.id}/visits` ? failing(500, 'server_error') : pass();
+  phone.storage.isFull = true;
+  await assert.rejects(phone.sendFieldWork());
+  assert.ok((await kindsOn(other.id)).includes('visit'));
+  phone.storage.isFull = false;
+  assert.match(await pay(other), /-0003$/);
+});
+
 test('a server without its database is asked once in a round, not once for each task', async () => {
   const { phone } = await paidAtTwoDoors();
   let calls = 0;

@@ -10,7 +10,7 @@ import {
   readReceiptNumber,
   receiptNumberOf,
 } from '../../../domain/finance/receipt-numbers.js';
-import { prefixOf, readRow, removeRows, rowsUnder, tryToWrite } from '../storage.js';
+import { prefixOf, readRow, removeRows, rowsUnder, saveWork, tryToWrite } from '../storage.js';
 import { hasPayment, readEntry } from './outbox-entry.js';
 
 /** @typedef {{ series: string, counter: number }} Place */
@@ -32,11 +32,16 @@ export function openReceiptBook({ storage, newKey, exclusively }, owner) {
   const row = `${prefixOf('series', owner)}last`;
 
   /** It reads the disk, which another tab may have written to. */
-  async function lastGiven() {
+  async function waitingPlaces() {
     const waiting = await rowsUnder(storage, prefixOf('outbox', owner));
+    return waiting.flatMap(([, text]) => placeOf(readEntry(text)) ?? []);
+  }
+
+  async function lastGiven() {
+    const waiting = await waitingPlaces();
     /** @type {Place | null} */
     const noted = await readRow(storage, row);
-    const given = [noted, ...waiting.map(([, text]) => placeOf(readEntry(text)))];
+    const given = [noted, ...waiting];
     return maxBy(given, (place) => place?.counter) ?? { series: newSeries(newKey()), counter: 0 };
   }
 
@@ -59,9 +64,12 @@ export function openReceiptBook({ storage, newKey, exclusively }, owner) {
         /** @type {Place | null} */
         const noted = await readRow(storage, row);
         if (!place || (noted && noted.counter >= place.counter)) return;
+        const text = JSON.stringify(place);
+        // The series would go on from an earlier number that still waits, so this one must be kept.
+        if ((await waitingPlaces()).some(({ counter }) => counter < place.counter))
+          return saveWork(storage, [[row, text]]);
         // On a full device a new series starts, rather than a number be given again.
-        const isNoted = await tryToWrite(storage, [[row, JSON.stringify(place)]]);
-        if (!isNoted) await removeRows(storage, [row]);
+        if (!(await tryToWrite(storage, [[row, text]]))) await removeRows(storage, [row]);
       }),
   };
 }
