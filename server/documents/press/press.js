@@ -43,7 +43,7 @@ function startPress() {
   return { child, orders };
 }
 
-/** Starts the process unless it runs. Called ahead, it gets ready while the records are read. */
+/** Starts the process unless it runs. Called ahead, it gets ready while the order is put together. */
 export function openPress() {
   if (!press?.child.connected) press = startPress();
   return press;

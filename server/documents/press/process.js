@@ -24,13 +24,22 @@ const PROGRESS_EVERY = 500;
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 process.on('disconnect', () => process.exit());
 
+/**
+ * Node never tries a failed module again, so a new process must.
+ * @type {(error: unknown) => never}
+ */
+function giveWay(error) {
+  console.error(error);
+  process.exit(1);
+}
+
 /** @type {(settings: Settings, order: Order, onProgress: (share: number) => void) => Promise<Buffer>} */
 async function fulfil(settings, order, onProgress) {
   const files = await openFileStore(settings);
   // A new process loads Typst and its fonts while other threads shrink the first pictures.
   const [pictures, { typeset }] = await Promise.all([
     readPictures(files, order, onProgress),
-    import('./typeset.js'),
+    import('./typeset.js').catch(giveWay),
   ]);
   const pdf = typeset(order, pictures);
   if (!order.fileKey) return pdf;
