@@ -10,7 +10,7 @@ export const totalQuery = z
   .stringbool()
   .optional()
   .describe(
-    `Adds \`total\` to the first page. It counts up to ${LIMITS.counted}, and a very broad search of tasks has none`,
+    `Adds \`total\` to the first page. It counts up to ${LIMITS.counted}, and a very broad search of tasks has \`uncounted\` instead`,
   );
 
 /**
