@@ -34,6 +34,7 @@ test('Acceptance check 3: an assigned task offers Start, and Cancel to managers,
   ]) {
     const page = await openApp(office, person, { path: `/tasks/${task.id}` });
     await status(page, 'Assigned');
+    await page.getByTestId('task-event').waitFor();
     assert.deepEqual(await page.getByRole('button', { name }).allInnerTexts(), offered);
     await assertAccessible(page);
   }

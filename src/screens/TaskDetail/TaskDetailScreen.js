@@ -98,29 +98,31 @@ export function TaskDetailScreen({ route }) {
                 <WithdrawnNotice task={shown} />
                 <CheckInNotice task={shown} />
                 <TaskFacts task={shown} onEditInstructions={editInstructions} />
-                <CaseDocuments task={shown} />
-                <CaseVisits task={shown} />
-                {buttons.length > 0 && (
-                  <View style={styles.actions}>
-                    {buttons.map((action) => (
-                      <ActionButton
-                        key={action.label}
-                        mode="outlined"
-                        compact
-                        style={styles.action}
-                        {...action}
-                      />
-                    ))}
-                  </View>
-                )}
-                {remediesFirst && remedyList}
+                <AfterFirstPaint>
+                  <CaseDocuments task={shown} />
+                  <CaseVisits task={shown} />
+                  {buttons.length > 0 && (
+                    <View style={styles.actions}>
+                      {buttons.map((action) => (
+                        <ActionButton
+                          key={action.label}
+                          mode="outlined"
+                          compact
+                          style={styles.action}
+                          {...action}
+                        />
+                      ))}
+                    </View>
+                  )}
+                  {remediesFirst && remedyList}
+                </AfterFirstPaint>
               </View>
               <View style={isWide && styles.column}>
                 <AfterFirstPaint>
                   <Timeline task={shown} waitingPhotos={query.photos} action={addNote} />
                 </AfterFirstPaint>
               </View>
-              {!remediesFirst && remedyList}
+              {!remediesFirst && <AfterFirstPaint>{remedyList}</AfterFirstPaint>}
             </View>
           )}
         </QueryState>
