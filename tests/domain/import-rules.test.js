@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ESLint } from 'eslint';
 
-const eslint = new ESLint();
+// The search for circles reads each file from the disk, and these are made up.
+const eslint = new ESLint({ overrideConfig: { rules: { 'import/no-cycle': 'off' } } });
 
 async function complaints(filePath, code) {
   const [{ messages }] = await eslint.lintText(code, { filePath });
