@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { MINUTE } from '../../../domain/time.js';
 import { useWorkspace } from '../session/WorkspaceProvider';
 
@@ -17,8 +17,13 @@ function eachSecond(look) {
 /** When the time was last renewed between two minutes. */
 let renewedAt = 0;
 
+export const ServerTimeContext = createContext(Date.now());
+
 /** The server's time as far as the device knows it. It changes once a minute, and fetches nothing. */
-export function useServerTime() {
+export const useServerTime = () => use(ServerTimeContext);
+
+/** For ServerClock alone: with a timer each, a count and its rows would change at different moments. */
+export function useTickingTime() {
   const { clock } = useWorkspace();
   return useSyncExternalStore(eachSecond, () => {
     const time = clock.now().getTime();

@@ -37,10 +37,12 @@ const listsStaleBy = (time) => ({
   },
 });
 
-/** Counts and due filters change with time alone. Each answer says when, so nothing is polled. */
-export function useRefetchStaleTasks() {
+/**
+ * Counts and due filters change with time alone. Each answer says when, so nothing is polled.
+ * @param {number} now
+ */
+export function useRefetchStaleTasks(now) {
   const { queryClient } = useWorkspace();
-  const now = useServerTime();
   useEffect(() => void queryClient.invalidateQueries(listsStaleBy(now)), [queryClient, now]);
 
   /** @param {number} time */
