@@ -38,7 +38,7 @@ test('a selection’s reports are saved as one file, which also waits on the Exp
   const tasks = [await office.newTask(), await office.newTask()];
   await office.advance(tasks[0], ['in_progress', 'done']);
   const page = await openApp(office, 'manager', { path: '/tasks', viewport: DESK });
-  await press(page, /^Select all/, 'checkbox');
+  await press(page, 'Select all 2 shown', 'checkbox');
   const text = await savedBy(page, 'Visit reports (PDF)');
   for (const { caseReference } of tasks) assertReads(text, `File ${caseReference}`);
   await see(page, 'The 2 reports are ready, in one file.');
