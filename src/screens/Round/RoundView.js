@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { date } from '../../../domain/fields.js';
 import { hasPosition, isDone, nextStop } from '../../../domain/rounds/round.js';
 import { DatePicker } from '../../components/dialogs/DatePickers';
+import { AfterFirstPaint } from '../../components/layout/AfterFirstPaint';
 import { Screen } from '../../components/layout/Screen';
 import { FilterBar, FilterChip } from '../../components/lists/Filters';
 import { PagedList } from '../../components/lists/PagedList';
@@ -92,31 +93,33 @@ export function RoundView({ day: asked }) {
           />
         )}
       </FilterBar>
-      <PagedList
-        list={{
-          items: stops,
-          asked: round.day,
-          isPending: round.isPending || list.isPending,
-          error: list.error,
-          refetch: list.refetch,
-        }}
-        header={stops.length > 0 ? <RoundSummary stops={stops} next={next} /> : undefined}
-        renderItem={(stop) => (
-          <DoorSummary
-            stop={stop}
-            number={stops.indexOf(stop) + 1}
-            isNext={stop === next}
-            day={round.day}
-          />
-        )}
-        onOpen={(stop) => (stop.tasks.length === 1 ? openTask(stop.tasks[0]) : setDialog(stop))}
-        empty={{
-          icon: mdiMapMarkerPath,
-          title: t('round.empty'),
-          body: t('round.emptyHint'),
-        }}
-        rowTestID="round-door"
-      />
+      <AfterFirstPaint>
+        <PagedList
+          list={{
+            items: stops,
+            asked: round.day,
+            isPending: round.isPending || list.isPending,
+            error: list.error,
+            refetch: list.refetch,
+          }}
+          header={stops.length > 0 ? <RoundSummary stops={stops} next={next} /> : undefined}
+          renderItem={(stop) => (
+            <DoorSummary
+              stop={stop}
+              number={stops.indexOf(stop) + 1}
+              isNext={stop === next}
+              day={round.day}
+            />
+          )}
+          onOpen={(stop) => (stop.tasks.length === 1 ? openTask(stop.tasks[0]) : setDialog(stop))}
+          empty={{
+            icon: mdiMapMarkerPath,
+            title: t('round.empty'),
+            body: t('round.emptyHint'),
+          }}
+          rowTestID="round-door"
+        />
+      </AfterFirstPaint>
       {dialog === 'day' && (
         <DatePicker
           title={t('round.day')}
