@@ -111,10 +111,9 @@ test('Shift ticks a range, by mouse or by keyboard, and the last untick ends the
   await openFiles(office, 12);
   const page = await openApp(office, 'manager', { path: '/records?sort=reference', viewport });
   const box = (n) => control(page, `A-${n}`, 'checkbox');
+  const tickedBoxes = page.getByRole('checkbox', { checked: true, name: /^A-/ });
   const ticked = () =>
-    page
-      .getByRole('checkbox', { checked: true, name: /^A-/ })
-      .evaluateAll((boxes) => boxes.map((each) => each.ariaLabel).join(' '));
+    tickedBoxes.evaluateAll((boxes) => boxes.map((each) => each.ariaLabel).join(' '));
 
   await box(6).click();
   await page
@@ -134,8 +133,10 @@ test('Shift ticks a range, by mouse or by keyboard, and the last untick ends the
 
   await press(page, 'Select all 12 shown', 'checkbox');
   await see(page, '12 selected');
+  await tickedBoxes.nth(11).waitFor();
   await press(page, 'Select all 12 shown', 'checkbox');
   await control(page, 'New case').waitFor();
+  await tickedBoxes.first().waitFor({ state: 'detached' });
 });
 
 test('the rail stays beside a case, and Back returns to the same row under the same search', async () => {

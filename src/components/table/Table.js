@@ -5,7 +5,7 @@
 /** @import { Selection } from '../lists/useSelection' */
 /** @import { Column, Sorting } from './columns' */
 /** @import { RowProps } from './TableRow' */
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useT } from '../../i18n/translate';
@@ -58,7 +58,7 @@ export function Table({ list, onOpen, empty, selection, sorting, onSort, ...tabl
   const { height } = useWindowDimensions();
   const { items } = list;
   const columns = useColumns(table.columns, items);
-  const { ticked, ...ticks } = useTicks(items, selection);
+  const { ticked, drawn, ...ticks } = useTicks(items, selection);
   const [openedId, setOpenedId] = useState('');
   const [buttons] = useState(() => /** @type {Map<string, View>} */ (new Map()));
 
@@ -66,7 +66,8 @@ export function Table({ list, onOpen, empty, selection, sorting, onSort, ...tabl
   const press = useLatestCallback((item, { withShift, on }) => {
     const ticksIt = selection && (withShift || on === 'box' || (on === 'row' && selection.active));
     if (ticksIt) return ticks.toggle(item, withShift);
-    setOpenedId(item.id);
+    // The mark is first seen on coming back.
+    startTransition(() => setOpenedId(item.id));
     onOpen(item);
   });
 
@@ -112,7 +113,7 @@ export function Table({ list, onOpen, empty, selection, sorting, onSort, ...tabl
             index={index}
             columns={columns}
             nameOf={table.nameOf}
-            checked={selection ? ticked.has(item.id) : undefined}
+            checked={selection ? drawn.has(item.id) : undefined}
             wasOpened={item.id === openedId}
             buttons={buttons}
             onPress={press}

@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
 /** @import { PlacedColumn, Sorting } from './columns' */
 import { mdiArrowDown, mdiArrowUp, mdiUnfoldMoreHorizontal } from '@mdi/js';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useT } from '../../i18n/translate';
@@ -15,13 +16,16 @@ const ORDERS = /** @type {const} */ ({
 
 /**
  * @template Item
- * @param {{ column: PlacedColumn<Item>, sorting: Sorting, onSort: (sorting: Sorting) => void }} props
+ * @param {object} props
+ * @param {PlacedColumn<Item>} props.column
+ * @param {Sorting['order']} [props.order] Given to the column that the rows are sorted by.
+ * @param {(sorting: Sorting) => void} props.onSort
  */
-function Heading({ column, sorting, onSort }) {
+function PlainHeading({ column, order, onSort }) {
   const t = useT();
   const { colors } = useAppTheme();
   const own = column.sorting;
-  const current = own?.sort === sorting.sort ? ORDERS[sorting.order] : undefined;
+  const current = order && ORDERS[order];
   const name = t(column.title);
   const title = (
     <CellText small strong tone={current ? undefined : 'muted'}>
@@ -51,6 +55,8 @@ function Heading({ column, sorting, onSort }) {
   );
 }
 
+const Heading = /** @type {typeof PlainHeading} */ (memo(PlainHeading));
+
 /**
  * @template Item
  * @param {object} props
@@ -59,14 +65,19 @@ function Heading({ column, sorting, onSort }) {
  * @param {(sorting: Sorting) => void} props.onSort
  * @param {ReactNode} props.children Before the headings.
  */
-export function TableHead({ columns, children, ...sorts }) {
+export function TableHead({ columns, sorting, onSort, children }) {
   const { colors } = useAppTheme();
   const band = { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant };
   return (
     <View role="row" {...{ 'aria-rowindex': 1 }} style={[styles.row, band]}>
       {children}
       {columns.map((column) => (
-        <Heading key={column.title} column={column} {...sorts} />
+        <Heading
+          key={column.title}
+          column={column}
+          order={column.sorting?.sort === sorting.sort ? sorting.order : undefined}
+          onSort={onSort}
+        />
       ))}
     </View>
   );

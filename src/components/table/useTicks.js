@@ -1,5 +1,8 @@
 /** @import { Selection } from '../lists/useSelection' */
-import { useRef } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+
+/** So many rows take long to redraw, so the count and the heading's box answer first. */
+const MANY_ROWS = 10;
 
 /**
  * Ticking in a table, where the boxes always show: the first tick starts the selection, and it ends
@@ -10,11 +13,15 @@ import { useRef } from 'react';
  */
 export function useTicks(items, selection) {
   const lastTouched = useRef('');
-  const ticked = new Set(selection ? selection.ids : []);
+  const chosen = selection && selection.active ? selection.items : undefined;
+  const ticked = useMemo(() => new Set(chosen?.map(({ id }) => id)), [chosen]);
+  const deferred = useDeferredValue(ticked);
+  const [changedMany, setChangedMany] = useState(false);
 
   /** @param {Item[]} rows @param {boolean} checked */
   function set(rows, checked) {
     if (!selection) return;
+    setChangedMany(rows.length >= MANY_ROWS);
     if (checked) {
       if (!selection.active) selection.start();
       return selection.add(rows);
@@ -28,6 +35,8 @@ export function useTicks(items, selection) {
 
   return {
     ticked,
+    /** The ticks that the rows show. */
+    drawn: changedMany ? deferred : ticked,
     set,
     /**
      * With Shift, the rows from the last one touched change with it.

@@ -1,5 +1,5 @@
 /** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { DUE_FILTERS } from '../../../domain/tasks/task-inputs.js';
 import { TASK_STATUSES, TASK_TYPES } from '../../../domain/tasks/task-schemas.js';
 import { DateRangePicker } from '../../components/dialogs/DatePickers';
@@ -97,7 +97,7 @@ function AssigneeFilter({ filter: { assigneeId }, onChange }) {
 }
 
 /** @param {Props} props */
-export function TaskFilters({ filter, onChange }) {
+function Chips({ filter, onChange }) {
   const t = useT();
   return (
     <>
@@ -121,3 +121,6 @@ export function TaskFilters({ filter, onChange }) {
     </>
   );
 }
+
+/** A search or a tick leaves the chips as they are. */
+export const TaskFilters = memo(Chips);

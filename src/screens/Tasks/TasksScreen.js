@@ -1,3 +1,5 @@
+/** @import { ReactNode } from 'react' */
+/** @import { TaskFilter } from '../../../domain/tasks/task-inputs.js' */
 /** @import { Task } from '../../../domain/tasks/task-schemas.js' */
 /** @import { Selection } from '../../components/lists/useSelection' */
 import { mdiClipboardCheckOutline, mdiMagnify } from '@mdi/js';
@@ -30,6 +32,30 @@ export function TasksScreen({ route: { params } }) {
   return <TaskList scope={seesOffice && params?.scope !== 'mine' ? 'office' : 'mine'} />;
 }
 
+/**
+ * The masthead, buttons and dialogs, apart from the rows so that a dialog opens without redrawing them.
+ * @param {object} props
+ * @param {Selection<Task>} props.selection
+ * @param {ReturnType<typeof useTasks>} props.list
+ * @param {TaskFilter} props.filter
+ * @param {ReactNode} props.children
+ */
+function TasksFrame({ selection, list, filter, children }) {
+  const t = useT();
+  const { bar, dialogs } = useTaskSelection(selection, { ...list, filter });
+  const usualBar = {
+    title: t('tasks.title'),
+    actions: <ListTools scope="tasks" filter={filter} onSelect={selection.start} />,
+    onRefresh: list.refetch,
+  };
+  return (
+    <Screen wide="table" scroll={false} {...(selection.active ? bar : usualBar)}>
+      {children}
+      {dialogs}
+    </Screen>
+  );
+}
+
 /** @param {{ scope: 'mine' | 'office' }} props */
 function TaskList({ scope }) {
   const t = useT();
@@ -42,14 +68,7 @@ function TaskList({ scope }) {
   const count = useListCount('tasks', list);
   /** @type {Selection<Task>} */
   const selection = useSelection();
-  const { bar, dialogs } = useTaskSelection(selection, { ...list, filter });
   const isOffice = scope === 'office';
-
-  const usualBar = {
-    title: t('tasks.title'),
-    actions: <ListTools scope="tasks" filter={filter} onSelect={selection.start} />,
-    onRefresh: list.refetch,
-  };
 
   const empty = view.isNarrowed
     ? {
@@ -65,7 +84,7 @@ function TaskList({ scope }) {
       };
 
   return (
-    <Screen wide="table" scroll={false} {...(selection.active ? bar : usualBar)}>
+    <TasksFrame selection={selection} list={list} filter={filter}>
       <FilteredList
         views={<TaskViews value={scope} />}
         search={<SearchBox label={searchLabel} value={filter.q ?? ''} onChange={view.search} />}
@@ -86,7 +105,6 @@ function TaskList({ scope }) {
         selection={canSelect && selection}
         rowTestID="task-row"
       />
-      {dialogs}
-    </Screen>
+    </TasksFrame>
   );
 }
