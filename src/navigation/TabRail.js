@@ -2,7 +2,6 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Routes } from './routeTable' */
 import { CommonActions, getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +22,7 @@ const openTab = (screen) =>
   navigationRef.dispatch(CommonActions.navigate('Tabs', { screen, merge: true }, { pop: true }));
 
 /** @param {{ routes: Routes['tabs'], current: string }} props */
-function Rail({ routes, current }) {
+function TabRail({ routes, current }) {
   const t = useT();
   const { masthead } = useAppTheme().colors;
   const { top, left } = useSafeAreaInsets();
@@ -69,9 +68,6 @@ function Rail({ routes, current }) {
     </View>
   );
 }
-
-/** Opening a page leaves the rail as it is. */
-const TabRail = memo(Rail);
 
 /**
  * The tab that the open pages were reached from. Home leads everywhere, and lies under whatever a
