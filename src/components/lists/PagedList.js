@@ -35,13 +35,12 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
   const screenful = clamp(Math.ceil((height - AROUND_THE_ROWS) / USUAL_ROW), 4, 7);
   const { items } = list;
   const selecting = selection && selection.active;
-  const ticked = new Set(selecting ? selection.ids : []);
   const open = useLatestCallback((/** @type {Item} */ item) => onOpen?.(item));
   const toggle = useLatestCallback(
     (/** @type {Item} */ item) => selection && selection.toggle(item),
   );
 
-  const allChosen = selecting && items.every((item) => ticked.has(item.id));
+  const allChosen = selecting && items.every((item) => selection.ticked.has(item.id));
   return (
     <EndlessList
       list={list}
@@ -52,7 +51,7 @@ export function PagedList({ list, renderItem, onOpen, empty, header, selection, 
           item={item}
           isFirst={index === 0}
           isWide={isWide}
-          checked={selecting ? ticked.has(item.id) : undefined}
+          checked={selecting ? selection.ticked.has(item.id) : undefined}
           onOpen={onOpen && open}
           onToggle={selection ? toggle : undefined}
           testID={rowTestID}

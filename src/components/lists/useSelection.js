@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy.js';
 import unionBy from 'lodash/unionBy.js';
 import xorBy from 'lodash/xorBy.js';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 /**
  * @template {{ id: string }} Item
@@ -15,10 +15,13 @@ import { useState } from 'react';
  */
 export function useSelection() {
   const [items, setItems] = useState(/** @type {Item[] | null} */ (null));
+  const ticked = useMemo(() => new Set(items?.map(({ id }) => id)), [items]);
   return {
     active: items !== null,
     items: items ?? [],
-    ids: items?.map(({ id }) => id) ?? [],
+    ids: [...ticked],
+    /** The same set until the selection changes. */
+    ticked,
     start: () => setItems([]),
     stop: () => setItems(null),
     /** @param {Item} item */

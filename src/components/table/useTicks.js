@@ -1,8 +1,11 @@
 /** @import { Selection } from '../lists/useSelection' */
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 
 /** So many rows take long to redraw, so the count and the heading's box answer first. */
 const MANY_ROWS = 10;
+
+/** @type {Set<string>} */
+const NO_TICKS = new Set();
 
 /**
  * Ticking in a table, where the boxes always show: the first tick starts the selection, and it ends
@@ -13,8 +16,7 @@ const MANY_ROWS = 10;
  */
 export function useTicks(items, selection) {
   const lastTouched = useRef('');
-  const chosen = selection && selection.active ? selection.items : undefined;
-  const ticked = useMemo(() => new Set(chosen?.map(({ id }) => id)), [chosen]);
+  const ticked = selection ? selection.ticked : NO_TICKS;
   const deferred = useDeferredValue(ticked);
   const [changedMany, setChangedMany] = useState(false);
 
